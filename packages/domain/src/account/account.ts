@@ -1,0 +1,31 @@
+import { z } from "zod";
+import { cuisineSchema } from "../dishes/cuisines";
+import { daySchema, idSchema, instantSchema } from "../http/fields";
+import { meetTypeSchema } from "../meets/types";
+import { moderationStatusSchema } from "../moderation/kinds";
+
+export const roles = ["user", "owner", "moderator"] as const;
+
+/** One's own User. The bio and photo are the latest sent, whatever their status. */
+export const accountSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  birthDate: daySchema,
+  bio: z.string().nullable(),
+  bioStatus: moderationStatusSchema.nullable(),
+  photoUrl: z.string().nullable(),
+  photoStatus: moderationStatusSchema.nullable(),
+  coins: z.int(),
+  premiumUntil: instantSchema.nullable(),
+  usageStats: z.boolean(),
+  participations: z.int(),
+  role: z.enum(roles),
+  homeLat: z.number().nullable(),
+  homeLng: z.number().nullable(),
+  cuisineLikes: z.array(cuisineSchema),
+  meetTypes: z.array(meetTypeSchema),
+  suspensionReason: z.string().nullable(),
+  createdAt: instantSchema,
+});
+
+export type Account = z.output<typeof accountSchema>;

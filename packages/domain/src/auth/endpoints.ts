@@ -1,0 +1,25 @@
+import { z } from "zod";
+import { accountSchema } from "../account/account";
+import { endpoint } from "../http/endpoint";
+import { signUpSchema } from "./sign-up";
+
+export const openSession = endpoint({
+  method: "post",
+  path: "/auth/session",
+  summary: "Exchange an OpenID Connect ID token for a session, signing up if asked",
+  access: "public",
+  body: z.object({
+    idToken: z.string().min(1).max(8192),
+    nonce: z.string().max(512).optional(),
+    signUp: signUpSchema.optional(),
+  }),
+  response: z.object({ token: z.string(), user: accountSchema }),
+  creates: true,
+});
+
+export const endSession = endpoint({
+  method: "delete",
+  path: "/auth/session",
+  summary: "Sign out",
+  access: "account",
+});

@@ -1,0 +1,1 @@
+export const businessProblems = { already_claimed: 409 } as const;

@@ -1,0 +1,1 @@
+export const coinProblems = { insufficient_coins: 402 } as const;

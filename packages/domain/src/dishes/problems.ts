@@ -1,0 +1,1 @@
+export const dishProblems = { name_taken: 409 } as const;

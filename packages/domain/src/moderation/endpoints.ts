@@ -1,0 +1,154 @@
+import { z } from "zod";
+import { cuisineSchema } from "../dishes/cuisines";
+import { endpoint } from "../http/endpoint";
+import { daySchema, idParams, idSchema, instantSchema, listOf, pageQuery } from "../http/fields";
+import { proseText } from "../text/user-text";
+import {
+  contentFlags,
+  contentKinds,
+  reportActions,
+  reportStates,
+  reportTargetTypes,
+} from "./kinds";
+
+export const reasonSchema = proseText(1, 500);
+
+/** What a moderator sees of any content. Each kind fills in the parts that it has. */
+const contentCardSchema = z.object({
+  text: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  rating: z.int().optional(),
+  eatenOn: daySchema.optional(),
+  dish: z
+    .object({
+      id: idSchema.nullable(),
+      name: z.string(),
+      cuisine: cuisineSchema,
+      isNew: z.boolean(),
+    })
+    .optional(),
+  place: z
+    .object({
+      id: idSchema,
+      name: z.string(),
+      address: z.string(),
+      lat: z.number(),
+      lng: z.number(),
+      isNew: z.boolean(),
+    })
+    .optional(),
+  /** The review that a reply answers, or the approved text that an edit would replace. */
+  earlierText: z.string().optional(),
+  startsAt: instantSchema.optional(),
+});
+
+export type ContentCard = z.output<typeof contentCardSchema>;
+
+const personSchema = z.object({ id: idSchema, displayName: z.string() });
+
+const queueEntrySchema = contentCardSchema.extend({
+  id: idSchema,
+  kind: z.enum(contentKinds),
+  targetId: idSchema,
+  author: personSchema,
+  flags: z.array(z.enum(contentFlags)),
+  createdAt: instantSchema,
+});
+
+export type QueueEntry = z.output<typeof queueEntrySchema>;
+
+export const listQueue = endpoint({
+  method: "get",
+  path: "/moderation/queue",
+  summary: "Content that waits for a decision: meets by their start, then the rest, oldest first",
+  access: "moderator",
+  query: pageQuery.extend({ kind: z.enum(contentKinds).optional() }),
+  response: listOf(queueEntrySchema),
+});
+
+const decisionSchema = z.discriminatedUnion("status", [
+  z.object({ status: z.literal("approved") }),
+  z.object({ status: z.literal("rejected"), reason: reasonSchema }),
+]);
+
+export type Decision = z.output<typeof decisionSchema>;
+
+export const decideQueueEntry = endpoint({
+  method: "post",
+  path: "/moderation/queue/:id/decision",
+  summary: "Approve or reject one submitted version",
+  access: "moderator",
+  params: idParams,
+  body: decisionSchema,
+  response: z.object({ id: idSchema, status: z.enum(["approved", "rejected"]) }),
+});
+
+const reportTargetSchema = z.object({ targetType: z.enum(reportTargetTypes), targetId: idSchema });
+
+export const createReport = endpoint({
+  method: "post",
+  path: "/reports",
+  summary: "Report a review, a person, a meet, or a dish that is no longer served",
+  access: "member",
+  body: reportTargetSchema.extend({ reason: reasonSchema }),
+  response: reportTargetSchema.extend({
+    id: idSchema,
+    reporterId: idSchema,
+    reason: z.string(),
+    state: z.enum(reportStates),
+  }),
+  creates: true,
+});
+
+const reportGroupSchema = reportTargetSchema.extend({
+  /** Null once the target is gone. */
+  target: contentCardSchema.extend({ author: personSchema.nullable() }).nullable(),
+  reportCount: z.int(),
+  /** The latest few. */
+  reasons: z.array(z.string()),
+  firstReportedAt: instantSchema,
+});
+
+export type ReportGroup = z.output<typeof reportGroupSchema>;
+
+export const listReportGroups = endpoint({
+  method: "get",
+  path: "/moderation/reports",
+  summary: "Open reports, grouped by target, oldest first",
+  access: "moderator",
+  query: pageQuery,
+  response: listOf(reportGroupSchema),
+});
+
+export const resolveReports = endpoint({
+  method: "post",
+  path: "/moderation/reports/resolution",
+  summary: "Dismiss a target's open reports, or act on the target with a reason",
+  access: "moderator",
+  body: z.discriminatedUnion("action", [
+    reportTargetSchema.extend({ action: z.literal("dismiss") }),
+    reportTargetSchema.extend({
+      action: z.enum(Object.values(reportActions).flat()),
+      reason: reasonSchema,
+    }),
+  ]),
+});
+
+export const listModerationLog = endpoint({
+  method: "get",
+  path: "/moderation/log",
+  summary: "Every decision, with who took it and why, newest first",
+  access: "moderator",
+  query: pageQuery,
+  response: listOf(
+    z.object({
+      id: idSchema,
+      moderator: personSchema,
+      action: z.string(),
+      targetType: z.string(),
+      targetId: idSchema,
+      reason: z.string().nullable(),
+      createdAt: instantSchema,
+    }),
+  ),
+});

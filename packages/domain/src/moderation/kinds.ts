@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+export const moderationStatuses = ["pending", "approved", "rejected"] as const;
+export const moderationStatusSchema = z.enum(moderationStatuses);
+export type ModerationStatus = z.output<typeof moderationStatusSchema>;
+
+export const contentKinds = ["review", "bio", "profile_photo", "meet", "reply", "claim"] as const;
+export type ContentKind = (typeof contentKinds)[number];
+
+/** Hints for the moderator. None of them decides anything. */
+export const contentFlags = ["strong_language", "contact_details", "reused_photo"] as const;
+export type ContentFlag = (typeof contentFlags)[number];
+
+export const reportTargetTypes = ["review", "user", "meet", "dish"] as const;
+export type ReportTargetType = (typeof reportTargetTypes)[number];
+
+export const reportStates = ["open", "actioned", "dismissed"] as const;
+
+/** What a moderator can do about a reported target, besides dismissing its reports. */
+export const reportActions = {
+  review: ["remove"],
+  user: ["suspend", "reset_name", "remove_bio", "remove_photo"],
+  meet: ["cancel"],
+  dish: ["retire"],
+} as const satisfies Record<ReportTargetType, readonly string[]>;
+
+export type ReportAction<Type extends ReportTargetType = ReportTargetType> =
+  (typeof reportActions)[Type][number];

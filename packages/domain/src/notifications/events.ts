@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { idSchema, instantSchema } from "../http/fields";
+import { meetEventSchemas } from "../meets/events";
+import { contentKinds, reportTargetTypes } from "../moderation/kinds";
+import { peopleEventSchemas } from "../people/events";
+
+const eventSchema = z.discriminatedUnion("type", [
+  z.object({
+    type: z.literal("moderation.result"),
+    kind: z.enum(contentKinds),
+    targetId: idSchema,
+    status: z.enum(["approved", "rejected"]),
+    reason: z.string().optional(),
+    /** The dish or place that the content was about. */
+    subject: z.string().optional(),
+    dishId: idSchema.optional(),
+  }),
+  z.object({
+    type: z.literal("report.resolved"),
+    targetType: z.enum(reportTargetTypes),
+    outcome: z.enum(["actioned", "dismissed"]),
+  }),
+  z.object({ type: z.literal("achievement.unlocked"), code: z.string() }),
+  /** Something that this person may be looking at has changed. It is never shown or stored. */
+  z.object({ type: z.literal("refresh") }),
+  ...meetEventSchemas,
+  ...peopleEventSchemas,
+]);
+
+export type AppEvent = z.output<typeof eventSchema>;
+
+export const notificationSchema = z.intersection(
+  z.object({ id: idSchema, createdAt: instantSchema, read: z.boolean() }),
+  eventSchema,
+);
+
+export type Notification = z.output<typeof notificationSchema>;
+
+/**
+ * What the server sends on `/events`, once the client has sent `{ token }`. An event with an `id`
+ * is also in the notifications list; one without only asks open screens to refetch.
+ */
+export type SocketMessage = { type: "ready" } | { type: "heartbeat" } | AppEvent | Notification;
+
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+
+/** The close code of a socket whose session is missing or has ended. */
+export const SOCKET_UNAUTHENTICATED = 4401;

@@ -1,0 +1,1 @@
+export const peopleProblems = { own_link: 409 } as const;

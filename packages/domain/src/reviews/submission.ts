@@ -1,0 +1,55 @@
+import { z } from "zod";
+import { cuisineSchema } from "../dishes/cuisines";
+import { breaks } from "../http/field-rules";
+import { daySchema, idSchema, latitudeSchema, longitudeSchema } from "../http/fields";
+import { lineOfText, proseText } from "../text/user-text";
+
+export const REVIEW_TEXT_LIMIT = 1000;
+
+export const dishNameSchema = lineOfText(2, 60);
+
+export const newPlaceSchema = z.object({
+  name: lineOfText(2, 100),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  address: lineOfText(0, 200).optional(),
+});
+
+export type NewPlace = z.output<typeof newPlaceSchema>;
+
+export const opinionSchema = z.object({
+  rating: z.int().min(1).max(5),
+  text: proseText(0, REVIEW_TEXT_LIMIT).nullish(),
+  eatenOn: daySchema.refine((day) => day >= "2000-01-01", breaks("impossible_date")).optional(),
+});
+
+/** A listed dish, or a name and a cuisine at a listed or a new place. */
+export const dishChoiceSchema = z.object({
+  dishId: idSchema.optional(),
+  dishName: dishNameSchema.optional(),
+  cuisine: cuisineSchema.optional(),
+  placeId: idSchema.optional(),
+  place: newPlaceSchema.optional(),
+});
+
+export type DishChoice = z.output<typeof dishChoiceSchema>;
+
+export const reviewSubmissionSchema = z
+  .object({ mediaId: idSchema, ...opinionSchema.shape, ...dishChoiceSchema.shape })
+  .refine(({ dishId, dishName }) => dishId ?? dishName, breaks("required", "dishName"))
+  .refine(({ dishId, cuisine }) => dishId ?? cuisine, breaks("required", "cuisine"))
+  .refine(
+    ({ dishId, placeId, place }) => dishId ?? placeId ?? place,
+    breaks("required", "placeId"),
+  );
+
+export type ReviewSubmission = z.output<typeof reviewSubmissionSchema>;
+
+/** The photo and the dish stay as they were unless given. An approved review keeps its dish. */
+export const reviewEditSchema = z.object({
+  mediaId: idSchema.optional(),
+  ...opinionSchema.shape,
+  ...dishChoiceSchema.shape,
+});
+
+export type ReviewEdit = z.output<typeof reviewEditSchema>;
