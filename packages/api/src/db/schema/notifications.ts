@@ -1,0 +1,26 @@
+import type { AppEvent } from "@dish/domain/notifications/events";
+import { sql } from "drizzle-orm";
+import { boolean, index, jsonb, pgTable, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId, sequence } from "../columns";
+import { users } from "./users";
+
+export const notifications = pgTable(
+  "notifications",
+  {
+    id: primaryId(),
+    seq: sequence(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The other person that it speaks of, so that a block or a closing takes it away. */
+    aboutUserId: uuid().references(() => users.id),
+    event: jsonb().$type<AppEvent>().notNull(),
+    read: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index("notifications_of_user").on(table.userId, table.seq),
+    index("notifications_unread").on(table.userId).where(sql`not ${table.read}`),
+    index("notifications_about").on(table.aboutUserId).where(sql`${table.aboutUserId} is not null`),
+  ],
+);

@@ -1,0 +1,27 @@
+import { sql } from "drizzle-orm";
+import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { primaryId } from "../columns";
+import { users } from "./users";
+
+export const places = pgTable(
+  "places",
+  {
+    id: primaryId(),
+    /** Where the row came from, since each source has its own licence. */
+    source: text().notNull(),
+    /** The source's own id, such as `node/123`. */
+    providerId: text().unique(),
+    name: text().notNull(),
+    nameKey: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    address: text().notNull().default(""),
+    /** The diner who added it, until a review there is approved. Only they see it meanwhile. */
+    proposedBy: uuid().references(() => users.id),
+    ownerId: uuid().references(() => users.id),
+  },
+  (table) => [
+    index("places_owner").on(table.ownerId).where(sql`${table.ownerId} is not null`),
+    index("places_proposer").on(table.proposedBy).where(sql`${table.proposedBy} is not null`),
+  ],
+);

@@ -1,0 +1,46 @@
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import type { MeetType } from "@dish/domain/meets/types";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant, primaryId } from "../columns";
+import { media } from "./media";
+
+/** A closed account keeps its row, emptied, so that what it leaves behind has an author. */
+export const users = pgTable(
+  "users",
+  {
+    id: primaryId(),
+    authSubject: text().unique(),
+    displayName: text().notNull(),
+    birthDate: date(),
+    /** The approved bio and photo. */
+    bio: text(),
+    photoId: uuid().references(() => media.id, { onDelete: "set null" }),
+    coins: integer().notNull().default(0),
+    premiumUntil: instant(),
+    usageStats: boolean().notNull().default(false),
+    participations: integer().notNull().default(0),
+    moderator: boolean().notNull().default(false),
+    homeLat: doublePrecision(),
+    homeLng: doublePrecision(),
+    cuisineLikes: text().array().$type<Cuisine[]>().notNull().default([]),
+    meetTypes: text().array().$type<MeetType[]>().notNull().default([]),
+    suspensionReason: text(),
+    createdAt: instant().notNull(),
+    closedAt: instant(),
+  },
+  (table) => [
+    check("users_coins_not_negative", sql`${table.coins} >= 0`),
+    index("users_photo").on(table.photoId),
+  ],
+);

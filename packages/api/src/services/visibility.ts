@@ -1,0 +1,51 @@
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { blocks, friendships, photoUnlocks } from "../db/schema/people";
+import { places } from "../db/schema/places";
+import { reviews } from "../db/schema/reviews";
+import { users } from "../db/schema/users";
+import type { Viewer } from "./context";
+
+/** A user's id: a value, a column, or a prepared statement's placeholder. */
+export type UserRef = string | SQLWrapper;
+
+export function noBlockBetween(one: UserRef, other: UserRef): SQL {
+  return sql`${other}::uuid not in (
+    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${one}
+    union all select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${one}
+  )`;
+}
+
+export function areFriends(one: UserRef, other: UserRef): SQL {
+  return sql`exists (
+    select from ${friendships}
+    where ${friendships.userA} = least(${one}::uuid, ${other}::uuid)
+      and ${friendships.userB} = greatest(${one}::uuid, ${other}::uuid)
+  )`;
+}
+
+export function personVisibleTo(viewerId: UserRef): SQL {
+  return sql`(${users.closedAt} is null and ${noBlockBetween(viewerId, users.id)})`;
+}
+
+export function seesClearPhoto(viewer: Viewer, personId: UserRef): SQL<boolean> {
+  if (viewer.premium) return sql`true`;
+  return sql`(${personId}::uuid = ${viewer.id} or ${areFriends(viewer.id, personId)} or exists (
+    select from ${photoUnlocks}
+    where ${photoUnlocks.viewerId} = ${viewer.id} and ${photoUnlocks.targetId} = ${personId}
+  ))`;
+}
+
+/** Written as a literal, so that the partial indexes serve prepared statements too. */
+export const reviewIsApproved: SQL = sql`${reviews.status} = 'approved'`;
+
+export function reviewPublishedTo(viewerId: UserRef): SQL {
+  return sql`(${reviewIsApproved} and ${noBlockBetween(viewerId, reviews.authorId)})`;
+}
+
+export function reviewVisibleTo(viewerId: UserRef): SQL {
+  return sql`(${reviews.authorId} = ${viewerId} or ${reviewPublishedTo(viewerId)})`;
+}
+
+export function placeVisibleTo(viewerId: UserRef): SQL {
+  return sql`(${places.proposedBy} is null or ${places.proposedBy} = ${viewerId})`;
+}
