@@ -5,7 +5,7 @@ export interface Position {
 
 export const EARTH_RADIUS_METRES = 6_371_008.8;
 
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 export function metresBetween(from: Position, to: Position): number {
   const haversine =

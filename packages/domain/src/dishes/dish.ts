@@ -1,0 +1,58 @@
+import { z } from "zod";
+import { boxSchema } from "../geo/box";
+import { idSchema } from "../http/fields";
+import { photoFields } from "../media/photos";
+import { cuisineSchema } from "./cuisines";
+
+export const dishSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  cuisine: cuisineSchema,
+  /** The plain mean, not rounded. 0 where there is no review. */
+  avgRating: z.number(),
+  reviewCount: z.int(),
+  highlighted: z.boolean(),
+  /** No longer served, and so off the map. */
+  retired: z.boolean(),
+  placeId: idSchema,
+  placeName: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  ...photoFields,
+});
+
+export type Dish = z.output<typeof dishSchema>;
+
+export const pinSchema = dishSchema.extend({
+  /** The number of other dishes under this pin. */
+  more: z.int(),
+  /** Holds every dish under this pin: what to zoom to, or to list once the map can zoom no more. */
+  bounds: boxSchema,
+  /** Every dish under this pin is served at `placeId`, so zooming in would not part them. */
+  onePlace: z.boolean(),
+});
+
+export type Pin = z.output<typeof pinSchema>;
+
+export const trendingDishSchema = dishSchema.extend({
+  /** Approved reviews written in the last 168 hours. */
+  recentReviewCount: z.int(),
+  /** The sum of rating / 5 over those reviews. */
+  trendingScore: z.number(),
+});
+
+export type TrendingDish = z.output<typeof trendingDishSchema>;
+
+export const dishDetailSchema = dishSchema.extend({
+  placeAddress: z.string(),
+  timeZone: z.string(),
+  /** How many reviews gave one star, two stars, and so on to five. */
+  spread: z.array(z.int()).length(5),
+  saved: z.boolean(),
+});
+
+export type DishDetail = z.output<typeof dishDetailSchema>;
+
+export const dishPhotoSchema = z.object({ reviewId: idSchema, ...photoFields });
+
+export type DishPhoto = z.output<typeof dishPhotoSchema>;

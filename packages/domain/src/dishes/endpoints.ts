@@ -1,0 +1,174 @@
+import { z } from "zod";
+import { boxParam } from "../geo/box";
+import { endpoint } from "../http/endpoint";
+import { idParams, idSchema, listOf, pageQuery, positionQuery, queryNumber } from "../http/fields";
+import { dishNameSchema } from "../reviews/submission";
+import { lineOfText } from "../text/user-text";
+import { cuisineSchema } from "./cuisines";
+import {
+  dishDetailSchema,
+  dishPhotoSchema,
+  dishSchema,
+  pinSchema,
+  trendingDishSchema,
+} from "./dish";
+
+export const SEARCH_LIMIT = 100;
+
+const searchSchema = lineOfText(0, SEARCH_LIMIT);
+
+const viewQuery = z.object({
+  bbox: boxParam,
+  q: searchSchema.optional(),
+  cuisine: cuisineSchema.optional(),
+  /** `true` keeps only the dishes that the viewer has saved. */
+  saved: z.enum(["true", "false"]).optional(),
+});
+
+export type ViewQuery = z.output<typeof viewQuery>;
+
+export const listPins = endpoint({
+  method: "get",
+  path: "/dishes",
+  summary: "The pins of a map view, best first. At `zoom` z the world is 256 × 2^z points wide",
+  access: "member",
+  query: viewQuery.extend({ zoom: queryNumber(z.number().min(-4).max(30)).optional() }),
+  response: listOf(pinSchema),
+});
+
+export const listDishes = endpoint({
+  method: "get",
+  path: "/dishes/list",
+  summary: "The best 200 dishes of a view. If it has none, those nearest to `lat`, `lng` or to it",
+  access: "member",
+  query: viewQuery.extend({ ...positionQuery.partial().shape, ...pageQuery.shape }),
+  response: listOf(dishSchema).extend({
+    /** Nothing matched in the view, so these are the nearest matches, nearest first. */
+    outsideView: z.boolean(),
+  }),
+});
+
+export const listTrending = endpoint({
+  method: "get",
+  path: "/dishes/trending",
+  summary: "The 20 dishes within 5 km that earned the most stars in the last 168 hours",
+  access: "member",
+  query: positionQuery,
+  response: listOf(trendingDishSchema),
+});
+
+export const getDish = endpoint({
+  method: "get",
+  path: "/dishes/:id",
+  summary: "A dish. One that was merged answers with the dish that it became",
+  access: "member",
+  params: idParams,
+  response: dishDetailSchema,
+});
+
+export const listDishPhotos = endpoint({
+  method: "get",
+  path: "/dishes/:id/photos",
+  summary: "A dish's gallery, newest first",
+  access: "member",
+  params: idParams,
+  query: pageQuery,
+  response: listOf(dishPhotoSchema),
+});
+
+export const getRelatedDishes = endpoint({
+  method: "get",
+  path: "/dishes/:id/related",
+  summary: "Other good dishes at the same place, and the same dish elsewhere nearby",
+  access: "member",
+  params: idParams,
+  response: z.object({ here: z.array(dishSchema), elsewhere: z.array(dishSchema) }),
+});
+
+export const listPlaceDishes = endpoint({
+  method: "get",
+  path: "/places/:id/dishes",
+  summary: "A place's dishes, best first",
+  access: "member",
+  params: idParams,
+  query: pageQuery,
+  response: listOf(dishSchema),
+});
+
+export const suggestDishes = endpoint({
+  method: "get",
+  path: "/places/:id/dish-suggestions",
+  summary: "Dishes listed at a place that `name` may mean, closest first. With no name, its best",
+  access: "member",
+  params: idParams,
+  query: z.object({ name: searchSchema.optional() }),
+  response: listOf(
+    dishSchema.extend({
+      /** A review under the typed name would go to this dish. */
+      exact: z.boolean(),
+    }),
+  ),
+});
+
+export const listSavedDishes = endpoint({
+  method: "get",
+  path: "/account/saved-dishes",
+  summary: "The dishes that one wants to try, last saved first",
+  access: "member",
+  query: pageQuery,
+  response: listOf(dishSchema),
+});
+
+export const saveDish = endpoint({
+  method: "put",
+  path: "/account/saved-dishes/:id",
+  summary: "Save a dish to try",
+  access: "member",
+  params: idParams,
+});
+
+export const unsaveDish = endpoint({
+  method: "delete",
+  path: "/account/saved-dishes/:id",
+  summary: "Forget a saved dish",
+  access: "member",
+  params: idParams,
+});
+
+export const searchCatalogue = endpoint({
+  method: "get",
+  path: "/moderation/dishes",
+  summary: "Find dishes anywhere by dish and place name, or list one place's, retired ones too",
+  access: "moderator",
+  query: pageQuery.extend({ q: searchSchema.optional(), placeId: idSchema.optional() }),
+  response: listOf(dishSchema.extend({ placeAddress: z.string() })),
+});
+
+export const renameDish = endpoint({
+  method: "patch",
+  path: "/moderation/dishes/:id",
+  summary: "Rename a dish, keeping the old name as an alias, or correct its cuisine",
+  access: "moderator",
+  params: idParams,
+  body: z.object({ name: dishNameSchema, cuisine: cuisineSchema.optional() }),
+  response: dishDetailSchema,
+});
+
+export const mergeDish = endpoint({
+  method: "post",
+  path: "/moderation/dishes/:id/merge",
+  summary: "Merge a dish into another of the same place, keeping each author's newest review",
+  access: "moderator",
+  params: idParams,
+  body: z.object({ intoId: idSchema }),
+  response: dishDetailSchema,
+});
+
+export const restoreDish = endpoint({
+  method: "post",
+  path: "/moderation/dishes/:id/restore",
+  summary: "Put a retired dish back on the map",
+  access: "moderator",
+  params: idParams,
+  response: dishDetailSchema,
+});
