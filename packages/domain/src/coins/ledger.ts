@@ -1,3 +1,6 @@
+import { z } from "zod";
+import { idSchema, instantSchema } from "../http/fields";
+
 /** `forfeit` zeroes the ledger of a closed account. */
 export const coinKinds = [
   "purchase",
@@ -11,3 +14,21 @@ export const coinKinds = [
 ] as const;
 
 export type CoinKind = (typeof coinKinds)[number];
+
+export const coinTransactionSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  delta: z.int(),
+  balanceAfter: z.int(),
+  kind: z.enum(coinKinds),
+  /**
+   * By kind. Purchase: the product. Unlock, invite and refund: the person. Boost: the review.
+   * Premium: the period. Reward: the achievement's code.
+   */
+  refId: z.string().nullable(),
+  /** The name of that person or of that review's dish, while the viewer may still see it. */
+  subject: z.string().nullable(),
+  createdAt: instantSchema,
+});
+
+export type CoinTransaction = z.output<typeof coinTransactionSchema>;

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
-import { instant } from "../columns";
+import { check, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { instant, sequence } from "../columns";
 import { users } from "./users";
 
 const person = () =>
@@ -10,7 +10,7 @@ const person = () =>
 
 export const blocks = pgTable(
   "blocks",
-  { blockerId: person(), blockedId: person(), createdAt: instant().notNull() },
+  { blockerId: person(), blockedId: person(), seq: sequence(), createdAt: instant().notNull() },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index("blocks_received").on(table.blockedId, table.blockerId),
@@ -20,7 +20,7 @@ export const blocks = pgTable(
 
 export const friendships = pgTable(
   "friendships",
-  { userA: person(), userB: person(), createdAt: instant().notNull() },
+  { userA: person(), userB: person(), seq: sequence(), createdAt: instant().notNull() },
   (table) => [
     primaryKey({ columns: [table.userA, table.userB] }),
     index("friendships_reverse").on(table.userB, table.userA),
@@ -34,5 +34,42 @@ export const photoUnlocks = pgTable(
   (table) => [
     primaryKey({ columns: [table.viewerId, table.targetId] }),
     index("photo_unlocks_target").on(table.targetId),
+  ],
+);
+
+export const interests = pgTable(
+  "interests",
+  { fromId: person(), toId: person(), seq: sequence(), createdAt: instant().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.fromId, table.toId] }),
+    index("interests_received").on(table.toId, table.seq),
+    check("interests_not_self", sql`${table.fromId} <> ${table.toId}`),
+  ],
+);
+
+/** One per person, so a new link replaces the old. */
+export const friendLinks = pgTable(
+  "friend_links",
+  {
+    ownerId: person().primaryKey(),
+    token: text().notNull().unique(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index("friend_links_expiry").on(table.expiresAt)],
+);
+
+/** A closed account's suspension, under a keyed hash of its sign-in subject. */
+export const carriedSuspensions = pgTable("carried_suspensions", {
+  subjectHash: text().primaryKey(),
+  reason: text().notNull(),
+});
+
+/** The blocks that a closed account had received, under the same hash. */
+export const carriedBlocks = pgTable(
+  "carried_blocks",
+  { subjectHash: text().notNull(), blockerId: person() },
+  (table) => [
+    primaryKey({ columns: [table.subjectHash, table.blockerId] }),
+    index("carried_blocks_blocker").on(table.blockerId),
   ],
 );

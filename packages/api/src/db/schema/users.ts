@@ -26,6 +26,11 @@ export const users = pgTable(
     /** The approved bio and photo. */
     bio: text(),
     photoId: uuid().references(() => media.id, { onDelete: "set null" }),
+    /** Their replacements, which wait for a moderator unless a rejection is set. */
+    submittedBio: text(),
+    bioRejection: text(),
+    submittedPhotoId: uuid().references(() => media.id, { onDelete: "set null" }),
+    photoRejection: text(),
     coins: integer().notNull().default(0),
     premiumUntil: instant(),
     usageStats: boolean().notNull().default(false),
@@ -36,11 +41,14 @@ export const users = pgTable(
     cuisineLikes: text().array().$type<Cuisine[]>().notNull().default([]),
     meetTypes: text().array().$type<MeetType[]>().notNull().default([]),
     suspensionReason: text(),
+    suspendedAt: instant(),
     createdAt: instant().notNull(),
     closedAt: instant(),
   },
   (table) => [
     check("users_coins_not_negative", sql`${table.coins} >= 0`),
     index("users_photo").on(table.photoId),
+    index("users_submitted_photo").on(table.submittedPhotoId),
+    index("users_suspended").on(table.suspendedAt).where(sql`${table.suspendedAt} is not null`),
   ],
 );

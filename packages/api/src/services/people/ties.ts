@@ -1,0 +1,29 @@
+import { type SQL, sql } from "drizzle-orm";
+import { friendships, interests } from "../../db/schema/people";
+import type { UserRef } from "../visibility";
+
+export function isInterestedIn(fromId: UserRef, toId: UserRef): SQL<boolean> {
+  return sql`exists (
+    select from ${interests} as mark where mark.from_id = ${fromId} and mark.to_id = ${toId}
+  )`;
+}
+
+export function interestIsMutual(one: UserRef, other: UserRef): SQL<boolean> {
+  return sql`(${isInterestedIn(one, other)} and ${isInterestedIn(other, one)})`;
+}
+
+/** A subquery of ids, for `inArray(users.id, …)`. */
+export function mutualInterestIdsOf(userId: UserRef): SQL {
+  return sql`(
+    select sent.to_id from ${interests} as sent
+    where sent.from_id = ${userId} and ${isInterestedIn(sql`sent.to_id`, userId)}
+  )`;
+}
+
+/** A subquery of ids, for `inArray(users.id, …)`. */
+export function friendIdsOf(userId: UserRef): SQL {
+  return sql`(
+    select user_b from ${friendships} where user_a = ${userId}
+    union all select user_a from ${friendships} where user_b = ${userId}
+  )`;
+}

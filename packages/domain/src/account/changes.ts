@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { cuisineSchema } from "../dishes/cuisines";
+import { breaks } from "../http/field-rules";
+import { idSchema, latitudeSchema, longitudeSchema } from "../http/fields";
+import { meetTypeSchema } from "../meets/types";
+import { proseText } from "../text/user-text";
+
+export const BIO_LIMIT = 300;
+export const bioSchema = proseText(0, BIO_LIMIT);
+
+/** A hundredth of a degree is about a kilometre. */
+export function roundedHomeDegrees(degrees: number): number {
+  return Math.round(degrees * 100) / 100;
+}
+
+function setOf<Item extends z.ZodType>(item: Item) {
+  return z.array(item).overwrite((items) => [...new Set(items)]);
+}
+
+const presence = (value: number | null | undefined) => (typeof value === "number" ? "set" : value);
+
+/** What is left out stays. Null removes the bio, the photo or the home. */
+export const accountChangesSchema = z
+  .object({
+    bio: bioSchema.nullable(),
+    mediaId: idSchema.nullable(),
+    cuisineLikes: setOf(cuisineSchema),
+    homeLat: latitudeSchema.overwrite(roundedHomeDegrees).nullable(),
+    homeLng: longitudeSchema.overwrite(roundedHomeDegrees).nullable(),
+    meetTypes: setOf(meetTypeSchema),
+    usageStats: z.boolean(),
+  })
+  .partial()
+  .refine(
+    ({ homeLat, homeLng }) => presence(homeLat) === presence(homeLng),
+    breaks("required", "homeLng"),
+  );
+
+export type AccountChanges = z.output<typeof accountChangesSchema>;

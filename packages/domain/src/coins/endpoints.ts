@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { endpoint } from "../http/endpoint";
+import { idSchema, listOf, pageQuery } from "../http/fields";
+import { coinTransactionSchema } from "./ledger";
+import { premiumPeriods } from "./prices";
+import { coinPackIds, receiptSchema } from "./products";
+
+const balanceSchema = z.object({ coins: z.int() });
+
+export const purchaseCoins = endpoint({
+  method: "post",
+  path: "/coins/purchases",
+  summary: "Exchange a store's receipt for a coin pack. A receipt is good once",
+  access: "member",
+  body: z.object({ productId: z.enum(coinPackIds), receipt: receiptSchema }),
+  response: balanceSchema,
+  creates: true,
+});
+
+const spendSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("unlock"), refId: idSchema }),
+  z.object({ kind: z.literal("boost"), refId: idSchema }),
+  z.object({ kind: z.literal("invite"), refId: idSchema, meetId: idSchema }),
+  z.object({ kind: z.literal("premium"), period: z.enum(premiumPeriods) }),
+]);
+
+export type Spend = z.output<typeof spendSchema>;
+
+export const spendCoins = endpoint({
+  method: "post",
+  path: "/coins/spend",
+  summary: "Unlock a photo, boost a review, invite someone or redeem Premium",
+  access: "member",
+  body: spendSchema,
+  response: balanceSchema,
+});
+
+export const listCoinTransactions = endpoint({
+  method: "get",
+  path: "/account/coin-transactions",
+  summary: "One's coin history, newest first",
+  access: "account",
+  query: pageQuery,
+  response: listOf(coinTransactionSchema),
+});
