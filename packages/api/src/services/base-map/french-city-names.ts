@@ -1,0 +1,22 @@
+/** The list of cities is in English. These are the large ones that French spells otherwise. */
+export const frenchCityNames: Record<string, string> = {
+  Algiers: "Alger",
+  Antwerpen: "Anvers",
+  Athens: "Athènes",
+  Barcelona: "Barcelone",
+  Beijing: "Pékin",
+  Beirut: "Beyrouth",
+  Brussels: "Bruxelles",
+  Cairo: "Le Caire",
+  Edinburgh: "Édimbourg",
+  Geneva: "Genève",
+  Hamburg: "Hambourg",
+  København: "Copenhague",
+  Lisbon: "Lisbonne",
+  London: "Londres",
+  Moscow: "Moscou",
+  Singapore: "Singapour",
+  Venice: "Venise",
+  Vienna: "Vienne",
+  Warsaw: "Varsovie",
+};

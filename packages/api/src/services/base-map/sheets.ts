@@ -1,0 +1,16 @@
+import type { BaseMapFeature } from "@dish/domain/base-map/endpoints";
+import { drawParis } from "./paris/schematic";
+import { drawWorld } from "./world";
+
+const painters = { world: drawWorld, paris: async () => drawParis() };
+type Sheet = keyof typeof painters;
+
+const drawn: Partial<Record<Sheet, Promise<BaseMapFeature[]>>> = {};
+
+/** Each sheet is drawn when first asked for, and kept. */
+export async function readSheet(
+  sheet: Sheet,
+): Promise<{ type: "FeatureCollection"; features: BaseMapFeature[] }> {
+  drawn[sheet] ??= painters[sheet]();
+  return { type: "FeatureCollection", features: await drawn[sheet] };
+}

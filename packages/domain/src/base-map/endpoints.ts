@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { endpoint } from "../http/endpoint";
+import { listOf } from "../http/fields";
+
+const featureSchema = z.object({
+  type: z.literal("Feature"),
+  properties: z.object({
+    kind: z.enum([
+      "land",
+      "border",
+      "city",
+      "water",
+      "canal",
+      "park",
+      "railway",
+      "lane",
+      "street",
+      "boulevard",
+      "motorway",
+      "district",
+      "landmark",
+    ]),
+    name: z.string().optional(),
+    /** For a name: the zoom from which it shows, and its turn where two collide. */
+    fromZoom: z.number().optional(),
+  }),
+  geometry: z.object({ type: z.string(), coordinates: z.array(z.unknown()) }),
+});
+
+export type BaseMapFeature = z.output<typeof featureSchema>;
+export type BaseMapKind = BaseMapFeature["properties"]["kind"];
+
+export const getBaseMap = endpoint({
+  method: "get",
+  path: "/base-map/:sheet",
+  summary: "GeoJSON for the browser's map: coasts, borders and cities, or a schematic of Paris",
+  access: "public",
+  params: z.object({ sheet: z.enum(["world", "paris"]) }),
+  response: z.object({ type: z.literal("FeatureCollection"), features: z.array(featureSchema) }),
+});
+
+const citySchema = z.object({
+  name: z.string(),
+  region: z.string(),
+  country: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+
+export type City = z.output<typeof citySchema>;
+
+export const searchCities = endpoint({
+  method: "get",
+  path: "/cities",
+  summary: "Cities by the start of a word in their name, largest first, or France's without `q`",
+  access: "public",
+  query: z.object({ q: z.string().max(100).optional(), language: z.enum(["en", "fr"]).optional() }),
+  response: listOf(citySchema),
+});
