@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 /** A connection pool or a transaction, on either kind of database. */
@@ -15,3 +16,12 @@ export interface Database {
   listen(channel: string, listener: Listener): Promise<void>;
   close(): Promise<void>;
 }
+
+/** Told of failures that no request is waiting on, such as a lost idle connection. */
+export type OnBackgroundError = (error: unknown) => void;
+
+export const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
+
+export const MIGRATIONS = {
+  migrationsFolder: fileURLToPath(new URL("../../migrations", import.meta.url)),
+};

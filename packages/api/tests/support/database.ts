@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import { inject } from "vitest";
+import type { Database } from "../../src/db/database";
+import { openEmbeddedDatabase } from "../../src/db/embedded";
+import { openPostgresDatabase } from "../../src/db/postgres";
+import { runSql } from "./postgres-cluster";
+
+declare module "vitest" {
+  interface ProvidedContext {
+    template: { dumpFile: string } | { clusterUrl: string; name: string };
+  }
+}
+
+const template = inject("template");
+
+/** Races need it: the embedded database has one connection. */
+export const onPostgres = "clusterUrl" in template;
+
+/** A new database in the run's cluster, for tests that connect more than once. */
+export async function createPostgresDatabase({ migrated = true } = {}) {
+  if (!("clusterUrl" in template)) throw new Error("This test needs `onPostgres`.");
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  const source = migrated ? template.name : "template0";
+  await runSql(template.clusterUrl, `create database ${name} template ${source}`);
+  return new URL(name, template.clusterUrl).href;
+}
+
+/** Migrated, empty and the caller's own. */
+export async function openTestDatabase(): Promise<Database> {
+  return "dumpFile" in template
+    ? openEmbeddedDatabase({ dump: new Blob([await readFile(template.dumpFile)]) })
+    : openPostgresDatabase(await createPostgresDatabase());
+}
