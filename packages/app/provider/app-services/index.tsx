@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { apiFailures } from "../../utils/api/call";
+import { useLiveConnection } from "../live/use-live-connection";
+import { watchNetwork } from "../network/watch-network";
+import { usePushNotifications } from "../push/use-push-notifications";
+import { useSession } from "../session/hooks";
+
+const PAYMENT_REQUIRED = 402;
+
+function MemberServices(): null {
+  useLiveConnection();
+  usePushNotifications();
+  useEffect(
+    () =>
+      apiFailures.listen(({ status }) => {
+        if (status === PAYMENT_REQUIRED) router.navigate("/shop");
+      }),
+    [],
+  );
+  return null;
+}
+
+/** What runs behind the phone app's screens. */
+export function AppServices(): ReactNode {
+  const session = useSession();
+  useEffect(watchNetwork, []);
+  return session && <MemberServices key={session.token} />;
+}

@@ -1,0 +1,56 @@
+import { getAccount } from "@dish/domain/account/endpoints";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { call } from "../../utils/api/call";
+import { serverUrl } from "../../utils/api/server";
+import { useOnline } from "../network/use-online";
+import { refetchScreens } from "../query/client";
+import { useSession } from "../session/hooks";
+import { liveEvents } from "./events";
+import { keepSocketOpen } from "./socket";
+
+/** A moderator's run of approvals sends events in bursts, and one refetch covers them. */
+const BURST_MS = 150;
+
+function connect(token: string): () => void {
+  let burst: ReturnType<typeof setTimeout> | undefined;
+  const close = keepSocketOpen({
+    url: `${serverUrl().replace(/^http/, "ws")}/events`,
+    token,
+    // Whatever happened before the socket was ready raised no event here.
+    onReady: refetchScreens,
+    onEvent: (event) => {
+      liveEvents.emit(event);
+      burst ??= setTimeout(() => {
+        burst = undefined;
+        refetchScreens();
+      }, BURST_MS);
+    },
+    // A slow first message closes the socket the same way, so a 401 has the last word.
+    onSessionEnded: () => void call(getAccount).catch(() => undefined),
+  });
+  return () => {
+    clearTimeout(burst);
+    close();
+  };
+}
+
+export function useLiveConnection(): void {
+  const token = useSession()?.token;
+  const online = useOnline();
+
+  useEffect(() => {
+    if (!token || !online) return;
+    let disconnect = connect(token);
+    // A suspended app loses its socket unnoticed, so coming back to the front opens a new one.
+    const stopWatchingFocus = focusManager.subscribe((focused) => {
+      if (!focused) return;
+      disconnect();
+      disconnect = connect(token);
+    });
+    return () => {
+      stopWatchingFocus();
+      disconnect();
+    };
+  }, [token, online]);
+}

@@ -1,0 +1,20 @@
+import type { EventMessage } from "../../features/notifications/event-message";
+import { toast } from "../../utils/toast";
+import { showAsToast } from "./show-as-toast";
+
+export async function askToShowNotifications(): Promise<boolean> {
+  return true;
+}
+
+export async function showNotification(message: EventMessage): Promise<void> {
+  showAsToast(message);
+}
+
+/** A toast carries its own button. */
+export function onNotificationOpened(): () => void {
+  return () => undefined;
+}
+
+export async function dismissNotifications(): Promise<void> {
+  toast.dismiss();
+}

@@ -1,0 +1,13 @@
+import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+import type { EventMessage } from "../../features/notifications/event-message";
+import { toast } from "../../utils/toast";
+
+export function showAsToast({ title, body, href }: EventMessage): void {
+  toast(title, {
+    description: body,
+    action: href
+      ? { label: t({ message: "View", context: "verb" }), onClick: () => router.push(href) }
+      : undefined,
+  });
+}

@@ -1,0 +1,42 @@
+import { getAccount } from "@dish/domain/account/endpoints";
+import { useSetAtom } from "jotai";
+import { type ReactNode, useEffect } from "react";
+import { apiFailures } from "../../utils/api/call";
+import { queryKeyOf } from "../../utils/api/read-options";
+import { useApiQuery } from "../../utils/api/use-api-query";
+import { queryClient } from "../query/client";
+import { useSession } from "./hooks";
+import { type Client, forgetSession, rememberAccount, restoreSession } from "./session";
+import { updateRequiredAtom } from "./state";
+
+function AccountRefresher(): null {
+  const { data: account } = useApiQuery(getAccount);
+  useEffect(() => account && rememberAccount(account), [account]);
+  return null;
+}
+
+export function SessionProvider(props: { client: Client; children: ReactNode }): ReactNode {
+  const session = useSession();
+  const setUpdateRequired = useSetAtom(updateRequiredAtom);
+
+  useEffect(() => restoreSession(props.client), [props.client]);
+
+  useEffect(
+    () =>
+      apiFailures.listen(({ code }) => {
+        if (code === "unauthenticated") forgetSession("expired");
+        if (code === "update_required") setUpdateRequired(true);
+        if (code === "suspended") {
+          void queryClient.invalidateQueries({ queryKey: queryKeyOf(getAccount, {}) });
+        }
+      }),
+    [setUpdateRequired],
+  );
+
+  return (
+    <>
+      {session && <AccountRefresher key={session.token} />}
+      {props.children}
+    </>
+  );
+}

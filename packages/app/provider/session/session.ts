@@ -1,0 +1,80 @@
+import type { Account } from "@dish/domain/account/account";
+import { endSession } from "@dish/domain/auth/endpoints";
+import { getDefaultStore } from "jotai";
+import { call } from "../../utils/api/call";
+import { createChannel } from "../../utils/channel";
+import { accountScopeAtom } from "../kv/atoms";
+import { readStored, removeStoredUnder, writeStored } from "../kv/storage";
+import { queryClient } from "../query/client";
+import { openOfflineCache } from "../query/offline-cache";
+import { currentSession, type Session, sessionAtom } from "./state";
+import { deleteToken, readToken, writeToken } from "./token-store";
+
+/** Each keeps its own session, so one browser can be diner and moderator at once. */
+export type Client = "app" | "website";
+
+/** An expired session keeps its drafts for the next sign-in. Signing out erases them. */
+export type SessionEnd = "signed_out" | "expired";
+
+const store = getDefaultStore();
+const sessionEnds = createChannel<SessionEnd>();
+let client: Client = "app";
+let eraseOfflineCache: (() => void) | undefined;
+
+const tokenKey = () => `${client}.token`;
+const accountKey = () => `${client}/account`;
+const prefixOf = (account: Account) => `${client}/${account.id}/`;
+
+/** Runs while the ending session's stored values can still be read. */
+export const onSessionEnd = sessionEnds.listen;
+
+function enter(session: Session): void {
+  const prefix = prefixOf(session.account);
+  store.set(accountScopeAtom, { prefix });
+  eraseOfflineCache = openOfflineCache(queryClient, `${prefix}cache`);
+  store.set(sessionAtom, session);
+}
+
+export function restoreSession(as: Client): void {
+  if (store.get(sessionAtom) !== undefined) return;
+  client = as;
+  const account = readStored<Account>(accountKey());
+  // A token can outlive a reinstall in the iOS keychain. The stored account cannot.
+  const token = account && readToken(tokenKey());
+  if (account && token) enter({ token, account });
+  else store.set(sessionAtom, null);
+}
+
+export function startSession(session: Session): void {
+  forgetSession("expired");
+  writeToken(tokenKey(), session.token);
+  writeStored(accountKey(), session.account);
+  enter(session);
+}
+
+export function rememberAccount(account: Account): void {
+  const session = currentSession();
+  if (session?.account.id !== account.id) return;
+  writeStored(accountKey(), account);
+  store.set(sessionAtom, { ...session, account });
+}
+
+/** Ends the session on this device, when the server has already ended it. */
+export function forgetSession(reason: SessionEnd): void {
+  const session = currentSession();
+  if (!session) return;
+  sessionEnds.emit(reason);
+  store.set(sessionAtom, null);
+  store.set(accountScopeAtom, null);
+  eraseOfflineCache?.();
+  queryClient.clear();
+  writeStored(accountKey(), undefined);
+  void deleteToken(tokenKey());
+  if (reason === "signed_out") removeStoredUnder(prefixOf(session.account));
+}
+
+/** Works offline too: the token is erased here, and the server's side then ends by idling. */
+export function signOut(): void {
+  call(endSession).catch(() => undefined);
+  forgetSession("signed_out");
+}

@@ -1,0 +1,30 @@
+import type { commonProblems } from "@dish/domain/http/problems";
+import { t } from "@lingui/core/macro";
+
+export const commonProblemWords: Record<keyof typeof commonProblems | "offline", () => string> = {
+  offline: () => t`The server cannot be reached. Check your connection and try again.`,
+  invalid: () => t`Some of this was not accepted. Check it and try again.`,
+  photo_damaged: () => t`This photo is damaged. Choose another one.`,
+  unauthenticated: () => t`Your session has ended. Sign in again.`,
+  invalid_token: () => t`That sign-in has expired. Sign in again.`,
+  forbidden: () => t`You are not allowed to do this.`,
+  under_18: () => t`You must be 18 or older to sign up.`,
+  suspended: () => t`Your account is suspended.`,
+  own_place: () => t`Owners cannot rate dishes at their own place.`,
+  conflict_of_interest: () => t`This concerns you, so another moderator must decide.`,
+  not_found: () => t`This is no longer available.`,
+  no_account: () => t`There is no account for this sign-in yet.`,
+  conflict: () => t`This has changed in the meantime. Look again and retry.`,
+  idempotency_mismatch: () => t`This was already sent in another form.`,
+  media_expired: () => t`The uploaded photo has expired. Add it again.`,
+  already_decided: () => t`Another moderator has already decided this.`,
+  superseded: () => t`Its author has changed or withdrawn this.`,
+  too_large: () => t`This is too large to send.`,
+  not_a_picture: () => t`This file is not a photo. Choose another one.`,
+  update_required: () => t`Update the app to continue.`,
+  too_often: () => t`That was a lot at once. Wait a moment and try again.`,
+  internal: () => t`Something went wrong. Try again.`,
+  unavailable: () => t`The service is unavailable for now. Try again in a moment.`,
+  storage_unavailable: () => t`Photos cannot be stored for now. Try again in a moment.`,
+  provider_unavailable: () => t`The sign-in provider cannot be reached. Try again in a moment.`,
+};

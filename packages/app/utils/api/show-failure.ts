@@ -1,0 +1,11 @@
+import { toast } from "../toast";
+import { ApiError } from "./api-error";
+import { problemWords } from "./problem-words";
+
+/** These replace the whole screen, which says what happened. */
+const SHOWN_BY_THE_GATE = ["unauthenticated", "update_required", "suspended"];
+
+export function showFailure(error: unknown): void {
+  if (error instanceof ApiError && SHOWN_BY_THE_GATE.includes(error.code)) return;
+  toast.error(problemWords(error));
+}

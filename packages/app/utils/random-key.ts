@@ -1,0 +1,7 @@
+import { getRandomValues } from "expo-crypto";
+
+/** 128 random bits as hex. Browsers keep `randomUUID` from plain-HTTP pages, such as a LAN demo. */
+export function randomKey(): string {
+  const bytes = getRandomValues(new Uint8Array(16));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+}
