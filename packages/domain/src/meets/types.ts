@@ -1,5 +1,79 @@
 import { z } from "zod";
+import type { Choice, ChoiceOption, Choices } from "./choices";
 
-export const meetTypes = ["friendly", "romantic", "professional", "leisure", "other"] as const;
+export interface MeetTypeRule {
+  defaultSeats: number;
+  /** What the host is asked, with the default answers. */
+  choices: Choices;
+  /** The choice that cards show and that the list filters by. */
+  headline: Choice | null;
+  /** Answers that settle the number of seats. */
+  fixedSeats?: Partial<Record<ChoiceOption, number>>;
+  /** Whether it counts toward participations and achievements. */
+  counts: boolean;
+  /** Only people who opted in are invited, and a safety sheet comes before joining or hosting. */
+  optIn?: true;
+  /** It stays a draft until its description is approved. */
+  needsDescription?: true;
+  showsSharedTastes?: true;
+  /** What the card after the meal offers, besides rating the dish. */
+  followUp: "friend_link" | "interest" | "host_again";
+}
+
+const rules = {
+  friendly: {
+    defaultSeats: 4,
+    choices: { mood: "relaxed" },
+    headline: "mood",
+    counts: true,
+    showsSharedTastes: true,
+    followUp: "friend_link",
+  },
+  romantic: {
+    defaultSeats: 2,
+    choices: { format: "date" },
+    headline: "format",
+    fixedSeats: { date: 2 },
+    counts: false,
+    optIn: true,
+    followUp: "interest",
+  },
+  professional: {
+    defaultSeats: 4,
+    choices: { field: "any_field", length: "60" },
+    headline: "field",
+    counts: true,
+    followUp: "host_again",
+  },
+  leisure: {
+    defaultSeats: 4,
+    choices: { activity: "walk" },
+    headline: "activity",
+    counts: true,
+    followUp: "interest",
+  },
+  other: {
+    defaultSeats: 4,
+    choices: {},
+    headline: null,
+    counts: true,
+    needsDescription: true,
+    followUp: "interest",
+  },
+} satisfies Record<string, MeetTypeRule>;
+
+export type MeetType = keyof typeof rules;
+
+export const meetTypeRules: Record<MeetType, MeetTypeRule> = rules;
+export const meetTypes = Object.keys(rules) as MeetType[];
 export const meetTypeSchema = z.enum(meetTypes);
-export type MeetType = z.output<typeof meetTypeSchema>;
+
+/** The types that count toward participations and achievements. */
+export const countedMeetTypes = meetTypes.filter((type) => meetTypeRules[type].counts);
+
+/** Someone who has ticked no type is open to these. */
+export const typesOpenByDefault = meetTypes.filter((type) => !meetTypeRules[type].optIn);
+
+export function choicesOfType(type: MeetType): Choice[] {
+  return Object.keys(meetTypeRules[type].choices) as Choice[];
+}

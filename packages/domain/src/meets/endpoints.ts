@@ -1,0 +1,154 @@
+import { z } from "zod";
+import { endpoint } from "../http/endpoint";
+import { idParams, idSchema, listOf, pageQuery, positionQuery } from "../http/fields";
+import { personSchema } from "../people/person";
+import { choicesSchema } from "./choices";
+import { hostingSchema, meetPlanSchema } from "./hosting";
+import { attendances, invitationSchema, meetDetailSchema, meetSchema } from "./meet";
+import { meetTypeSchema } from "./types";
+
+const onOneMeet = { access: "member", params: idParams, response: meetDetailSchema } as const;
+
+export const hostMeet = endpoint({
+  method: "post",
+  path: "/meets",
+  summary: "Host a meet, or plan one with a mutual interest",
+  access: "member",
+  body: hostingSchema,
+  response: meetDetailSchema,
+  creates: true,
+});
+
+export const editMeet = endpoint({
+  ...onOneMeet,
+  method: "put",
+  path: "/meets/:id",
+  summary: "Change one's meet. Its type, dish and time are fixed once a guest has joined",
+  body: meetPlanSchema,
+});
+
+export const listOpenMeets = endpoint({
+  method: "get",
+  path: "/meets",
+  summary: "The nearest meets with a free seat, soonest first",
+  access: "member",
+  query: z.object({
+    ...positionQuery.shape,
+    ...pageQuery.shape,
+    ...choicesSchema.shape,
+    type: meetTypeSchema.optional(),
+  }),
+  response: listOf(meetSchema),
+});
+
+export const getMeet = endpoint({
+  ...onOneMeet,
+  method: "get",
+  path: "/meets/:id",
+  summary: "A meet, as this person may see it",
+});
+
+export const joinMeet = endpoint({
+  ...onOneMeet,
+  method: "post",
+  path: "/meets/:id/join",
+  summary: "Take a seat, which accepts any invitation to the meet",
+});
+
+export const leaveMeet = endpoint({
+  ...onOneMeet,
+  method: "post",
+  path: "/meets/:id/leave",
+  summary: "Give up one's seat",
+});
+
+export const cancelMeet = endpoint({
+  ...onOneMeet,
+  method: "post",
+  path: "/meets/:id/cancel",
+  summary: "Cancel one's meet, which refunds its paid invitations",
+});
+
+export const removeGuest = endpoint({
+  ...onOneMeet,
+  method: "delete",
+  path: "/meets/:id/guests/:userId",
+  summary: "Take a guest off one's meet, for good",
+  params: idParams.extend({ userId: idSchema }),
+});
+
+export const setAttendance = endpoint({
+  ...onOneMeet,
+  method: "put",
+  path: "/meets/:id/attendance",
+  summary: "Tell the table that one is coming, late or there",
+  body: z.object({ attendance: z.enum(attendances).nullable() }),
+});
+
+export const getMeetCalendar = endpoint({
+  ...onOneMeet,
+  method: "get",
+  path: "/meets/:id/calendar",
+  summary: "The meet as an iCalendar file, for a member",
+  response: z.object({ fileName: z.string(), content: z.string() }),
+});
+
+export const dismissAfterwards = endpoint({
+  method: "delete",
+  path: "/meets/:id/afterwards",
+  summary: "Put away the card that follows a finished meet",
+  access: "member",
+  params: idParams,
+});
+
+const inviteeSchema = personSchema.extend({
+  tie: z.enum(["friend", "mutual_interest", "reviewer"]),
+  /** By the viewer, so that it tells nothing about automatic invitations. */
+  invited: z.boolean(),
+});
+
+export type Invitee = z.output<typeof inviteeSchema>;
+
+export const listInvitees = endpoint({
+  ...onOneMeet,
+  method: "get",
+  path: "/meets/:id/invitees",
+  summary: "People to invite: friends, mutual interests and reviewers of the dish",
+  response: listOf(inviteeSchema),
+});
+
+export const listOwnMeets = endpoint({
+  method: "get",
+  path: "/account/meets",
+  summary: "One's meets: coming (soonest first), past, or just finished and not yet put away",
+  access: "account",
+  query: pageQuery.extend({ when: z.enum(["coming", "past", "afterwards"]).default("coming") }),
+  response: listOf(meetSchema),
+});
+
+export const listDishMeets = endpoint({
+  method: "get",
+  path: "/dishes/:id/meets",
+  summary: "A dish's coming meets, and the time zone of its place",
+  access: "member",
+  params: idParams,
+  query: pageQuery,
+  response: listOf(meetSchema).extend({ timeZone: z.string() }),
+});
+
+export const listInvitations = endpoint({
+  method: "get",
+  path: "/invitations",
+  summary: "Invitations that wait for one's answer, newest first",
+  access: "member",
+  query: pageQuery,
+  response: listOf(invitationSchema),
+});
+
+export const declineInvitation = endpoint({
+  method: "post",
+  path: "/invitations/:id/decline",
+  summary: "Decline an invitation. The host learns only a count",
+  access: "member",
+  params: idParams,
+});

@@ -1,0 +1,67 @@
+import { z } from "zod";
+import { breaks } from "../http/field-rules";
+import { idSchema, instantSchema } from "../http/fields";
+import { proseText } from "../text/user-text";
+import {
+  type ChoiceOption,
+  type Choices,
+  choiceOptions,
+  choicesSchema,
+  payers,
+  tableLanguages,
+} from "./choices";
+import { choicesOfType, type MeetType, meetTypeRules, meetTypeSchema } from "./types";
+
+export const MIN_SEATS = 2;
+export const MAX_FREE_SEATS = 4;
+export const MAX_SEATS = 8;
+export const DESCRIPTION_LIMIT = 500;
+
+const planFields = z.object({
+  dishId: idSchema,
+  startsAt: instantSchema,
+  type: meetTypeSchema,
+  seats: z.int().min(MIN_SEATS).max(MAX_SEATS).optional(),
+  description: proseText(0, DESCRIPTION_LIMIT).nullish(),
+  /** Those of another type are ignored. */
+  choices: choicesSchema.default({}),
+  payer: z.enum(payers).default("own"),
+  language: z.enum(tableLanguages).default("any"),
+  /** A friend to ask, on a private meet. */
+  coHostId: idSchema.nullish(),
+});
+
+export const meetPlanSchema = planFields.refine(
+  ({ type, description }) => description || !meetTypeRules[type].needsDescription,
+  breaks("required", "description"),
+);
+
+export type MeetPlan = z.output<typeof meetPlanSchema>;
+
+export const hostingSchema = meetPlanSchema.safeExtend({
+  private: z.boolean().default(false),
+  /** Makes an unlisted meet for two, with someone whose interest is mutual. */
+  withUserId: idSchema.optional(),
+});
+
+export type Hosting = z.output<typeof hostingSchema>;
+
+/** The number of seats that these answers leave no choice about, as a date for two does. */
+export function seatsFixedBy(type: MeetType, choices: Choices): number | undefined {
+  return choicesOfType(type)
+    .map((choice) => choices[choice])
+    .map((option) => option && meetTypeRules[type].fixedSeats?.[option])
+    .find((seats) => seats !== undefined);
+}
+
+/** The type's own choices, each unanswered one given a default that suits the seats. */
+export function withDefaultChoices(type: MeetType, picked: Choices, seats: number): Choices {
+  const { choices: defaults, fixedSeats } = meetTypeRules[type];
+  const fits = (option?: ChoiceOption) => option && (fixedSeats?.[option] ?? seats) === seats;
+  return Object.fromEntries(
+    choicesOfType(type).map((choice) => [
+      choice,
+      picked[choice] ?? [defaults[choice], ...choiceOptions[choice]].find(fits),
+    ]),
+  );
+}
