@@ -1,23 +1,23 @@
 import { z } from "zod";
 
 /** What a host can pick, besides the type. Each type lists the choices that apply to it. */
-export const choiceOptions = {
-  mood: ["relaxed", "lively", "new_in_town"],
-  format: ["date", "singles"],
-  field: ["any_field", "tech", "design", "business", "health", "science", "arts"],
-  length: ["45", "60", "90"],
-  activity: ["walk", "museum", "cinema", "music", "games", "sport"],
-} as const;
+export const choicesSchema = z
+  .object({
+    mood: z.enum(["relaxed", "lively", "new_in_town"]),
+    format: z.enum(["date", "singles"]),
+    field: z.enum(["any_field", "tech", "design", "business", "health", "science", "arts"]),
+    length: z.enum(["45", "60", "90"]),
+    activity: z.enum(["walk", "museum", "cinema", "music", "games", "sport"]),
+  })
+  .partial();
 
-export type Choice = keyof typeof choiceOptions;
-export type ChoiceOption<Of extends Choice = Choice> = (typeof choiceOptions)[Of][number];
-export type Choices = { [Of in Choice]?: ChoiceOption<Of> };
+export type Choices = z.output<typeof choicesSchema>;
+export type Choice = keyof Choices;
+export type ChoiceOption = NonNullable<Choices[Choice]>;
 
-export const choicesSchema = z.object(
-  Object.fromEntries(
-    Object.entries(choiceOptions).map(([choice, options]) => [choice, z.enum(options).optional()]),
-  ) as { [Of in Choice]: z.ZodOptional<z.ZodType<ChoiceOption<Of>, ChoiceOption<Of>>> },
-);
+export function optionsOf(choice: Choice): ChoiceOption[] {
+  return choicesSchema.shape[choice].unwrap().options;
+}
 
 export const payers = ["own", "split", "host"] as const;
 export type Payer = (typeof payers)[number];

@@ -5,8 +5,8 @@ import { proseText } from "../text/user-text";
 import {
   type ChoiceOption,
   type Choices,
-  choiceOptions,
   choicesSchema,
+  optionsOf,
   payers,
   tableLanguages,
 } from "./choices";
@@ -61,7 +61,7 @@ export function withDefaultChoices(type: MeetType, picked: Choices, seats: numbe
   return Object.fromEntries(
     choicesOfType(type).map((choice) => [
       choice,
-      picked[choice] ?? [defaults[choice], ...choiceOptions[choice]].find(fits),
+      picked[choice] ?? [defaults[choice], ...optionsOf(choice)].find(fits),
     ]),
   );
 }
