@@ -384,4 +384,5 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sessions_idle" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "users_photo" ON "users" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "users_submitted_photo" ON "users" USING btree ("submitted_photo_id");--> statement-breakpoint
+CREATE INDEX "users_home" ON "users" USING gist (point("home_lng", degrees(asinh(tan(radians("home_lat")))))) WHERE "users"."home_lat" is not null;--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("suspended_at") WHERE "users"."suspended_at" is not null;

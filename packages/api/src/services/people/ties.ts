@@ -1,4 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { friendships, interests } from "../../db/schema/people";
 import type { UserRef } from "../visibility";
 
@@ -26,4 +27,9 @@ export function friendIdsOf(userId: UserRef): SQL {
     select user_b from ${friendships} where user_a = ${userId}
     union all select user_a from ${friendships} where user_b = ${userId}
   )`;
+}
+
+/** For a table whose two columns each name a person: the rows between these two, either way round. */
+export function eitherWay([first, second]: [PgColumn, PgColumn], one: string, other: string): SQL {
+  return sql`(${first}, ${second}) in ((${one}::uuid, ${other}::uuid), (${other}::uuid, ${one}::uuid))`;
 }

@@ -1,0 +1,44 @@
+import type { Friendship } from "@dish/domain/people/friends";
+import { onlyRow } from "../../db/rows";
+import { friendships } from "../../db/schema/people";
+import { Problem } from "../../problem";
+import type { ViewerContext } from "../context";
+import { notify, nudge } from "../notifications/notify";
+import { ownerOfFriendLink } from "./friend-links";
+import { lockVisiblePair } from "./lock-pair";
+import { eitherWay } from "./ties";
+
+function friendshipOf(one: string, other: string) {
+  return eitherWay([friendships.userA, friendships.userB], one, other);
+}
+
+export async function befriendByLink(context: ViewerContext, token: string): Promise<Friendship> {
+  const { db, now, viewer } = context;
+  const ownerId = await ownerOfFriendLink(context, token);
+  if (ownerId === viewer.id) throw new Problem("own_link", "This is your own friend link.");
+  const { self } = await lockVisiblePair(context, ownerId);
+  const [userA, userB] = viewer.id < ownerId ? [viewer.id, ownerId] : [ownerId, viewer.id];
+  const [isNew] = await db
+    .insert(friendships)
+    .values({ userA, userB, createdAt: now })
+    .onConflictDoNothing()
+    .returning();
+  if (isNew) {
+    await notify(context, {
+      userId: ownerId,
+      aboutUserId: self.id,
+      event: { type: "friend.added", userId: self.id, displayName: self.displayName },
+    });
+  }
+  const { createdAt } =
+    isNew ?? onlyRow(await db.select().from(friendships).where(friendshipOf(userA, userB)));
+  return { userA, userB, createdAt: createdAt.toISOString() };
+}
+
+export async function unfriend(context: ViewerContext, friendId: string): Promise<void> {
+  const [ended] = await context.db
+    .delete(friendships)
+    .where(friendshipOf(context.viewer.id, friendId))
+    .returning();
+  if (ended) await nudge(context, [friendId]);
+}

@@ -1,0 +1,54 @@
+import { and, eq, sql } from "drizzle-orm";
+import { notifications } from "../../db/schema/notifications";
+import { interests } from "../../db/schema/people";
+import { fieldProblem } from "../../problem";
+import type { UserRow } from "../coins/ledger";
+import type { ViewerContext } from "../context";
+import { type Notice, notify, nudge } from "../notifications/notify";
+import { lockVisiblePair } from "./lock-pair";
+import { eitherWay } from "./ties";
+
+function markFrom(fromId: string, toId: string) {
+  return and(eq(interests.fromId, fromId), eq(interests.toId, toId));
+}
+
+function mutualNotice(to: UserRow, about: UserRow): Notice {
+  return {
+    userId: to.id,
+    aboutUserId: about.id,
+    event: { type: "interest.mutual", userId: about.id, displayName: about.displayName },
+  };
+}
+
+export async function markInterestIn(
+  context: ViewerContext,
+  toId: string,
+): Promise<{ fromId: string; toId: string; mutual: boolean }> {
+  const { db, now, viewer } = context;
+  if (toId === viewer.id) throw fieldProblem("toId", "You cannot mark interest in yourself.");
+  const { self, other } = await lockVisiblePair(context, toId);
+  const [isNew] = await db
+    .insert(interests)
+    .values({ fromId: viewer.id, toId, createdAt: now })
+    .onConflictDoNothing()
+    .returning();
+  const mutual = (await db.$count(interests, markFrom(toId, viewer.id))) > 0;
+  if (isNew && mutual) await notify(context, mutualNotice(self, other), mutualNotice(other, self));
+  return { fromId: viewer.id, toId, mutual };
+}
+
+export async function withdrawInterestIn(context: ViewerContext, toId: string): Promise<void> {
+  const { db, viewer } = context;
+  await lockVisiblePair(context, toId);
+  await db.delete(interests).where(markFrom(viewer.id, toId));
+  const outdated = await db
+    .delete(notifications)
+    .where(
+      and(
+        eitherWay([notifications.userId, notifications.aboutUserId], viewer.id, toId),
+        sql`${notifications.event} ->> 'type' = 'interest.mutual'`,
+      ),
+    )
+    .returning({ id: notifications.id });
+  if (outdated.length > 0) await nudge(context, [toId]);
+}
