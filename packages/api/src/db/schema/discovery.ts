@@ -1,0 +1,127 @@
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import {
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant } from "../columns";
+import { pointOf } from "../geo";
+import { dishes } from "./catalogue";
+
+// Every table here is derived from dishes, places and reviews, by services/dishes/totals.ts.
+
+const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
+/** Sorts by bytes, so that the words with one beginning are a range of its index. */
+const byteOrderedText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+
+const position = () => ({ lat: doublePrecision().notNull(), lng: doublePrecision().notNull() });
+
+/**
+ * A score as a further column of a spatial index. Each index page then knows its highest score,
+ * and a nearest-neighbour scan from above yields the rows of a box best first.
+ */
+export function scorePoint(score: SQLWrapper): SQL {
+  return sql`point(${score}, 0)`;
+}
+
+export function highestFirst(score: SQLWrapper): SQL {
+  return sql`${scorePoint(score)} <-> point(${sql.raw(String(2 ** 53))}, 0)`;
+}
+
+/** Without an extension, a spatial index takes text only as a point. */
+export function cuisinePoint(cuisine: SQLWrapper | Cuisine): SQL {
+  return sql`point(hashtext(${cuisine}), hashtext(${cuisine}))`;
+}
+
+/** The dishes that are on the map: those with an approved review, unless retired. */
+export const listings = pgTable(
+  "listings",
+  {
+    dishId: uuid()
+      .primaryKey()
+      .references(() => dishes.id),
+    placeId: uuid().notNull(),
+    ...position(),
+    standing: doublePrecision().notNull(),
+    cuisine: text().$type<Cuisine>().notNull(),
+    /** Weight A for the dish's names, B for its cuisine's, D for its place's. */
+    words: tsvector().notNull(),
+  },
+  (table) => [
+    index("listings_best").using("gist", pointOf(table), scorePoint(table.standing)),
+    index("listings_best_of_cuisine").using(
+      "gist",
+      cuisinePoint(table.cuisine),
+      pointOf(table),
+      scorePoint(table.standing),
+    ),
+    index("listings_words").using("gin", table.words).with({ fastupdate: false }),
+  ],
+);
+
+export const ALL_CUISINES = "";
+
+/** For each square of the map that holds a dish: the best one, how many, and the box around them. */
+export const mapCells = pgTable(
+  "map_cells",
+  {
+    cuisine: text().$type<Cuisine | typeof ALL_CUISINES>().notNull(),
+    level: smallint().notNull(),
+    x: integer().notNull(),
+    y: integer().notNull(),
+    dishId: uuid().notNull(),
+    ...position(),
+    standing: doublePrecision().notNull(),
+    dishCount: integer().notNull(),
+    placeCount: integer().notNull(),
+    west: doublePrecision().notNull(),
+    south: doublePrecision().notNull(),
+    east: doublePrecision().notNull(),
+    north: doublePrecision().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.level, table.x, table.y, table.cuisine] })],
+);
+
+/** The listed dishes that had reviews in the 168 hours before their row was written. */
+export const trends = pgTable(
+  "trends",
+  {
+    dishId: uuid()
+      .primaryKey()
+      .references(() => dishes.id),
+    ...position(),
+    stars: integer().notNull(),
+    reviewCount: integer().notNull(),
+    /** Orders by stars, then by the dish's mean. */
+    weight: doublePrecision().notNull(),
+    newestAt: instant().notNull(),
+    /** When its oldest review stops counting. */
+    staleAt: instant().notNull(),
+  },
+  (table) => [
+    index("trends_best").using("gist", pointOf(table), scorePoint(table.weight)),
+    index("trends_stale").on(table.staleAt),
+  ],
+);
+
+/** The vocabulary of `listings.words`, to correct typos and to choose how to search. */
+export const searchWords = pgTable(
+  "search_words",
+  {
+    word: byteOrderedText().primaryKey(),
+    listingCount: integer().notNull(),
+    /** Leaves out the listings that have the word only from their place's name. */
+    foodCount: integer().notNull(),
+    spellingKeys: text().array().notNull(),
+  },
+  (table) => [
+    index("search_words_spelling").using("gin", table.spellingKeys).with({ fastupdate: false }),
+  ],
+);

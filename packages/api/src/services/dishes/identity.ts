@@ -1,0 +1,58 @@
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import { nameKey } from "@dish/domain/text/name-key";
+import { and, eq, inArray, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
+import { onlyRow } from "../../db/rows";
+import { dishAliases, dishes, mergedDishes } from "../../db/schema/catalogue";
+import type { Context } from "../context";
+
+export type NamedDish = Pick<typeof dishes.$inferSelect, "id" | "name" | "nameKey" | "cuisine">;
+
+/** The id itself, or that of the dish it was merged into. Use it for any id that a client sends. */
+export function currentDishId(id: string | SQLWrapper): SQL {
+  return sql`coalesce((
+    select ${mergedDishes.dishId} from ${mergedDishes} where ${mergedDishes.formerId} = ${id}
+  ), ${id})`;
+}
+
+/** By its name or by a former one. */
+export async function findDishByName(
+  { db }: Context,
+  placeId: string,
+  key: string,
+): Promise<NamedDish | undefined> {
+  const named = unionAll(
+    db
+      .select({ id: dishes.id })
+      .from(dishes)
+      .where(and(eq(dishes.placeId, placeId), eq(dishes.nameKey, key))),
+    db
+      .select({ id: dishAliases.dishId })
+      .from(dishAliases)
+      .where(and(eq(dishAliases.placeId, placeId), eq(dishAliases.nameKey, key))),
+  );
+  const [dish] = await db
+    .select({ id: dishes.id, name: dishes.name, nameKey: dishes.nameKey, cuisine: dishes.cuisine })
+    .from(dishes)
+    .where(inArray(dishes.id, named));
+  return dish;
+}
+
+interface NewDish {
+  placeId: string;
+  name: string;
+  cuisine: Cuisine;
+  createdBy: string;
+}
+
+/** Call it under `lockCatalogue`. */
+export async function findOrCreateDish(context: Context, dish: NewDish): Promise<string> {
+  const key = nameKey(dish.name);
+  const listed = await findDishByName(context, dish.placeId, key);
+  if (listed) return listed.id;
+  const created = await context.db
+    .insert(dishes)
+    .values({ ...dish, nameKey: key, createdAt: context.now })
+    .returning({ id: dishes.id });
+  return onlyRow(created).id;
+}

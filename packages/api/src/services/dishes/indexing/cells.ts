@@ -1,0 +1,96 @@
+import { isDeepStrictEqual } from "node:util";
+import {
+  type Cluster,
+  COARSEST_LEVEL,
+  clusterByCell,
+  joinClusters,
+} from "@dish/domain/dishes/clusters";
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import { boxAroundCell, type CellAddress, cellKey } from "@dish/domain/geo/mercator";
+import { getTableColumns, type SQL, sql } from "drizzle-orm";
+import { withinBox } from "../../../db/geo";
+import { ALL_CUISINES, listings, mapCells } from "../../../db/schema/discovery";
+import type { Context } from "../../context";
+import { placedSpotFields } from "../listings";
+
+type Layer = typeof mapCells.$inferSelect.cuisine;
+type CellId = CellAddress & { cuisine: Layer };
+
+const {
+  cuisine: _cuisine,
+  level: _level,
+  x: _x,
+  y: _y,
+  ...clusterFields
+} = getTableColumns(mapCells);
+const idFields = { level: mapCells.level, x: mapCells.x, y: mapCells.y, cuisine: mapCells.cuisine };
+const keyOf = (id: CellId) => cellKey(id) + id.cuisine;
+
+function isAmong(ids: CellId[]): SQL {
+  const column = (name: keyof CellId) => sql.param(ids.map((id) => id[name]));
+  return sql`(${sql.join(Object.values(idFields), sql`, `)}) in (select * from unnest(
+    ${column("level")}::int[], ${column("x")}::int[], ${column("y")}::int[],
+    ${column("cuisine")}::text[]
+  ))`;
+}
+
+/** The cell and its ancestors, finest first. */
+function pathFrom({ level, x, y, cuisine }: CellId): CellId[] {
+  return Array.from({ length: level - COARSEST_LEVEL + 1 }, (_, up) => ({
+    cuisine,
+    level: level - up,
+    x: x >> up,
+    y: y >> up,
+  }));
+}
+
+/** The four children of this cell's parent. */
+function familyOf(id: CellId): CellId[] {
+  return [0, 1, 2, 3].map((n) => ({ ...id, x: id.x ^ (n & 1), y: id.y ^ (n >> 1) }));
+}
+
+/** Sets the leaf in `cells`, then each parent from its children, stopping where nothing changes. */
+function propagate(cells: Map<string, Cluster>, leaf: CellId, content?: Cluster): CellId[] {
+  const changed: CellId[] = [];
+  let cluster = content;
+  for (const id of pathFrom(leaf)) {
+    if (isDeepStrictEqual(cells.get(keyOf(id)), cluster)) break;
+    changed.push(id);
+    if (cluster) cells.set(keyOf(id), cluster);
+    else cells.delete(keyOf(id));
+    const family = familyOf(id).flatMap((member) => cells.get(keyOf(member)) ?? []);
+    cluster = family.length > 0 ? family.reduce(joinClusters) : undefined;
+  }
+  return changed;
+}
+
+/** Recomputes one finest cell and its ancestors, for this cuisine and for all together. */
+export async function refreshCells(
+  { db }: Context,
+  leaf: CellAddress,
+  cuisine: Cuisine,
+): Promise<void> {
+  const spots = await db
+    .select({ ...placedSpotFields, cuisine: listings.cuisine })
+    .from(listings)
+    .where(withinBox(listings, boxAroundCell(leaf)));
+  const leaves = ([ALL_CUISINES, cuisine] as const).map((layer) => ({ ...leaf, cuisine: layer }));
+  const stored = await db
+    .select({ id: idFields, cluster: clusterFields })
+    .from(mapCells)
+    .where(isAmong(leaves.flatMap(pathFrom).flatMap(familyOf)));
+
+  const cells = new Map(stored.map(({ id, cluster }) => [keyOf(id), cluster]));
+  const changed = leaves.flatMap((id) => {
+    const inLayer = spots.filter((spot) => [ALL_CUISINES, spot.cuisine].includes(id.cuisine));
+    return propagate(cells, id, clusterByCell(inLayer, id.level).get(cellKey(id)));
+  });
+  if (changed.length === 0) return;
+
+  await db.delete(mapCells).where(isAmong(changed));
+  const rows = changed.flatMap((id) => {
+    const cluster = cells.get(keyOf(id));
+    return cluster ? { ...id, ...cluster } : [];
+  });
+  if (rows.length > 0) await db.insert(mapCells).values(rows);
+}

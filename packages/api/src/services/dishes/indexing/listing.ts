@@ -1,0 +1,60 @@
+import { FINEST_LEVEL } from "@dish/domain/dishes/clusters";
+import { cellAt, cellKey } from "@dish/domain/geo/mercator";
+import { and, eq, gt, isNull, sql } from "drizzle-orm";
+import { dishAliases, dishes } from "../../../db/schema/catalogue";
+import { listings } from "../../../db/schema/discovery";
+import { places } from "../../../db/schema/places";
+import type { Context } from "../../context";
+import { standing } from "../ranking";
+import { refreshCells } from "./cells";
+import { listingWords } from "./lexemes";
+import { updateVocabulary } from "./vocabulary";
+
+const written = {
+  lat: listings.lat,
+  lng: listings.lng,
+  cuisine: listings.cuisine,
+  words: sql<string[]>`tsvector_to_array(${listings.words})`,
+  foodWords: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b}'))`,
+};
+
+async function addListing({ db }: Context, dishId: string) {
+  const [dish] = await db
+    .select({
+      placeId: dishes.placeId,
+      cuisine: dishes.cuisine,
+      lat: places.lat,
+      lng: places.lng,
+      standing,
+      names: sql<string[]>`${dishes.nameKey} || array(
+        select ${dishAliases.nameKey} from ${dishAliases} where ${dishAliases.dishId} = ${dishes.id}
+      )`,
+      placeName: places.name,
+    })
+    .from(dishes)
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .where(and(eq(dishes.id, dishId), gt(dishes.reviewCount, 0), isNull(dishes.retiredAt)));
+  if (!dish) return [];
+  const { names, placeName, ...listing } = dish;
+  const words = listingWords(names, dish.cuisine, placeName);
+  return db
+    .insert(listings)
+    .values({ dishId, ...listing, words })
+    .returning(written);
+}
+
+/** Puts a dish on the map and in the search as it now is, or takes it off. */
+export async function refreshListing(context: Context, dishId: string): Promise<void> {
+  const [before] = await context.db
+    .delete(listings)
+    .where(eq(listings.dishId, dishId))
+    .returning(written);
+  const [after] = await addListing(context, dishId);
+  await updateVocabulary(context, before, after);
+
+  const touched = [before, after].flatMap((listing) =>
+    listing ? { leaf: cellAt(listing, FINEST_LEVEL), cuisine: listing.cuisine } : [],
+  );
+  const distinct = new Map(touched.map((each) => [cellKey(each.leaf) + each.cuisine, each]));
+  for (const { leaf, cuisine } of distinct.values()) await refreshCells(context, leaf, cuisine);
+}

@@ -1,0 +1,41 @@
+import { spellingKeys } from "@dish/domain/dishes/spelling";
+import { inArray, sql } from "drizzle-orm";
+import { searchWords } from "../../../db/schema/discovery";
+import type { Context } from "../../context";
+
+interface Worded {
+  words: string[];
+  foodWords: string[];
+}
+
+/** Counts the words that a listing gained, and discounts those that it lost. */
+export async function updateVocabulary(
+  { db }: Context,
+  before: Worded | undefined,
+  after: Worded | undefined,
+): Promise<void> {
+  const gain = (list: keyof Worded, word: string) =>
+    Number(after?.[list].includes(word) ?? 0) - Number(before?.[list].includes(word) ?? 0);
+  const changes = [...new Set([...(before?.words ?? []), ...(after?.words ?? [])])]
+    .map((word) => ({
+      word,
+      listingCount: gain("words", word),
+      foodCount: gain("foodWords", word),
+    }))
+    .filter(({ listingCount, foodCount }) => listingCount !== 0 || foodCount !== 0);
+  if (changes.length === 0) return;
+
+  const counted = await db
+    .insert(searchWords)
+    .values(changes.map((change) => ({ ...change, spellingKeys: spellingKeys(change.word) })))
+    .onConflictDoUpdate({
+      target: searchWords.word,
+      set: {
+        listingCount: sql`${searchWords.listingCount} + excluded.listing_count`,
+        foodCount: sql`${searchWords.foodCount} + excluded.food_count`,
+      },
+    })
+    .returning({ word: searchWords.word, listingCount: searchWords.listingCount });
+  const unused = counted.filter(({ listingCount }) => listingCount === 0).map(({ word }) => word);
+  if (unused.length > 0) await db.delete(searchWords).where(inArray(searchWords.word, unused));
+}

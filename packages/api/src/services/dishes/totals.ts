@@ -1,0 +1,52 @@
+import { eq, sql } from "drizzle-orm";
+import { dishes } from "../../db/schema/catalogue";
+import { listings } from "../../db/schema/discovery";
+import { reviews } from "../../db/schema/reviews";
+import type { Context } from "../context";
+import { takeLock } from "../transaction";
+import { reviewIsApproved } from "../visibility";
+import { refreshListing } from "./indexing/listing";
+import { refreshTrends } from "./indexing/trends";
+
+/**
+ * Map cells and search words are shared between dishes, so whatever changes the catalogue takes
+ * turns. Take this before any row lock.
+ */
+export async function lockCatalogue(context: Context): Promise<void> {
+  await takeLock(context, "catalogue");
+}
+
+async function recountReviews({ db }: Context, dishId: string): Promise<void> {
+  const votes = [1, 2, 3, 4, 5].map(
+    (stars) => sql`count(*) filter (where ${reviews.rating} = ${stars})`,
+  );
+  // Someone who has eaten it since it was retired shows that it is served again.
+  const servedAgain = sql`bool_or(${reviews.eatenOn} > (${dishes.retiredAt} at time zone 'UTC')::date)`;
+  await db.execute(sql`
+    update ${dishes} set (rating_sum, review_count, spread, retired_at) = (
+      select coalesce(sum(${reviews.rating}), 0), count(*), array[${sql.join(votes, sql`, `)}],
+        case when ${servedAgain} then null else ${dishes.retiredAt} end
+      from ${reviews} where ${reviews.dishId} = ${dishes.id} and ${reviewIsApproved}
+    ) where ${dishes.id} = ${dishId}`);
+}
+
+/**
+ * Brings a dish's mean, count, rank, map cells, search words and Trending in line with its rows.
+ * Call it under `lockCatalogue`, after the dish or one of its approved reviews has changed.
+ */
+export async function refreshDishTotals(context: Context, dishId: string): Promise<void> {
+  await recountReviews(context, dishId);
+  await refreshListing(context, dishId);
+  await refreshTrends(context, [dishId]);
+}
+
+/** For places that have moved or changed name. */
+export async function refreshPlaceListings(context: Context, placeIds: string[]): Promise<void> {
+  await lockCatalogue(context);
+  const affected = await context.db
+    .select({ id: dishes.id })
+    .from(dishes)
+    .innerJoin(listings, eq(listings.dishId, dishes.id))
+    .where(sql`${dishes.placeId} = any(${sql.param(placeIds)}::uuid[])`);
+  for (const { id } of affected) await refreshDishTotals(context, id);
+}

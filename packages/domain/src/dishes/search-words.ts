@@ -1,0 +1,58 @@
+import { nameKey } from "../text/name-key";
+import type { Cuisine } from "./cuisines";
+
+const WORD_OR_SYMBOL = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|[^\s\p{M}]/gu;
+// Thai, Lao, Burmese, Khmer, kana, Chinese characters and Hangul.
+const UNSPACED_SCRIPT = /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3040-\u9FFF\uAC00-\uD7AF]/;
+
+/** A symbol is a word of its own, so that "%" finds "Chocolat 70%" and nothing else. */
+export function wordsOf(text: string): string[] {
+  return [...new Set(nameKey(text).match(WORD_OR_SYMBOL))];
+}
+
+/** Searches match the start of a word, so a script written without spaces gives every ending. */
+export function indexedWordsOf(name: string): string[] {
+  return wordsOf(name).flatMap((word) => {
+    if (!UNSPACED_SCRIPT.test(word)) return [word];
+    const letters = [...word];
+    return letters.map((_, start) => letters.slice(start).join(""));
+  });
+}
+
+/** Besides its code, which is its English name. */
+const cuisineNames: Record<Exclude<Cuisine, "other">, string> = {
+  french: "française",
+  italian: "italienne",
+  japanese: "japonaise",
+  chinese: "chinoise",
+  vietnamese: "vietnamienne",
+  indian: "indienne",
+  thai: "thaïlandaise",
+  korean: "coréenne",
+  lebanese: "libanaise",
+  moroccan: "marocaine",
+  mexican: "mexicaine",
+  american: "américaine",
+  spanish: "espagnole",
+  greek: "grecque",
+  turkish: "turque turc",
+  portuguese: "portugaise",
+  african: "africaine",
+  ethiopian: "éthiopienne",
+  peruvian: "péruvienne",
+  brazilian: "brésilienne",
+  caribbean: "antillaise caribéenne",
+  german: "allemande",
+  british: "britannique anglaise",
+  ukrainian: "ukrainienne",
+};
+
+/** The French feminine starts with the masculine, and so is found by either. */
+export function cuisineWords(cuisine: Cuisine): string[] {
+  return cuisine === "other" ? [] : [cuisine, ...wordsOf(cuisineNames[cuisine])];
+}
+
+/** A word that nobody can type, so that a cuisine chip filters through the same index. */
+export function cuisineTag(cuisine: Cuisine): string {
+  return ` ${cuisine}`;
+}

@@ -1,0 +1,50 @@
+/** Shorter words have too many neighbours to guess from. */
+const SHORTEST_CORRECTED = 4;
+const LONGEST_CORRECTED = 24;
+/** From this length on, a word may hold two slips. */
+const LONG_WORD = 8;
+
+const withoutDoubles = (word: string) => word.replace(/(.)\1+/g, "$1");
+
+function withOneLetterLess(word: string): string[] {
+  return [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
+}
+
+/**
+ * Two words share a key if one slip (a letter added, dropped, changed or swapped) parts them,
+ * doubled letters aside. Only words in Latin, Greek or Cyrillic letters have keys.
+ */
+export function spellingKeys(word: string): string[] {
+  const correctable = /^[a-z\u0370-\u04FF]+$/.test(word) && word.length <= LONGEST_CORRECTED;
+  if (!correctable || word.length < SHORTEST_CORRECTED) return [];
+  const plain = withoutDoubles(word);
+  return [...new Set([plain, ...withOneLetterLess(plain)])];
+}
+
+/** The keys under which to look for what a typed word may have meant. */
+export function lookupKeys(typed: string): string[] {
+  const keys = spellingKeys(typed);
+  return typed.length < LONG_WORD
+    ? keys
+    : [...new Set([...keys, ...keys.flatMap(withOneLetterLess)])];
+}
+
+/** Edit distance, with a swap of neighbours as one slip, which no installed library offers. */
+function editsBetween(one: string, other: string, allowed: number): number {
+  let same = 0;
+  while (same < one.length && one[same] === other[same]) same++;
+  const [a, b] = [one.slice(same), other.slice(same)];
+  if (!a || !b) return a.length + b.length;
+  if (allowed === 0) return Number.POSITIVE_INFINITY;
+  const after = (skipA: number, skipB: number) =>
+    1 + editsBetween(a.slice(skipA), b.slice(skipB), allowed - 1);
+  const swapped = a[0] === b[1] && a[1] === b[0];
+  return Math.min(after(1, 0), after(0, 1), after(1, 1), swapped ? after(2, 2) : allowed + 1);
+}
+
+/** How many slips lead from `typed` to `word`, if few enough. A doubled letter is not one. */
+export function slipsBetween(typed: string, word: string): number | undefined {
+  const allowed = typed.length < SHORTEST_CORRECTED ? 0 : typed.length < LONG_WORD ? 1 : 2;
+  const slips = editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed);
+  return slips <= allowed ? slips : undefined;
+}
