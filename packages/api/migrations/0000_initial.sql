@@ -103,6 +103,13 @@ CREATE TABLE "trends" (
 	"stale_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"purpose" text NOT NULL,
+	CONSTRAINT "installation_one_row" CHECK ("installation"."id"),
+	CONSTRAINT "installation_purpose" CHECK ("installation"."purpose" in ('demo', 'serve'))
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,

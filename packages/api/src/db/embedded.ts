@@ -31,7 +31,7 @@ export async function openEmbeddedDatabase({
   await client.exec("set timezone to 'UTC'");
   const db = drizzle(client, DRIZZLE_CONFIG);
   await migrate(db, MIGRATIONS);
-  const stopUpkeep = repeat(upkeepEveryMs, () => vacuumAndCheckpoint(client), onError);
+  const stopUpkeep = repeat(() => vacuumAndCheckpoint(client), { everyMs: upkeepEveryMs, onError });
 
   return {
     kind: "embedded",

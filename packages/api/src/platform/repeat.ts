@@ -1,18 +1,25 @@
+export interface Rhythm {
+  everyMs: number;
+  startNow?: boolean;
+  onError?: (error: unknown) => void;
+}
+
 /** Runs `work` on a timer, never twice at once. Returns its stop, which waits for a run under way. */
 export function repeat(
-  everyMs: number,
   work: () => Promise<unknown>,
-  onError?: (error: unknown) => void,
+  { everyMs, startNow, onError }: Rhythm,
 ): () => Promise<void> {
   let running: Promise<unknown> | undefined;
-  const timer = setInterval(() => {
+  function run(): void {
     running ??= work()
       .catch((error: unknown) => onError?.(error))
       .finally(() => {
         running = undefined;
       });
-  }, everyMs).unref();
+  }
 
+  const timer = setInterval(run, everyMs).unref();
+  if (startNow) run();
   return async () => {
     clearInterval(timer);
     await running;

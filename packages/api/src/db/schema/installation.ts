@@ -1,0 +1,15 @@
+import { boolean, check, pgTable, text } from "drizzle-orm/pg-core";
+import { isOneOf } from "../columns";
+
+export const purposes = ["demo", "serve"] as const;
+export type Purpose = (typeof purposes)[number];
+
+/** At most one row: the command that first ran on this database. */
+export const installation = pgTable(
+  "installation",
+  { id: boolean().primaryKey().default(true), purpose: text().$type<Purpose>().notNull() },
+  (table) => [
+    check("installation_one_row", table.id.getSQL()),
+    check("installation_purpose", isOneOf(table.purpose, purposes)),
+  ],
+);

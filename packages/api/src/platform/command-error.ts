@@ -1,0 +1,9 @@
+/** Something that the operator can put right. Its message is shown alone, with no stack. */
+export class CommandError extends Error {}
+
+/** The innermost message, which is the one that names the cause. */
+export function reasonOf(error: unknown): string {
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? reasonOf(error.cause) : error.message;
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import path from "node:path";
+import type { Database, OnBackgroundError } from "../db/database";
+import { systemClock } from "./clock";
+import { CommandError, reasonOf } from "./command-error";
+import { generatedSecret, lockDataFolder } from "./data-folder";
+import { filePhotoStore } from "./file-photo-store";
+import { openIdIdentity } from "./identity";
+import { createLogger } from "./logger";
+import type { PhotoStore } from "./photo-store";
+import type { Platform } from "./platform";
+import { s3PhotoStore } from "./s3-photo-store";
+import type { Settings } from "./settings";
+
+function blame(setting: string): (error: unknown) => never {
+  return (error) => {
+    if (error instanceof CommandError) throw error;
+    throw new CommandError(`Check ${setting}: ${reasonOf(error)}`);
+  };
+}
+
+async function openPostgres(url: string, onError: OnBackgroundError): Promise<Database> {
+  const { openPostgresDatabase } = await import("../db/postgres");
+  return openPostgresDatabase(url, onError);
+}
+
+async function openEmbedded(dataFolder: string, onError: OnBackgroundError): Promise<Database> {
+  const unlock = lockDataFolder(dataFolder);
+  try {
+    const { openEmbeddedDatabase } = await import("../db/embedded");
+    const folder = path.join(dataFolder, "database");
+    const database = await openEmbeddedDatabase({ folder, onError });
+    return { ...database, close: () => database.close().finally(unlock) };
+  } catch (error) {
+    unlock();
+    throw error;
+  }
+}
+
+async function openPhotoStore(settings: Settings, dataFolder: string): Promise<PhotoStore> {
+  const {
+    S3_ENDPOINT: endpoint,
+    S3_BUCKET: bucket = "",
+    S3_REGION: region,
+    S3_ACCESS_KEY_ID: accessKeyId = "",
+    S3_SECRET_ACCESS_KEY: secretAccessKey = "",
+  } = settings;
+  if (!endpoint) return filePhotoStore(path.join(dataFolder, "photos"));
+  const store = s3PhotoStore({ endpoint, bucket, region, accessKeyId, secretAccessKey });
+  // A read, so that a full store does not keep the server from starting.
+  await store.get(randomUUID()).catch(blame("the S3_* settings"));
+  return store;
+}
+
+export function dataFolderOf(settings: Settings, demo: boolean): string {
+  return path.resolve(settings.DATA_DIR ?? (demo ? "data-demo" : "data"));
+}
+
+/** The real service's platform, to which the demo adds. Closing its database frees everything. */
+export async function openPlatform(settings: Settings, demo: boolean): Promise<Platform> {
+  const logger = createLogger(settings.LOG_LEVEL ?? (demo ? "warn" : "info"));
+  const onError = (err: unknown) => logger.warn({ err }, "database error in the background");
+  const dataFolder = dataFolderOf(settings, demo);
+  const photoStore = await openPhotoStore(settings, dataFolder);
+  const database = await (settings.DATABASE_URL
+    ? openPostgres(settings.DATABASE_URL, onError).catch(blame("DATABASE_URL"))
+    : openEmbedded(dataFolder, onError).catch(blame(`DATA_DIR (${dataFolder})`)));
+
+  return {
+    database,
+    photoStore,
+    logger,
+    clock: systemClock,
+    identity: openIdIdentity(settings.OIDC_PROVIDERS),
+    receiptVerifier: null,
+    secret: settings.SECRET ?? (await generatedSecret(dataFolder)),
+    site: {
+      publicUrl: settings.PUBLIC_URL ?? null,
+      trustedProxies: settings.TRUSTED_PROXIES,
+      minAppVersion: settings.MIN_APP_VERSION ?? null,
+      mapStyleUrl: settings.MAP_STYLE_URL ?? null,
+      operator: {
+        name: settings.OPERATOR_NAME ?? null,
+        contact: settings.OPERATOR_CONTACT ?? null,
+      },
+      demo: null,
+    },
+  };
+}
