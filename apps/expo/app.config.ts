@@ -1,0 +1,89 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+
+const appId = process.env.APP_ID ?? "social.dishrating.app";
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const server = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
+const linkHost = server.startsWith("https://") ? new URL(server).hostname : undefined;
+const SHARED_PATHS = ["/dish/", "/meet/", "/friend/"];
+
+const reasons = {
+  en: {
+    NSCameraUsageDescription: "To photograph the dishes that you review.",
+    NSPhotoLibraryUsageDescription: "To choose a photo of a dish, or for your profile.",
+    NSLocationWhenInUseUsageDescription: "To show the dishes and the meets near you.",
+  },
+  fr: {
+    NSCameraUsageDescription: "Pour photographier les plats que vous notez.",
+    NSPhotoLibraryUsageDescription: "Pour choisir la photo d’un plat ou de votre profil.",
+    NSLocationWhenInUseUsageDescription: "Pour montrer les plats et les repas près de vous.",
+  },
+};
+
+const config: ExpoConfig = {
+  name: "Dish Rating Social",
+  slug: "dish-rating-social",
+  version,
+  scheme: "dishrating",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { en: { ios: reasons.en }, fr: { ios: reasons.fr } },
+  ios: {
+    bundleIdentifier: appId,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#197a92" },
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+    ],
+    intentFilters: linkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: SHARED_PATHS.map((pathPrefix) => ({
+              scheme: "https",
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : undefined,
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  // Only the browser build lives under /app. Phones must see shared links at the root.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  plugins: [
+    "expo-router",
+    ["expo-localization", { supportedLocales: Object.keys(reasons) }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: reasons.en.NSCameraUsageDescription,
+        photosPermission: reasons.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: reasons.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/adaptive-icon.png", color: "#197a92" }],
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
+  ],
+};
+
+export default config;

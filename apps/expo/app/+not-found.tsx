@@ -1,0 +1,1 @@
+export { NotFoundScreen as default } from "@dish/app/features/navigation/not-found-screen";

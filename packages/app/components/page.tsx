@@ -1,0 +1,16 @@
+import { Screen, type ScreenProps } from "@dish/ui/src/elements/screen";
+import type { Href } from "expo-router";
+import type { ReactNode } from "react";
+import { BackButton } from "./back-button";
+
+interface PageProps extends Omit<ScreenProps, "leading" | "tab"> {
+  title: string;
+  /** Where Back leads when this page was opened by a link. The map, unless told. */
+  backTo?: Href;
+  onBack?: () => void;
+}
+
+/** A screen that was pushed on top of the tabs. */
+export function Page({ backTo, onBack, ...screen }: PageProps): ReactNode {
+  return <Screen leading={<BackButton fallback={backTo} onPress={onBack} />} {...screen} />;
+}

@@ -1,0 +1,60 @@
+import { List, type ListProps } from "@dish/ui/src/elements/list";
+import { Spinner } from "@dish/ui/src/elements/spinner";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { LoadFailure } from "./load-failure";
+import { type QueryState, QueryView } from "./query-view";
+
+interface PagedListProps<Item> extends Omit<ListProps<Item>, "data" | "renderItem"> {
+  query: QueryState<unknown> & {
+    items: Item[];
+    loadMore: () => void;
+    isFetchingNextPage: boolean;
+    isFetchNextPageError: boolean;
+  };
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+}
+
+/** A paged query as a list, with its states, pull to refresh, and more on reaching the end. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  skeleton,
+  ...list
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useLingui();
+  const [pulled, setPulled] = useState(false);
+
+  async function refresh() {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+
+  const footer = query.isFetchingNextPage ? (
+    <Spinner label={t`Loading`} className="py-4" />
+  ) : query.isFetchNextPageError ? (
+    <LoadFailure error={query.error} onRetry={query.loadMore} />
+  ) : null;
+
+  return (
+    <List
+      data={query.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={query.loadMore}
+      refreshing={pulled && !query.isPaused}
+      onRefresh={refresh}
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryView>
+      }
+      ListFooterComponent={footer}
+      {...list}
+    />
+  );
+}

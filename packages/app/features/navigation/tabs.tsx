@@ -1,0 +1,54 @@
+import { Text } from "@dish/ui/src/elements/text";
+import { CircleUser } from "@dish/ui/src/icons/circle-user";
+import { MapIcon } from "@dish/ui/src/icons/map";
+import { Users } from "@dish/ui/src/icons/users";
+import { cn } from "@dish/ui/src/utils/class-names";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { useLingui } from "@lingui/react/macro";
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useLingui();
+  const tabs: { name: string; label: string; icon: Icon }[] = [
+    { name: "index", label: t`Map`, icon: MapIcon },
+    { name: "meets", label: t`Meets`, icon: Users },
+    { name: "profile", label: t`Profile`, icon: CircleUser },
+  ];
+  return (
+    <View
+      role="navigation"
+      className="border-border border-t bg-background"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="w-full max-w-lg flex-row self-center">
+        {tabs.map(({ name, label, icon: TabIcon }) => {
+          const selected = state.routes[state.index]?.name === name;
+          const ink = selected ? "text-primary" : "text-muted-foreground";
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1.5 active:opacity-60"
+            >
+              <TabIcon size={24} className={ink} />
+              <Text
+                maxFontSizeMultiplier={1.4}
+                className={cn("text-xs", ink, selected && "font-semibold")}
+              >
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function MainTabs(): ReactNode {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

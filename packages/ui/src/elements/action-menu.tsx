@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Icon } from "../utils/create-icon";
+import { Dialog, type DialogProps } from "./dialog";
+import { ListItem } from "./list-item";
+
+export interface MenuAction {
+  label: string;
+  hint?: string;
+  icon?: Icon;
+  destructive?: boolean;
+  onPress: () => void;
+}
+
+/** Closes itself when an action is chosen. */
+export function ActionMenu({
+  actions,
+  ...dialog
+}: Omit<DialogProps, "children"> & { actions: MenuAction[] }): ReactNode {
+  return (
+    <Dialog {...dialog}>
+      <View>
+        {actions.map(({ label, hint, onPress, ...look }) => (
+          <ListItem
+            key={label}
+            title={label}
+            subtitle={hint}
+            trailing={null}
+            onPress={() => {
+              dialog.onClose();
+              onPress();
+            }}
+            {...look}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { User } from "../icons/user";
+import { cn } from "../utils/class-names";
+import { Photo } from "./photo";
+
+interface AvatarProps {
+  url: string | null | undefined;
+  alt?: string;
+  size?: number;
+  className?: string;
+}
+
+export function Avatar({ url, alt = "", size = 40, className }: AvatarProps): ReactNode {
+  return (
+    <Photo
+      url={url}
+      alt={alt}
+      fallback={<User size={size * 0.55} className="text-muted-foreground" />}
+      className={cn("rounded-full bg-secondary", className)}
+      style={{ width: size, height: size }}
+    />
+  );
+}

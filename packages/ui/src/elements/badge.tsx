@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { type Tone, tones } from "../theme/tones";
+import { cn } from "../utils/class-names";
+import type { Icon } from "../utils/create-icon";
+import { InheritedTextClass, Text } from "./text";
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: Icon;
+  className?: string;
+}
+
+export function Badge({
+  label,
+  tone = "neutral",
+  icon: BadgeIcon,
+  className,
+}: BadgeProps): ReactNode {
+  return (
+    <View
+      className={cn(
+        "max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-1",
+        tones[tone].soft,
+        className,
+      )}
+    >
+      <InheritedTextClass value={tones[tone].text}>
+        {BadgeIcon && <BadgeIcon size={14} />}
+        <Text className="shrink font-semibold text-xs">{label}</Text>
+      </InheritedTextClass>
+    </View>
+  );
+}

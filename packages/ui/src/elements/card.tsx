@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps, View, type ViewProps } from "react-native";
+import { cn } from "../utils/class-names";
+
+const CARD = "gap-2 rounded-xl border border-border bg-card p-3";
+
+export function Card({ className, ...props }: ViewProps): ReactNode {
+  return <View className={cn(CARD, className)} {...props} />;
+}
+
+/** Must hold no other control: screen readers cannot reach a button inside a button. */
+export function PressableCard({ className, ...props }: PressableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      className={cn(CARD, "active:opacity-70 web:hover:border-input", className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { type ReactNode, useContext, useState } from "react";
+import { Platform } from "react-native";
+import { Calendar } from "../../icons/calendar";
+import { ConfirmDialog } from "../confirm-dialog";
+import { KitLabels } from "../labels";
+import { PickerField } from "../picker-field";
+import type { DateTimeFieldProps, DayFieldProps } from "./types";
+
+interface InstantFieldProps extends Omit<DateTimeFieldProps, "value"> {
+  value: Date | undefined;
+  withTime?: boolean;
+  max?: Date;
+  placeholder?: string;
+}
+
+function InstantField({
+  value,
+  onChange,
+  withTime,
+  timeZone,
+  min,
+  max,
+  ...field
+}: InstantFieldProps) {
+  const { locale, done } = useContext(KitLabels);
+  const [draft, setDraft] = useState<Date>();
+  const start = value ?? max ?? new Date();
+  const limits = { timeZoneName: timeZone, minimumDate: min, maximumDate: max };
+
+  // Android has no picker for both at once, so it asks for the date and then the time.
+  function askAndroid(mode: "date" | "time", from: Date) {
+    DateTimePickerAndroid.open({
+      ...limits,
+      mode,
+      value: from,
+      is24Hour: true,
+      onValueChange: (_event, picked) =>
+        withTime && mode === "date" ? askAndroid("time", picked) : onChange(picked),
+    });
+  }
+
+  const words = new Intl.DateTimeFormat(locale, {
+    timeZone,
+    day: "numeric",
+    month: "long",
+    ...(withTime ? { weekday: "short", hour: "2-digit", minute: "2-digit" } : { year: "numeric" }),
+  });
+
+  return (
+    <>
+      <PickerField
+        {...field}
+        icon={Calendar}
+        value={value && words.format(value)}
+        onPress={() => (Platform.OS === "android" ? askAndroid("date", start) : setDraft(start))}
+      />
+      {draft && (
+        <ConfirmDialog
+          open
+          title={field.label}
+          confirmLabel={done}
+          onClose={() => setDraft(undefined)}
+          onConfirm={() => {
+            onChange(draft);
+            setDraft(undefined);
+          }}
+        >
+          <DateTimePicker
+            {...limits}
+            mode={withTime ? "datetime" : "date"}
+            display="spinner"
+            locale={locale}
+            value={draft}
+            onValueChange={(_event, picked) => setDraft(picked)}
+          />
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
+
+export function DateTimeField(props: DateTimeFieldProps): ReactNode {
+  return <InstantField withTime {...props} />;
+}
+
+function noonOf(day: string | undefined) {
+  return day ? new Date(`${day}T12:00:00Z`) : undefined;
+}
+
+export function DayField({ value, onChange, min, max, ...field }: DayFieldProps): ReactNode {
+  return (
+    <InstantField
+      {...field}
+      timeZone="UTC"
+      value={noonOf(value)}
+      min={noonOf(min)}
+      max={noonOf(max)}
+      onChange={(instant) => onChange(instant.toISOString().slice(0, 10))}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import * as DialogPrimitive from "@rn-primitives/dialog";
+import { type ReactNode, useContext } from "react";
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { X } from "../icons/x";
+import { cn } from "../utils/class-names";
+import { useFocusReturn } from "../utils/focus-return";
+import { IconButton } from "./icon-button";
+import { KitLabels } from "./labels";
+import { Heading, InheritedTextClass, Text } from "./text";
+
+export interface DialogProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  description?: string;
+  /** On a phone they are drawn at the root, so they see the app's providers but no nearer context. */
+  children?: ReactNode;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+}
+
+const WIDE_WINDOW = 640;
+
+function Panel({ onClose, title, description, children, footer }: Omit<DialogProps, "open">) {
+  const labels = useContext(KitLabels);
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const focusReturn = useFocusReturn();
+  const wide = width >= WIDE_WINDOW;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      className={cn("flex-1 items-center", wide ? "justify-center" : "justify-end")}
+    >
+      <DialogPrimitive.Overlay asChild>
+        <Pressable accessible={false} tabIndex={-1} className="absolute inset-0 bg-black/50" />
+      </DialogPrimitive.Overlay>
+      <View className={cn("w-full shrink", wide && "max-w-md")} style={{ marginTop: insets.top }}>
+        <DialogPrimitive.Content asChild {...focusReturn}>
+          <View
+            className={cn("shrink bg-background", wide ? "rounded-2xl" : "rounded-t-2xl")}
+            style={{ maxHeight: height * 0.9, paddingBottom: wide ? 0 : insets.bottom }}
+          >
+            <View className="flex-row items-center gap-2 pt-2 pr-2 pl-4">
+              <DialogPrimitive.Title asChild>
+                <Heading className="flex-1 py-2">{title}</Heading>
+              </DialogPrimitive.Title>
+              <IconButton icon={X} label={labels.close} onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-4 pt-1 pb-4"
+            >
+              {description ? (
+                <DialogPrimitive.Description asChild>
+                  <Text className="text-muted-foreground">{description}</Text>
+                </DialogPrimitive.Description>
+              ) : null}
+              {children}
+            </ScrollView>
+            {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
+          </View>
+        </DialogPrimitive.Content>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Rises from the bottom on a phone, and sits in the middle of a wide window. */
+export function Dialog({ open, ...panel }: DialogProps): ReactNode {
+  if (!open) return null;
+  return (
+    <DialogPrimitive.Root open onOpenChange={panel.onClose} style={{ position: "absolute" }}>
+      <DialogPrimitive.Portal>
+        <View className="absolute inset-0 z-50 web:fixed">
+          <InheritedTextClass value={undefined}>
+            <Panel {...panel} />
+          </InheritedTextClass>
+        </View>
+      </DialogPrimitive.Portal>
+    </DialogPrimitive.Root>
+  );
+}

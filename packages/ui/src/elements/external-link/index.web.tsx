@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import { cn } from "../../utils/class-names";
+import { type ExternalLinkProps, LINK_TEXT } from "./shared";
+
+export function ExternalLink({ href, inline, children, className }: ExternalLinkProps): ReactNode {
+  return (
+    <a
+      href={href}
+      target="_blank"
+      rel="noreferrer"
+      className={cn(LINK_TEXT, !inline && "flex min-h-11 items-center", className)}
+    >
+      {children}
+    </a>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { cn } from "../utils/class-names";
+import { Text } from "./text";
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Sits at the end of the label's line, such as "12 / 500". */
+  counter?: string;
+  className?: string;
+}
+
+/** The look of a box that is typed into or pressed to choose. */
+export function fieldBox(error?: string): string {
+  return cn(
+    "min-h-12 rounded-lg border bg-card px-3",
+    error ? "border-destructive" : "border-input",
+  );
+}
+
+/** A label, any control, and its error or hint. */
+export function Field({
+  label,
+  hint,
+  error,
+  counter,
+  className,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  return (
+    <View className={cn("gap-1.5", className)}>
+      <View className="flex-row items-end justify-between gap-3">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {counter ? <Text variant="caption">{counter}</Text> : null}
+      </View>
+      {children}
+      {error ? <FieldError>{error}</FieldError> : null}
+      {hint && !error ? <Text variant="muted">{hint}</Text> : null}
+    </View>
+  );
+}
+
+export function FieldError({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="alert" aria-live="polite" className="text-destructive text-sm">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { ChevronRight } from "../icons/chevron-right";
+import { cn } from "../utils/class-names";
+import type { Icon } from "../utils/create-icon";
+import { InheritedTextClass, Text } from "./text";
+
+interface ListItemProps {
+  title: string;
+  subtitle?: string;
+  icon?: Icon;
+  /** A photo or an avatar, in place of an icon. */
+  leading?: ReactNode;
+  /** In place of the chevron that a pressable item has; `null` for nothing. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+  className?: string;
+}
+
+const ROW = "min-h-12 flex-row items-center gap-3 rounded-lg py-2";
+
+export function ListItem({
+  title,
+  subtitle,
+  icon: ItemIcon,
+  leading,
+  onPress,
+  trailing = onPress && <ChevronRight size={18} className="text-muted-foreground" />,
+  destructive,
+  disabled,
+  className,
+}: ListItemProps): ReactNode {
+  const content = (
+    <>
+      <InheritedTextClass value={destructive ? "text-destructive" : undefined}>
+        {ItemIcon ? <ItemIcon /> : leading}
+        <View className="flex-1">
+          <Text className="font-medium">{title}</Text>
+          {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
+        </View>
+      </InheritedTextClass>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View className={cn(ROW, className)}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      disabled={disabled}
+      className={cn(
+        ROW,
+        "active:opacity-60 web:hover:opacity-80",
+        disabled && "opacity-40",
+        className,
+      )}
+    >
+      {content}
+    </Pressable>
+  );
+}

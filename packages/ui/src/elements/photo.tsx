@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from "react";
+import { View, type ViewProps } from "react-native";
+import { ImageIcon } from "../icons/image";
+import { cn } from "../utils/class-names";
+import { Picture } from "./picture";
+
+interface PhotoProps extends Pick<ViewProps, "className" | "style"> {
+  url: string | null | undefined;
+  thumbhash?: string | null;
+  /** Empty where the words beside the photo already say what it shows. */
+  alt: string;
+  fit?: "cover" | "contain";
+  /** Shown when there is no photo, or it cannot be loaded. */
+  fallback?: ReactNode;
+  onLoad?: () => void;
+}
+
+/** Has no size of its own: give it one, such as `h-14 w-14` or `aspect-[4/3] w-full`. */
+export function Photo({
+  url,
+  fit = "cover",
+  fallback = <ImageIcon size={24} className="text-input" />,
+  className,
+  style,
+  ...picture
+}: PhotoProps): ReactNode {
+  const [failedUrl, setFailedUrl] = useState<string>();
+  return (
+    <View
+      className={cn("items-center justify-center overflow-hidden rounded-lg bg-muted", className)}
+      style={style}
+    >
+      {url && url !== failedUrl ? (
+        <Picture url={url} fit={fit} onError={() => setFailedUrl(url)} {...picture} />
+      ) : (
+        fallback
+      )}
+    </View>
+  );
+}

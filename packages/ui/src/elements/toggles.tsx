@@ -1,0 +1,71 @@
+import * as CheckboxPrimitive from "@rn-primitives/checkbox";
+import * as SwitchPrimitive from "@rn-primitives/switch";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Check } from "../icons/check";
+import { cn } from "../utils/class-names";
+import { pressOnSpace } from "../utils/space-key";
+import { Text } from "./text";
+
+interface ToggleProps {
+  label: string;
+  hint?: string;
+  checked: boolean;
+  onCheckedChange: (checked: boolean) => void;
+  disabled?: boolean;
+}
+
+function rowStyles(disabled?: boolean): string {
+  return cn(
+    "min-h-11 flex-row items-center gap-3 rounded-lg py-1 active:opacity-70",
+    disabled && "opacity-40",
+  );
+}
+
+function Words({ label, hint }: Pick<ToggleProps, "label" | "hint">) {
+  return (
+    <View className="flex-1">
+      <Text className="font-medium">{label}</Text>
+      {hint ? <Text variant="muted">{hint}</Text> : null}
+    </View>
+  );
+}
+
+export function Switch({ label, hint, ...props }: ToggleProps): ReactNode {
+  return (
+    <SwitchPrimitive.Root asChild aria-label={label} {...props}>
+      <Pressable className={rowStyles(props.disabled)}>
+        <Words label={label} hint={hint} />
+        <View
+          className={cn(
+            "h-7 w-12 justify-center rounded-full px-0.5",
+            props.checked ? "items-end bg-primary" : "items-start bg-input",
+          )}
+        >
+          <View className="h-6 w-6 rounded-full bg-white" />
+        </View>
+      </Pressable>
+    </SwitchPrimitive.Root>
+  );
+}
+
+export function Checkbox({ label, hint, ...props }: ToggleProps): ReactNode {
+  return (
+    <CheckboxPrimitive.Root asChild aria-label={label} {...props}>
+      <Pressable
+        className={rowStyles(props.disabled)}
+        {...pressOnSpace(() => props.onCheckedChange(!props.checked))}
+      >
+        <View
+          className={cn(
+            "h-6 w-6 items-center justify-center rounded-md border-2",
+            props.checked ? "border-primary bg-primary" : "border-input",
+          )}
+        >
+          {props.checked && <Check size={16} strokeWidth={3} className="text-primary-foreground" />}
+        </View>
+        <Words label={label} hint={hint} />
+      </Pressable>
+    </CheckboxPrimitive.Root>
+  );
+}

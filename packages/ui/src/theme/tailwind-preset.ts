@@ -1,0 +1,33 @@
+import type { Config } from "tailwindcss";
+import plugin from "tailwindcss/plugin";
+import { type Palette, palettes } from "./palettes";
+
+function channels(hex: string): string {
+  return [1, 3, 5].map((at) => Number.parseInt(hex.slice(at, at + 2), 16)).join(" ");
+}
+
+function variables(palette: Palette): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex)]),
+  );
+}
+
+export const themePreset = {
+  darkMode: "media",
+  theme: {
+    extend: {
+      colors: Object.fromEntries(
+        Object.keys(palettes.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+      ),
+      boxShadow: { md: "0px 2px 8px rgba(0, 0, 0, 0.18)" },
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ":root": variables(palettes.light),
+        "@media (prefers-color-scheme: dark)": { ":root": variables(palettes.dark) },
+      }),
+    ),
+  ],
+} satisfies Partial<Config>;

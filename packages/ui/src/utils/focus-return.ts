@@ -1,0 +1,4 @@
+/** Phones move the screen reader's focus by themselves. */
+export function useFocusReturn(): object {
+  return {};
+}

@@ -1,0 +1,14 @@
+import { useRef } from "react";
+
+/** Dialogs here have no Radix trigger, so focus goes back to whatever held it on opening. */
+export function useFocusReturn(): object {
+  const opener = useRef<Element | null>(null);
+  return {
+    onOpenAutoFocus() {
+      opener.current = document.activeElement;
+    },
+    onCloseAutoFocus() {
+      if (opener.current instanceof HTMLElement) opener.current.focus();
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import type { KeyboardEvent } from "react";
+
+/** react-native-web lets Space press a button, but not a radio or a checkbox. */
+export function pressOnSpace(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== " " || event.target !== event.currentTarget) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+}
