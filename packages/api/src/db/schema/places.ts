@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { primaryId } from "../columns";
+import { onPlane, wordList, wordsOf } from "../place-index";
 import { users } from "./users";
 
 export const places = pgTable(
@@ -13,6 +14,7 @@ export const places = pgTable(
     providerId: text().unique(),
     name: text().notNull(),
     nameKey: text().notNull(),
+    nameWords: wordList().generatedAlwaysAs(wordsOf(sql`name_key`)),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     address: text().notNull().default(""),
@@ -21,6 +23,8 @@ export const places = pgTable(
     ownerId: uuid().references(() => users.id),
   },
   (table) => [
+    index("places_words").using("gin", table.nameWords),
+    index("places_nearest").using("gist", onPlane(table)),
     index("places_owner").on(table.ownerId).where(sql`${table.ownerId} is not null`),
     index("places_proposer").on(table.proposedBy).where(sql`${table.proposedBy} is not null`),
   ],

@@ -1,0 +1,37 @@
+import { type SQL, sql } from "drizzle-orm";
+import { customType } from "drizzle-orm/pg-core";
+import type { Located } from "./geo";
+
+// These character ranges read the same in JavaScript and in PostgreSQL, whatever its locale.
+const SIGNS = String.raw`\u0021-\u002F\u003A-\u0040\u005B-\u0060\u007B-\u007E\u00A1-\u00BF\u2010-\u2027`;
+const SCRIPTS_WITHOUT_SPACES = String.raw`\u0E00-\u0E7F\u3040-\u9FFF`;
+const WORD_BY_ITSELF = `([${SIGNS}${SCRIPTS_WITHOUT_SPACES}])`;
+
+export const wordList = customType<{ data: string }>({ dataType: () => "tsvector" });
+
+/** The words of a name key, then again without apostrophes, so that "leons" finds "Leon's". */
+export function wordsOf(key: SQL): SQL {
+  return sql`array_to_tsvector(array_remove(string_to_array(regexp_replace(
+    ${key} || ' ' || replace(${key}, '''', ''), '${sql.raw(WORD_BY_ITSELF)}', ' \\1 ', 'g'
+  ), ' '), ''))`;
+}
+
+/** Matches `wordsOf` where each word of this key starts one. Signs count only in a key without words. */
+export function wordQuery(key: string): SQL {
+  const split = (text: string) =>
+    text.replace(new RegExp(WORD_BY_ITSELF, "g"), " $1 ").split(" ").filter(Boolean);
+  const words = split(key.replace(new RegExp(`[${SIGNS}]`, "g"), " "));
+  const terms = (words.length > 0 ? words : split(key)).map(
+    (word) => `'${word.replace(/['\\]/g, "$&$&")}':*`,
+  );
+  return sql`${terms.join(" & ")}::tsquery`;
+}
+
+/**
+ * The stereographic projection, for nearest-first index scans. Unlike plain degrees, it scales
+ * north and east alike around any point, and has no seam at the antimeridian.
+ */
+export function onPlane({ lat, lng }: Located): SQL {
+  const radius = sql`tan(radians(45 - ${lat} / 2))`;
+  return sql`point(${radius} * cosd(${lng}), ${radius} * sind(${lng}))`;
+}

@@ -1,0 +1,39 @@
+import type { Place } from "@dish/domain/places/place";
+import { and, eq, type SQL } from "drizzle-orm";
+import { claims } from "../../db/schema/business";
+import { places } from "../../db/schema/places";
+import { orNotFound } from "../../problem";
+import type { ViewerContext } from "../context";
+import { placeVisibleTo } from "../visibility";
+import { timeZoneAt } from "./time-zone";
+
+export async function readPlaces(
+  { db, viewer }: ViewerContext,
+  condition: SQL,
+  ...order: SQL[]
+): Promise<Place[]> {
+  const rows = await db
+    .select({ place: places, claimStatus: claims.status })
+    .from(places)
+    .leftJoin(claims, and(eq(claims.placeId, places.id), eq(claims.claimantId, viewer.id)))
+    .where(and(condition, placeVisibleTo(viewer.id)))
+    .orderBy(...order);
+  return rows.map(({ place, claimStatus }) => ({
+    id: place.id,
+    providerId: place.providerId,
+    source: place.source,
+    name: place.name,
+    lat: place.lat,
+    lng: place.lng,
+    address: place.address,
+    timeZone: timeZoneAt(place),
+    claimable: place.ownerId === null && place.proposedBy === null,
+    ownedByViewer: place.ownerId === viewer.id,
+    claimStatus: claimStatus ?? "none",
+  }));
+}
+
+export async function readPlace(context: ViewerContext, id: string): Promise<Place> {
+  const [place] = await readPlaces(context, eq(places.id, id));
+  return orNotFound(place, "place");
+}
