@@ -1,7 +1,16 @@
 import { type Plan, plans } from "@dish/domain/business/plans";
 import { type ModerationStatus, moderationStatuses } from "@dish/domain/moderation/kinds";
 import { sql } from "drizzle-orm";
-import { boolean, check, index, pgTable, text, unique, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant, isOneOf, primaryId, sequence } from "../columns";
 import { media } from "./media";
 import { places } from "./places";
