@@ -1,14 +1,14 @@
 import "../global.css";
 import "@dish/ui/src/theme/browser.css";
+import { GuardedStack } from "@dish/app/features/sign-in/guarded-stack";
 import { Provider } from "@dish/app/provider";
-import { Stack } from "expo-router";
 
 export { CrashScreen as ErrorBoundary } from "@dish/app/features/navigation/crash-screen";
 
 export default function RootLayout() {
   return (
     <Provider>
-      <Stack screenOptions={{ headerShown: false }} />
+      <GuardedStack screenOptions={{ headerShown: false }} />
     </Provider>
   );
 }

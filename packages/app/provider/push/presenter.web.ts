@@ -1,5 +1,5 @@
+import { toast } from "@dish/ui/src/elements/toast";
 import type { EventMessage } from "../../features/notifications/event-message";
-import { toast } from "../../utils/toast";
 import { showAsToast } from "./show-as-toast";
 
 export async function askToShowNotifications(): Promise<boolean> {

@@ -18,7 +18,7 @@ const words = {
 /** What to tell a person about a failure, in their language. */
 export function problemWords(error: unknown): string {
   if (!(error instanceof ApiError)) return words.internal();
-  if (error.problem) return words[error.problem.code](error.problem);
-  if (error.code === "offline") return words.offline();
-  return error.isTemporary ? words.unavailable() : words.internal();
+  const { code, status, problem } = error;
+  if (code === "offline") return words.offline();
+  return words[code](problem ?? { code, status, title: "", detail: "" });
 }

@@ -1,4 +1,4 @@
-import { toast } from "../toast";
+import { toast } from "@dish/ui/src/elements/toast";
 import { ApiError } from "./api-error";
 import { problemWords } from "./problem-words";
 

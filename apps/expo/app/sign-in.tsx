@@ -1,0 +1,1 @@
+export { SignInScreen as default } from "@dish/app/features/sign-in/screen";

@@ -1,0 +1,52 @@
+import { i18n } from "@lingui/core";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { AuthRequest, type DiscoveryDocument, exchangeCodeAsync } from "expo-auth-session";
+import { randomKey } from "../../utils/random-key";
+import { redirectUri } from "./redirect-uri";
+
+/** Who the provider says the person is, for our server to check. */
+export interface Proof {
+  idToken: string;
+  nonce: string;
+}
+
+export interface Authorization {
+  clientId: string;
+  discovery: DiscoveryDocument;
+  loginHint?: string;
+}
+
+/** The library's own hashing needs WebCrypto, which browsers keep from a LAN demo's plain HTTP. */
+function challengeFor(verifier: string): string {
+  const base64 = btoa(String.fromCharCode(...sha256(verifier)));
+  return base64.replace(/\+/g, "-").replace(/\//g, "_").replace(/=/g, "");
+}
+
+/** The code flow with PKCE and a nonce. Null if the person turns back. */
+export async function authorize({
+  clientId,
+  discovery,
+  loginHint,
+}: Authorization): Promise<Proof | null> {
+  const nonce = randomKey();
+  const verifier = randomKey() + randomKey();
+  const client = { clientId, redirectUri: redirectUri() };
+  const request = new AuthRequest({
+    ...client,
+    scopes: ["openid"],
+    extraParams: { nonce, ui_locales: i18n.locale, ...(loginHint && { login_hint: loginHint }) },
+  });
+  request.codeVerifier = verifier;
+  request.codeChallenge = challengeFor(verifier);
+
+  const result = await request.promptAsync(discovery);
+  if (result.type === "error" && result.params.error !== "access_denied") throw result.error;
+  if (result.type !== "success") return null;
+
+  const { idToken } = await exchangeCodeAsync(
+    { ...client, code: result.params.code ?? "", extraParams: { code_verifier: verifier } },
+    discovery,
+  );
+  if (!idToken) throw new Error("The provider sent no ID token");
+  return { idToken, nonce };
+}

@@ -1,0 +1,64 @@
+import { router, Stack, usePathname } from "expo-router";
+import { maybeCompleteAuthSession } from "expo-web-browser";
+import { useAtomValue } from "jotai";
+import { type ComponentProps, type ReactNode, useEffect } from "react";
+import { View } from "react-native";
+import { useSession } from "../../provider/session/hooks";
+import { onSessionEnd } from "../../provider/session/session";
+import { updateRequiredAtom } from "../../provider/session/state";
+import { SignInFlow } from "./flow";
+import { Suspended } from "./suspended";
+import { UpdateRequired } from "./update-required";
+
+const OPEN_WHEN_SUSPENDED = /^\/?settings/;
+
+/** What stands in the way of a route, if anything. */
+function useObstacle(route: string): ReactNode | undefined {
+  const session = useSession();
+  const updateRequired = useAtomValue(updateRequiredAtom);
+  if (updateRequired) return <UpdateRequired />;
+  if (session === undefined) return null;
+  if (session === null) return <SignInFlow />;
+  const reason = session.account.suspensionReason;
+  return reason === null || OPEN_WHEN_SUSPENDED.test(route) ? undefined : (
+    <Suspended reason={reason} />
+  );
+}
+
+function Admitted({ route, children }: { route: string; children: ReactNode }) {
+  return useObstacle(route) === undefined ? children : null;
+}
+
+function Cover() {
+  const obstacle = useObstacle(usePathname());
+  if (obstacle === undefined) return null;
+  return <View className="absolute inset-0 bg-background">{obstacle}</View>;
+}
+
+/**
+ * The root stack. Sign-in covers the route instead of replacing it, so a link survives signing in,
+ * and Android's own navigation to the redirect does not unmount the flow that waits for it.
+ */
+export function GuardedStack(props: ComponentProps<typeof Stack>): ReactNode {
+  useEffect(() => void maybeCompleteAuthSession(), []);
+
+  useEffect(
+    () =>
+      onSessionEnd((reason) => {
+        if (reason !== "signed_out") return;
+        if (router.canDismiss()) router.dismissAll();
+        router.replace("/");
+      }),
+    [],
+  );
+
+  return (
+    <View className="flex-1">
+      <Stack
+        {...props}
+        screenLayout={({ route, children }) => <Admitted route={route.name}>{children}</Admitted>}
+      />
+      <Cover />
+    </View>
+  );
+}

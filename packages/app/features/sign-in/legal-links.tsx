@@ -1,0 +1,26 @@
+import { ExternalLink } from "@dish/ui/src/elements/external-link";
+import { Text } from "@dish/ui/src/elements/text";
+import { Trans } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { serverUrl } from "../../utils/api/server";
+import { useServerInfo } from "../../utils/api/use-server-info";
+
+export function LegalLinks(): ReactNode {
+  // The pages are the server's, so they are offered once it answers.
+  if (!useServerInfo().data) return null;
+  return (
+    <Text variant="muted" className="text-center">
+      <Trans>
+        For adults only. By continuing you accept the{" "}
+        <ExternalLink inline href={`${serverUrl()}/terms`} className="text-sm">
+          terms of use
+        </ExternalLink>{" "}
+        and have read the{" "}
+        <ExternalLink inline href={`${serverUrl()}/privacy`} className="text-sm">
+          privacy policy
+        </ExternalLink>
+        .
+      </Trans>
+    </Text>
+  );
+}

@@ -1,0 +1,3 @@
+export function redirectUri(): string {
+  return "dishrating://sign-in";
+}

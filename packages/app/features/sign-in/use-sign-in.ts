@@ -1,0 +1,50 @@
+import { openSession } from "@dish/domain/auth/endpoints";
+import { useState } from "react";
+import { startSession } from "../../provider/session/session";
+import { ApiError } from "../../utils/api/api-error";
+import { useApiMutation } from "../../utils/api/use-api-mutation";
+import { type Authorization, authorize, type Proof } from "./authorize";
+
+interface SignIn {
+  start: (authorization: Authorization) => void;
+  /** The sign-in that is under way. */
+  running: Authorization | undefined;
+  failure: { error: ApiError; retry: () => void } | undefined;
+}
+
+export function useSignIn(onNoAccount: (proof: Proof) => void): SignIn {
+  const [running, setRunning] = useState<Authorization>();
+  const [failure, setFailure] = useState<SignIn["failure"]>();
+
+  const exchange = useApiMutation(openSession, {
+    handles: ["no_account", "offline", "unavailable", "provider_unavailable"],
+    onSuccess: ({ token, user }) => startSession({ token, account: user }),
+    onError: (error, { body: { idToken, nonce = "" } }) => {
+      setRunning(undefined);
+      if (error.code === "no_account") onNoAccount({ idToken, nonce });
+      else if (error.isTemporary) setFailure({ error, retry: () => send({ idToken, nonce }) });
+    },
+  });
+
+  function send(proof: Proof) {
+    setFailure(undefined);
+    exchange.mutate({ body: proof });
+  }
+
+  function start(authorization: Authorization) {
+    setFailure(undefined);
+    setRunning(authorization);
+    authorize(authorization).then(
+      (proof) => (proof ? send(proof) : setRunning(undefined)),
+      () => {
+        setRunning(undefined);
+        setFailure({
+          error: new ApiError("provider_unavailable", 0),
+          retry: () => start(authorization),
+        });
+      },
+    );
+  }
+
+  return { start, running, failure };
+}

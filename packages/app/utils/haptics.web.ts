@@ -1,0 +1,3 @@
+const nothing = (): void => undefined;
+
+export const haptics = { selection: nothing, success: nothing, warning: nothing };
