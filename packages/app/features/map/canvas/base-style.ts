@@ -42,7 +42,9 @@ const PARIS_MIN_ZOOM = 8;
 // With no `glyphs` address in the style, maplibre draws text with the device's own fonts.
 const FONTS = ["system-ui", "sans-serif"];
 
-function layerOf(source: "world" | "paris", kind: BaseMapKind, part = "shape") {
+type LayerBase = Omit<SymbolLayerSpecification, "type" | "layout" | "paint">;
+
+function layerOf(source: "world" | "paris", kind: BaseMapKind, part = "shape"): LayerBase {
   const filter: ExpressionSpecification = [
     "all",
     ["==", ["get", "kind"], kind],
@@ -71,7 +73,7 @@ function line(kind: BaseMapKind, colour: string, width: number, part?: string): 
 }
 
 function names(
-  layer: ReturnType<typeof layerOf> & { minzoom?: number },
+  layer: LayerBase,
   [colour, halo]: [string, string],
   layout: SymbolLayerSpecification["layout"],
 ): LayerSpecification {

@@ -1,0 +1,79 @@
+import type { Dish } from "@dish/domain/dishes/dish";
+import type { Position } from "@dish/domain/geo/position";
+import { Text } from "@dish/ui/src/elements/text";
+import { Award } from "@dish/ui/src/icons/award";
+import { cn } from "@dish/ui/src/utils/class-names";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { MeanRating } from "../../components/rating";
+import { usePosition } from "../location/use-position";
+import { DishPhoto } from "./dish-photo";
+import { distanceWords, reviewCountWords } from "./words";
+
+interface DishRowProps {
+  dish: Dish;
+  /** Where the distance is measured from. The device's position, unless told. */
+  from?: Position;
+  /** In place of the place and its distance. */
+  subtitle?: string;
+  /** In place of the number of reviews. */
+  note?: string;
+  /** In place of opening the dish. */
+  onPress?: () => void;
+  className?: string;
+}
+
+export function DishRow({
+  dish,
+  from,
+  subtitle,
+  note,
+  onPress,
+  className,
+}: DishRowProps): ReactNode {
+  const { t } = useLingui();
+  const { position } = usePosition();
+  const distance = subtitle === undefined && distanceWords(from ?? position, dish);
+  return (
+    <Pressable
+      role={onPress ? "button" : "link"}
+      onPress={onPress ?? (() => router.push(`/dish/${dish.id}`))}
+      className={cn(
+        "flex-row items-center gap-3 rounded-lg web:hover:opacity-80 active:opacity-60",
+        className,
+      )}
+    >
+      <DishPhoto of={dish} className="h-14 w-14" />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 flex-row items-center gap-1">
+            <Text variant="strong" numberOfLines={2} className="shrink leading-5">
+              {dish.name}
+            </Text>
+            {dish.highlighted && (
+              <View role="img" aria-label={t`Highlighted`}>
+                <Award size={16} className="text-teal" />
+              </View>
+            )}
+          </View>
+          {dish.reviewCount > 0 && <MeanRating mean={dish.avgRating} />}
+        </View>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 flex-row">
+            <Text variant="muted" numberOfLines={1} className="shrink">
+              {subtitle ?? dish.placeName}
+            </Text>
+            {distance ? (
+              <Text variant="muted" className="shrink-0">{`\u00A0·\u00A0${distance}`}</Text>
+            ) : null}
+          </View>
+          <Text variant="muted">
+            {note ?? (dish.retired ? t`No longer served` : reviewCountWords(dish.reviewCount))}
+          </Text>
+        </View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Position } from "@dish/domain/geo/position";
+import { Button } from "@dish/ui/src/elements/button";
+import { IconButton } from "@dish/ui/src/elements/icon-button";
+import { Text } from "@dish/ui/src/elements/text";
+import { LocateFixed } from "@dish/ui/src/icons/locate-fixed";
+import { MapPin } from "@dish/ui/src/icons/map-pin";
+import { cn } from "@dish/ui/src/utils/class-names";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useMemo, useState } from "react";
+import { View } from "react-native";
+import { STREET_ZOOM } from "../map/canvas/camera";
+import { MapCanvas, useHasMap } from "../map/canvas/map-canvas";
+import { useSize } from "../map/canvas/use-size";
+import { useLocate } from "./use-locate";
+
+interface PositionPickerProps {
+  value: Position;
+  onChange: (position: Position) => void;
+  initialZoom?: number;
+  className?: string;
+}
+
+/** A map that is moved under a fixed pin. With no map to draw, it offers the device's position. */
+export function PositionPicker({
+  value: { lat, lng },
+  onChange,
+  initialZoom = STREET_ZOOM,
+  className,
+}: PositionPickerProps): ReactNode {
+  const { t } = useLingui();
+  const [size, onLayout] = useSize();
+  const [zoom, setZoom] = useState(initialZoom);
+  const camera = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
+  const { locate, isLocating } = useLocate(onChange);
+
+  if (!useHasMap()) {
+    return (
+      <View className="gap-2">
+        <Text variant="muted">{`${lat.toFixed(5)}, ${lng.toFixed(5)}`}</Text>
+        <Button variant="outline" icon={LocateFixed} loading={isLocating} onPress={locate}>
+          {t`Use my location`}
+        </Button>
+      </View>
+    );
+  }
+
+  return (
+    <View className={cn("h-56 overflow-hidden rounded-xl bg-muted", className)} onLayout={onLayout}>
+      {size && (
+        <MapCanvas
+          camera={camera}
+          size={size}
+          label={t`Move the map under the pin`}
+          onMoved={({ zoom: movedZoom, ...position }) => {
+            setZoom(movedZoom);
+            onChange(position);
+          }}
+        />
+      )}
+      <View className="pointer-events-none absolute inset-0 items-center justify-center pb-9">
+        <MapPin size={40} filled className="text-primary" />
+        <View className="absolute mb-11 h-3 w-3 rounded-full bg-card" />
+      </View>
+      <IconButton
+        variant="floating"
+        icon={LocateFixed}
+        label={t`Use my location`}
+        className="absolute right-2 bottom-2"
+        disabled={isLocating}
+        onPress={locate}
+      />
+    </View>
+  );
+}

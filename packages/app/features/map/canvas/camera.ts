@@ -1,0 +1,59 @@
+import { MAX_ZOOM } from "@dish/domain/dishes/pin-layout";
+import { type Box, clampBox, widthInDegrees, wrapLongitude } from "@dish/domain/geo/box";
+import { project, unproject } from "@dish/domain/geo/mercator";
+import type { Position } from "@dish/domain/geo/position";
+
+/** At zoom z the world is 256 × 2^z points wide. */
+export interface Camera extends Position {
+  zoom: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export const MIN_ZOOM = 2;
+export const CITY_ZOOM = 13;
+export const DISTRICT_ZOOM = 14.5;
+export const STREET_ZOOM = 17;
+
+const TILE_POINTS = 256;
+
+export function worldWidth(zoom: number): number {
+  return TILE_POINTS * 2 ** zoom;
+}
+
+/** The zoom at which a share of the world's width or height takes this many points. */
+export function zoomToSpan(share: number, points: number): number {
+  return Math.log2(points / TILE_POINTS / share);
+}
+
+/** Within a couple of points: a map never comes to rest exactly where it was sent. */
+export function isSameCamera(one: Camera, other: Camera): boolean {
+  const [from, to] = [project(one), project(other)];
+  const apart = Math.hypot(from.x - to.x, from.y - to.y) * worldWidth(one.zoom);
+  return apart < 2 && Math.abs(one.zoom - other.zoom) < 0.01;
+}
+
+/** What a map of this size shows, less the points that controls cover at its top. */
+export function boxInView(camera: Camera, size: Size, coveredTop = 0): Box {
+  const world = worldWidth(camera.zoom);
+  const { x, y } = project(camera);
+  const corner = (right: number, down: number) => {
+    const { lat, lng } = unproject({ x: x + right / world, y: y + down / world });
+    return [Number(lat.toFixed(6)), Number(lng.toFixed(6))] as const;
+  };
+  const [north, west] = corner(-size.width / 2, Math.min(0, coveredTop - size.height / 2));
+  const [south, east] = corner(size.width / 2, size.height / 2);
+  return clampBox({ west, south, east, north });
+}
+
+export function cameraAround(box: Box, size: Size): Camera {
+  const top = project({ lat: box.north, lng: box.west });
+  const bottom = project({ lat: box.south, lng: box.west });
+  const width = widthInDegrees(box) / 360;
+  const { lat, lng } = unproject({ x: top.x + width / 2, y: (top.y + bottom.y) / 2 });
+  const zoom = Math.min(zoomToSpan(width, size.width), zoomToSpan(bottom.y - top.y, size.height));
+  return { lat, lng: wrapLongitude(lng), zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom)) };
+}

@@ -1,0 +1,41 @@
+import { useAtomValue } from "jotai";
+import { useColorScheme } from "nativewind";
+import { type ReactElement, useEffect, useRef } from "react";
+import { useServerInfo } from "../../../utils/api/use-server-info";
+import type { MapCanvasProps } from "./contract";
+import { MapCredit } from "./map-credit";
+import { LoadedMapContext, mapFailedAtom, useMaplibre } from "./use-maplibre";
+
+export function useHasMap(): boolean {
+  return !useAtomValue(mapFailedAtom);
+}
+
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const container = useRef<HTMLDivElement>(null);
+  const loaded = useMaplibre(container, props);
+  const { colorScheme = "light" } = useColorScheme();
+  const operatorStyle = useServerInfo().data?.mapStyleUrl;
+  const showsWorld = loaded !== null && props.camera.zoom < loaded.library.WORLD_MAX_ZOOM + 2;
+
+  useEffect(() => {
+    if (!loaded || !operatorStyle) return;
+    loaded.map.setStyle(operatorStyle);
+    loaded.map.addControl(new loaded.library.AttributionControl(), "bottom-left");
+  }, [loaded, operatorStyle]);
+
+  useEffect(() => {
+    if (!operatorStyle) loaded?.map.setStyle(loaded.library.baseStyle(colorScheme, showsWorld));
+  }, [loaded, operatorStyle, colorScheme, showsWorld]);
+
+  return (
+    <LoadedMapContext value={loaded}>
+      <div
+        ref={container}
+        className="isolate [&_.maplibregl-ctrl-bottom-left]:mb-5"
+        style={{ position: "absolute", inset: 0 }}
+      />
+      {props.children}
+      {!operatorStyle && <MapCredit />}
+    </LoadedMapContext>
+  );
+}

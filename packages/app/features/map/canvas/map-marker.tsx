@@ -1,0 +1,44 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
+import { Marker } from "react-native-maps";
+import type { MapMarkerProps } from "./contract";
+
+/** A picture is painted a few frames after it reports having loaded. */
+const LAST_PAINT_MS = 400;
+
+export function MapMarker({
+  position,
+  size,
+  offset = { x: 0, y: 0 },
+  layer,
+  label,
+  isDrawn = true,
+  onPress,
+  children,
+}: MapMarkerProps): ReactElement {
+  const [isFrozen, setFrozen] = useState(false);
+
+  useEffect(() => {
+    if (!isDrawn) return;
+    const timer = setTimeout(() => setFrozen(true), LAST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [isDrawn]);
+
+  return (
+    <Marker
+      coordinate={{ latitude: position.lat, longitude: position.lng }}
+      anchor={{ x: 0.5 - offset.x / size.width, y: 0.5 - offset.y / size.height }}
+      centerOffset={offset}
+      zIndex={layer}
+      tracksViewChanges={!isFrozen}
+      accessible
+      accessibilityRole={onPress ? "button" : "image"}
+      accessibilityLabel={label}
+      onPress={onPress}
+    >
+      <View collapsable={false} style={size}>
+        {children}
+      </View>
+    </Marker>
+  );
+}

@@ -1,0 +1,45 @@
+import { type ReactElement, use, useEffect, useState } from "react";
+import { createPortal } from "react-dom";
+import type { MapMarkerProps } from "./contract";
+import { LoadedMapContext } from "./use-maplibre";
+
+export function MapMarker({
+  position: { lat, lng },
+  size,
+  offset: { x, y } = { x: 0, y: 0 },
+  layer,
+  label,
+  onPress,
+  children,
+}: MapMarkerProps): ReactElement {
+  const loaded = use(LoadedMapContext);
+  const [element] = useState(() => document.createElement("div"));
+
+  useEffect(() => {
+    if (!loaded) return;
+    element.style.zIndex = String(layer);
+    const marker = new loaded.library.Marker({ element, offset: [x, y] });
+    marker.setLngLat({ lat, lng }).addTo(loaded.map);
+    return () => void marker.remove();
+  }, [loaded, element, lat, lng, x, y, layer]);
+
+  const style = { ...size, display: "flex", flexDirection: "column" } as const;
+  return createPortal(
+    onPress ? (
+      <button
+        type="button"
+        aria-label={label}
+        onClick={onPress}
+        className="transition-transform hover:scale-105 active:scale-95"
+        style={style}
+      >
+        {children}
+      </button>
+    ) : (
+      <div role="img" aria-label={label} style={style}>
+        {children}
+      </div>
+    ),
+    element,
+  );
+}

@@ -1,0 +1,45 @@
+import type { Review } from "@dish/domain/reviews/review";
+import { Text } from "@dish/ui/src/elements/text";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+import { useAccount } from "../../provider/session/hooks";
+import { PersonAvatar } from "../person/avatar";
+
+export function AuthorLink({ review: { author } }: { review: Review }): ReactNode {
+  const { t } = useLingui();
+  const account = useAccount();
+  if (!author) {
+    return <Text className="py-2.5 font-semibold text-muted-foreground">{t`Former member`}</Text>;
+  }
+  return (
+    <Pressable
+      role="link"
+      aria-label={author.displayName}
+      className="min-h-11 shrink flex-row items-center gap-2 active:opacity-60"
+      onPress={() =>
+        router.navigate(author.id === account.id ? "/profile" : `/person/${author.id}`)
+      }
+    >
+      <PersonAvatar person={author} size="sm" />
+      <Text variant="strong" numberOfLines={1} className="shrink">
+        {author.displayName}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function DishLink({ review }: { review: Review }): ReactNode {
+  return (
+    <Pressable
+      role="link"
+      disabled={!review.dishId}
+      className="min-h-11 shrink justify-center py-1.5 active:opacity-60"
+      onPress={() => router.push(`/dish/${review.dishId}`)}
+    >
+      <Text variant="strong">{review.dishName}</Text>
+      <Text variant="muted">{review.placeName}</Text>
+    </Pressable>
+  );
+}
