@@ -24,7 +24,7 @@ export function areFriends(one: UserRef, other: UserRef): SQL {
 }
 
 export function personVisibleTo(viewerId: UserRef): SQL {
-  return sql`(${users.closedAt} is null and ${noBlockBetween(viewerId, users.id)})`;
+  return sql`(${users.closedAt} is null and ${users.suspensionReason} is null and ${noBlockBetween(viewerId, users.id)})`;
 }
 
 export function seesClearPhoto(viewer: Viewer, personId: UserRef): SQL<boolean> {

@@ -1,16 +1,8 @@
 import { z } from "zod";
 import { breaks } from "../http/field-rules";
 import { daySchema } from "../http/fields";
+import { holdsContactDetails } from "../text/contact-details";
 import { lineOfText } from "../text/user-text";
-
-const LINK =
-  /:\/\/|www\.|[\p{L}\d]\.(com|net|org|fr|io|me|co|app|gg|ly|tv|be|eu|uk|de|xyz|info)\b/iu;
-const PHONE_NUMBER = /(\p{Nd}[\s.()/-]*){6}/u;
-
-function holdsContactDetails(name: string): boolean {
-  const plain = name.normalize("NFKC").replace(/\p{Cf}/gu, "");
-  return plain.includes("@") || LINK.test(plain) || PHONE_NUMBER.test(plain);
-}
 
 export const displayNameSchema = lineOfText(2, 30).refine(
   (name) => !holdsContactDetails(name),

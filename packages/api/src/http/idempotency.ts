@@ -1,0 +1,49 @@
+import { addMs, DAY_MS } from "@dish/domain/time/durations";
+import { and, eq } from "drizzle-orm";
+import { onlyRow } from "../db/rows";
+import { idempotentRequests } from "../db/schema/requests";
+import { Problem } from "../problem";
+import type { Context } from "../services/context";
+import { hashOf } from "../services/secrets";
+import type { CheckedRequest } from "./read-request";
+
+const KEPT_MS = 30 * DAY_MS;
+
+export interface Attempt {
+  userId: string;
+  path: string;
+  key: string;
+  request: CheckedRequest;
+}
+
+/** Call inside the write's transaction: a repeat that arrives meanwhile waits on the key's row. */
+export async function oncePerKey<Answer>(
+  { db, now }: Context,
+  { userId, path, key: clientKey, request }: Attempt,
+  write: () => Promise<Answer>,
+): Promise<Answer> {
+  const key = hashOf(clientKey);
+  const bodyHash = hashOf(request.file ?? JSON.stringify(request.body ?? null));
+  const thisAttempt = and(
+    eq(idempotentRequests.userId, userId),
+    eq(idempotentRequests.path, path),
+    eq(idempotentRequests.key, key),
+  );
+  const claimed = await db
+    .insert(idempotentRequests)
+    .values({ userId, path, key, bodyHash, expiresAt: addMs(now, KEPT_MS) })
+    .onConflictDoNothing()
+    .returning({ key: idempotentRequests.key });
+
+  if (claimed.length === 0) {
+    const earlier = onlyRow(await db.select().from(idempotentRequests).where(thisAttempt));
+    if (earlier.bodyHash === bodyHash) return earlier.answer as Answer;
+    throw new Problem("idempotency_mismatch", "This Idempotency-Key was used with another body.");
+  }
+  const answer = await write();
+  await db
+    .update(idempotentRequests)
+    .set({ answer: answer ?? null })
+    .where(thisAttempt);
+  return answer;
+}

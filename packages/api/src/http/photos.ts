@@ -1,0 +1,22 @@
+import type { Handler } from "hono";
+import type { Platform } from "../platform/platform";
+import { contextOf } from "../services/context";
+import { readPhoto } from "../services/media/read";
+
+export function servePhotos(platform: Platform): Handler {
+  return async (http) => {
+    const { key = "", file = "" } = http.req.param();
+    const { bytes, maxAgeSeconds } = await readPhoto(contextOf(platform), {
+      key,
+      variant: file.replace(".webp", ""),
+      expires: http.req.query("expires"),
+      signature: http.req.query("signature"),
+    });
+    return http.body(bytes, 200, {
+      "Content-Type": "image/webp",
+      // Private, so that no shared cache goes on serving a photo that was taken down.
+      "Cache-Control": `private, max-age=${maxAgeSeconds}`,
+      "X-Content-Type-Options": "nosniff",
+    });
+  };
+}

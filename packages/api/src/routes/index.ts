@@ -1,0 +1,34 @@
+import type { Route } from "../http/route";
+import { accountRoutes } from "./account";
+import { achievementRoutes } from "./achievements";
+import { authRoutes } from "./auth";
+import { baseMapRoutes } from "./base-map";
+import { businessRoutes } from "./business";
+import { coinRoutes } from "./coins";
+import { dishRoutes } from "./dishes";
+import { mediaRoutes } from "./media";
+import { meetRoutes } from "./meets";
+import { moderationRoutes } from "./moderation";
+import { notificationRoutes } from "./notifications";
+import { peopleRoutes } from "./people";
+import { placeRoutes } from "./places";
+import { reviewRoutes } from "./reviews";
+import { serverRoutes } from "./server";
+
+export const routes: Route[] = [
+  ...serverRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...notificationRoutes,
+  ...mediaRoutes,
+  ...baseMapRoutes,
+  ...placeRoutes,
+  ...dishRoutes,
+  ...reviewRoutes,
+  ...meetRoutes,
+  ...peopleRoutes,
+  ...coinRoutes,
+  ...achievementRoutes,
+  ...businessRoutes,
+  ...moderationRoutes,
+];

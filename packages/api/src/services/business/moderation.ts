@@ -1,0 +1,3 @@
+import type { ContentHandler } from "../moderation/handlers";
+
+export const businessContent: { reply?: ContentHandler; claim?: ContentHandler } = {};

@@ -1,0 +1,3 @@
+import type { ReportHandler } from "../moderation/handlers";
+
+export const dishReports: { dish?: ReportHandler<"dish"> } = {};

@@ -1,0 +1,113 @@
+import { photoSizes } from "@dish/domain/media/photos";
+import pLimit from "p-limit";
+import sharp, { type Sharp } from "sharp";
+import { rgbaToThumbHash } from "thumbhash";
+import { Problem } from "../../problem";
+import type { PhotoVariant } from "./addresses";
+import { FINGERPRINT_SIDE } from "./fingerprint";
+import { heicToJpeg } from "./heic";
+
+const MAX_MEGAPIXELS = 50;
+const MAX_HEIC_MEGAPIXELS = 25;
+const BLUR_SOURCE_SIDE = 4;
+const BLUR_SIDE = 96;
+const THUMBHASH_SOURCE_SIDE = 32;
+
+/** sharp would also read SVG, PDF and more. `heif` covers HEIC and AVIF. */
+const ACCEPTED_FORMATS = ["jpeg", "png", "webp", "heif"];
+
+const twoAtATime = pLimit(2);
+// Each upload is read once, so libvips' cache would only hold memory.
+sharp.cache(false);
+
+export interface ProcessedPicture {
+  files: Record<PhotoVariant, Buffer>;
+  thumbhash: string;
+  fingerprint: string;
+}
+
+const damaged = () => new Problem("photo_damaged", "The picture is empty, damaged or cut off.");
+const notAPicture = () =>
+  new Problem("not_a_picture", "Send a JPEG, PNG, WebP, HEIC or AVIF picture.");
+
+/** Reads only the header, so that a refusal is quick. */
+async function inspect(bytes: Uint8Array): Promise<{ heic: boolean; profile?: Buffer }> {
+  if (bytes.length === 0) throw damaged();
+  const { format, compression, width, height, icc } = await sharp(bytes, {
+    limitInputPixels: false,
+  })
+    .metadata()
+    .catch((error: Error) => {
+      throw error.message.includes("unsupported image format") ? notAPicture() : damaged();
+    });
+  if (!ACCEPTED_FORMATS.includes(format)) throw notAPicture();
+  const heic = compression === "hevc";
+  const limit = heic ? MAX_HEIC_MEGAPIXELS : MAX_MEGAPIXELS;
+  if (width * height > limit * 1_000_000) {
+    throw new Problem("too_large", `This kind of picture can be at most ${limit} megapixels.`);
+  }
+  return { heic, profile: icc };
+}
+
+function within(picture: Sharp, side: number): Sharp {
+  return picture.resize(side, side, { fit: "inside", withoutEnlargement: true });
+}
+
+/** Going through raw pixels leaves all metadata behind, and decodes once for several outputs. */
+async function toPixels(picture: Sharp): Promise<() => Sharp> {
+  const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
+  return () =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+function toWebp(picture: Sharp): Promise<Buffer> {
+  return picture.webp({ quality: 78, effort: 2 }).toBuffer();
+}
+
+async function thumbhashOf(picture: Sharp): Promise<string> {
+  const { data, info } = await within(picture, THUMBHASH_SOURCE_SIDE)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString("base64");
+}
+
+async function blurOf(picture: Sharp): Promise<Buffer> {
+  const fewPixels = await toPixels(picture.resize(BLUR_SOURCE_SIDE, BLUR_SOURCE_SIDE));
+  return toWebp(
+    fewPixels()
+      .resize(BLUR_SIDE, BLUR_SIDE)
+      .blur(BLUR_SIDE / 12),
+  );
+}
+
+async function render(bytes: Uint8Array): Promise<ProcessedPicture> {
+  const upright = sharp(bytes, { autoOrient: true, failOn: "error" });
+  const largest = await toPixels(
+    within(upright, photoSizes.large).flatten({ background: "white" }).toColourspace("srgb"),
+  );
+  const smallest = await toPixels(within(largest(), photoSizes.small));
+  const [large, medium, small, blur, thumbhash, fingerprint] = await Promise.all([
+    toWebp(largest()),
+    toWebp(within(largest(), photoSizes.medium)),
+    toWebp(smallest()),
+    blurOf(smallest()),
+    thumbhashOf(smallest()),
+    smallest().resize(FINGERPRINT_SIDE, FINGERPRINT_SIDE, { fit: "fill" }).raw().toBuffer(),
+  ]);
+  return {
+    files: { large, medium, small, blur },
+    thumbhash,
+    fingerprint: fingerprint.toString("base64"),
+  };
+}
+
+/** Judges by content, never by name or declared type. */
+export async function processPicture(bytes: Uint8Array): Promise<ProcessedPicture> {
+  const { heic, profile } = await inspect(bytes);
+  return twoAtATime(async () => render(heic ? await heicToJpeg(bytes, profile) : bytes)).catch(
+    () => {
+      throw damaged();
+    },
+  );
+}

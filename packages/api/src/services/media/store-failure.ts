@@ -1,0 +1,8 @@
+import { Problem } from "../../problem";
+
+export function storeFailed(cause: unknown): never {
+  throw new Problem("storage_unavailable", "The photo store is down or full. Try again later.", {
+    cause,
+    retryAfterSeconds: 30,
+  });
+}

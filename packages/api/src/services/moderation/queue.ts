@@ -1,0 +1,46 @@
+import type { List } from "@dish/domain/http/fields";
+import type { QueueEntry } from "@dish/domain/moderation/endpoints";
+import type { ContentKind } from "@dish/domain/moderation/kinds";
+import { and, eq, ne, or } from "drizzle-orm";
+import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { queueEntries } from "../../db/schema/moderation";
+import { users } from "../../db/schema/users";
+import type { ViewerContext } from "../context";
+import { loadCards } from "./cards";
+import { contentHandlers } from "./registry";
+
+export async function queuePage(
+  context: ViewerContext,
+  { kind, cursor }: { kind?: ContentKind; cursor?: string },
+): Promise<List<QueueEntry>> {
+  const rows = await context.db
+    .select({
+      id: queueEntries.id,
+      kind: queueEntries.kind,
+      targetId: queueEntries.targetId,
+      flags: queueEntries.flags,
+      createdAt: queueEntries.createdAt,
+      author: { id: users.id, displayName: users.displayName },
+    })
+    .from(queueEntries)
+    .innerJoin(users, eq(users.id, queueEntries.authorId))
+    .where(
+      and(
+        eq(queueEntries.state, "waiting"),
+        kind && eq(queueEntries.kind, kind),
+        or(ne(queueEntries.kind, "claim"), ne(queueEntries.authorId, context.viewer.id)),
+      ),
+    )
+    .orderBy(queueEntries.dueAt, queueEntries.seq)
+    .limit(PAGE_LIMIT)
+    .offset(Number(cursor ?? 0));
+  const { items, nextCursor } = offsetPageOf(rows, cursor);
+  const cardOf = await loadCards(items, (kind, ids) => contentHandlers[kind].cards(context, ids));
+  return {
+    items: items.flatMap((entry) => {
+      const card = cardOf(entry.kind, entry.targetId);
+      return card ? { ...card, ...entry, createdAt: entry.createdAt.toISOString() } : [];
+    }),
+    nextCursor,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Person } from "@dish/domain/people/person";
+import { eq, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { media } from "../../db/schema/media";
+import { users } from "../../db/schema/users";
+import type { Context, Viewer } from "../context";
+import { blurredPhotoUrl, signedPhotoUrl } from "../media/addresses";
+import { seesClearPhoto } from "../visibility";
+
+export const avatars = alias(media, "avatars");
+export const avatarOfUser: SQL = eq(avatars.id, users.photoId);
+
+/** Select these from `users` with `.leftJoin(avatars, avatarOfUser)`. */
+export function personColumns(viewer: Viewer) {
+  return {
+    id: users.id,
+    displayName: users.displayName,
+    photoKey: avatars.key,
+    blurKey: avatars.blurKey,
+    clear: seesClearPhoto(viewer, users.id),
+  };
+}
+
+export interface PersonRow {
+  id: string;
+  displayName: string;
+  photoKey: string | null;
+  blurKey: string | null;
+  clear: boolean;
+}
+
+export function presentPerson(context: Context, row: PersonRow): Person {
+  const { id, displayName, photoKey, blurKey, clear } = row;
+  const photoUrl = clear
+    ? photoKey && signedPhotoUrl(context, photoKey, "small")
+    : blurKey && blurredPhotoUrl(context, blurKey);
+  return { id, displayName, photoUrl, photoBlurred: !clear };
+}

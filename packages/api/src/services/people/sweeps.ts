@@ -1,0 +1,4 @@
+import type { Context } from "../context";
+
+/** Each runs outside a transaction, perhaps on several servers at once. */
+export const peopleSweeps: ((context: Context) => Promise<void>)[] = [];

@@ -1,0 +1,78 @@
+import { utcDay } from "@dish/domain/time/days";
+import { and, eq, isNotNull } from "drizzle-orm";
+import { onlyRow } from "../../db/rows";
+import { reports } from "../../db/schema/moderation";
+import { places } from "../../db/schema/places";
+import { reviews } from "../../db/schema/reviews";
+import { Problem } from "../../problem";
+import type { Context } from "../context";
+import { findOrCreateDish } from "../dishes/identity";
+import { refreshDishTotals } from "../dishes/totals";
+import type { ResultSubject } from "../moderation/handlers";
+import { reviewIsApproved } from "../visibility";
+import { settlePhotoAccess } from "./photo-access";
+import type { ReviewRecord } from "./remove";
+
+/** The review keeps its first date, so editing it cannot push a dish up Trending. */
+async function copyOver(context: Context, live: ReviewRecord, edit: ReviewRecord): Promise<void> {
+  const { db } = context;
+  const { id, rating, text, mediaId, eatenOn } = edit;
+  await db.delete(reviews).where(eq(reviews.id, id));
+  await db
+    .update(reviews)
+    .set({ id, rating, text, mediaId, eatenOn, editedOn: utcDay(edit.createdAt) })
+    .where(eq(reviews.id, live.id));
+  await db
+    .update(reports)
+    .set({ targetId: id })
+    .where(
+      and(
+        eq(reports.targetType, "review"),
+        eq(reports.targetId, live.id),
+        eq(reports.state, "open"),
+      ),
+    );
+  await settlePhotoAccess(context, live.mediaId);
+}
+
+/** Call it under `lockCatalogue`. */
+export async function approveReview(context: Context, id: string): Promise<ResultSubject> {
+  const { db } = context;
+  const [review] = await db.select().from(reviews).where(eq(reviews.id, id));
+  if (!review) throw new Problem("superseded", "This version was replaced or withdrawn.");
+  const { authorId, placeId, dishName, cuisine } = review;
+  await db
+    .update(places)
+    .set({ proposedBy: null })
+    .where(and(eq(places.id, placeId), isNotNull(places.proposedBy)));
+  const dishId =
+    review.dishId ??
+    (await findOrCreateDish(context, { placeId, name: dishName, cuisine, createdBy: authorId }));
+
+  const [live] = await db
+    .select()
+    .from(reviews)
+    .where(and(eq(reviews.authorId, authorId), eq(reviews.dishId, dishId), reviewIsApproved));
+  if (live) await copyOver(context, live, review);
+  else await db.update(reviews).set({ dishId, status: "approved" }).where(eq(reviews.id, id));
+
+  await settlePhotoAccess(context, review.mediaId);
+  await refreshDishTotals(context, dishId);
+  return { subject: dishName, dishId };
+}
+
+export async function rejectReview(
+  context: Context,
+  id: string,
+  reason: string,
+): Promise<ReviewRecord> {
+  const review = onlyRow(
+    await context.db
+      .update(reviews)
+      .set({ status: "rejected", rejectionReason: reason, boostedUntil: null, ownerReply: null })
+      .where(eq(reviews.id, id))
+      .returning(),
+  );
+  await settlePhotoAccess(context, review.mediaId);
+  return review;
+}

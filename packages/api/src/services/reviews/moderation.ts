@@ -1,0 +1,104 @@
+import { and, eq, inArray, isNotNull, ne } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { dishes } from "../../db/schema/catalogue";
+import { media } from "../../db/schema/media";
+import { places } from "../../db/schema/places";
+import { reviews } from "../../db/schema/reviews";
+import { users } from "../../db/schema/users";
+import type { Context } from "../context";
+import { lockCatalogue, refreshDishTotals } from "../dishes/totals";
+import { photoUrlOf } from "../media/addresses";
+import type { ContentHandler, ReportedTarget, ReportHandler } from "../moderation/handlers";
+import { notify } from "../notifications/notify";
+import { reviewIsApproved } from "../visibility";
+import { approveReview, rejectReview } from "./approve";
+import { readReview } from "./read";
+import { editOf, removeReviews } from "./remove";
+
+const live = alias(reviews, "live");
+
+async function reviewCards(context: Context, ids: string[]): Promise<Map<string, ReportedTarget>> {
+  const rows = await context.db
+    .select({
+      review: reviews,
+      author: { id: users.id, displayName: users.displayName },
+      photo: { key: media.key, access: media.access },
+      dish: { id: dishes.id, name: dishes.name, cuisine: dishes.cuisine },
+      place: {
+        id: places.id,
+        name: places.name,
+        address: places.address,
+        lat: places.lat,
+        lng: places.lng,
+        isNew: isNotNull(places.proposedBy).mapWith(Boolean),
+      },
+      earlierText: live.text,
+    })
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.authorId))
+    .innerJoin(places, eq(places.id, reviews.placeId))
+    .leftJoin(media, eq(media.id, reviews.mediaId))
+    .leftJoin(dishes, eq(dishes.id, reviews.dishId))
+    .leftJoin(
+      live,
+      and(
+        eq(live.authorId, reviews.authorId),
+        eq(live.dishId, reviews.dishId),
+        eq(live.status, "approved"),
+        ne(live.id, reviews.id),
+      ),
+    )
+    .where(inArray(reviews.id, ids));
+  return new Map(
+    rows.map(({ review, author, photo, dish, place, earlierText }) => [
+      review.id,
+      {
+        author,
+        text: review.text,
+        photoUrl: photoUrlOf(context, photo, "medium"),
+        rating: review.rating,
+        eatenOn: review.eatenOn,
+        dish: { id: null, name: review.dishName, cuisine: review.cuisine, ...dish, isNew: !dish },
+        place,
+        earlierText: earlierText ?? undefined,
+      },
+    ]),
+  );
+}
+
+export const reviewContent: ContentHandler = {
+  lockFirst: lockCatalogue,
+  cards: reviewCards,
+  approve: (context, { targetId }) => approveReview(context, targetId),
+  async reject(context, { targetId }, reason) {
+    return { subject: (await rejectReview(context, targetId, reason)).dishName };
+  },
+};
+
+export const reviewReports: ReportHandler<"review"> = {
+  requireVisible: readReview,
+  cards: reviewCards,
+  /** A removed review becomes a rejected one, so that its author sees why and can mend it. */
+  async act(context, targetId, _action, reason) {
+    await lockCatalogue(context);
+    const [review] = await context.db
+      .select()
+      .from(reviews)
+      .where(and(eq(reviews.id, targetId), reviewIsApproved));
+    if (!review?.dishId) return;
+    await removeReviews(context, editOf(review));
+    await rejectReview(context, targetId, reason);
+    await refreshDishTotals(context, review.dishId);
+    await notify(context, {
+      userId: review.authorId,
+      event: {
+        type: "moderation.result",
+        kind: "review",
+        targetId,
+        status: "rejected",
+        reason,
+        subject: review.dishName,
+      },
+    });
+  },
+};

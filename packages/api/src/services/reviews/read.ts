@@ -1,0 +1,148 @@
+import type { List } from "@dish/domain/http/fields";
+import type { Review } from "@dish/domain/reviews/review";
+import { utcDay } from "@dish/domain/time/days";
+import { and, desc, eq, gt, isNull, lte, or, type SQL } from "drizzle-orm";
+import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
+import { dishes } from "../../db/schema/catalogue";
+import { media } from "../../db/schema/media";
+import { places } from "../../db/schema/places";
+import { reviews } from "../../db/schema/reviews";
+import { users } from "../../db/schema/users";
+import { orNotFound } from "../../problem";
+import type { ViewerContext } from "../context";
+import { currentDishId } from "../dishes/identity";
+import { photoUrlOf } from "../media/addresses";
+import { avatarOfUser, avatars, personColumns, presentPerson } from "../people/person";
+import {
+  personVisibleTo,
+  reviewIsApproved,
+  reviewPublishedTo,
+  reviewVisibleTo,
+} from "../visibility";
+
+function selectReviews({ db, viewer }: ViewerContext, where: SQL | undefined) {
+  return db
+    .select({
+      seq: reviews.seq,
+      review: reviews,
+      dish: { name: dishes.name, cuisine: dishes.cuisine },
+      placeName: places.name,
+      photo: { key: media.key, access: media.access, thumbhash: media.thumbhash },
+      author: personColumns(viewer),
+      authorClosedAt: users.closedAt,
+    })
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.authorId))
+    .innerJoin(places, eq(places.id, reviews.placeId))
+    .leftJoin(dishes, eq(dishes.id, reviews.dishId))
+    .leftJoin(media, eq(media.id, reviews.mediaId))
+    .leftJoin(avatars, avatarOfUser)
+    .where(where)
+    .orderBy(desc(reviews.seq));
+}
+
+type ReviewRow = Awaited<ReturnType<typeof selectReviews>>[number];
+
+function presentReview(context: ViewerContext, row: ReviewRow): Review {
+  const { review, dish, photo } = row;
+  const own = review.authorId === context.viewer.id;
+  // A time would tell others when someone was at a place.
+  const shown = (instant: Date) =>
+    own ? instant.toISOString() : `${utcDay(instant)}T00:00:00.000Z`;
+  const author = row.authorClosedAt ? null : presentPerson(context, row.author);
+  return {
+    id: review.id,
+    dishId: review.dishId,
+    dishName: dish?.name ?? review.dishName,
+    cuisine: dish?.cuisine ?? review.cuisine,
+    placeId: review.placeId,
+    placeName: row.placeName,
+    authorId: author?.id ?? null,
+    author,
+    rating: review.rating,
+    text: review.text,
+    photoUrl: photoUrlOf(context, photo, "large"),
+    thumbhash: photo?.thumbhash ?? null,
+    status: review.status,
+    rejectionReason: review.rejectionReason,
+    eatenOn: review.eatenOn,
+    boostedUntil:
+      review.boostedUntil && review.boostedUntil > context.now ? shown(review.boostedUntil) : null,
+    ownerReply: review.ownerReply,
+    createdAt: shown(review.createdAt),
+    editedOn: review.editedOn,
+  };
+}
+
+/** Newest first. `where` must include a condition of `visibility.ts`, unless the reviews are one's own. */
+export async function reviewsPage(
+  context: ViewerContext,
+  where: SQL | undefined,
+  cursor: string | undefined,
+): Promise<List<Review>> {
+  const rows = await selectReviews(context, and(where, beforeCursor(reviews.seq, cursor))).limit(
+    PAGE_LIMIT,
+  );
+  return pageOf(rows, (row) => presentReview(context, row));
+}
+
+async function allReviews(context: ViewerContext, where: SQL | undefined): Promise<Review[]> {
+  return (await selectReviews(context, where)).map((row) => presentReview(context, row));
+}
+
+export async function readReview(context: ViewerContext, id: string): Promise<Review> {
+  const [review] = await allReviews(
+    context,
+    and(eq(reviews.id, id), reviewVisibleTo(context.viewer.id)),
+  );
+  return orNotFound(review, "review");
+}
+
+export function reviewsOfViewer(
+  context: ViewerContext,
+  cursor: string | undefined,
+): Promise<List<Review>> {
+  return reviewsPage(context, eq(reviews.authorId, context.viewer.id), cursor);
+}
+
+export function exportReviews(context: ViewerContext): Promise<Review[]> {
+  return allReviews(context, eq(reviews.authorId, context.viewer.id));
+}
+
+export async function reviewsByPerson(
+  context: ViewerContext,
+  personId: string,
+  cursor: string | undefined,
+): Promise<List<Review>> {
+  const [person] = await context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, personId), personVisibleTo(context.viewer.id)));
+  orNotFound(person, "person");
+  return reviewsPage(context, and(eq(reviews.authorId, personId), reviewIsApproved), cursor);
+}
+
+export async function reviewsOfDish(
+  context: ViewerContext,
+  dishId: string,
+  cursor: string | undefined,
+): Promise<List<Review>> {
+  const { db, now, viewer } = context;
+  const ofDish = eq(reviews.dishId, currentDishId(dishId));
+  const published = reviewPublishedTo(viewer.id);
+  const ownWaiting = and(eq(reviews.authorId, viewer.id), eq(reviews.status, "pending"));
+  const boosted = and(published, gt(reviews.boostedUntil, now));
+  const unboosted = or(isNull(reviews.boostedUntil), lte(reviews.boostedUntil, now));
+  const [pinned, page] = await Promise.all([
+    cursor ? [] : allReviews(context, and(ofDish, or(ownWaiting, boosted))),
+    reviewsPage(context, and(ofDish, published, unboosted), cursor),
+  ]);
+  if (page.items.length === 0) {
+    const [dish] = await db
+      .select({ id: dishes.id })
+      .from(dishes)
+      .where(eq(dishes.id, currentDishId(dishId)));
+    orNotFound(dish, "dish");
+  }
+  return { ...page, items: [...pinned, ...page.items] };
+}

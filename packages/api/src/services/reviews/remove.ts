@@ -1,0 +1,62 @@
+import { and, eq, isNotNull, not, notExists, type SQL } from "drizzle-orm";
+import { places } from "../../db/schema/places";
+import { reviews } from "../../db/schema/reviews";
+import { orNotFound } from "../../problem";
+import { lockUser } from "../coins/ledger";
+import type { Context, ViewerContext } from "../context";
+import { lockCatalogue, refreshDishTotals } from "../dishes/totals";
+import { withdrawFromQueue } from "../moderation/enqueue";
+import { reviewIsApproved } from "../visibility";
+import { settlePhotoAccess } from "./photo-access";
+
+export type ReviewRecord = typeof reviews.$inferSelect;
+
+/** Follows the deletion of a review's row: its queue entry, photo, totals and proposed place. */
+export async function tidyUpAfter(context: Context, removed: ReviewRecord): Promise<void> {
+  const { db } = context;
+  await settlePhotoAccess(context, removed.mediaId);
+  if (removed.status === "approved" && removed.dishId) {
+    await lockCatalogue(context);
+    return refreshDishTotals(context, removed.dishId);
+  }
+  await withdrawFromQueue(context, "review", removed.id);
+  const stillReviewed = db.select().from(reviews).where(eq(reviews.placeId, removed.placeId));
+  await db
+    .delete(places)
+    .where(
+      and(eq(places.id, removed.placeId), isNotNull(places.proposedBy), notExists(stillReviewed)),
+    );
+}
+
+/** Removes the reviews that match, with all that hangs on them. */
+export async function removeReviews(context: Context, where: SQL | undefined): Promise<void> {
+  if (!where) throw new Error("Removing reviews needs a condition.");
+  for (const removed of await context.db.delete(reviews).where(where).returning()) {
+    await tidyUpAfter(context, removed);
+  }
+}
+
+/** The pending or rejected edit of an approved review. */
+export function editOf({ authorId, dishId }: ReviewRecord): SQL | undefined {
+  return and(
+    eq(reviews.authorId, authorId),
+    eq(reviews.dishId, dishId ?? ""),
+    not(reviewIsApproved),
+  );
+}
+
+export async function ownReview({ db, viewer }: ViewerContext, id: string): Promise<ReviewRecord> {
+  const [review] = await db
+    .select()
+    .from(reviews)
+    .where(and(eq(reviews.id, id), eq(reviews.authorId, viewer.id)));
+  return orNotFound(review, "review");
+}
+
+export async function deleteOwnReview(context: ViewerContext, id: string): Promise<void> {
+  await lockCatalogue(context);
+  await lockUser(context, context.viewer.id);
+  const review = await ownReview(context, id);
+  if (review.status === "approved") await removeReviews(context, editOf(review));
+  await removeReviews(context, eq(reviews.id, id));
+}

@@ -1,0 +1,104 @@
+import type { Review } from "@dish/domain/reviews/review";
+import type { DishChoice, ReviewEdit, ReviewSubmission } from "@dish/domain/reviews/submission";
+import { latestDayOnEarth, utcDay } from "@dish/domain/time/days";
+import { and, eq, not, or } from "drizzle-orm";
+import { onlyRow } from "../../db/rows";
+import { reviews } from "../../db/schema/reviews";
+import { fieldProblem } from "../../problem";
+import { lockUser } from "../coins/ledger";
+import type { ViewerContext } from "../context";
+import { attachMedia } from "../media/attach";
+import { enqueue } from "../moderation/enqueue";
+import { reviewIsApproved } from "../visibility";
+import { readReview } from "./read";
+import { ownReview, type ReviewRecord, tidyUpAfter } from "./remove";
+import { resolveSubject } from "./subject";
+
+/** Saves a pending version, in place of any unpublished one of the same dish, and of `mendedId`. */
+async function saveVersion(
+  context: ViewerContext,
+  { mediaId, rating, text, eatenOn, ...choice }: ReviewSubmission,
+  mendedId?: string,
+): Promise<Review> {
+  const { db, now, viewer } = context;
+  if (eatenOn && eatenOn > latestDayOnEarth(now)) {
+    throw fieldProblem("eatenOn", "The day of the meal cannot be in the future.");
+  }
+  const subject = await resolveSubject(context, choice);
+  const sameDish = and(eq(reviews.placeId, subject.placeId), eq(reviews.nameKey, subject.nameKey));
+  const replaced = await db
+    .delete(reviews)
+    .where(
+      and(
+        eq(reviews.authorId, viewer.id),
+        not(reviewIsApproved),
+        or(
+          sameDish,
+          subject.dishId ? eq(reviews.dishId, subject.dishId) : undefined,
+          mendedId ? eq(reviews.id, mendedId) : undefined,
+        ),
+      ),
+    )
+    .returning();
+  const { id } = onlyRow(
+    await db
+      .insert(reviews)
+      .values({
+        ...subject,
+        authorId: viewer.id,
+        mediaId,
+        rating,
+        text: text || null,
+        eatenOn: eatenOn ?? utcDay(now),
+        status: "pending",
+        createdAt: now,
+      })
+      .returning({ id: reviews.id }),
+  );
+  // Only now, since the new version may have taken over their photo or their proposed place.
+  for (const version of replaced) await tidyUpAfter(context, version);
+
+  const words = [subject.dishName, choice.place?.name, text].join("\n");
+  await enqueue(context, { kind: "review", targetId: id, text: words, mediaId });
+  return readReview(context, id);
+}
+
+export async function submitReview(
+  context: ViewerContext,
+  submission: ReviewSubmission,
+): Promise<Review> {
+  await lockUser(context, context.viewer.id);
+  await attachMedia(context, submission.mediaId);
+  return saveVersion(context, submission);
+}
+
+function dishAfterEdit(earlier: ReviewRecord, edit: DishChoice): DishChoice {
+  const changesDish = edit.dishId ?? edit.dishName ?? edit.cuisine ?? edit.placeId ?? edit.place;
+  if (earlier.dishId && (earlier.status === "approved" || !changesDish))
+    return { dishId: earlier.dishId };
+  return {
+    dishId: edit.dishId,
+    dishName: edit.dishName ?? earlier.dishName,
+    cuisine: edit.cuisine ?? earlier.cuisine,
+    ...(edit.place ? { place: edit.place } : { placeId: edit.placeId ?? earlier.placeId }),
+  };
+}
+
+export async function submitEdit(
+  context: ViewerContext,
+  id: string,
+  edit: ReviewEdit,
+): Promise<Review> {
+  await lockUser(context, context.viewer.id);
+  const earlier = await ownReview(context, id);
+  if (edit.mediaId) await attachMedia(context, edit.mediaId);
+  const mediaId = edit.mediaId ?? earlier.mediaId;
+  if (!mediaId)
+    throw fieldProblem("mediaId", "The earlier photo is gone. Add one.", "media_expired");
+  const { rating, text, eatenOn = earlier.eatenOn } = edit;
+  return saveVersion(
+    context,
+    { mediaId, rating, text, eatenOn, ...dishAfterEdit(earlier, edit) },
+    id,
+  );
+}
