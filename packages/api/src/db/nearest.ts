@@ -12,17 +12,24 @@ export function planePoint(lat: SQLWrapper, lng: SQLWrapper): SQL {
   return sql`point(${lng}, degrees(asinh(tan(radians(${lat})))))`;
 }
 
-export interface NearestScan {
+interface NearestSearch {
+  point: SQL;
+  centre: Position;
+  metres: number;
+  limit: number;
+}
+
+interface NearestScan {
   /** A square that holds the whole circle. */
   inReach: SQL;
   nearestFirst: SQL;
 }
 
 /** One index scan outward from the centre, and a second where the circle crosses 180°. */
-export function scansAround(point: SQL, centre: Position, metres: number): NearestScan[] {
+function scansAround({ point, centre, metres }: NearestSearch): NearestScan[] {
   const degrees = metres / EARTH_RADIUS_METRES / RADIANS;
   const stretch = 1 / Math.cos(Math.min(Math.abs(centre.lat) + degrees, LAST_LATITUDE) * RADIANS);
-  const reach = Math.min(degrees * stretch, 180);
+  const reach = Math.min(degrees * stretch, 179);
   const y = Math.asinh(Math.tan(centre.lat * RADIANS)) / RADIANS;
   return [centre.lng, centre.lng - 360, centre.lng + 360]
     .filter((x) => Math.abs(x) - reach <= 180)
@@ -30,4 +37,17 @@ export function scansAround(point: SQL, centre: Position, metres: number): Neare
       inReach: sql`${point} <@ box(point(${x - reach}, ${y - reach}), point(${x + reach}, ${y + reach}))`,
       nearestFirst: sql`${point} <-> point(${x}, ${y})`,
     }));
+}
+
+/** The nearest rows within reach. `read` must apply the scan and the limit, and select `metres`. */
+export async function nearestRows<Row extends { metres: number }>(
+  search: NearestSearch,
+  read: (scan: NearestScan) => PromiseLike<Row[]>,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (const scan of scansAround(search)) rows.push(...(await read(scan)));
+  return rows
+    .filter((row) => row.metres <= search.metres)
+    .sort((one, other) => one.metres - other.metres)
+    .slice(0, search.limit);
 }

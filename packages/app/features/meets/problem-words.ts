@@ -4,5 +4,12 @@ import type { ProblemWords } from "../../utils/api/words";
 
 export const meetProblemWords: ProblemWords<typeof meetProblems> = {
   join_limit: () => t`You have used your free joins for now.`,
+  seats_need_premium: () => t`A table of more than four needs Premium.`,
+  cannot_join: () => t`You cannot join this meet. There are other tables nearby.`,
   meet_full: () => t`The last seat has just been taken.`,
+  meet_closed: () => t`This meet has started, or is no longer on.`,
+  meet_locked: () => t`This cannot change once a guest has joined.`,
+  host_cannot_leave: () => t`The host cannot leave, only cancel.`,
+  already_invited: () => t`This person has already been invited. You were not charged.`,
+  cannot_invite: () => t`This person cannot be invited to this meet. You were not charged.`,
 };

@@ -129,11 +129,11 @@ export const listOwnMeets = endpoint({
 export const listDishMeets = endpoint({
   method: "get",
   path: "/dishes/:id/meets",
-  summary: "A dish's coming meets, and the time zone of its place",
+  summary: "A dish's coming meets, soonest first",
   access: "member",
   params: idParams,
   query: pageQuery,
-  response: listOf(meetSchema).extend({ timeZone: z.string() }),
+  response: listOf(meetSchema),
 });
 
 export const listInvitations = endpoint({

@@ -8,8 +8,6 @@ const meetChanges = [
   "cancelled",
   "seat_lost",
   "blocked_guest",
-  "running_late",
-  "done",
 ] as const;
 
 export type MeetChange = (typeof meetChanges)[number];

@@ -1,0 +1,38 @@
+import { and, eq } from "drizzle-orm";
+import { invitations, meetJoins } from "../../db/schema/meets";
+import type { Context, ViewerContext } from "../context";
+import { announceChange, memberIdsOf } from "./announce";
+import { expireInvitations, refundInvitations } from "./expire";
+import { lockMeetAsHost, type MeetRow, refuseIfStarted } from "./lock";
+import { updateMeet } from "./seats";
+
+interface Cancellation {
+  /** Left out where the host did not choose it, and so is told too. */
+  byHost?: true;
+  reason?: string;
+}
+
+export async function callOff(
+  context: Context,
+  meet: MeetRow,
+  { byHost, reason }: Cancellation,
+): Promise<void> {
+  await updateMeet(context, meet, { state: "cancelled", cancelReason: reason, nextBatchAt: null });
+  await context.db
+    .update(meetJoins)
+    .set({ standing: "given_back" })
+    .where(and(eq(meetJoins.meetId, meet.id), eq(meetJoins.standing, "counted")));
+  const members = await memberIdsOf(context, meet.id);
+  const to = members.filter((id) => !(byHost && id === meet.hostId));
+  await announceChange(context, meet, { change: "cancelled", to, reason });
+  await expireInvitations(context, eq(invitations.meetId, meet.id));
+  await refundInvitations(context, eq(invitations.meetId, meet.id));
+}
+
+/** Not after the start, or a meal that took place would give back its joins and coins. */
+export async function cancelOwnMeet(context: ViewerContext, meetId: string): Promise<void> {
+  const meet = await lockMeetAsHost(context, meetId);
+  if (meet.state === "cancelled") return;
+  refuseIfStarted(meet, context.now);
+  await callOff(context, meet, { byHost: true });
+}

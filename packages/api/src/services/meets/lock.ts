@@ -1,0 +1,62 @@
+import type { MemberRole } from "@dish/domain/meets/meet";
+import { DONE_AFTER_MS } from "@dish/domain/meets/schedule";
+import { addMs } from "@dish/domain/time/durations";
+import { and, eq, type SQL } from "drizzle-orm";
+import { meetMembers, meets } from "../../db/schema/meets";
+import { orNotFound, Problem } from "../../problem";
+import type { Context, ViewerContext } from "../context";
+import { meetVisibleTo } from "./conditions";
+
+export type MeetRow = typeof meets.$inferSelect;
+
+/** Everything that changes a meet, its seats or its invitations holds this lock. */
+export function lockMeets({ db }: Context, where: SQL | undefined): Promise<MeetRow[]> {
+  return db.select().from(meets).where(where).orderBy(meets.id).for("no key update");
+}
+
+export async function roleIn(
+  { db }: Context,
+  meetId: string,
+  userId: string,
+): Promise<MemberRole | undefined> {
+  const [member] = await db
+    .select({ role: meetMembers.role })
+    .from(meetMembers)
+    .where(and(eq(meetMembers.meetId, meetId), eq(meetMembers.userId, userId)));
+  return member?.role;
+}
+
+export async function lockVisibleMeet(context: ViewerContext, id: string): Promise<MeetRow> {
+  const [meet] = await lockMeets(context, and(eq(meets.id, id), meetVisibleTo(context.viewer.id)));
+  return orNotFound(meet, "meet");
+}
+
+export async function lockMeetAsMember(context: ViewerContext, id: string): Promise<MeetRow> {
+  const meet = await lockVisibleMeet(context, id);
+  if (await roleIn(context, id, context.viewer.id)) return meet;
+  throw new Problem("forbidden", "Only someone with a seat can do this.");
+}
+
+export async function lockMeetAsHost(context: ViewerContext, id: string): Promise<MeetRow> {
+  const meet = await lockVisibleMeet(context, id);
+  if (meet.hostId === context.viewer.id) return meet;
+  throw new Problem("forbidden", "Only the host can do this.");
+}
+
+export function refuseIfOver(meet: MeetRow, now: Date): void {
+  const timeIsUp = addMs(meet.startsAt, DONE_AFTER_MS) <= now;
+  if (timeIsUp || meet.state === "done" || meet.state === "cancelled") {
+    throw new Problem("meet_closed", "This meet is over or was cancelled.");
+  }
+}
+
+export function refuseIfStarted(meet: MeetRow, now: Date): void {
+  refuseIfOver(meet, now);
+  if (meet.startsAt <= now) throw new Problem("meet_closed", "This meet has already started.");
+}
+
+export function refuseUnlessSeatIsFree(meet: MeetRow, now: Date): void {
+  refuseIfStarted(meet, now);
+  if (meet.state === "draft") throw new Problem("meet_closed", "This meet is not open yet.");
+  if (meet.state === "full") throw new Problem("meet_full", "Every seat is taken.");
+}

@@ -1,0 +1,60 @@
+import { coinPrices } from "@dish/domain/coins/prices";
+import { and, eq, sql } from "drizzle-orm";
+import { onlyRow } from "../../db/rows";
+import { invitations, meets } from "../../db/schema/meets";
+import { users } from "../../db/schema/users";
+import { orNotFound, Problem } from "../../problem";
+import { lockUser, moveCoins } from "../coins/ledger";
+import type { ViewerContext } from "../context";
+import { personVisibleTo } from "../visibility";
+import { announceInvitations } from "./announce";
+import { isInvitable, meetVisibleTo } from "./conditions";
+import { lockMeetAsMember, refuseUnlessSeatIsFree } from "./lock";
+
+/** Charges only for an invitation that is delivered. */
+export async function sendPaidInvitation(
+  context: ViewerContext,
+  meetId: string,
+  toUserId: string,
+): Promise<{ coins: number }> {
+  const { db, now, viewer } = context;
+  await lockUser(context, viewer.id);
+  const meet = await lockMeetAsMember(context, meetId);
+  const [found] = await db
+    .select({
+      reachable: sql<boolean>`${isInvitable(meet)} and ${meetVisibleTo(users.id)}`,
+      earlierReason: invitations.reason,
+    })
+    .from(users)
+    .innerJoin(meets, eq(meets.id, meetId))
+    .leftJoin(invitations, and(eq(invitations.meetId, meetId), eq(invitations.toUserId, users.id)))
+    .where(and(eq(users.id, toUserId), personVisibleTo(viewer.id)));
+  const { reachable, earlierReason } = orNotFound(found, "person");
+  refuseUnlessSeatIsFree(meet, now);
+  if (!reachable) throw new Problem("cannot_invite", "This person cannot be invited to this meet.");
+  // An automatic invitation is replaced: refusing would tell the sender where this person lives.
+  if (earlierReason && earlierReason !== "nearby") {
+    throw new Problem("already_invited", "This person has already been invited.");
+  }
+
+  const personal = {
+    fromUserId: viewer.id,
+    reason: "personal",
+    state: "sent",
+    createdAt: now,
+  } as const;
+  const sent = await db
+    .insert(invitations)
+    .values({ meetId, toUserId, ...personal })
+    .onConflictDoUpdate({ target: [invitations.meetId, invitations.toUserId], set: personal })
+    .returning();
+  const { coins } = await moveCoins(context, {
+    userId: viewer.id,
+    delta: -coinPrices.invite,
+    kind: "invite",
+    refId: toUserId,
+    reference: `invitation:${onlyRow(sent).id}`,
+  });
+  await announceInvitations(context, meet, sent);
+  return { coins };
+}
