@@ -1,0 +1,67 @@
+import { uploadMedia } from "@dish/domain/media/endpoints";
+import { MAX_PHOTO_BYTES, photoAtSize } from "@dish/domain/media/photos";
+import { ApiError } from "../../utils/api/api-error";
+import { call } from "../../utils/api/call";
+import { type Crop, JPEG_QUALITY, type LocalPhoto, type PhotoSource, shrunk } from "./local-photo";
+
+const blobAt = async (uri: string) => (await fetch(uri)).blob();
+
+function formWith(file: Blob): FormData {
+  const form = new FormData();
+  form.append("file", file, "photo.jpg");
+  return form;
+}
+
+/** Most browsers cannot read an iPhone's HEIC. The server can, or says what is wrong with the file. */
+async function decodeOnServer(file: Blob): Promise<ImageBitmap> {
+  if (file.size > MAX_PHOTO_BYTES) throw new ApiError("too_large", 413);
+  const { url } = await call(uploadMedia, {}, { form: formWith(file) });
+  return createImageBitmap(await blobAt(photoAtSize(url, "large")));
+}
+
+async function draw(image: ImageBitmap, crop?: Crop): Promise<LocalPhoto> {
+  const from = crop ?? { x: 0, y: 0, width: image.width, height: image.height };
+  const { width, height } = shrunk(from);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext("2d");
+  if (!context) throw new Error("The browser gave no canvas");
+  // JPEG has no transparency, and would show it as black.
+  Object.assign(context, { fillStyle: "white", imageSmoothingQuality: "high" });
+  context.fillRect(0, 0, width, height);
+  context.drawImage(image, from.x, from.y, from.width, from.height, 0, 0, width, height);
+  image.close();
+  const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+  return { uri: URL.createObjectURL(jpeg), width, height };
+}
+
+export async function renderPhoto(uri: string, crop?: Crop): Promise<LocalPhoto> {
+  return draw(await createImageBitmap(await blobAt(uri)), crop);
+}
+
+function chooseFile(source: PhotoSource): Promise<File | undefined> {
+  const input = document.createElement("input");
+  Object.assign(input, { type: "file", accept: "image/*,.heic,.heif", hidden: true });
+  if (source === "camera") input.setAttribute("capture", "environment");
+  // Safari reports no change for an input that is outside the document.
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      resolve(input.files?.[0]);
+      input.remove();
+    };
+    input.click();
+  });
+}
+
+export async function pickPhoto(source: PhotoSource): Promise<LocalPhoto | null> {
+  const file = await chooseFile(source);
+  return file ? draw(await createImageBitmap(file).catch(() => decodeOnServer(file))) : null;
+}
+
+export async function recoverPickedPhoto(): Promise<LocalPhoto | null> {
+  return null;
+}
+
+export async function formWithPhoto(uri: string): Promise<FormData> {
+  return formWith(await blobAt(uri));
+}

@@ -1,0 +1,44 @@
+import { useQuery } from "@tanstack/react-query";
+import { z } from "zod";
+import { randomKey } from "../../utils/random-key";
+import type { LocalPhoto } from "./local-photo";
+import { deletePhotoFile, listPhotoFiles, photoFileUri, savePhotoFile } from "./photo-files";
+
+const size = { width: z.number(), height: z.number() };
+
+/** A photo copied out of the cache, known by name. Its crop is applied on sending, so it can be redone. */
+export const keptPhotoSchema = z.object({
+  name: z.string(),
+  ...size,
+  crop: z.object({ x: z.number(), y: z.number(), ...size }).optional(),
+});
+
+export type KeptPhoto = z.output<typeof keptPhotoSchema>;
+
+export async function keepPhoto(
+  accountId: string,
+  { uri, width, height }: LocalPhoto,
+): Promise<KeptPhoto> {
+  const name = `${accountId}-${randomKey()}.jpg`;
+  await savePhotoFile(name, uri);
+  return { name, width, height };
+}
+
+export async function erasePhotosOf(
+  accountId: string,
+  isNeeded: (name: string) => boolean = () => false,
+): Promise<void> {
+  const names = await listPhotoFiles();
+  await Promise.all(
+    names.filter((name) => name.startsWith(accountId) && !isNeeded(name)).map(deletePhotoFile),
+  );
+}
+
+export function useKeptPhotoUri(name: string): string | null | undefined {
+  return useQuery({
+    queryKey: ["kept-photo", name],
+    queryFn: () => photoFileUri(name),
+    networkMode: "always",
+    staleTime: "static",
+  }).data;
+}

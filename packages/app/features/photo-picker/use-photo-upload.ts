@@ -1,0 +1,50 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import type { ApiError } from "../../utils/api/api-error";
+import { showFailure } from "../../utils/api/show-failure";
+import { pickPhoto } from "./device";
+import type { PhotoSource } from "./local-photo";
+import { showPickFailure } from "./pick-failure";
+import { type UploadedPhoto, uploadPhoto } from "./upload";
+
+interface PhotoUploadOptions {
+  /** Offers the phone's own square crop. */
+  square?: boolean;
+  onUploaded: (photo: UploadedPhoto) => void;
+}
+
+export interface PhotoUpload {
+  pick: (source: PhotoSource) => void;
+  /** The chosen photo on this device, for a preview. */
+  uri: string | undefined;
+  /** From 0 to 1. */
+  progress: number;
+  isBusy: boolean;
+  /** Set after an upload that may succeed if tried again. */
+  retry: (() => void) | undefined;
+}
+
+/** Picks a photo and uploads it at once. A review's photo goes through the outbox instead. */
+export function usePhotoUpload({ square, onUploaded }: PhotoUploadOptions): PhotoUpload {
+  const [progress, setProgress] = useState(0);
+  const {
+    mutate,
+    variables: uri,
+    isPending,
+    error,
+  } = useMutation<UploadedPhoto, ApiError, string>({
+    mutationFn: (file) => uploadPhoto(file, setProgress),
+    onMutate: () => setProgress(0),
+    onSuccess: (photo) => onUploaded(photo),
+    onError: showFailure,
+  });
+
+  return {
+    pick: (source) =>
+      void pickPhoto(source, square).then((photo) => photo && mutate(photo.uri), showPickFailure),
+    uri,
+    progress,
+    isBusy: isPending,
+    retry: uri && error?.isTemporary ? () => mutate(uri) : undefined,
+  };
+}
