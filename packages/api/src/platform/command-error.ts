@@ -7,3 +7,10 @@ export function reasonOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   return error.cause ? reasonOf(error.cause) : error.message;
 }
+
+/** For a `catch`: turns any other failure into a message that starts with `lead`. */
+export function blame(lead: string): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof CommandError ? error : new CommandError(`${lead}: ${reasonOf(error)}`);
+  };
+}

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import path from "node:path";
 import type { Database, OnBackgroundError } from "../db/database";
 import { systemClock } from "./clock";
-import { CommandError, reasonOf } from "./command-error";
+import { blame } from "./command-error";
 import { generatedSecret, lockDataFolder } from "./data-folder";
 import { filePhotoStore } from "./file-photo-store";
 import { openIdIdentity } from "./identity";
@@ -11,13 +11,6 @@ import type { PhotoStore } from "./photo-store";
 import type { Platform } from "./platform";
 import { s3PhotoStore } from "./s3-photo-store";
 import type { Settings } from "./settings";
-
-function blame(setting: string): (error: unknown) => never {
-  return (error) => {
-    if (error instanceof CommandError) throw error;
-    throw new CommandError(`Check ${setting}: ${reasonOf(error)}`);
-  };
-}
 
 async function openPostgres(url: string, onError: OnBackgroundError): Promise<Database> {
   const { openPostgresDatabase } = await import("../db/postgres");
@@ -48,7 +41,7 @@ async function openPhotoStore(settings: Settings, dataFolder: string): Promise<P
   if (!endpoint) return filePhotoStore(path.join(dataFolder, "photos"));
   const store = s3PhotoStore({ endpoint, bucket, region, accessKeyId, secretAccessKey });
   // A read, so that a full store does not keep the server from starting.
-  await store.get(randomUUID()).catch(blame("the S3_* settings"));
+  await store.get(randomUUID()).catch(blame("Check the S3_* settings"));
   return store;
 }
 
@@ -63,8 +56,8 @@ export async function openPlatform(settings: Settings, demo: boolean): Promise<P
   const dataFolder = dataFolderOf(settings, demo);
   const photoStore = await openPhotoStore(settings, dataFolder);
   const database = await (settings.DATABASE_URL
-    ? openPostgres(settings.DATABASE_URL, onError).catch(blame("DATABASE_URL"))
-    : openEmbedded(dataFolder, onError).catch(blame(`DATA_DIR (${dataFolder})`)));
+    ? openPostgres(settings.DATABASE_URL, onError).catch(blame("Check DATABASE_URL"))
+    : openEmbedded(dataFolder, onError).catch(blame(`Check DATA_DIR (${dataFolder})`)));
 
   return {
     database,

@@ -1,0 +1,60 @@
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import { sql } from "drizzle-orm";
+import pLimit from "p-limit";
+import type { Db } from "../db/database";
+import { rowsOf } from "../db/rows";
+import { tableNames } from "../db/tables";
+import { CommandError } from "../platform/command-error";
+import type { PhotoStore } from "../platform/photo-store";
+import type { Platform } from "../platform/platform";
+import { setSequences, withoutForeignKeys } from "./constraints";
+import { ENTRIES, type Manifest } from "./manifest";
+import { PHOTOS_AT_ONCE } from "./photo-keys";
+import { loadTable } from "./table-files";
+
+async function refuseUnlessEmpty(db: Db, tables: string[]): Promise<void> {
+  for (const table of tables) {
+    await db.execute(sql`lock table ${sql.identifier(table)}`);
+    const rows = await rowsOf(db, sql`select 1 from ${sql.identifier(table)} limit 1`);
+    if (rows.length === 0) continue;
+    throw new CommandError(
+      "This database is not empty. Restore into a new one, named by DATA_DIR or DATABASE_URL.",
+    );
+  }
+}
+
+function expectCount(what: string, found: number, listed: number | undefined): void {
+  if (found !== listed) throw new Error(`it lists ${listed} ${what}, and holds ${found}`);
+}
+
+async function loadPhotos(store: PhotoStore, folder: string, listed: number): Promise<void> {
+  const keys = await readdir(folder);
+  expectCount("photo files", keys.length, listed);
+  await pLimit(PHOTOS_AT_ONCE).map(keys, async (key) =>
+    store.put(key, await readFile(path.join(folder, key))),
+  );
+}
+
+/** One transaction, in which `beforeCommit` runs last: a failure leaves the database empty. */
+export async function loadFrom(
+  folder: string,
+  manifest: Manifest,
+  { database, photoStore }: Platform,
+  beforeCommit: () => Promise<void>,
+): Promise<void> {
+  await database.db.transaction(async (db) => {
+    const tables = await tableNames(db);
+    await refuseUnlessEmpty(db, tables);
+    await withoutForeignKeys(db, async () => {
+      for (const table of tables) {
+        const loaded = await loadTable(db, table, path.join(folder, ENTRIES.tables));
+        expectCount(`rows of ${table}`, loaded, manifest.rows[table]);
+      }
+    });
+    await setSequences(db, manifest.sequences);
+    await db.execute(sql`analyze`);
+    await loadPhotos(photoStore, path.join(folder, ENTRIES.photos), manifest.photos);
+    await beforeCommit();
+  });
+}
