@@ -63,6 +63,7 @@ CREATE TABLE "dishes" (
 	"retired_at" timestamp (3) with time zone,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "dishes_seq_unique" UNIQUE("seq"),
 	CONSTRAINT "dishes_identity" UNIQUE("place_id","name_key"),
 	CONSTRAINT "dishes_mean" CHECK ("dishes"."rating_sum" between "dishes"."review_count" and 5 * "dishes"."review_count")
 );
@@ -117,7 +118,7 @@ CREATE TABLE "map_cells" (
 	"south" double precision NOT NULL,
 	"east" double precision NOT NULL,
 	"north" double precision NOT NULL,
-	CONSTRAINT "map_cells_level_x_y_cuisine_pk" PRIMARY KEY("level","x","y","cuisine")
+	CONSTRAINT "map_cells_cuisine_level_x_y_pk" PRIMARY KEY("cuisine","level","x","y")
 );
 --> statement-breakpoint
 CREATE TABLE "search_words" (
@@ -480,6 +481,7 @@ CREATE INDEX "saved_dishes_of_user" ON "saved_dishes" USING btree ("user_id","se
 CREATE INDEX "coin_transactions_of_user" ON "coin_transactions" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "listings_best" ON "listings" USING gist (point("lng", "lat"),point("standing", 0));--> statement-breakpoint
 CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0));--> statement-breakpoint
+CREATE INDEX "listings_ranked" ON "listings" USING btree ("standing","lat","lng");--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_words_spelling" ON "search_words" USING gin ("spelling_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "trends_best" ON "trends" USING gist (point("lng", "lat"),point("weight", 0));--> statement-breakpoint

@@ -138,7 +138,7 @@ export const unsaveDish = endpoint({
 export const searchCatalogue = endpoint({
   method: "get",
   path: "/moderation/dishes",
-  summary: "Find dishes anywhere by dish and place name, or list one place's, retired ones too",
+  summary: "All the dishes of `placeId`; else those on the map that match `q`; else the newest",
   access: "moderator",
   query: pageQuery.extend({ q: searchSchema.optional(), placeId: idSchema.optional() }),
   response: listOf(dishSchema.extend({ placeAddress: z.string() })),

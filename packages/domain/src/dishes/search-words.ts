@@ -10,6 +10,19 @@ export function wordsOf(text: string): string[] {
   return [...new Set(nameKey(text).match(WORD_OR_SYMBOL))];
 }
 
+const FILLERS = new Set(
+  "a al all alla and au aux avec con d de des di du en et l la le les of s with".split(" "),
+);
+const MOST_WORDS = 8;
+
+/** The words of a search that say something: fillers and symbols count only where nothing else does. */
+export function tellingWordsOf(text: string): string[] {
+  const all = wordsOf(text);
+  const spelt = all.filter((word) => /[\p{L}\p{N}]/u.test(word));
+  const telling = spelt.filter((word) => !FILLERS.has(word));
+  return ([telling, spelt].find((words) => words.length > 0) ?? all).slice(0, MOST_WORDS);
+}
+
 /** Searches match the start of a word, so a script written without spaces gives every ending. */
 export function indexedWordsOf(name: string): string[] {
   return wordsOf(name).flatMap((word) => {

@@ -48,3 +48,36 @@ export function slipsBetween(typed: string, word: string): number | undefined {
   const slips = editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed);
   return slips <= allowed ? slips : undefined;
 }
+
+export interface KnownWord {
+  word: string;
+  /** How many listed dishes have it, in their own, their cuisine's or their place's name. */
+  listingCount: number;
+  /** The same, without the names of places. */
+  foodCount: number;
+}
+
+/** One diner's "piza" must not stop everybody's from finding pizza. */
+const COMMONER_BY = 50;
+const MOST_CORRECTIONS = 3;
+
+/** What a typed word may have meant. Its counts are those of the words that start with it. */
+export function correctionsOf(typed: KnownWord, known: KnownWord[]): string[] {
+  const near = known
+    .filter(({ word }) => !word.startsWith(typed.word))
+    .filter(
+      ({ foodCount }) => typed.listingCount === 0 || foodCount > COMMONER_BY * typed.foodCount,
+    )
+    .flatMap((candidate) => {
+      const slips = slipsBetween(typed.word, candidate.word);
+      return slips === undefined ? [] : { ...candidate, slips };
+    });
+  const food = near.filter(({ foodCount }) => foodCount > 0);
+  const likely = food.length > 0 ? food : near;
+  const fewest = Math.min(...likely.map(({ slips }) => slips));
+  return likely
+    .filter(({ slips }) => slips === fewest)
+    .sort((one, other) => other.listingCount - one.listingCount)
+    .slice(0, MOST_CORRECTIONS)
+    .map(({ word }) => word);
+}

@@ -11,6 +11,8 @@ export const boxSchema = z.object({
 
 export type Box = z.output<typeof boxSchema>;
 
+export const WHOLE_WORLD: Box = { west: -180, south: -90, east: 180, north: 90 };
+
 export function formatBox({ west, south, east, north }: Box): string {
   return [west, south, east, north].join();
 }

@@ -1,4 +1,4 @@
-import type { Box } from "./box";
+import { type Box, widthInDegrees } from "./box";
 import { type Position, RADIANS } from "./position";
 
 /** From 0 to 1, eastward and southward. */
@@ -47,4 +47,24 @@ export function boxAroundCell({ level, x, y }: CellAddress): Box {
 
 export function cellKey({ level, x, y }: CellAddress): string {
   return `${level}/${x}/${y}`;
+}
+
+export interface CellRange {
+  xs: number[];
+  top: number;
+  bottom: number;
+}
+
+/** The cells that a box touches. It must not cross the antimeridian. */
+export function cellsOver(box: Box, level: number): CellRange {
+  const first = cellAt({ lat: box.north, lng: box.west }, level);
+  const last = cellAt({ lat: box.south, lng: box.east }, level);
+  const xs = Array.from({ length: last.x - first.x + 1 }, (_, step) => first.x + step);
+  return { xs, top: first.y, bottom: last.y };
+}
+
+/** As fractions of the map's side. */
+export function projectedSize(box: Box): { width: number; height: number } {
+  const top = project({ lat: box.north, lng: 0 }).y;
+  return { width: widthInDegrees(box) / 360, height: project({ lat: box.south, lng: 0 }).y - top };
 }

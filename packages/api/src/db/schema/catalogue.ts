@@ -19,7 +19,7 @@ export const dishes = pgTable(
   "dishes",
   {
     id: primaryId(),
-    seq: sequence(),
+    seq: sequence().unique(),
     placeId: uuid()
       .notNull()
       .references(() => places.id),

@@ -27,7 +27,7 @@ const position = () => ({ lat: doublePrecision().notNull(), lng: doublePrecision
  * A score as a further column of a spatial index. Each index page then knows its highest score,
  * and a nearest-neighbour scan from above yields the rows of a box best first.
  */
-export function scorePoint(score: SQLWrapper): SQL {
+function scorePoint(score: SQLWrapper): SQL {
   return sql`point(${score}, 0)`;
 }
 
@@ -36,7 +36,7 @@ export function highestFirst(score: SQLWrapper): SQL {
 }
 
 /** Without an extension, a spatial index takes text only as a point. */
-export function cuisinePoint(cuisine: SQLWrapper | Cuisine): SQL {
+function cuisinePoint(cuisine: SQLWrapper | Cuisine): SQL {
   return sql`point(hashtext(${cuisine}), hashtext(${cuisine}))`;
 }
 
@@ -51,7 +51,7 @@ export const listings = pgTable(
     ...position(),
     standing: doublePrecision().notNull(),
     cuisine: text().$type<Cuisine>().notNull(),
-    /** Weight A for the dish's names, B for its cuisine's, D for its place's. */
+    /** Weight A for the dish's names, B for its cuisine's, C for its areas, D for its place's. */
     words: tsvector().notNull(),
   },
   (table) => [
@@ -62,9 +62,14 @@ export const listings = pgTable(
       pointOf(table),
       scorePoint(table.standing),
     ),
+    index("listings_ranked").on(table.standing, table.lat, table.lng),
     index("listings_words").using("gin", table.words).with({ fastupdate: false }),
   ],
 );
+
+export function ofCuisine(cuisine: SQLWrapper | Cuisine): SQL {
+  return sql`${cuisinePoint(listings.cuisine)} ~= ${cuisinePoint(cuisine)}`;
+}
 
 export const ALL_CUISINES = "";
 
@@ -86,7 +91,7 @@ export const mapCells = pgTable(
     east: doublePrecision().notNull(),
     north: doublePrecision().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.level, table.x, table.y, table.cuisine] })],
+  (table) => [primaryKey({ columns: [table.cuisine, table.level, table.x, table.y] })],
 );
 
 /** The listed dishes that had reviews in the 168 hours before their row was written. */

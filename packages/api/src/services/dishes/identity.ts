@@ -4,6 +4,7 @@ import { and, eq, inArray, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { onlyRow } from "../../db/rows";
 import { dishAliases, dishes, mergedDishes } from "../../db/schema/catalogue";
+import { orNotFound } from "../../problem";
 import type { Context } from "../context";
 
 export type NamedDish = Pick<typeof dishes.$inferSelect, "id" | "name" | "nameKey" | "cuisine">;
@@ -55,4 +56,30 @@ export async function findOrCreateDish(context: Context, dish: NewDish): Promise
     .values({ ...dish, nameKey: key, createdAt: context.now })
     .returning({ id: dishes.id });
   return onlyRow(created).id;
+}
+
+export type DishRecord = typeof dishes.$inferSelect;
+
+export async function requireDish({ db }: Context, id: string): Promise<DishRecord> {
+  const [dish] = await db
+    .select()
+    .from(dishes)
+    .where(eq(dishes.id, currentDishId(id)));
+  return orNotFound(dish, "dish");
+}
+
+/** A dish's name key and then its former ones. */
+export const allNameKeys: SQL<string[]> = sql`(${dishes.nameKey} || array(
+  select ${dishAliases.nameKey} from ${dishAliases} where ${dishAliases.dishId} = ${dishes.id}
+))`;
+
+export async function keepAsAlias(
+  { db }: Context,
+  former: DishRecord,
+  dishId: string,
+): Promise<void> {
+  await db
+    .insert(dishAliases)
+    .values({ placeId: former.placeId, nameKey: former.nameKey, dishId })
+    .onConflictDoNothing();
 }

@@ -16,3 +16,5 @@ export const confidentMean: SQL<number> = sql`(
 
 /** The confident mean and, for ties, seniority, as one whole number that a double holds exactly. */
 export const standing: SQL<number> = sql`(round(${confidentMean} * 1e6) * 1e9 - ${dishes.seq})`;
+
+export const isListed: SQL = sql`(${dishes.reviewCount} > 0 and ${dishes.retiredAt} is null)`;

@@ -1,4 +1,28 @@
+import { lte } from "drizzle-orm";
+import { trends } from "../../db/schema/discovery";
 import type { Context } from "../context";
+import { inTransaction } from "../transaction";
+import { refreshTrends } from "./indexing/trends";
+import { lockCatalogue } from "./totals";
+
+/** Small enough that an approval never waits long for the lock. */
+const BATCH = 500;
+
+async function ageTrends(context: Context): Promise<void> {
+  for (;;) {
+    const stale = await context.db
+      .select({ dishId: trends.dishId })
+      .from(trends)
+      .where(lte(trends.staleAt, context.now))
+      .limit(BATCH);
+    if (stale.length === 0) return;
+    const dishIds = stale.map(({ dishId }) => dishId);
+    await inTransaction(context, async (transaction) => {
+      await lockCatalogue(transaction);
+      await refreshTrends(transaction, dishIds);
+    });
+  }
+}
 
 /** Each runs outside a transaction, perhaps on several servers at once. */
-export const dishSweeps: ((context: Context) => Promise<void>)[] = [];
+export const dishSweeps: ((context: Context) => Promise<void>)[] = [ageTrends];

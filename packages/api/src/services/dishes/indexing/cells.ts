@@ -7,22 +7,15 @@ import {
 } from "@dish/domain/dishes/clusters";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { boxAroundCell, type CellAddress, cellKey } from "@dish/domain/geo/mercator";
-import { getTableColumns, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { withinBox } from "../../../db/geo";
 import { ALL_CUISINES, listings, mapCells } from "../../../db/schema/discovery";
 import type { Context } from "../../context";
-import { placedSpotFields } from "../listings";
+import { clusterFields, placedSpotFields } from "../spots";
 
 type Layer = typeof mapCells.$inferSelect.cuisine;
 type CellId = CellAddress & { cuisine: Layer };
 
-const {
-  cuisine: _cuisine,
-  level: _level,
-  x: _x,
-  y: _y,
-  ...clusterFields
-} = getTableColumns(mapCells);
 const idFields = { level: mapCells.level, x: mapCells.x, y: mapCells.y, cuisine: mapCells.cuisine };
 const keyOf = (id: CellId) => cellKey(id) + id.cuisine;
 

@@ -1,20 +1,21 @@
 import { FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import { cellAt, cellKey } from "@dish/domain/geo/mercator";
-import { and, eq, gt, isNull, sql } from "drizzle-orm";
-import { dishAliases, dishes } from "../../../db/schema/catalogue";
+import { and, eq, sql } from "drizzle-orm";
+import { dishes } from "../../../db/schema/catalogue";
 import { listings } from "../../../db/schema/discovery";
 import { places } from "../../../db/schema/places";
 import type { Context } from "../../context";
-import { standing } from "../ranking";
+import { allNameKeys } from "../identity";
+import { isListed, standing } from "../ranking";
+import { listingWords } from "../search/lexemes";
 import { refreshCells } from "./cells";
-import { listingWords } from "./lexemes";
 import { updateVocabulary } from "./vocabulary";
 
 const written = {
   lat: listings.lat,
   lng: listings.lng,
   cuisine: listings.cuisine,
-  words: sql<string[]>`tsvector_to_array(${listings.words})`,
+  words: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b,d}'))`,
   foodWords: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b}'))`,
 };
 
@@ -26,17 +27,15 @@ async function addListing({ db }: Context, dishId: string) {
       lat: places.lat,
       lng: places.lng,
       standing,
-      names: sql<string[]>`${dishes.nameKey} || array(
-        select ${dishAliases.nameKey} from ${dishAliases} where ${dishAliases.dishId} = ${dishes.id}
-      )`,
+      names: allNameKeys,
       placeName: places.name,
     })
     .from(dishes)
     .innerJoin(places, eq(places.id, dishes.placeId))
-    .where(and(eq(dishes.id, dishId), gt(dishes.reviewCount, 0), isNull(dishes.retiredAt)));
+    .where(and(eq(dishes.id, dishId), isListed));
   if (!dish) return [];
-  const { names, placeName, ...listing } = dish;
-  const words = listingWords(names, dish.cuisine, placeName);
+  const { names: _names, placeName: _placeName, ...listing } = dish;
+  const words = listingWords(dish);
   return db
     .insert(listings)
     .values({ dishId, ...listing, words })

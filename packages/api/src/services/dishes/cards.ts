@@ -1,0 +1,76 @@
+import type { Dish } from "@dish/domain/dishes/dish";
+import type { PhotoSize } from "@dish/domain/media/photos";
+import { eq, sql } from "drizzle-orm";
+import type { Db } from "../../db/database";
+import { oncePerDatabase } from "../../db/prepared";
+import { dishes } from "../../db/schema/catalogue";
+import { places } from "../../db/schema/places";
+import type { Context, ViewerContext } from "../context";
+import type { UserRef } from "../visibility";
+import { coverPhoto, presentPhoto } from "./photos";
+import { meanRating } from "./ranking";
+
+const cardFields = {
+  id: dishes.id,
+  name: dishes.name,
+  cuisine: dishes.cuisine,
+  avgRating: meanRating,
+  reviewCount: dishes.reviewCount,
+  highlighted: dishes.highlighted,
+  retired: sql<boolean>`${dishes.retiredAt} is not null`,
+  placeId: dishes.placeId,
+  placeName: places.name,
+  lat: places.lat,
+  lng: places.lng,
+};
+
+/** Dishes with their place and this viewer's photo. Add the condition and the order. */
+export function selectCards(db: Db, viewerId: UserRef) {
+  const cover = coverPhoto(db, viewerId, dishes.id);
+  return db
+    .select({
+      card: cardFields,
+      photo: { key: cover.key, thumbhash: cover.thumbhash },
+      placeAddress: places.address,
+      spread: dishes.spread,
+    })
+    .from(dishes)
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .leftJoinLateral(cover, sql`true`);
+}
+
+export type CardRow = Awaited<ReturnType<typeof selectCards>>[number];
+
+export function presentCard(context: Context, row: CardRow, size: PhotoSize = "small"): Dish {
+  return { ...row.card, ...presentPhoto(context, row.photo, size) };
+}
+
+const cardsByIds = oncePerDatabase((db) =>
+  selectCards(db, sql.placeholder("viewerId"))
+    // Unread ids keep PostgreSQL on one plan, which costs more to make than to run.
+    .where(sql`${dishes.id} = any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`)
+    .prepare("dish_cards"),
+);
+
+/** The dishes that these rows name, in the same order and in one query, each with more fields. */
+export async function withDishes<Row extends { dishId: string }, More>(
+  context: ViewerContext,
+  rows: Row[],
+  more?: (row: Row, card: CardRow) => More,
+): Promise<(Dish & More)[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map(({ dishId }) => dishId);
+  const found = await cardsByIds(context.db).execute({ ids, viewerId: context.viewer.id });
+  const byId = new Map(found.map((each) => [each.card.id, each]));
+  return rows.flatMap((row) => {
+    const card = byId.get(row.dishId);
+    return card ? [{ ...presentCard(context, card), ...(more?.(row, card) as More) }] : [];
+  });
+}
+
+export function dishesByIds(context: ViewerContext, ids: string[]): Promise<Dish[]> {
+  return withDishes(
+    context,
+    ids.map((dishId) => ({ dishId })),
+  );
+}

@@ -1,0 +1,25 @@
+import type { DishDetail } from "@dish/domain/dishes/dish";
+import { eq } from "drizzle-orm";
+import { dishes } from "../../../db/schema/catalogue";
+import type { Context, ViewerContext } from "../../context";
+import { logDecision } from "../../moderation/log";
+import { requireDish } from "../identity";
+import { readDish } from "../read";
+import { lockCatalogue, refreshDishTotals } from "../totals";
+
+async function setRetiredAt(context: Context, id: string, retiredAt: Date | null): Promise<void> {
+  await lockCatalogue(context);
+  const dish = await requireDish(context, id);
+  await context.db.update(dishes).set({ retiredAt }).where(eq(dishes.id, dish.id));
+  await refreshDishTotals(context, dish.id);
+}
+
+export function retireDish(context: Context, id: string): Promise<void> {
+  return setRetiredAt(context, id, context.now);
+}
+
+export async function restoreRetiredDish(context: ViewerContext, id: string): Promise<DishDetail> {
+  await setRetiredAt(context, id, null);
+  await logDecision(context, { action: "restore", targetType: "dish", targetId: id });
+  return readDish(context, id);
+}

@@ -1,0 +1,29 @@
+import type { listDishes } from "@dish/domain/dishes/endpoints";
+import { centreOf } from "@dish/domain/geo/box";
+import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
+import { PAGE_SIZE } from "@dish/domain/http/fields";
+import { offsetPageOf, PAGE_LIMIT } from "../../../db/paging";
+import type { ViewerContext } from "../../context";
+import { withDishes } from "../cards";
+import { findNearest } from "../search/find";
+import { bestMatches, filterOf, MOST_MATCHES } from "../search/in-view";
+
+export async function listDishesInView(
+  context: ViewerContext,
+  query: EndpointRequest<typeof listDishes>["query"],
+): Promise<EndpointResponse<typeof listDishes>> {
+  const { bbox, cursor, lat, lng } = query;
+  const filter = await filterOf(context, query);
+  const offset = Number(cursor ?? 0);
+  // A search is ordered anew once found, so each of its pages needs all of it.
+  const needed =
+    filter.terms.length > 0 ? MOST_MATCHES : Math.min(MOST_MATCHES, offset + PAGE_LIMIT);
+  const matches = await bestMatches(context.db, filter, bbox, needed);
+  if (matches.length > 0 || offset > 0) {
+    const { items, nextCursor } = offsetPageOf(matches.slice(offset), cursor);
+    return { items: await withDishes(context, items), nextCursor, outsideView: false };
+  }
+  const origin = lat !== undefined && lng !== undefined ? { lat, lng } : centreOf(bbox);
+  const nearest = await findNearest(context.db, filter, origin, PAGE_SIZE);
+  return { items: await withDishes(context, nearest), outsideView: nearest.length > 0 };
+}

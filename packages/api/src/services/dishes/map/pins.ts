@@ -1,0 +1,67 @@
+import { type Cluster, clusterByCell, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
+import type { Pin } from "@dish/domain/dishes/dish";
+import type { ViewQuery } from "@dish/domain/dishes/endpoints";
+import {
+  type Candidate,
+  layOutPins,
+  levelAtZoom,
+  zoomOfView,
+} from "@dish/domain/dishes/pin-layout";
+import { splitBox } from "@dish/domain/geo/box";
+import type { List } from "@dish/domain/http/fields";
+import { and, eq } from "drizzle-orm";
+import { withinBox } from "../../../db/geo";
+import { listings } from "../../../db/schema/discovery";
+import type { ViewerContext } from "../../context";
+import { withDishes } from "../cards";
+import { bestMatches, filterOf, MOST_MATCHES } from "../search/in-view";
+import { placedSpotFields } from "../spots";
+import { cellsInView } from "./cells-in-view";
+
+const MOST_SAVED_PINS = 2000;
+
+async function candidatesOf(
+  context: ViewerContext,
+  query: ViewQuery,
+  level: number,
+): Promise<Candidate[]> {
+  const { db } = context;
+  const { bbox, cuisine } = query;
+  const filter = await filterOf(context, query);
+  if (filter.savedBy || filter.terms.length > 0) {
+    const limit = filter.savedBy ? MOST_SAVED_PINS : MOST_MATCHES;
+    const matches = await bestMatches(db, filter, bbox, limit);
+    const inOrder = matches.map((match, place) => ({ ...match, standing: -place }));
+    return [...clusterByCell(inOrder, level).values()];
+  }
+  if (level <= FINEST_LEVEL) {
+    const halves = splitBox(bbox).map((half) => cellsInView(db, half, level, cuisine));
+    return (await Promise.all(halves)).flat();
+  }
+  const spots = await db
+    .select(placedSpotFields)
+    .from(listings)
+    .where(and(withinBox(listings, bbox), cuisine && eq(listings.cuisine, cuisine)));
+  return [...clusterByCell(spots, level).values()];
+}
+
+export async function presentPins(context: ViewerContext, clusters: Cluster[]): Promise<List<Pin>> {
+  const items = await withDishes(context, clusters, (cluster) => {
+    const { west, south, east, north, dishCount, placeCount } = cluster;
+    return {
+      more: dishCount - 1,
+      bounds: { west, south, east, north },
+      onePlace: placeCount === 1,
+    };
+  });
+  return { items };
+}
+
+export async function listPinsInView(
+  context: ViewerContext,
+  query: ViewQuery & { zoom?: number },
+): Promise<List<Pin>> {
+  const zoom = zoomOfView(query.bbox, query.zoom);
+  const candidates = await candidatesOf(context, query, levelAtZoom(zoom));
+  return presentPins(context, layOutPins(candidates, zoom));
+}

@@ -1,0 +1,50 @@
+import type { DishPhoto } from "@dish/domain/dishes/dish";
+import type { List } from "@dish/domain/http/fields";
+import type { PhotoSize } from "@dish/domain/media/photos";
+import { and, desc, eq, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { Db } from "../../db/database";
+import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
+import { media } from "../../db/schema/media";
+import { reviews } from "../../db/schema/reviews";
+import type { Context, ViewerContext } from "../context";
+import { publicPhotoUrl } from "../media/addresses";
+import { reviewPublishedTo, type UserRef } from "../visibility";
+import { currentDishId } from "./identity";
+
+function photosOf(db: Db, viewerId: UserRef, dishId: SQLWrapper, also?: SQL) {
+  return db
+    .select({ reviewId: reviews.id, seq: reviews.seq, key: media.key, thumbhash: media.thumbhash })
+    .from(reviews)
+    .innerJoin(media, eq(media.id, reviews.mediaId))
+    .where(and(eq(reviews.dishId, dishId), reviewPublishedTo(viewerId), also))
+    .orderBy(desc(reviews.seq));
+}
+
+/** The newest photo of a dish that this viewer may see, for `leftJoinLateral`. */
+export function coverPhoto(db: Db, viewerId: UserRef, dishId: SQLWrapper) {
+  return photosOf(db, viewerId, dishId).limit(1).as("cover");
+}
+
+export function presentPhoto(
+  context: Context,
+  photo: { key: string; thumbhash: string } | null,
+  size: PhotoSize,
+): Pick<DishPhoto, "photoUrl" | "thumbhash"> {
+  return {
+    photoUrl: photo && publicPhotoUrl(context, photo.key, size),
+    thumbhash: photo?.thumbhash ?? null,
+  };
+}
+
+export async function galleryPage(
+  context: ViewerContext,
+  dishId: string,
+  cursor: string | undefined,
+): Promise<List<DishPhoto>> {
+  const older = beforeCursor(reviews.seq, cursor);
+  const photos = photosOf(context.db, context.viewer.id, currentDishId(dishId), older);
+  return pageOf(await photos.limit(PAGE_LIMIT), (photo) => ({
+    reviewId: photo.reviewId,
+    ...presentPhoto(context, photo, "medium"),
+  }));
+}

@@ -1,0 +1,38 @@
+import type { DishDetail } from "@dish/domain/dishes/dish";
+import { and, eq, sql } from "drizzle-orm";
+import { oncePerDatabase } from "../../db/prepared";
+import { dishes, savedDishes } from "../../db/schema/catalogue";
+import { orNotFound } from "../../problem";
+import type { ViewerContext } from "../context";
+import { timeZoneAt } from "../places/time-zone";
+import { presentCard, selectCards } from "./cards";
+import { currentDishId } from "./identity";
+
+const viewerId = sql.placeholder("viewerId");
+const dishId = currentDishId(sql.placeholder("id"));
+
+const cardById = oncePerDatabase((db) =>
+  selectCards(db, viewerId).where(eq(dishes.id, dishId)).prepare("dish_card"),
+);
+
+const savedById = oncePerDatabase((db) =>
+  db
+    .select({ seq: savedDishes.seq })
+    .from(savedDishes)
+    .where(and(eq(savedDishes.dishId, dishId), eq(savedDishes.userId, viewerId)))
+    .prepare("dish_saved"),
+);
+
+export async function readDish(context: ViewerContext, id: string): Promise<DishDetail> {
+  const values = { id, viewerId: context.viewer.id };
+  const [found] = await cardById(context.db).execute(values);
+  const row = orNotFound(found, "dish");
+  const saved = await savedById(context.db).execute(values);
+  return {
+    ...presentCard(context, row, "medium"),
+    placeAddress: row.placeAddress,
+    timeZone: timeZoneAt(row.card),
+    spread: row.spread,
+    saved: saved.length > 0,
+  };
+}

@@ -1,0 +1,120 @@
+import { bestFirst } from "@dish/domain/dishes/clusters";
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import { cuisineTag } from "@dish/domain/dishes/search-words";
+import { type Box, splitBox, WHOLE_WORLD } from "@dish/domain/geo/box";
+import { metresBetween, type Position } from "@dish/domain/geo/position";
+import { eq, type SQL, sql } from "drizzle-orm";
+import type { Db } from "../../../db/database";
+import { metresApart, pointOf, withinBox } from "../../../db/geo";
+import { savedDishes } from "../../../db/schema/catalogue";
+import { highestFirst, listings, ofCuisine } from "../../../db/schema/discovery";
+import { countListingsAround } from "./density";
+import { areaQuery } from "./lexemes";
+import { betweenEdges, firstRows, hasTerms, type Match, scanListings } from "./scans";
+import { exactTerms, type Term } from "./terms";
+
+export interface Filter {
+  terms: Term[];
+  cuisine?: Cuisine;
+  savedBy?: string;
+}
+
+/** Reading an index entry, against reading a row. */
+const ENTRY_COST = 0.1;
+/** A walk gives up after this many times the rows that it was expected to need. */
+const PATIENCE = 3;
+/** The spatial index measures in degrees, so more than the nearest few are read and then sorted. */
+const NEAREST_SURPLUS = 4;
+
+/** One person's saved dishes are few, so they are all read. */
+function scanSaved({ terms, cuisine }: Filter, userId: string, where: SQL) {
+  const saved = sql`(
+    select ${listings}.* from ${savedDishes} join ${listings} using (dish_id)
+    where ${savedDishes.userId} = ${userId} offset 0
+  )`;
+  const cuisineFits = cuisine ? eq(listings.cuisine, cuisine) : sql`true`;
+  return { from: saved, where: sql`${where} and ${hasTerms(terms)} and ${cuisineFits}` };
+}
+
+interface WordSearch {
+  box: Box;
+  /** An order that an index yields row by row. */
+  walkOrder: SQL;
+  sortOrder: SQL;
+  limit: number;
+}
+
+/**
+ * Where matches abound, walks an index in the wanted order until it has enough. Where they are
+ * few, or the walk finds them fewer than expected, collects them all by their words and sorts.
+ */
+async function searchByWords(db: Db, filter: Filter, search: WordSearch): Promise<Match[]> {
+  const { box, limit } = search;
+  const [tags, inBox, total] = await Promise.all([
+    filter.cuisine ? exactTerms(db, [cuisineTag(filter.cuisine)]) : [],
+    countListingsAround(db, box),
+    countListingsAround(db, WHOLE_WORLD),
+  ]);
+  const terms = [...filter.terms, ...tags];
+  const share = terms.reduce((part, term) => part * Math.min(1, term.listingCount / total), 1);
+  const expected = inBox * share;
+  if (!(expected > 0)) return [];
+
+  if ((limit / expected) * (total * ENTRY_COST + inBox) < expected) {
+    const from = sql`(
+      select * from ${listings} where ${betweenEdges(box)}
+      order by ${search.walkOrder} limit ${firstRows((PATIENCE * limit) / share)}
+    )`;
+    const walked = await scanListings(db, { from, where: hasTerms(terms), limit }, filter.terms);
+    if (walked.length === limit) return walked;
+  }
+  const area = areaQuery(box);
+  const inArea = area ? sql`words @@ ${area}::tsquery` : sql`true`;
+  const from = sql`(select * from ${listings} where ${hasTerms(terms)} and ${inArea} offset 0)`;
+  const scan = { from, where: betweenEdges(box), order: search.sortOrder, limit };
+  return scanListings(db, scan, filter.terms);
+}
+
+export async function findBest(db: Db, filter: Filter, box: Box, limit: number): Promise<Match[]> {
+  const order = sql`standing desc`;
+  if (filter.savedBy) {
+    const saved = scanSaved(filter, filter.savedBy, betweenEdges(box));
+    return scanListings(db, { ...saved, order, limit }, filter.terms);
+  }
+  if (filter.terms.length > 0) {
+    return searchByWords(db, filter, { box, walkOrder: order, sortOrder: order, limit });
+  }
+  const cuisineFits = filter.cuisine ? ofCuisine(filter.cuisine) : sql`true`;
+  const halves = splitBox(box).map((half) => {
+    const where = sql`${withinBox(listings, half)} and ${cuisineFits}`;
+    return scanListings(db, { where, order: highestFirst(listings.standing), limit });
+  });
+  return (await Promise.all(halves)).flat().sort(bestFirst).slice(0, limit);
+}
+
+function scanNearest(db: Db, filter: Filter, origin: Position, limit: number): Promise<Match[]> {
+  const sortOrder = metresApart(listings, origin);
+  const walkOrder = sql`${pointOf(listings)} <-> point(${origin.lng}, ${origin.lat})`;
+  if (filter.savedBy) {
+    const saved = scanSaved(filter, filter.savedBy, sql`true`);
+    return scanListings(db, { ...saved, order: sortOrder, limit });
+  }
+  if (filter.terms.length > 0) {
+    return searchByWords(db, filter, { box: WHOLE_WORLD, walkOrder, sortOrder, limit });
+  }
+  const where = filter.cuisine ? ofCuisine(filter.cuisine) : sql`true`;
+  return scanListings(db, { where, order: walkOrder, limit });
+}
+
+export async function findNearest(
+  db: Db,
+  filter: Filter,
+  origin: Position,
+  limit: number,
+): Promise<Match[]> {
+  const found = await scanNearest(db, filter, origin, limit * NEAREST_SURPLUS);
+  const away = (match: Match) => metresBetween(origin, match);
+  return found
+    .sort((one, other) => away(one) - away(other) || bestFirst(one, other))
+    .slice(0, limit);
+}

@@ -1,0 +1,50 @@
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import { cuisineTag, cuisineWords, indexedWordsOf } from "@dish/domain/dishes/search-words";
+import { type Box, splitBox } from "@dish/domain/geo/box";
+import { type CellAddress, cellAt, cellKey, cellsOver } from "@dish/domain/geo/mercator";
+import type { Position } from "@dish/domain/geo/position";
+
+/** A listing's cells at these levels are words too, so one index finds "pizza" and "here" at once. */
+export const AREA_LEVELS = [6, 8, 10, 12, 14, 16];
+const MOST_AREAS = 16;
+
+/** A word as PostgreSQL reads it inside a `tsvector` or a `tsquery`, with no parser in between. */
+export function lexeme(word: string): string {
+  return `'${word.replace(/['\\]/g, "$&$&")}'`;
+}
+
+const areaTag = (cell: CellAddress) => ` ${cellKey(cell)}`;
+
+interface Described extends Position {
+  names: string[];
+  cuisine: Cuisine;
+  placeName: string;
+}
+
+/** The text of `listings.words`. */
+export function listingWords(dish: Described): string {
+  const weighted = (words: string[], place: string) =>
+    words.map((word) => `${lexeme(word)}:${place}`);
+  const areas = AREA_LEVELS.map((level) => areaTag(cellAt(dish, level)));
+  return [
+    ...weighted(dish.names.flatMap(indexedWordsOf), "1A"),
+    ...weighted([cuisineTag(dish.cuisine), ...cuisineWords(dish.cuisine)], "2B"),
+    ...weighted(areas, "3C"),
+    ...weighted(indexedWordsOf(dish.placeName), "4"),
+  ].join(" ");
+}
+
+/** A `tsquery` for a few areas that together cover the box, unless it is continents wide. */
+export function areaQuery(box: Box): string | undefined {
+  let finest: CellAddress[] | undefined;
+  for (const level of AREA_LEVELS) {
+    const cells = splitBox(box).flatMap((half) => {
+      const { xs, top, bottom } = cellsOver(half, level);
+      const ys = Array.from({ length: bottom - top + 1 }, (_, step) => top + step);
+      return xs.flatMap((x) => ys.map((y) => ({ level, x, y })));
+    });
+    if (cells.length > MOST_AREAS) break;
+    finest = cells;
+  }
+  return finest?.map((cell) => lexeme(areaTag(cell))).join(" | ");
+}

@@ -1,0 +1,55 @@
+import type { PlacedSpot } from "@dish/domain/dishes/clusters";
+import { type Box, splitBox } from "@dish/domain/geo/box";
+import { type SQL, sql } from "drizzle-orm";
+import type { Db } from "../../../db/database";
+import { rowsOf } from "../../../db/rows";
+import { listings } from "../../../db/schema/discovery";
+import { allOf, type Term } from "./terms";
+
+export interface Match extends PlacedSpot {
+  /** The search is in the dish's own name, and not just in its cuisine's or its place's. */
+  byName: boolean;
+}
+
+/**
+ * PostgreSQL takes any box for a thousandth of the table, and would sort a whole city to get its
+ * first rows. A limit that it cannot read makes it plan to stop early.
+ */
+export function firstRows(count: number): SQL {
+  return sql`(select ${sql.raw(String(Math.ceil(count)))})`;
+}
+
+/** Unlike `withinBox`, this leaves the spatial index alone. */
+export function betweenEdges(box: Box): SQL {
+  const across = splitBox(box).map(({ west, east }) => sql`lng between ${west} and ${east}`);
+  return sql`lat between ${box.south} and ${box.north} and (${sql.join(across, sql` or `)})`;
+}
+
+export function hasTerms(terms: Term[]): SQL {
+  if (terms.length === 0) return sql`true`;
+  return sql`words @@ ${allOf(terms.map((term) => term.anywhere))}::tsquery`;
+}
+
+export interface Scan {
+  /** What `listings` are read from: the table, or a subquery on it. */
+  from?: SQL;
+  where: SQL;
+  /** Left out to keep the order of `from`. */
+  order?: SQL;
+  limit: number;
+}
+
+export function scanListings(db: Db, scan: Scan, typed: Term[] = []): Promise<Match[]> {
+  const byName =
+    typed.length > 0
+      ? sql`words @@ ${allOf(typed.map((term) => term.inName))}::tsquery`
+      : sql`true`;
+  return rowsOf<Match>(
+    db,
+    sql`select dish_id as "dishId", place_id as "placeId", lat, lng, standing, ${byName} as "byName"
+      from (
+        select * from ${scan.from ?? listings} as listings where ${scan.where}
+        ${scan.order && sql`order by ${scan.order}`} limit ${firstRows(scan.limit)}
+      ) as listings`,
+  );
+}

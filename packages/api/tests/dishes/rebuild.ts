@@ -1,0 +1,101 @@
+import { COARSEST_LEVEL, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
+import { spellingKeys } from "@dish/domain/dishes/spelling";
+import { and, eq, gt, sql } from "drizzle-orm";
+import type { Db } from "../../src/db/database";
+import { rowsOf } from "../../src/db/rows";
+import { dishes } from "../../src/db/schema/catalogue";
+import { listings, searchWords, trends } from "../../src/db/schema/discovery";
+import { places } from "../../src/db/schema/places";
+import { allNameKeys } from "../../src/services/dishes/identity";
+import { trendsAt } from "../../src/services/dishes/indexing/trends";
+import { isListed, standing } from "../../src/services/dishes/ranking";
+import { listingWords } from "../../src/services/dishes/search/lexemes";
+
+const BATCH = 5000;
+
+async function fillListings(db: Db) {
+  for (let after = 0; ; ) {
+    const rows = await db
+      .select({
+        seq: dishes.seq,
+        dish_id: dishes.id,
+        place_id: dishes.placeId,
+        cuisine: dishes.cuisine,
+        lat: places.lat,
+        lng: places.lng,
+        standing,
+        names: allNameKeys,
+        placeName: places.name,
+      })
+      .from(dishes)
+      .innerJoin(places, eq(places.id, dishes.placeId))
+      .where(and(isListed, gt(dishes.seq, after)))
+      .orderBy(dishes.seq)
+      .limit(BATCH);
+    const last = rows.at(-1);
+    if (!last) return;
+    after = last.seq;
+    const json = JSON.stringify(rows.map((row) => ({ ...row, words: listingWords(row) })));
+    await db.execute(sql`
+      insert into listings select * from json_populate_recordset(null::listings, ${json}::text::json)`);
+  }
+}
+
+/** The column and row of a position among the cells of a level, in SQL. */
+export function cellOfPosition(level: number) {
+  const index = (fraction: string) =>
+    `greatest(0, least(${2 ** level - 1}, floor((${fraction}) * ${2 ** level})))::int`;
+  const y = index("0.5 - asinh(tan(radians(lat))) / (2 * pi())");
+  return sql.raw(`${index("(lng + 180) / 360")} as x, ${y} as y`);
+}
+
+async function fillCells(db: Db) {
+  const best = sql.raw(
+    ["dish_id", "lat", "lng"]
+      .map((name) => `(array_agg(${name} order by standing desc))[1]`)
+      .join(),
+  );
+  await db.execute(sql`
+    insert into map_cells
+    select coalesce(cuisine, ''), ${FINEST_LEVEL}, x, y, ${best}, max(standing),
+      count(*), count(distinct place_id), min(lng), min(lat), max(lng), max(lat)
+    from (select *, ${cellOfPosition(FINEST_LEVEL)} from listings) placed
+    group by x, y, rollup (cuisine)`);
+  for (let level = FINEST_LEVEL - 1; level >= COARSEST_LEVEL; level--) {
+    await db.execute(sql`
+      insert into map_cells
+      select cuisine, ${level}, x / 2, y / 2, ${best}, max(standing),
+        sum(dish_count), sum(place_count), min(west), min(south), max(east), max(north)
+      from map_cells where level = ${level + 1} group by cuisine, x / 2, y / 2`);
+  }
+}
+
+async function fillVocabulary(db: Db) {
+  const words = await rowsOf<{ word: string; listingCount: number; foodCount: number }>(
+    db,
+    sql`select lexeme as word, count(*)::int as "listingCount",
+        (count(*) filter (where weights && '{A,B}'))::int as "foodCount"
+      from listings, unnest(ts_filter(words, '{a,b,d}')) group by lexeme`,
+  );
+  for (let start = 0; start < words.length; start += BATCH) {
+    const batch = words.slice(start, start + BATCH);
+    await db
+      .insert(searchWords)
+      .values(batch.map((row) => ({ ...row, spellingKeys: spellingKeys(row.word) })));
+  }
+}
+
+/**
+ * Makes the derived tables from nothing and in bulk, where the server keeps them up one dish at a
+ * time. It loads large fixtures, and is the recount that the server's upkeep must agree with.
+ */
+export async function rebuildDiscovery(db: Db, now: Date) {
+  await db.execute(sql`truncate listings, map_cells, trends, search_words`);
+  await fillListings(db);
+  await fillCells(db);
+  await fillVocabulary(db);
+  const reviewedLately = sql`${listings.dishId} in (
+    select dish_id from reviews where created_at > ${now}::timestamptz - interval '168 hours'
+  )`;
+  await db.insert(trends).select(trendsAt(now, reviewedLately));
+}
