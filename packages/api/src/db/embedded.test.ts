@@ -11,7 +11,7 @@ const fsync = vi.spyOn(fs, "fsyncSync");
 let database: Database;
 
 const run = (statement: string) => database.db.execute(sql.raw(statement));
-const valueOf = async (expression: string) =>
+const numberFrom = async (expression: string) =>
   onlyRow(await rowsOf<{ value: number }>(database.db, sql.raw(`select ${expression} as value`)))
     .value;
 
@@ -48,8 +48,8 @@ it("vacuums, so a table that is rewritten again and again stops growing", async 
   await run(
     "create table churn as select n, repeat('x', 200) as body from generate_series(1, 2000) n",
   );
-  const firstSize = await valueOf("pg_relation_size('churn')");
-  const vacuums = () => valueOf("pg_stat_get_vacuum_count('churn'::regclass)");
+  const firstSize = await numberFrom("pg_relation_size('churn')");
+  const vacuums = () => numberFrom("pg_stat_get_vacuum_count('churn'::regclass)");
 
   for (let round = 0; round < 8; round++) {
     await run("update churn set n = n + 1");
@@ -57,14 +57,14 @@ it("vacuums, so a table that is rewritten again and again stops growing", async 
     await vi.waitFor(async () => expect(await vacuums()).toBeGreaterThan(before), 10_000);
   }
 
-  expect(await valueOf("pg_relation_size('churn')")).toBeLessThan(firstSize * 3);
+  expect(await numberFrom("pg_relation_size('churn')")).toBeLessThan(firstSize * 3);
 });
 
 it("checkpoints, so that its log can be reused", async () => {
   await run("create table later as select 1 as n");
-  const written = await valueOf("(pg_current_wal_lsn() - '0/0')::int8");
+  const written = await numberFrom("(pg_current_wal_lsn() - '0/0')::int8");
   await vi.waitFor(async () => {
-    const checkpoint = await valueOf("((pg_control_checkpoint()).redo_lsn - '0/0')::int8");
+    const checkpoint = await numberFrom("((pg_control_checkpoint()).redo_lsn - '0/0')::int8");
     expect(checkpoint).toBeGreaterThanOrEqual(written);
   }, 10_000);
 });

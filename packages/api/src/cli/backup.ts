@@ -1,0 +1,37 @@
+import { existsSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
+import path from "node:path";
+import { Command } from "commander";
+import { pack, withScratchFolder } from "../backup/archive";
+import { describeContents, ENTRIES } from "../backup/manifest";
+import { saveInto } from "../backup/save";
+import { blame, CommandError } from "../platform/command-error";
+import { readSettings } from "../platform/settings";
+import { withPlatform } from "./with-platform";
+
+async function backUp(file: string, { demo }: { demo?: boolean }): Promise<void> {
+  if (existsSync(file)) throw new CommandError(`${file} already exists. Choose another name.`);
+  const settings = readSettings();
+
+  await withScratchFolder(async (folder) => {
+    const { manifest, missingPhotos } = await withPlatform(
+      { demo, settings, mustExist: true },
+      async (platform) => {
+        if (!settings.SECRET) await writeFile(path.join(folder, ENTRIES.secret), platform.secret);
+        return saveInto(folder, platform);
+      },
+    );
+    await pack(folder, file);
+    console.log(`Saved ${describeContents(manifest)} to ${file}.`);
+    if (missingPhotos > 0) console.warn(`${missingPhotos} photo files were not in the store.`);
+    if (settings.SECRET) console.log("SECRET is not in it. Keep it too: a restore needs it.");
+  }).catch(blame("No backup was made"));
+}
+
+export function backupCommand(): Command {
+  return new Command("backup")
+    .description("save the database, the photos and a generated secret in one archive")
+    .argument("<file>", "the archive to make, such as backup.tar.gz")
+    .option("--demo", "the demo's data")
+    .action(backUp);
+}

@@ -1,0 +1,27 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { CommandError } from "../platform/command-error";
+import { VERSION } from "../platform/version";
+import { backupCommand } from "./backup";
+import { demoCommand } from "./demo";
+import { moderatorCommand } from "./moderator";
+import { restoreCommand } from "./restore";
+import { serveCommand } from "./serve";
+
+const program = new Command("dish-rating-social")
+  .description("Rate dishes, find them on a map, and meet over a meal.")
+  .version(VERSION)
+  .addCommand(demoCommand())
+  .addCommand(serveCommand())
+  .addCommand(moderatorCommand())
+  .addCommand(backupCommand())
+  .addCommand(restoreCommand())
+  .addHelpText("after", "\nSettings come from the environment; docs/operations.md lists them.");
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof CommandError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

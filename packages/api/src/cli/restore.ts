@@ -1,0 +1,47 @@
+import path from "node:path";
+import { Command } from "commander";
+import { unpack, withScratchFolder } from "../backup/archive";
+import { loadFrom } from "../backup/load";
+import { currentSchema, describeContents, ENTRIES, secretCheckOf } from "../backup/manifest";
+import { blame, CommandError } from "../platform/command-error";
+import { keepSecret } from "../platform/data-folder";
+import { readIfPresent } from "../platform/durable-files";
+import { dataFolderOf } from "../platform/open-platform";
+import { readSettings } from "../platform/settings";
+import { withPlatform } from "./with-platform";
+
+async function restore(file: string, { demo = false }: { demo?: boolean }): Promise<void> {
+  const settings = readSettings();
+
+  await withScratchFolder(async (folder) => {
+    const manifest = await unpack(file, folder);
+    if (manifest.schema !== currentSchema()) {
+      throw new CommandError(
+        `This backup has another schema. Restore it with version ${manifest.version}, then upgrade.`,
+      );
+    }
+
+    // With another secret, suspensions and blocks would no longer follow closed accounts.
+    const savedSecret = (await readIfPresent(path.join(folder, ENTRIES.secret)))?.toString();
+    const secret = settings.SECRET ?? savedSecret;
+    if (!secret || secretCheckOf(secret) !== manifest.secretCheck) {
+      const hint = savedSecret ? ` \`tar -xOf ${file} ${ENTRIES.secret}\` prints it.` : "";
+      throw new CommandError(`Set SECRET to the secret that this backup was made with.${hint}`);
+    }
+
+    await withPlatform({ demo, settings }, (platform) =>
+      loadFrom(folder, manifest, platform, async () => {
+        if (!settings.SECRET) await keepSecret(dataFolderOf(settings, demo), secret);
+      }),
+    );
+    console.log(`Restored ${describeContents(manifest)}, as of ${manifest.createdAt}.`);
+  }).catch(blame("Nothing was restored"));
+}
+
+export function restoreCommand(): Command {
+  return new Command("restore")
+    .description("load a backup into an empty database of either kind")
+    .argument("<file>", "an archive made by `backup`")
+    .option("--demo", "into the demo's folder")
+    .action(restore);
+}

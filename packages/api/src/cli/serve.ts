@@ -1,0 +1,36 @@
+import { Command } from "commander";
+import { CommandError } from "../platform/command-error";
+import { readSettings } from "../platform/settings";
+import { VERSION } from "../platform/version";
+import { claimDatabase } from "./purpose";
+import { stopSignal } from "./stop-signal";
+import { withPlatform } from "./with-platform";
+
+async function serve(): Promise<void> {
+  const settings = readSettings();
+  if (settings.OIDC_PROVIDERS.length === 0) {
+    throw new CommandError(
+      "Nobody could sign in: list a provider in OIDC_PROVIDERS. To try the product, run `demo`.",
+    );
+  }
+  const { startServer } = await import("../server/start-server");
+
+  await withPlatform({ settings }, async (platform) => {
+    const { database, logger } = platform;
+    await claimDatabase(database.db, "serve");
+    const server = await startServer(platform, {
+      host: settings.HOST,
+      port: settings.PORT,
+      settings,
+    });
+    const stopped = stopSignal();
+    logger.info({ origin: server.origin, database: database.kind, version: VERSION }, "listening");
+    await stopped;
+    await server.stop();
+    logger.info("stopped");
+  });
+}
+
+export function serveCommand(): Command {
+  return new Command("serve").description("run the real service").action(serve);
+}
