@@ -1,0 +1,68 @@
+import type { Review } from "@dish/domain/reviews/review";
+import { Button } from "@dish/ui/src/elements/button";
+import { Section } from "@dish/ui/src/elements/section";
+import { SkeletonRows } from "@dish/ui/src/elements/skeleton";
+import { Text } from "@dish/ui/src/elements/text";
+import { Rocket } from "@dish/ui/src/icons/rocket";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { QueryView } from "../../components/query-view";
+import { useAccount } from "../../provider/session/hooks";
+import { ReviewCard } from "../reviews/review-card";
+import type { DishQueries } from "./queries";
+import { ShowMore } from "./show-more";
+
+/** Few enough that what follows the reviews is still found. */
+const SHOWN_AT_FIRST = 3;
+
+function BoostButton({ review }: { review: Review }) {
+  const { t } = useLingui();
+  const isOwn = useAccount().id === review.authorId;
+  if (!isOwn || review.status !== "approved" || review.boostedUntil) return null;
+  return (
+    <Button
+      variant="link"
+      size="sm"
+      icon={Rocket}
+      className="-mb-2 -ml-3 self-start"
+      onPress={() => router.push(`/shop?reviewId=${review.id}`)}
+    >
+      {t`Boost my review`}
+    </Button>
+  );
+}
+
+export function DishReviews({ reviews }: Pick<DishQueries, "reviews">): ReactNode {
+  const { t } = useLingui();
+  const [isOpened, setOpened] = useState(false);
+  const isCut = !isOpened && reviews.items.length > SHOWN_AT_FIRST;
+  const shown = isCut ? reviews.items.slice(0, SHOWN_AT_FIRST) : reviews.items;
+  return (
+    <Section
+      title={t`Reviews`}
+      aside={<Text variant="caption">{t`Newest first · checked before publishing`}</Text>}
+    >
+      <QueryView
+        query={reviews}
+        skeleton={<SkeletonRows count={2} />}
+        empty={<Text variant="muted">{t`No review to show yet. Yours could be the next.`}</Text>}
+      >
+        {() => (
+          <>
+            {shown.map((review) => (
+              <ReviewCard key={review.id} review={review}>
+                <BoostButton review={review} />
+              </ReviewCard>
+            ))}
+            <ShowMore
+              query={
+                isCut ? { ...reviews, hasNextPage: true, loadMore: () => setOpened(true) } : reviews
+              }
+            />
+          </>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import { Button } from "@dish/ui/src/elements/button";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+
+interface ShowMoreProps {
+  query: {
+    hasNextPage: boolean;
+    isFetchingNextPage: boolean;
+    isFetchNextPageError: boolean;
+    loadMore: () => void;
+  };
+}
+
+/** Pages a list that shares its scroll with other content. */
+export function ShowMore({ query }: ShowMoreProps): ReactNode {
+  const { t } = useLingui();
+  if (!query.hasNextPage) return null;
+  return (
+    <Button variant="outline" loading={query.isFetchingNextPage} onPress={query.loadMore}>
+      {query.isFetchNextPageError ? t`Retry` : t`Show more`}
+    </Button>
+  );
+}

@@ -1,0 +1,45 @@
+import { Button } from "@dish/ui/src/elements/button";
+import { IconButton } from "@dish/ui/src/elements/icon-button";
+import { Camera } from "@dish/ui/src/icons/camera";
+import { LocateFixed } from "@dish/ui/src/icons/locate-fixed";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLocate } from "../location/use-locate";
+import { DISTRICT_ZOOM } from "./canvas/camera";
+import type { MapView } from "./use-view";
+
+interface MapButtonsProps {
+  view: MapView;
+  bottom: number;
+  /** Drawn above the others. */
+  children?: ReactNode;
+}
+
+export function MapButtons({ view, bottom, children }: MapButtonsProps): ReactNode {
+  const { t } = useLingui();
+  const { locate, isLocating } = useLocate((here) =>
+    view.moveTo({ ...here, zoom: Math.max(view.camera.zoom, DISTRICT_ZOOM) }),
+  );
+  return (
+    <View pointerEvents="box-none" className="absolute right-4 items-end gap-2.5" style={{ bottom }}>
+      {children}
+      <IconButton
+        variant="floating"
+        icon={LocateFixed}
+        iconClassName="text-primary"
+        label={t`My position`}
+        disabled={isLocating}
+        onPress={locate}
+      />
+      <Button
+        icon={Camera}
+        className="rounded-full px-5 shadow-md"
+        onPress={() => router.push("/review/new")}
+      >
+        {t`Rate a dish`}
+      </Button>
+    </View>
+  );
+}

@@ -1,0 +1,124 @@
+import { IconButton } from "@dish/ui/src/elements/icon-button";
+import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
+import { Sheet, type SheetHandle } from "@dish/ui/src/elements/sheet";
+import { ChevronDown } from "@dish/ui/src/icons/chevron-down";
+import { ChevronUp } from "@dish/ui/src/icons/chevron-up";
+import { ListIcon } from "@dish/ui/src/icons/list";
+import { MapIcon } from "@dish/ui/src/icons/map";
+import { cn } from "@dish/ui/src/utils/class-names";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Size } from "./canvas/camera";
+import { COVERED_EDGE } from "./canvas/contract";
+import { useHasMap } from "./canvas/map-canvas";
+import { DishMap } from "./dish-map";
+import { type FilterControls, isFiltered } from "./filters";
+import { MapButtons } from "./map-buttons";
+import { ResultList, ResultRows, ResultsHeading } from "./results";
+import { HEADER_HEIGHT, SearchHeader } from "./search-header";
+import { TrendingHeading, TrendingList } from "./trending";
+import { useView } from "./use-view";
+
+/** The resting sheet shows two dishes, or one on a short screen. */
+const restingHeight = (screenHeight: number) => (screenHeight < 680 ? 134 : 200);
+
+const STOPS = { resting: 0, half: 1, full: 2 };
+
+interface PhoneLayoutProps {
+  size: Size;
+  controls: FilterControls;
+}
+
+export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
+  const { t } = useLingui();
+  const { top } = useSafeAreaInsets();
+  const hasMap = useHasMap();
+  const [prefersList, setPrefersList] = useState(false);
+  const isList = prefersList || !hasMap;
+  const sheet = useRef<SheetHandle>(null);
+  const [stop, setStop] = useState(STOPS.resting);
+
+  const resting = restingHeight(size.height);
+  const full = Math.max(resting + 2, size.height - top - HEADER_HEIGHT);
+  const stops = useMemo(() => [resting, (resting + full) / 2, full], [resting, full]);
+  const mapSize = useMemo(
+    () => ({ width: size.width, height: size.height - resting + COVERED_EDGE }),
+    [size, resting],
+  );
+  const view = useView(mapSize, top + HEADER_HEIGHT);
+  const showsResults = !isList && isFiltered(controls.filters);
+  const isSearching = !isList && controls.text !== "";
+
+  // While one types, the keyboard hides the resting sheet.
+  useEffect(() => {
+    sheet.current?.snapToIndex(isSearching ? STOPS.half : STOPS.resting);
+  }, [isSearching]);
+
+  const toggle = hasMap && (
+    <IconButton
+      icon={isList ? MapIcon : ListIcon}
+      label={isList ? t`Show the map` : t`Show as a list`}
+      onPress={() => setPrefersList(!isList)}
+    />
+  );
+  const isRaised = stop > STOPS.resting;
+  const raise = (
+    <IconButton
+      icon={isRaised ? ChevronDown : ChevronUp}
+      label={isRaised ? t`Lower the list` : t`Raise the list`}
+      iconClassName="text-muted-foreground"
+      onPress={() => sheet.current?.snapToIndex(isRaised ? STOPS.resting : STOPS.full)}
+    />
+  );
+  // With no map, Trending has nowhere else to be, so the sheet stays under the list.
+  const hasSheet = !isList || (!hasMap && !isFiltered(controls.filters));
+
+  return (
+    <>
+      <View
+        pointerEvents="box-none"
+        className={cn(READABLE_COLUMN, "z-10")}
+        style={{ paddingTop: top }}
+      >
+        <SearchHeader
+          controls={controls}
+          toggle={toggle}
+          onSubmit={() => sheet.current?.snapToIndex(STOPS.resting)}
+        />
+      </View>
+      {isList ? (
+        <View
+          className={cn(READABLE_COLUMN, "flex-1 pt-1")}
+          style={{ marginBottom: hasSheet ? resting : 0 }}
+        >
+          <ResultList view={view} controls={controls} />
+        </View>
+      ) : (
+        <View className="absolute inset-x-0 top-0 bg-grey-soft" style={{ height: mapSize.height }}>
+          <DishMap view={view} filters={controls.filters} />
+        </View>
+      )}
+      <MapButtons view={view} bottom={(hasSheet ? resting : 0) + 16} />
+      {hasSheet && (
+        <Sheet
+          ref={sheet}
+          snapPoints={stops}
+          animateOnMount={false}
+          containerStyle={{ zIndex: 20 }}
+          onChange={setStop}
+          header={
+            showsResults ? (
+              <ResultsHeading view={view} controls={controls} action={raise} />
+            ) : (
+              <TrendingHeading action={raise} />
+            )
+          }
+        >
+          {showsResults ? <ResultRows view={view} controls={controls} /> : <TrendingList />}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Dish, Pin } from "@dish/domain/dishes/dish";
+import { listDishes, listPins } from "@dish/domain/dishes/endpoints";
+import { type Box, formatBox } from "@dish/domain/geo/box";
+import { useEffect } from "react";
+import { useOnline } from "../../provider/network/use-online";
+import { useApiQuery } from "../../utils/api/use-api-query";
+import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
+import { useOrigin } from "../location/use-origin";
+import { type Filters, isFiltered } from "./filters";
+import { forgetDishesIn, pinsOf, rememberDishes, useSeenDishes } from "./seen-dishes";
+
+interface Pins {
+  pins: Pin[];
+  /** The server answered that this view has no dish. */
+  isEmpty: boolean;
+  /** Set when the server was reached and failed. */
+  retry?: () => void;
+}
+
+export function usePins(box: Box, zoom: number, filters: Filters): Pins {
+  const query = useApiQuery(
+    listPins,
+    { query: { bbox: formatBox(box), zoom: Number(zoom.toFixed(2)), ...filters } },
+    { keepPrevious: true },
+  );
+  const isOnline = useOnline();
+  const answer = query.isPlaceholderData ? undefined : query.data?.items;
+  const seen = useSeenDishes(box, filters, !answer && (!isOnline || query.isError));
+  const isWhole = !isFiltered(filters) && answer?.every(({ more }) => more === 0);
+
+  useEffect(() => {
+    if (isWhole) forgetDishesIn(box);
+    if (answer) rememberDishes(answer);
+  }, [answer, box, isWhole]);
+
+  return {
+    pins: seen ? pinsOf(seen, zoom) : (query.data?.items ?? []),
+    isEmpty: answer?.length === 0,
+    retry: isOnline && query.isError ? () => void query.refetch() : undefined,
+  };
+}
+
+export type DishList = PagedQuery<typeof listDishes> & { isOutsideView: boolean };
+
+/** The dishes of a view, or else the nearest. Offline, those of them that were seen before. */
+export function useDishList(box: Box, filters: Filters): DishList {
+  const { position } = useOrigin();
+  const query = usePagedQuery(
+    listDishes,
+    { query: { bbox: formatBox(box), ...position, ...filters } },
+    { keepPrevious: true },
+  );
+  const isOnline = useOnline();
+  const answer: Dish[] | undefined = query.data && !query.isPlaceholderData ? query.items : undefined;
+  const seen = useSeenDishes(box, filters, !answer && !isOnline);
+
+  useEffect(() => {
+    if (answer) rememberDishes(answer);
+  }, [answer]);
+
+  if (!seen) return { ...query, isOutsideView: query.data?.pages[0]?.outsideView ?? false };
+  const pages = [{ items: seen, outsideView: false }];
+  const data = seen.length > 0 ? { pages, pageParams: [] } : undefined;
+  return { ...query, data, items: seen, hasNextPage: false, isOutsideView: false } as DishList;
+}

@@ -1,0 +1,49 @@
+import { SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
+import { IconButton } from "@dish/ui/src/elements/icon-button";
+import { SearchField } from "@dish/ui/src/elements/text-field";
+import { X } from "@dish/ui/src/icons/x";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { OfflineLabel } from "../dish/offline-label";
+import { LocationBanner } from "../location/location-banner";
+import { CuisineChips } from "./cuisine-chips";
+import type { FilterControls } from "./filters";
+
+/** The search field and the chips, without the labels that sometimes follow them. */
+export const HEADER_HEIGHT = 116;
+
+interface SearchHeaderProps {
+  controls: FilterControls;
+  /** The button that swaps the map and the list. */
+  toggle: ReactNode;
+  onSubmit?: () => void;
+}
+
+export function SearchHeader({ controls, toggle, onSubmit }: SearchHeaderProps): ReactNode {
+  const { t } = useLingui();
+  const { text, setText } = controls;
+  return (
+    <View pointerEvents="box-none" className="gap-1 pt-3">
+      <SearchField
+        label={t`What are you craving?`}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={onSubmit}
+        maxLength={SEARCH_LIMIT}
+        className="mx-4 gap-2 border-border shadow-md"
+        trailing={
+          <View className="flex-row">
+            {text !== "" && (
+              <IconButton icon={X} label={t`Clear the search`} onPress={() => setText("")} />
+            )}
+            {toggle}
+          </View>
+        }
+      />
+      <CuisineChips controls={controls} />
+      <OfflineLabel className="mx-4" />
+      {text === "" && <LocationBanner />}
+    </View>
+  );
+}

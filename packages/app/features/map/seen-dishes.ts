@@ -1,0 +1,61 @@
+import { clusterByCell } from "@dish/domain/dishes/clusters";
+import type { Dish, Pin } from "@dish/domain/dishes/dish";
+import { listSavedDishes } from "@dish/domain/dishes/endpoints";
+import { layOutPins, levelAtZoom } from "@dish/domain/dishes/pin-layout";
+import { cuisineWords, indexedWordsOf, wordsOf } from "@dish/domain/dishes/search-words";
+import { type Box, boxHolds } from "@dish/domain/geo/box";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { queryClient } from "../../provider/query/client";
+import { toQueryOptions } from "../../utils/api/read-options";
+import { usePagedQuery } from "../../utils/api/use-paged-query";
+import type { Filters } from "./filters";
+
+const MAX_SEEN_DISHES = 300;
+
+// One entry of the query cache, so that it is wiped with the rest on a block or a sign-out, while
+// panning cannot push the dishes that were opened out of the offline copy.
+const SEEN = ["seen-dishes"];
+
+export function rememberDishes(dishes: Dish[]): void {
+  const fresh = new Set(dishes.map(({ id }) => id));
+  queryClient.setQueryData<Dish[]>(SEEN, (seen = []) =>
+    [...dishes, ...seen.filter(({ id }) => !fresh.has(id))].slice(0, MAX_SEEN_DISHES),
+  );
+}
+
+/** A whole answer names every dish in its view, so the others remembered there have left the map. */
+export function forgetDishesIn(box: Box): void {
+  queryClient.setQueryData<Dish[]>(SEEN, (seen) => seen?.filter((dish) => !boxHolds(box, dish)));
+}
+
+function matchesText(dish: Dish, text: string): boolean {
+  const known = [...indexedWordsOf(`${dish.name} ${dish.placeName}`), ...cuisineWords(dish.cuisine)];
+  return wordsOf(text).every((typed) => known.some((word) => word.startsWith(typed)));
+}
+
+/** The remembered dishes of a view, best mean first, or null while the server is answering. */
+export function useSeenDishes(box: Box, filters: Filters, isNeeded: boolean): Dish[] | null {
+  const { q, cuisine, saved } = filters;
+  const { data: seen = [] } = useQuery<Dish[]>({
+    queryKey: SEEN,
+    queryFn: skipToken,
+    ...toQueryOptions({ keepOffline: true }),
+  });
+  const savedDishes = usePagedQuery(listSavedDishes, {}, { keepOffline: true, enabled: !!saved });
+  if (!isNeeded) return null;
+  return (saved ? savedDishes.items : seen)
+    .filter((dish) => boxHolds(box, dish) && (!cuisine || dish.cuisine === cuisine))
+    .filter((dish) => !q || matchesText(dish, q))
+    .sort((one, other) => other.avgRating - one.avgRating || one.id.localeCompare(other.id));
+}
+
+/** Lays dishes out as the server would have. They come best first. */
+export function pinsOf(dishes: Dish[], zoom: number): Pin[] {
+  const spots = dishes.map((dish, index) => ({ ...dish, dishId: dish.id, standing: -index }));
+  const clusters = layOutPins([...clusterByCell(spots, levelAtZoom(zoom)).values()], zoom);
+  return clusters.flatMap(({ dishId, dishCount, placeCount, west, south, east, north }) => {
+    const dish = dishes.find(({ id }) => id === dishId);
+    const bounds = { west, south, east, north };
+    return dish ? [{ ...dish, bounds, more: dishCount - 1, onePlace: placeCount === 1 }] : [];
+  });
+}

@@ -1,0 +1,41 @@
+import { listSavedDishes } from "@dish/domain/dishes/endpoints";
+import { Button } from "@dish/ui/src/elements/button";
+import { EmptyState } from "@dish/ui/src/elements/empty-state";
+import { Bookmark } from "@dish/ui/src/icons/bookmark";
+import { MapIcon } from "@dish/ui/src/icons/map";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Page } from "../../components/page";
+import { PagedList } from "../../components/paged-list";
+import { usePagedQuery } from "../../utils/api/use-paged-query";
+import { DishRow } from "../dish/dish-row";
+import { OfflineLabel } from "../dish/offline-label";
+
+export function SavedScreen(): ReactNode {
+  const { t } = useLingui();
+  const saved = usePagedQuery(listSavedDishes, {}, { keepOffline: true });
+  const onMap = saved.items.length > 0 && (
+    <Button variant="link" size="sm" icon={MapIcon} onPress={() => router.dismissTo("/?saved=true")}>
+      {t`On the map`}
+    </Button>
+  );
+  return (
+    <Page title={t`Want to try`} scroll={false} actions={onMap}>
+      <OfflineLabel className="mx-4 mb-2" />
+      <PagedList
+        query={saved}
+        renderItem={(dish) => <DishRow dish={dish} />}
+        empty={
+          <EmptyState
+            icon={Bookmark}
+            title={t`Nothing saved yet`}
+            message={t`Tap the bookmark on a dish.`}
+          >
+            <Button onPress={() => router.dismissTo("/")}>{t`Find a dish`}</Button>
+          </EmptyState>
+        }
+      />
+    </Page>
+  );
+}
