@@ -65,7 +65,12 @@ export function DishMap({ view, filters }: DishMapProps): ReactNode {
       <View pointerEvents="box-none" className="absolute inset-x-4 top-1/2 mt-8 items-center">
         {isEmpty && <NearestDish view={view} filters={filters} />}
         {retry && (
-          <Chip icon={RefreshCw} tone="warning" label={t`Pins did not load. Retry`} onPress={retry} />
+          <Chip
+            icon={RefreshCw}
+            tone="warning"
+            label={t`Pins did not load. Retry`}
+            onPress={retry}
+          />
         )}
       </View>
       {listed && <PinDishes pin={listed} filters={filters} onClose={() => setListed(null)} />}

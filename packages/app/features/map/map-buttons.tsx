@@ -23,7 +23,11 @@ export function MapButtons({ view, bottom, children }: MapButtonsProps): ReactNo
     view.moveTo({ ...here, zoom: Math.max(view.camera.zoom, DISTRICT_ZOOM) }),
   );
   return (
-    <View pointerEvents="box-none" className="absolute right-4 items-end gap-2.5" style={{ bottom }}>
+    <View
+      pointerEvents="box-none"
+      className="absolute right-4 items-end gap-2.5"
+      style={{ bottom }}
+    >
       {children}
       <IconButton
         variant="floating"

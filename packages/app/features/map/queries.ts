@@ -51,7 +51,8 @@ export function useDishList(box: Box, filters: Filters): DishList {
     { keepPrevious: true },
   );
   const isOnline = useOnline();
-  const answer: Dish[] | undefined = query.data && !query.isPlaceholderData ? query.items : undefined;
+  const answer: Dish[] | undefined =
+    query.data && !query.isPlaceholderData ? query.items : undefined;
   const seen = useSeenDishes(box, filters, !answer && !isOnline);
 
   useEffect(() => {

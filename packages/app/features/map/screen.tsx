@@ -16,7 +16,12 @@ export function MapScreen(): ReactNode {
   const controls = useFilters();
   const Layout = useHasMap() && size && size.width >= WIDE_FROM ? WideLayout : PhoneLayout;
   return (
-    <View role="main" testID="map-screen" className="flex-1 overflow-hidden bg-background" onLayout={onLayout}>
+    <View
+      role="main"
+      testID="map-screen"
+      className="flex-1 overflow-hidden bg-background"
+      onLayout={onLayout}
+    >
       <Heading level={1} className="absolute h-px w-px overflow-hidden opacity-0">
         {t`Dishes on the map`}
       </Heading>

@@ -29,7 +29,10 @@ export function forgetDishesIn(box: Box): void {
 }
 
 function matchesText(dish: Dish, text: string): boolean {
-  const known = [...indexedWordsOf(`${dish.name} ${dish.placeName}`), ...cuisineWords(dish.cuisine)];
+  const known = [
+    ...indexedWordsOf(`${dish.name} ${dish.placeName}`),
+    ...cuisineWords(dish.cuisine),
+  ];
   return wordsOf(text).every((typed) => known.some((word) => word.startsWith(typed)));
 }
 

@@ -66,7 +66,12 @@ export function WideLayout({ size, controls }: WideLayoutProps): ReactNode {
         <DishMap view={view} filters={controls.filters} />
         <MapButtons view={view} bottom={24}>
           <IconButton variant="floating" icon={Plus} label={t`Zoom in`} onPress={() => zoomBy(1)} />
-          <IconButton variant="floating" icon={Minus} label={t`Zoom out`} onPress={() => zoomBy(-1)} />
+          <IconButton
+            variant="floating"
+            icon={Minus}
+            label={t`Zoom out`}
+            onPress={() => zoomBy(-1)}
+          />
         </MapButtons>
       </View>
     </View>

@@ -16,7 +16,12 @@ export function SavedScreen(): ReactNode {
   const { t } = useLingui();
   const saved = usePagedQuery(listSavedDishes, {}, { keepOffline: true });
   const onMap = saved.items.length > 0 && (
-    <Button variant="link" size="sm" icon={MapIcon} onPress={() => router.dismissTo("/?saved=true")}>
+    <Button
+      variant="link"
+      size="sm"
+      icon={MapIcon}
+      onPress={() => router.dismissTo("/?saved=true")}
+    >
       {t`On the map`}
     </Button>
   );

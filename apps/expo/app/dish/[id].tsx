@@ -1,0 +1,1 @@
+export { DishScreen as default } from "@dish/app/features/dish/screen";

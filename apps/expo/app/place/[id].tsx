@@ -1,0 +1,1 @@
+export { PlaceScreen as default } from "@dish/app/features/place/screen";
