@@ -12,6 +12,9 @@ export const counters = [
 
 export type Counter = (typeof counters)[number];
 
+/** The types that `hostedTypes` counts. */
+export const typesOfEveryHost = ["friendly", "professional", "leisure"] as const;
+
 /** With neither field, the badge is the reward. */
 export const rewardSchema = z.object({
   coins: z.int().optional(),
@@ -37,7 +40,7 @@ const rules = {
   "cuisines-5": { counter: "cuisines", target: 5, reward: {} },
   "cuisines-10": { counter: "cuisines", target: 10, reward: {} },
   "guest-3": { counter: "guest", target: 3, reward: {} },
-  "host-of-all": { counter: "hostedTypes", target: 3, reward: {} },
+  "host-of-all": { counter: "hostedTypes", target: typesOfEveryHost.length, reward: {} },
 } satisfies Record<string, AchievementRule>;
 
 export type AchievementCode = keyof typeof rules;

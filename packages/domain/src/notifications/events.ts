@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { achievementCodeSchema } from "../achievements/catalogue";
 import { idSchema, instantSchema } from "../http/fields";
 import { meetEventSchemas } from "../meets/events";
 import { contentKinds, reportTargetTypes } from "../moderation/kinds";
@@ -20,7 +21,7 @@ const eventSchema = z.discriminatedUnion("type", [
     targetType: z.enum(reportTargetTypes),
     outcome: z.enum(["actioned", "dismissed"]),
   }),
-  z.object({ type: z.literal("achievement.unlocked"), code: z.string() }),
+  z.object({ type: z.literal("achievement.unlocked"), code: achievementCodeSchema }),
   /** Something that this person may be looking at has changed. It is never shown or stored. */
   z.object({ type: z.literal("refresh") }),
   ...meetEventSchemas,

@@ -5,6 +5,7 @@ import { reports } from "../../db/schema/moderation";
 import { places } from "../../db/schema/places";
 import { reviews } from "../../db/schema/reviews";
 import { Problem } from "../../problem";
+import { grantEarnedAchievements } from "../achievements/grant";
 import type { Context } from "../context";
 import { findOrCreateDish } from "../dishes/identity";
 import { refreshDishTotals } from "../dishes/totals";
@@ -58,6 +59,12 @@ export async function approveReview(context: Context, id: string): Promise<Resul
 
   await settlePhotoAccess(context, review.mediaId);
   await refreshDishTotals(context, dishId);
+  await grantEarnedAchievements(context, authorId, [
+    "reviews",
+    "photos",
+    "discoveries",
+    "cuisines",
+  ]);
   return { subject: dishName, dishId };
 }
 

@@ -1,0 +1,33 @@
+import { type AchievementCode, achievementRules } from "@dish/domain/achievements/catalogue";
+import type { Evidence } from "@dish/domain/achievements/progress";
+import type { List } from "@dish/domain/http/fields";
+import { sql } from "drizzle-orm";
+import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { rowsOf } from "../../db/rows";
+import type { ViewerContext } from "../context";
+import { counterSources } from "./records";
+
+export async function evidencePage(
+  { db, viewer }: ViewerContext,
+  code: AchievementCode,
+  cursor: string | undefined,
+): Promise<List<Evidence>> {
+  const { records, repeated } = counterSources[achievementRules[code].counter];
+  const rows = await rowsOf<Evidence>(
+    db,
+    sql`
+      select source, id, "dishName", "dishId", cuisine, "meetType", day,
+        case when standing not in ('eligible', 'being_checked', 'upcoming') then standing
+          when count(*) filter (where standing = 'eligible') over earlier > 0 then ${repeated}
+          when standing = 'eligible' then 'counted'
+          else standing end as verdict
+      from (${records(viewer.id)}) records
+      window earlier as (
+        partition by key order by standing = 'eligible' desc, position, id
+        rows between unbounded preceding and 1 preceding
+      )
+      order by position desc, id
+      limit ${PAGE_LIMIT} offset ${Number(cursor ?? 0)}`,
+  );
+  return offsetPageOf(rows, cursor);
+}
