@@ -6,6 +6,9 @@ import { moderationStatuses } from "../moderation/kinds";
 export const OPENSTREETMAP = "openstreetmap";
 export const OPENSTREETMAP_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
 
+/** The `source` of the demo's fictional places. */
+export const MADE_UP = "made-up";
+
 /** A place has no rating of its own, and never tells who owns it. */
 export const placeSchema = z.object({
   id: idSchema,

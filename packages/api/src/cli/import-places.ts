@@ -1,0 +1,86 @@
+import { readFile, stat } from "node:fs/promises";
+import path from "node:path";
+import { Command } from "commander";
+import { CommandError, reasonOf } from "../platform/command-error";
+import { contextOf } from "../services/context";
+import { nameableParts } from "../services/places/import/columns";
+import type { Skip } from "../services/places/import/entry";
+import { readPlaceFile } from "../services/places/import/read";
+import { savePlaces } from "../services/places/import/save";
+import { withPlatform } from "./with-platform";
+
+const MAX_MEGABYTES = 200;
+
+type Nameable = (typeof nameableParts)[number];
+
+type Options = { demo?: boolean; encoding: string; source?: string } & {
+  [Part in Nameable as `${Part}Column`]?: string;
+};
+
+const COLUMN_HELP: Record<Nameable, string> = {
+  name: "the name",
+  lat: "the latitude",
+  lng: "the longitude",
+  position: 'both, as "48.86,2.35"',
+  address: "the address",
+  id: "the source's own id",
+};
+
+const count = (number: number) => number.toLocaleString("en");
+
+async function textOf(file: string, encoding: string): Promise<string> {
+  try {
+    if ((await stat(file)).size > MAX_MEGABYTES * 1024 * 1024) {
+      throw new Error(`it is over ${MAX_MEGABYTES} MB. Split it, by region for example.`);
+    }
+    return new TextDecoder(encoding, { fatal: true }).decode(await readFile(file));
+  } catch (error) {
+    const hint =
+      error instanceof TypeError
+        ? ". Name its encoding, such as --encoding windows-1252 or --encoding utf-16le."
+        : "";
+    throw new CommandError(`Cannot read ${file}: ${reasonOf(error)}${hint}`);
+  }
+}
+
+function describeSkips(skips: Skip[]): string[] {
+  return [...new Set(skips.map(({ reason }) => reason))].map((reason) => {
+    const alike = skips.filter((skip) => skip.reason === reason);
+    return `  ${count(alike.length)}: ${reason} (first: ${alike[0]?.where})`;
+  });
+}
+
+async function importPlaces(file: string, options: Options): Promise<void> {
+  const columns = Object.fromEntries(nameableParts.map((part) => [part, options[`${part}Column`]]));
+  const source = options.source ?? path.basename(file);
+  const { entries, skips } = readPlaceFile(await textOf(file, options.encoding), source, columns);
+  if (entries.length === 0) {
+    throw new CommandError(["The file holds no usable place.", ...describeSkips(skips)].join("\n"));
+  }
+  console.error(`Read ${count(entries.length)} places.`);
+
+  const changes = await withPlatform(options, (platform) =>
+    savePlaces(contextOf(platform), entries, (done, total) =>
+      console.error(`Saving: ${count(done)} of ${count(total)}`),
+    ),
+  );
+  const skipped = [...skips, ...changes.skips];
+  const summary = `Added ${count(changes.added.length)}, updated ${count(changes.updated.length)}, unchanged ${count(changes.unchanged)}, skipped ${count(skipped.length)}.`;
+  console.log([summary, ...describeSkips(skipped)].join("\n"));
+}
+
+export function importPlacesCommand(): Command {
+  const command = new Command("import-places")
+    .description("add or update places from Overpass JSON, GeoJSON or CSV")
+    .argument("<file>")
+    .option("--demo", "into the demo's data")
+    .option("--encoding <name>", "the file's encoding", "utf-8")
+    .option(
+      "--source <name>",
+      "where data that is not OpenStreetMap's comes from (default: the file's name)",
+    );
+  for (const part of nameableParts) {
+    command.option(`--${part}-column <header>`, `the column that holds ${COLUMN_HELP[part]}`);
+  }
+  return command.action(importPlaces);
+}

@@ -1,0 +1,99 @@
+import type { Position } from "@dish/domain/geo/position";
+import { OPENSTREETMAP } from "@dish/domain/places/place";
+import { nameKey } from "@dish/domain/text/name-key";
+import { lineOfText } from "@dish/domain/text/user-text";
+import { CommandError } from "../../../platform/command-error";
+import type { Fields } from "./columns";
+import { isOnEarth } from "./positions";
+
+/** One record of a file, in any format. */
+export interface FileRecord {
+  /** Such as "line 12", for messages. */
+  where: string;
+  fields: Fields;
+  position: Position | undefined;
+}
+
+export interface Entry extends Position {
+  where: string;
+  source: string;
+  providerId: string | null;
+  name: string;
+  nameKey: string;
+  address: string;
+}
+
+export interface Skip {
+  where: string;
+  reason: string;
+}
+
+const FOOD_AMENITIES = /\b(restaurant|fast_food|cafe|pub|bar|biergarten|food_court|ice_cream)\b/i;
+const FOOD_SHOPS = /\b(bakery|pastry|deli|confectionery|chocolate|cheese|ice_cream|coffee|tea)\b/i;
+const OSM_ID = /^(?:(node|way|relation|n|w|r)s?[/ ]?)?(\d+)(?:[.,]0+)?$/i;
+
+const nameSchema = lineOfText(1, 100);
+const addressSchema = lineOfText(0, 200);
+
+function isFromOpenStreetMap({ fields }: FileRecord, tagged: boolean): boolean {
+  return tagged || Boolean(fields.osmId) || /^(node|way|relation)\//i.test(fields.id ?? "");
+}
+
+function openStreetMapId({ where, fields }: FileRecord): string | null {
+  const id = fields.osmId ?? fields.id;
+  if (!id) return null;
+  const [, type = fields.osmType ?? "", number] = OSM_ID.exec(id) ?? [];
+  if (!number) {
+    throw new CommandError(
+      `The id "${id}" (${where}) is not an OpenStreetMap id. If a spreadsheet has reformatted it, save that column as text.`,
+    );
+  }
+  const kind = /^w(ays?)?$/i.test(type)
+    ? "way"
+    : /^r(elations?)?$/i.test(type)
+      ? "relation"
+      : "node";
+  return `${kind}/${BigInt(number)}`;
+}
+
+function addressOf({ address, number, street, postcode, city }: Fields): string {
+  const first = address ?? (street && [number, street].filter(Boolean).join(" "));
+  if (!first) return "";
+  const parts = nameKey(first).split(/,\s*/).slice(1).join();
+  const town = [postcode, city].filter((part) => part && !parts.includes(nameKey(part))).join(" ");
+  return addressSchema.safeParse(town ? `${first}, ${town}` : first).data ?? "";
+}
+
+function entryOf(record: FileRecord, source: string, tagged: boolean): Entry | Skip {
+  const { where, fields, position } = record;
+  const servesFood =
+    FOOD_AMENITIES.test(fields.amenity ?? "") || FOOD_SHOPS.test(fields.shop ?? "");
+  if (tagged && !servesFood) return { where, reason: "not a place to eat" };
+  if (!fields.name) return { where, reason: "no name" };
+  const { data: name } = nameSchema.safeParse(fields.name);
+  if (!name) return { where, reason: "name blank, over 100 characters or with control characters" };
+  if (!position) return { where, reason: "no position" };
+  if (!isOnEarth(position)) return { where, reason: "position not in decimal degrees" };
+
+  const identity = isFromOpenStreetMap(record, tagged)
+    ? { source: OPENSTREETMAP, providerId: openStreetMapId(record) }
+    : { source, providerId: fields.id ? `${source}/${fields.id}` : null };
+  if (identity.providerId && !addressSchema.safeParse(identity.providerId).success) {
+    return { where, reason: "id over 200 characters or with control characters" };
+  }
+  return {
+    where,
+    ...identity,
+    ...position,
+    name,
+    nameKey: nameKey(name),
+    address: addressOf(fields),
+  };
+}
+
+/** `source` names the origin of records that are not OpenStreetMap's. */
+export function entriesOf(records: FileRecord[], source: string): (Entry | Skip)[] {
+  // An export without these tags cannot be filtered, and is taken to hold only places to eat.
+  const tagged = records.some(({ fields }) => fields.amenity ?? fields.shop);
+  return records.map((record) => entryOf(record, source, tagged));
+}
