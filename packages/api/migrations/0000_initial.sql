@@ -93,6 +93,10 @@ CREATE TABLE "coin_transactions" (
 	CONSTRAINT "coin_transactions_reference_unique" UNIQUE("reference")
 );
 --> statement-breakpoint
+CREATE TABLE "demo_steps" (
+	"name" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"dish_id" uuid PRIMARY KEY NOT NULL,
 	"place_id" uuid NOT NULL,

@@ -1,5 +1,7 @@
-import { readFile, stat } from "node:fs/promises";
+import { openAsBlob } from "node:fs";
+import { stat } from "node:fs/promises";
 import path from "node:path";
+import { text } from "node:stream/consumers";
 import { Command } from "commander";
 import { CommandError, reasonOf } from "../platform/command-error";
 import { contextOf } from "../services/context";
@@ -33,7 +35,9 @@ async function textOf(file: string, encoding: string): Promise<string> {
     if ((await stat(file)).size > MAX_MEGABYTES * 1024 * 1024) {
       throw new Error(`it is over ${MAX_MEGABYTES} MB. Split it, by region for example.`);
     }
-    return new TextDecoder(encoding, { fatal: true }).decode(await readFile(file));
+    // As a stream, since Node's one-shot decoder takes windows-1252 for Latin-1 and so loses "œ".
+    const decoder = new TextDecoderStream(encoding, { fatal: true });
+    return await text((await openAsBlob(file)).stream().pipeThrough(decoder));
   } catch (error) {
     const hint =
       error instanceof TypeError
