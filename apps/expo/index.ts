@@ -1,0 +1,2 @@
+import "@dish/app/utils/no-eval";
+import "expo-router/entry";
