@@ -3,7 +3,7 @@ import { dishDetailSchema } from "@dish/domain/dishes/dish";
 import { expect, test } from "vitest";
 import { blocks } from "../../src/db/schema/people";
 import { PARIS, startTestServer } from "../support/server";
-import { namesOf, phoneView, viewPath } from "./catalogue";
+import { namesOf, phoneView, viewPath } from "./views";
 
 const server = await startTestServer();
 const [ana, ben, cy] = await Promise.all([1, 2, 3].map(() => server.signUp()));

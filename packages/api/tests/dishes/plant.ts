@@ -1,6 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { type Box, formatBox } from "@dish/domain/geo/box";
-import { project, unproject } from "@dish/domain/geo/mercator";
 import type { Position } from "@dish/domain/geo/position";
 import { nameKey } from "@dish/domain/text/name-key";
 import { dishes } from "../../src/db/schema/catalogue";
@@ -40,18 +38,3 @@ export async function plantDishes(server, wanted: PlantedDish[]) {
   await rebuildDiscovery(server.db, server.now());
   return planted;
 }
-
-/** What a phone shows around a position. */
-export function phoneView(centre: Position, zoom: number): Box {
-  const { x, y } = project(centre);
-  const [across, down] = [195, 422].map((points) => points / (256 * 2 ** zoom));
-  const { lat: north, lng: west } = unproject({ x: x - across, y: y - down });
-  const { lat: south, lng: east } = unproject({ x: x + across, y: y + down });
-  return { west, south, east, north };
-}
-
-export function viewPath(path: string, box: Box, more: Record<string, string | number> = {}) {
-  return `${path}?${new URLSearchParams({ bbox: formatBox(box), ...more } as Record<string, string>)}`;
-}
-
-export const namesOf = (items: { name: string }[]) => items.map(({ name }) => name);
