@@ -6,20 +6,27 @@ import { moderationStatusSchema } from "../moderation/kinds";
 
 export const roles = ["user", "owner", "moderator"] as const;
 
-/** One's own User. The bio and photo are the latest sent, whatever their status. */
+/**
+ * One's own User. The bio and photo are the latest sent, whatever their status, except that a
+ * rejected photo is deleted, which leaves the approved one.
+ */
 export const accountSchema = z.object({
   id: idSchema,
   displayName: z.string(),
   birthDate: daySchema,
   bio: z.string().nullable(),
   bioStatus: moderationStatusSchema.nullable(),
+  bioRejection: z.string().nullable(),
   photoUrl: z.string().nullable(),
   photoStatus: moderationStatusSchema.nullable(),
+  photoRejection: z.string().nullable(),
   coins: z.int(),
   premiumUntil: instantSchema.nullable(),
   usageStats: z.boolean(),
   participations: z.int(),
   role: z.enum(roles),
+  /** Told apart from `role`, since a moderator can own a place too. */
+  ownsPlace: z.boolean(),
   homeLat: z.number().nullable(),
   homeLng: z.number().nullable(),
   cuisineLikes: z.array(cuisineSchema),

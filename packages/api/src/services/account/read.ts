@@ -1,24 +1,49 @@
 import type { Account } from "@dish/domain/account/account";
-import { eq } from "drizzle-orm";
+import type { ModerationStatus } from "@dish/domain/moderation/kinds";
+import { eq, exists, sql } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
+import { media } from "../../db/schema/media";
+import { places } from "../../db/schema/places";
 import { users } from "../../db/schema/users";
 import type { Context } from "../context";
+import { signedPhotoUrl } from "../media/addresses";
 
-export async function readAccount({ db }: Context, userId: string): Promise<Account> {
-  const user = onlyRow(await db.select().from(users).where(eq(users.id, userId)));
+function statusOf(
+  approved: string | null,
+  submitted: string | null,
+  rejection: string | null,
+): ModerationStatus | null {
+  if (rejection) return "rejected";
+  if (submitted) return "pending";
+  return approved ? "approved" : null;
+}
+
+export async function readAccount(context: Context, userId: string): Promise<Account> {
+  const owned = context.db.select({ id: places.id }).from(places).where(eq(places.ownerId, userId));
+  const { user, photoKey, ownsPlace } = onlyRow(
+    await context.db
+      .select({ user: users, photoKey: media.key, ownsPlace: exists(owned).mapWith(Boolean) })
+      .from(users)
+      .leftJoin(media, eq(media.id, sql`coalesce(${users.submittedPhotoId}, ${users.photoId})`))
+      .where(eq(users.id, userId)),
+  );
+  const memberRole = ownsPlace ? "owner" : "user";
   return {
     id: user.id,
     displayName: user.displayName,
     birthDate: user.birthDate ?? "",
-    bio: user.bio,
-    bioStatus: null,
-    photoUrl: null,
-    photoStatus: null,
+    bio: user.submittedBio ?? user.bio,
+    bioStatus: statusOf(user.bio, user.submittedBio, user.bioRejection),
+    bioRejection: user.bioRejection,
+    photoUrl: photoKey && signedPhotoUrl(context, photoKey, "medium"),
+    photoStatus: statusOf(user.photoId, user.submittedPhotoId, user.photoRejection),
+    photoRejection: user.photoRejection,
     coins: user.coins,
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
     usageStats: user.usageStats,
     participations: user.participations,
-    role: user.moderator ? "moderator" : "user",
+    role: user.moderator ? "moderator" : memberRole,
+    ownsPlace,
     homeLat: user.homeLat,
     homeLng: user.homeLng,
     cuisineLikes: user.cuisineLikes,

@@ -6,6 +6,7 @@ import { blocks, friendships, interests, photoUnlocks } from "../../db/schema/pe
 import { users } from "../../db/schema/users";
 import { fieldProblem } from "../../problem";
 import type { Context, ViewerContext } from "../context";
+import { separateInMeets } from "../meets/separate";
 import { nudge } from "../notifications/notify";
 import { lockPair } from "./lock-pair";
 import { eitherWay } from "./ties";
@@ -36,6 +37,7 @@ export async function block(
     .returning();
   if (isNew) {
     await endTies(context, blockerId, blockedId);
+    await separateInMeets(context, blockerId, blockedId);
     await nudge(context, [blockerId, blockedId]);
   }
   return { blockerId, blockedId };

@@ -1,4 +1,5 @@
 import type { Friendship } from "@dish/domain/people/friends";
+import type { Person } from "@dish/domain/people/person";
 import { onlyRow } from "../../db/rows";
 import { friendships } from "../../db/schema/people";
 import { Problem } from "../../problem";
@@ -6,10 +7,23 @@ import type { ViewerContext } from "../context";
 import { notify, nudge } from "../notifications/notify";
 import { ownerOfFriendLink } from "./friend-links";
 import { lockVisiblePair } from "./lock-pair";
+import { readPerson } from "./person";
 import { eitherWay } from "./ties";
 
 function friendshipOf(one: string, other: string) {
   return eitherWay([friendships.userA, friendships.userB], one, other);
+}
+
+export async function offerOfFriendLink(
+  context: ViewerContext,
+  token: string,
+): Promise<{ owner: Person; friend: boolean }> {
+  const ownerId = await ownerOfFriendLink(context, token);
+  const [owner, ties] = await Promise.all([
+    readPerson(context, ownerId),
+    context.db.$count(friendships, friendshipOf(context.viewer.id, ownerId)),
+  ]);
+  return { owner, friend: ties > 0 };
 }
 
 export async function befriendByLink(context: ViewerContext, token: string): Promise<Friendship> {

@@ -1,9 +1,9 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { inArray } from "drizzle-orm";
 import { users } from "../../db/schema/users";
 import { orNotFound, Problem } from "../../problem";
 import type { UserRow } from "../coins/ledger";
 import type { ViewerContext } from "../context";
-import { personVisibleTo } from "../visibility";
+import { readPerson } from "./person";
 
 interface Pair {
   self: UserRow;
@@ -30,10 +30,6 @@ export async function lockPair({ db, viewer }: ViewerContext, otherId: string): 
 /** Like `lockPair`, and answers 404 for someone who is hidden from the viewer. */
 export async function lockVisiblePair(context: ViewerContext, otherId: string): Promise<Pair> {
   const pair = await lockPair(context, otherId);
-  const [visible] = await context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, otherId), personVisibleTo(context.viewer.id)));
-  orNotFound(visible, "person");
+  await readPerson(context, otherId);
   return pair;
 }

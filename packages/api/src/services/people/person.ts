@@ -1,11 +1,12 @@
 import type { Person } from "@dish/domain/people/person";
-import { eq, type SQL } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { media } from "../../db/schema/media";
 import { users } from "../../db/schema/users";
-import type { Context, Viewer } from "../context";
+import { orNotFound } from "../../problem";
+import type { Context, Viewer, ViewerContext } from "../context";
 import { blurredPhotoUrl, signedPhotoUrl } from "../media/addresses";
-import { seesClearPhoto } from "../visibility";
+import { personVisibleTo, seesClearPhoto } from "../visibility";
 
 export const avatars = alias(media, "avatars");
 export const avatarOfUser: SQL = eq(avatars.id, users.photoId);
@@ -35,4 +36,14 @@ export function presentPerson(context: Context, row: PersonRow): Person {
     ? photoKey && signedPhotoUrl(context, photoKey, "small")
     : blurKey && blurredPhotoUrl(context, blurKey);
   return { id, displayName, photoUrl, photoBlurred: !clear };
+}
+
+/** Answers 404 for someone who is hidden from the viewer. */
+export async function readPerson(context: ViewerContext, id: string): Promise<Person> {
+  const [row] = await context.db
+    .select(personColumns(context.viewer))
+    .from(users)
+    .leftJoin(avatars, avatarOfUser)
+    .where(and(eq(users.id, id), personVisibleTo(context.viewer.id)));
+  return presentPerson(context, orNotFound(row, "person"));
 }

@@ -1,0 +1,43 @@
+import type { List } from "@dish/domain/http/fields";
+import type { Suspension } from "@dish/domain/people/endpoints";
+import { and, desc, eq, isNotNull } from "drizzle-orm";
+import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { users } from "../../db/schema/users";
+import { orNotFound } from "../../problem";
+import type { Context, ViewerContext } from "../context";
+import { logDecision } from "../moderation/log";
+import { notify } from "../notifications/notify";
+
+export async function suspensionsPage(
+  { db }: Context,
+  cursor: string | undefined,
+): Promise<List<Suspension>> {
+  const rows = await db
+    .select()
+    .from(users)
+    .where(isNotNull(users.suspendedAt))
+    .orderBy(desc(users.suspendedAt), users.id)
+    .limit(PAGE_LIMIT)
+    .offset(Number(cursor ?? 0));
+  const suspensions = rows.flatMap(({ id, displayName, suspensionReason: reason, suspendedAt }) =>
+    reason && suspendedAt
+      ? { id, displayName, reason, suspendedAt: suspendedAt.toISOString() }
+      : [],
+  );
+  return offsetPageOf(suspensions, cursor);
+}
+
+export async function reinstate(
+  context: ViewerContext,
+  userId: string,
+  reason: string,
+): Promise<void> {
+  const [lifted] = await context.db
+    .update(users)
+    .set({ suspensionReason: null, suspendedAt: null })
+    .where(and(eq(users.id, userId), isNotNull(users.suspensionReason)))
+    .returning({ id: users.id });
+  orNotFound(lifted, "suspended account");
+  await logDecision(context, { action: "reinstate", targetType: "user", targetId: userId, reason });
+  await notify(context, { userId, event: { type: "account.reinstated" } });
+}
