@@ -4,6 +4,7 @@ import { CommandError } from "../platform/command-error";
 import { VERSION } from "../platform/version";
 import { backupCommand } from "./backup";
 import { demoCommand } from "./demo";
+import { importPlacesCommand } from "./import-places";
 import { moderatorCommand } from "./moderator";
 import { restoreCommand } from "./restore";
 import { serveCommand } from "./serve";
@@ -13,6 +14,7 @@ const program = new Command("dish-rating-social")
   .version(VERSION)
   .addCommand(demoCommand())
   .addCommand(serveCommand())
+  .addCommand(importPlacesCommand())
   .addCommand(moderatorCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
