@@ -1,0 +1,147 @@
+import { DirectionsButton } from "@dish/app/features/directions/directions-button";
+import { MapScreen } from "@dish/app/features/map/screen";
+import type { Pin } from "@dish/domain/dishes/dish";
+import { listDishes, listPins, listTrending } from "@dish/domain/dishes/endpoints";
+import { boxHolds, boxParam } from "@dish/domain/geo/box";
+import { onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import Constants from "expo-constants";
+import { Image } from "expo-image";
+import * as Location from "expo-location";
+import { Linking, Platform } from "react-native";
+import { api } from "./support/fake-api";
+import { renderPart } from "./support/render";
+
+const mockAnimateToRegion = jest.fn();
+
+jest.mock("react-native-maps", () => {
+  const react = require("react");
+  const host = react["createElement" as string];
+  function MapView({ ref, ...props }: { ref: unknown }) {
+    react.useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+    return host("MapView", props);
+  }
+  return { __esModule: true, default: MapView, Marker: "Marker" };
+});
+
+const ramen: Pin = {
+  id: "00000000-0000-4000-8000-0000000000d1",
+  name: "Ramen",
+  cuisine: "japanese",
+  avgRating: 87 / 20,
+  reviewCount: 20,
+  highlighted: false,
+  retired: false,
+  placeId: "00000000-0000-4000-8000-0000000000a1",
+  placeName: "Kiwa",
+  lat: 48.86,
+  lng: 2.352,
+  photoUrl: "https://photos.example/photos/key/large.webp",
+  thumbhash: null,
+  more: 3,
+  bounds: { west: 2.35, south: 48.859, east: 2.354, north: 48.861 },
+  onePlace: false,
+};
+
+const RAMEN_PIN = "Ramen at Kiwa, rated 4.4 from 20 reviews";
+const map = () => screen.getByLabelText("Map of dishes");
+
+function standAt(latitude: number, longitude: number) {
+  const granted = { granted: true } as Location.LocationPermissionResponse;
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce(granted);
+  const fix = { coords: { latitude, longitude } } as Location.LocationObject;
+  jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValueOnce(fix);
+}
+
+async function openMap({ hasGoogleMapsKey = true } = {}) {
+  const expoConfig = { name: "test", slug: "test", extra: { hasGoogleMapsKey } };
+  Object.defineProperty(Constants, "expoConfig", { value: expoConfig, configurable: true });
+  api.answer(listPins, { items: [ramen] });
+  api.answer(listDishes, { items: [ramen], outsideView: false });
+  api.answer(listTrending, { items: [] });
+  const app = await renderPart(<MapScreen />);
+  const layout = { width: 390, height: 760 };
+  fireEvent(screen.getByTestId("map-screen"), "layout", { nativeEvent: { layout } });
+  return app;
+}
+
+test("a pin is redrawn until its photo has loaded, then frozen, and opens the dish", async () => {
+  const app = await openMap();
+  const pin = await screen.findByLabelText(RAMEN_PIN);
+  const photo = pin.findByType(Image);
+  expect(photo.props.source.uri).toMatch(/small\.webp$/);
+
+  // The badge has no photo to wait for, so it is frozen first.
+  const badge = screen.getByLabelText("3 more dishes around Kiwa");
+  await waitFor(() => expect(badge.props.tracksViewChanges).toBe(false));
+  expect(pin.props.tracksViewChanges).toBe(true);
+  act(() => photo.props.onLoad());
+  await waitFor(() => expect(pin.props.tracksViewChanges).toBe(false));
+
+  fireEvent.press(pin);
+  expect(app.getPathname()).toBe(`/dish/${ramen.id}`);
+});
+
+test("+N zooms to its dishes, and a view across the antimeridian asks for both sides", async () => {
+  await openMap();
+  fireEvent(map(), "mapReady");
+  fireEvent.press(await screen.findByLabelText("3 more dishes around Kiwa"));
+  const [region] = mockAnimateToRegion.mock.lastCall;
+  expect(region.longitude).toBeCloseTo(2.352);
+  expect(region.longitudeDelta).toBeGreaterThan(0.004);
+  expect(region.longitudeDelta).toBeLessThan(0.008);
+
+  const longitudeDelta = Platform.OS === "android" ? -340 : 20;
+  const pacific = { latitude: -18, longitude: 180, latitudeDelta: 28, longitudeDelta };
+  fireEvent(map(), "regionChangeComplete", pacific);
+  await waitFor(() => expect(api.callsTo(listPins).at(-1)?.query.bbox).toMatch(/^170,.*,-170,/));
+  const box = boxParam.parse(api.callsTo(listPins).at(-1)?.query.bbox);
+  expect(boxHolds(box, { lat: -18.1, lng: 178.4 })).toBe(true);
+  expect(boxHolds(box, { lat: -21.1, lng: -175.2 })).toBe(true);
+});
+
+test("offline, pins that were seen are laid out again for a new view", async () => {
+  await openMap();
+  await screen.findByLabelText(RAMEN_PIN);
+  fireEvent(map(), "mapReady");
+  act(() => onlineManager.setOnline(false));
+  const around = { latitude: 48.86, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+
+  fireEvent(map(), "regionChangeComplete", { ...around, longitude: 2.5 });
+  expect(screen.queryByLabelText(RAMEN_PIN)).toBeNull();
+  fireEvent(map(), "regionChangeComplete", { ...around, longitude: 2.353 });
+  expect(await screen.findByLabelText(RAMEN_PIN)).toBeTruthy();
+  expect(screen.getByText("Offline · as last seen")).toBeTruthy();
+});
+
+test("with no Google Maps key, Android lists the dishes instead of crashing", async () => {
+  await openMap({ hasGoogleMapsKey: false });
+  if (Platform.OS === "android") {
+    expect(await screen.findByRole("link", { name: /Ramen/ })).toBeTruthy();
+    expect(screen.queryByLabelText("Map of dishes")).toBeNull();
+  } else {
+    expect(await screen.findByLabelText(RAMEN_PIN)).toBeTruthy();
+  }
+});
+
+test("permission for location is asked on a tap, never on opening", async () => {
+  await openMap();
+  const ask = await screen.findByRole("button", { name: "Use my location" });
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  await act(async () => fireEvent.press(ask));
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test("directions open the platform's own maps app", async () => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValue("18.4" as never);
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  standAt(48.857, 2.352);
+  await renderPart(<DirectionsButton to={{ lat: 48.805, lng: 2.12 }} placeName="Versailles" />);
+  fireEvent.press(screen.getByRole("button", { name: "Directions" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Transit" }));
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.OS === "ios"
+      ? "https://maps.apple.com/directions?destination=48.805000,2.120000&mode=transit"
+      : "https://www.google.com/maps/dir/?api=1&destination=48.805000%2C2.120000&travelmode=transit",
+  );
+});

@@ -1,0 +1,187 @@
+import { listReportGroups } from "@dish/domain/moderation/endpoints";
+import type { Page } from "@playwright/test";
+import type { TestServer } from "./support/server";
+import { expect, expectAccessible, test } from "./support/test";
+
+const MARAIS = { lat: 48.859, lng: 2.36 };
+const LYON = { lat: 45.764, lng: 4.836 };
+const NANTES = { lat: 47.21, lng: -1.59 };
+
+const standingAt = ({ lat, lng }: typeof MARAIS) => ({
+  geolocation: { latitude: lat, longitude: lng },
+});
+const pin = (page: Page, dish: string) =>
+  page.getByRole("button", { name: new RegExp(`^${dish} at .*, rated`) });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+async function serveMenu(server: TestServer) {
+  const ana = await server.person("Ana");
+  async function serve(dishName: string, cuisine: "italian" | "japanese" | "french", at: object) {
+    const place = await server.place(`Chez ${dishName.split(" ")[0]}`, at);
+    return server.publishReview(ana, { placeId: place.id, dishName, cuisine, text: "Worth it" });
+  }
+  return {
+    ana,
+    pizza: await serve("Pizza margherita", "italian", { lat: 48.86, lng: 2.357 }),
+    sushi: await serve("Sushi moriawase", "japanese", { lat: 48.86, lng: 2.363 }),
+    quenelle: await serve("Quenelle de brochet", "french", LYON),
+  };
+}
+
+let served: ReturnType<typeof serveMenu> | undefined;
+function menuOf(server: TestServer) {
+  served ??= serveMenu(server);
+  return served;
+}
+
+test("a craving leads to directions in three taps", async ({ server, open }) => {
+  await menuOf(server);
+  const page = await open(await server.person("Bo"), "/app/", standingAt(MARAIS));
+  await expect(pin(page, "Pizza margherita")).toBeVisible();
+  await expect(page.getByRole("link", { name: /Pizza.*1 review this week/ })).toBeVisible();
+  await expect(page.getByText("Schematic map")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole("searchbox", { name: "What are you craving?" }).fill("suhsi");
+  await expect(pin(page, "Pizza margherita")).toBeHidden();
+  await expect(pin(page, "Sushi moriawase")).toBeVisible();
+  await page.evaluate(() => {
+    window.open = (url) => {
+      document.body.dataset.opened = String(url);
+      return null;
+    };
+  });
+
+  await page.getByRole("link", { name: /Sushi moriawase.*250\sm/ }).click();
+  await button(page, "Directions").click();
+  await button(page, "Transit").click();
+  await expect(page.locator("body")).toHaveAttribute(
+    "data-opened",
+    "https://www.google.com/maps/dir/?api=1&destination=48.860000%2C2.363000&travelmode=transit",
+  );
+});
+
+test("acceptance 10: no transit to a dish outside the Paris region", async ({ server, open }) => {
+  const { ana, quenelle } = await menuOf(server);
+  const page = await open(ana, `/app/dish/${quenelle.dishId}`, standingAt(MARAIS));
+  await expect(page.getByRole("link", { name: /Chez Quenelle.*391\skm/ })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Directions").click();
+  for (const mode of ["Walk", "Cycle", "Drive"]) await expect(button(page, mode)).toBeVisible();
+  await expect(button(page, "Transit")).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test("twelve dishes at one address are one pin that lists them", async ({ server, open }) => {
+  const cook = await server.person("Cy");
+  const place = await server.place("La Douzaine", NANTES);
+  for (const letter of "ABCDEFGHIJKL") {
+    await server.postReview(cook, { placeId: place.id, dishName: `Galette ${letter}` });
+  }
+  await server.approveAll();
+
+  const page = await open(cook, "/app/", standingAt(NANTES));
+  await expect(pin(page, "Galette .")).toHaveCount(1);
+  const more = button(page, "11 more dishes at La Douzaine");
+  await expect(more).toHaveText("+11");
+  await more.click();
+  const listed = page.getByRole("dialog").getByRole("button", { name: /Galette/ });
+  await expect(listed).toHaveCount(12);
+
+  await listed.first().click();
+  await page.getByRole("link", { name: /^La Douzaine/ }).click();
+  await expect(page.getByRole("heading", { name: "What to order" })).toBeVisible();
+  await expect(page.getByRole("link", { name: /Galette/ })).toHaveCount(12);
+  await expect(page.getByRole("link", { name: "© OpenStreetMap contributors" })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("with no location, the map goes to a picked city and stays", async ({ server, open }) => {
+  await menuOf(server);
+  const page = await open(await server.person("Di"), "/app/?q=quenelle");
+  await expect(page.getByRole("heading", { name: "Nearest matches" })).toBeVisible();
+  await expect(page.getByText("Distances from the centre of the map")).toBeVisible();
+  await button(page, "Clear the search").click();
+
+  await expect(page.getByText(/With your location/)).toBeVisible();
+  await button(page, "Pick a city").click();
+  await page.getByRole("searchbox", { name: "Search cities" }).fill("lyo");
+  await page.getByRole("button", { name: /^Lyon/ }).click();
+  await expect(pin(page, "Quenelle de brochet")).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole("link", { name: /Quenelle.*this week/ })).toBeVisible();
+  await pin(page, "Quenelle de brochet").click();
+  await expect(page.getByRole("heading", { name: "Quenelle de brochet" })).toBeVisible();
+});
+
+test("a saved dish filters the map, and what was seen stays offline", async ({ server, open }) => {
+  const { pizza } = await menuOf(server);
+  const page = await open(await server.person("Eli"), "/app/", {
+    ...standingAt(MARAIS),
+    permissions: ["geolocation", "clipboard-read", "clipboard-write"],
+  });
+  await pin(page, "Pizza margherita").click();
+  await button(page, "Share").click();
+  await expect(page.getByText("Link copied")).toBeVisible();
+  const link = await page.evaluate(() => navigator.clipboard.readText());
+  expect(link).toBe(`${server.origin}/dish/${pizza.dishId}`);
+  await button(page, "Save to Want to try").press("Enter");
+  await expect(button(page, "Remove from Want to try")).toBeVisible();
+  await page.goBack();
+
+  await page.getByRole("checkbox", { name: "Saved" }).click();
+  await expect(pin(page, "Sushi moriawase")).toBeHidden();
+  await button(page, "All saved").click();
+  await expect(page.getByRole("heading", { name: "Want to try" })).toBeVisible();
+  await expect(page.getByRole("link", { name: /Pizza margherita/ })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "On the map").click();
+  await page.getByRole("checkbox", { name: "Saved" }).click();
+
+  // The page itself still loads, as an installed app would, but the API is out of reach.
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toMatch(/(?=.*Worth it)(?=.*Sushi moriawase)/);
+  await page.route(
+    ({ pathname }) => !/^\/(app|base-map)\b/.test(pathname),
+    (route) => route.abort("internetdisconnected"),
+  );
+  await page.reload();
+  await expect(page.getByText("Offline · as last seen")).toBeVisible();
+  await expect(pin(page, "Sushi moriawase")).toBeVisible();
+  await page.getByRole("radio", { name: "Italian" }).click();
+  await expect(pin(page, "Sushi moriawase")).toBeHidden();
+  await pin(page, "Pizza margherita").click();
+  await expect(page.getByRole("article")).toContainText("Worth it");
+});
+
+test("a review is reported, and its author blocked, from the review", async ({ server, open }) => {
+  const { sushi } = await menuOf(server);
+  const page = await open(await server.person("Flo"), `/app/dish/${sushi.dishId}`);
+  await button(page, "Report as no longer served").click();
+  await page.getByRole("radio", { name: "Taken off the menu" }).click();
+  await button(page, "Send report").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await button(page, "Report or block: review by Ana").click();
+  await button(page, "Report this review").click();
+  await button(page, "Send report").click();
+  await expect(page.getByLabel("What is wrong?")).toHaveAttribute("aria-invalid", "true");
+  await page.getByRole("radio", { name: "Not this dish" }).click();
+  await button(page, "Send report").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  const { items } = await (await server.moderator()).call(listReportGroups);
+  expect(items).toMatchObject([
+    { targetType: "dish", targetId: sushi.dishId, reasons: ["Taken off the menu"] },
+    { targetType: "review", targetId: sushi.id, reasons: ["Not this dish"] },
+  ]);
+
+  await button(page, "Report or block: review by Ana").click();
+  await button(page, "Block Ana").click();
+  await button(page, "Block").click();
+  await expect(page.getByText("No review to show yet.")).toBeVisible();
+  await expect(page.getByText("1 review", { exact: true })).toBeVisible();
+  await expect(page.locator("img[src*='/photos/']")).toHaveCount(0);
+});
