@@ -60,3 +60,10 @@ export function nextUp(achievements: Achievement[]): Achievement[] {
     .filter(({ unlockedAt }) => !unlockedAt)
     .sort((one, other) => share(other) - share(one) || one.target - other.target);
 }
+
+export function earnedNewestFirst(achievements: Achievement[]): Achievement[] {
+  const earnedAt = ({ unlockedAt }: Achievement) => Date.parse(unlockedAt ?? "");
+  return achievements
+    .filter(({ unlockedAt }) => unlockedAt)
+    .sort((one, other) => earnedAt(other) - earnedAt(one));
+}

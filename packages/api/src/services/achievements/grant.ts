@@ -34,9 +34,10 @@ async function countsToward(
 }
 
 async function unlock(context: Context, userId: string, code: AchievementCode): Promise<void> {
-  const { coins, premiumDays } = achievementRules[code].reward;
+  const { coins = 0, premiumDays } = achievementRules[code].reward;
   await context.db.insert(earnedAchievements).values({ userId, code, unlockedAt: context.now });
-  if (coins) {
+  // Premium days get an entry of no coins, so that the history tells of every reward.
+  if (coins || premiumDays) {
     const reference = `reward ${userId} ${code}`;
     await moveCoins(context, { userId, delta: coins, kind: "reward", refId: code, reference });
   }

@@ -1,0 +1,1 @@
+export { AchievementsScreen as default } from "@dish/app/features/achievements/screen";

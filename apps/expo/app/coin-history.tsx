@@ -1,0 +1,1 @@
+export { CoinHistoryScreen as default } from "@dish/app/features/coin-history/screen";

@@ -1,0 +1,1 @@
+export { PassportScreen as default } from "@dish/app/features/passport/screen";

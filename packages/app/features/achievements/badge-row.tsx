@@ -1,0 +1,33 @@
+import type { AchievementCode } from "@dish/domain/achievements/catalogue";
+import { Text } from "@dish/ui/src/elements/text";
+import { cn } from "@dish/ui/src/utils/class-names";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Emblem } from "./emblem";
+import { achievementTitle } from "./words";
+
+/** The badges that someone chose to show. */
+export function BadgeRow({
+  codes,
+  className,
+}: {
+  codes: AchievementCode[];
+  className?: string;
+}): ReactNode {
+  useLingui();
+  if (codes.length === 0) return null;
+  return (
+    <View className={cn("flex-row flex-wrap gap-1.5", className)}>
+      {codes.map((code) => (
+        <View
+          key={code}
+          className="flex-row items-center gap-1.5 rounded-full bg-gold-soft py-0.5 pr-2.5 pl-0.5"
+        >
+          <Emblem code={code} earned size={24} />
+          <Text className="font-semibold text-gold text-xs">{achievementTitle(code)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}

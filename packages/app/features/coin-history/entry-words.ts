@@ -1,0 +1,37 @@
+import { achievementCodeSchema, achievementRules } from "@dish/domain/achievements/catalogue";
+import type { CoinTransaction } from "@dish/domain/coins/ledger";
+import { t } from "@lingui/core/macro";
+import { match } from "ts-pattern";
+import { achievementTitle, rewardWords } from "../achievements/words";
+
+function rewardEntryWords({ refId, delta }: CoinTransaction): string {
+  const { data: code } = achievementCodeSchema.safeParse(refId);
+  if (!code) return t`Achievement reward`;
+  const title = achievementTitle(code);
+  const reward = rewardWords(achievementRules[code].reward);
+  return delta > 0 ? t`Reward for “${title}”` : t`${reward} for “${title}”`;
+}
+
+export function entryWords(entry: CoinTransaction): string {
+  const { subject } = entry;
+  return match(entry)
+    .with({ kind: "purchase" }, () => t`Bought a coin pack`)
+    .with({ kind: "reward" }, rewardEntryWords)
+    .with({ kind: "unlock" }, () =>
+      subject ? t`Unlocked ${subject}’s photo` : t`Unlocked a photo`,
+    )
+    .with({ kind: "boost" }, () =>
+      subject ? t`Boosted your review of ${subject}` : t`Boosted a review`,
+    )
+    .with({ kind: "invite" }, () =>
+      subject ? t`Invited ${subject} to a meet` : t`Invited someone to a meet`,
+    )
+    .with({ kind: "refund" }, () =>
+      subject ? t`Refund for inviting ${subject}` : t`Refund for an invitation`,
+    )
+    .with({ kind: "premium", refId: "week" }, () => t`A week of Premium`)
+    .with({ kind: "premium", refId: "month" }, () => t`A month of Premium`)
+    .with({ kind: "premium" }, () => t`A year of Premium`)
+    .with({ kind: "forfeit" }, () => t`Given up on closing the account`)
+    .exhaustive();
+}
