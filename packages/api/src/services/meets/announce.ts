@@ -15,7 +15,7 @@ interface News {
   reason?: string;
 }
 
-async function dishNameOf({ db }: Context, meet: MeetRow): Promise<string> {
+export async function dishNameOf({ db }: Context, meet: MeetRow): Promise<string> {
   const rows = await db
     .select({ name: dishes.name })
     .from(dishes)

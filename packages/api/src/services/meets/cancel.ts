@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import { invitations, meetJoins } from "../../db/schema/meets";
 import type { Context, ViewerContext } from "../context";
+import { withdrawFromQueue } from "../moderation/enqueue";
 import { announceChange, memberIdsOf } from "./announce";
 import { expireInvitations, refundInvitations } from "./expire";
 import { lockMeetAsHost, type MeetRow, refuseIfStarted } from "./lock";
@@ -27,6 +28,7 @@ export async function callOff(
   await announceChange(context, meet, { change: "cancelled", to, reason });
   await expireInvitations(context, eq(invitations.meetId, meet.id));
   await refundInvitations(context, eq(invitations.meetId, meet.id));
+  await withdrawFromQueue(context, "meet", meet.id);
 }
 
 /** Not after the start, or a meal that took place would give back its joins and coins. */

@@ -4,6 +4,7 @@ import { addMs } from "@dish/domain/time/durations";
 import { and, eq, type SQL } from "drizzle-orm";
 import { meetMembers, meets } from "../../db/schema/meets";
 import { orNotFound, Problem } from "../../problem";
+import { lockUser } from "../coins/ledger";
 import type { Context, ViewerContext } from "../context";
 import { meetVisibleTo } from "./conditions";
 
@@ -31,13 +32,26 @@ export async function lockVisibleMeet(context: ViewerContext, id: string): Promi
   return orNotFound(meet, "meet");
 }
 
-export async function lockMeetAsMember(context: ViewerContext, id: string): Promise<MeetRow> {
-  const meet = await lockVisibleMeet(context, id);
-  if (await roleIn(context, id, context.viewer.id)) return meet;
+export async function readVisibleMeet({ db, viewer }: ViewerContext, id: string): Promise<MeetRow> {
+  const [meet] = await db
+    .select()
+    .from(meets)
+    .where(and(eq(meets.id, id), meetVisibleTo(viewer.id)));
+  return orNotFound(meet, "meet");
+}
+
+export async function requireSeat(context: ViewerContext, meet: MeetRow): Promise<MeetRow> {
+  if (await roleIn(context, meet.id, context.viewer.id)) return meet;
   throw new Problem("forbidden", "Only someone with a seat can do this.");
 }
 
+export async function lockMeetAsMember(context: ViewerContext, id: string): Promise<MeetRow> {
+  return requireSeat(context, await lockVisibleMeet(context, id));
+}
+
+/** Takes the host's row first, as a decision on the description does. */
 export async function lockMeetAsHost(context: ViewerContext, id: string): Promise<MeetRow> {
+  await lockUser(context, context.viewer.id);
   const meet = await lockVisibleMeet(context, id);
   if (meet.hostId === context.viewer.id) return meet;
   throw new Problem("forbidden", "Only the host can do this.");

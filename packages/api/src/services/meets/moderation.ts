@@ -1,4 +1,95 @@
-import type { ContentHandler, ReportHandler } from "../moderation/handlers";
+import { and, eq, inArray } from "drizzle-orm";
+import { onlyRow } from "../../db/rows";
+import { dishes } from "../../db/schema/catalogue";
+import { meets } from "../../db/schema/meets";
+import { places } from "../../db/schema/places";
+import { users } from "../../db/schema/users";
+import type { Context } from "../context";
+import type {
+  ContentHandler,
+  ReportedTarget,
+  ReportHandler,
+  ResultSubject,
+} from "../moderation/handlers";
+import { announceChange, dishNameOf } from "./announce";
+import { callOff } from "./cancel";
+import { meetIsStillOn } from "./conditions";
+import { lockMeets, type MeetRow, readVisibleMeet } from "./lock";
+import { inviteAudience } from "./open";
+import { stateBySeats, updateMeet } from "./seats";
 
-export const meetContent: { meet?: ContentHandler } = {};
-export const meetReports: { meet?: ReportHandler<"meet"> } = {};
+async function meetCards({ db }: Context, ids: string[]): Promise<Map<string, ReportedTarget>> {
+  const rows = await db
+    .select({
+      id: meets.id,
+      text: meets.description,
+      startsAt: meets.startsAt,
+      author: { id: users.id, displayName: users.displayName },
+      dish: { id: dishes.id, name: dishes.name, cuisine: dishes.cuisine },
+      place: {
+        id: places.id,
+        name: places.name,
+        address: places.address,
+        lat: places.lat,
+        lng: places.lng,
+      },
+    })
+    .from(meets)
+    .innerJoin(users, eq(users.id, meets.hostId))
+    .innerJoin(dishes, eq(dishes.id, meets.dishId))
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .where(inArray(meets.id, ids));
+  return new Map(
+    rows.map(({ id, text, startsAt, author, dish, place }) => [
+      id,
+      {
+        text,
+        author,
+        photoUrl: null,
+        startsAt: startsAt.toISOString(),
+        dish: { ...dish, isNew: false },
+        place: { ...place, isNew: false },
+      },
+    ]),
+  );
+}
+
+async function settleDescription(
+  context: Context,
+  id: string,
+  changesOf: (meet: MeetRow) => Partial<MeetRow>,
+): Promise<ResultSubject> {
+  const before = onlyRow(await lockMeets(context, eq(meets.id, id)));
+  const meet = await updateMeet(context, before, changesOf(before));
+  await announceChange(context, meet);
+  if (before.state === "draft") await inviteAudience(context, meet);
+  return { subject: await dishNameOf(context, meet) };
+}
+
+export const meetContent: { meet: ContentHandler } = {
+  meet: {
+    cards: meetCards,
+    approve: (context, { targetId }) =>
+      settleDescription(context, targetId, ({ state, startsAt, seatsTaken, seats }) => ({
+        descStatus: "approved",
+        state:
+          state === "draft" && startsAt > context.now ? stateBySeats(seatsTaken, seats) : state,
+      })),
+    reject: (context, { targetId }, reason) =>
+      settleDescription(context, targetId, () => ({
+        descStatus: "rejected",
+        descRejectionReason: reason,
+      })),
+  },
+};
+
+export const meetReports: { meet: ReportHandler<"meet"> } = {
+  meet: {
+    requireVisible: readVisibleMeet,
+    cards: meetCards,
+    async act(context, id, _action, reason) {
+      const [meet] = await lockMeets(context, and(eq(meets.id, id), meetIsStillOn(context.now)));
+      if (meet) await callOff(context, meet, { reason });
+    },
+  },
+};

@@ -1,0 +1,86 @@
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import type { MeetDetail } from "@dish/domain/meets/meet";
+import { meetTypeRules } from "@dish/domain/meets/types";
+import { and, count, eq, inArray, ne } from "drizzle-orm";
+import { onlyRow } from "../../db/rows";
+import { invitations, meets } from "../../db/schema/meets";
+import { blocks } from "../../db/schema/people";
+import { users } from "../../db/schema/users";
+import { orNotFound } from "../../problem";
+import type { ViewerContext } from "../context";
+import { invitationIsUnanswered, isSeated } from "./conditions";
+import { presentInvitation, waitingInvitations } from "./invitations";
+import { type MeetRow, readVisibleMeet } from "./lock";
+import { presentMeets } from "./present";
+
+async function sharedCuisines({ db, viewer }: ViewerContext, meet: MeetRow): Promise<Cuisine[]> {
+  if (!meetTypeRules[meet.type].showsSharedTastes || meet.hostId === viewer.id) return [];
+  const [one, other] = await db
+    .select({ likes: users.cuisineLikes })
+    .from(users)
+    .where(inArray(users.id, [viewer.id, meet.hostId]));
+  return one?.likes.filter((cuisine) => other?.likes.includes(cuisine)).sort() ?? [];
+}
+
+async function invitationCounts({ db }: ViewerContext, meetId: string) {
+  const groups = await db
+    .select({ state: invitations.state, size: count() })
+    .from(invitations)
+    .where(and(eq(invitations.meetId, meetId), ne(invitations.state, "held")))
+    .groupBy(invitations.state);
+  const sizeOf = (state: string) => groups.find((group) => group.state === state)?.size ?? 0;
+  return {
+    sent: groups.reduce((sum, { size }) => sum + size, 0),
+    accepted: sizeOf("accepted"),
+    declined: sizeOf("declined"),
+  };
+}
+
+async function askedCoHost({ db }: ViewerContext, meetId: string) {
+  const [asked] = await db
+    .select({ id: users.id, displayName: users.displayName })
+    .from(invitations)
+    .innerJoin(users, eq(users.id, invitations.toUserId))
+    .where(
+      and(
+        eq(invitations.meetId, meetId),
+        eq(invitations.reason, "co_host"),
+        invitationIsUnanswered,
+      ),
+    );
+  return asked ?? null;
+}
+
+async function hasBlockedSomeoneAt({ db, viewer }: ViewerContext, meetId: string) {
+  const seated = and(eq(blocks.blockerId, viewer.id), isSeated(blocks.blockedId, meetId));
+  return (await db.$count(blocks, seated)) > 0;
+}
+
+async function detailOf(context: ViewerContext, found: MeetRow): Promise<MeetDetail> {
+  const meet = orNotFound((await presentMeets(context, [found]))[0], "meet");
+  const { id, myRole, state, audience } = meet;
+  const isOn = state === "open" || state === "full";
+  const isHost = myRole === "host";
+  const [invitation] = myRole ? [] : await waitingInvitations(context, eq(meets.id, id));
+  return {
+    ...meet,
+    tableWord: myRole && isOn ? found.tableWord : null,
+    sharedCuisines: await sharedCuisines(context, found),
+    invitation: invitation ? presentInvitation(invitation) : null,
+    invitationCounts: isHost || myRole === "co_host" ? await invitationCounts(context, id) : null,
+    askedCoHost: isHost && audience === "private" ? await askedCoHost(context, id) : null,
+    sharesTableWithBlocked: myRole === "guest" && isOn && (await hasBlockedSomeoneAt(context, id)),
+    descRejectionReason: isHost ? found.descRejectionReason : null,
+    cancelReason: myRole && found.cancelReason,
+    shareUrl: isOn && audience === "open" ? `${context.origin}/meet/${id}` : null,
+  };
+}
+
+export async function visibleMeet(context: ViewerContext, id: string): Promise<MeetDetail> {
+  return detailOf(context, await readVisibleMeet(context, id));
+}
+
+/** The answer to a write that the viewer was allowed, even one that took the meet out of sight. */
+export async function meetAfterWrite(context: ViewerContext, id: string): Promise<MeetDetail> {
+  return detailOf(context, onlyRow(await context.db.select().from(meets).where(eq(meets.id, id))));
+}

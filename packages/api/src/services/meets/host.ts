@@ -1,0 +1,50 @@
+import { type Hosting, MIN_SEATS } from "@dish/domain/meets/hosting";
+import type { Audience } from "@dish/domain/meets/meet";
+import { meetTypeRules } from "@dish/domain/meets/types";
+import { onlyRow } from "../../db/rows";
+import { meetMembers, meets } from "../../db/schema/meets";
+import { Problem } from "../../problem";
+import { lockUser } from "../coins/ledger";
+import type { ViewerContext } from "../context";
+import { askCoHost, askPartner } from "./ask";
+import { descriptionColumns, queueDescription } from "./description";
+import { inviteAudience } from "./open";
+import { columnsOfPlan } from "./plan";
+import { newTableWord } from "./table-word";
+
+function audienceOf(hosting: Hosting): Audience {
+  if (hosting.withUserId) return "unlisted";
+  return hosting.private ? "private" : "open";
+}
+
+/** Returns the new meet's id. */
+export async function createMeet(context: ViewerContext, hosting: Hosting): Promise<string> {
+  const { db, now, viewer } = context;
+  const { withUserId, coHostId } = hosting;
+  const host = await lockUser(context, viewer.id);
+  if (host.closedAt || host.suspensionReason) throw new Problem("forbidden", "You cannot host.");
+  const plan = withUserId ? { ...hosting, seats: MIN_SEATS } : hosting;
+  const meet = onlyRow(
+    await db
+      .insert(meets)
+      .values({
+        ...(await columnsOfPlan(context, plan)),
+        ...descriptionColumns(plan.description),
+        hostId: host.id,
+        seatsTaken: 1,
+        audience: audienceOf(hosting),
+        state: meetTypeRules[plan.type].needsDescription ? "draft" : "open",
+        tableWord: newTableWord(),
+        createdAt: now,
+      })
+      .returning(),
+  );
+  await db
+    .insert(meetMembers)
+    .values({ meetId: meet.id, userId: host.id, role: "host", joinedAt: now });
+  if (coHostId) await askCoHost(context, meet, coHostId);
+  if (withUserId) await askPartner(context, meet, withUserId);
+  if (meet.description) await queueDescription(context, meet);
+  await inviteAudience(context, meet);
+  return meet.id;
+}

@@ -1,0 +1,93 @@
+import type { List } from "@dish/domain/http/fields";
+import type { Invitation } from "@dish/domain/meets/meet";
+import { and, desc, eq, gt, type SQL } from "drizzle-orm";
+import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
+import { invitations, meets } from "../../db/schema/meets";
+import { users } from "../../db/schema/users";
+import { orNotFound } from "../../problem";
+import type { ViewerContext } from "../context";
+import { nudge } from "../notifications/notify";
+import { hostIdsOf } from "./announce";
+import { sendBatch } from "./batches";
+import { invitationWaits, meetIsAnnounced, meetVisibleTo } from "./conditions";
+import { lockMeets, type MeetRow } from "./lock";
+import { presentMeets } from "./present";
+
+interface WaitingInvitation {
+  seq: number;
+  invitation: typeof invitations.$inferSelect;
+  meet: MeetRow;
+  fromName: string | null;
+}
+
+export function waitingInvitations(
+  { db, now, viewer }: ViewerContext,
+  where: SQL | undefined,
+): Promise<WaitingInvitation[]> {
+  return db
+    .select({
+      seq: invitations.seq,
+      invitation: invitations,
+      meet: meets,
+      fromName: users.displayName,
+    })
+    .from(invitations)
+    .innerJoin(meets, eq(meets.id, invitations.meetId))
+    .leftJoin(users, eq(users.id, invitations.fromUserId))
+    .where(
+      and(
+        eq(invitations.toUserId, viewer.id),
+        invitationWaits,
+        meetIsAnnounced,
+        gt(meets.startsAt, now),
+        meetVisibleTo(viewer.id),
+        where,
+      ),
+    )
+    .orderBy(desc(invitations.seq))
+    .limit(PAGE_LIMIT);
+}
+
+export function presentInvitation(waiting: WaitingInvitation): Omit<Invitation, "meet"> {
+  const { id, meetId, toUserId, reason } = waiting.invitation;
+  const paid = reason === "personal";
+  return { id, meetId, toUserId, reason, paid, state: "sent", fromName: waiting.fromName };
+}
+
+export async function invitationsPage(
+  context: ViewerContext,
+  cursor: string | undefined,
+): Promise<List<Invitation>> {
+  const rows = await waitingInvitations(context, beforeCursor(invitations.seq, cursor));
+  const { items, nextCursor } = pageOf(rows, presentInvitation);
+  const shown = await presentMeets(
+    context,
+    rows.map(({ meet }) => meet),
+  );
+  return {
+    items: items.flatMap((item) =>
+      shown.filter(({ id }) => id === item.meetId).map((meet) => ({ ...item, meet })),
+    ),
+    nextCursor,
+  };
+}
+
+export async function decline(context: ViewerContext, id: string): Promise<void> {
+  const { db, viewer } = context;
+  const mine = and(eq(invitations.id, id), eq(invitations.toUserId, viewer.id));
+  const [found] = await db.select({ meetId: invitations.meetId }).from(invitations).where(mine);
+  const [meet] = await lockMeets(context, eq(meets.id, orNotFound(found, "invitation").meetId));
+  const [declined] = await db
+    .update(invitations)
+    .set({ state: "declined" })
+    .where(and(mine, invitationWaits))
+    .returning({ reason: invitations.reason });
+  if (!meet || !declined) return;
+  await nudge(context, hostIdsOf(meet), { type: "meet.updated", meetId: meet.id });
+  if (declined.reason !== "nearby") return;
+  const stillOut = await db.$count(
+    invitations,
+    and(eq(invitations.meetId, meet.id), eq(invitations.reason, "nearby"), invitationWaits),
+  );
+  if (stillOut === 0) await sendBatch(context, meet);
+}

@@ -1,0 +1,75 @@
+import {
+  MAX_FREE_SEATS,
+  type MeetPlan,
+  seatsFixedBy,
+  withDefaultChoices,
+} from "@dish/domain/meets/hosting";
+import { startFault } from "@dish/domain/meets/schedule";
+import { meetTypeRules } from "@dish/domain/meets/types";
+import { and, eq } from "drizzle-orm";
+import { Temporal } from "temporal-polyfill";
+import { dishes } from "../../db/schema/catalogue";
+import { places } from "../../db/schema/places";
+import { fieldProblem } from "../../problem";
+import type { ViewerContext } from "../context";
+import { currentDishId } from "../dishes/identity";
+import { isListed } from "../dishes/ranking";
+import { timeZoneAt } from "../places/time-zone";
+import type { MeetRow } from "./lock";
+
+type Venue = Pick<MeetRow, "dishId" | "lat" | "lng" | "timeZone">;
+
+const START_FAULTS = {
+  too_soon: "A meet starts at least an hour from now.",
+  too_far: "A meet starts within two years.",
+};
+
+async function venueOf({ db }: ViewerContext, dishId: string): Promise<Venue> {
+  const [found] = await db
+    .select({ dishId: dishes.id, lat: places.lat, lng: places.lng })
+    .from(dishes)
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .where(and(eq(dishes.id, currentDishId(dishId)), isListed));
+  if (!found) throw fieldProblem("dishId", "This dish is no longer listed.", "not_found");
+  return { ...found, timeZone: timeZoneAt(found) };
+}
+
+function checkedSeats({ viewer }: ViewerContext, plan: MeetPlan, before?: MeetRow): number {
+  const fixed = seatsFixedBy(plan.type, plan.choices);
+  const seats = plan.seats ?? fixed ?? meetTypeRules[plan.type].defaultSeats;
+  if (fixed && seats !== fixed) throw fieldProblem("seats", `This choice is for ${fixed} people.`);
+  if (before && seats < before.seatsTaken) {
+    throw fieldProblem("seats", `${before.seatsTaken} seats are already taken.`);
+  }
+  if (seats > Math.max(MAX_FREE_SEATS, before?.seats ?? 0) && !viewer.premium) {
+    const detail = `More than ${MAX_FREE_SEATS} seats need Premium.`;
+    throw fieldProblem("seats", detail, "seats_need_premium");
+  }
+  return seats;
+}
+
+type PlanColumns = Venue &
+  Pick<MeetRow, "startsAt" | "localDay" | "type" | "seats" | "choices" | "payer" | "language">;
+
+/** Checks a plan and fills in its defaults. On an edit, what stays as it was is not checked again. */
+export async function columnsOfPlan(
+  context: ViewerContext,
+  plan: MeetPlan,
+  before?: MeetRow,
+): Promise<PlanColumns> {
+  const { type, payer, language } = plan;
+  const startsAt = new Date(plan.startsAt);
+  const fault = startFault(startsAt, context.now);
+  if (fault && startsAt.getTime() !== before?.startsAt.getTime()) {
+    throw fieldProblem("startsAt", START_FAULTS[fault]);
+  }
+  const seats = checkedSeats(context, plan, before);
+  const { dishId, lat, lng, timeZone } =
+    before?.dishId === plan.dishId ? before : await venueOf(context, plan.dishId);
+  const localDay = Temporal.Instant.fromEpochMilliseconds(startsAt.getTime())
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDate()
+    .toString();
+  const choices = withDefaultChoices(type, plan.choices, seats);
+  return { dishId, lat, lng, timeZone, startsAt, localDay, type, seats, choices, payer, language };
+}

@@ -1,0 +1,95 @@
+import type { Dish } from "@dish/domain/dishes/dish";
+import type { Meet, MeetMember } from "@dish/domain/meets/meet";
+import { plannedEnd } from "@dish/domain/meets/schedule";
+import { and, desc, eq, inArray, ne } from "drizzle-orm";
+import { media } from "../../db/schema/media";
+import { meetMembers } from "../../db/schema/meets";
+import { users } from "../../db/schema/users";
+import type { ViewerContext } from "../context";
+import { withDishes } from "../dishes/cards";
+import { blurredPhotoUrl } from "../media/addresses";
+import { noBlockBetween } from "../visibility";
+import type { MeetRow } from "./lock";
+
+function seatsAt({ db, viewer }: ViewerContext, meetIds: string[]) {
+  return db
+    .select({
+      meetId: meetMembers.meetId,
+      userId: meetMembers.userId,
+      role: meetMembers.role,
+      attendance: meetMembers.attendance,
+      displayName: users.displayName,
+      closedAt: users.closedAt,
+      blurKey: media.blurKey,
+    })
+    .from(meetMembers)
+    .innerJoin(users, eq(users.id, meetMembers.userId))
+    .leftJoin(media, eq(media.id, users.photoId))
+    .where(and(inArray(meetMembers.meetId, meetIds), noBlockBetween(viewer.id, users.id)))
+    .orderBy(
+      desc(eq(meetMembers.role, "host")),
+      desc(ne(meetMembers.role, "guest")),
+      meetMembers.joinedAt,
+      meetMembers.userId,
+    );
+}
+
+type Seat = Awaited<ReturnType<typeof seatsAt>>[number];
+
+function presentMember(context: ViewerContext, seat: Seat, toMember: boolean): MeetMember {
+  const isNamed = (toMember || seat.role !== "guest") && !seat.closedAt;
+  return {
+    id: isNamed ? seat.userId : null,
+    displayName: isNamed ? seat.displayName : null,
+    role: seat.role,
+    photoUrl: seat.blurKey && blurredPhotoUrl(context, seat.blurKey),
+    attendance: toMember ? seat.attendance : null,
+  };
+}
+
+function presentMeet(
+  context: ViewerContext,
+  row: MeetRow,
+  dish: Dish & { placeAddress: string },
+  seats: Seat[],
+): Meet {
+  const { id, hostId, dishId, timeZone, type, choices, payer, language, audience, state } = row;
+  const { name, cuisine, photoUrl, thumbhash, placeAddress: address } = dish;
+  const myRole = seats.find(({ userId }) => userId === context.viewer.id)?.role ?? null;
+  const readsDescription = row.descStatus === "approved" || myRole === "host";
+  return {
+    ...{ id, hostId, dishId, timeZone, type, choices, payer, language, audience, state, myRole },
+    coHostId: seats.find(({ role }) => role === "co_host")?.userId ?? null,
+    dish: { name, cuisine, photoUrl, thumbhash },
+    place: { id: dish.placeId, name: dish.placeName, address, lat: dish.lat, lng: dish.lng },
+    startsAt: row.startsAt.toISOString(),
+    endsAt: plannedEnd(row.startsAt, choices)?.toISOString() ?? null,
+    seats: row.seats,
+    seatsLeft: row.seats - row.seatsTaken,
+    description: readsDescription ? row.description : null,
+    descStatus: readsDescription ? row.descStatus : null,
+    private: audience !== "open",
+    members: seats.map((seat) => presentMember(context, seat, myRole !== null)),
+  };
+}
+
+/** Two queries, however many meets there are. The order is kept. */
+export async function presentMeets(context: ViewerContext, rows: MeetRow[]): Promise<Meet[]> {
+  if (rows.length === 0) return [];
+  const seats = await seatsAt(
+    context,
+    rows.map(({ id }) => id),
+  );
+  const dishes = await withDishes(context, rows, (row, { placeAddress }) => ({
+    row,
+    placeAddress,
+  }));
+  return dishes.map(({ row, ...dish }) =>
+    presentMeet(
+      context,
+      row,
+      dish,
+      seats.filter(({ meetId }) => meetId === row.id),
+    ),
+  );
+}
