@@ -1,0 +1,1 @@
+export { MeetsScreen as default } from "@dish/app/features/meets/screen";

@@ -1,0 +1,21 @@
+import type { MeetMember } from "@dish/domain/meets/meet";
+import { Avatar } from "@dish/ui/src/elements/avatar";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+export function AvatarStack({ members, size }: { members: MeetMember[]; size: number }): ReactNode {
+  const seats = members.map(({ photoUrl }, place) => ({ photoUrl, place }));
+  return (
+    <View className="flex-row">
+      {seats.map(({ photoUrl, place }) => (
+        <View
+          key={place}
+          className="rounded-full border-2 border-card"
+          style={{ marginLeft: place ? -size / 3 : -2 }}
+        >
+          <Avatar url={photoUrl} size={size} />
+        </View>
+      ))}
+    </View>
+  );
+}

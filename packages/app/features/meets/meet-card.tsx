@@ -1,0 +1,57 @@
+import type { Meet } from "@dish/domain/meets/meet";
+import { Card } from "@dish/ui/src/elements/card";
+import { Text } from "@dish/ui/src/elements/text";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { DishPhoto } from "../dish/dish-photo";
+import { distanceWords, joinFacts } from "../dish/words";
+import { usePosition } from "../location/use-position";
+import { AvatarStack } from "./avatar-stack";
+import { TypeLine } from "./type-line";
+import { shortWhenWords } from "./when";
+import { seatsWords } from "./words";
+
+interface MeetCardProps {
+  meet: Meet;
+  /** Under the part that opens the meet. */
+  children?: ReactNode;
+}
+
+export function MeetCard({ meet, children }: MeetCardProps): ReactNode {
+  const { t } = useLingui();
+  const { position } = usePosition();
+  const isHosting = meet.myRole === "host" || meet.myRole === "co_host";
+  return (
+    <Card className="gap-0 p-0">
+      <Pressable
+        role="link"
+        onPress={() => router.push(`/meet/${meet.id}`)}
+        className="flex-row items-center gap-3 rounded-xl p-3 active:opacity-70"
+      >
+        <DishPhoto of={meet.dish} className="h-20 w-20" />
+        <View className="flex-1 gap-0.5">
+          <TypeLine meet={meet} />
+          <Text variant="strong" numberOfLines={2}>
+            {meet.dish.name}
+          </Text>
+          <Text variant="muted" numberOfLines={2}>
+            {joinFacts(shortWhenWords(meet), meet.place.name, distanceWords(position, meet.place))}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <AvatarStack members={meet.members} size={20} />
+            <Text variant="muted" className="shrink">
+              {joinFacts(
+                seatsWords(meet),
+                isHosting && t`Your table`,
+                meet.audience === "private" && t`Friends only`,
+              )}
+            </Text>
+          </View>
+        </View>
+      </Pressable>
+      {children ? <View className="gap-2 px-3 pb-3">{children}</View> : null}
+    </Card>
+  );
+}

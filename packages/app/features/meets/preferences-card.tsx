@@ -1,0 +1,58 @@
+import { Button } from "@dish/ui/src/elements/button";
+import { Card } from "@dish/ui/src/elements/card";
+import { IconDisc } from "@dish/ui/src/elements/icon-disc";
+import { ListItem } from "@dish/ui/src/elements/list-item";
+import { Utensils } from "@dish/ui/src/icons/utensils";
+import { useLingui } from "@lingui/react/macro";
+import { useAtom } from "jotai";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { accountAtom } from "../../provider/kv/atoms";
+import { useAccount } from "../../provider/session/hooks";
+import { cuisineName } from "../cuisines/names";
+import { PreferencesDialog } from "./preferences-dialog";
+
+const skippedAtom = accountAtom("meet-preferences-skipped", false);
+
+/** With `onlyToAsk` it goes away once it is filled in or skipped. Otherwise it then shrinks to a row. */
+export function MeetPreferencesCard({ onlyToAsk }: { onlyToAsk?: boolean }): ReactNode {
+  const { t } = useLingui();
+  const { cuisineLikes, homeLat } = useAccount();
+  const [isSkipped, setSkipped] = useAtom(skippedAtom);
+  const [isEditing, setEditing] = useState(false);
+  const asks = cuisineLikes.length === 0 && !isSkipped;
+  const leading = <IconDisc icon={Utensils} tone="teal" />;
+  const summary =
+    cuisineLikes.length > 0 && homeLat !== null
+      ? cuisineLikes.map((cuisine) => cuisineName(cuisine)).join(", ")
+      : t`Say what you like and roughly where you live. Hosts nearby will do the rest.`;
+
+  return (
+    <>
+      {asks && (
+        <Card className="pt-1">
+          <ListItem leading={leading} title={t`Get invited to food you like`} subtitle={summary} />
+          <View className="flex-row gap-2.5">
+            <Button variant="outline" size="sm" className="flex-1" onPress={() => setEditing(true)}>
+              {t`Set my tastes`}
+            </Button>
+            <Button variant="ghost" size="sm" className="flex-1" onPress={() => setSkipped(true)}>
+              {t`Skip`}
+            </Button>
+          </View>
+        </Card>
+      )}
+      {!asks && !onlyToAsk && (
+        <Card className="py-1">
+          <ListItem
+            leading={leading}
+            title={t`Your invitations`}
+            subtitle={summary}
+            onPress={() => setEditing(true)}
+          />
+        </Card>
+      )}
+      {isEditing && <PreferencesDialog onClose={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { Button } from "@dish/ui/src/elements/button";
+import { Screen } from "@dish/ui/src/elements/screen";
+import { Plus } from "@dish/ui/src/icons/plus";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { RefreshControl } from "react-native";
+import { queryClient } from "../../provider/query/client";
+import { Invitations } from "./invitations";
+import { LatestAfterwards } from "./latest-afterwards";
+import { MyMeets } from "./my-meets";
+import { OpenMeets } from "./open-meets";
+import { MeetPreferencesCard } from "./preferences-card";
+import { ReminderCard } from "./reminder-card";
+
+export function MeetsScreen(): ReactNode {
+  const { t } = useLingui();
+  const [isPulled, setPulled] = useState(false);
+
+  async function refresh() {
+    setPulled(true);
+    await queryClient.invalidateQueries();
+    setPulled(false);
+  }
+
+  return (
+    <Screen
+      tab
+      title={t`Meets`}
+      actions={
+        <Button size="sm" icon={Plus} onPress={() => router.push("/meet/new")}>
+          {t({ message: "Host", context: "verb" })}
+        </Button>
+      }
+      refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refresh} />}
+      className="gap-5"
+    >
+      <ReminderCard />
+      <LatestAfterwards />
+      <MeetPreferencesCard onlyToAsk />
+      <Invitations />
+      <OpenMeets />
+      <MyMeets />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Meet } from "@dish/domain/meets/meet";
+import { DAY_MS } from "@dish/domain/time/durations";
+import { t } from "@lingui/core/macro";
+import { formatDate, formatInstant, formatTime } from "../../utils/format";
+
+type Timing = Pick<Meet, "startsAt" | "timeZone"> & Partial<Pick<Meet, "endsAt">>;
+
+/** Within it, a weekday can mean only one day. */
+const THIS_WEEK_MS = 6 * DAY_MS;
+
+/** "Paris time". */
+export function zoneWords(timeZone: string): string {
+  const city = timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+  return t`${city} time`;
+}
+
+/** "12:30", or "12:30–13:30" where the end is promised. */
+export function hoursWords({ startsAt, endsAt, timeZone }: Timing): string {
+  const start = formatTime(startsAt, timeZone);
+  return endsAt ? `${start}–${formatTime(endsAt, timeZone)}` : start;
+}
+
+function weekdayOf({ startsAt, timeZone }: Timing): string {
+  return formatInstant(startsAt, { weekday: "short", timeZone });
+}
+
+function datedWords(timing: Timing): string {
+  const date = formatDate(timing.startsAt, timing.timeZone);
+  return `${weekdayOf(timing)} ${date}, ${hoursWords(timing)}`;
+}
+
+/** "Tue 12 Jan, 12:30 Paris time". */
+export function fullWhenWords(timing: Timing): string {
+  return `${datedWords(timing)} ${zoneWords(timing.timeZone)}`;
+}
+
+/** "Thu 19:30". It gains its date when further off, and its zone when the device's clock differs. */
+export function shortWhenWords(timing: Timing): string {
+  const { startsAt, timeZone } = timing;
+  const ahead = Date.parse(startsAt) - Date.now();
+  const words =
+    ahead > 0 && ahead < THIS_WEEK_MS
+      ? `${weekdayOf(timing)} ${hoursWords(timing)}`
+      : datedWords(timing);
+  const isLocal = formatTime(startsAt) === formatTime(startsAt, timeZone);
+  return isLocal ? words : `${words} ${zoneWords(timeZone)}`;
+}
+
+export function hasStarted({ startsAt }: Timing): boolean {
+  return Date.parse(startsAt) <= Date.now();
+}

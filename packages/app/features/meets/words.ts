@@ -1,0 +1,32 @@
+import type { Invitation, Meet } from "@dish/domain/meets/meet";
+import { plural, t } from "@lingui/core/macro";
+import { match } from "ts-pattern";
+import { cuisineName } from "../cuisines/names";
+
+export function seatsWords({ state, seatsLeft }: Meet): string {
+  return match(state)
+    .with("open", () => plural(seatsLeft, { one: "# seat left", other: "# seats left" }))
+    .with("full", () => t({ message: "Full", context: "meet" }))
+    .with("draft", () => t`Not open yet`)
+    .with("cancelled", () => t({ message: "Cancelled", context: "meet" }))
+    .with("done", () => t({ message: "Finished", context: "meet" }))
+    .exhaustive();
+}
+
+export function dishAtPlaceWords(meet: Meet): string {
+  const dish = meet.dish.name;
+  const place = meet.place.name;
+  return t`${dish} at ${place}`;
+}
+
+export function whyInvitedWords(invitation: Omit<Invitation, "meet">, meet: Meet): string {
+  const name = invitation.fromName ?? "";
+  const cuisine = cuisineName(meet.dish.cuisine);
+  return match(invitation.reason)
+    .with("nearby", () => t`Because it is near you, and a cuisine you like: ${cuisine}`)
+    .with("personal", () => t`${name} invited you personally`)
+    .with("friends", () => t`Your friend ${name} is hosting, for friends only`)
+    .with("planned", () => t`${name} planned this for the two of you`)
+    .with("co_host", () => t`${name} asks you to host it together`)
+    .exhaustive();
+}
