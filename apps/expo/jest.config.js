@@ -1,0 +1,51 @@
+const UNTRANSFORMED = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "nativewind",
+  "@formatjs",
+  "@rn-primitives",
+  "@gorhom",
+  "@shopify/flash-list",
+  "sonner-native",
+  "temporal-",
+];
+
+function projectFor(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+    resolver: "react-native-worklets/jest/resolver",
+    // Unlike the preset's own entry, this one finds the Babel config for files outside this folder.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          configFile: require.resolve("./babel.config.js"),
+          caller: { name: "metro", bundler: "jest", platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSFORMED.join("|")})`,
+      "/node_modules/react-native-(reanimated|worklets)/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/tests/support/no-styles.ts",
+      "^axios$": require.resolve("axios"),
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+    setupFiles: ["<rootDir>/tests/support/hermes-intl.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/tests/support/native-fakes.tsx",
+      "<rootDir>/tests/support/setup.ts",
+    ],
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 60_000 };
