@@ -3,5 +3,6 @@ import { t } from "@lingui/core/macro";
 import type { ProblemWords } from "../../utils/api/words";
 
 export const businessProblemWords: ProblemWords<typeof businessProblems> = {
-  already_claimed: () => t`You have already claimed this place.`,
+  already_claimed: () => t`This place already has an owner.`,
+  highlight_limit: () => t`All of your highlights are in use. Take one off first.`,
 };

@@ -1,1 +1,1 @@
-export const businessProblems = { already_claimed: 409 } as const;
+export const businessProblems = { already_claimed: 409, highlight_limit: 409 } as const;

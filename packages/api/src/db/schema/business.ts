@@ -1,4 +1,4 @@
-import { type Plan, plans } from "@dish/domain/business/plans";
+import { type SubscriptionProductId, subscriptionProductIds } from "@dish/domain/coins/products";
 import { type ModerationStatus, moderationStatuses } from "@dish/domain/moderation/kinds";
 import { sql } from "drizzle-orm";
 import {
@@ -75,7 +75,7 @@ export const subscriptions = pgTable(
     ownerId: uuid()
       .primaryKey()
       .references(() => users.id),
-    plan: text().$type<Plan>().notNull(),
+    plan: text().$type<SubscriptionProductId>().notNull(),
     /** The end of the period that is paid for. */
     renewsAt: instant().notNull(),
     cancelled: boolean().notNull().default(false),
@@ -83,7 +83,7 @@ export const subscriptions = pgTable(
     lapsed: boolean().notNull().default(false),
   },
   (table) => [
-    check("subscriptions_plan", isOneOf(table.plan, plans)),
+    check("subscriptions_plan", isOneOf(table.plan, subscriptionProductIds)),
     index("subscriptions_running").on(table.renewsAt).where(sql`not ${table.lapsed}`),
   ],
 );

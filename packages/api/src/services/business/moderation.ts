@@ -1,3 +1,4 @@
-import type { ContentHandler } from "../moderation/handlers";
+import { claimContent } from "./claim-moderation";
+import { replyContent } from "./reply-moderation";
 
-export const businessContent: { reply?: ContentHandler; claim?: ContentHandler } = {};
+export const businessContent = { reply: replyContent, claim: claimContent };

@@ -1,4 +1,46 @@
+import { allowances } from "@dish/domain/business/plans";
+import { and, eq, lte, not, notExists } from "drizzle-orm";
+import { replies, subscriptions } from "../../db/schema/business";
+import { queueEntries } from "../../db/schema/moderation";
+import { reviews } from "../../db/schema/reviews";
+import { lockUser } from "../coins/ledger";
 import type { Context } from "../context";
+import { inTransaction } from "../transaction";
+import { reviewIsApproved } from "../visibility";
+import { trimHighlights } from "./highlights";
+
+async function lapseSubscriptions(outer: Context): Promise<void> {
+  const isDue = and(not(subscriptions.lapsed), lte(subscriptions.renewsAt, outer.now));
+  for (const { ownerId } of await outer.db.select().from(subscriptions).where(isDue)) {
+    await inTransaction(outer, async (context) => {
+      await lockUser(context, ownerId);
+      const [lapsed] = await context.db
+        .update(subscriptions)
+        .set({ lapsed: true })
+        .where(and(eq(subscriptions.ownerId, ownerId), isDue))
+        .returning();
+      if (lapsed) await trimHighlights(context, ownerId, allowances.free.highlights);
+    });
+  }
+}
+
+async function withdrawRepliesToRemovedReviews({ db }: Context): Promise<void> {
+  const stillAnswers = db
+    .select({ id: replies.id })
+    .from(replies)
+    .innerJoin(reviews, eq(reviews.id, replies.reviewId))
+    .where(and(eq(replies.id, queueEntries.targetId), reviewIsApproved));
+  await db
+    .update(queueEntries)
+    .set({ state: "superseded" })
+    .where(
+      and(
+        eq(queueEntries.kind, "reply"),
+        eq(queueEntries.state, "waiting"),
+        notExists(stillAnswers),
+      ),
+    );
+}
 
 /** Each runs outside a transaction, perhaps on several servers at once. */
-export const businessSweeps: ((context: Context) => Promise<void>)[] = [];
+export const businessSweeps = [lapseSubscriptions, withdrawRepliesToRemovedReviews];

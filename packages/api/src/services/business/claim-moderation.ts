@@ -1,0 +1,83 @@
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import { onlyRow } from "../../db/rows";
+import { claims } from "../../db/schema/business";
+import { media } from "../../db/schema/media";
+import { places } from "../../db/schema/places";
+import { reviews } from "../../db/schema/reviews";
+import { Problem } from "../../problem";
+import type { Context } from "../context";
+import { lockCatalogue } from "../dishes/totals";
+import { photoUrlOf } from "../media/addresses";
+import { discardMedia } from "../media/attach";
+import type { ContentHandler } from "../moderation/handlers";
+import { removeReviews } from "../reviews/remove";
+
+export const placeOnCard = {
+  id: places.id,
+  name: places.name,
+  address: places.address,
+  lat: places.lat,
+  lng: places.lng,
+};
+
+function selectWithPlace({ db }: Context, ids: string[]) {
+  return db
+    .select({ claim: claims, place: placeOnCard, proof: { key: media.key, access: media.access } })
+    .from(claims)
+    .innerJoin(places, eq(places.id, claims.placeId))
+    .leftJoin(media, eq(media.id, claims.proofId))
+    .where(inArray(claims.id, ids));
+}
+
+async function settle(
+  context: Context,
+  { id, proofId }: typeof claims.$inferSelect,
+  rejectionReason: string | null,
+): Promise<void> {
+  const status = rejectionReason === null ? "approved" : "rejected";
+  await context.db
+    .update(claims)
+    .set({ status, rejectionReason, proofId: null, note: null })
+    .where(eq(claims.id, id));
+  await discardMedia(context, proofId);
+}
+
+export const claimContent: ContentHandler = {
+  lockFirst: lockCatalogue,
+
+  async cards(context, ids) {
+    return new Map(
+      (await selectWithPlace(context, ids)).map(({ claim, place, proof }) => [
+        claim.id,
+        {
+          text: claim.note,
+          photoUrl: photoUrlOf(context, proof, "large"),
+          place: { ...place, isNew: false },
+        },
+      ]),
+    );
+  },
+
+  async approve(context, { targetId, authorId }) {
+    const { claim, place } = onlyRow(await selectWithPlace(context, [targetId]));
+    const [taken] = await context.db
+      .update(places)
+      .set({ ownerId: authorId })
+      .where(and(eq(places.id, place.id), isNull(places.ownerId)))
+      .returning({ id: places.id });
+    if (!taken) throw new Problem("already_claimed", "This place already has an owner.");
+    await settle(context, claim, null);
+    // Or an owner could rate their own dishes by doing so before claiming them.
+    await removeReviews(
+      context,
+      and(eq(reviews.authorId, authorId), eq(reviews.placeId, place.id)),
+    );
+    return { subject: place.name };
+  },
+
+  async reject(context, { targetId }, reason) {
+    const { claim, place } = onlyRow(await selectWithPlace(context, [targetId]));
+    await settle(context, claim, reason);
+    return { subject: place.name };
+  },
+};

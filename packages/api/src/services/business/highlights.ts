@@ -1,0 +1,77 @@
+import type { Dish } from "@dish/domain/dishes/dish";
+import type { List } from "@dish/domain/http/fields";
+import { and, desc, eq, inArray, ne, or, sql } from "drizzle-orm";
+import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { dishes } from "../../db/schema/catalogue";
+import { places } from "../../db/schema/places";
+import { Problem } from "../../problem";
+import { lockUser } from "../coins/ledger";
+import type { Context, ViewerContext } from "../context";
+import { withDishes } from "../dishes/cards";
+import { isListed } from "../dishes/ranking";
+import { ownDish, requireOwnPlace } from "./ownership";
+import { planOf } from "./subscription";
+
+const isHighlighted = eq(dishes.highlighted, true);
+const mostReviewedFirst = sql`${desc(dishes.reviewCount)}, ${dishes.seq}`;
+
+export async function dishesOfOwnPlace(
+  context: ViewerContext,
+  placeId: string,
+  cursor: string | undefined,
+): Promise<List<Dish>> {
+  await requireOwnPlace(context, placeId);
+  const rows = await context.db
+    .select({ dishId: dishes.id })
+    .from(dishes)
+    .where(and(eq(dishes.placeId, placeId), or(isListed, isHighlighted)))
+    .orderBy(mostReviewedFirst)
+    .limit(PAGE_LIMIT)
+    .offset(Number(cursor ?? 0));
+  const page = offsetPageOf(rows, cursor);
+  return { ...page, items: await withDishes(context, page.items) };
+}
+
+export async function setHighlight(
+  context: ViewerContext,
+  dishId: string,
+  highlighted: boolean,
+): Promise<void> {
+  const { db, viewer } = context;
+  await lockUser(context, viewer.id);
+  const { id, placeId } = await ownDish(context, dishId);
+  if (highlighted) {
+    const limit = (await planOf(context, viewer.id)).allowance.highlights;
+    const others = await db.$count(
+      dishes,
+      and(eq(dishes.placeId, placeId), isHighlighted, ne(dishes.id, id)),
+    );
+    if (others >= limit) {
+      throw new Problem("highlight_limit", `Your plan highlights ${limit} dishes at each place.`, {
+        extra: { limit },
+      });
+    }
+  }
+  await db.update(dishes).set({ highlighted }).where(eq(dishes.id, id));
+}
+
+/** At each of the owner's places, the most reviewed keep their badge. */
+export async function trimHighlights(
+  { db }: Context,
+  ownerId: string,
+  limit: number,
+): Promise<void> {
+  const ranked = db
+    .select({
+      id: dishes.id,
+      rank: sql`row_number() over (partition by ${dishes.placeId} order by ${mostReviewedFirst})`.as(
+        "rank",
+      ),
+    })
+    .from(dishes)
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .where(and(eq(places.ownerId, ownerId), isHighlighted))
+    .as("ranked");
+  const surplus = db.select({ id: ranked.id }).from(ranked).where(sql`${ranked.rank} > ${limit}`);
+  await db.update(dishes).set({ highlighted: false }).where(inArray(dishes.id, surplus));
+}

@@ -1,0 +1,34 @@
+import { and, eq } from "drizzle-orm";
+import { dishes } from "../../db/schema/catalogue";
+import { places } from "../../db/schema/places";
+import { orNotFound, Problem } from "../../problem";
+import type { ViewerContext } from "../context";
+import { currentDishId } from "../dishes/identity";
+import { placeVisibleTo } from "../visibility";
+
+/** Before a write, hold the viewer's `lockUser`, which giving a place up takes too. */
+export async function requireOwnPlace(
+  { db, viewer }: ViewerContext,
+  placeId: string,
+): Promise<void> {
+  const [place] = await db
+    .select({ ownerId: places.ownerId })
+    .from(places)
+    .where(and(eq(places.id, placeId), placeVisibleTo(viewer.id)));
+  if (orNotFound(place, "place").ownerId !== viewer.id) {
+    throw new Problem("forbidden", "Only this place's owner can do that.");
+  }
+}
+
+export async function ownDish(
+  context: ViewerContext,
+  dishId: string,
+): Promise<{ id: string; placeId: string }> {
+  const [found] = await context.db
+    .select({ id: dishes.id, placeId: dishes.placeId })
+    .from(dishes)
+    .where(eq(dishes.id, currentDishId(dishId)));
+  const dish = orNotFound(found, "dish");
+  await requireOwnPlace(context, dish.placeId);
+  return dish;
+}

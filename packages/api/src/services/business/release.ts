@@ -1,0 +1,58 @@
+import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { claims, replies, subscriptions } from "../../db/schema/business";
+import { dishes } from "../../db/schema/catalogue";
+import { places } from "../../db/schema/places";
+import { reviews } from "../../db/schema/reviews";
+import type { Context } from "../context";
+import { discardMedia } from "../media/attach";
+import { withdrawFromQueue } from "../moderation/enqueue";
+
+/** Takes them off their reviews too. */
+export async function removeReplies(context: Context, where: SQL): Promise<void> {
+  const { db } = context;
+  const answered = db.select({ id: replies.reviewId }).from(replies).where(where);
+  await db.update(reviews).set({ ownerReply: null }).where(inArray(reviews.id, answered));
+  const removed = await db
+    .delete(replies)
+    .where(where)
+    .returning({ id: replies.id, status: replies.status });
+  for (const { id } of removed.filter(({ status }) => status === "pending")) {
+    await withdrawFromQueue(context, "reply", id);
+  }
+}
+
+/** The next owner starts afresh, and is not taken to have written the last one's words. */
+async function vacate(context: Context, placeId: string): Promise<void> {
+  const { db } = context;
+  await db.update(places).set({ ownerId: null }).where(eq(places.id, placeId));
+  await db
+    .update(dishes)
+    .set({ highlighted: false })
+    .where(and(eq(dishes.placeId, placeId), eq(dishes.highlighted, true)));
+  const atPlace = db.select({ id: reviews.id }).from(reviews).where(eq(reviews.placeId, placeId));
+  await removeReplies(context, inArray(replies.reviewId, atPlace));
+}
+
+/** Removes a person's claims with all that hangs on them, and gives their ids. Hold `lockUser`. */
+export async function removeClaims(
+  context: Context,
+  claimantId: string,
+  where?: SQL,
+): Promise<string[]> {
+  const removed = await context.db
+    .delete(claims)
+    .where(and(eq(claims.claimantId, claimantId), where))
+    .returning();
+  await discardMedia(context, ...removed.map(({ proofId }) => proofId));
+  for (const { id, placeId, status } of removed) {
+    if (status === "pending") await withdrawFromQueue(context, "claim", id);
+    if (status === "approved") await vacate(context, placeId);
+  }
+  return removed.map(({ id }) => id);
+}
+
+/** For an account that is closing. */
+export async function releasePlaces(context: Context, userId: string): Promise<void> {
+  await removeClaims(context, userId);
+  await context.db.delete(subscriptions).where(eq(subscriptions.ownerId, userId));
+}

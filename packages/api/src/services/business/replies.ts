@@ -1,0 +1,86 @@
+import type { AnsweredReview, Reply } from "@dish/domain/business/endpoints";
+import type { List } from "@dish/domain/http/fields";
+import { and, eq, inArray } from "drizzle-orm";
+import { onlyRow } from "../../db/rows";
+import { replies } from "../../db/schema/business";
+import { reviews } from "../../db/schema/reviews";
+import { orNotFound } from "../../problem";
+import { lockUser } from "../coins/ledger";
+import type { ViewerContext } from "../context";
+import { enqueue } from "../moderation/enqueue";
+import { reviewsPage } from "../reviews/read";
+import { reviewPublishedTo } from "../visibility";
+import { requireOwnPlace } from "./ownership";
+import { removeReplies } from "./release";
+
+export const replyFields = {
+  id: replies.id,
+  text: replies.text,
+  status: replies.status,
+  rejectionReason: replies.rejectionReason,
+};
+
+export async function reviewsToAnswer(
+  context: ViewerContext,
+  placeId: string,
+  cursor: string | undefined,
+): Promise<List<AnsweredReview>> {
+  await requireOwnPlace(context, placeId);
+  const page = await reviewsPage(
+    context,
+    and(eq(reviews.placeId, placeId), reviewPublishedTo(context.viewer.id)),
+    cursor,
+  );
+  const sent = await context.db
+    .select({ reviewId: replies.reviewId, reply: replyFields })
+    .from(replies)
+    .where(
+      inArray(
+        replies.reviewId,
+        page.items.map(({ id }) => id),
+      ),
+    );
+  const byReview = new Map(sent.map(({ reviewId, reply }) => [reviewId, reply]));
+  return {
+    ...page,
+    items: page.items.map((review) => ({ ...review, reply: byReview.get(review.id) ?? null })),
+  };
+}
+
+async function requireAnswerable(context: ViewerContext, reviewId: string): Promise<void> {
+  const { db, viewer } = context;
+  await lockUser(context, viewer.id);
+  const [review] = await db
+    .select({ placeId: reviews.placeId })
+    .from(reviews)
+    .where(and(eq(reviews.id, reviewId), reviewPublishedTo(viewer.id)));
+  await requireOwnPlace(context, orNotFound(review, "review").placeId);
+}
+
+export async function submitReply(
+  context: ViewerContext,
+  reviewId: string,
+  text: string,
+): Promise<Reply> {
+  await requireAnswerable(context, reviewId);
+  const version = {
+    text,
+    status: "pending",
+    rejectionReason: null,
+    createdAt: context.now,
+  } as const;
+  const reply = onlyRow(
+    await context.db
+      .insert(replies)
+      .values({ reviewId, authorId: context.viewer.id, ...version })
+      .onConflictDoUpdate({ target: replies.reviewId, set: version })
+      .returning(replyFields),
+  );
+  await enqueue(context, { kind: "reply", targetId: reply.id, text });
+  return reply;
+}
+
+export async function withdrawReply(context: ViewerContext, reviewId: string): Promise<void> {
+  await requireAnswerable(context, reviewId);
+  await removeReplies(context, eq(replies.reviewId, reviewId));
+}

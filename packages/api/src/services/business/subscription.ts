@@ -1,0 +1,64 @@
+import { allowances, type Plan, planMonths } from "@dish/domain/business/plans";
+import type { SubscriptionProductId } from "@dish/domain/coins/products";
+import { eq } from "drizzle-orm";
+import { Temporal } from "temporal-polyfill";
+import { subscriptions } from "../../db/schema/business";
+import { places } from "../../db/schema/places";
+import { orNotFound, Problem } from "../../problem";
+import { lockUser } from "../coins/ledger";
+import { redeemReceipt } from "../coins/redeem-receipt";
+import type { Context, ViewerContext } from "../context";
+
+export async function planOf({ db, now }: Context, ownerId: string): Promise<Plan> {
+  const [row] = await db.select().from(subscriptions).where(eq(subscriptions.ownerId, ownerId));
+  if (!row) return { subscription: null, allowance: allowances.free };
+  const inForce = row.renewsAt > now;
+  const status = row.cancelled ? "cancelled" : inForce ? "active" : "past_due";
+  return {
+    subscription: { plan: row.plan, status, renewsAt: row.renewsAt.toISOString(), inForce },
+    allowance: inForce ? allowances.subscribed : allowances.free,
+  };
+}
+
+function monthsAfter(instant: Date, months: number): Date {
+  const start = Temporal.Instant.from(instant.toISOString()).toZonedDateTimeISO("UTC");
+  return new Date(start.add({ months }).epochMilliseconds);
+}
+
+/** The store's own expiry counts where it gives one. Time already paid for is never lost. */
+export async function paySubscription(
+  context: ViewerContext,
+  purchase: { productId: SubscriptionProductId; receipt: string },
+): Promise<Plan> {
+  const { db, now, viewer } = context;
+  await lockUser(context, viewer.id);
+  const { subscription } = await planOf(context, viewer.id);
+  if (!subscription && (await db.$count(places, eq(places.ownerId, viewer.id))) === 0) {
+    throw new Problem("forbidden", "A subscription needs an approved claim.");
+  }
+  const { expiresAt } = await redeemReceipt(context, purchase);
+  const paidUntil = subscription?.inForce ? new Date(subscription.renewsAt) : now;
+  const end = expiresAt ?? monthsAfter(paidUntil, planMonths[purchase.productId]);
+  const period = {
+    plan: purchase.productId,
+    renewsAt: end > paidUntil ? end : paidUntil,
+    cancelled: false,
+    lapsed: false,
+  };
+  await db
+    .insert(subscriptions)
+    .values({ ownerId: viewer.id, ...period })
+    .onConflictDoUpdate({ target: subscriptions.ownerId, set: period });
+  return planOf(context, viewer.id);
+}
+
+export async function stopSubscription(context: ViewerContext): Promise<Plan> {
+  const { db, viewer } = context;
+  const [cancelled] = await db
+    .update(subscriptions)
+    .set({ cancelled: true })
+    .where(eq(subscriptions.ownerId, viewer.id))
+    .returning();
+  orNotFound(cancelled, "subscription");
+  return planOf(context, viewer.id);
+}
