@@ -39,7 +39,7 @@ CREATE TABLE "subscriptions" (
 	"renews_at" timestamp (3) with time zone NOT NULL,
 	"cancelled" boolean DEFAULT false NOT NULL,
 	"lapsed" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "subscriptions_plan" CHECK ("subscriptions"."plan" in ('business-monthly', 'business-yearly'))
+	CONSTRAINT "subscriptions_plan" CHECK ("subscriptions"."plan" in ('owner-monthly', 'owner-yearly'))
 );
 --> statement-breakpoint
 CREATE TABLE "dish_aliases" (

@@ -41,7 +41,7 @@ export async function paySubscription(
   const end = expiresAt ?? monthsAfter(paidUntil, planMonths[purchase.productId]);
   const period = {
     plan: purchase.productId,
-    renewsAt: end > paidUntil ? end : paidUntil,
+    renewsAt: new Date(Math.max(end.getTime(), paidUntil.getTime())),
     cancelled: false,
     lapsed: false,
   };
