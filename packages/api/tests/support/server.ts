@@ -1,19 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { nameKey } from "@dish/domain/text/name-key";
-import { serve } from "@hono/node-server";
 import { and, eq } from "drizzle-orm";
-import { pino } from "pino";
 import { afterAll } from "vitest";
-import { WebSocketServer } from "ws";
-import { createApi } from "../../src/app";
 import { queueEntries } from "../../src/db/schema/moderation";
 import { places } from "../../src/db/schema/places";
 import { users } from "../../src/db/schema/users";
 import { openIdIdentity } from "../../src/platform/identity";
+import { createLogger } from "../../src/platform/logger";
 import { memoryPhotoStore } from "../../src/platform/memory-photo-store";
 import type { Platform } from "../../src/platform/platform";
 import { approveAtOnce } from "../../src/platform/receipts";
+import { startServer } from "../../src/server/start-server";
 import { startSession } from "../../src/services/auth/sessions";
 import { contextOf } from "../../src/services/context";
 import { sweep } from "../../src/services/sweep";
@@ -33,7 +30,7 @@ export async function startTestServer(overrides: Partial<Platform> = {}) {
     photoStore: memoryPhotoStore(),
     identity: openIdIdentity([issuer.provider]),
     receiptVerifier: approveAtOnce,
-    logger: pino({ level: "error" }),
+    logger: createLogger("error"),
     secret: "a secret for tests alone, long enough",
     site: {
       publicUrl: null,
@@ -46,16 +43,10 @@ export async function startTestServer(overrides: Partial<Platform> = {}) {
     ...overrides,
   };
   const { db } = platform.database;
-  const api = await createApi(platform);
-  const websocket = { server: new WebSocketServer({ noServer: true }) };
-  const listener = serve({ fetch: api.app.fetch, hostname: "127.0.0.1", port: 0, websocket });
-  await once(listener, "listening");
-  const url = `http://127.0.0.1:${listener.address().port}`;
+  const { origin: url, stop } = await startServer(platform, { sweepEveryMs: null });
   const nobody = createClient(url);
   afterAll(async () => {
-    await api.stop();
-    listener.close();
-    listener.closeAllConnections();
+    await stop();
     await platform.database.close();
   });
 
