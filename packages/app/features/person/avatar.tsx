@@ -3,7 +3,7 @@ import type { Person } from "@dish/domain/people/person";
 import { Avatar } from "@dish/ui/src/elements/avatar";
 import type { ReactNode } from "react";
 
-const POINTS = { sm: 24, md: 40, lg: 56, xl: 128 };
+const POINTS = { sm: 24, md: 40, lg: 72, xl: 128 };
 
 interface PersonAvatarProps {
   /** Null for a former member. The server decides whether the photo is the blurred one. */

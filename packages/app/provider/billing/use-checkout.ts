@@ -13,9 +13,9 @@ interface CheckoutOptions<Id extends ProductId> {
 
 interface Checkout<Id extends ProductId> {
   /** Resolves to whether the buyer went through with it. */
-  buy: UseMutationResult<boolean, Error, Id>;
+  buy: UseMutationResult<boolean, unknown, Id>;
   /** Resolves to how many interrupted purchases it completed. */
-  restore: UseMutationResult<number, Error, void>;
+  restore: UseMutationResult<number, unknown, void>;
 }
 
 /** A purchase stays with the store until the server has delivered it, so none is lost on the way. */

@@ -1,0 +1,1 @@
+export { MyProfileScreen as default } from "@dish/app/features/my-profile/screen";

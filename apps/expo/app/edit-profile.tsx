@@ -1,0 +1,1 @@
+export { EditProfileScreen as default } from "@dish/app/features/my-profile/edit-screen";

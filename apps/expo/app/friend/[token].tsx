@@ -1,0 +1,1 @@
+export { FriendLinkScreen as default } from "@dish/app/features/friends/link-screen";

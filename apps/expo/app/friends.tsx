@@ -1,0 +1,1 @@
+export { FriendsScreen as default } from "@dish/app/features/friends/screen";

@@ -1,0 +1,1 @@
+export { InterestedScreen as default } from "@dish/app/features/friends/interested-screen";

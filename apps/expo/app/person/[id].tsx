@@ -1,0 +1,1 @@
+export { PersonScreen as default } from "@dish/app/features/person/screen";

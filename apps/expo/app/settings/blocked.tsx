@@ -1,0 +1,1 @@
+export { BlockedScreen as default } from "@dish/app/features/settings/blocked-screen";

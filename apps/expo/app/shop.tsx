@@ -1,0 +1,1 @@
+export { ShopScreen as default } from "@dish/app/features/shop/screen";

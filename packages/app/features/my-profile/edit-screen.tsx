@@ -1,0 +1,55 @@
+import { BIO_LIMIT, bioSchema } from "@dish/domain/account/changes";
+import { updateAccount } from "@dish/domain/account/endpoints";
+import { Button } from "@dish/ui/src/elements/button";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { z } from "zod";
+import { goBack } from "../../components/back-button";
+import { FormTextField } from "../../components/form-text-field";
+import { Page } from "../../components/page";
+import { useAccount } from "../../provider/session/hooks";
+import { rememberAccount } from "../../provider/session/session";
+import { useApiForm } from "../../utils/forms/use-api-form";
+import { CheckState } from "./check-state";
+import { PhotoEditor } from "./photo-editor";
+
+const schema = z.object({ bio: bioSchema });
+
+export function EditProfileScreen(): ReactNode {
+  const { t } = useLingui();
+  const { form, submit, isSending, needsRetry } = useApiForm({
+    endpoint: updateAccount,
+    schema,
+    defaultValues: { bio: useAccount().bio ?? "" },
+    toInput: (body) => ({ body }),
+    draftKey: "bio",
+    onSuccess: (account) => {
+      rememberAccount(account);
+      goBack("/profile");
+    },
+  });
+
+  return (
+    <Page
+      title={t`Edit bio and photo`}
+      backTo="/profile"
+      footer={
+        <Button loading={isSending} onPress={submit}>
+          {needsRetry ? t`Retry` : t`Save`}
+        </Button>
+      }
+    >
+      <PhotoEditor />
+      <FormTextField
+        control={form.control}
+        name="bio"
+        label={t`Bio`}
+        placeholder={t`What do you love to eat?`}
+        hint={t`A moderator checks it first. Leave out links and phone numbers.`}
+        limit={BIO_LIMIT}
+        multiline
+      />
+      <CheckState of="bio" />
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+import { PressableCard } from "@dish/ui/src/elements/card";
+import { Text } from "@dish/ui/src/elements/text";
+import { Coins } from "@dish/ui/src/icons/coins";
+import { Crown } from "@dish/ui/src/icons/crown";
+import { Utensils } from "@dish/ui/src/icons/utensils";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { type Href, router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useAccount } from "../../provider/session/hooks";
+import { formatDate, formatNumber } from "../../utils/format";
+import { usePremiumEnd } from "../shop/use-premium-end";
+
+interface FigureProps {
+  icon: ReactNode;
+  value: string;
+  caption: string;
+  href: Href;
+}
+
+function Figure({ icon, value, caption, href }: FigureProps) {
+  return (
+    <PressableCard
+      className="flex-1 items-center gap-0.5 px-1"
+      onPress={() => router.navigate(href)}
+    >
+      {icon}
+      <Text variant="strong" className="text-center">
+        {value}
+      </Text>
+      <Text variant="caption" className="text-center">
+        {caption}
+      </Text>
+    </PressableCard>
+  );
+}
+
+export function Figures(): ReactNode {
+  const { t } = useLingui();
+  const { participations, coins } = useAccount();
+  const premiumEnd = usePremiumEnd();
+  const lastDay = premiumEnd && formatDate(premiumEnd);
+  return (
+    <View className="flex-row gap-2">
+      <Figure
+        icon={<Utensils className="text-teal" />}
+        value={formatNumber(participations)}
+        caption={plural(participations, { one: "participation", other: "participations" })}
+        href="/meets"
+      />
+      <Figure
+        icon={<Coins className="text-gold" />}
+        value={formatNumber(coins)}
+        caption={plural(coins, { one: "coin", other: "coins" })}
+        href="/shop"
+      />
+      <Figure
+        icon={
+          <Crown
+            filled={Boolean(lastDay)}
+            className={lastDay ? "text-gold" : "text-muted-foreground"}
+          />
+        }
+        value={t`Premium`}
+        caption={lastDay ? t`until ${lastDay}` : t`not active`}
+        href="/shop"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Person } from "@dish/domain/people/person";
+import { ActionMenu } from "@dish/ui/src/elements/action-menu";
+import { IconButton } from "@dish/ui/src/elements/icon-button";
+import { Ban } from "@dish/ui/src/icons/ban";
+import { Ellipsis } from "@dish/ui/src/icons/ellipsis";
+import { Flag } from "@dish/ui/src/icons/flag";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useState } from "react";
+import { goBack } from "../../components/back-button";
+import { BlockDialog } from "../report/block-dialog";
+import { ReportDialog } from "../report/report-dialog";
+
+export function SafetyMenu({ person }: { person: Person }): ReactNode {
+  const { t } = useLingui();
+  const [shown, setShown] = useState<"menu" | "report" | "block">();
+  const onClose = () => setShown(undefined);
+  const dialog = { person, onClose, onBlocked: () => goBack() };
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t`Report or block`} onPress={() => setShown("menu")} />
+      <ActionMenu
+        open={shown === "menu"}
+        onClose={onClose}
+        title={person.displayName}
+        actions={[
+          { label: t`Report`, icon: Flag, onPress: () => setShown("report") },
+          { label: t`Block`, icon: Ban, destructive: true, onPress: () => setShown("block") },
+        ]}
+      />
+      <ReportDialog open={shown === "report"} targetType="user" targetId={person.id} {...dialog} />
+      <BlockDialog open={shown === "block"} {...dialog} />
+    </>
+  );
+}

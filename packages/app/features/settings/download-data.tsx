@@ -1,0 +1,29 @@
+import { exportAccount } from "@dish/domain/account/endpoints";
+import { ListItem } from "@dish/ui/src/elements/list-item";
+import { Spinner } from "@dish/ui/src/elements/spinner";
+import { Download } from "@dish/ui/src/icons/download";
+import { useLingui } from "@lingui/react/macro";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { call } from "../../utils/api/call";
+import { showFailure } from "../../utils/api/show-failure";
+import { saveJsonFile } from "./save-file";
+
+async function downloadData(): Promise<void> {
+  const data = await call(exportAccount);
+  await saveJsonFile("dish-rating-social-data.json", JSON.stringify(data, null, 2));
+}
+
+export function DownloadData(): ReactNode {
+  const { t } = useLingui();
+  const download = useMutation({ mutationFn: downloadData, onError: showFailure });
+  return (
+    <ListItem
+      icon={Download}
+      title={t`Download my data`}
+      disabled={download.isPending}
+      trailing={download.isPending ? <Spinner /> : null}
+      onPress={() => download.mutate()}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { ListItem } from "@dish/ui/src/elements/list-item";
+import { Section } from "@dish/ui/src/elements/section";
+import { Ban } from "@dish/ui/src/icons/ban";
+import { LogOut } from "@dish/ui/src/icons/log-out";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Page } from "../../components/page";
+import { useAccount } from "../../provider/session/hooks";
+import { signOut } from "../../provider/session/session";
+import { About } from "./about";
+import { CloseAccount } from "./close-account";
+import { DownloadData } from "./download-data";
+import { LanguageChoice, NotificationsSwitch, UsageStatsSwitch } from "./preferences";
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLingui();
+  const { suspensionReason } = useAccount();
+  return (
+    <Page title={t`Settings`} backTo="/profile" className="gap-6">
+      <View className="gap-3">
+        <NotificationsSwitch />
+        <UsageStatsSwitch />
+      </View>
+      <LanguageChoice />
+      <Section title={t`Account`} className="gap-1">
+        <View>
+          {suspensionReason ? null : (
+            <ListItem
+              icon={Ban}
+              title={t`Blocked people`}
+              onPress={() => router.push("/settings/blocked")}
+            />
+          )}
+          <DownloadData />
+          <ListItem icon={LogOut} title={t`Sign out`} trailing={null} onPress={signOut} />
+          <CloseAccount />
+        </View>
+      </Section>
+      <About />
+    </Page>
+  );
+}

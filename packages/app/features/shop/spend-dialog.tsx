@@ -1,0 +1,49 @@
+import { type Spend, spendCoins } from "@dish/domain/coins/endpoints";
+import { Banner } from "@dish/ui/src/elements/banner";
+import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
+import { toast } from "@dish/ui/src/elements/toast";
+import { Coins } from "@dish/ui/src/icons/coins";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { useAccount } from "../../provider/session/hooks";
+import { useApiMutation } from "../../utils/api/use-api-mutation";
+import { coinsInWords } from "./words";
+
+interface SpendDialogProps {
+  order: Spend;
+  coins: number;
+  title: string;
+  description: string;
+  /** Toasted once it is paid for. */
+  done: string;
+  onClose: () => void;
+}
+
+export function SpendDialog({ order, coins, done, ...dialog }: SpendDialogProps): ReactNode {
+  const { t } = useLingui();
+  const left = useAccount().coins - coins;
+  const spend = useApiMutation(spendCoins, {
+    onSuccess: () => {
+      dialog.onClose();
+      toast.success(done);
+    },
+  });
+  const price = coinsInWords(coins);
+  const difference = coinsInWords(Math.abs(left));
+  return (
+    <ConfirmDialog
+      open
+      confirmLabel={t`Spend ${price}`}
+      disabled={left < 0}
+      loading={spend.isPending}
+      onConfirm={() => spend.mutate({ body: order })}
+      {...dialog}
+    >
+      <Banner
+        icon={Coins}
+        tone={left < 0 ? "warning" : "gold"}
+        message={left < 0 ? t`You are ${difference} short.` : t`You will have ${difference} left.`}
+      />
+    </ConfirmDialog>
+  );
+}
