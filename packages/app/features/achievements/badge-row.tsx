@@ -1,7 +1,7 @@
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
 import { Text } from "@dish/ui/src/elements/text";
 import { cn } from "@dish/ui/src/utils/class-names";
-import { useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Emblem } from "./emblem";

@@ -1,7 +1,7 @@
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
 import { Button } from "@dish/ui/src/elements/button";
 import { Heading, Text } from "@dish/ui/src/elements/text";
-import { useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
