@@ -24,14 +24,10 @@ export async function keepPhoto(
   return { name, width, height };
 }
 
-export async function erasePhotosOf(
-  accountId: string,
-  isNeeded: (name: string) => boolean = () => false,
-): Promise<void> {
+export async function erasePhotosOf(accountId: string, except: string[] = []): Promise<void> {
   const names = await listPhotoFiles();
-  await Promise.all(
-    names.filter((name) => name.startsWith(accountId) && !isNeeded(name)).map(deletePhotoFile),
-  );
+  const unneeded = names.filter((name) => name.startsWith(accountId) && !except.includes(name));
+  await Promise.all(unneeded.map(deletePhotoFile));
 }
 
 export function useKeptPhotoUri(name: string): string | null | undefined {

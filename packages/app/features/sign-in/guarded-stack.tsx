@@ -44,7 +44,7 @@ export function GuardedStack(props: ComponentProps<typeof Stack>): ReactNode {
 
   useEffect(
     () =>
-      onSessionEnd((reason) => {
+      onSessionEnd(({ reason }) => {
         if (reason !== "signed_out") return;
         if (router.canDismiss()) router.dismissAll();
         router.replace("/");

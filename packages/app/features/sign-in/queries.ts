@@ -13,7 +13,7 @@ export interface SignInProvider {
 interface SignInOptions {
   info: ServerInfo | undefined;
   providers: SignInProvider[];
-  unreachable: "server" | "provider" | null;
+  unreachable: "offline" | "provider_unavailable" | null;
   retry: () => void;
 }
 
@@ -30,7 +30,7 @@ export function useSignInOptions(): SignInOptions {
   const failed = [server, ...discoveries].filter(
     (query) => !query.data && (query.isError || query.isPaused),
   );
-  const unreachable = server.data ? "provider" : "server";
+  const unreachable = server.data ? "provider_unavailable" : "offline";
 
   return {
     info: server.data,

@@ -1,7 +1,7 @@
 import { openSession } from "@dish/domain/auth/endpoints";
 import { useState } from "react";
 import { startSession } from "../../provider/session/session";
-import { ApiError } from "../../utils/api/api-error";
+import type { FailureCode } from "../../utils/api/api-error";
 import { useApiMutation } from "../../utils/api/use-api-mutation";
 import { type Authorization, authorize, type Proof } from "./authorize";
 
@@ -9,7 +9,7 @@ interface SignIn {
   start: (authorization: Authorization) => void;
   /** The sign-in that is under way. */
   running: Authorization | undefined;
-  failure: { error: ApiError; retry: () => void } | undefined;
+  failure: { code: FailureCode; retry: () => void } | undefined;
 }
 
 export function useSignIn(onNoAccount: (proof: Proof) => void): SignIn {
@@ -22,7 +22,8 @@ export function useSignIn(onNoAccount: (proof: Proof) => void): SignIn {
     onError: (error, { body: { idToken, nonce = "" } }) => {
       setRunning(undefined);
       if (error.code === "no_account") onNoAccount({ idToken, nonce });
-      else if (error.isTemporary) setFailure({ error, retry: () => send({ idToken, nonce }) });
+      else if (error.isTemporary)
+        setFailure({ code: error.code, retry: () => send({ idToken, nonce }) });
     },
   });
 
@@ -39,7 +40,7 @@ export function useSignIn(onNoAccount: (proof: Proof) => void): SignIn {
       () => {
         setRunning(undefined);
         setFailure({
-          error: new ApiError("provider_unavailable", 0),
+          code: "provider_unavailable",
           retry: () => start(authorization),
         });
       },

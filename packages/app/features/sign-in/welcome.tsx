@@ -7,8 +7,7 @@ import { WifiOff } from "@dish/ui/src/icons/wifi-off";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { commonProblemWords } from "../../utils/api/common-problem-words";
-import { problemWords } from "../../utils/api/problem-words";
+import { codeWords } from "../../utils/api/problem-words";
 import type { Proof } from "./authorize";
 import { DemoPeople } from "./demo-people";
 import { Hero } from "./hero";
@@ -28,7 +27,6 @@ export function Welcome({ onNoAccount }: { onNoAccount: (proof: Proof) => void }
   const { start, running, failure } = useSignIn(onNoAccount);
   const demo = info?.demo ? providers[0]?.authorization : undefined;
   const realProviders = info?.demo ? providers.slice(1) : providers;
-  const unreachableCode = unreachable === "server" ? "offline" : "provider_unavailable";
 
   return (
     <Screen className="max-w-lg pt-4">
@@ -40,10 +38,8 @@ export function Welcome({ onNoAccount }: { onNoAccount: (proof: Proof) => void }
         </Text>
       </View>
       <View className="gap-3 pt-1">
-        {unreachable && (
-          <Unreachable message={commonProblemWords[unreachableCode]()} onRetry={retry} />
-        )}
-        {failure && <Unreachable message={problemWords(failure.error)} onRetry={failure.retry} />}
+        {unreachable && <Unreachable message={codeWords(unreachable)} onRetry={retry} />}
+        {failure && <Unreachable message={codeWords(failure.code)} onRetry={failure.retry} />}
         {!info && !unreachable && <Skeleton className="h-12" />}
         {realProviders.map(({ name, authorization }) => (
           <Button

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { useReviewOutbox } from "../../features/review-form/use-review-outbox";
 import { apiFailures } from "../../utils/api/call";
 import { useLiveConnection } from "../live/use-live-connection";
 import { watchNetwork } from "../network/watch-network";
@@ -11,6 +12,7 @@ const PAYMENT_REQUIRED = 402;
 function MemberServices(): null {
   useLiveConnection();
   usePushNotifications();
+  useReviewOutbox();
   useEffect(
     () =>
       apiFailures.listen(({ status }) => {

@@ -6,7 +6,7 @@ import { serverUrl } from "../../utils/api/server";
 import { useOnline } from "../network/use-online";
 import { refetchScreens } from "../query/client";
 import { useSession } from "../session/hooks";
-import { liveEvents } from "./events";
+import { liveEvents, reconnections } from "./events";
 import { keepSocketOpen } from "./socket";
 
 /** A moderator's run of approvals sends events in bursts, and one refetch covers them. */
@@ -17,8 +17,11 @@ function connect(token: string): () => void {
   const close = keepSocketOpen({
     url: `${serverUrl().replace(/^http/, "ws")}/events`,
     token,
-    // Whatever happened before the socket was ready raised no event here.
-    onReady: refetchScreens,
+    onReady: () => {
+      // Whatever happened before the socket was ready raised no event here.
+      refetchScreens();
+      reconnections.emit();
+    },
     onEvent: (event) => {
       liveEvents.emit(event);
       burst ??= setTimeout(() => {

@@ -8,26 +8,35 @@ export interface Draft<Values = unknown> {
   values: Values;
   /** The last request sent. While it is here, the server may or may not have got it. */
   attempt?: Attempt;
-  savedAt: number;
 }
 
-/** The one outbox. It survives a restart and an expired sign-in, and goes with signing out. */
+/** The one outbox, oldest first. It survives a restart and an expired sign-in, but not signing out. */
 export const draftsAtom = accountAtom<Record<string, Draft>>("outbox", {});
 
 const store = getDefaultStore();
 
-export function readDraft<Values>(key: string): Draft<Values> | undefined {
-  return store.get(draftsAtom)[key] as Draft<Values> | undefined;
+export function readDraft<Kind extends Draft>(key: string): Kind | undefined {
+  return store.get(draftsAtom)[key] as Kind | undefined;
 }
 
-export function saveDraft<Values>(
-  key: string,
-  change: Pick<Draft<Values>, "values" | "attempt">,
-): void {
+/** What is left out stays as it was. */
+export function saveDraft<Kind extends Draft>(draft: Kind): void {
   store.set(draftsAtom, (drafts) => ({
     ...drafts,
-    [key]: { ...drafts[key], ...change, key, savedAt: Date.now() },
+    [draft.key]: { ...drafts[draft.key], ...draft },
   }));
+}
+
+/** Gives the draft as changed, or nothing if it has been sent or discarded meanwhile. */
+export function updateDraft<Kind extends Draft>(
+  key: string,
+  change: (draft: Kind) => Partial<Kind>,
+): Kind | undefined {
+  store.set(draftsAtom, (drafts) => {
+    const draft = drafts[key] as Kind | undefined;
+    return draft ? { ...drafts, [key]: { ...draft, ...change(draft) } } : drafts;
+  });
+  return readDraft(key);
 }
 
 export function removeDraft(key: string): void {

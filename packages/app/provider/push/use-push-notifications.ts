@@ -1,28 +1,69 @@
+import type { Notification } from "@dish/domain/notifications/events";
+import { plural } from "@lingui/core/macro";
 import { router } from "expo-router";
-import { useAtomValue } from "jotai";
+import { getDefaultStore, useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { describeEvent } from "../../features/notifications/describe-event";
+import { useNotifications } from "../../features/notifications/queries";
+import { accountAtom } from "../kv/atoms";
 import { notificationsEnabledAtom } from "./enabled";
 import { pushGateway } from "./gateway";
 import { dismissNotifications, onNotificationOpened, showNotification } from "./presenter";
+
+const MOST_SHOWN_SINGLY = 2;
+const MOST_REMEMBERED = 100;
+
+/** The ids that this device has dealt with. Null until it has seen the list for the first time. */
+const knownIdsAtom = accountAtom<string[] | null>("known-notifications", null);
+
+const store = getDefaultStore();
+
+/** Shows each one once, whether the socket or the list brings it first. */
+function announce(notifications: Notification[], { silently = false } = {}): void {
+  const known = store.get(knownIdsAtom) ?? [];
+  const unknown = notifications.filter(({ id }) => !known.includes(id));
+  store.set(knownIdsAtom, [...unknown.map(({ id }) => id), ...known].slice(0, MOST_REMEMBERED));
+  if (silently || !store.get(notificationsEnabledAtom)) return;
+
+  const messages = unknown.flatMap((notification) => describeEvent(notification) ?? []);
+  const count = messages.length;
+  const summary = {
+    title: plural(count, { one: "# new notification", other: "# new notifications" }),
+    href: "/notifications",
+  };
+  for (const message of count > MOST_SHOWN_SINGLY ? [summary] : messages)
+    void showNotification(message);
+}
+
+/** What came while the app was closed. On a first sign-in here, the bell's count is enough. */
+function useMissedNotifications(): void {
+  const newest = useNotifications().data?.pages[0]?.items;
+  useEffect(() => {
+    const silently = store.get(knownIdsAtom) === null;
+    if (newest)
+      announce(
+        newest.filter(({ read }) => !read),
+        { silently },
+      );
+  }, [newest]);
+}
 
 export function usePushNotifications(): void {
   const enabled = useAtomValue(notificationsEnabledAtom);
 
   useEffect(() => {
-    if (!enabled) return;
-    void pushGateway.register();
-    return pushGateway.onMessage((notification) => {
-      const message = describeEvent(notification);
-      if (message) void showNotification(message);
-    });
+    if (enabled) void pushGateway.register();
   }, [enabled]);
 
   useEffect(() => {
-    const stopListening = onNotificationOpened((href) => router.push(href));
+    const stopMessages = pushGateway.onMessage((notification) => announce([notification]));
+    const stopTaps = onNotificationOpened((href) => router.push(href));
     return () => {
-      stopListening();
+      stopMessages();
+      stopTaps();
       void dismissNotifications();
     };
   }, []);
+
+  useMissedNotifications();
 }

@@ -14,11 +14,12 @@ import { deleteToken, readToken, writeToken } from "./token-store";
 export type Client = "app" | "website";
 
 /** An expired session keeps its drafts for the next sign-in. Signing out erases them. */
-export type SessionEnd = "signed_out" | "expired";
+type Reason = "signed_out" | "expired";
 
 const store = getDefaultStore();
-const sessionEnds = createChannel<SessionEnd>();
+const sessionEnds = createChannel<{ reason: Reason; accountId: string }>();
 let client: Client = "app";
+let lastAccount: Account | undefined;
 let eraseOfflineCache: (() => void) | undefined;
 
 const tokenKey = () => `${client}.token`;
@@ -29,6 +30,7 @@ const prefixOf = (account: Account) => `${client}/${account.id}/`;
 export const onSessionEnd = sessionEnds.listen;
 
 function enter(session: Session): void {
+  lastAccount = session.account;
   const prefix = prefixOf(session.account);
   store.set(accountScopeAtom, { prefix });
   eraseOfflineCache = openOfflineCache(queryClient, `${prefix}cache`);
@@ -59,18 +61,21 @@ export function rememberAccount(account: Account): void {
   store.set(sessionAtom, { ...session, account });
 }
 
-/** Ends the session on this device, when the server has already ended it. */
-export function forgetSession(reason: SessionEnd): void {
-  const session = currentSession();
-  if (!session) return;
-  sessionEnds.emit(reason);
+/**
+ * Ends the session on this device, when the server has already ended it. Closing an account can
+ * expire its session before its own answer arrives, so `signed_out` also follows `expired`.
+ */
+export function forgetSession(reason: Reason): void {
+  const account = reason === "signed_out" ? lastAccount : currentSession()?.account;
+  if (!account) return;
+  sessionEnds.emit({ reason, accountId: account.id });
   store.set(sessionAtom, null);
   store.set(accountScopeAtom, null);
   eraseOfflineCache?.();
   queryClient.clear();
   writeStored(accountKey(), undefined);
   void deleteToken(tokenKey());
-  if (reason === "signed_out") removeStoredUnder(prefixOf(session.account));
+  if (reason === "signed_out") removeStoredUnder(prefixOf(account));
 }
 
 /** Works offline too: the token is erased here, and the server's side then ends by idling. */

@@ -12,6 +12,7 @@ const UPLOAD_TIMEOUT_MS = 120 * SECOND_MS;
 
 export interface CallOptions {
   signal?: AbortSignal;
+  timeoutMs?: number;
   idempotencyKey?: string;
   /** The multipart body of an upload. */
   form?: FormData;
@@ -43,7 +44,7 @@ export function call<E extends Endpoint>(
 export async function request<E extends Endpoint>(
   endpoint: E,
   input: object | undefined,
-  { signal, idempotencyKey, form, onProgress }: CallOptions = {},
+  { signal, timeoutMs, idempotencyKey, form, onProgress }: CallOptions = {},
 ): Promise<EndpointResponse<E>> {
   const { params, query, body }: RequestParts = input ?? {};
   const token = currentSession()?.token;
@@ -59,7 +60,7 @@ export async function request<E extends Endpoint>(
         "Idempotency-Key": idempotencyKey,
         [APP_VERSION_HEADER]: appVersion(),
       },
-      timeout: form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      timeout: timeoutMs ?? (form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
       onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
       signal,
     });

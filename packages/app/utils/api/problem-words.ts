@@ -1,9 +1,10 @@
+import { type ProblemBody, problemStatuses } from "@dish/domain/http/problems";
 import { businessProblemWords } from "../../features/business/problem-words";
 import { dishProblemWords } from "../../features/dish/problem-words";
 import { meetProblemWords } from "../../features/meets/problem-words";
 import { peopleProblemWords } from "../../features/person/problem-words";
 import { coinProblemWords } from "../../features/shop/problem-words";
-import { ApiError } from "./api-error";
+import { ApiError, type FailureCode } from "./api-error";
 import { commonProblemWords } from "./common-problem-words";
 
 const words = {
@@ -17,8 +18,10 @@ const words = {
 
 /** What to tell a person about a failure, in their language. */
 export function problemWords(error: unknown): string {
-  if (!(error instanceof ApiError)) return words.internal();
-  const { code, status, problem } = error;
+  return error instanceof ApiError ? codeWords(error.code, error.problem) : words.internal();
+}
+
+export function codeWords(code: FailureCode, problem?: ProblemBody): string {
   if (code === "offline") return words.offline();
-  return words[code](problem ?? { code, status, title: "", detail: "" });
+  return words[code](problem ?? { code, status: problemStatuses[code], title: "", detail: "" });
 }

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
-import { readDraft, removeDraft, saveDraft } from "../../provider/outbox/drafts";
+import { type Draft, readDraft, removeDraft, saveDraft } from "../../provider/outbox/drafts";
 import type { ApiError, FailureCode } from "../api/api-error";
 import { attemptFor } from "../api/attempt";
 import { request } from "../api/call";
@@ -37,7 +37,7 @@ export function useApiForm<E extends Endpoint, Values extends FieldValues, Outpu
   options: ApiFormOptions<E, Values, Output>,
 ): ApiForm<Values, Output> {
   const { endpoint, schema, defaultValues, toInput, draftKey, handles = [] } = options;
-  const [draft] = useState(() => (draftKey ? readDraft<Values>(draftKey) : undefined));
+  const [draft] = useState(() => (draftKey ? readDraft<Draft<Values>>(draftKey) : undefined));
   const form = useSchemaForm(schema, { defaultValues });
   const unanswered = useRef(draft?.attempt);
   const [needsRetry, setNeedsRetry] = useState(Boolean(draft?.attempt));
@@ -47,13 +47,13 @@ export function useApiForm<E extends Endpoint, Values extends FieldValues, Outpu
     if (draft) form.reset(draft.values, { keepDefaultValues: true });
     return form.subscribe({
       formState: { values: true },
-      callback: ({ name, values }) => name && saveDraft(draftKey, { values }),
+      callback: ({ name, values }) => name && saveDraft({ key: draftKey, values }),
     });
   }, [form, draft, draftKey]);
 
   function setAttempt(attempt: typeof unanswered.current) {
     unanswered.current = attempt;
-    if (draftKey) saveDraft(draftKey, { values: form.getValues(), attempt });
+    if (draftKey) saveDraft({ key: draftKey, values: form.getValues(), attempt });
   }
 
   const { mutate, isPending, error } = useMutation<EndpointResponse<E>, ApiError, Output>({

@@ -1,0 +1,1 @@
+export { MyReviewsScreen as default } from "@dish/app/features/my-reviews/screen";

@@ -1,0 +1,1 @@
+export { EditReviewScreen as default } from "@dish/app/features/review-form/edit-screen";

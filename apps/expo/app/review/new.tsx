@@ -1,0 +1,1 @@
+export { NewReviewScreen as default } from "@dish/app/features/review-form/screen";

@@ -1,0 +1,113 @@
+import { Card } from "@dish/ui/src/elements/card";
+import { Text } from "@dish/ui/src/elements/text";
+import { TextField } from "@dish/ui/src/elements/text-field";
+import { Plus } from "@dish/ui/src/icons/plus";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { Keyboard, Pressable, View } from "react-native";
+import { MeanRating } from "../../components/rating";
+import { DishPhoto } from "../dish/dish-photo";
+import { CuisineField } from "./cuisine-field";
+import type { SuggestedDish } from "./use-dish-suggestions";
+import type { ReviewFormHandle } from "./values";
+
+const ROW =
+  "min-h-11 flex-row items-center gap-3 rounded-lg web:hover:opacity-80 active:opacity-60";
+
+interface SuggestionsProps {
+  dishes: SuggestedDish[];
+  typed: string;
+  onPick: (dish: SuggestedDish) => void;
+  onNew: () => void;
+}
+
+function Suggestions({ dishes, typed, onPick, onNew }: SuggestionsProps) {
+  const { t } = useLingui();
+  return (
+    <Card className="gap-1 pb-1.5">
+      <Text variant="muted">{t`Already listed here`}</Text>
+      {dishes.map((dish) => (
+        <Pressable
+          key={dish.id}
+          role="button"
+          className={`${ROW} py-1`}
+          onPress={() => onPick(dish)}
+        >
+          <DishPhoto of={dish} className="h-10 w-10" />
+          <Text variant="strong" className="flex-1">
+            {dish.name}
+          </Text>
+          {dish.reviewCount > 0 && <MeanRating mean={dish.avgRating} />}
+        </Pressable>
+      ))}
+      {typed && !dishes.some(({ exact }) => exact) ? (
+        <Pressable role="button" className={ROW} onPress={onNew}>
+          <Plus className="text-teal" />
+          <Text className="flex-1 text-teal">{t`Add “${typed}” as a new dish`}</Text>
+        </Pressable>
+      ) : null}
+    </Card>
+  );
+}
+
+export function DishFields({
+  form,
+  suggestions,
+}: {
+  form: ReviewFormHandle;
+  suggestions: SuggestedDish[];
+}): ReactNode {
+  const { t } = useLingui();
+  const { control, setValue } = form;
+  const { field, fieldState } = useController({ control, name: "dishName" });
+  const isListed = useWatch({ control, name: "dishId" }) !== null;
+
+  function type(name: string) {
+    if (isListed) setValue("dishId", null);
+    if (!name) setValue("isNewDish", false);
+    field.onChange(name);
+  }
+
+  function pickListed({ id, name, cuisine }: SuggestedDish) {
+    Keyboard.dismiss();
+    setValue("dishId", id);
+    setValue("cuisine", cuisine, { shouldValidate: true });
+    setValue("dishName", name, { shouldValidate: true });
+  }
+
+  function addNew() {
+    Keyboard.dismiss();
+    setValue("isNewDish", true);
+    form.clearErrors(["dishName", "cuisine"]);
+  }
+
+  return (
+    <>
+      <View className="gap-1.5">
+        <TextField
+          ref={field.ref}
+          label={t`Dish`}
+          placeholder={t`What did you order?`}
+          hint={
+            isListed ? t`Listed here. Your review replaces any earlier one of yours.` : undefined
+          }
+          error={fieldState.error?.message}
+          value={field.value}
+          autoCorrect={false}
+          enterKeyHint="done"
+          onChangeText={type}
+        />
+        {suggestions.length > 0 && (
+          <Suggestions
+            dishes={suggestions}
+            typed={field.value.trim()}
+            onPick={pickListed}
+            onNew={addNew}
+          />
+        )}
+      </View>
+      {!isListed && suggestions.length === 0 && <CuisineField form={form} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { CircleAlert } from "@dish/ui/src/icons/circle-alert";
+import { MapPin } from "@dish/ui/src/icons/map-pin";
+import { Pencil } from "@dish/ui/src/icons/pencil";
+import { Send } from "@dish/ui/src/icons/send";
+import { WifiOff } from "@dish/ui/src/icons/wifi-off";
+import type { Tone } from "@dish/ui/src/theme/tones";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { t } from "@lingui/core/macro";
+import { match } from "ts-pattern";
+import { codeWords } from "../../utils/api/problem-words";
+import type { ReviewDraft } from "./drafts";
+
+export interface DraftState {
+  icon: Icon;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+export function stateOf({ stage, failure }: ReviewDraft, isSending: boolean): DraftState {
+  if (isSending)
+    return {
+      icon: Send,
+      tone: "teal",
+      title: t`Sending`,
+      message: t`It goes on if you leave this screen.`,
+    };
+  const why = failure && failure !== "offline" ? codeWords(failure) : undefined;
+  return match<ReviewDraft["stage"], DraftState>(stage)
+    .with("writing", () => ({
+      icon: Pencil,
+      tone: "neutral",
+      title: t`Draft`,
+      message: t`Not submitted yet.`,
+    }))
+    .with("needs_place", () => ({
+      icon: MapPin,
+      tone: "gold",
+      title: t`Saved, waiting for its place`,
+      message: t`Choose the place once you are online, and it is sent.`,
+    }))
+    .with("queued", () => ({
+      icon: WifiOff,
+      tone: "gold",
+      title: t`Saved on this device`,
+      message: why ?? t`It will be sent as soon as you are back online.`,
+    }))
+    .with("refused", () => ({
+      icon: CircleAlert,
+      tone: "warning",
+      title: t`Not accepted`,
+      message: why ?? "",
+    }))
+    .exhaustive();
+}

@@ -1,0 +1,59 @@
+import { atom, getDefaultStore, useAtomValue } from "jotai";
+import { accountAtom } from "../../provider/kv/atoms";
+import { type Draft, draftsAtom, updateDraft } from "../../provider/outbox/drafts";
+import type { FailureCode } from "../../utils/api/api-error";
+import { randomKey } from "../../utils/random-key";
+import { isStarted, type ReviewValues } from "./values";
+
+const KEY_PREFIX = "review:";
+
+export interface ReviewDraft extends Draft<ReviewValues> {
+  /** The screen that it was started on. Opening that screen again takes it up. */
+  origin: string;
+  /** Shared by the dishes of one meal, so that a place chosen later goes to all of them. */
+  meal: string;
+  /** The review that it is a new version of. */
+  editedId?: string;
+  /** Only a `queued` one is sent without being asked. */
+  stage: "writing" | "needs_place" | "queued" | "refused";
+  /** Set once the photo is uploaded, so that a retry is the same request. */
+  mediaId?: string;
+  failure?: FailureCode;
+}
+
+export function newDraft(
+  start: Pick<ReviewDraft, "origin" | "values" | "editedId"> & { meal?: string },
+): ReviewDraft {
+  return { key: KEY_PREFIX + randomKey(), meal: randomKey(), stage: "writing", ...start };
+}
+
+const reviewDraftsAtom = atom((get) =>
+  Object.values(get(draftsAtom))
+    .filter((draft): draft is ReviewDraft => draft.key.startsWith(KEY_PREFIX))
+    .filter((draft) => isStarted(draft.values)),
+);
+
+/** The draft that a photo is being picked for, in case the system kills the app meanwhile. */
+export const pickingForAtom = accountAtom<string | null>("picking-for", null);
+
+/** The reviews that are only on this device, oldest first. */
+export function useReviewDrafts(): ReviewDraft[] {
+  return useAtomValue(reviewDraftsAtom);
+}
+
+export function reviewDrafts(): ReviewDraft[] {
+  return getDefaultStore().get(reviewDraftsAtom);
+}
+
+export function changeDraft(key: string, change: Partial<ReviewDraft>): ReviewDraft | undefined {
+  return updateDraft<ReviewDraft>(key, () => change);
+}
+
+/** Takes a draft out of the queue, so that it is not sent while it is being changed. */
+export function reopenDraft(key: string): ReviewDraft | undefined {
+  return changeDraft(key, { stage: "writing", failure: undefined });
+}
+
+export function pathOfDraft({ key, editedId }: ReviewDraft): string {
+  return editedId ? `/review/${editedId}/edit` : `/review/new?draft=${encodeURIComponent(key)}`;
+}

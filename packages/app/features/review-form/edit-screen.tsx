@@ -1,0 +1,36 @@
+import { getReview } from "@dish/domain/reviews/endpoints";
+import type { Review } from "@dish/domain/reviews/review";
+import { useLingui } from "@lingui/react/macro";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { Page } from "../../components/page";
+import { QueryView } from "../../components/query-view";
+import { useAccount } from "../../provider/session/hooks";
+import { useApiQuery } from "../../utils/api/use-api-query";
+import { Composer } from "./composer";
+import { FormSkeleton } from "./form-skeleton";
+import { valuesOfReview } from "./values";
+
+function Loading({ id, onLoaded }: { id: string; onLoaded: (review: Review) => void }) {
+  const { t } = useLingui();
+  const query = useApiQuery(getReview, { params: { id } }, { staleTime: 0 });
+  const review = query.isFetching ? undefined : query.data;
+  useEffect(() => review && onLoaded(review), [review, onLoaded]);
+  return (
+    <Page title={t`Edit my review`} backTo="/my-reviews">
+      <QueryView query={{ ...query, data: undefined }} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Page>
+  );
+}
+
+export function EditReviewScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const account = useAccount();
+  // Read once: sending the new version replaces this one, and a refetch would find it gone.
+  const [review, setReview] = useState<Review>();
+  if (review?.id !== id.toLowerCase()) return <Loading id={id} onLoaded={setReview} />;
+  if (review.authorId !== account.id) return <Redirect href={`/dish/${review.dishId}`} />;
+  return <Composer origin={`edit:${review.id}`} values={valuesOfReview(review)} edited={review} />;
+}

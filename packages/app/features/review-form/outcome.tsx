@@ -1,0 +1,98 @@
+import type { Review } from "@dish/domain/reviews/review";
+import { Button } from "@dish/ui/src/elements/button";
+import { Card } from "@dish/ui/src/elements/card";
+import { IconDisc } from "@dish/ui/src/elements/icon-disc";
+import { Heading, Text } from "@dish/ui/src/elements/text";
+import { Check } from "@dish/ui/src/icons/check";
+import { Plus } from "@dish/ui/src/icons/plus";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { goBack } from "../../components/back-button";
+import { Page } from "../../components/page";
+import { RatingStars } from "../../components/rating";
+import { DishPhoto } from "../dish/dish-photo";
+import { KeptPhotoView } from "../photo-picker/kept-photo-view";
+import { DraftNextStep } from "./draft-next-step";
+import { type DraftState, stateOf } from "./draft-state";
+import { type ReviewDraft, useReviewDrafts } from "./drafts";
+import { progressAtom } from "./send";
+import type { ReviewValues } from "./values";
+
+function Summary({ values, edited }: { values: ReviewValues; edited: Review | undefined }) {
+  const { photo, dishName, place, rating } = values;
+  return (
+    <Card className="gap-0 overflow-hidden p-0">
+      {photo && <KeptPhotoView photo={photo} alt="" className="rounded-none" />}
+      {!photo && edited?.photoUrl && (
+        <DishPhoto of={edited} size="medium" className="aspect-[4/3] rounded-none" />
+      )}
+      <View className="flex-row items-center gap-3 p-3">
+        <View className="flex-1">
+          <Text variant="strong">{dishName}</Text>
+          {place && <Text variant="muted">{place.name}</Text>}
+        </View>
+        <RatingStars rating={rating ?? 0} size={18} />
+      </View>
+    </Card>
+  );
+}
+
+interface OutcomeProps {
+  submitted: ReviewDraft;
+  edited: Review | undefined;
+  onEdit: () => void;
+  onAnotherDish: () => void;
+}
+
+/** Follows a submitted review through the outbox. Nobody has to wait here for the next dish. */
+export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomeProps): ReactNode {
+  const { t } = useLingui();
+  const unsent = useReviewDrafts().find(({ key }) => key === submitted.key);
+  const isSending = submitted.key in useAtomValue(progressAtom);
+  const sent: DraftState = {
+    icon: Check,
+    tone: "green",
+    title: t`Sent. Visible once checked`,
+    message: t`A moderator reads every review first. You will be told the result.`,
+  };
+  const { icon, tone, title, message } = unsent ? stateOf(unsent, isSending) : sent;
+
+  const footer = (
+    <>
+      {!edited && <Button icon={Plus} onPress={onAnotherDish}>{t`Add another dish`}</Button>}
+      <Button
+        variant={edited ? "primary" : "outline"}
+        onPress={() => goBack(edited ? "/my-reviews" : "/")}
+      >
+        {t`Done`}
+      </Button>
+    </>
+  );
+  const toDiary = !edited && (
+    <Button
+      variant="link"
+      size="sm"
+      className="-mr-3"
+      onPress={() => router.replace("/my-reviews")}
+    >
+      {t`My reviews`}
+    </Button>
+  );
+
+  return (
+    <Page title={t`Your review`} className="max-w-xl" actions={toDiary} footer={footer}>
+      <View role="status" className="flex-row items-center gap-3">
+        <IconDisc icon={icon} tone={tone} size={48} />
+        <View className="flex-1">
+          <Heading>{title}</Heading>
+          <Text variant="muted">{message}</Text>
+        </View>
+      </View>
+      {unsent && <DraftNextStep draft={unsent} onEdit={onEdit} />}
+      <Summary values={(unsent ?? submitted).values} edited={edited} />
+    </Page>
+  );
+}

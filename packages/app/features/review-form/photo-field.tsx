@@ -1,0 +1,146 @@
+import type { Review } from "@dish/domain/reviews/review";
+import { Button } from "@dish/ui/src/elements/button";
+import { IconDisc } from "@dish/ui/src/elements/icon-disc";
+import { Spinner } from "@dish/ui/src/elements/spinner";
+import { Text } from "@dish/ui/src/elements/text";
+import { Camera } from "@dish/ui/src/icons/camera";
+import { Crop } from "@dish/ui/src/icons/crop";
+import { Images } from "@dish/ui/src/icons/images";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { useLingui } from "@lingui/react/macro";
+import { useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
+import { useController } from "react-hook-form";
+import { Pressable, View } from "react-native";
+import { useAccount } from "../../provider/session/hooks";
+import { DishPhoto } from "../dish/dish-photo";
+import { CropDialog } from "../photo-picker/crop-dialog";
+import { pickPhoto } from "../photo-picker/device";
+import { KeptPhotoView } from "../photo-picker/kept-photo-view";
+import { keepPhoto } from "../photo-picker/kept-photos";
+import type { PhotoSource } from "../photo-picker/local-photo";
+import { showPickFailure } from "../photo-picker/pick-failure";
+import { PhotoSourceMenu } from "../photo-picker/source-menu";
+import { pickingForAtom } from "./drafts";
+import type { ReviewFormHandle } from "./values";
+
+function PhotoAction({
+  icon: ActionIcon,
+  label,
+  onPress,
+}: {
+  icon: Icon;
+  label: string;
+  onPress: () => void;
+}) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-11 justify-center active:opacity-70"
+    >
+      <View className="flex-row items-center gap-1.5 rounded-full bg-black/70 px-3 py-1.5">
+        <ActionIcon size={15} className="text-white" />
+        <Text className="font-medium text-sm text-white">{label}</Text>
+      </View>
+    </Pressable>
+  );
+}
+
+function Invitation(props: {
+  message: string;
+  isBusy: boolean;
+  onPick: (source: PhotoSource) => void;
+}) {
+  const { t } = useLingui();
+  return (
+    <View className="min-h-64 items-center justify-center gap-3 rounded-xl bg-teal-soft p-4">
+      {props.isBusy ? (
+        <Spinner label={t`Loading`} className="h-14" />
+      ) : (
+        <IconDisc icon={Camera} tone="teal" size={56} />
+      )}
+      <Text variant="strong" className="text-center">
+        {props.message}
+      </Text>
+      <View className="flex-row flex-wrap justify-center gap-2">
+        <Button
+          variant="outline"
+          icon={Camera}
+          onPress={() => props.onPick("camera")}
+        >{t`Camera`}</Button>
+        <Button
+          variant="outline"
+          icon={Images}
+          onPress={() => props.onPick("gallery")}
+        >{t`Gallery`}</Button>
+      </View>
+    </View>
+  );
+}
+
+interface PhotoFieldProps {
+  form: ReviewFormHandle;
+  draftKey: string;
+  edited: Review | undefined;
+  beforePicking: () => void;
+}
+
+export function PhotoField({ form, draftKey, edited, beforePicking }: PhotoFieldProps): ReactNode {
+  const { t } = useLingui();
+  const accountId = useAccount().id;
+  const { value: photo, onChange } = useController({ control: form.control, name: "photo" }).field;
+  const setPickingFor = useSetAtom(pickingForAtom);
+  const [shown, setShown] = useState<"sources" | "crop" | "busy" | null>(null);
+  const close = () => setShown(null);
+
+  async function pick(source: PhotoSource) {
+    beforePicking();
+    setPickingFor(draftKey);
+    setShown("busy");
+    try {
+      const picked = await pickPhoto(source);
+      if (picked) onChange(await keepPhoto(accountId, picked));
+    } catch (error) {
+      showPickFailure(error);
+    }
+    setPickingFor(null);
+    close();
+  }
+
+  if (!photo && !edited?.photoUrl) {
+    const message = edited
+      ? t`Your earlier photo is kept, unless you choose another.`
+      : t`Start with a photo of the dish`;
+    return <Invitation message={message} isBusy={shown === "busy"} onPick={pick} />;
+  }
+
+  return (
+    <View>
+      {photo && <KeptPhotoView photo={photo} alt={t`Your photo`} />}
+      {!photo && edited && (
+        <DishPhoto
+          of={edited}
+          size="medium"
+          alt={t`Your photo`}
+          className="aspect-[4/3] rounded-xl"
+        />
+      )}
+      <View className="absolute right-2.5 bottom-1 flex-row gap-2">
+        {photo && <PhotoAction icon={Crop} label={t`Crop`} onPress={() => setShown("crop")} />}
+        <PhotoAction icon={Camera} label={t`Retake`} onPress={() => setShown("sources")} />
+      </View>
+      <PhotoSourceMenu open={shown === "sources"} onClose={close} onPick={pick} />
+      {photo && shown === "crop" && (
+        <CropDialog
+          photo={photo}
+          onClose={close}
+          onCrop={(cropped) => {
+            onChange(cropped);
+            close();
+          }}
+        />
+      )}
+    </View>
+  );
+}

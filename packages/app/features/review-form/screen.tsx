@@ -1,0 +1,48 @@
+import { getDish } from "@dish/domain/dishes/endpoints";
+import { getPlace } from "@dish/domain/places/endpoints";
+import { useLingui } from "@lingui/react/macro";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { Page } from "../../components/page";
+import { useApiQuery } from "../../utils/api/use-api-query";
+import { chooseListed } from "../place-picker/chosen-place";
+import { Composer } from "./composer";
+import { FormSkeleton } from "./form-skeleton";
+import { blankValues, valuesOfDish } from "./values";
+
+export function NewReviewScreen(): ReactNode {
+  const { t } = useLingui();
+  const {
+    dishId = "",
+    placeId = "",
+    draft,
+  } = useLocalSearchParams<{ dishId?: string; placeId?: string; draft?: string }>();
+  const dish = useApiQuery(
+    getDish,
+    { params: { id: dishId } },
+    { enabled: Boolean(dishId), keepOffline: true },
+  );
+  const place = useApiQuery(
+    getPlace,
+    { params: { id: placeId } },
+    { enabled: Boolean(placeId), keepOffline: true },
+  );
+
+  // A dish or a place that cannot be loaded leaves its fields empty, and the form still opens.
+  const isLoading = dish.isLoading || place.isLoading;
+  const [hasOpened, setOpened] = useState(false);
+  if (!isLoading && !hasOpened) setOpened(true);
+  if (!hasOpened) {
+    return (
+      <Page title={t`New review`}>
+        <FormSkeleton />
+      </Page>
+    );
+  }
+
+  const values = dish.data
+    ? valuesOfDish(dish.data)
+    : blankValues({ place: place.data ? chooseListed(place.data) : null });
+  const origin = `new:${dishId}${placeId}`;
+  return <Composer key={draft ?? origin} origin={origin} draftKey={draft} values={values} />;
+}
