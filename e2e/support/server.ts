@@ -1,0 +1,62 @@
+import { readFile } from "node:fs/promises";
+import { eq } from "drizzle-orm";
+import { openEmbeddedDatabase } from "../../packages/api/src/db/embedded";
+import { earnedAchievements } from "../../packages/api/src/db/schema/achievements";
+import { createLogger } from "../../packages/api/src/platform/logger";
+import { memoryPhotoStore } from "../../packages/api/src/platform/memory-photo-store";
+import { asDemo } from "../../packages/api/src/server/as-demo";
+import { startServer } from "../../packages/api/src/server/start-server";
+import { sweep } from "../../packages/api/src/services/sweep";
+import { peopleOf } from "./people";
+import { reviewsOf } from "./reviews";
+
+/** The real server in this process, on an empty database, with the demo's sign-in and billing. */
+export async function startTestServer() {
+  let aheadMs = 0;
+  const dump = new Blob([await readFile(process.env.E2E_DATABASE_DUMP ?? "")]);
+  const { platform, provider } = asDemo({
+    database: await openEmbeddedDatabase({ dump }),
+    clock: { now: () => new Date(Date.now() + aheadMs) },
+    photoStore: memoryPhotoStore(),
+    logger: createLogger("error"),
+    secret: "a secret for browser tests only",
+    site: {
+      publicUrl: null,
+      trustedProxies: 0,
+      minAppVersion: null,
+      mapStyleUrl: null,
+      operator: { name: "Test Operator", contact: "operator@example.org" },
+      demo: null,
+    },
+  });
+  const { origin, stop } = await startServer(platform, {
+    demo: { reach: "loopback", provider },
+    sweepEveryMs: null,
+  });
+  const people = peopleOf(platform, origin);
+
+  return {
+    origin,
+    platform,
+    db: platform.database.db,
+    now: platform.clock.now,
+    /** Moves the server's clock, not the browser's, and does what has fallen due. */
+    async advance(ms: number) {
+      aheadMs += ms;
+      await sweep(platform);
+    },
+    /** So that what a test's set-up earned does not cover the first screen. */
+    async skipCelebrations(userId: string) {
+      const theirs = eq(earnedAchievements.userId, userId);
+      await platform.database.db.update(earnedAchievements).set({ celebrated: true }).where(theirs);
+    },
+    ...people,
+    ...reviewsOf(platform, people.moderator),
+    async stop() {
+      await stop();
+      await platform.database.close();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,0 +1,96 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  test as base,
+  expect,
+  type Page,
+} from "@playwright/test";
+import { type Person, storedSession } from "./people";
+import { startTestServer, type TestServer } from "./server";
+import { watchForFaults } from "./watch";
+
+interface OpenOptions extends BrowserContextOptions {
+  /** Shows the achievements that were earned before the page opened. */
+  celebrate?: boolean;
+}
+
+/** A browser of its own, signed in unless `person` is null. `/app/…` is the app; the rest, the website. */
+type Open = (person: Person | null, path: string, options?: OpenOptions) => Promise<Page>;
+
+interface Fixtures {
+  /** One for each file. */
+  server: TestServer;
+  open: Open;
+  /** What went wrong in the browsers so far. The test fails unless it ends empty. */
+  faults: string[];
+}
+
+export const test = base.extend<Fixtures, { running: { file?: string; server?: TestServer } }>({
+  running: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from it
+    async ({}, use) => {
+      const running: { server?: TestServer } = {};
+      await use(running);
+      await running.server?.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  server: async ({ running }, use, { file }) => {
+    if (running.file !== file || !running.server) {
+      await running.server?.stop();
+      running.server = await startTestServer();
+      running.file = file;
+    }
+    await use(running.server);
+  },
+
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from it
+  faults: async ({}, use) => {
+    const faults: string[] = [];
+    await use(faults);
+    expect(faults, "console errors, exceptions and outside requests").toEqual([]);
+  },
+
+  open: async ({ browser, server: { origin, skipCelebrations }, faults }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (person, path, { celebrate, ...options } = {}) => {
+      if (person && !celebrate) await skipCelebrations(person.id);
+      const client = path.startsWith("/app") ? "app" : "website";
+      const localStorage = person ? await storedSession(person, client) : [];
+      const context = await browser.newContext({
+        baseURL: origin,
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+        permissions: options.geolocation ? ["geolocation"] : [],
+        ...options,
+      });
+      contexts.push(context);
+      watchForFaults(context, origin, faults);
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
+
+/** axe finds nothing serious on the page as it is now. */
+export async function expectAccessible(page: Page): Promise<void> {
+  // A toast that is still fading in would be measured at half its contrast.
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter((animation) => animation.effect?.getComputedTiming().endTime !== Infinity)
+        .map((animation) => animation.finished),
+    ),
+  );
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html) }));
+  expect(serious).toEqual([]);
+}
