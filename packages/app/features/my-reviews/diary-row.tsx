@@ -58,7 +58,6 @@ interface DiaryRowProps {
 }
 
 export function DiaryRowView({ row, columns, onOpen }: DiaryRowProps): ReactNode {
-  useLingui();
   const slots = Array.from({ length: columns }, (_, column) => ({
     column,
     review: row.reviews[column],

@@ -13,6 +13,7 @@ import { View } from "react-native";
 import { goBack } from "../../components/back-button";
 import { Page } from "../../components/page";
 import { RatingStars } from "../../components/rating";
+import { CloserLine } from "../achievements/closer-line";
 import { DishPhoto } from "../dish/dish-photo";
 import { KeptPhotoView } from "../photo-picker/kept-photo-view";
 import { DraftNextStep } from "./draft-next-step";
@@ -93,6 +94,7 @@ export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomePro
       </View>
       {unsent && <DraftNextStep draft={unsent} onEdit={onEdit} />}
       <Summary values={(unsent ?? submitted).values} edited={edited} />
+      {!unsent && !edited && <CloserLine counter="reviews" />}
     </Page>
   );
 }

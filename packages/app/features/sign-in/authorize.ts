@@ -1,6 +1,6 @@
 import { i18n } from "@lingui/core";
-import { sha256 } from "@noble/hashes/sha2.js";
 import { AuthRequest, type DiscoveryDocument, exchangeCodeAsync } from "expo-auth-session";
+import { hash as sha256 } from "fast-sha256";
 import { randomKey } from "../../utils/random-key";
 import { redirectUri } from "./redirect-uri";
 
@@ -18,7 +18,7 @@ export interface Authorization {
 
 /** The library's own hashing needs WebCrypto, which browsers keep from a LAN demo's plain HTTP. */
 function challengeFor(verifier: string): string {
-  const base64 = btoa(String.fromCharCode(...sha256(verifier)));
+  const base64 = btoa(String.fromCharCode(...sha256(new TextEncoder().encode(verifier))));
   return base64.replace(/\+/g, "-").replace(/\//g, "_").replace(/=/g, "");
 }
 
