@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { useMeetReminders } from "../../features/meets/reminders/use-meet-reminders";
 import { useReviewOutbox } from "../../features/review-form/use-review-outbox";
 import { apiFailures } from "../../utils/api/call";
 import { useLiveConnection } from "../live/use-live-connection";
@@ -13,6 +14,7 @@ function MemberServices(): null {
   useLiveConnection();
   usePushNotifications();
   useReviewOutbox();
+  useMeetReminders();
   useEffect(
     () =>
       apiFailures.listen(({ status }) => {
