@@ -14,12 +14,17 @@ import { renderPart } from "./support/render";
 
 const mockAnimateToRegion = jest.fn();
 
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: { scheme: "dishrating", extra: {} } },
+}));
+
 jest.mock("react-native-maps", () => {
   const react = require("react");
-  const host = react["createElement" as string];
   function MapView({ ref, ...props }: { ref: unknown }) {
     react.useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
-    return host("MapView", props);
+    return require("react/jsx-runtime").jsx("MapView", props);
   }
   return { __esModule: true, default: MapView, Marker: "Marker" };
 });
@@ -54,8 +59,7 @@ function standAt(latitude: number, longitude: number) {
 }
 
 async function openMap({ hasGoogleMapsKey = true } = {}) {
-  const expoConfig = { name: "test", slug: "test", extra: { hasGoogleMapsKey } };
-  Object.defineProperty(Constants, "expoConfig", { value: expoConfig, configurable: true });
+  Object.assign(Constants.expoConfig?.extra ?? {}, { hasGoogleMapsKey });
   api.answer(listPins, { items: [ramen] });
   api.answer(listDishes, { items: [ramen], outsideView: false });
   api.answer(listTrending, { items: [] });

@@ -69,7 +69,7 @@ export function DishRow({
               <Text variant="muted" className="shrink-0">{`\u00A0·\u00A0${distance}`}</Text>
             ) : null}
           </View>
-          <Text variant="muted">
+          <Text variant="caption">
             {note ?? (dish.retired ? t`No longer served` : reviewCountWords(dish.reviewCount))}
           </Text>
         </View>

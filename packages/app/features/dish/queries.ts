@@ -1,4 +1,5 @@
 import { getDish, getRelatedDishes, listDishPhotos } from "@dish/domain/dishes/endpoints";
+import { listDishMeets } from "@dish/domain/meets/endpoints";
 import { listDishReviews } from "@dish/domain/reviews/endpoints";
 import { type ApiQuery, useApiQuery } from "../../utils/api/use-api-query";
 import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
@@ -14,6 +15,8 @@ export interface DishQueries {
 export function useDishQueries(id: string): DishQueries {
   const input = { params: { id } };
   const options = { keepOffline: true };
+  // The meets section mounts once the dish is known, and finds its answer waiting.
+  usePagedQuery(listDishMeets, input);
   return {
     dish: useApiQuery(getDish, input, options),
     photos: usePagedQuery(listDishPhotos, input, options),

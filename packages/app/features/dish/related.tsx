@@ -19,13 +19,13 @@ function DishTile({ dish }: { dish: Dish }) {
       onPress={() => router.push(`/dish/${dish.id}`)}
     >
       <DishPhoto of={dish} className="h-24 w-32" />
-      <Text variant="label" numberOfLines={2}>
+      <View className="flex-row items-center gap-1">
+        <MeanRating mean={dish.avgRating} />
+        <Text variant="caption">{`(${formatNumber(dish.reviewCount)})`}</Text>
+      </View>
+      <Text numberOfLines={2} className="-mt-1 font-medium text-sm">
         {dish.name}
       </Text>
-      <View className="-mt-1 flex-row items-center gap-1">
-        <MeanRating mean={dish.avgRating} />
-        <Text variant="muted">{`(${formatNumber(dish.reviewCount)})`}</Text>
-      </View>
     </Pressable>
   );
 }

@@ -7,6 +7,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { QueryView } from "../../components/query-view";
 import { useSize } from "../map/canvas/use-size";
+import { DishMeets } from "../meets/dish-meets";
 import { Actions, ReportGone } from "./actions";
 import { DishReviews } from "./dish-reviews";
 import { Gallery } from "./gallery";
@@ -67,6 +68,7 @@ export function DishScreen(): ReactNode {
                   </View>
                   <DishReviews reviews={reviews} />
                   <Related dish={shown} related={related} />
+                  {!shown.retired && <DishMeets dishId={id} />}
                   <ReportGone dish={shown} />
                 </View>
               </>

@@ -10,8 +10,26 @@ import { useLocate } from "../location/use-locate";
 import { DISTRICT_ZOOM } from "./canvas/camera";
 import type { MapView } from "./use-view";
 
+function LocateButton({ view }: { view: MapView }) {
+  const { t } = useLingui();
+  const { locate, isLocating } = useLocate((here) =>
+    view.moveTo({ ...here, zoom: Math.max(view.camera.zoom, DISTRICT_ZOOM) }),
+  );
+  return (
+    <IconButton
+      variant="floating"
+      icon={LocateFixed}
+      iconClassName="text-primary"
+      label={t`My position`}
+      disabled={isLocating}
+      onPress={locate}
+    />
+  );
+}
+
 interface MapButtonsProps {
-  view: MapView;
+  /** What "My position" moves. Left out, there is no such button. */
+  view?: MapView;
   bottom: number;
   /** Drawn above the others. */
   children?: ReactNode;
@@ -19,9 +37,6 @@ interface MapButtonsProps {
 
 export function MapButtons({ view, bottom, children }: MapButtonsProps): ReactNode {
   const { t } = useLingui();
-  const { locate, isLocating } = useLocate((here) =>
-    view.moveTo({ ...here, zoom: Math.max(view.camera.zoom, DISTRICT_ZOOM) }),
-  );
   return (
     <View
       pointerEvents="box-none"
@@ -29,14 +44,7 @@ export function MapButtons({ view, bottom, children }: MapButtonsProps): ReactNo
       style={{ bottom }}
     >
       {children}
-      <IconButton
-        variant="floating"
-        icon={LocateFixed}
-        iconClassName="text-primary"
-        label={t`My position`}
-        disabled={isLocating}
-        onPress={locate}
-      />
+      {view && <LocateButton view={view} />}
       <Button
         icon={Camera}
         className="rounded-full px-5 shadow-md"

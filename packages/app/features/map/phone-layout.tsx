@@ -7,12 +7,14 @@ import { ListIcon } from "@dish/ui/src/icons/list";
 import { MapIcon } from "@dish/ui/src/icons/map";
 import { cn } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Size } from "./canvas/camera";
 import { COVERED_EDGE } from "./canvas/contract";
 import { useHasMap } from "./canvas/map-canvas";
+import { useSize } from "./canvas/use-size";
 import { DishMap } from "./dish-map";
 import { type FilterControls, isFiltered } from "./filters";
 import { MapButtons } from "./map-buttons";
@@ -35,6 +37,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
   const { t } = useLingui();
   const { top } = useSafeAreaInsets();
   const hasMap = useHasMap();
+  const isFocused = useIsFocused();
   const [prefersList, setPrefersList] = useState(false);
   const isList = prefersList || !hasMap;
   const sheet = useRef<SheetHandle>(null);
@@ -47,14 +50,21 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
     () => ({ width: size.width, height: size.height - resting + COVERED_EDGE }),
     [size, resting],
   );
-  const view = useView(mapSize, top + HEADER_HEIGHT);
+  const [header, onHeaderLayout] = useSize();
+  const view = useView(mapSize, header?.height ?? top + HEADER_HEIGHT, COVERED_EDGE);
   const showsResults = !isList && isFiltered(controls.filters);
-  const isSearching = !isList && controls.text !== "";
 
-  // While one types, the keyboard hides the resting sheet.
+  // The keyboard would hide the resting sheet, and with it the matches.
   useEffect(() => {
-    sheet.current?.snapToIndex(isSearching ? STOPS.half : STOPS.resting);
-  }, [isSearching]);
+    if (!isFocused) return;
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", () => sheet.current?.snapToIndex(STOPS.half)),
+      Keyboard.addListener("keyboardDidHide", () => sheet.current?.snapToIndex(STOPS.resting)),
+    ];
+    return () => {
+      for (const subscription of subscriptions) subscription.remove();
+    };
+  }, [isFocused]);
 
   const toggle = hasMap && (
     <IconButton
@@ -81,12 +91,9 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
         pointerEvents="box-none"
         className={cn(READABLE_COLUMN, "z-10")}
         style={{ paddingTop: top }}
+        onLayout={onHeaderLayout}
       >
-        <SearchHeader
-          controls={controls}
-          toggle={toggle}
-          onSubmit={() => sheet.current?.snapToIndex(STOPS.resting)}
-        />
+        <SearchHeader controls={controls} toggle={toggle} />
       </View>
       {isList ? (
         <View
@@ -100,7 +107,10 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
           <DishMap view={view} filters={controls.filters} />
         </View>
       )}
-      <MapButtons view={view} bottom={(hasSheet ? resting : 0) + 16} />
+      <MapButtons
+        view={isList && hasMap ? undefined : view}
+        bottom={(hasSheet ? resting : 0) + 16}
+      />
       {hasSheet && (
         <Sheet
           ref={sheet}

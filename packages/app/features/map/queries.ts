@@ -17,10 +17,12 @@ interface Pins {
   retry?: () => void;
 }
 
-export function usePins(box: Box, zoom: number, filters: Filters): Pins {
+export function usePins(box: Box, exactZoom: number, filters: Filters): Pins {
+  // The zoom that a phone reports wobbles while panning, which must not fold pins anew.
+  const zoom = Math.floor(exactZoom * 4 + 0.1) / 4;
   const query = useApiQuery(
     listPins,
-    { query: { bbox: formatBox(box), zoom: Number(zoom.toFixed(2)), ...filters } },
+    { query: { bbox: formatBox(box), zoom, ...filters } },
     { keepPrevious: true },
   );
   const isOnline = useOnline();

@@ -17,10 +17,9 @@ interface SearchHeaderProps {
   controls: FilterControls;
   /** The button that swaps the map and the list. */
   toggle: ReactNode;
-  onSubmit?: () => void;
 }
 
-export function SearchHeader({ controls, toggle, onSubmit }: SearchHeaderProps): ReactNode {
+export function SearchHeader({ controls, toggle }: SearchHeaderProps): ReactNode {
   const { t } = useLingui();
   const { text, setText } = controls;
   return (
@@ -29,7 +28,6 @@ export function SearchHeader({ controls, toggle, onSubmit }: SearchHeaderProps):
         label={t`What are you craving?`}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={onSubmit}
         maxLength={SEARCH_LIMIT}
         className="mx-4 gap-2 border-border shadow-md"
         trailing={

@@ -1,3 +1,4 @@
+import { PIN_SIZE } from "@dish/domain/dishes/pin-layout";
 import type { Box } from "@dish/domain/geo/box";
 import { useAtom } from "jotai";
 import { useMemo } from "react";
@@ -12,14 +13,22 @@ export interface MapView {
   moveTo: (camera: Camera) => void;
 }
 
-/** Where the map looks: where it was left, else around the device, else at Paris. */
-export function useView(size: Size, coveredTop: number): MapView {
+const HALF_A_PIN = PIN_SIZE.height / 2;
+
+/**
+ * Where the map looks: where it was left, else around the device, else at Paris. Its box stops
+ * short of the search above and the sheet below, so that neither cuts a pin in two.
+ */
+export function useView(size: Size, coveredTop = 0, coveredBottom = 0): MapView {
   const [lastView, moveTo] = useAtom(lastViewAtom);
   const { position } = usePosition();
   const camera = useMemo(
     () => lastView ?? (position ? { ...position, zoom: DISTRICT_ZOOM } : PARIS),
     [lastView, position],
   );
-  const box = useMemo(() => boxInView(camera, size, coveredTop), [camera, size, coveredTop]);
+  const box = useMemo(
+    () => boxInView(camera, size, coveredTop + HALF_A_PIN, coveredBottom + HALF_A_PIN),
+    [camera, size, coveredTop, coveredBottom],
+  );
   return { camera, size, box, moveTo };
 }

@@ -40,7 +40,7 @@ export const WORLD_MAX_ZOOM = 10;
 const PARIS_MIN_ZOOM = 8;
 
 // With no `glyphs` address in the style, maplibre draws text with the device's own fonts.
-const FONTS = ["system-ui", "sans-serif"];
+const FONTS = ["Segoe UI", "Roboto", "Helvetica", "Arial", "sans-serif"];
 
 type LayerBase = Omit<SymbolLayerSpecification, "type" | "layout" | "paint">;
 

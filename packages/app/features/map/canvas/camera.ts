@@ -36,16 +36,16 @@ export function isSameCamera(one: Camera, other: Camera): boolean {
   return apart < 2 && Math.abs(one.zoom - other.zoom) < 0.01;
 }
 
-/** What a map of this size shows, less the points that controls cover at its top. */
-export function boxInView(camera: Camera, size: Size, coveredTop = 0): Box {
+/** What a map of this size shows, less a margin of some points at its top and bottom. */
+export function boxInView(camera: Camera, size: Size, top: number, bottom: number): Box {
   const world = worldWidth(camera.zoom);
   const { x, y } = project(camera);
   const corner = (right: number, down: number) => {
     const { lat, lng } = unproject({ x: x + right / world, y: y + down / world });
     return [Number(lat.toFixed(6)), Number(lng.toFixed(6))] as const;
   };
-  const [north, west] = corner(-size.width / 2, Math.min(0, coveredTop - size.height / 2));
-  const [south, east] = corner(size.width / 2, size.height / 2);
+  const [north, west] = corner(-size.width / 2, Math.min(0, top - size.height / 2));
+  const [south, east] = corner(size.width / 2, Math.max(0, size.height / 2 - bottom));
   return clampBox({ west, south, east, north });
 }
 
