@@ -15,7 +15,18 @@ import { View } from "react-native";
 import { match } from "ts-pattern";
 import { useAccount } from "../../provider/session/hooks";
 import { DishPhoto } from "../dish/dish-photo";
+import { useFriendLink } from "../friends/use-friend-link";
 import { dishAtPlaceWords } from "./words";
+
+function FriendLinkButton() {
+  const { t } = useLingui();
+  const { copy, isBusy } = useFriendLink();
+  return (
+    <Button variant="link" size="sm" icon={UserPlus} loading={isBusy} onPress={copy}>
+      {t`Got on well? Copy your friend link`}
+    </Button>
+  );
+}
 
 function FollowUp({ meet }: { meet: Meet }) {
   const { t } = useLingui();
@@ -23,11 +34,7 @@ function FollowUp({ meet }: { meet: Meet }) {
   const others = meet.members.filter(({ id }) => id !== null && id !== account.id);
   if (others.length === 0) return null;
   return match(meetTypeRules[meet.type].followUp)
-    .with("friend_link", () => (
-      <Button variant="link" size="sm" icon={UserPlus} onPress={() => router.push("/friends")}>
-        {t`Got on well? Share your friend link`}
-      </Button>
-    ))
+    .with("friend_link", () => <FriendLinkButton />)
     .with("host_again", () => (
       <Button
         variant="link"

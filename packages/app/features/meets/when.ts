@@ -24,7 +24,7 @@ function weekdayOf({ startsAt, timeZone }: Timing): string {
   return formatInstant(startsAt, { weekday: "short", timeZone });
 }
 
-function datedWords(timing: Timing): string {
+export function datedWords(timing: Timing): string {
   const date = formatDate(timing.startsAt, timing.timeZone);
   return `${weekdayOf(timing)} ${date}, ${hoursWords(timing)}`;
 }

@@ -1,0 +1,1 @@
+export { EditMeetScreen as default } from "@dish/app/features/host-meet/edit-screen";

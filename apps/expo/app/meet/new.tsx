@@ -1,0 +1,1 @@
+export { HostMeetScreen as default } from "@dish/app/features/host-meet/screen";

@@ -1,0 +1,45 @@
+import { editMeet } from "@dish/domain/meets/endpoints";
+import type { MeetDetail } from "@dish/domain/meets/meet";
+import { toast } from "@dish/ui/src/elements/toast";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { goBack } from "../../components/back-button";
+import { Page } from "../../components/page";
+import { QueryView } from "../../components/query-view";
+import { useApiForm } from "../../utils/forms/use-api-form";
+import { useMeetOfRoute } from "../meet/queries";
+import { meetFormSchema, valuesOfMeet } from "./form";
+import { limitsOf } from "./limits";
+import { MeetSteps } from "./steps";
+
+function EditForm({ meet, title }: { meet: MeetDetail; title: string }) {
+  const { t } = useLingui();
+  const limits = limitsOf(meet);
+  const editing = useApiForm({
+    endpoint: editMeet,
+    schema: meetFormSchema(meet.startsAt),
+    defaultValues: valuesOfMeet(meet),
+    // A draft from before the first guest may hold changes that can no longer be made or undone.
+    draftKey: `meet/${meet.id}/${limits.isLocked}`,
+    toInput: (body) => ({ params: { id: meet.id }, body }),
+    onSuccess: () => {
+      toast.success(t`Your changes are saved`);
+      goBack(`/meet/${meet.id}`);
+    },
+  });
+  return <MeetSteps {...editing} title={title} submitLabel={t`Save changes`} limits={limits} />;
+}
+
+export function EditMeetScreen(): ReactNode {
+  const { t } = useLingui();
+  const query = useMeetOfRoute();
+  const title = t`Edit the meet`;
+  if (query.data) {
+    return <EditForm key={String(limitsOf(query.data).isLocked)} meet={query.data} title={title} />;
+  }
+  return (
+    <Page title={title} backTo="/meets">
+      <QueryView query={query}>{() => null}</QueryView>
+    </Page>
+  );
+}

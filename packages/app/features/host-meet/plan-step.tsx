@@ -1,0 +1,103 @@
+import { MIN_NOTICE_MS } from "@dish/domain/meets/schedule";
+import { addMs } from "@dish/domain/time/durations";
+import { Banner } from "@dish/ui/src/elements/banner";
+import { DateTimeField } from "@dish/ui/src/elements/date-field";
+import { PickerField } from "@dish/ui/src/elements/picker-field";
+import { ChevronDown } from "@dish/ui/src/icons/chevron-down";
+import { Lock } from "@dish/ui/src/icons/lock";
+import { Utensils } from "@dish/ui/src/icons/utensils";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useEffect, useState } from "react";
+import { useController } from "react-hook-form";
+import { problemWords } from "../../utils/api/problem-words";
+import { joinFacts } from "../dish/words";
+import { zoneWords } from "../meets/when";
+import { AudienceFields } from "./audience-fields";
+import { DishPicker } from "./dish-picker";
+import { type MeetForm, tomorrowEvening } from "./form";
+import type { FormLimits } from "./limits";
+import { useChosenDish } from "./queries";
+
+function StartField({ form, timeZone }: { form: MeetForm; timeZone: string }) {
+  const { t } = useLingui();
+  const { field, fieldState } = useController({ control: form.control, name: "startsAt" });
+  const zone = zoneWords(timeZone);
+
+  useEffect(() => {
+    if (!field.value)
+      form.setValue("startsAt", tomorrowEvening(timeZone, new Date()).toISOString());
+  }, [form, field.value, timeZone]);
+
+  if (!field.value) return null;
+  return (
+    <DateTimeField
+      label={t`Date and time`}
+      hint={t`${zone}, at least an hour from now.`}
+      error={fieldState.error?.message}
+      timeZone={timeZone}
+      min={addMs(new Date(), MIN_NOTICE_MS)}
+      value={new Date(field.value)}
+      onChange={(instant) => {
+        field.onChange(instant.toISOString());
+        field.onBlur();
+      }}
+    />
+  );
+}
+
+function DishAndTime({ form }: { form: MeetForm }) {
+  const { t } = useLingui();
+  const [isPicking, setPicking] = useState(false);
+  const { field, fieldState } = useController({ control: form.control, name: "dishId" });
+  const { data: dish, error, isLoading } = useChosenDish(form);
+  const isGone = fieldState.error?.type === "server" || error?.code === "not_found";
+  const failure = fieldState.error?.message ?? (error ? problemWords(error) : undefined);
+  return (
+    <>
+      <PickerField
+        label={t`Dish`}
+        icon={Utensils}
+        value={dish && joinFacts(dish.name, dish.placeName)}
+        placeholder={isLoading ? t`Loading` : t`Pick a dish`}
+        error={isGone ? t`This dish is no longer listed. Pick another.` : failure}
+        trailing={<ChevronDown size={18} className="text-muted-foreground" />}
+        onPress={() => setPicking(true)}
+      />
+      {isPicking && (
+        <DishPicker
+          onClose={() => setPicking(false)}
+          onPick={(id) => {
+            field.onChange(id);
+            field.onBlur();
+          }}
+        />
+      )}
+      {dish && <StartField form={form} timeZone={dish.timeZone} />}
+    </>
+  );
+}
+
+export function PlanStep({ form, limits }: { form: MeetForm; limits: FormLimits }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      {limits.isLocked ? (
+        <Banner
+          icon={Lock}
+          message={t`A guest has joined, so the dish, time and type are settled.`}
+        />
+      ) : (
+        <DishAndTime form={form} />
+      )}
+      {limits.isForTwo ? (
+        <Banner
+          tone="teal"
+          icon={Lock}
+          message={t`Only the two of you will see this meet. The invitation is free.`}
+        />
+      ) : (
+        <AudienceFields form={form} limits={limits} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { Button } from "@dish/ui/src/elements/button";
+import { Text } from "@dish/ui/src/elements/text";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { DishPhoto } from "../dish/dish-photo";
+import { joinFacts } from "../dish/words";
+import { fullWhenWords } from "../meets/when";
+import type { MeetForm } from "./form";
+import { useChosenDish } from "./queries";
+
+export function PlanSummary({
+  form,
+  onChange,
+}: {
+  form: MeetForm;
+  onChange: () => void;
+}): ReactNode {
+  const { t } = useLingui();
+  const { data: dish } = useChosenDish(form);
+  const startsAt = useWatch({ control: form.control, name: "startsAt" });
+  if (!dish) return null;
+  return (
+    <View className="flex-row items-center gap-3">
+      <DishPhoto of={dish} className="h-14 w-14" />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {dish.name}
+        </Text>
+        <Text variant="muted">
+          {joinFacts(dish.placeName, fullWhenWords({ startsAt, timeZone: dish.timeZone }))}
+        </Text>
+      </View>
+      <Button variant="link" size="sm" className="-mr-3" onPress={onChange}>
+        {t({ message: "Change", context: "verb" })}
+      </Button>
+    </View>
+  );
+}

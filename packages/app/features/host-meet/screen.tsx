@@ -1,0 +1,43 @@
+import { hostMeet } from "@dish/domain/meets/endpoints";
+import { getProfile } from "@dish/domain/people/endpoints";
+import { useLingui } from "@lingui/react/macro";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useApiQuery } from "../../utils/api/use-api-query";
+import { useApiForm } from "../../utils/forms/use-api-form";
+import { haptics } from "../../utils/haptics";
+import { meetFormSchema, newMeetValues } from "./form";
+import { limitsOf } from "./limits";
+import { MeetSteps } from "./steps";
+
+const schema = meetFormSchema();
+
+export function HostMeetScreen(): ReactNode {
+  const { t } = useLingui();
+  const { dishId, withUserId } = useLocalSearchParams<{ dishId?: string; withUserId?: string }>();
+  const name = useApiQuery(
+    getProfile,
+    { params: { id: withUserId ?? "" } },
+    { enabled: Boolean(withUserId) },
+  ).data?.displayName;
+  const hosting = useApiForm({
+    endpoint: hostMeet,
+    schema,
+    defaultValues: newMeetValues({ dishId, withUserId }),
+    draftKey: `meet/new/${dishId ?? ""}/${withUserId ?? ""}`,
+    toInput: (body) => ({ body }),
+    onSuccess: ({ id }) => {
+      haptics.success();
+      router.replace(`/meet/${id}?hosted=1`);
+    },
+  });
+  const planTitle = name ? t`Plan a meet with ${name}` : t`Plan a meet`;
+  return (
+    <MeetSteps
+      {...hosting}
+      title={withUserId ? planTitle : t`Host a meet`}
+      submitLabel={withUserId ? t`Send the invitation` : t`Host this meet`}
+      limits={limitsOf(undefined, withUserId)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { Hosting } from "@dish/domain/meets/hosting";
+import { meetTypeRules } from "@dish/domain/meets/types";
+import { Button } from "@dish/ui/src/elements/button";
+import { Text } from "@dish/ui/src/elements/text";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useState } from "react";
+import { Page } from "../../components/page";
+import type { ApiForm } from "../../utils/forms/use-api-form";
+import { SafetySheet } from "../meets/safety-sheet";
+import { DetailsStep } from "./details-step";
+import type { MeetValues } from "./form";
+import type { FormLimits } from "./limits";
+import { PlanStep } from "./plan-step";
+import { PlanSummary } from "./plan-summary";
+import { TypeStep } from "./type-step";
+import { useBackKey } from "./use-back-key";
+import { useSteps } from "./use-steps";
+
+interface MeetStepsProps extends ApiForm<MeetValues, Hosting> {
+  title: string;
+  submitLabel: string;
+  limits: FormLimits;
+}
+
+export function MeetSteps(props: MeetStepsProps): ReactNode {
+  const { form, submit, isSending, needsRetry, title, submitLabel, limits } = props;
+  const { t } = useLingui();
+  const { step, isLast, goTo, check } = useSteps(form);
+  const [showsSafety, setShowsSafety] = useState(false);
+  useBackKey(step, goTo);
+
+  async function goOn() {
+    if (!(await check())) return;
+    const type = form.getValues("type");
+    if (!isLast) goTo(step + 1);
+    else if (meetTypeRules[type].optIn && type !== limits.meet?.type) setShowsSafety(true);
+    else submit();
+  }
+
+  const lastLabel = needsRetry ? t`Retry` : submitLabel;
+  const footer = (
+    <>
+      <Button loading={isSending} onPress={goOn}>
+        {isLast ? lastLabel : t`Continue`}
+      </Button>
+      <Text variant="muted" className="text-center">{t`The app does not book the table`}</Text>
+    </>
+  );
+  return (
+    <Page
+      key={step}
+      title={title}
+      backTo="/meets"
+      onBack={step > 0 ? () => goTo(step - 1) : undefined}
+      footer={footer}
+    >
+      {step > 0 && <PlanSummary form={form} onChange={() => goTo(0)} />}
+      {step === 0 && <PlanStep form={form} limits={limits} />}
+      {step === 1 && <TypeStep form={form} limits={limits} />}
+      {isLast && <DetailsStep form={form} />}
+      <SafetySheet
+        open={showsSafety}
+        onClose={() => setShowsSafety(false)}
+        confirmLabel={t`Understood, host it`}
+        onConfirm={submit}
+      />
+    </Page>
+  );
+}

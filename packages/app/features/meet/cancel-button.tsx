@@ -1,0 +1,30 @@
+import { cancelMeet } from "@dish/domain/meets/endpoints";
+import { Button } from "@dish/ui/src/elements/button";
+import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useState } from "react";
+import { useApiMutation } from "../../utils/api/use-api-mutation";
+
+export function CancelButton({ meetId }: { meetId: string }): ReactNode {
+  const { t } = useLingui();
+  const [isAsking, setAsking] = useState(false);
+  const cancel = useApiMutation(cancelMeet, { onSuccess: () => setAsking(false) });
+  return (
+    <>
+      <Button variant="outline" className="grow" onPress={() => setAsking(true)}>
+        {t`Cancel meet`}
+      </Button>
+      <ConfirmDialog
+        destructive
+        open={isAsking}
+        onClose={() => setAsking(false)}
+        title={t`Cancel this meet?`}
+        description={t`Your guests are told and get their join back. Paid invitations are refunded.`}
+        confirmLabel={t`Yes, cancel it`}
+        cancelLabel={t`Keep the meet`}
+        loading={cancel.isPending}
+        onConfirm={() => cancel.mutate({ params: { id: meetId } })}
+      />
+    </>
+  );
+}

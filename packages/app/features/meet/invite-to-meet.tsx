@@ -1,0 +1,45 @@
+import { Button } from "@dish/ui/src/elements/button";
+import { ListItem } from "@dish/ui/src/elements/list-item";
+import { Send } from "@dish/ui/src/icons/send";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useState } from "react";
+import { DishPhoto } from "../dish/dish-photo";
+import { useComingMeets } from "../meets/queries";
+import { shortWhenWords } from "../meets/when";
+import { InviteButton, type InviteButtonProps } from "./invite-button";
+import { InviteDialog } from "./invite-dialog";
+import { standingIn } from "./standing";
+
+/** For a profile. It draws nothing unless the viewer has a table with a seat to offer. */
+export function InviteToMeet({ person }: Pick<InviteButtonProps, "person">): ReactNode {
+  const { t } = useLingui();
+  const [isOpen, setOpen] = useState(false);
+  const name = person.displayName;
+  const meets = useComingMeets().items.filter(
+    (meet) => standingIn(meet).canInvite && !meet.members.some(({ id }) => id === person.id),
+  );
+  const close = () => setOpen(false);
+  if (meets.length === 0) return null;
+  return (
+    <>
+      <Button variant="outline" icon={Send} onPress={() => setOpen(true)}>
+        {t`Invite to a meet`}
+      </Button>
+      {isOpen && (
+        <InviteDialog title={t`Invite ${name}`} onClose={close}>
+          {meets.map((meet) => (
+            <ListItem
+              key={meet.id}
+              leading={<DishPhoto of={meet.dish} className="h-12 w-12" />}
+              title={meet.dish.name}
+              subtitle={shortWhenWords(meet)}
+              trailing={
+                <InviteButton meetId={meet.id} person={person} onClose={close} onSent={close} />
+              }
+            />
+          ))}
+        </InviteDialog>
+      )}
+    </>
+  );
+}

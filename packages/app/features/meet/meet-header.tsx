@@ -1,0 +1,26 @@
+import type { MeetDetail } from "@dish/domain/meets/meet";
+import { Heading, Text } from "@dish/ui/src/elements/text";
+import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { DishPhoto } from "../dish/dish-photo";
+import { TypeLine } from "../meets/type-line";
+
+export function MeetHeader({ meet }: { meet: MeetDetail }): ReactNode {
+  return (
+    <Pressable
+      role="link"
+      onPress={() => router.push(`/dish/${meet.dishId}`)}
+      className="flex-row items-center gap-3 rounded-xl active:opacity-70"
+    >
+      <DishPhoto of={meet.dish} className="h-28 w-28 rounded-xl" />
+      <View className="flex-1 gap-1">
+        <TypeLine meet={meet} />
+        <Heading className="font-bold text-xl">{meet.dish.name}</Heading>
+        <Text variant="muted">{meet.place.name}</Text>
+      </View>
+      <ChevronRight size={18} className="text-muted-foreground" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,52 @@
+import type { MeetDetail } from "@dish/domain/meets/meet";
+import { meetTypeRules } from "@dish/domain/meets/types";
+import { useLingui } from "@lingui/react/macro";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { Page } from "../../components/page";
+import { QueryView } from "../../components/query-view";
+import { CloserLine } from "../achievements/closer-line";
+import { AfterwardsCard } from "../meets/afterwards-card";
+import { Facts } from "./facts";
+import { hasFooter, MeetFooter } from "./footer";
+import { HeaderActions } from "./header-actions";
+import { MeetHeader } from "./meet-header";
+import { Notices } from "./notices";
+import { useMeetOfRoute } from "./queries";
+import { standingIn } from "./standing";
+import { Table } from "./table";
+import { TurningUp } from "./turning-up";
+import { WhatToExpect } from "./what-to-expect";
+
+function MeetBody({ meet }: { meet: MeetDetail }) {
+  const { hosted } = useLocalSearchParams<{ hosted?: string }>();
+  const bringsRewardCloser = hosted && standingIn(meet).isOn && meetTypeRules[meet.type].counts;
+  return (
+    <>
+      <MeetHeader meet={meet} />
+      <Notices meet={meet} />
+      {bringsRewardCloser ? <CloserLine counter="hosted" /> : null}
+      {meet.state === "done" && meet.myRole && <AfterwardsCard meet={meet} />}
+      <Facts meet={meet} />
+      <WhatToExpect meet={meet} />
+      <Table meet={meet} />
+      <TurningUp meet={meet} />
+    </>
+  );
+}
+
+export function MeetScreen(): ReactNode {
+  const { t } = useLingui();
+  const query = useMeetOfRoute();
+  const meet = query.data;
+  return (
+    <Page
+      title={t({ message: "Meet", context: "noun" })}
+      backTo="/meets"
+      actions={meet && <HeaderActions meet={meet} />}
+      footer={meet && hasFooter(meet) && <MeetFooter meet={meet} />}
+    >
+      <QueryView query={query}>{(data) => <MeetBody meet={data} />}</QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Meet } from "@dish/domain/meets/meet";
+import { hasStarted } from "../meets/when";
+
+export interface Standing {
+  /** Open or full: people may be on their way. */
+  isOn: boolean;
+  canJoin: boolean;
+  canInvite: boolean;
+  canLeave: boolean;
+  /** Edit, cancel and remove a guest. */
+  canManage: boolean;
+}
+
+/** What the screen offers this viewer. The server decides again. */
+export function standingIn(meet: Meet): Standing {
+  const { state, myRole, audience } = meet;
+  const isOn = state === "open" || state === "full";
+  const isAhead = !hasStarted(meet);
+  return {
+    isOn,
+    canJoin: isOn && isAhead && !myRole,
+    canInvite: state === "open" && isAhead && myRole !== null && audience !== "unlisted",
+    canLeave: (isOn || state === "draft") && myRole !== null && myRole !== "host",
+    canManage: (isOn || state === "draft") && isAhead && myRole === "host",
+  };
+}

@@ -1,0 +1,67 @@
+import type { MeetDetail } from "@dish/domain/meets/meet";
+import { Badge } from "@dish/ui/src/elements/badge";
+import { Card } from "@dish/ui/src/elements/card";
+import { ListItem } from "@dish/ui/src/elements/list-item";
+import { Section } from "@dish/ui/src/elements/section";
+import { Text } from "@dish/ui/src/elements/text";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { joinFacts } from "../dish/words";
+import { AvatarStack } from "../meets/avatar-stack";
+import { seatsWords } from "../meets/words";
+import { MemberRow } from "./member-row";
+import { standingIn } from "./standing";
+
+function HostNotes({ meet }: { meet: MeetDetail }) {
+  const { t } = useLingui();
+  if (!meet.invitationCounts || !standingIn(meet).isOn) return null;
+  const { sent, accepted, declined } = meet.invitationCounts;
+  const name = meet.askedCoHost?.displayName;
+  const counts = joinFacts(
+    plural(sent, { one: "# invitation sent", other: "# invitations sent" }),
+    accepted > 0 && plural(accepted, { one: "# accepted", other: "# accepted" }),
+    declined > 0 && plural(declined, { one: "# declined", other: "# declined" }),
+  );
+  return (
+    <View>
+      <Text variant="muted">{sent > 0 ? counts : t`Nobody has been invited yet.`}</Text>
+      {name ? <Text variant="muted">{t`Waiting for ${name} to accept co-hosting.`}</Text> : null}
+    </View>
+  );
+}
+
+export function Table({ meet }: { meet: MeetDetail }): ReactNode {
+  const { t } = useLingui();
+  const unnamed = meet.myRole ? [] : meet.members.filter(({ role }) => role === "guest");
+  const named = meet.members
+    .filter((member) => !unnamed.includes(member))
+    .map((member, place) => ({ member, key: member.id ?? place }));
+  const audienceWords = { open: null, private: t`Friends only`, unlisted: t`Just the two of you` };
+  const seats = (
+    <View>
+      <Badge
+        tone={meet.state === "open" ? "teal" : "neutral"}
+        label={joinFacts(seatsWords(meet), audienceWords[meet.audience])}
+      />
+    </View>
+  );
+  return (
+    <Section title={t`At the table`} aside={seats} className="gap-2">
+      <Card className="gap-0 py-1">
+        {named.map(({ member, key }) => (
+          <MemberRow key={key} meet={meet} member={member} />
+        ))}
+        {unnamed.length > 0 && (
+          <ListItem
+            leading={<AvatarStack members={unnamed} size={unnamed.length > 3 ? 24 : 38} />}
+            title={plural(unnamed.length, { one: "# guest", other: "# guests" })}
+            subtitle={t`Names show once you have a seat`}
+          />
+        )}
+      </Card>
+      <HostNotes meet={meet} />
+    </Section>
+  );
+}
