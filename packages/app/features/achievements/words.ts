@@ -7,6 +7,7 @@ import {
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { i18n, type MessageDescriptor } from "@lingui/core";
 import { msg, plural, t } from "@lingui/core/macro";
+import { coinsInWords } from "../shop/words";
 
 const titles: Record<AchievementCode, MessageDescriptor> = {
   "reviews-1": msg`First review`,
@@ -42,7 +43,7 @@ export function countingRule(code: AchievementCode): string {
 }
 
 export function rewardWords({ coins, premiumDays }: Reward): string {
-  if (coins) return plural(coins, { one: "# coin", other: "# coins" });
+  if (coins) return coinsInWords(coins);
   if (premiumDays) return plural(premiumDays, { one: "# Premium day", other: "# Premium days" });
   return t`Badge`;
 }

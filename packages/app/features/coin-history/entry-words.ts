@@ -1,8 +1,10 @@
 import { achievementCodeSchema, achievementRules } from "@dish/domain/achievements/catalogue";
 import type { CoinTransaction } from "@dish/domain/coins/ledger";
+import { premiumPeriods } from "@dish/domain/coins/prices";
 import { t } from "@lingui/core/macro";
-import { match } from "ts-pattern";
+import { match, P } from "ts-pattern";
 import { achievementTitle, rewardWords } from "../achievements/words";
+import { premiumInWords } from "../shop/words";
 
 function rewardEntryWords({ refId, delta }: CoinTransaction): string {
   const { data: code } = achievementCodeSchema.safeParse(refId);
@@ -29,9 +31,10 @@ export function entryWords(entry: CoinTransaction): string {
     .with({ kind: "refund" }, () =>
       subject ? t`Refund for inviting ${subject}` : t`Refund for an invitation`,
     )
-    .with({ kind: "premium", refId: "week" }, () => t`A week of Premium`)
-    .with({ kind: "premium", refId: "month" }, () => t`A month of Premium`)
-    .with({ kind: "premium" }, () => t`A year of Premium`)
+    .with({ kind: "premium", refId: P.union(...premiumPeriods) }, ({ refId }) =>
+      premiumInWords(refId),
+    )
+    .with({ kind: "premium" }, () => t`Premium`)
     .with({ kind: "forfeit" }, () => t`Given up on closing the account`)
     .exhaustive();
 }

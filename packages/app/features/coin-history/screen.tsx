@@ -3,7 +3,6 @@ import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Text } from "@dish/ui/src/elements/text";
 import { Coins } from "@dish/ui/src/icons/coins";
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -13,6 +12,7 @@ import { PagedList } from "../../components/paged-list";
 import { useAccount } from "../../provider/session/hooks";
 import { usePagedQuery } from "../../utils/api/use-paged-query";
 import { Medal } from "../achievements/medal";
+import { coinsInWords } from "../shop/words";
 import { EntryRow } from "./entry-row";
 
 function Balance() {
@@ -23,9 +23,7 @@ function Balance() {
       <Medal icon={Coins} size={48} />
       <View className="flex-1">
         <Text variant="muted">{t`Your balance`}</Text>
-        <Text className="font-bold text-xl">
-          {plural(coins, { one: "# coin", other: "# coins" })}
-        </Text>
+        <Text className="font-bold text-xl">{coinsInWords(coins)}</Text>
       </View>
       <Button size="sm" onPress={() => router.push("/shop")}>{t`Shop`}</Button>
     </View>

@@ -1,5 +1,5 @@
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
-import { metresBetween } from "@dish/domain/geo/position";
+import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { fieldRules } from "@dish/domain/http/field-rules";
 import type { DishChoice, NewPlace } from "@dish/domain/reviews/submission";
 import { nameKey } from "@dish/domain/text/name-key";
@@ -22,6 +22,7 @@ export interface ReviewSubject {
   dishName: string;
   nameKey: string;
   cuisine: Cuisine;
+  position: Position;
 }
 
 /** Several dishes of one dinner each bring the same new place, which must be made once. */
@@ -38,14 +39,15 @@ async function proposePlace({ db, viewer }: ViewerContext, place: NewPlace): Pro
   return onlyRow(await db.insert(places).values(proposal).returning({ id: places.id })).id;
 }
 
-async function requireRateable({ db, viewer }: ViewerContext, placeId: string): Promise<void> {
+async function requireRateable({ db, viewer }: ViewerContext, placeId: string): Promise<Position> {
   const [place] = await db
-    .select({ ownerId: places.ownerId })
+    .select({ ownerId: places.ownerId, lat: places.lat, lng: places.lng })
     .from(places)
     .where(and(eq(places.id, placeId), placeVisibleTo(viewer.id)));
   if (!place) throw fieldProblem("placeId", "No such place.", "not_found");
   if (place.ownerId === viewer.id)
     throw new Problem("own_place", "Owners cannot rate their own place.");
+  return place;
 }
 
 async function listedDish(context: ViewerContext, dishId: string): Promise<ReviewSubject> {
@@ -60,8 +62,7 @@ async function listedDish(context: ViewerContext, dishId: string): Promise<Revie
     .from(dishes)
     .where(eq(dishes.id, currentDishId(dishId)));
   if (!dish) throw fieldProblem("dishId", "No such dish.", "not_found");
-  await requireRateable(context, dish.placeId);
-  return dish;
+  return { ...dish, position: await requireRateable(context, dish.placeId) };
 }
 
 export async function resolveSubject(
@@ -77,6 +78,6 @@ export async function resolveSubject(
   const key = nameKey(dishName);
   const listed = await findDishByName(context, placeId, key);
   if (listed) return listedDish(context, listed.id);
-  await requireRateable(context, placeId);
-  return { dishId: null, placeId, dishName, nameKey: key, cuisine };
+  const position = await requireRateable(context, placeId);
+  return { dishId: null, placeId, dishName, nameKey: key, cuisine, position };
 }

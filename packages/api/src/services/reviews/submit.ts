@@ -1,6 +1,6 @@
 import type { Review } from "@dish/domain/reviews/review";
 import type { DishChoice, ReviewEdit, ReviewSubmission } from "@dish/domain/reviews/submission";
-import { latestDayOnEarth, utcDay } from "@dish/domain/time/days";
+import { latestDayOnEarth } from "@dish/domain/time/days";
 import { and, eq, not, or } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
 import { reviews } from "../../db/schema/reviews";
@@ -9,6 +9,7 @@ import { lockUser } from "../coins/ledger";
 import type { ViewerContext } from "../context";
 import { attachMedia } from "../media/attach";
 import { enqueue } from "../moderation/enqueue";
+import { dayAt } from "../places/local-day";
 import { reviewIsApproved } from "../visibility";
 import { readReview } from "./read";
 import { ownReview, type ReviewRecord, tidyUpAfter } from "./remove";
@@ -24,7 +25,7 @@ async function saveVersion(
   if (eatenOn && eatenOn > latestDayOnEarth(now)) {
     throw fieldProblem("eatenOn", "The day of the meal cannot be in the future.");
   }
-  const subject = await resolveSubject(context, choice);
+  const { position, ...subject } = await resolveSubject(context, choice);
   const sameDish = and(eq(reviews.placeId, subject.placeId), eq(reviews.nameKey, subject.nameKey));
   const replaced = await db
     .delete(reviews)
@@ -49,7 +50,7 @@ async function saveVersion(
         mediaId,
         rating,
         text: text || null,
-        eatenOn: eatenOn ?? utcDay(now),
+        eatenOn: eatenOn ?? dayAt(position, now),
         status: "pending",
         createdAt: now,
       })
