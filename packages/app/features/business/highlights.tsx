@@ -1,0 +1,71 @@
+import { listBusinessDishes, type OwnedPlace, putHighlight } from "@dish/domain/business/endpoints";
+import { allowances } from "@dish/domain/business/plans";
+import { Text } from "@dish/ui/src/elements/text";
+import { Switch } from "@dish/ui/src/elements/toggles";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { PagedList } from "../../components/paged-list";
+import { useApiMutation } from "../../utils/api/use-api-mutation";
+import { usePagedQuery } from "../../utils/api/use-paged-query";
+import { formatRating } from "../../utils/format";
+import { DishPhoto } from "../dish/dish-photo";
+import { joinFacts, reviewCountWords } from "../dish/words";
+import { NothingReviewed } from "./nothing-reviewed";
+import { OfferHint } from "./offer-hint";
+
+interface HighlightsProps {
+  place: OwnedPlace;
+  limit: number;
+  /** Left out for a subscriber. */
+  onSeeOffers?: () => void;
+}
+
+export function Highlights({ place, limit, onSeeOffers }: HighlightsProps): ReactNode {
+  const { t } = useLingui();
+  const dishes = usePagedQuery(listBusinessDishes, { params: { id: place.id } });
+  const highlight = useApiMutation(putHighlight);
+  const used = place.highlightCount;
+  const most = allowances.subscribed.highlights;
+
+  const header = (
+    <View className="gap-2 pb-4">
+      <View>
+        <Text variant="strong">{t`${used} of ${limit} highlights in use`}</Text>
+        <Text variant="muted">{t`A highlighted dish gets a badge. Its rating and its rank stay the same.`}</Text>
+      </View>
+      {onSeeOffers && used >= limit && (
+        <OfferHint message={t`Subscribers highlight ${most} dishes.`} onPress={onSeeOffers} />
+      )}
+    </View>
+  );
+  return (
+    <PagedList
+      query={dishes}
+      empty={<NothingReviewed />}
+      ListHeaderComponent={header}
+      renderItem={(dish) => (
+        <View className="flex-row items-center gap-3">
+          <DishPhoto of={dish} className="h-14 w-14" />
+          <View className="flex-1">
+            <Switch
+              label={dish.name}
+              hint={
+                dish.retired
+                  ? t`No longer served`
+                  : joinFacts(
+                      dish.reviewCount > 0 && `★ ${formatRating(dish.avgRating)}`,
+                      reviewCountWords(dish.reviewCount),
+                    )
+              }
+              checked={dish.highlighted}
+              onCheckedChange={(highlighted) =>
+                highlight.mutate({ params: { id: dish.id }, body: { highlighted } })
+              }
+            />
+          </View>
+        </View>
+      )}
+    />
+  );
+}
