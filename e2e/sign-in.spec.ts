@@ -1,0 +1,65 @@
+import { DAY_MS } from "@dish/domain/time/durations";
+import { count, eq } from "drizzle-orm";
+import { sessions } from "../packages/api/src/db/schema/sessions";
+import { users } from "../packages/api/src/db/schema/users";
+import { signInAs, signUp } from "./support/steps";
+import { expect, expectAccessible, test } from "./support/test";
+
+test("acceptance 1: a 17-year-old is refused, and no account is made", async ({ server, open }) => {
+  const accounts = () => server.db.select({ count: count() }).from(users);
+  const before = await accounts();
+  const page = await open(null, "/app/");
+  await expect(page.getByRole("link", { name: "terms of use" })).toHaveAttribute(
+    "href",
+    /\/terms$/,
+  );
+  await expectAccessible(page);
+
+  await signInAs(page, "teenager");
+  await expect(page.getByRole("switch", { name: "Share usage statistics" })).not.toBeChecked();
+  await expectAccessible(page);
+  const seventeenAndAHalf = new Date(Date.now() - 17.5 * 365 * DAY_MS).toISOString().slice(0, 10);
+  await signUp(page, "Alex", seventeenAndAHalf);
+
+  await expect(page.getByRole("heading", { name: "You must be 18 or older" })).toBeVisible();
+  await expectAccessible(page);
+  expect(await accounts()).toEqual(before);
+});
+
+test("a link survives an unreachable server and signing up", async ({ server, open }) => {
+  const { dishId } = await server.publishReview(await server.person("Ana"), {
+    dishName: "Cassoulet",
+  });
+  const page = await open(null, "/app/");
+  await page.route("**/server-info", (route) => route.abort());
+  await page.goto(`/app/dish/${dishId}`);
+  await expect(page.getByText("The server cannot be reached")).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole("button", { name: "Retry" }).click();
+
+  await signInAs(page, "newcomer");
+  await signUp(page, "call 06 12 34 56 78");
+  await expect(page.getByText("A name cannot hold a link")).toBeVisible();
+  await signUp(page, "Noor");
+  await expect(page.getByRole("heading", { name: "Cassoulet" })).toBeVisible();
+});
+
+test("an ended session signs out, and one tap signs a made-up person in", async ({
+  server,
+  open,
+}) => {
+  const camille = await server.person("Camille", { subject: "camille" });
+  await server.db
+    .update(users)
+    .set({ suspensionReason: "Reviews of meals never eaten", suspendedAt: server.now() })
+    .where(eq(users.id, camille.id));
+  const page = await open(camille, "/app/");
+  await expect(page.getByText("Reviews of meals never eaten")).toBeVisible();
+  await expectAccessible(page);
+
+  await server.db.delete(sessions).where(eq(sessions.userId, camille.id));
+  await page.reload();
+  await page.getByRole("button", { name: /^Camille/ }).click();
+  await page.getByRole("button", { name: "Settings" }).click();
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
+});
