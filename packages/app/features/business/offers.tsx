@@ -49,7 +49,7 @@ export function Offers({ subscription }: Pick<Plan, "subscription">): ReactNode 
       >
         {(all) => (
           <>
-            {isDemo && <Banner icon={Info} message={t`This is a demo: paying takes no money.`} />}
+            {isDemo && <Banner icon={Info} message={t`Demo: no money is taken.`} />}
             {notHeld.map((id) => {
               const product = all.find((each) => each.id === id);
               return (
