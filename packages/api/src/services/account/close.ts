@@ -1,6 +1,7 @@
 import { and, eq, not } from "drizzle-orm";
 import { reviews } from "../../db/schema/reviews";
 import { endSessions } from "../auth/sessions";
+import { releasePlaces } from "../business/release";
 import { lockUser, moveCoins } from "../coins/ledger";
 import type { Context, ViewerContext } from "../context";
 import { lockCatalogue } from "../dishes/totals";
@@ -30,6 +31,7 @@ export async function closeOwnAccount(
   await eraseAnswersNaming(context, id);
   await lockCatalogue(context);
   await keepForNextAccount(context, await lockOwnAccount(context));
+  await releasePlaces(context, id);
   await removeReviews(
     context,
     and(eq(reviews.authorId, id), deleteReviews ? undefined : not(reviewIsApproved)),

@@ -9,6 +9,7 @@ import { notifications } from "../../db/schema/notifications";
 import { blocks, interests, photoUnlocks } from "../../db/schema/people";
 import { users } from "../../db/schema/users";
 import { exportAchievements } from "../achievements/progress";
+import { exportBusiness } from "../business/export";
 import type { ViewerContext } from "../context";
 import { exportMeets } from "../meets/export";
 import { presentNotification } from "../notifications/notify";
@@ -76,6 +77,7 @@ export async function exportOwnData(
     reviews: await exportReviews(context),
     meets: await exportMeets(context, viewer.id),
     achievements: await exportAchievements(context, viewer.id),
+    business: await exportBusiness(context, viewer.id),
     ...(await exportTies(context)),
     ...(await exportActivity(context)),
   };
