@@ -2,7 +2,7 @@ import { defineConfig } from "tsdown";
 
 // File for file, `dist/api` is `packages/api`, so paths from `import.meta.url` hold in both.
 export default defineConfig({
-  entry: ["packages/api/src/cli/main.ts", "packages/api/src/**/*-worker.ts"],
+  entry: "packages/api/src/cli/main.ts",
   root: "packages",
   unbundle: true,
   fixedExtension: false,
