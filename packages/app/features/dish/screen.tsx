@@ -1,6 +1,5 @@
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Skeleton, SkeletonRows } from "@dish/ui/src/elements/skeleton";
-import { cn } from "@dish/ui/src/utils/class-names";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -42,7 +41,7 @@ export function DishScreen(): ReactNode {
 
   return (
     <View role="main" className="flex-1 bg-background">
-      <View className={cn(READABLE_COLUMN, "z-10")}>
+      <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
         <TopBar dish={dish.data} isSolid={isPastGallery} />
       </View>
       <ScrollView

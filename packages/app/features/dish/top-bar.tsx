@@ -1,16 +1,16 @@
 import type { DishDetail } from "@dish/domain/dishes/dish";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
+import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Text } from "@dish/ui/src/elements/text";
-import { toast } from "@dish/ui/src/elements/toast";
 import { Share2 } from "@dish/ui/src/icons/share-2";
 import { cn } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
-import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackButton } from "../../components/back-button";
 import { serverUrl } from "../../utils/api/server";
+import { copyText } from "../../utils/copy-text";
 import { SaveButton } from "./save-button";
 
 export const TOP_BAR_HEIGHT = 64;
@@ -23,13 +23,7 @@ interface TopBarProps {
 
 function ShareButton({ dish }: { dish: DishDetail }) {
   const { t } = useLingui();
-
-  async function copyLink() {
-    const link = `${serverUrl()}/dish/${dish.id}`;
-    if (await setStringAsync(link).catch(() => false)) toast.success(t`Link copied`);
-    else toast.error(t`The link could not be copied: ${link}`);
-  }
-
+  const copyLink = () => copyText(`${serverUrl()}/dish/${dish.id}`, t`Link copied`);
   return <IconButton variant="floating" icon={Share2} label={t`Share`} onPress={copyLink} />;
 }
 
@@ -39,7 +33,8 @@ export function TopBar({ dish, isSolid }: TopBarProps): ReactNode {
     <View
       pointerEvents="box-none"
       className={cn(
-        "absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 border-b px-3",
+        READABLE_COLUMN,
+        "flex-row items-center gap-2 border-b px-3",
         isSolid ? "border-border bg-background" : "border-transparent bg-transparent",
       )}
       style={{ paddingTop: top, height: top + TOP_BAR_HEIGHT }}

@@ -1,14 +1,26 @@
 import { cuisines } from "@dish/domain/dishes/cuisines";
-import { Chip, ChipRow } from "@dish/ui/src/elements/chip";
+import { Chip, ChipGroup, ChipRow } from "@dish/ui/src/elements/chip";
+import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
+import { ChevronDown } from "@dish/ui/src/icons/chevron-down";
+import { ChevronUp } from "@dish/ui/src/icons/chevron-up";
+import { cn } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useRef, useState } from "react";
+import { View } from "react-native";
 import { cuisineName } from "../cuisines/names";
 import type { FilterControls } from "./filters";
 
-export function CuisineChips({ controls }: { controls: FilterControls }): ReactNode {
+interface CuisineChipsProps {
+  controls: FilterControls;
+  /** Adds a button that spreads the chips over several lines: a mouse cannot swipe a row. */
+  canUnfold?: boolean;
+}
+
+export function CuisineChips({ controls, canUnfold }: CuisineChipsProps): ReactNode {
   const { t } = useLingui();
   const { cuisine: chosen, saved } = controls.filters;
+  const [isUnfolded, setUnfolded] = useState(false);
   const tapped = useRef<string>(undefined);
   // A cuisine that a link chose comes first, or its chip could be out of sight.
   const [linked, setLinked] = useState(chosen);
@@ -17,31 +29,42 @@ export function CuisineChips({ controls }: { controls: FilterControls }): ReactN
     if (chosen && chosen !== tapped.current) setLinked(chosen);
   }, [chosen]);
 
+  const Chips = isUnfolded ? ChipGroup : ChipRow;
   return (
-    <ChipRow label={t`Filters`}>
-      <Chip
-        label={t({ message: "All", context: "cuisines" })}
-        selected={!chosen}
-        onPress={() => controls.setCuisine(undefined)}
-      />
-      <Chip
-        multiple
-        icon={Bookmark}
-        label={t({ message: "Saved", context: "dishes" })}
-        selected={Boolean(saved)}
-        onPress={controls.toggleSaved}
-      />
-      {[...new Set([linked ?? cuisines[0], ...cuisines])].map((cuisine) => (
+    <View className="flex-row items-start">
+      <Chips label={t`Filters`} className={cn("flex-1", isUnfolded && "py-1 pl-4")}>
         <Chip
-          key={cuisine}
-          label={cuisineName(cuisine)}
-          selected={cuisine === chosen}
-          onPress={() => {
-            tapped.current = cuisine;
-            controls.setCuisine(cuisine === chosen ? undefined : cuisine);
-          }}
+          label={t({ message: "All", context: "cuisines" })}
+          selected={!chosen}
+          onPress={() => controls.setCuisine(undefined)}
         />
-      ))}
-    </ChipRow>
+        <Chip
+          multiple
+          icon={Bookmark}
+          label={t({ message: "Saved", context: "dishes" })}
+          selected={Boolean(saved)}
+          onPress={controls.toggleSaved}
+        />
+        {[...new Set([linked ?? cuisines[0], ...cuisines])].map((cuisine) => (
+          <Chip
+            key={cuisine}
+            label={cuisineName(cuisine)}
+            selected={cuisine === chosen}
+            onPress={() => {
+              tapped.current = cuisine;
+              controls.setCuisine(cuisine === chosen ? undefined : cuisine);
+            }}
+          />
+        ))}
+      </Chips>
+      {canUnfold && (
+        <IconButton
+          icon={isUnfolded ? ChevronUp : ChevronDown}
+          label={isUnfolded ? t`Fewer cuisines` : t`Every cuisine`}
+          className="mt-1 mr-2"
+          onPress={() => setUnfolded(!isUnfolded)}
+        />
+      )}
+    </View>
   );
 }

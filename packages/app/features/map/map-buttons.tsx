@@ -19,6 +19,7 @@ function LocateButton({ view }: { view: MapView }) {
     <IconButton
       variant="floating"
       icon={LocateFixed}
+      className="border border-border"
       iconClassName="text-primary"
       label={t`My position`}
       disabled={isLocating}

@@ -17,9 +17,10 @@ interface SearchHeaderProps {
   controls: FilterControls;
   /** The button that swaps the map and the list. */
   toggle: ReactNode;
+  isWide?: boolean;
 }
 
-export function SearchHeader({ controls, toggle }: SearchHeaderProps): ReactNode {
+export function SearchHeader({ controls, toggle, isWide }: SearchHeaderProps): ReactNode {
   const { t } = useLingui();
   const { text, setText } = controls;
   return (
@@ -39,7 +40,7 @@ export function SearchHeader({ controls, toggle }: SearchHeaderProps): ReactNode
           </View>
         }
       />
-      <CuisineChips controls={controls} />
+      <CuisineChips controls={controls} canUnfold={isWide} />
       <OfflineLabel className="mx-4" />
       {text === "" && <LocationBanner />}
     </View>

@@ -50,6 +50,9 @@ export function TrendingList(): ReactNode {
       {t`No dish within 5 km was reviewed this week. Rate one, and it will be the first here.`}
     </Text>
   );
+  if (trending.isPaused && !trending.data) {
+    return <Text variant="muted">{t`Trending will be back once you are online.`}</Text>;
+  }
   return (
     <QueryView query={trending} skeleton={<SkeletonRows count={3} />} empty={empty}>
       {({ items }) => (

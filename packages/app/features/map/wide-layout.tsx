@@ -48,7 +48,7 @@ export function WideLayout({ size, controls }: WideLayoutProps): ReactNode {
   return (
     <View className="flex-1 flex-row">
       <View className="gap-2 border-border border-r" style={{ width: LIST_WIDTH, paddingTop: top }}>
-        <SearchHeader controls={controls} toggle={toggle} />
+        <SearchHeader controls={controls} toggle={toggle} isWide />
         <View className="flex-1">
           {hasFilter || prefersList ? (
             <ResultList view={view} controls={controls} />
