@@ -16,7 +16,11 @@ function Tile({ review, onPress }: { review: Review; onPress: () => void }) {
   const { t } = useLingui();
   const states = {
     approved: { tone: "green", icon: Check, label: t`Published` },
-    pending: { tone: "gold", icon: Hourglass, label: t`Visible once checked` },
+    pending: {
+      tone: "gold",
+      icon: Hourglass,
+      label: t({ message: "Visible once checked", context: "on a small photo" }),
+    },
     rejected: { tone: "warning", icon: CircleAlert, label: t`Not published` },
   } as const;
 
@@ -27,7 +31,11 @@ function Tile({ review, onPress }: { review: Review; onPress: () => void }) {
       className="flex-1 gap-0.5 rounded-xl web:hover:opacity-90 active:opacity-70"
     >
       <View className="mb-1.5">
-        <DishPhoto of={review} size="medium" className="aspect-square rounded-xl" />
+        <DishPhoto
+          of={review}
+          size="medium"
+          className="aspect-square rounded-xl border border-border"
+        />
         <View className="absolute inset-x-1.5 bottom-1.5">
           <Badge {...states[review.status]} />
         </View>

@@ -3,13 +3,14 @@ import { Text } from "@dish/ui/src/elements/text";
 import { TextField } from "@dish/ui/src/elements/text-field";
 import { Plus } from "@dish/ui/src/icons/plus";
 import { useLingui } from "@lingui/react/macro";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Keyboard, Pressable, View } from "react-native";
 import { MeanRating } from "../../components/rating";
 import { DishPhoto } from "../dish/dish-photo";
 import { CuisineField } from "./cuisine-field";
 import type { SuggestedDish } from "./use-dish-suggestions";
+import type { Reveal } from "./use-reveal";
 import type { ReviewFormHandle } from "./values";
 
 const ROW =
@@ -51,17 +52,23 @@ function Suggestions({ dishes, typed, onPick, onNew }: SuggestionsProps) {
   );
 }
 
-export function DishFields({
-  form,
-  suggestions,
-}: {
+interface DishFieldsProps {
   form: ReviewFormHandle;
   suggestions: SuggestedDish[];
-}): ReactNode {
+  reveal: Reveal;
+}
+
+export function DishFields({ form, suggestions, reveal }: DishFieldsProps): ReactNode {
   const { t } = useLingui();
   const { control, setValue } = form;
   const { field, fieldState } = useController({ control, name: "dishName" });
   const isListed = useWatch({ control, name: "dishId" }) !== null;
+
+  const box = useRef<View>(null);
+  const hasMatches = suggestions.length > 0 && field.value !== "";
+  useEffect(() => {
+    if (hasMatches) reveal(box.current);
+  }, [hasMatches, reveal]);
 
   function type(name: string) {
     if (isListed) setValue("dishId", null);
@@ -84,7 +91,7 @@ export function DishFields({
 
   return (
     <>
-      <View className="gap-1.5">
+      <View ref={box} collapsable={false} className="gap-1.5">
         <TextField
           ref={field.ref}
           label={t`Dish`}
@@ -96,6 +103,7 @@ export function DishFields({
           value={field.value}
           autoCorrect={false}
           enterKeyHint="done"
+          onFocus={() => suggestions.length > 0 && reveal(box.current)}
           onChangeText={type}
         />
         {suggestions.length > 0 && (

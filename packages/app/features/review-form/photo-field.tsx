@@ -1,6 +1,5 @@
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";
-import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { Spinner } from "@dish/ui/src/elements/spinner";
 import { Text } from "@dish/ui/src/elements/text";
 import { Camera } from "@dish/ui/src/icons/camera";
@@ -56,9 +55,9 @@ function Invitation(props: {
   return (
     <View className="min-h-64 items-center justify-center gap-3 rounded-xl bg-teal-soft p-4">
       {props.isBusy ? (
-        <Spinner label={t`Loading`} className="h-14" />
+        <Spinner label={t`Loading`} className="h-10" />
       ) : (
-        <IconDisc icon={Camera} tone="teal" size={56} />
+        <Camera size={40} strokeWidth={1.5} className="text-teal" />
       )}
       <Text variant="strong" className="text-center">
         {props.message}

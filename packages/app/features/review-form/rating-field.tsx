@@ -2,19 +2,33 @@ import { FieldError } from "@dish/ui/src/elements/field";
 import { StarsInput } from "@dish/ui/src/elements/stars";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { haptics } from "../../utils/haptics";
+import type { Reveal } from "./use-reveal";
 import type { ReviewFormHandle } from "./values";
 
 const starWords = (count: number) => plural(count, { one: "# star", other: "# stars" });
 
-export function RatingField({ form }: { form: ReviewFormHandle }): ReactNode {
+export function RatingField({
+  form,
+  reveal,
+}: {
+  form: ReviewFormHandle;
+  reveal: Reveal;
+}): ReactNode {
   const { t } = useLingui();
-  const { field, fieldState } = useController({ control: form.control, name: "rating" });
+  const { field, fieldState, formState } = useController({ control: form.control, name: "rating" });
+  const box = useRef<View>(null);
+  // The stars have no text to focus, and are usually out of view by the time of submitting.
+  const refusals = fieldState.invalid ? formState.submitCount : 0;
+  useEffect(() => {
+    if (refusals > 0) reveal(box.current);
+  }, [refusals, reveal]);
+
   return (
-    <View className="-my-1.5 items-center">
+    <View ref={box} collapsable={false} className="-my-1.5 items-center">
       <StarsInput
         label={t`Your rating`}
         labelOf={starWords}

@@ -5,13 +5,14 @@ import { Ban } from "@dish/ui/src/icons/ban";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { signOut } from "../../provider/session/session";
 import { useServerInfo } from "../../utils/api/use-server-info";
 import { Notice } from "./notice";
+import { useSignOut } from "./use-sign-out";
 
 export function Suspended({ reason }: { reason: string }): ReactNode {
   const { t } = useLingui();
   const contact = useServerInfo().data?.operator.contact;
+  const { signOut, question } = useSignOut();
   return (
     <Notice
       icon={Ban}
@@ -26,6 +27,7 @@ export function Suspended({ reason }: { reason: string }): ReactNode {
       ) : null}
       <Button variant="outline" onPress={() => router.push("/settings")}>{t`Settings`}</Button>
       <Button variant="ghost" onPress={signOut}>{t`Sign out`}</Button>
+      {question}
     </Notice>
   );
 }

@@ -1,0 +1,43 @@
+import { Button } from "@dish/ui/src/elements/button";
+import { Text } from "@dish/ui/src/elements/text";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { useOnline } from "../../provider/network/use-online";
+import type { ReviewFormHandle } from "./values";
+
+interface SubmitFooterProps {
+  form: ReviewFormHandle;
+  isEdit: boolean;
+  /** False while the list of dishes stands in the place of that field. */
+  asksCuisine: boolean;
+  onSubmit: () => void;
+}
+
+export function SubmitFooter({
+  form: { control },
+  isEdit,
+  asksCuisine,
+  onSubmit,
+}: SubmitFooterProps): ReactNode {
+  const { t } = useLingui();
+  const hasPhoto = useWatch({ control, name: "photo" }) !== null || isEdit;
+  const { errors, isSubmitting, submitCount } = useFormState({ control });
+  const online = useOnline();
+  const marked = Object.keys(errors).filter((name) => asksCuisine || name !== "cuisine");
+
+  function caption() {
+    if (!hasPhoto) return t`Add a photo to submit`;
+    if (submitCount > 0 && marked.length > 0) return t`Check the marked fields above`;
+    return online ? t`Visible once checked` : t`Offline: it is saved here and sent later`;
+  }
+
+  return (
+    <>
+      <Button disabled={!hasPhoto} loading={isSubmitting} onPress={onSubmit}>{t`Submit`}</Button>
+      <Text variant="muted" className="text-center">
+        {caption()}
+      </Text>
+    </>
+  );
+}
