@@ -1,6 +1,7 @@
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Celebrations } from "../features/achievements/celebrations";
 import { AppServices } from "./app-services";
 import { DataProvider } from "./data";
 import { LanguageProvider } from "./i18n";
@@ -15,6 +16,7 @@ export function Provider({ children }: { children: ReactNode }): ReactNode {
           <DataProvider client="app">
             {children}
             <AppServices />
+            <Celebrations />
             <OverlayHost />
           </DataProvider>
         </ThemeProvider>

@@ -9,7 +9,7 @@ import { ExpoRoot, Slot } from "expo-router";
 import { store } from "expo-router/build/global-state/router-store";
 import { getMockContext } from "expo-router/testing-library";
 import { getDefaultStore } from "jotai";
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
 import { api } from "./fake-api";
 
 export const camille: Account = {
@@ -18,13 +18,16 @@ export const camille: Account = {
   birthDate: "1990-05-04",
   bio: null,
   bioStatus: null,
+  bioRejection: null,
   photoUrl: null,
   photoStatus: null,
+  photoRejection: null,
   coins: 0,
   premiumUntil: null,
   usageStats: false,
   participations: 0,
   role: "user",
+  ownsPlace: false,
   homeLat: null,
   homeLng: null,
   cuisineLikes: [],
@@ -63,7 +66,7 @@ export function renderApp(url: string, options: RenderOptions = {}) {
 }
 
 /** One part inside the app's providers. Quicker than `renderApp`; every other route is blank. */
-export function renderPart(part: ReactNode, options: RenderOptions = {}) {
+export function renderPart(part: ReactElement, options: RenderOptions = {}) {
   const _layout = () => (
     <Provider>
       <Slot />

@@ -7,7 +7,8 @@ body {
   color: rgb(var(--foreground));
 }
 
-:focus-visible {
+/* :where gives it no weight, so that any class can restyle the ring. */
+:where(:focus-visible) {
   outline: 2px solid rgb(var(--primary));
   outline-offset: 2px;
 }

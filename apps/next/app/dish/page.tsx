@@ -1,0 +1,1 @@
+export { SharedDishPage as default } from "../../features/shared-link/page";

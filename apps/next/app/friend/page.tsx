@@ -1,0 +1,1 @@
+export { SharedFriendPage as default } from "../../features/shared-link/page";

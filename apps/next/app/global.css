@@ -1,0 +1,4 @@
+/* biome-ignore-all lint/suspicious/noUnknownAtRules: Tailwind reads these. */
+@tailwind base;
+@tailwind components;
+@tailwind utilities;

@@ -1,0 +1,1 @@
+export { HowReviewsWorkPage as default } from "../../features/legal/how-reviews-work";

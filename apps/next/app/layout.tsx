@@ -1,0 +1,15 @@
+/** @jsxImportSource react */
+import "./global.css";
+import "@dish/ui/src/theme/browser.css";
+import type { ReactNode } from "react";
+import { SiteProvider } from "../components/site-provider";
+
+export default function RootLayout({ children }: { children: ReactNode }) {
+  return (
+    <html lang="en">
+      <body>
+        <SiteProvider>{children}</SiteProvider>
+      </body>
+    </html>
+  );
+}

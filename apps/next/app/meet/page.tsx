@@ -1,0 +1,1 @@
+export { SharedMeetPage as default } from "../../features/shared-link/page";

@@ -1,0 +1,1 @@
+export { OfferPrivacyPage as default } from "../../../features/legal/offer-privacy";

@@ -1,0 +1,1 @@
+export { OfferTermsPage as default } from "../../../features/legal/offer-terms";

@@ -1,0 +1,1 @@
+export { DishesPage as default } from "../../../features/office/dishes/page";

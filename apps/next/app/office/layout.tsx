@@ -1,0 +1,1 @@
+export { OfficeFrame as default } from "../../features/office/frame";

@@ -1,0 +1,1 @@
+export { SuspendedPage as default } from "../../../features/office/suspended/page";

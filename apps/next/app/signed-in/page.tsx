@@ -1,0 +1,1 @@
+export { SignedInPage as default } from "../../features/signed-in/page";

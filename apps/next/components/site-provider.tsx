@@ -1,0 +1,39 @@
+"use client";
+
+import { DataProvider } from "@dish/app/provider/data";
+import { LanguageProvider } from "@dish/app/provider/i18n";
+import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
+import { i18n } from "@lingui/core";
+import { useServerInsertedHTML } from "next/navigation";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { messages as french } from "../locales/compiled/fr";
+
+i18n.load("fr", french);
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+interface WebStyleSheet {
+  getSheet: () => { id: string; textContent: string };
+}
+
+/** Puts react-native-web's styles in the exported page, so that it is right before scripts run. */
+function ExportedStyles() {
+  const { id, textContent } = (StyleSheet as unknown as WebStyleSheet).getSheet();
+  return <style id={id}>{textContent}</style>;
+}
+
+export function SiteProvider({ children }: { children: ReactNode }): ReactNode {
+  useServerInsertedHTML(() => <ExportedStyles />);
+  return (
+    <SafeAreaInsetsContext value={NO_INSETS}>
+      <LanguageProvider>
+        <DataProvider client="website">
+          {children}
+          <OverlayHost />
+        </DataProvider>
+      </LanguageProvider>
+    </SafeAreaInsetsContext>
+  );
+}

@@ -1,0 +1,45 @@
+"use client";
+
+import { BOOST_DAYS } from "@dish/domain/coins/prices";
+import { Trans, useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { SitePage } from "../../components/site-frame";
+import { Part, Points, TextLink } from "./parts";
+
+export function HowReviewsWorkPage(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <SitePage title={t`How reviews work`}>
+      <p>{t`A review covers one dish, with a photo, 1 to 5 stars, the day of the meal and, if the author wishes, a few words. Each member has one review of a dish at most. A restaurant never gets an overall score.`}</p>
+      <Part title={t`Checks`}>
+        <p>{t`A moderator reads every review before it is published, oldest first. There is no fixed delay, and nothing is published automatically. Filters point out strong language, contact details and reused photos, but decide nothing.`}</p>
+        <p>{t`We do not verify that the author ate the dish, and we do not contact authors.`}</p>
+        <p>
+          <Trans>
+            A review is refused if its photo does not show the dish, if the dish or the place is
+            wrongly named, or if it breaks the <TextLink href="/terms">terms of use</TextLink>. The
+            author is told why, and can mend it.
+          </Trans>
+        </p>
+      </Part>
+      <Part title={t`Order and ratings`}>
+        <Points>
+          <li>{t`A dish’s reviews are listed newest first, after the boosted ones.`}</li>
+          <li>{t`Its rating is the plain mean of its published reviews.`}</li>
+          <li>{t`The map and the lists favour dishes that are rated well by many, so 4.7 from 40 reviews comes before 5.0 from one.`}</li>
+          <li>{t`Trending counts the reviews of the last 7 days within 5 km, weighted by their stars.`}</li>
+        </Points>
+      </Part>
+      <Part title={t`What is paid for`}>
+        <p>{t`An author can spend coins to pin their own review at the top of its dish for ${BOOST_DAYS} days. It is then labelled as paid. An owner can mark some dishes as highlighted, and more of them with a subscription. Neither changes a rating, a dish’s rank or Trending.`}</p>
+      </Part>
+      <Part title={t`Rewards for reviewing`}>
+        <p>{t`Published reviews and photos count toward achievements, some of which give coins or days of Premium. A reward is given once, and never depends on the stars or the words.`}</p>
+      </Part>
+      <Part title={t`Changes and doubts`}>
+        <p>{t`Authors can edit or delete a review at any time. An edit is checked again. A review stays published until its author deletes it or a moderator removes it.`}</p>
+        <p>{t`Any member can report a doubtful review, free of charge and with a reason. Owners can too, and can reply in public. They cannot rate their own place.`}</p>
+      </Part>
+    </SitePage>
+  );
+}

@@ -1,0 +1,52 @@
+"use client";
+
+import { Trans, useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { SitePage } from "../../components/site-frame";
+import { Operator, Part, Points, TextLink } from "./parts";
+
+export function PrivacyPage(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <SitePage title={t`Privacy policy`}>
+      <p>{t`The operator is responsible for your data, and uses it only to run this service and keep it safe. There is no advertising, no tracking and no cookie.`}</p>
+      <Operator />
+      <Part title={t`What is kept`}>
+        <Points>
+          <li>{t`Your account: the identifier from your sign-in provider, your display name and your date of birth. No email address and no password.`}</li>
+          <li>{t`What you post: reviews, photos, your bio and meets. Location and camera details are removed from every photo.`}</li>
+          <li>{t`What you do here: saved dishes, meets joined, friends, interests, blocks, reports, achievements, notifications and coin history.`}</li>
+          <li>{t`If you choose to give them: the cuisines and the types of meet that you like, and your home area, rounded to about 1 km.`}</li>
+        </Points>
+        <p>{t`Your position is sent with a search to find what is near, and is not stored. Your IP address is used to limit repeated sign-ins. Your device keeps your session, drafts and recently seen dishes.`}</p>
+      </Part>
+      <Part title={t`Who sees what`}>
+        <Points>
+          <li>{t`Members see your name, badges, approved bio and approved reviews. They never see your date of birth or your home area.`}</li>
+          <li>{t`Your profile photo is blurred, except for friends, Premium members and those who unlock it with coins.`}</li>
+          <li>{t`The host of an open meet is named on it. Guests are named only to the others at the table.`}</li>
+          <li>{t`Someone you mark interest in learns of it if it is mutual, or if they have Premium.`}</li>
+          <li>{t`Moderators see what waits for a check, and what is reported.`}</li>
+        </Points>
+      </Part>
+      <Part title={t`Other companies`}>
+        <p>{t`Your sign-in provider knows that you sign in here, and your app store handles payments. The provider of the map sees the area that you look at, and your maps app gets the destination when you ask for directions.`}</p>
+        <p>{t`Usage statistics are off unless you turn them on. Even then, this version sends no statistics and no crash reports.`}</p>
+      </Part>
+      <Part title={t`When you close your account`}>
+        <p>{t`Your profile, ties, sessions and unchecked content are erased at once. Approved reviews stay, signed “Former member”, unless you ask for them to be deleted too. Past meets, coin history and moderators’ decisions stay without your name.`}</p>
+        <p>{t`If you were suspended or blocked, a coded form of your sign-in identifier is kept, only so that the suspension or the block also applies to a new account.`}</p>
+      </Part>
+      <Part title={t`Your rights`}>
+        <p>
+          <Trans>
+            In Settings you can download your data. You can edit or delete what you posted, and{" "}
+            <TextLink href="/close-account">close your account</TextLink>. For anything else, write
+            to the operator. You can also complain to your data protection authority, which in
+            France is the CNIL.
+          </Trans>
+        </p>
+      </Part>
+    </SitePage>
+  );
+}

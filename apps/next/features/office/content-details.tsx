@@ -1,0 +1,74 @@
+import { RatingStars } from "@dish/app/components/rating";
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { formatDate, formatDay, formatTime } from "@dish/app/utils/format";
+import type { ContentCard } from "@dish/domain/moderation/endpoints";
+import { Badge } from "@dish/ui/src/elements/badge";
+import { ExternalLink } from "@dish/ui/src/elements/external-link";
+import { Trans, useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+
+const ROW = "flex flex-wrap items-center gap-x-2 gap-y-1";
+const NOTE = "text-muted-foreground text-sm";
+const PROSE = "whitespace-pre-wrap [overflow-wrap:anywhere]";
+
+function PlaceLine({ place }: { place: NonNullable<ContentCard["place"]> }) {
+  const { t } = useLingui();
+  const { lat, lng } = place;
+  return (
+    <div>
+      <div className={ROW}>
+        <span className={`font-medium ${PROSE}`}>{place.name}</span>
+        {place.isNew && <Badge tone="indigo" label={t`New place`} />}
+      </div>
+      <p className={`${NOTE} ${PROSE}`}>
+        {place.address && `${place.address} · `}
+        <ExternalLink
+          inline
+          href={`https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=18/${lat}/${lng}`}
+        >
+          <Trans>See on a map</Trans>
+        </ExternalLink>
+      </p>
+    </div>
+  );
+}
+
+interface ContentDetailsProps {
+  content: ContentCard;
+  /** Says what `earlierText` is. */
+  earlierLabel?: string;
+}
+
+/** Every word of a piece of content that others would see. */
+export function ContentDetails({ content, earlierLabel }: ContentDetailsProps): ReactNode {
+  const { t } = useLingui();
+  const { dish, place, rating, eatenOn, startsAt, text, earlierText } = content;
+  const day = eatenOn && formatDay(eatenOn);
+  const start = startsAt && `${formatDate(startsAt)}, ${formatTime(startsAt)}`;
+  return (
+    <>
+      {dish && (
+        <div className={ROW}>
+          <span className={`font-bold text-xl ${PROSE}`}>{dish.name}</span>
+          <span className={NOTE}>{cuisineName(dish.cuisine)}</span>
+          {dish.isNew && <Badge tone="indigo" label={t`New dish`} className="self-center" />}
+        </div>
+      )}
+      {place && <PlaceLine place={place} />}
+      {rating !== undefined && (
+        <div className={ROW}>
+          <RatingStars rating={rating} size={18} />
+          {day && <span className={NOTE}>{t`Eaten ${day}`}</span>}
+        </div>
+      )}
+      {start && <p className={NOTE}>{t`Starts ${start}, your time`}</p>}
+      {earlierText && (
+        <div className="rounded-lg bg-muted p-3 text-sm">
+          <p className="font-semibold">{earlierLabel}</p>
+          <p className={PROSE}>{earlierText}</p>
+        </div>
+      )}
+      {text && <p className={`text-lg ${PROSE}`}>{text}</p>}
+    </>
+  );
+}

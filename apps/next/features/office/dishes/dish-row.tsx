@@ -1,0 +1,61 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import type { Dish } from "@dish/domain/dishes/dish";
+import { restoreDish } from "@dish/domain/dishes/endpoints";
+import { Badge } from "@dish/ui/src/elements/badge";
+import { Button } from "@dish/ui/src/elements/button";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useState } from "react";
+import { Row } from "../row";
+import { MergeDialog } from "./merge-dialog";
+import { RenameDialog } from "./rename-dialog";
+
+interface DishRowProps {
+  dish: Dish & { placeAddress: string };
+  /** Left out when the list already shows this dish's place. */
+  onShowPlace?: () => void;
+}
+
+export function DishRow({ dish, onShowPlace }: DishRowProps): ReactNode {
+  const { t } = useLingui();
+  const [dialog, setDialog] = useState<"rename" | "merge">();
+  const restore = useApiMutation(restoreDish);
+  const close = () => setDialog(undefined);
+  const { reviewCount } = dish;
+  const reviews = t`${plural(reviewCount, { one: "# review", other: "# reviews" })}`;
+  return (
+    <Row
+      leading={<DishPhoto of={dish} className="h-16 w-16" />}
+      title={
+        <>
+          {dish.name}
+          {dish.retired && <Badge tone="warning" label={t`Off the map`} />}
+        </>
+      }
+      lines={[
+        [dish.placeName, dish.placeAddress].filter(Boolean).join(" · "),
+        `${cuisineName(dish.cuisine)} · ${reviews}`,
+      ]}
+    >
+      {onShowPlace && (
+        <Button variant="link" size="sm" onPress={onShowPlace}>{t`All dishes here`}</Button>
+      )}
+      {dish.retired && (
+        <Button
+          variant="outline"
+          size="sm"
+          loading={restore.isPending}
+          onPress={() => restore.mutate({ params: { id: dish.id } })}
+        >
+          {t`Put back on the map`}
+        </Button>
+      )}
+      <Button variant="outline" size="sm" onPress={() => setDialog("rename")}>{t`Rename`}</Button>
+      <Button variant="outline" size="sm" onPress={() => setDialog("merge")}>{t`Merge`}</Button>
+      {dialog === "rename" && <RenameDialog dish={dish} onClose={close} />}
+      {dialog === "merge" && <MergeDialog dish={dish} onClose={close} />}
+    </Row>
+  );
+}

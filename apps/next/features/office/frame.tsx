@@ -1,0 +1,50 @@
+"use client";
+
+import { useSession } from "@dish/app/provider/session/hooks";
+import { Trans, useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { Brand, PRODUCT_NAME } from "../../components/brand";
+import { LanguageSwitch } from "../../components/language-switch";
+import { SignIn } from "../../components/sign-in";
+import { SignedInAs } from "../../components/signed-in-as";
+import { Article } from "../../components/site-frame";
+import { OfficeTabs } from "./tabs";
+
+function NotAModerator({ id }: { id: string }) {
+  const { t } = useLingui();
+  return (
+    <Article title={t`For moderators only`}>
+      <p>
+        <Trans>This account is not a moderator. The operator can appoint it with this id:</Trans>
+      </p>
+      <code className="select-all rounded-lg bg-muted p-3 text-sm">{id}</code>
+    </Article>
+  );
+}
+
+export function OfficeFrame({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useLingui();
+  const session = useSession();
+  const isModerator = session?.account.role === "moderator";
+  return (
+    <div className="flex min-h-screen flex-col">
+      <title>{`${t`Back office`} · ${PRODUCT_NAME}`}</title>
+      <meta name="robots" content="noindex" />
+      <header className="border-border border-b">
+        <div className="mx-auto flex max-w-6xl flex-wrap items-center gap-x-4 px-4 py-2">
+          <Brand />
+          <div className="ml-auto">
+            <LanguageSwitch />
+          </div>
+          {session && <SignedInAs />}
+        </div>
+        {isModerator && <OfficeTabs />}
+      </header>
+      {session === null && <SignIn />}
+      {session && !isModerator && <NotAModerator id={session.account.id} />}
+      {isModerator && (
+        <main className="mx-auto flex w-full max-w-6xl flex-col gap-3 p-4">{children}</main>
+      )}
+    </div>
+  );
+}

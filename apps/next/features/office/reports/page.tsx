@@ -1,0 +1,26 @@
+"use client";
+
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
+import { listReportGroups } from "@dish/domain/moderation/endpoints";
+import { EmptyState } from "@dish/ui/src/elements/empty-state";
+import { Heading } from "@dish/ui/src/elements/text";
+import { Flag } from "@dish/ui/src/icons/flag";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { PagedRows } from "../paged-rows";
+import { GroupCard } from "./group-card";
+
+export function ReportsPage(): ReactNode {
+  const { t } = useLingui();
+  const query = usePagedQuery(listReportGroups, {}, { staleTime: 0 });
+  return (
+    <>
+      <Heading level={1}>{t`Reports`}</Heading>
+      <PagedRows query={query} empty={<EmptyState icon={Flag} title={t`No open reports`} />}>
+        {query.items.map((group) => (
+          <GroupCard key={group.targetId} group={group} />
+        ))}
+      </PagedRows>
+    </>
+  );
+}

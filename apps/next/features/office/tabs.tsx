@@ -1,0 +1,31 @@
+import { useLingui } from "@lingui/react/macro";
+import Link from "next/link";
+import { usePathname } from "next/navigation";
+import type { ReactNode } from "react";
+
+export function OfficeTabs(): ReactNode {
+  const { t } = useLingui();
+  const current = usePathname();
+  const tabs = [
+    { href: "/office", label: t`Queue` },
+    { href: "/office/reports", label: t`Reports` },
+    { href: "/office/dishes", label: t`Dishes` },
+    { href: "/office/suspended", label: t`Suspended` },
+    { href: "/office/log", label: t`Log` },
+  ];
+  return (
+    <nav aria-label={t`Back office`} className="mx-auto flex max-w-6xl overflow-x-auto px-1">
+      {tabs.map(({ href, label }) => (
+        <Link
+          key={href}
+          href={href}
+          prefetch={false}
+          aria-current={href === current ? "page" : undefined}
+          className="flex min-h-11 items-center whitespace-nowrap border-transparent border-b-2 px-3 font-medium text-muted-foreground text-sm -outline-offset-2 hover:text-foreground aria-[current]:border-primary aria-[current]:text-teal"
+        >
+          {label}
+        </Link>
+      ))}
+    </nav>
+  );
+}

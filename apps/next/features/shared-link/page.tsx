@@ -1,0 +1,67 @@
+"use client";
+
+import { IconDisc } from "@dish/ui/src/elements/icon-disc";
+import { UserPlus } from "@dish/ui/src/icons/user-plus";
+import { Users } from "@dish/ui/src/icons/users";
+import { Utensils } from "@dish/ui/src/icons/utensils";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { Trans, useLingui } from "@lingui/react/macro";
+import { type ReactNode, useEffect, useState } from "react";
+import { APP_PATH } from "../../components/brand";
+import { LinkButton } from "../../components/link-button";
+import { SiteFrame } from "../../components/site-frame";
+
+/** One exported page serves every id, and names nothing: only members may see what was shared. */
+function SharedLink({ icon, title, message }: { icon: Icon; title: string; message: string }) {
+  const [path, setPath] = useState("");
+  useEffect(() => setPath(window.location.pathname.slice(1)), []);
+  return (
+    <SiteFrame title={title}>
+      <meta name="robots" content="noindex" />
+      <main className="m-auto flex w-full max-w-sm flex-col items-center gap-3 px-4 py-16 text-center">
+        <IconDisc icon={icon} tone="teal" size={80} />
+        <h1 className="font-bold text-2xl">{title}</h1>
+        <p className="mb-3 text-muted-foreground">{message}</p>
+        <LinkButton href={`dishrating://${path}`} className="w-full">
+          <Trans>Open in the app</Trans>
+        </LinkButton>
+        <LinkButton href={APP_PATH + path} variant="outline" className="w-full">
+          <Trans>Continue in the browser</Trans>
+        </LinkButton>
+      </main>
+    </SiteFrame>
+  );
+}
+
+export function SharedDishPage(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <SharedLink
+      icon={Utensils}
+      title={t`A dish worth a look`}
+      message={t`Sign in to see its photos, its reviews and the way there.`}
+    />
+  );
+}
+
+export function SharedMeetPage(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <SharedLink
+      icon={Users}
+      title={t`A meal to share`}
+      message={t`Sign in to see the dish, the time and who is hosting.`}
+    />
+  );
+}
+
+export function SharedFriendPage(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <SharedLink
+      icon={UserPlus}
+      title={t`Someone wants to add you as a friend`}
+      message={t`Sign in to see who it is. Nothing happens until you confirm.`}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+"use client";
+
+import dynamic from "next/dynamic";
+import type { ReactNode } from "react";
+import { PRODUCT_NAME } from "../../components/brand";
+
+const SignInReturn = dynamic(
+  () => import("@dish/app/features/sign-in/return").then((page) => page.SignInReturn),
+  { ssr: false },
+);
+
+export function SignedInPage(): ReactNode {
+  return (
+    <div className="flex h-screen">
+      <title>{PRODUCT_NAME}</title>
+      <SignInReturn />
+    </div>
+  );
+}

@@ -1,0 +1,1 @@
+import "@dish/app/utils/no-eval";
