@@ -1,17 +1,13 @@
-import { openAsBlob } from "node:fs";
-import { stat } from "node:fs/promises";
 import path from "node:path";
-import { text } from "node:stream/consumers";
 import { Command } from "commander";
-import { CommandError, reasonOf } from "../platform/command-error";
+import { CommandError } from "../platform/command-error";
 import { contextOf } from "../services/context";
 import { nameableParts } from "../services/places/import/columns";
 import type { Skip } from "../services/places/import/entry";
+import { textOf } from "../services/places/import/file-text";
 import { readPlaceFile } from "../services/places/import/read";
 import { savePlaces } from "../services/places/import/save";
 import { withPlatform } from "./with-platform";
-
-const MAX_MEGABYTES = 200;
 
 type Nameable = (typeof nameableParts)[number];
 
@@ -29,23 +25,6 @@ const COLUMN_HELP: Record<Nameable, string> = {
 };
 
 const count = (number: number) => number.toLocaleString("en");
-
-async function textOf(file: string, encoding: string): Promise<string> {
-  try {
-    if ((await stat(file)).size > MAX_MEGABYTES * 1024 * 1024) {
-      throw new Error(`it is over ${MAX_MEGABYTES} MB. Split it, by region for example.`);
-    }
-    // As a stream, since Node's one-shot decoder takes windows-1252 for Latin-1 and so loses "œ".
-    const decoder = new TextDecoderStream(encoding, { fatal: true });
-    return await text((await openAsBlob(file)).stream().pipeThrough(decoder));
-  } catch (error) {
-    const hint =
-      error instanceof TypeError
-        ? ". Name its encoding, such as --encoding windows-1252 or --encoding utf-16le."
-        : "";
-    throw new CommandError(`Cannot read ${file}: ${reasonOf(error)}${hint}`);
-  }
-}
 
 function describeSkips(skips: Skip[]): string[] {
   return [...new Set(skips.map(({ reason }) => reason))].map((reason) => {
