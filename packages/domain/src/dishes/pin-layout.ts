@@ -12,6 +12,7 @@ const TILE_POINTS = 256;
 const PHONE_SCREEN = { width: 390, height: 844 };
 const LARGEST_SCREEN = { width: 3840, height: 3840 };
 const CLOSEST_ZOOM = 24;
+const CROWDED_FROM = 5;
 
 function zoomToFit(box: Box, screen: typeof PHONE_SCREEN): number {
   const { width, height } = projectedSize(box);
@@ -40,6 +41,11 @@ interface Placed {
   pin: { cluster: Cluster };
 }
 
+/** A crowded cell's stand-in changes with every move of the map, so it shows only in a wide gap. */
+function isRestless({ standIn, dishCount }: Candidate): boolean {
+  return standIn === true && dishCount >= CROWDED_FROM;
+}
+
 function foldInto(pin: Cluster, other: Cluster): Cluster {
   const turn = Math.round((pin.lng - other.lng) / 360) * 360;
   const beside = { ...other, west: other.west + turn, east: other.east + turn };
@@ -52,12 +58,10 @@ function foldInto(pin: Cluster, other: Cluster): Cluster {
  */
 export function layOutPins(candidates: Candidate[], zoom: number): Cluster[] {
   const worldPoints = TILE_POINTS * 2 ** zoom;
-  const overlap = (one: MapPoint, other: MapPoint) => {
-    const across = Math.abs(one.x - other.x);
-    return (
-      Math.min(across, 1 - across) * worldPoints < PIN_SIZE.width &&
-      Math.abs(one.y - other.y) * worldPoints < PIN_SIZE.height
-    );
+  const pinsApart = (one: MapPoint, other: MapPoint) => {
+    const across = Math.min(Math.abs(one.x - other.x), 1 - Math.abs(one.x - other.x));
+    const down = Math.abs(one.y - other.y);
+    return worldPoints * Math.max(across / PIN_SIZE.width, down / PIN_SIZE.height);
   };
   const inTurn = [...candidates].sort(
     (one, other) => Number(!!one.standIn) - Number(!!other.standIn) || bestFirst(one, other),
@@ -65,7 +69,8 @@ export function layOutPins(candidates: Candidate[], zoom: number): Cluster[] {
   const placed: Placed[] = [];
   for (const cluster of inTurn) {
     const point = project(cluster);
-    const covered = placed.find((earlier) => overlap(earlier.point, point))?.pin;
+    const within = (pins: number) => placed.find((other) => pinsApart(other.point, point) < pins);
+    const covered = (within(1) ?? (isRestless(cluster) ? within(2) : undefined))?.pin;
     if (covered) covered.cluster = foldInto(covered.cluster, cluster);
     placed.push({ point, pin: covered ?? { cluster } });
   }

@@ -18,7 +18,7 @@ export function spellingKeys(word: string): string[] {
   const correctable = /^[a-z\u0370-\u04FF]+$/.test(word) && word.length <= LONGEST_CORRECTED;
   if (!correctable || word.length < SHORTEST_CORRECTED) return [];
   const plain = withoutDoubles(word);
-  return [...new Set([plain, ...withOneLetterLess(plain)])];
+  return [...new Set([plain, ...[word, plain].flatMap(withOneLetterLess).map(withoutDoubles)])];
 }
 
 /** The keys under which to look for what a typed word may have meant. */
@@ -45,7 +45,7 @@ function editsBetween(one: string, other: string, allowed: number): number {
 /** How many slips lead from `typed` to `word`, if few enough. A doubled letter is not one. */
 export function slipsBetween(typed: string, word: string): number | undefined {
   const allowed = typed.length < SHORTEST_CORRECTED ? 0 : typed.length < LONG_WORD ? 1 : 2;
-  const slips = editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed);
+  const slips = Math.min(editsBetween(typed, word, allowed), editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed));
   return slips <= allowed ? slips : undefined;
 }
 

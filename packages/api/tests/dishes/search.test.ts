@@ -1,0 +1,124 @@
+import { boxHolds } from "@dish/domain/geo/box";
+import { describe, expect, test } from "vitest";
+import { PARIS, startTestServer } from "../support/server";
+import { plantDishes } from "./plant";
+import { namesOf, phoneView, viewPath } from "./views";
+
+const server = await startTestServer();
+const diner = await server.signUp();
+const view = phoneView(PARIS, 13);
+
+const list = (more: object, box = view) => diner.ok("GET", viewPath("/dishes/list", box, more));
+const found = async (q: string, more = {}) => namesOf((await list({ q, ...more })).items);
+
+await plantDishes(server, [
+  ...[
+    { name: "Tiramisu", cuisine: "italian", placeName: "Pizza Roma", ratingSum: 5 },
+    { name: "Pizza margherita", cuisine: "italian" },
+    { name: "Pita", cuisine: "greek" },
+    { name: "Penne all’arrabbiata", cuisine: "italian" },
+    { name: "Sushi", cuisine: "japanese" },
+    { name: "味噌ラーメン", cuisine: "japanese" },
+    { name: "Burger", cuisine: "american" },
+    { name: "Crème Brûlée" },
+    { name: "Bœuf bourguignon" },
+    { name: "Œuf mayonnaise" },
+    { name: "Poulet rôti" },
+    { name: "Chocolat 70%" },
+    { name: "Crêpe", placeName: "Le Goéland" },
+    { name: "Cappuccino", cuisine: "other" },
+  ].map((dish, n) => ({ ...dish, lat: PARIS.lat + n / 1000, lng: PARIS.lng })),
+  { name: "Quenelle de Marseille", lat: 43.3, lng: 5.37, ratingSum: 5 },
+  { name: "Quenelle de Lyon", lat: 45.76, lng: 4.84 },
+]);
+
+test.each([
+  ["piza", ["Pizza margherita", "Tiramisu"]],
+  ["suhsi", ["Sushi"]],
+  ["buger", ["Burger"]],
+  ["capucino", ["Cappuccino"]],
+  ["bourgignion", ["Bœuf bourguignon"]],
+  ["creme brul", ["Crème Brûlée"]],
+  ["BRÛLÉE crème", ["Crème Brûlée"]],
+  ["boeuf", ["Bœuf bourguignon"]],
+  ["japonais", ["Sushi", "味噌ラーメン"]],
+  ["japanese", ["Sushi", "味噌ラーメン"]],
+  ["ﾗｰﾒﾝ", ["味噌ラーメン"]],
+  ["chicken", ["Poulet rôti"]],
+  ["crepes", ["Crêpe"]],
+  ["goeland", ["Crêpe"]],
+  ["tiramisu de roma", ["Tiramisu"]],
+  ["arrabbiata", ["Penne all’arrabbiata"]],
+  ["%", ["Chocolat 70%"]],
+  ["'", ["Penne all’arrabbiata"]],
+  ["_", []],
+  ["\\", []],
+  ["sushi:* | !burger & (", []],
+  ["pizza sushi", []],
+  ["cassoulet", []],
+])("%s finds %j", async (q, names) => {
+  expect(await found(q)).toEqual(names);
+});
+
+test("a search gives pins too, and combines with a cuisine", async () => {
+  const pins = await diner.items(viewPath("/dishes", view, { q: "pizza" }));
+  expect(pins).toMatchObject([{ name: "Pizza margherita", more: 1 }]);
+  expect(await found("pi", { cuisine: "greek" })).toEqual(["Pita"]);
+  expect(await found("sushi", { cuisine: "greek" })).toEqual([]);
+  expect(await found("  ")).toHaveLength(14);
+});
+
+test("with nothing in view, the list offers the nearest matches", async () => {
+  const fromParis = await list({ q: "quenelle" });
+  expect(fromParis.outsideView).toBe(true);
+  expect(namesOf(fromParis.items)).toEqual(["Quenelle de Lyon", "Quenelle de Marseille"]);
+  expect((await found("quenelle", { lat: 43, lng: 5 }))[0]).toBe("Quenelle de Marseille");
+  expect(await diner.items(viewPath("/dishes", view, { q: "quenelle" }))).toEqual([]);
+
+  const countryside = phoneView({ lat: 46, lng: 4 }, 14);
+  expect((await list({}, countryside)).items[0].name).toBe("Quenelle de Lyon");
+  expect(namesOf((await list({ cuisine: "greek" }, countryside)).items)).toEqual(["Pita"]);
+  expect(await list({ q: "sushi" })).toMatchObject({ outsideView: false });
+});
+
+test("a name that waits for a moderator is not found", async () => {
+  const review = await server.postReview(diner, { dishName: "Kouign-amann" });
+  expect(await found("kouign")).toEqual([]);
+  await server.approve(review.id);
+  expect(await found("kouing")).toEqual(["Kouign-amann"]);
+});
+
+describe("among many dishes", () => {
+  const TOKYO = { lat: 35.68, lng: 139.7 };
+  const OSAKA = { lat: 34.69, lng: 135.5 };
+  let planted = [];
+
+  test("a common word gives the 200 best, as a full scan would", async () => {
+    const around = (centre, name, count) =>
+      Array.from({ length: count }, (_, n) => ({
+        name: `${name} ${n}`,
+        lat: centre.lat + (n % 40) / 2000,
+        lng: centre.lng + n / 1e5,
+        reviewCount: 20,
+        ratingSum: 40 + ((n * 37) % 61),
+      }));
+    planted = await plantDishes(server, [
+      ...around(TOKYO, "Soba", 1500),
+      ...around(OSAKA, "Takoyaki", 1500),
+      { name: "Takoyaki from afar", ...TOKYO },
+    ]);
+    const box = phoneView(TOKYO, 11);
+    const best = planted
+      .filter((dish) => boxHolds(box, dish) && dish.name.startsWith("Soba"))
+      .sort((one, other) => other.ratingSum - one.ratingSum);
+    const lastPage = await list({ q: "soba", cursor: 180 }, box);
+    expect(namesOf(lastPage.items)).toEqual(namesOf(best.slice(180, 200)));
+    expect(lastPage.nextCursor).toBeUndefined();
+  });
+
+  test("a word that is common elsewhere still finds its one dish here", async () => {
+    expect(namesOf((await list({ q: "takoyaki" }, phoneView(TOKYO, 11))).items)).toEqual([
+      "Takoyaki from afar",
+    ]);
+  });
+});

@@ -1,0 +1,45 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { correctionsOf, lookupKeys, slipsBetween, spellingKeys } from "./spelling";
+
+const known = (word: string, foodCount: number, listingCount = foodCount) => ({
+  word,
+  foodCount,
+  listingCount,
+});
+
+test("a word with one slip shares a key with the word that was meant", () => {
+  const words = fc.constantFrom("burger", "sushi", "tiramisu", "falafel", "carbonara");
+  fc.assert(
+    fc.property(words, fc.nat(), fc.constantFrom(..."kqwz"), (word, n, letter) => {
+      const at = n % (word.length - 1);
+      const [head, tail] = [word.slice(0, at), word.slice(at + 2)];
+      const [first, second] = word.slice(at);
+      for (const middle of [second, first + letter + second, letter + second, second + first]) {
+        const typed = head + middle + tail;
+        expect(lookupKeys(typed).some((key) => spellingKeys(word).includes(key))).toBe(true);
+        expect(slipsBetween(typed, word)).toBeDefined();
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+test("short words allow no slip, and long ones two", () => {
+  expect(slipsBetween("riz", "ris")).toBeUndefined();
+  expect(slipsBetween("boudin", "gratin")).toBeUndefined();
+  expect(slipsBetween("mozarela", "mozzarella")).toBe(0);
+  expect(slipsBetween("shakshouka", "chakchouka")).toBe(2);
+});
+
+test("a listed word is taken at its word, unless a near one is far more common", () => {
+  expect(correctionsOf(known("boeuf", 10), [known("oeuf", 100)])).toEqual([]);
+  expect(correctionsOf(known("piza", 1), [known("pizza", 400)])).toEqual(["pizza"]);
+});
+
+test("a place's name does not hide a food, and food is guessed before places", () => {
+  expect(correctionsOf(known("buger", 0, 5), [known("burger", 1)])).toEqual(["burger"]);
+  expect(correctionsOf(known("buger", 0), [known("auger", 0, 9), known("burger", 1)])).toEqual([
+    "burger",
+  ]);
+});
