@@ -185,7 +185,9 @@ describe("with a dish at every Paris restaurant (real ones where the sample data
         .map((dish) => [cellKey(cellAt(dish, levelAtZoom(zoom))), dish.id]),
     );
     const leaders = new Set(bestOfCell.values());
-    const steady = seen.flatMap(({ pins }) => pins).filter((pin) => clearOfEdges(pin) && leaders.has(pin.id));
+    const steady = seen
+      .flatMap(({ pins }) => pins)
+      .filter((pin) => clearOfEdges(pin) && leaders.has(pin.id));
     expect(steady.length).toBeGreaterThan(0);
     for (const { pins } of seen)
       expect(namesOf(pins)).toEqual(expect.arrayContaining(namesOf(steady)));

@@ -45,7 +45,10 @@ function editsBetween(one: string, other: string, allowed: number): number {
 /** How many slips lead from `typed` to `word`, if few enough. A doubled letter is not one. */
 export function slipsBetween(typed: string, word: string): number | undefined {
   const allowed = typed.length < SHORTEST_CORRECTED ? 0 : typed.length < LONG_WORD ? 1 : 2;
-  const slips = Math.min(editsBetween(typed, word, allowed), editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed));
+  const slips = Math.min(
+    editsBetween(typed, word, allowed),
+    editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed),
+  );
   return slips <= allowed ? slips : undefined;
 }
 

@@ -8,9 +8,8 @@ import type { Db } from "../../../db/database";
 import { metresApart, pointOf, withinBox } from "../../../db/geo";
 import { savedDishes } from "../../../db/schema/catalogue";
 import { highestFirst, listings, ofCuisine } from "../../../db/schema/discovery";
-import { countListingsAround } from "./density";
-import { areaQuery } from "./lexemes";
-import { betweenEdges, firstRows, hasTerms, type Match, scanListings } from "./scans";
+import { searchByWords } from "./by-words";
+import { betweenEdges, hasTerms, type Match, scanListings } from "./scans";
 import { exactTerms, type Term } from "./terms";
 
 export interface Filter {
@@ -19,10 +18,6 @@ export interface Filter {
   savedBy?: string;
 }
 
-/** Reading an index entry, against reading a row. */
-const ENTRY_COST = 0.1;
-/** A walk gives up after this many times the rows that it was expected to need. */
-const PATIENCE = 3;
 /** The spatial index measures in degrees, so more than the nearest few are read and then sorted. */
 const NEAREST_SURPLUS = 4;
 
@@ -36,43 +31,8 @@ function scanSaved({ terms, cuisine }: Filter, userId: string, where: SQL) {
   return { from: saved, where: sql`${where} and ${hasTerms(terms)} and ${cuisineFits}` };
 }
 
-interface WordSearch {
-  box: Box;
-  /** An order that an index yields row by row. */
-  walkOrder: SQL;
-  sortOrder: SQL;
-  limit: number;
-}
-
-/**
- * Where matches abound, walks an index in the wanted order until it has enough. Where they are
- * few, or the walk finds them fewer than expected, collects them all by their words and sorts.
- */
-async function searchByWords(db: Db, filter: Filter, search: WordSearch): Promise<Match[]> {
-  const { box, limit } = search;
-  const [tags, inBox, total] = await Promise.all([
-    filter.cuisine ? exactTerms(db, [cuisineTag(filter.cuisine)]) : [],
-    countListingsAround(db, box),
-    countListingsAround(db, WHOLE_WORLD),
-  ]);
-  const terms = [...filter.terms, ...tags];
-  const share = terms.reduce((part, term) => part * Math.min(1, term.listingCount / total), 1);
-  const expected = inBox * share;
-  if (!(expected > 0)) return [];
-
-  if ((limit / expected) * (total * ENTRY_COST + inBox) < expected) {
-    const from = sql`(
-      select * from ${listings} where ${betweenEdges(box)}
-      order by ${search.walkOrder} limit ${firstRows((PATIENCE * limit) / share)}
-    )`;
-    const walked = await scanListings(db, { from, where: hasTerms(terms), limit }, filter.terms);
-    if (walked.length === limit) return walked;
-  }
-  const area = areaQuery(box);
-  const inArea = area ? sql`words @@ ${area}::tsquery` : sql`true`;
-  const from = sql`(select * from ${listings} where ${hasTerms(terms)} and ${inArea} offset 0)`;
-  const scan = { from, where: betweenEdges(box), order: search.sortOrder, limit };
-  return scanListings(db, scan, filter.terms);
+async function wordsOf(db: Db, { terms, cuisine }: Filter) {
+  return { typed: terms, tags: cuisine ? await exactTerms(db, [cuisineTag(cuisine)]) : [] };
 }
 
 export async function findBest(db: Db, filter: Filter, box: Box, limit: number): Promise<Match[]> {
@@ -82,7 +42,8 @@ export async function findBest(db: Db, filter: Filter, box: Box, limit: number):
     return scanListings(db, { ...saved, order, limit }, filter.terms);
   }
   if (filter.terms.length > 0) {
-    return searchByWords(db, filter, { box, walkOrder: order, sortOrder: order, limit });
+    const words = await wordsOf(db, filter);
+    return searchByWords(db, { ...words, box, walkOrder: order, sortOrder: order, limit });
   }
   const cuisineFits = filter.cuisine ? ofCuisine(filter.cuisine) : sql`true`;
   const halves = splitBox(box).map((half) => {
@@ -92,7 +53,12 @@ export async function findBest(db: Db, filter: Filter, box: Box, limit: number):
   return (await Promise.all(halves)).flat().sort(bestFirst).slice(0, limit);
 }
 
-function scanNearest(db: Db, filter: Filter, origin: Position, limit: number): Promise<Match[]> {
+async function scanNearest(
+  db: Db,
+  filter: Filter,
+  origin: Position,
+  limit: number,
+): Promise<Match[]> {
   const sortOrder = metresApart(listings, origin);
   const walkOrder = sql`${pointOf(listings)} <-> point(${origin.lng}, ${origin.lat})`;
   if (filter.savedBy) {
@@ -100,7 +66,8 @@ function scanNearest(db: Db, filter: Filter, origin: Position, limit: number): P
     return scanListings(db, { ...saved, order: sortOrder, limit });
   }
   if (filter.terms.length > 0) {
-    return searchByWords(db, filter, { box: WHOLE_WORLD, walkOrder, sortOrder, limit });
+    const words = await wordsOf(db, filter);
+    return searchByWords(db, { ...words, box: WHOLE_WORLD, walkOrder, sortOrder, limit });
   }
   const where = filter.cuisine ? ofCuisine(filter.cuisine) : sql`true`;
   return scanListings(db, { where, order: walkOrder, limit });
