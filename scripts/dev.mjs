@@ -1,27 +1,25 @@
-import { watch } from "node:fs";
-import path from "node:path";
+// Runs the demo. The server restarts when its code changes, and the pages are rebuilt when theirs does.
+import { setTimeout as sleep } from "node:timers/promises";
 import { install } from "./install.mjs";
-import { root, run } from "./run.mjs";
-import { build, isSource, SOURCE_FOLDERS } from "./targets.mjs";
+import { run } from "./run.mjs";
+import { build, fingerprintOf } from "./targets.mjs";
 
-const SETTLE_MS = 300;
-const buildPages = () => build(["app", "website"]);
+const PAGES = ["app", "website"];
+const POLL_MS = 1000;
 
 await install();
-let building = buildPages();
-await building;
-
-let settle;
-for (const folder of SOURCE_FOLDERS) {
-  watch(path.join(root, folder), { recursive: true }, (_event, file) => {
-    if (!file || !isSource(file)) return;
-    clearTimeout(settle);
-    settle = setTimeout(() => {
-      building = building.then(buildPages);
-    }, SETTLE_MS);
-  });
-}
+let built = fingerprintOf(PAGES);
+await build(PAGES);
 
 const options = process.argv.slice(2).join(" ");
-await run(`tsx watch --clear-screen=false packages/api/src/cli/main.ts demo ${options}`);
-process.exit();
+run(`tsx watch --clear-screen=false packages/api/src/cli/main.ts demo ${options}`).then(() =>
+  process.exit(),
+);
+
+for (;;) {
+  await sleep(POLL_MS);
+  const current = fingerprintOf(PAGES);
+  if (current === built) continue;
+  built = current;
+  await build(PAGES);
+}

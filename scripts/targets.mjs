@@ -16,7 +16,7 @@ const targets = {
   translations: {
     label: "translations",
     command: "npm run translations:compile",
-    sources: ["packages/app", "lingui.config.mjs"],
+    sources: ["packages/app", "apps/next", "lingui.config.mjs"],
     output: "packages/app/locales/compiled",
   },
   app: {
@@ -41,20 +41,18 @@ const targets = {
   },
 };
 
-export const SOURCE_FOLDERS = ["apps/expo", "apps/next", ...SHARED_SOURCES];
-
-/** @param {string} file */
-export function isSource(file) {
-  return !file.split(path.sep).some((name) => NOT_SOURCE.test(name));
-}
-
 function filesUnder(entry) {
   if (!statSync(path.join(root, entry)).isDirectory()) return [entry];
-  const names = readdirSync(path.join(root, entry)).filter(isSource).sort();
-  return names.flatMap((name) => filesUnder(path.join(entry, name)));
+  const names = readdirSync(path.join(root, entry)).filter((name) => !NOT_SOURCE.test(name));
+  return names.sort().flatMap((name) => filesUnder(path.join(entry, name)));
 }
 
-function fingerprintOf(sources) {
+/**
+ * Changes whenever a source of one of these targets does.
+ * @param {string[]} names
+ */
+export function fingerprintOf(names) {
+  const sources = new Set(names.flatMap((name) => targets[name].sources));
   const hash = createHash("sha256");
   for (const file of ["package-lock.json", ...sources].flatMap(filesUnder)) {
     hash.update(file).update(readFileSync(path.join(root, file)));
@@ -64,9 +62,9 @@ function fingerprintOf(sources) {
 
 /** Does nothing if the target's sources are as they were at its last build. */
 async function buildTarget(name) {
-  const { label, command, sources, output, served } = targets[name];
+  const { label, command, output, served } = targets[name];
   const stamp = path.join(STAMPS, name);
-  const fingerprint = fingerprintOf(sources);
+  const fingerprint = fingerprintOf([name]);
   const isBuilt = existsSync(path.join(root, output)) && existsSync(stamp);
   if (isBuilt && readFileSync(stamp, "utf8") === fingerprint) return true;
 

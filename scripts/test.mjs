@@ -28,7 +28,6 @@ const suites = {
   routes: vitest(""),
   native: {
     command: `npm run test -w @dish/expo -- --json --outputFile="${REPORT}"`,
-    builds: [],
     countsOf: jestCounts,
   },
   browser: {
@@ -39,6 +38,7 @@ const suites = {
   },
   faults: vitest("--config tests/vitest.config.ts faults/", ["server"]),
   install: vitest("--config tests/vitest.config.ts install/"),
+  "native-builds": { command: "npm run test:native-builds -w @dish/expo" },
 };
 
 /** A suite that fails before any of its tests does still counts as one failure. */
@@ -48,6 +48,7 @@ async function runSuite({ command, builds, countsOf, isPossible = () => true }) 
   mkdirSync(path.dirname(REPORT), { recursive: true });
   rmSync(REPORT, { force: true });
   const succeeded = await run(command, { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT } });
+  if (!countsOf) return succeeded ? { passed: 1 } : { failed: 1 };
   if (!existsSync(REPORT)) return { failed: 1 };
   const counts = countsOf(JSON.parse(readFileSync(REPORT, "utf8")));
   return { ...counts, failed: counts.failed || (succeeded ? 0 : 1) };

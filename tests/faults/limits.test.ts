@@ -1,8 +1,9 @@
-import { truncateSync, writeFileSync } from "node:fs";
+import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 import sharp from "sharp";
 import { beforeAll, expect, it } from "vitest";
 import { picture } from "../../packages/api/tests/support/pictures";
 import type { ServerProcess } from "../support/command";
+import { HEIC_PHOTO } from "../support/content";
 import { createSite, openSite, type Person, signUp, tempPath } from "../support/site";
 
 const KB = 1024;
@@ -44,6 +45,14 @@ it("takes a photo of 50 megapixels, and not one row more", async () => {
   expect((await person.sendFile(await plain(5000))).status).toBe(201);
   const { body } = await person.sendFile(await plain(5001));
   expect(body).toMatchObject({ status: 413, detail: expect.stringContaining("50 megapixels") });
+});
+
+it.runIf(HEIC_PHOTO)("refuses a HEIC whose header says one row over 25 megapixels", async () => {
+  const sides = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer).swap32();
+  const heic = readFileSync(HEIC_PHOTO);
+  heic.set(sides(5000, 5001), heic.indexOf(sides(4032, 3024)));
+  const { body } = await (await signUp(server.url)).sendFile(heic);
+  expect(body).toMatchObject({ status: 413, detail: expect.stringContaining("25 megapixels") });
 });
 
 it("takes a JSON body of 64 KB, and not one byte more, with or without a length", async () => {

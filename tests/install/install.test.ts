@@ -1,5 +1,5 @@
 import { execFile } from "node:child_process";
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
@@ -8,7 +8,7 @@ import { createClient } from "../../packages/api/tests/support/client";
 import { demoIdToken } from "../../packages/api/tests/support/demo-sign-in";
 import { root } from "../../scripts/run.mjs";
 import { startServerProcess } from "../support/command";
-import { PARIS_VIEW } from "../support/content";
+import { HEIC_PHOTO, PARIS_VIEW } from "../support/content";
 import { tempPath } from "../support/site";
 
 const TIMEOUT_MS = 900_000;
@@ -24,11 +24,6 @@ const BUILD_TOOLS = [
   "vitest",
   "drizzle-kit",
 ];
-const HEIC_PHOTO = path.join(
-  process.env.SAMPLE_DATA_DIR ?? "",
-  "photo-formats",
-  "iphone_13_pro_max.HEIC",
-);
 
 /** As from a shell of its own: what this npm and this test runner have set must not reach it. */
 async function npm(folder: string, ...args: string[]) {
@@ -94,8 +89,7 @@ it.concurrent(
     expect((await fetch(pin.photoUrl)).status).toBe(200);
     expect((await camille.ok("GET", "/base-map/world")).features.length).toBeGreaterThan(0);
     expect((await camille.items("/cities?q=lyon"))[0].name).toBe("Lyon");
-    if (existsSync(HEIC_PHOTO))
-      expect((await camille.sendFile(readFileSync(HEIC_PHOTO))).status).toBe(201);
+    if (HEIC_PHOTO) expect((await camille.sendFile(readFileSync(HEIC_PHOTO))).status).toBe(201);
     expect((await stop()).code).toBe(0);
   },
   TIMEOUT_MS,

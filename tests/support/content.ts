@@ -1,6 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { Person } from "./site";
 
+const { SAMPLE_DATA_DIR } = process.env;
+
+export const HEIC_PHOTO =
+  SAMPLE_DATA_DIR && `${SAMPLE_DATA_DIR}/photo-formats/iphone_13_pro_max.HEIC`;
+
 export const PARIS_VIEW = "bbox=2.2,48.8,2.5,48.9";
 
 export function reviewOfNewDish(mediaId: string) {

@@ -16,7 +16,7 @@ import { type Env, killLeftovers, runCommand, startServerProcess } from "./comma
 export const hasPostgres = canRun("The fault tests on PostgreSQL", "PostgreSQL", findPostgres());
 export const databaseKinds = hasPostgres ? ["embedded", "postgres"] : ["embedded"];
 
-export const SECRET = "the secret that the test servers share";
+const SECRET = "the secret that the test servers share";
 
 export type Site = Awaited<ReturnType<typeof createSite>>;
 export type Person = Awaited<ReturnType<typeof signUp>>;

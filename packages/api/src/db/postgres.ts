@@ -53,6 +53,7 @@ export async function openPostgresDatabase(
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     // Compiling a query costs far more than any of ours takes to run.
     options: "-c TimeZone=UTC -c jit=off",
   };

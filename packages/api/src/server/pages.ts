@@ -24,10 +24,6 @@ export interface PageOptions {
   settings?: AppLinkSettings & { EXTRA_ORIGINS?: string[] };
 }
 
-export function pagesAreBuilt(): boolean {
-  return Object.values(BUILT).every((folder) => existsSync(folder));
-}
-
 const hasExtension = (path: string) => /\.\w+$/.test(path);
 const withoutSlash = (path: string) => path.replace(/\/$/, "");
 
