@@ -16,7 +16,7 @@ const targets = {
   translations: {
     label: "translations",
     command: "npm run translations:compile",
-    sources: ["packages/app", "apps/next", "lingui.config.mjs"],
+    sources: ["packages/app", "lingui.config.mjs"],
     output: "packages/app/locales/compiled",
   },
   app: {
@@ -28,7 +28,7 @@ const targets = {
   },
   website: {
     label: "the website",
-    command: "npm exec -w @dish/next -- next build",
+    command: "npm run build -w @dish/next",
     sources: ["apps/next", ...SHARED_SOURCES],
     output: "apps/next/out",
     served: true,
