@@ -1,41 +1,30 @@
 import { COARSEST_LEVEL, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import { spellingKeys } from "@dish/domain/dishes/spelling";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { gt, sql } from "drizzle-orm";
 import type { Db } from "../../src/db/database";
 import { rowsOf } from "../../src/db/rows";
 import { dishes } from "../../src/db/schema/catalogue";
 import { listings, searchWords, trends } from "../../src/db/schema/discovery";
-import { places } from "../../src/db/schema/places";
-import { allNameKeys } from "../../src/services/dishes/identity";
+import { selectListable } from "../../src/services/dishes/indexing/listing";
 import { trendsAt } from "../../src/services/dishes/indexing/trends";
-import { isListed, standing } from "../../src/services/dishes/ranking";
 import { listingWords } from "../../src/services/dishes/search/lexemes";
 
 const BATCH = 5000;
 
 async function fillListings(db: Db) {
   for (let after = 0; ; ) {
-    const rows = await db
-      .select({
-        seq: dishes.seq,
-        dish_id: dishes.id,
-        place_id: dishes.placeId,
-        cuisine: dishes.cuisine,
-        lat: places.lat,
-        lng: places.lng,
-        standing,
-        names: allNameKeys,
-        placeName: places.name,
-      })
-      .from(dishes)
-      .innerJoin(places, eq(places.id, dishes.placeId))
-      .where(and(isListed, gt(dishes.seq, after)))
-      .orderBy(dishes.seq)
-      .limit(BATCH);
+    const rows = await selectListable(db, gt(dishes.seq, after)).orderBy(dishes.seq).limit(BATCH);
     const last = rows.at(-1);
     if (!last) return;
     after = last.seq;
-    const json = JSON.stringify(rows.map((row) => ({ ...row, words: listingWords(row) })));
+    const json = JSON.stringify(
+      rows.map(({ listing, names, placeName }) => ({
+        ...listing,
+        dish_id: listing.dishId,
+        place_id: listing.placeId,
+        words: listingWords(listing, names, placeName),
+      })),
+    );
     await db.execute(sql`
       insert into listings select * from json_populate_recordset(null::listings, ${json}::text::json)`);
   }

@@ -88,6 +88,12 @@ test("a name that waits for a moderator is not found", async () => {
   expect(await found("kouing")).toEqual(["Kouign-amann"]);
 });
 
+test("the longest names are listed and found", async () => {
+  const dishName = "㌖".repeat(60);
+  await server.publishReview(diner, { dishName, place: { name: "㍿".repeat(100), ...PARIS } });
+  expect(await found(`${dishName} ㍿`)).toEqual([dishName]);
+});
+
 describe("among many dishes", () => {
   const TOKYO = { lat: 35.68, lng: 139.7 };
   const OSAKA = { lat: 34.69, lng: 135.5 };

@@ -6,7 +6,7 @@ const WORD_OR_SYMBOL = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|[^\s\p{M}]/gu;
 const UNSPACED_SCRIPT = /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3040-\u9FFF\uAC00-\uD7AF]/;
 
 /** A symbol is a word of its own, so that "%" finds "Chocolat 70%" and nothing else. */
-export function wordsOf(text: string): string[] {
+function wordsOf(text: string): string[] {
   return [...new Set(nameKey(text).match(WORD_OR_SYMBOL))];
 }
 
@@ -14,21 +14,27 @@ const FILLERS = new Set(
   "a al all alla and au aux avec con d de des di du en et l la le les of s with".split(" "),
 );
 const MOST_WORDS = 8;
+const MOST_LETTERS = 32;
+
+/** A name key can be many times longer than its name, and an index takes only so much. */
+const clipped = (word: string) => [...word].slice(0, MOST_LETTERS).join("");
 
 /** The words of a search that say something: fillers and symbols count only where nothing else does. */
 export function tellingWordsOf(text: string): string[] {
   const all = wordsOf(text);
   const spelt = all.filter((word) => /[\p{L}\p{N}]/u.test(word));
   const telling = spelt.filter((word) => !FILLERS.has(word));
-  return ([telling, spelt].find((words) => words.length > 0) ?? all).slice(0, MOST_WORDS);
+  return ([telling, spelt].find((words) => words.length > 0) ?? all)
+    .slice(0, MOST_WORDS)
+    .map(clipped);
 }
 
 /** Searches match the start of a word, so a script written without spaces gives every ending. */
 export function indexedWordsOf(name: string): string[] {
   return wordsOf(name).flatMap((word) => {
-    if (!UNSPACED_SCRIPT.test(word)) return [word];
+    if (!UNSPACED_SCRIPT.test(word)) return [clipped(word)];
     const letters = [...word];
-    return letters.map((_, start) => letters.slice(start).join(""));
+    return letters.map((_, start) => clipped(letters.slice(start).join("")));
   });
 }
 

@@ -9,7 +9,7 @@ const constant = (value: number) => sql.raw(`${value}::float8`);
 export const meanRating: SQL<number> = sql`(${dishes.ratingSum}::float8 / greatest(${dishes.reviewCount}, 1))`;
 
 /** The mean as if a few middling votes had been cast too, so that 4.7 from 40 beats 5.0 from 1. */
-export const confidentMean: SQL<number> = sql`(
+const confidentMean: SQL<number> = sql`(
   (${dishes.ratingSum} + ${constant(PRIOR_VOTES * PRIOR_RATING)})
   / (${dishes.reviewCount} + ${constant(PRIOR_VOTES)})
 )`;

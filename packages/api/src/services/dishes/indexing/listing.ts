@@ -1,6 +1,7 @@
 import { FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import { cellAt, cellKey } from "@dish/domain/geo/mercator";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
+import type { Db } from "../../../db/database";
 import { dishes } from "../../../db/schema/catalogue";
 import { listings } from "../../../db/schema/discovery";
 import { places } from "../../../db/schema/places";
@@ -19,26 +20,34 @@ const written = {
   foodWords: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b}'))`,
 };
 
-async function addListing({ db }: Context, dishId: string) {
-  const [dish] = await db
+/** What the listings of these dishes are made from. */
+export function selectListable(db: Db, which: SQL) {
+  return db
     .select({
-      placeId: dishes.placeId,
-      cuisine: dishes.cuisine,
-      lat: places.lat,
-      lng: places.lng,
-      standing,
+      seq: dishes.seq,
+      listing: {
+        dishId: dishes.id,
+        placeId: dishes.placeId,
+        cuisine: dishes.cuisine,
+        lat: places.lat,
+        lng: places.lng,
+        standing,
+      },
       names: allNameKeys,
       placeName: places.name,
     })
     .from(dishes)
     .innerJoin(places, eq(places.id, dishes.placeId))
-    .where(and(eq(dishes.id, dishId), isListed));
+    .where(and(which, isListed));
+}
+
+async function addListing({ db }: Context, dishId: string) {
+  const [dish] = await selectListable(db, eq(dishes.id, dishId));
   if (!dish) return [];
-  const { names: _names, placeName: _placeName, ...listing } = dish;
-  const words = listingWords(dish);
+  const words = listingWords(dish.listing, dish.names, dish.placeName);
   return db
     .insert(listings)
-    .values({ dishId, ...listing, words })
+    .values({ ...dish.listing, words })
     .returning(written);
 }
 

@@ -5,7 +5,7 @@ import { type CellAddress, cellAt, cellKey, cellsOver } from "@dish/domain/geo/m
 import type { Position } from "@dish/domain/geo/position";
 
 /** A listing's cells at these levels are words too, so one index finds "pizza" and "here" at once. */
-export const AREA_LEVELS = [6, 8, 10, 12, 14, 16];
+const AREA_LEVELS = [6, 8, 10, 12, 14, 16];
 const MOST_AREAS = 16;
 
 /** A word as PostgreSQL reads it inside a `tsvector` or a `tsquery`, with no parser in between. */
@@ -15,22 +15,20 @@ export function lexeme(word: string): string {
 
 const areaTag = (cell: CellAddress) => ` ${cellKey(cell)}`;
 
-interface Described extends Position {
-  names: string[];
-  cuisine: Cuisine;
-  placeName: string;
-}
-
 /** The text of `listings.words`. */
-export function listingWords(dish: Described): string {
+export function listingWords(
+  dish: Position & { cuisine: Cuisine },
+  names: string[],
+  placeName: string,
+): string {
   const weighted = (words: string[], place: string) =>
     words.map((word) => `${lexeme(word)}:${place}`);
   const areas = AREA_LEVELS.map((level) => areaTag(cellAt(dish, level)));
   return [
-    ...weighted(dish.names.flatMap(indexedWordsOf), "1A"),
+    ...weighted(names.flatMap(indexedWordsOf), "1A"),
     ...weighted([cuisineTag(dish.cuisine), ...cuisineWords(dish.cuisine)], "2B"),
     ...weighted(areas, "3C"),
-    ...weighted(indexedWordsOf(dish.placeName), "4"),
+    ...weighted(indexedWordsOf(placeName), "4"),
   ].join(" ");
 }
 
