@@ -2,7 +2,10 @@ import { getProfile } from "@dish/domain/people/endpoints";
 import { choosePlace, fillReview, submitButton } from "./support/review-form";
 import { expect, expectAccessible, test } from "./support/test";
 
-test("a first review earns its coins, is celebrated once, and is in the history", async ({ server, open }) => {
+test("a first review earns its coins, is celebrated once, and is in the history", async ({
+  server,
+  open,
+}) => {
   await server.place("Le Premier Pas");
   const diner = await server.person("Robin");
   const page = await open(diner, "/app/review/new");
@@ -24,7 +27,9 @@ test("a first review earns its coins, is celebrated once, and is in the history"
 
   await page.getByRole("switch", { name: "Show this badge in public" }).click();
   const visitor = await server.person("Sam");
-  await expect.poll(async () => (await visitor.call(getProfile, { params: { id: diner.id } })).badges).toEqual(["discoverer-1"]);
+  await expect
+    .poll(async () => (await visitor.call(getProfile, { params: { id: diner.id } })).badges)
+    .toEqual(["discoverer-1"]);
 
   await page.goto(`${server.origin}/app/achievements`);
   await expect(page.getByRole("link", { name: /Ten dishes reviewed/ })).toContainText("1 of 10");
@@ -36,7 +41,10 @@ test("a first review earns its coins, is celebrated once, and is in the history"
   await expectAccessible(page);
 });
 
-test("an achievement explains itself and leads on, and so does the passport", async ({ server, open }) => {
+test("an achievement explains itself and leads on, and so does the passport", async ({
+  server,
+  open,
+}) => {
   const [diner, critic] = [await server.person("Alex"), await server.person("Kim")];
   await server.publishReview(diner, { dishName: "Cassoulet" });
   await server.publishReview(diner, { dishName: "Aligot" });
