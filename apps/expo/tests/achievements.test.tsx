@@ -1,4 +1,3 @@
-import { Celebrations } from "@dish/app/features/achievements/celebrations";
 import { AchievementsScreen } from "@dish/app/features/achievements/screen";
 import { achievementCodes, achievementRules } from "@dish/domain/achievements/catalogue";
 import { listAchievements, markCelebrated } from "@dish/domain/achievements/endpoints";
@@ -43,7 +42,7 @@ it("celebrates one after another, each once and with a haptic", async () => {
     "hosted-5": unlocked,
   });
   api.answer(markCelebrated, undefined);
-  await renderPart(<Celebrations />);
+  await renderPart(null);
 
   await screen.findByText("40 coins added: enough for two invitations.");
   fireEvent.press(screen.getByRole("button", { name: "Next achievement" }));
