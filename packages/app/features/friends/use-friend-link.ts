@@ -1,10 +1,9 @@
 import { createFriendLink, getOwnFriendLink } from "@dish/domain/people/endpoints";
 import type { FriendLink } from "@dish/domain/people/friends";
-import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
-import { setStringAsync } from "expo-clipboard";
 import { useApiMutation } from "../../utils/api/use-api-mutation";
 import { useApiQuery } from "../../utils/api/use-api-query";
+import { copyText } from "../../utils/copy-text";
 
 interface FriendLinkControls {
   link: FriendLink | null | undefined;
@@ -19,9 +18,8 @@ export function useFriendLink(): FriendLinkControls {
   const current = useApiQuery(getOwnFriendLink);
   const create = useApiMutation(createFriendLink, { onSuccess: putOnClipboard });
 
-  async function putOnClipboard({ url }: FriendLink) {
-    if (await setStringAsync(url).catch(() => false)) toast.success(t`Friend link copied`);
-    else toast.error(t`The link could not be copied. You will find it under Friends.`);
+  function putOnClipboard({ url }: FriendLink) {
+    return copyText(url, t`Friend link copied`);
   }
 
   async function copy() {

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useAccount } from "../../provider/session/hooks";
 import { MeetPreferencesCard } from "../meets/preferences-card";
+import { NotificationsBell } from "../notifications/bell";
 import { BusinessMode, ClaimLink } from "./business-entry";
 import { Figures } from "./figures";
 import { Identity } from "./identity";
@@ -15,12 +16,15 @@ export function MyProfileScreen(): ReactNode {
   const { t } = useLingui();
   const { ownsPlace } = useAccount();
   const actions = (
-    <IconButton
-      icon={Settings}
-      label={t`Settings`}
-      className="-mr-2"
-      onPress={() => router.push("/settings")}
-    />
+    <>
+      <NotificationsBell />
+      <IconButton
+        icon={Settings}
+        label={t`Settings`}
+        className="-mr-2"
+        onPress={() => router.push("/settings")}
+      />
+    </>
   );
   return (
     <Screen tab title={t`My profile`} actions={actions}>

@@ -13,6 +13,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useApiMutation } from "../../utils/api/use-api-mutation";
+import { InviteToMeet } from "../meet/invite-to-meet";
 import { coinsInWords } from "../shop/words";
 
 function Interest({ person }: { person: Profile }) {
@@ -89,6 +90,7 @@ export function ProfileActions({ person }: { person: Profile }): ReactNode {
     <View className="gap-2">
       <Interest person={person} />
       {person.photoUrl && person.photoBlurred ? <UnlockPhoto personId={person.id} /> : null}
+      <InviteToMeet person={person} />
     </View>
   );
 }

@@ -2,15 +2,14 @@ import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
-import { toast } from "@dish/ui/src/elements/toast";
 import { Copy } from "@dish/ui/src/icons/copy";
 import { useLingui } from "@lingui/react/macro";
-import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useAccount } from "../../provider/session/hooks";
 import { serverUrl } from "../../utils/api/server";
 import { useServerInfo } from "../../utils/api/use-server-info";
+import { copyText } from "../../utils/copy-text";
 
 function Fact({ label, value }: { label: string; value: string }) {
   return (
@@ -28,10 +27,6 @@ export function About(): ReactNode {
   const { id } = useAccount();
   const contact = useServerInfo().data?.operator.contact;
 
-  async function copyId() {
-    if (await setStringAsync(id).catch(() => false)) toast.success(t`Account id copied`);
-  }
-
   return (
     <Section title={t`About`} className="gap-1">
       <View>
@@ -41,7 +36,11 @@ export function About(): ReactNode {
         {contact ? <Fact label={t`Contact`} value={contact} /> : null}
         <View className="flex-row items-center gap-2">
           <Fact label={t`Your account id`} value={id} />
-          <IconButton icon={Copy} label={t`Copy your account id`} onPress={copyId} />
+          <IconButton
+            icon={Copy}
+            label={t`Copy your account id`}
+            onPress={() => copyText(id, t`Account id copied`)}
+          />
         </View>
       </View>
     </Section>

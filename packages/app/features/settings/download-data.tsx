@@ -7,11 +7,15 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { call } from "../../utils/api/call";
 import { showFailure } from "../../utils/api/show-failure";
-import { saveJsonFile } from "./save-file";
+import { shareFile } from "../../utils/share-file";
 
 async function downloadData(): Promise<void> {
   const data = await call(exportAccount);
-  await saveJsonFile("dish-rating-social-data.json", JSON.stringify(data, null, 2));
+  await shareFile({
+    name: "dish-rating-social-data.json",
+    mimeType: "application/json",
+    content: JSON.stringify(data, null, 2),
+  });
 }
 
 export function DownloadData(): ReactNode {

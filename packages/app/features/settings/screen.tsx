@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Page } from "../../components/page";
 import { useAccount } from "../../provider/session/hooks";
-import { signOut } from "../../provider/session/session";
+import { useSignOut } from "../sign-in/use-sign-out";
 import { About } from "./about";
 import { CloseAccount } from "./close-account";
 import { DownloadData } from "./download-data";
@@ -17,6 +17,7 @@ import { LanguageChoice, NotificationsSwitch, UsageStatsSwitch } from "./prefere
 export function SettingsScreen(): ReactNode {
   const { t } = useLingui();
   const { suspensionReason } = useAccount();
+  const { signOut, question } = useSignOut();
   return (
     <Page title={t`Settings`} backTo="/profile" className="gap-6">
       <View className="gap-3">
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactNode {
         </View>
       </Section>
       <About />
+      {question}
     </Page>
   );
 }
