@@ -20,6 +20,8 @@ await plantDishes(server, [
     { name: "Sushi", cuisine: "japanese" },
     { name: "味噌ラーメン", cuisine: "japanese" },
     { name: "Burger", cuisine: "american" },
+    { name: "Butter naan", cuisine: "indian" },
+    { name: "Bánh mì", cuisine: "vietnamese" },
     { name: "Crème Brûlée" },
     { name: "Bœuf bourguignon" },
     { name: "Œuf mayonnaise" },
@@ -45,6 +47,9 @@ test.each([
   ["japanese", ["Sushi", "味噌ラーメン"]],
   ["ﾗｰﾒﾝ", ["味噌ラーメン"]],
   ["chicken", ["Poulet rôti"]],
+  ["pâtes", ["Penne all’arrabbiata"]],
+  ["banhmi", ["Bánh mì"]],
+  ["greek food", ["Pita"]],
   ["crepes", ["Crêpe"]],
   ["goeland", ["Crêpe"]],
   ["tiramisu de roma", ["Tiramisu"]],
@@ -65,7 +70,7 @@ test("a search gives pins too, and combines with a cuisine", async () => {
   expect(pins).toMatchObject([{ name: "Pizza margherita", more: 1 }]);
   expect(await found("pi", { cuisine: "greek" })).toEqual(["Pita"]);
   expect(await found("sushi", { cuisine: "greek" })).toEqual([]);
-  expect(await found("  ")).toHaveLength(14);
+  expect(await found("  ")).toHaveLength(16);
 });
 
 test("with nothing in view, the list offers the nearest matches", async () => {

@@ -11,16 +11,31 @@ const SAME_FOOD = `
   raspberry framboise | rice riz | salad salade | salmon saumon | sausage saucisse
   shrimp prawn crevette | skewer brochette | snail escargot | soup soupe potage | spinach epinard
   squid calamar | strawberry fraise | tomato tomate | truffle truffe | tuna thon | veal veau
-  vegetable legume | vegetarian vegetarien | waffle gaufre`;
+  vegetable legume | vegetarian vegetarien | waffle gaufre
+  beer biere | wine vin | spicy epice piquant | hummus humus houmous | shawarma chawarma
+  shakshuka chakchouka`;
 
-const groups = SAME_FOOD.trim()
-  .split(/[|\n]/)
-  .map((group) => group.trim().split(" "));
+/** A craving for the first word is met by any of the others, but not the other way round. */
+const KINDS_OF_FOOD = `
+  pasta spaghetti penne tagliatelle linguine rigatoni trofie lasagne lasagna ravioli carbonara
+  noodle ramen udon soba pho padthai bobun japchae
+  dessert cake gateau cheesecake tiramisu brulee fondant profiterole flan brownie baklava mochi`;
 
-/** Other whole words for the same food, and its singular. */
+const groupsOf = (text: string) =>
+  text
+    .trim()
+    .split(/[|\n]/)
+    .map((group) => group.trim().split(" "));
+
+const sameFood = groupsOf(SAME_FOOD);
+const kindsOfFood = groupsOf(KINDS_OF_FOOD);
+
+/** Other whole words that would meet the same craving, its singular among them. */
 export function otherWordsFor(word: string): string[] {
   const singular = word.replace(/^(.{3,})[sx]$/, "$1");
-  const group = groups.find((words) => words.includes(word) || words.includes(singular)) ?? [];
-  const others = new Set([singular, ...group.flatMap((same) => [same, `${same}s`])]);
+  const names = sameFood.find((words) => words.includes(word) || words.includes(singular));
+  const same = names ?? [singular];
+  const kinds = kindsOfFood.find(([kind = ""]) => same.includes(kind)) ?? [];
+  const others = new Set([...same, ...kinds].flatMap((other) => [other, `${other}s`]));
   return [...others].filter((other) => !other.startsWith(word));
 }

@@ -11,7 +11,8 @@ function wordsOf(text: string): string[] {
 }
 
 const FILLERS = new Set(
-  "a al all alla and au aux avec con d de des di du en et l la le les of s with".split(" "),
+  `a al all alla and au aux avec con d de des di du en et l la le les of s with
+  cuisine dish food plat restaurant resto`.split(/\s+/),
 );
 const MOST_WORDS = 8;
 const MOST_LETTERS = 32;
@@ -29,9 +30,18 @@ export function tellingWordsOf(text: string): string[] {
     .map(clipped);
 }
 
+/** People type "bo bun" and "pad thai" as one word too. */
+function shortPairsOf(words: string[]): string[] {
+  const isShort = (word = "") => /^[a-z]{2,4}$/.test(word) && !FILLERS.has(word);
+  return words.flatMap((word, at) =>
+    isShort(word) && isShort(words[at + 1]) ? word + words[at + 1] : [],
+  );
+}
+
 /** Searches match the start of a word, so a script written without spaces gives every ending. */
 export function indexedWordsOf(name: string): string[] {
-  return wordsOf(name).flatMap((word) => {
+  const words = wordsOf(name);
+  return [...words, ...shortPairsOf(words)].flatMap((word) => {
     if (!UNSPACED_SCRIPT.test(word)) return [clipped(word)];
     const letters = [...word];
     return letters.map((_, start) => clipped(letters.slice(start).join("")));

@@ -42,14 +42,14 @@ function editsBetween(one: string, other: string, allowed: number): number {
   return Math.min(after(1, 0), after(0, 1), after(1, 1), swapped ? after(2, 2) : allowed + 1);
 }
 
-/** How many slips lead from `typed` to `word`, if few enough. A doubled letter is not one. */
+/** How many slips lead from `typed` to `word`, if few enough. Doubled letters add only a half. */
 export function slipsBetween(typed: string, word: string): number | undefined {
   const allowed = typed.length < SHORTEST_CORRECTED ? 0 : typed.length < LONG_WORD ? 1 : 2;
   const slips = Math.min(
     editsBetween(typed, word, allowed),
-    editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed),
+    editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed) + 0.5,
   );
-  return slips <= allowed ? slips : undefined;
+  return slips < allowed + 1 ? slips : undefined;
 }
 
 export interface KnownWord {
