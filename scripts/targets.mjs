@@ -15,8 +15,8 @@ const SHARED_SOURCES = ["packages/app", "packages/ui", "packages/domain"];
 const targets = {
   translations: {
     label: "translations",
-    command: "npm run translations:compile",
-    sources: ["packages/app", "lingui.config.mjs"],
+    command: "npm run translations:compile && npm exec -w @dish/next -- lingui compile --workers 1",
+    sources: ["packages/app", "apps/next", "lingui.config.mjs"],
     output: "packages/app/locales/compiled",
   },
   app: {
