@@ -36,6 +36,8 @@ function projectFor(platform) {
     ],
     moduleNameMapper: {
       "\\.css$": "<rootDir>/tests/support/no-styles.ts",
+      // The source, as Metro takes it: the compiled build's worklets capture all of react-native.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
       "^axios$": require.resolve("axios"),
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",

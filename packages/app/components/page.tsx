@@ -2,6 +2,7 @@ import { Screen, type ScreenProps } from "@dish/ui/src/elements/screen";
 import type { Href } from "expo-router";
 import type { ReactNode } from "react";
 import { BackButton } from "./back-button";
+import { WindowTitle } from "./window-title";
 
 interface PageProps extends Omit<ScreenProps, "leading" | "tab"> {
   title: string;
@@ -12,5 +13,10 @@ interface PageProps extends Omit<ScreenProps, "leading" | "tab"> {
 
 /** A screen that was pushed on top of the tabs. */
 export function Page({ backTo, onBack, ...screen }: PageProps): ReactNode {
-  return <Screen leading={<BackButton fallback={backTo} onPress={onBack} />} {...screen} />;
+  return (
+    <>
+      <WindowTitle title={screen.title} />
+      <Screen leading={<BackButton fallback={backTo} onPress={onBack} />} {...screen} />
+    </>
+  );
 }

@@ -18,10 +18,19 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// A toast that closed by itself would do so after its test had ended.
+jest.mock("sonner-native", () => {
+  const sonner = jest.requireActual("sonner-native");
+  const Toaster = (props: object) =>
+    sonner.Toaster({ ...props, duration: Number.POSITIVE_INFINITY });
+  return { ...sonner, Toaster };
+});
+
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en-GB" }]) }));
 
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
+  getRandomValues: (bytes: Uint8Array) => require("node:crypto").randomFillSync(bytes),
   randomUUID: () => require("node:crypto").randomUUID(),
 }));
 

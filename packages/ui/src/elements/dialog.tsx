@@ -56,7 +56,7 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
             </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 pt-1 pb-4"
+              contentContainerClassName={cn("gap-3 px-4 pt-1", footer ? "pb-1" : "pb-4")}
             >
               {description ? (
                 <DialogPrimitive.Description asChild>
@@ -65,7 +65,7 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
               ) : null}
               {children}
             </ScrollView>
-            {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
+            {footer ? <View className="gap-2 px-4 pt-3 pb-4">{footer}</View> : null}
           </View>
         </DialogPrimitive.Content>
       </View>

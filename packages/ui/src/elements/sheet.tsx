@@ -13,11 +13,13 @@ interface SheetProps extends Omit<BottomSheetProps, "children"> {
   ref?: Ref<SheetHandle>;
   /** Stays above the scrolling content. */
   header?: ReactNode;
+  /** When it changes, the content scrolls back to its top. */
+  scrollKey?: string;
   children: ReactNode;
 }
 
 /** Rests over a screen and is dragged between its `snapPoints`. To ask something, use `Dialog`. */
-export function Sheet({ header, children, ...props }: SheetProps): ReactNode {
+export function Sheet({ header, scrollKey, children, ...props }: SheetProps): ReactNode {
   return (
     <BottomSheet
       // As shipped, the sheet is one "adjustable" element, which hides its content from screen readers.
@@ -30,7 +32,10 @@ export function Sheet({ header, children, ...props }: SheetProps): ReactNode {
       {...props}
     >
       {header}
-      <BottomSheetScrollView contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}>
+      <BottomSheetScrollView
+        key={scrollKey}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      >
         {children}
       </BottomSheetScrollView>
     </BottomSheet>

@@ -3,6 +3,8 @@
 }
 
 body {
+  /* The same list as react-native-web gives to text, for what the browser draws itself. */
+  font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
   background-color: rgb(var(--background));
   color: rgb(var(--foreground));
 }

@@ -5,6 +5,11 @@ export { toast } from "sonner";
 
 export function ToastHost(): ReactNode {
   return (
-    <Toaster position="top-center" theme="system" toastOptions={{ style: { fontSize: 14 } }} />
+    <Toaster
+      position="top-center"
+      theme="system"
+      style={{ fontFamily: "inherit" }}
+      toastOptions={{ style: { fontSize: 14 } }}
+    />
   );
 }
