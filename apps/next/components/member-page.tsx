@@ -1,5 +1,7 @@
+import { WindowTitle } from "@dish/app/components/window-title";
 import { useSession } from "@dish/app/provider/session/hooks";
 import { Button } from "@dish/ui/src/elements/button";
+import { ChevronLeft } from "@dish/ui/src/icons/chevron-left";
 import { Trans } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
 import { SignIn } from "./sign-in";
@@ -21,22 +23,36 @@ export function MemberPage({ title, intro, children }: MemberPageProps): ReactNo
     if (session) setSigningIn(false);
   }, [session]);
 
+  if (signingIn && !session) {
+    return (
+      <div className="flex min-h-screen flex-col">
+        <WindowTitle title={title} />
+        <Button
+          variant="ghost"
+          size="sm"
+          icon={ChevronLeft}
+          className="m-2 self-start"
+          onPress={() => setSigningIn(false)}
+        >
+          {title}
+        </Button>
+        <SignIn />
+      </div>
+    );
+  }
+
   return (
     <SiteFrame title={title}>
-      {signingIn && !session ? (
-        <SignIn />
-      ) : (
-        <Article title={title}>
-          {intro}
-          {session && <SignedInAs />}
-          {session && children}
-          {session === null && (
-            <Button className="sm:self-start" onPress={() => setSigningIn(true)}>
-              <Trans>Sign in to continue</Trans>
-            </Button>
-          )}
-        </Article>
-      )}
+      <Article title={title}>
+        {intro}
+        {session && <SignedInAs />}
+        {session && children}
+        {session === null && (
+          <Button className="sm:self-start" onPress={() => setSigningIn(true)}>
+            <Trans>Sign in to continue</Trans>
+          </Button>
+        )}
+      </Article>
     </SiteFrame>
   );
 }

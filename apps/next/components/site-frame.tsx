@@ -1,6 +1,7 @@
+import { WindowTitle } from "@dish/app/components/window-title";
 import { Trans } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { APP_PATH, Brand, PRODUCT_NAME } from "./brand";
+import { APP_PATH, Brand } from "./brand";
 import { LanguageSwitch } from "./language-switch";
 import { LinkButton } from "./link-button";
 import { SiteFooter } from "./site-footer";
@@ -9,7 +10,7 @@ import { SiteFooter } from "./site-footer";
 export function SiteFrame({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <div className="flex min-h-screen flex-col">
-      <title>{`${title} · ${PRODUCT_NAME}`}</title>
+      <WindowTitle title={title} />
       <header className="mx-auto flex w-full max-w-6xl items-center gap-2 px-4 py-3">
         <Brand />
         <div className="ml-auto">

@@ -13,7 +13,7 @@ import { PhonePicture } from "./phone-picture";
 function DemoNote() {
   const isDemo = Boolean(useServerInfo().data?.demo);
   return (
-    <p className="min-h-10 text-muted-foreground text-sm">
+    <p className="min-h-10 max-w-md text-muted-foreground text-sm">
       {isDemo && (
         <Trans>
           This is a demo, with made-up people and places. Approve your own reviews in the{" "}

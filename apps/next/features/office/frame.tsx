@@ -1,9 +1,10 @@
 "use client";
 
+import { WindowTitle } from "@dish/app/components/window-title";
 import { useSession } from "@dish/app/provider/session/hooks";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Brand, PRODUCT_NAME } from "../../components/brand";
+import { Brand } from "../../components/brand";
 import { LanguageSwitch } from "../../components/language-switch";
 import { SignIn } from "../../components/sign-in";
 import { SignedInAs } from "../../components/signed-in-as";
@@ -28,11 +29,11 @@ export function OfficeFrame({ children }: { children: ReactNode }): ReactNode {
   const isModerator = session?.account.role === "moderator";
   return (
     <div className="flex min-h-screen flex-col">
-      <title>{`${t`Back office`} · ${PRODUCT_NAME}`}</title>
+      <WindowTitle title={t`Back office`} />
       <meta name="robots" content="noindex" />
-      <header className="border-border border-b">
+      <header className={session ? "border-border border-b" : undefined}>
         <div className="mx-auto flex max-w-6xl flex-wrap items-center gap-x-4 px-4 py-2">
-          <Brand />
+          {session && <Brand />}
           <div className="ml-auto">
             <LanguageSwitch />
           </div>

@@ -1,8 +1,8 @@
 "use client";
 
+import { PRODUCT_NAME } from "@dish/app/components/logo";
 import dynamic from "next/dynamic";
 import type { ReactNode } from "react";
-import { PRODUCT_NAME } from "../../components/brand";
 
 const SignInReturn = dynamic(
   () => import("@dish/app/features/sign-in/return").then((page) => page.SignInReturn),

@@ -39,9 +39,6 @@ export function DishRow({ dish, onShowPlace }: DishRowProps): ReactNode {
         `${cuisineName(dish.cuisine)} · ${reviews}`,
       ]}
     >
-      {onShowPlace && (
-        <Button variant="link" size="sm" onPress={onShowPlace}>{t`All dishes here`}</Button>
-      )}
       {dish.retired && (
         <Button
           variant="outline"
@@ -54,6 +51,9 @@ export function DishRow({ dish, onShowPlace }: DishRowProps): ReactNode {
       )}
       <Button variant="outline" size="sm" onPress={() => setDialog("rename")}>{t`Rename`}</Button>
       <Button variant="outline" size="sm" onPress={() => setDialog("merge")}>{t`Merge`}</Button>
+      {onShowPlace && (
+        <Button variant="link" size="sm" onPress={onShowPlace}>{t`All dishes here`}</Button>
+      )}
       {dialog === "rename" && <RenameDialog dish={dish} onClose={close} />}
       {dialog === "merge" && <MergeDialog dish={dish} onClose={close} />}
     </Row>

@@ -27,25 +27,25 @@ export function EntryCard({
   return (
     <article
       aria-label={t`Waiting for a decision`}
-      className="flex flex-col overflow-hidden rounded-xl border border-border bg-card md:min-h-[26rem] md:flex-row"
+      className="overflow-hidden rounded-xl border border-border bg-card"
     >
-      {photo && (
-        <a
-          href={photoAtSize(photo, "large")}
-          target="_blank"
-          rel="noreferrer"
-          className="flex -outline-offset-2 md:w-1/2"
-        >
-          <Photo
-            url={photo}
-            alt={t`The submitted photo. Opens at full size.`}
-            fit="contain"
-            className="min-h-64 flex-1 rounded-none"
-          />
-        </a>
-      )}
-      <div className="flex min-w-0 flex-1 flex-col gap-3 p-4">
-        <div aria-live="polite" className="flex flex-col gap-3">
+      <div className="flex flex-col md:min-h-[22rem] md:flex-row">
+        {photo && (
+          <a
+            href={photoAtSize(photo, "large")}
+            target="_blank"
+            rel="noreferrer"
+            className="flex -outline-offset-2 md:w-1/2"
+          >
+            <Photo
+              url={photo}
+              alt={t`The submitted photo. Opens at full size.`}
+              fit="contain"
+              className="min-h-64 flex-1 rounded-none"
+            />
+          </a>
+        )}
+        <div aria-live="polite" className="flex min-w-0 flex-1 flex-col gap-3 p-4">
           <div className="flex flex-wrap items-center gap-2 text-sm">
             <Badge tone="teal" label={t(subjectNames[kind])} />
             <span className="font-semibold">{author.displayName}</span>
@@ -63,8 +63,8 @@ export function EntryCard({
             }
           />
         </div>
-        <div className="mt-auto flex gap-2 pt-2">{children}</div>
       </div>
+      <div className="flex gap-2 border-border border-t p-3">{children}</div>
     </article>
   );
 }
