@@ -14,7 +14,6 @@ import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 interface ClaimCardProps {
   claim: Claim;
-  /** Leads from an approved claim to business mode. */
   manage: ReactNode;
 }
 

@@ -2,24 +2,25 @@ import { listOwnClaims } from "@dish/domain/business/claims";
 import { Button } from "@dish/ui/src/elements/button";
 import { Section } from "@dish/ui/src/elements/section";
 import { SkeletonRows } from "@dish/ui/src/elements/skeleton";
-import { Heading, Text } from "@dish/ui/src/elements/text";
+import { Heading } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { QueryView } from "../../components/query-view";
 import { usePagedQuery } from "../../utils/api/use-paged-query";
 import { ClaimCard } from "./claim-card";
 
-/** What comes above the form: the claims so far or, with none, why to make one. */
-export function OwnClaims({ manage }: { manage: ReactNode }): ReactNode {
+interface OwnClaimsProps {
+  /** Leads from an approved claim to business mode. */
+  manage: ReactNode;
+  empty?: ReactNode;
+}
+
+/** Comes above the form, which it gives a heading. */
+export function OwnClaims({ manage, empty = null }: OwnClaimsProps): ReactNode {
   const { t } = useLingui();
   const claims = usePagedQuery(listOwnClaims);
-  const invitation = (
-    <Text className="text-muted-foreground">
-      {t`Reply to reviews, highlight dishes and see how each one is doing. Claiming is free.`}
-    </Text>
-  );
   return (
-    <QueryView query={claims} skeleton={<SkeletonRows count={1} />} empty={invitation}>
+    <QueryView query={claims} skeleton={<SkeletonRows count={1} />} empty={empty}>
       {() => (
         <>
           <Section title={t`Your claims`}>

@@ -38,6 +38,22 @@ export function headerKey(header: string): string {
   return nameKey(header).replace(/\(.*\)|[^\p{L}\p{N}]/gu, "");
 }
 
+const NO_VALUE = /^(null|nan|none|#?n\/?a|\\N)$/i;
+const IN_THOUSANDS = /^\d{1,3}([,. ]\d{3})+$/;
+const NUMBERED_PARTS: Part[] = ["id", "osmId", "postcode"];
+
+/** Undoes what databases, dataframes and spreadsheets write for no value and for whole numbers. */
+function textOf(value: unknown, part: Part): string {
+  const text = typeof value === "string" || typeof value === "number" ? `${value}`.trim() : "";
+  if (part === "name") return text;
+  const plain = part === "address" || part === "street" ? text : text.normalize("NFKC");
+  if (NO_VALUE.test(plain)) return "";
+  const whole = plain.replace(/^(\d+)[.,]00?$/, "$1");
+  return NUMBERED_PARTS.includes(part) && IN_THOUSANDS.test(whole)
+    ? whole.replace(/\D/g, "")
+    : whole;
+}
+
 /** Reads records by their headers. Of a part's headers, the likeliest with a value wins. */
 export function fieldReader(named: NamedColumns = {}): (record: [string, unknown][]) => Fields {
   const parts = new Map([...PARTS].filter(([, { part }]) => !named[part]));
@@ -53,11 +69,14 @@ export function fieldReader(named: NamedColumns = {}): (record: [string, unknown
       const key = keys.get(header) ?? headerKey(header);
       keys.set(header, key);
       const known = parts.get(key);
-      const text = typeof value === "string" || typeof value === "number" ? `${value}`.trim() : "";
-      if (!known || !text || known.rank >= (ranks[known.part] ?? Infinity)) continue;
+      if (!known || known.rank >= (ranks[known.part] ?? Infinity)) continue;
+      const text = textOf(value, known.part);
+      if (!text) continue;
       fields[known.part] = text;
       ranks[known.part] = known.rank;
     }
+    // Among OpenStreetMap's tags, `restaurant` and the like say something else.
+    if ((fields.amenity ?? fields.shop) && ranks.name) fields.name = undefined;
     return fields;
   };
 }

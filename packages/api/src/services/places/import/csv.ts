@@ -93,6 +93,7 @@ export function csvRecords(text: string, named: NamedColumns): FileRecord[] {
   if (!header) throw new CommandError("The file is empty.");
   const headers = header.cells;
   const rows = bodyOf(text, header);
+  if (rows.length === 0) throw new CommandError("The file has no rows under its first.");
   const read = fieldReader(checkedColumns(headers, rows, named));
 
   return rows.map(({ line, cells }) => {

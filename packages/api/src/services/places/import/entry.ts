@@ -30,7 +30,8 @@ export interface Skip {
 
 const FOOD_AMENITIES = /\b(restaurant|fast_food|cafe|pub|bar|biergarten|food_court|ice_cream)\b/i;
 const FOOD_SHOPS = /\b(bakery|pastry|deli|confectionery|chocolate|cheese|ice_cream|coffee|tea)\b/i;
-const OSM_ID = /^(?:(node|way|relation|n|w|r)s?[/ ]?)?(\d+)(?:[.,]0+)?$/i;
+const OSM_ID = /^(?:(node|way|relation|n|w|r)s?[/ ]?)?(\d+)$/i;
+const ROUNDED_BY_SPREADSHEET = /^\d[.,]\d+E\+\d+$/i;
 
 const nameSchema = lineOfText(1, 100);
 const addressSchema = lineOfText(0, 200);
@@ -43,11 +44,7 @@ function openStreetMapId({ where, fields }: FileRecord): string | null {
   const id = fields.osmId ?? fields.id;
   if (!id) return null;
   const [, type = fields.osmType ?? "", number] = OSM_ID.exec(id) ?? [];
-  if (!number) {
-    throw new CommandError(
-      `The id "${id}" (${where}) is not an OpenStreetMap id. If a spreadsheet has reformatted it, save that column as text.`,
-    );
-  }
+  if (!number) throw new CommandError(`The id "${id}" (${where}) is not an OpenStreetMap id.`);
   const kind = /^w(ays?)?$/i.test(type)
     ? "way"
     : /^r(elations?)?$/i.test(type)
@@ -75,6 +72,12 @@ function entryOf(record: FileRecord, source: string, tagged: boolean): Entry | S
   if (!position) return { where, reason: "no position" };
   if (!isOnEarth(position)) return { where, reason: "position not in decimal degrees" };
 
+  const id = fields.osmId ?? fields.id ?? "";
+  if (ROUNDED_BY_SPREADSHEET.test(id)) {
+    throw new CommandError(
+      `A spreadsheet has rounded the id "${id}" (${where}). Export the file again, with that column as text.`,
+    );
+  }
   const identity = isFromOpenStreetMap(record, tagged)
     ? { source: OPENSTREETMAP, providerId: openStreetMapId(record) }
     : { source, providerId: fields.id ? `${source}/${fields.id}` : null };

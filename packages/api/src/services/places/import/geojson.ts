@@ -2,7 +2,7 @@ import type { Position } from "@dish/domain/geo/position";
 import { z } from "zod";
 import { fieldReader, type NamedColumns } from "./columns";
 import type { FileRecord } from "./entry";
-import { middleOf } from "./positions";
+import { degrees, middleOf } from "./positions";
 
 export const geoJsonSchema = z.object({
   features: z.array(
@@ -18,7 +18,8 @@ export const geoJsonSchema = z.object({
 function pointsIn(coordinates: unknown, depth = 3): Position[] {
   if (!Array.isArray(coordinates) || depth < 0) return [];
   const [lng, lat] = coordinates;
-  if (typeof lng === "number" && typeof lat === "number") return [{ lat, lng }];
+  if (!Array.isArray(lng))
+    return coordinates.length > 0 ? [{ lat: degrees(`${lat}`), lng: degrees(`${lng}`) }] : [];
   return coordinates.flatMap((inner) => pointsIn(inner, depth - 1));
 }
 

@@ -7,7 +7,7 @@ const PAIR = /^[([]?\s*([+-]?\d+[.,]\d+)\s*[,;\s]\s*([+-]?\d+[.,]\d+)\s*[)\]]?$/
 const WELL_KNOWN_POINT = /^point\s*\(\s*(\S+)\s+(\S+)\s*\)$/i;
 
 /** No angle reaches a thousand, so a comma can only be a decimal one. */
-function degrees(text = ""): number {
+export function degrees(text = ""): number {
   const plain = text.replace("−", "-").replace(/\s*°$/, "");
   return DECIMAL.test(plain) ? Number(plain.replace(",", ".")) : Number.NaN;
 }

@@ -61,6 +61,14 @@ describe("CSV", () => {
     ]);
   });
 
+  test("reads through what spreadsheets and dataframes do to ids, numbers and gaps", () => {
+    const text =
+      'osmid,name,lat,lon,addr:housenumber,addr:street,addr:city\n"1,234,567",None,1,1,8.0,Rue Basse,NaN';
+    expect(read(text).entries).toMatchObject([
+      { providerId: "node/1234567", name: "None", address: "8 Rue Basse" },
+    ]);
+  });
+
   test("gives a bare OpenStreetMap id to a node, unless a column has its type", () => {
     const text = "osmid,element_type,name,lat,lon\n1,,A,1,1\n2.0,way,B,1,1\nr3,,C,1,1";
     expect(read(text).entries.map((entry) => entry.providerId)).toEqual([
@@ -108,7 +116,7 @@ test("Overpass: finds the middle of ways and relations, and takes only named pla
       },
       { type: "node", id: 1, lat: 10, lon: 20 },
       { type: "node", id: 2, lat: 12, lon: 24, tags: { amenity: "bank", name: "B" } },
-      { type: "node", id: 3, lat: 1, lon: 1, tags: { amenity: "restaurant" } },
+      { type: "node", id: 3, lat: 1, lon: 1, tags: { amenity: "restaurant", restaurant: "yes" } },
     ],
   });
   expect(entries).toMatchObject([
@@ -147,7 +155,7 @@ test("GeoJSON: reads the exports of overpass-turbo and of HOT", () => {
           addr_street: "Rue Basse",
           addr_housenumber: null,
         },
-        geometry: { type: "Point", coordinates: [2.3, 48.8] },
+        geometry: { type: "Point", coordinates: ["2.3", "48.8"] },
       },
     ],
   });
