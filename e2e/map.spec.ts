@@ -110,6 +110,11 @@ test("with no location, the map goes to a picked city and stays", async ({ serve
   await page.getByRole("button", { name: /^Lyon/ }).click();
   await expect(pin(page, "Quenelle de brochet")).toBeVisible();
 
+  const zoomedOut = page.waitForRequest(/\/dishes\?.*zoom=12/);
+  await page.mouse.move(20, 400);
+  await page.mouse.wheel(0, 200);
+  await zoomedOut;
+
   await page.reload();
   await expect(page.getByRole("link", { name: /Quenelle.*this week/ })).toBeVisible();
   await pin(page, "Quenelle de brochet").click();

@@ -19,15 +19,23 @@ export function Actions({ dish }: { dish: DishDetail }): ReactNode {
     return <Banner icon={Info} message={t`This dish is no longer served, and is off the map.`} />;
   }
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        icon={Camera}
-        className="grow-[2] gap-1.5 px-2.5"
-        onPress={() => router.push(`/review/new?dishId=${dish.id}`)}
-      >
-        {t`Rate this dish`}
-      </Button>
-      <DirectionsButton to={dish} placeName={dish.placeName} className="grow gap-1.5 px-2.5" />
+    <View className="flex-row gap-2">
+      <View className="flex-1 flex-row flex-wrap gap-2">
+        <Button
+          icon={Camera}
+          size="sm"
+          className="min-h-12 grow-[2] gap-1.5"
+          onPress={() => router.push(`/review/new?dishId=${dish.id}`)}
+        >
+          {t`Rate this dish`}
+        </Button>
+        <DirectionsButton
+          to={dish}
+          placeName={dish.placeName}
+          size="sm"
+          className="min-h-12 grow gap-1.5 px-2.5"
+        />
+      </View>
       <IconButton
         variant="outline"
         icon={Users}

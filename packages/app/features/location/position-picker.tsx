@@ -58,8 +58,10 @@ export function PositionPicker({
         />
       )}
       <View className="pointer-events-none absolute inset-0 items-center justify-center pb-9">
-        <MapPin size={40} filled className="text-primary" />
-        <View className="absolute mb-11 h-3 w-3 rounded-full bg-card" />
+        <View>
+          <MapPin size={40} filled className="text-primary" />
+          <View className="absolute top-[11px] left-3.5 h-3 w-3 rounded-full bg-card" />
+        </View>
       </View>
       <IconButton
         variant="floating"

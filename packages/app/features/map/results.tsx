@@ -1,5 +1,5 @@
+import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
-import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
 import { Search } from "@dish/ui/src/icons/search";
 import { Utensils } from "@dish/ui/src/icons/utensils";
@@ -53,11 +53,12 @@ export function ResultsHeading({
   );
 }
 
+/** One line high, to fit the resting sheet. */
 function NoResults({ controls: { filters, clear } }: Pick<ResultsProps, "controls">) {
   const { t } = useLingui();
   if (!isFiltered(filters)) {
     return (
-      <EmptyState icon={Utensils} title={t`No dishes yet`} message={t`Be the first to rate one.`} />
+      <Banner icon={Utensils} title={t`No dishes yet`} message={t`Be the first to rate one.`} />
     );
   }
   const words =
@@ -65,11 +66,10 @@ function NoResults({ controls: { filters, clear } }: Pick<ResultsProps, "control
       ? { icon: Bookmark, title: t`Nothing saved yet`, message: t`Tap the bookmark on a dish.` }
       : { icon: Search, title: t`No dish matches`, message: t`Try another word or cuisine.` };
   return (
-    <EmptyState {...words} className="py-2">
-      <Button variant="outline" size="sm" onPress={clear}>
-        {t`Show all dishes`}
-      </Button>
-    </EmptyState>
+    <Banner
+      {...words}
+      action={<Button variant="link" size="sm" onPress={clear}>{t`Show all`}</Button>}
+    />
   );
 }
 

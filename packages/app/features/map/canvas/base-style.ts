@@ -64,7 +64,7 @@ function line(kind: BaseMapKind, colour: string, width: number, part?: string): 
   return {
     ...layerOf("paris", kind, part),
     type: "line",
-    layout: { "line-cap": "round", "line-join": "round" },
+    layout: kind === "lane" ? {} : { "line-cap": "round", "line-join": "round" },
     paint: {
       "line-color": colour,
       "line-width": ["interpolate", ["exponential", 1.5], ["zoom"], ...widths],

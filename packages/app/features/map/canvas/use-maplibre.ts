@@ -36,9 +36,7 @@ export function useMaplibre(
   const [loaded, setLoaded] = useState<LoadedMap | null>(null);
   const setFailed = useSetAtom(mapFailedAtom);
 
-  const report = useEffectEvent((moved: Camera) => {
-    if (!isSameCamera(moved, camera)) onMoved(moved);
-  });
+  const report = useEffectEvent(onMoved);
 
   const open = useEffectEvent((library: Library, element: HTMLElement): LoadedMap => {
     const map = new library.MapLibre({
@@ -53,8 +51,12 @@ export function useMaplibre(
     });
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
+    let rested = camera;
+    // Also fired by a resize, and by a glide that a newer one cuts short.
     map.on("moveend", (event) => {
-      if (event.originalEvent) report(cameraOf({ library, map }));
+      const moved = cameraOf({ library, map });
+      if (!("isGlide" in event || isSameCamera(rested, moved))) report(moved);
+      rested = moved;
     });
     return { library, map };
   });
@@ -73,7 +75,7 @@ export function useMaplibre(
 
   useEffect(() => {
     if (!loaded || isSameCamera(cameraOf(loaded), camera)) return;
-    loaded.map.flyTo({ ...optionsOf(camera), duration: GLIDE_MS });
+    loaded.map.flyTo({ ...optionsOf(camera), duration: GLIDE_MS }, { isGlide: true });
   }, [loaded, camera]);
 
   return loaded;

@@ -37,14 +37,14 @@ function Body({ pin }: { pin: Pin }) {
       onPress={() => router.push(`/dish/${pin.id}`)}
     >
       <View className="w-full items-center pt-1">
-        <View className="rounded-2xl bg-card p-[3px] shadow-md">
+        <View className="rounded-2xl border border-border bg-card p-0.5 shadow-md">
           <DishPhoto
             of={pin}
             className="h-[52px] w-[52px] rounded-[13px]"
             onLoad={() => setDrawn(true)}
           />
         </View>
-        <View className="-mt-2 h-[22px] flex-row items-center gap-0.5 rounded-full bg-card px-1.5 shadow-md">
+        <View className="-mt-2 h-[22px] flex-row items-center gap-0.5 rounded-full border border-border bg-card px-1.5 shadow-md">
           <Star size={12} filled className="text-star" />
           <Text allowFontScaling={false} className="font-bold text-xs">
             {rating}
