@@ -14,9 +14,6 @@ import { renderPart } from "./support/render";
 
 const mockAnimateToRegion = jest.fn();
 
-// The source, as Metro takes it: the compiled build's worklets capture all of react-native.
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
-
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,

@@ -115,6 +115,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
         <Sheet
           ref={sheet}
           snapPoints={stops}
+          scrollKey={JSON.stringify(controls.filters)}
           animateOnMount={false}
           containerStyle={{ zIndex: 20 }}
           onChange={setStop}
