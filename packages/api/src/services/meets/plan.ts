@@ -7,13 +7,13 @@ import {
 import { startFault } from "@dish/domain/meets/schedule";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { and, eq } from "drizzle-orm";
-import { Temporal } from "temporal-polyfill";
 import { dishes } from "../../db/schema/catalogue";
 import { places } from "../../db/schema/places";
 import { fieldProblem } from "../../problem";
 import type { ViewerContext } from "../context";
 import { currentDishId } from "../dishes/identity";
 import { isListed } from "../dishes/ranking";
+import { dayAt } from "../places/local-day";
 import { timeZoneAt } from "../places/time-zone";
 import type { MeetRow } from "./lock";
 
@@ -66,10 +66,7 @@ export async function columnsOfPlan(
   const seats = checkedSeats(context, plan, before);
   const { dishId, lat, lng, timeZone } =
     before?.dishId === plan.dishId ? before : await venueOf(context, plan.dishId);
-  const localDay = Temporal.Instant.fromEpochMilliseconds(startsAt.getTime())
-    .toZonedDateTimeISO(timeZone)
-    .toPlainDate()
-    .toString();
+  const localDay = dayAt({ lat, lng }, startsAt);
   const choices = withDefaultChoices(type, plan.choices, seats);
   return { dishId, lat, lng, timeZone, startsAt, localDay, type, seats, choices, payer, language };
 }
