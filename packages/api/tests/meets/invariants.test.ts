@@ -84,8 +84,11 @@ test("random joins, leaves, blocks, cancellations and clock moves break no rule"
     const { crowd, tables, outsiders } = await setTheTables();
     const blocked = new Set();
     for (const { verb, who, whom, table: number } of moves) {
-      const [actor, other, table] = [crowd[who], crowd[whom], tables[number]];
+      const [actor, table] = [crowd[who], tables[number]];
       const before = await seatedAt(table);
+      // A block is aimed at someone seated, where it has the most to undo.
+      const aims = crowd.filter(({ id }) => verb !== "block" || before.includes(id));
+      const other = aims[whom % aims.length];
       const answer = await {
         join: () => actor.join(table),
         leave: () => actor.leave(table),

@@ -5,7 +5,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { FormTextField } from "../../components/form-text-field";
-import { payerNames, tableLanguageName } from "../meets/choice-words";
+import { payerNames, tableLanguageNames } from "../meets/choice-words";
 import { ChipField } from "./chip-field";
 import type { MeetForm } from "./form";
 
@@ -40,7 +40,7 @@ export function DetailsStep({ form: { control } }: { form: MeetForm }): ReactNod
       <ChipField
         label={t`Language at the table`}
         options={tableLanguages}
-        nameOf={tableLanguageName}
+        nameOf={(option) => t(tableLanguageNames[option])}
         value={language.value}
         onChange={language.onChange}
       />

@@ -10,6 +10,7 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { problemWords } from "../../utils/api/problem-words";
+import { DishPhoto } from "../dish/dish-photo";
 import { joinFacts } from "../dish/words";
 import { zoneWords } from "../meets/when";
 import { AudienceFields } from "./audience-fields";
@@ -24,8 +25,9 @@ function StartField({ form, timeZone }: { form: MeetForm; timeZone: string }) {
   const zone = zoneWords(timeZone);
 
   useEffect(() => {
-    if (!field.value)
-      form.setValue("startsAt", tomorrowEvening(timeZone, new Date()).toISOString());
+    if (field.value) return;
+    const suggested = tomorrowEvening(timeZone, new Date()).toISOString();
+    form.setValue("startsAt", suggested, { shouldValidate: true });
   }, [form, field.value, timeZone]);
 
   if (!field.value) return null;
@@ -54,6 +56,7 @@ function DishAndTime({ form }: { form: MeetForm }) {
   const failure = fieldState.error?.message ?? (error ? problemWords(error) : undefined);
   return (
     <>
+      {dish && <DishPhoto of={dish} size="medium" className="h-40 w-full rounded-xl" />}
       <PickerField
         label={t`Dish`}
         icon={Utensils}

@@ -14,7 +14,7 @@ import { PlanStep } from "./plan-step";
 import { PlanSummary } from "./plan-summary";
 import { TypeStep } from "./type-step";
 import { useBackKey } from "./use-back-key";
-import { useSteps } from "./use-steps";
+import { STEP_COUNT, useSteps } from "./use-steps";
 
 interface MeetStepsProps extends ApiForm<MeetValues, Hosting> {
   title: string;
@@ -37,6 +37,7 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
     else submit();
   }
 
+  const number = step + 1;
   const lastLabel = needsRetry ? t`Retry` : submitLabel;
   const footer = (
     <>
@@ -52,6 +53,7 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
       title={title}
       backTo="/meets"
       onBack={step > 0 ? () => goTo(step - 1) : undefined}
+      actions={<Text variant="muted">{t`Step ${number} of ${STEP_COUNT}`}</Text>}
       footer={footer}
     >
       {step > 0 && <PlanSummary form={form} onChange={() => goTo(0)} />}

@@ -8,6 +8,8 @@ const fieldsOfStep: (keyof MeetValues)[][] = [
   ["description", "payer", "language"],
 ];
 
+export const STEP_COUNT = fieldsOfStep.length;
+
 interface Steps {
   step: number;
   isLast: boolean;
@@ -26,6 +28,6 @@ export function useSteps(form: MeetForm): Steps {
     if (faulty >= 0) goTo((current) => Math.min(current, faulty));
   }, [faulty]);
 
-  const isLast = step === fieldsOfStep.length - 1;
+  const isLast = step === STEP_COUNT - 1;
   return { step, isLast, goTo, check: () => form.trigger(isLast ? undefined : fieldsOfStep[step]) };
 }

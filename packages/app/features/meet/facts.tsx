@@ -10,7 +10,7 @@ import type { ReactNode } from "react";
 import { DirectionsButton } from "../directions/directions-button";
 import { distanceWords, joinFacts } from "../dish/words";
 import { usePosition } from "../location/use-position";
-import { payerNames, tableLanguageName } from "../meets/choice-words";
+import { payerNames, tableLanguageNames } from "../meets/choice-words";
 import { datedWords, zoneWords } from "../meets/when";
 
 export function Facts({ meet }: { meet: MeetDetail }): ReactNode {
@@ -33,7 +33,7 @@ export function Facts({ meet }: { meet: MeetDetail }): ReactNode {
       {meet.language !== "any" && (
         <ListItem
           icon={Languages}
-          title={tableLanguageName(meet.language)}
+          title={t(tableLanguageNames[meet.language])}
           subtitle={t`Language at the table`}
         />
       )}

@@ -5,7 +5,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { DishPhoto } from "../dish/dish-photo";
+import { joinFacts } from "../dish/words";
 import { TypeLine } from "../meets/type-line";
+import { audienceWords, seatsWords } from "../meets/words";
 
 export function MeetHeader({ meet }: { meet: MeetDetail }): ReactNode {
   return (
@@ -18,7 +20,7 @@ export function MeetHeader({ meet }: { meet: MeetDetail }): ReactNode {
       <View className="flex-1 gap-1">
         <TypeLine meet={meet} />
         <Heading className="font-bold text-xl">{meet.dish.name}</Heading>
-        <Text variant="muted">{meet.place.name}</Text>
+        <Text variant="muted">{joinFacts(seatsWords(meet), audienceWords(meet))}</Text>
       </View>
       <ChevronRight size={18} className="text-muted-foreground" />
     </Pressable>

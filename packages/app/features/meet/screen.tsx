@@ -29,8 +29,8 @@ function MeetBody({ meet }: { meet: MeetDetail }) {
       {meet.state === "done" && meet.myRole && <AfterwardsCard meet={meet} />}
       <Facts meet={meet} />
       <WhatToExpect meet={meet} />
-      <Table meet={meet} />
       <TurningUp meet={meet} />
+      <Table meet={meet} />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { MeetDetail } from "@dish/domain/meets/meet";
-import { Badge } from "@dish/ui/src/elements/badge";
 import { Card } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Section } from "@dish/ui/src/elements/section";
@@ -10,7 +9,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { joinFacts } from "../dish/words";
 import { AvatarStack } from "../meets/avatar-stack";
-import { seatsWords } from "../meets/words";
 import { MemberRow } from "./member-row";
 import { standingIn } from "./standing";
 
@@ -38,17 +36,8 @@ export function Table({ meet }: { meet: MeetDetail }): ReactNode {
   const named = meet.members
     .filter((member) => !unnamed.includes(member))
     .map((member, place) => ({ member, key: member.id ?? place }));
-  const audienceWords = { open: null, private: t`Friends only`, unlisted: t`Just the two of you` };
-  const seats = (
-    <View>
-      <Badge
-        tone={meet.state === "open" ? "teal" : "neutral"}
-        label={joinFacts(seatsWords(meet), audienceWords[meet.audience])}
-      />
-    </View>
-  );
   return (
-    <Section title={t`At the table`} aside={seats} className="gap-2">
+    <Section title={t`At the table`} className="gap-2">
       <Card className="gap-0 py-1">
         {named.map(({ member, key }) => (
           <MemberRow key={key} meet={meet} member={member} />

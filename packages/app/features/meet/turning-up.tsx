@@ -68,7 +68,7 @@ export function TurningUp({ meet }: { meet: MeetDetail }): ReactNode {
             {meet.tableWord}
           </Text>
           <Text variant="muted" className="text-center">
-            {t`Only people with a seat know it. Say it at the table.`}
+            {t`Only your table knows it. Say it on arriving.`}
           </Text>
         </View>
         <AttendanceField meet={meet} />

@@ -2,7 +2,7 @@ import type { Choice, ChoiceOption, Payer, TableLanguage } from "@dish/domain/me
 import type { Meet } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import type { MessageDescriptor } from "@lingui/core";
-import { msg, t } from "@lingui/core/macro";
+import { msg } from "@lingui/core/macro";
 
 export const choiceNames: Record<Choice, MessageDescriptor> = {
   mood: msg`Mood`,
@@ -42,22 +42,18 @@ export const payerNames: Record<Payer, MessageDescriptor> = {
   host: msg`The host pays`,
 };
 
-const ownNames = {
-  en: "English",
-  fr: "Français",
-  es: "Español",
-  de: "Deutsch",
-  it: "Italiano",
-  pt: "Português",
-  ar: "العربية",
-  zh: "中文",
-  ja: "日本語",
+export const tableLanguageNames: Record<TableLanguage, MessageDescriptor> = {
+  any: msg`Any language`,
+  en: msg({ message: "English", context: "language" }),
+  fr: msg({ message: "French", context: "language" }),
+  es: msg({ message: "Spanish", context: "language" }),
+  de: msg({ message: "German", context: "language" }),
+  it: msg({ message: "Italian", context: "language" }),
+  pt: msg({ message: "Portuguese", context: "language" }),
+  ar: msg({ message: "Arabic", context: "language" }),
+  zh: msg({ message: "Chinese", context: "language" }),
+  ja: msg({ message: "Japanese", context: "language" }),
 };
-
-/** Each in its own language, so that those who speak it recognise it. */
-export function tableLanguageName(language: TableLanguage): string {
-  return language === "any" ? t`Any language` : ownNames[language];
-}
 
 export function headlineOf({ type, choices }: Meet): MessageDescriptor | undefined {
   const { headline } = meetTypeRules[type];

@@ -11,7 +11,7 @@ import { usePosition } from "../location/use-position";
 import { AvatarStack } from "./avatar-stack";
 import { TypeLine } from "./type-line";
 import { shortWhenWords } from "./when";
-import { seatsWords } from "./words";
+import { audienceWords, seatsWords } from "./words";
 
 interface MeetCardProps {
   meet: Meet;
@@ -37,15 +37,15 @@ export function MeetCard({ meet, children }: MeetCardProps): ReactNode {
             {meet.dish.name}
           </Text>
           <Text variant="muted" numberOfLines={2}>
-            {joinFacts(shortWhenWords(meet), meet.place.name, distanceWords(position, meet.place))}
+            {joinFacts(shortWhenWords(meet), meet.place.name)}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <View className="flex-row items-center gap-x-1.5">
             <AvatarStack members={meet.members} size={20} />
             <Text variant="muted" className="shrink">
               {joinFacts(
                 seatsWords(meet),
-                isHosting && t`Your table`,
-                meet.audience === "private" && t`Friends only`,
+                meet.state === "open" && distanceWords(position, meet.place),
+                isHosting ? t`Your table` : audienceWords(meet),
               )}
             </Text>
           </View>

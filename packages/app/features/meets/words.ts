@@ -13,6 +13,10 @@ export function seatsWords({ state, seatsLeft }: Meet): string {
     .exhaustive();
 }
 
+export function audienceWords({ audience }: Meet): string | null {
+  return { open: null, private: t`Friends only`, unlisted: t`Just the two of you` }[audience];
+}
+
 export function dishAtPlaceWords(meet: Meet): string {
   const dish = meet.dish.name;
   const place = meet.place.name;
@@ -23,7 +27,11 @@ export function whyInvitedWords(invitation: Omit<Invitation, "meet">, meet: Meet
   const name = invitation.fromName ?? "";
   const cuisine = cuisineName(meet.dish.cuisine);
   return match(invitation.reason)
-    .with("nearby", () => t`Because it is near you, and a cuisine you like: ${cuisine}`)
+    .with("nearby", () =>
+      meet.dish.cuisine === "other"
+        ? t`Because it is nearby, and to your taste`
+        : t`Because you like ${cuisine} food nearby`,
+    )
     .with("personal", () => t`${name} invited you personally`)
     .with("friends", () => t`Your friend ${name} is hosting, for friends only`)
     .with("planned", () => t`${name} planned this for the two of you`)

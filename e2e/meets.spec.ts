@@ -1,0 +1,268 @@
+import { updateAccount } from "@dish/domain/account/endpoints";
+import { getMeet, hostMeet, joinMeet } from "@dish/domain/meets/endpoints";
+import type { hostingSchema } from "@dish/domain/meets/hosting";
+import { markInterest } from "@dish/domain/people/endpoints";
+import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
+import type { Page } from "@playwright/test";
+import type { z } from "zod";
+import type { Person } from "./support/people";
+import type { TestServer } from "./support/server";
+import { expect, expectAccessible, test } from "./support/test";
+
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+const choice = (page: Page, name: string | RegExp) => page.getByRole("radio", { name });
+const words = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+async function hostWithDish(server: TestServer, name: string, dishName: string, coins = 0) {
+  const host = await server.person(name, { coins });
+  const { dishId } = await server.publishReview(host, { dishName });
+  return { host, dishId };
+}
+
+function meetOf(
+  server: TestServer,
+  host: Person,
+  plan: Partial<z.input<typeof hostingSchema>> & { dishId: string },
+) {
+  const startsAt = addMs(server.now(), 2 * HOUR_MS).toISOString();
+  return host.call(hostMeet, { body: { type: "friendly", startsAt, ...plan } });
+}
+
+const journeys = [
+  { type: "Friendly", picks: ["New in town"], shows: "Tastes you share with the host: French" },
+  { type: "Romantic", picks: [], shows: "A date for two" },
+  { type: "Professional", picks: ["Design", "90 min"], shows: /19:30–21:00/ },
+  { type: "Leisure", picks: ["Museum after"], shows: "Museum after" },
+  { type: "Other", picks: [], shows: "We each bring a poem" },
+];
+
+test("two people host and join a meet of each type, and each type differs", async ({
+  server,
+  open,
+}) => {
+  const { host, dishId } = await hostWithDish(server, "Hugo", "Blanquette");
+  const guest = await server.person("Gaia", { premiumDays: 30 });
+  await host.call(updateAccount, { body: { cuisineLikes: ["french"] } });
+  const hosting = await open(host, "/app/meets");
+  const joining = await open(guest, "/app/meets");
+  await expect(words(joining, "No meets yet — host one")).toBeVisible();
+  await button(joining, "Set my tastes").click();
+  await joining.getByRole("checkbox", { name: "French" }).click();
+  await expectAccessible(joining);
+  await button(joining, "Save preferences").click();
+  await expect(words(joining, "Your preferences are saved")).toBeVisible();
+
+  for (const { type, picks, shows } of journeys) {
+    await button(hosting, "Host").click();
+    await button(hosting, "Dish, Pick a dish").click();
+    await hosting.getByRole("dialog").getByRole("button", { name: "Blanquette" }).click();
+    await hosting.getByLabel("Date and time").waitFor();
+    await button(hosting, "Continue").click();
+    await choice(hosting, new RegExp(`^${type}`)).click();
+    for (const pick of picks) await choice(hosting, pick).click();
+    if (type === "Professional") await expectAccessible(hosting);
+    await button(hosting, "Continue").click();
+    await button(hosting, "Host this meet").click();
+    if (type === "Romantic") await button(hosting, "Understood, host it").click();
+    if (type === "Other") {
+      await expect(words(hosting, "This is required.")).toBeVisible();
+      await hosting.getByRole("textbox").fill("We each bring a poem");
+      await button(hosting, "Host this meet").click();
+      await expect(words(hosting, "It opens, and invitations go out")).toBeVisible();
+      await server.approveAll();
+    }
+    await expect(words(hosting, "Your table word")).toBeVisible();
+
+    if (type === "Romantic") {
+      // She has not opted in, so no invitation comes, and she finds it in the list.
+      await expect(words(hosting, "Nobody has been invited yet.")).toBeVisible();
+      await choice(joining, "Romantic").click();
+      await joining.getByRole("link", { name: "A date for two" }).click();
+      await button(joining, "Join").click();
+      await expectAccessible(joining);
+      await button(joining, "Understood, join").click();
+    } else {
+      await expect(words(joining, "Because you like French food nearby")).toBeVisible();
+      if (type === "Friendly") await expectAccessible(joining);
+      await button(joining, "Join").click();
+    }
+    await expect(words(joining, "Your table word")).toBeVisible();
+    await expect(words(joining, shows).first()).toBeVisible();
+    await expect(button(hosting, "Remove Gaia")).toBeVisible();
+    if (type === "Friendly") await expectAccessible(hosting);
+    await Promise.all([hosting, joining].map((page) => button(page, "Back").click()));
+  }
+  await expect(words(joining, "Your next 14 days · 5 meets")).toBeVisible();
+  await joining.goto(`/app/dish/${dishId}`);
+  await expect(joining.getByRole("link", { name: /Leisure.*Museum after/ })).toBeVisible();
+});
+
+test("a time is picked on the place's clocks, and a bad one keeps the form", async ({
+  server,
+  open,
+}) => {
+  const { host, dishId } = await hostWithDish(server, "Nora", "Cassoulet");
+  const page = await open(host, `/app/meet/new?dishId=${dishId}`, {
+    timezoneId: "America/New_York",
+  });
+  const time = page.getByLabel("Date and time");
+  await time.fill("2020-01-01T20:00");
+  await button(page, "Continue").click();
+  await expect(words(page, "Pick a time at least an hour from now.")).toBeVisible();
+  await expectAccessible(page);
+  await time.fill(
+    `${addMs(server.now(), 3 * DAY_MS)
+      .toISOString()
+      .slice(0, 10)}T20:00`,
+  );
+  await button(page, "Continue").click();
+  await expect(words(page, "20:00 Paris time")).toBeVisible();
+  await button(page, "Continue").click();
+  await page.getByRole("textbox").fill("Typed before a reload");
+
+  await page.reload();
+  await expect(time).toHaveValue(/T20:00$/);
+  await button(page, "Continue").click();
+  await button(page, "Continue").click();
+  await button(page, "Host this meet").click();
+  await expect(words(page, "Typed before a reload")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(page.getByRole("link", { name: /Cassoulet.*20:00 Paris time/ })).toBeVisible();
+});
+
+test("a host invites, and a guest turns up, until the meet is cancelled", async ({
+  server,
+  open,
+}) => {
+  const { host, dishId } = await hostWithDish(server, "Ivo", "Choucroute", 10);
+  const guest = await server.person("Rita");
+  await server.publishReview(guest, { dishId });
+  const { id } = await meetOf(server, host, { dishId });
+  const hosting = await open(host, `/app/meet/${id}`);
+  await button(hosting, "Invite someone").click();
+  await button(hosting, "Invite Rita for 20 coins").click();
+  await expect(words(hosting, "You have 0.")).toBeVisible();
+  await expectAccessible(hosting);
+  await hosting.keyboard.press("Escape");
+
+  const permissions = ["clipboard-read", "clipboard-write"];
+  const joining = await open(guest, `/app/meet/${id}`, { permissions });
+  await expect(words(joining, "Ivo invited you personally")).toBeVisible();
+  await button(joining, "Join").click();
+  await choice(joining, "Running late").click();
+  await expect(hosting.getByRole("button", { name: /Rita.*Running late/ })).toBeVisible();
+  await button(joining, "Copy my plan").click();
+  await expect
+    .poll(() => joining.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Choucroute at Chez Test[\s\S]*Paris time[\s\S]*With: Ivo/);
+  const download = joining.waitForEvent("download");
+  await button(joining, "Add to calendar").click();
+  expect((await download).suggestedFilename()).toMatch(/^meet-.*\.ics$/);
+
+  await button(hosting, "Cancel meet").click();
+  await button(hosting, "Yes, cancel it").click();
+  await expect(words(joining, "This meet was cancelled")).toBeVisible();
+});
+
+test("a mutual interest plans a meet for the two of them", async ({ server, open }) => {
+  const { host } = await hostWithDish(server, "Paul", "Quenelle");
+  const match = await server.person("Mira");
+  await host.call(markInterest, { body: { toId: match.id } });
+  await match.call(markInterest, { body: { toId: host.id } });
+  const page = await open(host, `/app/person/${match.id}`);
+  await button(page, "Plan a meet").click();
+  await button(page, "Dish, Pick a dish").click();
+  await page.getByRole("searchbox").fill("quenele");
+  await page.getByRole("dialog").getByRole("button", { name: "Quenelle" }).click();
+  await page.getByLabel("Date and time").waitFor();
+  await button(page, "Continue").click();
+  await button(page, "Continue").click();
+  await button(page, "Send the invitation").click();
+  await expect(words(page, "Just the two of you")).toBeVisible();
+  const theirs = await open(match, "/app/meets");
+  await expect(words(theirs, "Paul planned this for the two of you")).toBeVisible();
+});
+
+test("acceptance 7: a fourth join in 30 days shows the limit and the Premium offer", async ({
+  server,
+  open,
+}) => {
+  const { host, dishId } = await hostWithDish(server, "Hélène", "Aligot");
+  const guest = await server.person("Gus");
+  for (let joined = 0; joined < 3; joined++) {
+    await guest.call(joinMeet, { params: await meetOf(server, host, { dishId }) });
+  }
+  const { id } = await meetOf(server, host, { dishId });
+  const page = await open(guest, `/app/meet/${id}`);
+  await button(page, "Join").click();
+
+  const limit = page.getByRole("dialog", { name: "You have joined 3 meets in 30 days" });
+  const freeAgain = addMs(server.now(), 30 * DAY_MS).toLocaleDateString("en-GB", {
+    day: "numeric",
+    month: "short",
+    timeZone: "Europe/Paris",
+  });
+  await expect(limit).toContainText(`Your next free join is on ${freeAgain}`);
+  await expect(limit).toContainText("Unlimited joins with Premium");
+  await expectAccessible(page);
+  await button(page, "Get Premium").click();
+  await expect(page).toHaveURL(/\/shop$/);
+  expect((await guest.call(getMeet, { params: { id } })).myRole).toBeNull();
+});
+
+test("acceptance 9: once A blocks B, B's review and profile go, and B cannot join", async ({
+  server,
+  open,
+}) => {
+  const { host: ana, dishId } = await hostWithDish(server, "Ana", "Tartiflette");
+  const ben = await server.person("Ben");
+  await server.publishReview(ben, { dishId, text: "Too much cheese" });
+  const { id } = await meetOf(server, ana, { dishId });
+  const bens = await open(ben, `/app/meet/${id}`);
+  await button(bens, "Join").waitFor();
+
+  const anas = await open(ana, `/app/dish/${dishId}`);
+  await expect(words(anas, "Too much cheese")).toBeVisible();
+  await button(anas, "Report or block: review by Ben").click();
+  await anas.getByRole("button", { name: /^Block/ }).click();
+  await anas
+    .getByRole("dialog", { name: "Block Ben?" })
+    .getByRole("button", { name: "Block" })
+    .click();
+  await expect(anas.getByRole("article")).toHaveCount(1);
+  await expect(words(anas, "Too much cheese")).toHaveCount(0);
+  await anas.goto(`/app/person/${ben.id}`);
+  await expect(words(anas, "Nothing here")).toBeVisible();
+
+  await bens.reload();
+  await expect(words(bens, "Nothing here")).toBeVisible();
+  await expect(button(bens, "Join")).toHaveCount(0);
+  await expect(ben.call(joinMeet, { params: { id } })).rejects.toThrow("404");
+});
+
+// Last, because it moves the server's clock ahead of the browsers'.
+test("acceptance 8: a romantic meet that is done adds no participation", async ({
+  server,
+  open,
+}) => {
+  const { host, dishId } = await hostWithDish(server, "Romy", "Soufflé");
+  const guest = await server.person("Jo");
+  const page = await open(guest, "/app/profile");
+  async function attend(type: "friendly" | "romantic") {
+    await guest.call(joinMeet, { params: await meetOf(server, host, { dishId, type }) });
+    await server.advance(5 * HOUR_MS + 1000);
+  }
+  const participations = words(page, /^participations?$/).locator("..");
+  await attend("friendly");
+  await expect(participations).toHaveText(/^1/);
+
+  await attend("romantic");
+  await page.goto("/app/meets");
+  await expect(page.getByRole("link", { name: /Romantic.*Finished/ })).toBeVisible();
+  await expect(button(page, "Rate this dish")).toBeVisible();
+  await expect(words(page, "Want to see someone again?")).toBeVisible();
+  await button(page, "Put this away").click();
+  await expect(button(page, "Got on well? Copy your friend link")).toBeVisible();
+  await page.goto("/app/profile");
+  await expect(participations).toHaveText(/^1/);
+});
