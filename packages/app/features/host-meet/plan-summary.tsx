@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { DishPhoto } from "../dish/dish-photo";
-import { joinFacts } from "../dish/words";
 import { fullWhenWords } from "../meets/when";
 import type { MeetForm } from "./form";
 import { useChosenDish } from "./queries";
@@ -28,9 +27,10 @@ export function PlanSummary({
         <Text variant="strong" numberOfLines={2}>
           {dish.name}
         </Text>
-        <Text variant="muted">
-          {joinFacts(dish.placeName, fullWhenWords({ startsAt, timeZone: dish.timeZone }))}
+        <Text variant="muted" numberOfLines={1}>
+          {dish.placeName}
         </Text>
+        <Text variant="muted">{fullWhenWords({ startsAt, timeZone: dish.timeZone })}</Text>
       </View>
       <Button variant="link" size="sm" className="-mr-3" onPress={onChange}>
         {t({ message: "Change", context: "verb" })}

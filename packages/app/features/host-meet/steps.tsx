@@ -37,7 +37,6 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
     else submit();
   }
 
-  const number = step + 1;
   const lastLabel = needsRetry ? t`Retry` : submitLabel;
   const footer = (
     <>
@@ -53,7 +52,7 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
       title={title}
       backTo="/meets"
       onBack={step > 0 ? () => goTo(step - 1) : undefined}
-      actions={<Text variant="muted">{t`Step ${number} of ${STEP_COUNT}`}</Text>}
+      actions={<Text variant="muted">{`${step + 1} / ${STEP_COUNT}`}</Text>}
       footer={footer}
     >
       {step > 0 && <PlanSummary form={form} onChange={() => goTo(0)} />}
