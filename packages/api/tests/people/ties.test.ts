@@ -140,6 +140,19 @@ describe("a friend link", () => {
     expect(await ana.items("/friends")).toMatchObject([{ id: cleo.id }]);
   });
 
+  test("can bring more friends than a page holds", async () => {
+    const ana = await signUp();
+    const friendIds = [];
+    for (let count = 0; count < 22; count++) {
+      const friend = await signUp();
+      await befriend(ana, friend);
+      friendIds.unshift(friend.id);
+    }
+    const first = await ana.ok("GET", "/friends");
+    const rest = await ana.items(`/friends?cursor=${first.nextCursor}`);
+    expect([...first.items, ...rest].map(({ id }) => id)).toEqual(friendIds);
+  });
+
   test("ends when a new one is made, and after 7 days", async () => {
     const [ana, ben] = await pair();
     const old = await ana.ok("POST", "/friend-links");

@@ -1,8 +1,7 @@
 import type { List } from "@dish/domain/http/fields";
 import type { Person } from "@dish/domain/people/person";
-import { and, count, desc, eq, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, or, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { onlyRow } from "../../db/rows";
 import { friendships, interests } from "../../db/schema/people";
 import { users } from "../../db/schema/users";
 import type { ViewerContext } from "../context";
@@ -14,22 +13,36 @@ import { isInterestedIn } from "./ties";
 interface Ties {
   table: typeof friendships | typeof interests;
   where: SQL | undefined;
-  toPerson: SQL;
+  personId: SQLWrapper;
+}
+
+/** A subquery is one lookup for each tie. As a join, the planner may choose to read every user. */
+function isVisible({ db, viewer }: ViewerContext, personId: SQLWrapper): SQL {
+  return sql`${db
+    .select({ visible: personVisibleTo(viewer.id) })
+    .from(users)
+    .where(eq(users.id, personId))}`;
 }
 
 async function peoplePage(
   context: ViewerContext,
-  { table, where, toPerson }: Ties,
+  { table, where, personId }: Ties,
   cursor: string | undefined,
 ): Promise<List<Person>> {
-  const rows = await context.db
-    .select({ seq: table.seq, person: personColumns(context.viewer) })
+  const { db, viewer } = context;
+  const page = db
+    .select({ seq: table.seq, personId: sql`${personId}`.as("person_id") })
     .from(table)
-    .innerJoin(users, toPerson)
-    .leftJoin(avatars, avatarOfUser)
-    .where(and(where, personVisibleTo(context.viewer.id), beforeCursor(table.seq, cursor)))
+    .where(and(where, isVisible(context, personId), beforeCursor(table.seq, cursor)))
     .orderBy(desc(table.seq))
-    .limit(PAGE_LIMIT);
+    .limit(PAGE_LIMIT)
+    .as("page");
+  const rows = await db
+    .select({ seq: page.seq, person: personColumns(viewer) })
+    .from(page)
+    .innerJoin(users, eq(users.id, page.personId))
+    .leftJoin(avatars, avatarOfUser)
+    .orderBy(desc(page.seq));
   return pageOf(rows, ({ person }) => presentPerson(context, person));
 }
 
@@ -40,8 +53,8 @@ export function friendsPage(
   const { userA, userB } = friendships;
   const { id } = context.viewer;
   const where = or(eq(userA, id), eq(userB, id));
-  const toPerson = eq(users.id, sql`case when ${userA} = ${id} then ${userB} else ${userA} end`);
-  return peoplePage(context, { table: friendships, where, toPerson }, cursor);
+  const personId = sql`case when ${userA} = ${id} then ${userB} else ${userA} end`;
+  return peoplePage(context, { table: friendships, where, personId }, cursor);
 }
 
 export function mutualInterestsPage(
@@ -50,8 +63,7 @@ export function mutualInterestsPage(
 ): Promise<List<Person>> {
   const { id } = context.viewer;
   const where = and(eq(interests.fromId, id), isInterestedIn(interests.toId, id));
-  const toPerson = eq(users.id, interests.toId);
-  return peoplePage(context, { table: interests, where, toPerson }, cursor);
+  return peoplePage(context, { table: interests, where, personId: interests.toId }, cursor);
 }
 
 export async function receivedInterestsPage(
@@ -60,16 +72,12 @@ export async function receivedInterestsPage(
 ): Promise<List<Person> & { count: number }> {
   const { db, viewer } = context;
   const where = eq(interests.toId, viewer.id);
-  const toPerson = eq(users.id, interests.fromId);
-  const [total, page] = await Promise.all([
-    db
-      .select({ count: count() })
-      .from(interests)
-      .innerJoin(users, toPerson)
-      .where(and(where, personVisibleTo(viewer.id))),
+  const personId = interests.fromId;
+  const [count, page] = await Promise.all([
+    db.$count(interests, and(where, isVisible(context, personId))),
     viewer.premium
-      ? peoplePage(context, { table: interests, where, toPerson }, cursor)
+      ? peoplePage(context, { table: interests, where, personId }, cursor)
       : { items: [] },
   ]);
-  return { ...page, ...onlyRow(total) };
+  return { ...page, count };
 }
