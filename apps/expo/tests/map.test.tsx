@@ -104,7 +104,7 @@ test("+N zooms to its dishes, and a view across the antimeridian asks for both s
   expect(boxHolds(box, { lat: -21.1, lng: -175.2 })).toBe(true);
 });
 
-test("offline, pins that were seen are laid out again for a new view", async () => {
+test("offline, pins that were seen are laid out again for a new view or a search", async () => {
   await openMap();
   await screen.findByLabelText(RAMEN_PIN);
   fireEvent(map(), "mapReady");
@@ -116,6 +116,12 @@ test("offline, pins that were seen are laid out again for a new view", async () 
   fireEvent(map(), "regionChangeComplete", { ...around, longitude: 2.353 });
   expect(await screen.findByLabelText(RAMEN_PIN)).toBeTruthy();
   expect(screen.getByText("Offline · as last seen")).toBeTruthy();
+
+  const search = screen.getByLabelText("What are you craving?");
+  fireEvent.changeText(search, "pizza");
+  await waitFor(() => expect(screen.queryByLabelText(RAMEN_PIN) === null).toBe(true));
+  fireEvent.changeText(search, "japonais");
+  expect(await screen.findByLabelText(RAMEN_PIN)).toBeTruthy();
 });
 
 test("with no Google Maps key, Android lists the dishes instead of crashing", async () => {

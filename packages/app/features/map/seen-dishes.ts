@@ -2,7 +2,7 @@ import { clusterByCell } from "@dish/domain/dishes/clusters";
 import type { Dish, Pin } from "@dish/domain/dishes/dish";
 import { listSavedDishes } from "@dish/domain/dishes/endpoints";
 import { layOutPins, levelAtZoom } from "@dish/domain/dishes/pin-layout";
-import { cuisineWords, indexedWordsOf, wordsOf } from "@dish/domain/dishes/search-words";
+import { cuisineWords, indexedWordsOf, tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { type Box, boxHolds } from "@dish/domain/geo/box";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { queryClient } from "../../provider/query/client";
@@ -33,7 +33,7 @@ function matchesText(dish: Dish, text: string): boolean {
     ...indexedWordsOf(`${dish.name} ${dish.placeName}`),
     ...cuisineWords(dish.cuisine),
   ];
-  return wordsOf(text).every((typed) => known.some((word) => word.startsWith(typed)));
+  return tellingWordsOf(text).every((typed) => known.some((word) => word.startsWith(typed)));
 }
 
 /** The remembered dishes of a view, best mean first, or null while the server is answering. */
