@@ -48,7 +48,7 @@ export function rewardWords({ coins, premiumDays }: Reward): string {
   return t`Badge`;
 }
 
-export function countsMeals(counter: Counter): boolean {
+function countsMeals(counter: Counter): boolean {
   return counter === "hosted" || counter === "hostedTypes" || counter === "guest";
 }
 

@@ -13,7 +13,7 @@ export const reviewSchema = z.object({
   cuisine: cuisineSchema,
   placeId: idSchema,
   placeName: z.string(),
-  /** Both null for a former member. */
+  /** Both null for a closed or suspended account. */
   authorId: idSchema.nullable(),
   author: personSchema.nullable(),
   rating: z.int(),

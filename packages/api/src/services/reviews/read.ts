@@ -1,7 +1,7 @@
 import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
 import { utcDay } from "@dish/domain/time/days";
-import { and, desc, eq, gt, isNull, lte, or, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, lte, or, type SQL, sql } from "drizzle-orm";
 import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
 import { dishes } from "../../db/schema/catalogue";
 import { media } from "../../db/schema/media";
@@ -29,7 +29,7 @@ function selectReviews({ db, viewer }: ViewerContext, where: SQL | undefined) {
       placeName: places.name,
       photo: { key: media.key, access: media.access, thumbhash: media.thumbhash },
       author: personColumns(viewer),
-      authorClosedAt: users.closedAt,
+      authorIsShown: sql<boolean>`${users.id} = ${viewer.id} or ${personVisibleTo(viewer.id)}`,
     })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.authorId))
@@ -49,7 +49,7 @@ function presentReview(context: ViewerContext, row: ReviewRow): Review {
   // A time would tell others when someone was at a place.
   const shown = (instant: Date) =>
     own ? instant.toISOString() : `${utcDay(instant)}T00:00:00.000Z`;
-  const author = row.authorClosedAt ? null : presentPerson(context, row.author);
+  const author = row.authorIsShown ? presentPerson(context, row.author) : null;
   return {
     id: review.id,
     dishId: review.dishId,
