@@ -15,7 +15,7 @@ export function zoneWords(timeZone: string): string {
 }
 
 /** "12:30", or "12:30–13:30" where the end is promised. */
-export function hoursWords({ startsAt, endsAt, timeZone }: Timing): string {
+function hoursWords({ startsAt, endsAt, timeZone }: Timing): string {
   const start = formatTime(startsAt, timeZone);
   return endsAt ? `${start}–${formatTime(endsAt, timeZone)}` : start;
 }
