@@ -5,7 +5,8 @@ import { fileURLToPath } from "node:url";
 import { SETTING_NAMES } from "../../packages/api/src/platform/settings";
 import { freePort } from "../../packages/api/tests/support/free-port";
 
-const START_WITHIN_MS = 150_000;
+/** A first start of the full demo draws all of its photos. */
+const START_WITHIN_MS = 300_000;
 const BUILT = fileURLToPath(new URL("../../dist/api/src/cli/main.js", import.meta.url));
 
 export type Env = Record<string, string>;
