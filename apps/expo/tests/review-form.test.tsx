@@ -1,0 +1,133 @@
+import { MyReviewsScreen } from "@dish/app/features/my-reviews/screen";
+import { NewReviewScreen } from "@dish/app/features/review-form/screen";
+import { signOut } from "@dish/app/provider/session/session";
+import { uploadMedia } from "@dish/domain/media/endpoints";
+import { searchPlaces } from "@dish/domain/places/endpoints";
+import type { Place } from "@dish/domain/places/place";
+import { createReview } from "@dish/domain/reviews/endpoints";
+import type { Review } from "@dish/domain/reviews/review";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import { api } from "./support/fake-api";
+import { disk, picked, picker } from "./support/fake-photos";
+import { renderPart } from "./support/render";
+
+jest.mock("expo-file-system", () => require("./support/fake-photos").fileSystem);
+jest.mock("expo-image-picker", () => require("./support/fake-photos").picker);
+jest.mock("expo-image-manipulator", () => require("./support/fake-photos").manipulator);
+jest.mock("expo-haptics", () => ({
+  NotificationFeedbackType: { Success: "success", Warning: "warning" },
+  selectionAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+const MEDIA_ID = "00000000-0000-4000-8000-0000000000aa";
+const place = {
+  id: "00000000-0000-4000-8000-0000000000bb",
+  name: "Café des Oliviers",
+  address: "",
+  source: "openstreetmap",
+  lat: 48.857,
+  lng: 2.352,
+} as Place;
+
+const appended = jest.spyOn(FormData.prototype, "append");
+const uploadedFiles = () => appended.mock.calls.map(([, file]) => file);
+
+beforeEach(() => {
+  disk.files.clear();
+  api.answer(searchPlaces, { items: [place] });
+  api.answer(uploadMedia, { id: MEDIA_ID, url: "" });
+  api.answer(createReview, {} as Review);
+});
+
+async function press(name: string | RegExp, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+async function writeReview() {
+  await press("Camera");
+  await screen.findByText("Retake");
+  await press("4 stars", "radio");
+  await press(/^Place/);
+  await press(/Café des Oliviers/);
+  fireEvent.changeText(screen.getByLabelText("Dish"), "Chakchouka");
+  await press("French", "radio");
+}
+
+test("a camera photo is shrunk, cropped and sent with its review", async () => {
+  await renderPart(<NewReviewScreen />);
+  expect(await screen.findByRole("button", { name: "Submit" })).toBeDisabled();
+  await writeReview();
+  await press("Crop");
+  await press("Zoom in");
+  await press("Done");
+  await press("Submit");
+
+  await screen.findByText("Sent. Visible once checked");
+  expect(uploadedFiles()).toEqual([
+    { uri: expect.stringMatching(/-1638x1228\.jpg$/), name: "photo.jpg", type: "image/jpeg" },
+  ]);
+  expect(api.callsTo(createReview)).toMatchObject([
+    { body: { mediaId: MEDIA_ID, rating: 4, dishName: "Chakchouka", placeId: place.id } },
+  ]);
+  expect(Haptics.selectionAsync).toHaveBeenCalled();
+  expect(Haptics.notificationAsync).toHaveBeenLastCalledWith("success");
+});
+
+test("a refused camera says where to allow it", async () => {
+  picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await renderPart(<NewReviewScreen />);
+  await press("Camera");
+  await screen.findByText(/Allow the camera/);
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test("an unsent review outlives a restart, a cleared cache and a moved documents folder", async () => {
+  api.loseConnection(uploadMedia);
+  await renderPart(<NewReviewScreen />);
+  await writeReview();
+  await press("Submit");
+  await screen.findByText("Saved on this device");
+
+  screen.unmount();
+  disk.clearCache();
+  disk.moveDocuments("file:///app-2/documents");
+  api.answer(uploadMedia, { id: MEDIA_ID, url: "" });
+  api.loseConnection(createReview);
+  await renderPart(<MyReviewsScreen />);
+  await waitFor(() => expect(api.callsTo(createReview)).toHaveLength(1));
+  expect(uploadedFiles().at(-1)).toMatchObject({ uri: disk.keptPhotos()[0] });
+
+  api.answer(createReview, {} as Review);
+  const [retry] = await screen.findAllByRole("button", { name: "Retry" });
+  await act(async () => retry && fireEvent.press(retry));
+  await waitFor(() => expect(screen.queryByText("Not sent yet")).toBeNull());
+  const [first, second] = api.callsTo(createReview);
+  expect(second?.headers["Idempotency-Key"]).toMatch(/^\w{32}$/);
+  expect(second?.headers["Idempotency-Key"]).toBe(first?.headers["Idempotency-Key"]);
+  expect(api.callsTo(uploadMedia)).toHaveLength(2);
+});
+
+test("a photo taken while the app was killed joins its draft, until signing out", async () => {
+  picker.launchCameraAsync.mockReturnValueOnce(new Promise(() => undefined));
+  await renderPart(<NewReviewScreen />);
+  fireEvent.changeText(await screen.findByLabelText("Dish"), "Ramen");
+  await press("Camera");
+
+  screen.unmount();
+  picker.getPendingResultAsync.mockResolvedValueOnce(picked);
+  const app = await renderPart(null);
+  await waitFor(() => expect(app.getPathname()).toBe("/review/new"));
+
+  screen.unmount();
+  await renderPart(<NewReviewScreen />);
+  expect(await screen.findByLabelText("Dish")).toHaveDisplayValue("Ramen");
+  expect(screen.getByRole("button", { name: "Submit" })).toBeEnabled();
+  expect(disk.keptPhotos()).toHaveLength(1);
+
+  screen.unmount();
+  signOut();
+  await waitFor(() => expect(disk.keptPhotos()).toEqual([]));
+});
