@@ -74,14 +74,26 @@ test("three reviews written offline survive a reload, and are sent once each", a
   );
 });
 
-test("Retry after a lost answer makes no second review", async ({ server, open }) => {
+test("a full photo store keeps the draft, and a lost answer makes no second review", async ({
+  server,
+  open,
+  faults,
+}) => {
   const place = await server.place("Le Tunnel");
   const ana = await server.person("Ana");
   const page = await open(ana, `/app/review/new?placeId=${place.id}`);
   await fillReview(page, { dish: "Aligot", stars: 4, cuisine: "French" });
-  await page.route("**/reviews", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const { photoStore } = server.platform;
+  const { put } = photoStore;
+  photoStore.put = () => Promise.reject(new Error("The disk is full, on purpose"));
   await submitButton(page).click();
-  await expect(page.getByRole("heading", { name: "Saved on this device" })).toBeVisible();
+  await expect(page.getByText("Photos cannot be stored for now.")).toBeVisible();
+  expect(faults.splice(0)).toEqual([expect.stringContaining("status of 503")]);
+  photoStore.put = put;
+
+  await page.route("**/reviews", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole("button", { name: "Retry" }).click();
+  await expect(page.getByText("It will be sent as soon as you are back online.")).toBeVisible();
   const saved = (await ana.call(listOwnReviews)).items.map(({ id }) => ({ id }));
   expect(saved).toHaveLength(1);
 

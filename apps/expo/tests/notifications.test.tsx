@@ -6,6 +6,7 @@ import type { Notification } from "@dish/domain/notifications/events";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { getDefaultStore } from "jotai";
+import { View } from "react-native";
 import { api } from "./support/fake-api";
 import { pushEvent } from "./support/fake-socket";
 import { renderPart } from "./support/render";
@@ -29,7 +30,7 @@ test("a live event is shown once by the system, and a tap opens its screen", asy
     unasked as Notifications.NotificationPermissionsStatus,
   );
   list();
-  const app = await renderPart(null);
+  const app = await renderPart(<View />);
   await waitFor(() => expect(system.requestPermissionsAsync).toHaveBeenCalled());
   expect(system.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     system.requestPermissionsAsync.mock.invocationCallOrder[0] ?? 0,
@@ -53,7 +54,7 @@ test("a live event is shown once by the system, and a tap opens its screen", asy
 });
 
 test("nothing is shown while notifications are turned off", async () => {
-  await renderPart(null);
+  await renderPart(<View />);
   act(() => getDefaultStore().set(notificationsEnabledAtom, false));
   await pushEvent(approval("1"));
   expect(shown()).toEqual([]);

@@ -8,10 +8,12 @@ import { createReview } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
+import { View } from "react-native";
 import { api } from "./support/fake-api";
 import { disk, picked, picker } from "./support/fake-photos";
 import { renderPart } from "./support/render";
 
+jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-file-system", () => require("./support/fake-photos").fileSystem);
 jest.mock("expo-image-picker", () => require("./support/fake-photos").picker);
 jest.mock("expo-image-manipulator", () => require("./support/fake-photos").manipulator);
@@ -118,7 +120,7 @@ test("a photo taken while the app was killed joins its draft, until signing out"
 
   screen.unmount();
   picker.getPendingResultAsync.mockResolvedValueOnce(picked);
-  const app = await renderPart(null);
+  const app = await renderPart(<View />);
   await waitFor(() => expect(app.getPathname()).toBe("/review/new"));
 
   screen.unmount();

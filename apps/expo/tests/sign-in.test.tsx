@@ -10,12 +10,20 @@ import { spendCoins } from "@dish/domain/coins/endpoints";
 import { getServerInfo, type ServerInfo } from "@dish/domain/server/endpoints";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { exchangeCodeAsync } from "expo-auth-session";
-import Constants from "expo-constants";
 import * as SecureStore from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { getDefaultStore } from "jotai";
+import { View } from "react-native";
 import { api } from "./support/fake-api";
 import { camille, renderApp, renderPart } from "./support/render";
+
+jest.mock("expo-crypto", () => require("node:crypto"));
+
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: { version: "1.2.3", scheme: "dishrating" } },
+}));
 
 jest.mock("expo-auth-session", () => ({
   ...jest.requireActual("expo-auth-session"),
@@ -79,7 +87,7 @@ test("signing in uses PKCE and a nonce, and keeps the token in the secure store"
 });
 
 test("a 402 opens the Shop, and a 401 signs out", async () => {
-  const app = await renderPart(null);
+  const app = await renderPart(<View />);
   api.refuse(spendCoins, "insufficient_coins");
   await act(() =>
     call(spendCoins, { body: { kind: "premium", period: "week" } }).catch(() => undefined),
@@ -93,7 +101,6 @@ test("a 402 opens the Shop, and a 401 signs out", async () => {
 });
 
 test("the app sends its version, and asks for an update when it is too old", async () => {
-  Object.assign(Constants, { expoConfig: { ...Constants.expoConfig, version: "1.2.3" } });
   await renderApp("/notifications");
   api.refuse(getAccount, "update_required");
   await act(() => call(getAccount).catch(() => undefined));

@@ -29,7 +29,7 @@ export function NewReviewScreen(): ReactNode {
   );
 
   // A dish or a place that cannot be loaded leaves its fields empty, and the form still opens.
-  const isLoading = dish.isLoading || place.isLoading;
+  const isLoading = [dish, place].some((query) => query.isLoading && query.failureCount === 0);
   const [hasOpened, setOpened] = useState(false);
   if (!isLoading && !hasOpened) setOpened(true);
   if (!hasOpened) {

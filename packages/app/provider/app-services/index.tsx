@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useMeetReminders } from "../../features/meets/reminders/use-meet-reminders";
 import { useReviewOutbox } from "../../features/review-form/use-review-outbox";
@@ -10,19 +10,23 @@ import { useSession } from "../session/hooks";
 
 const PAYMENT_REQUIRED = 402;
 
-function MemberServices(): null {
+function ShopOpener(): null {
+  const isInShop = usePathname() === "/shop";
+  useEffect(() => {
+    if (isInShop) return;
+    return apiFailures.listen(({ status }) => {
+      if (status === PAYMENT_REQUIRED) router.push("/shop");
+    });
+  }, [isInShop]);
+  return null;
+}
+
+function MemberServices(): ReactNode {
   useLiveConnection();
   usePushNotifications();
   useReviewOutbox();
   useMeetReminders();
-  useEffect(
-    () =>
-      apiFailures.listen(({ status }) => {
-        if (status === PAYMENT_REQUIRED) router.navigate("/shop");
-      }),
-    [],
-  );
-  return null;
+  return <ShopOpener />;
 }
 
 /** What runs behind the phone app's screens. */
