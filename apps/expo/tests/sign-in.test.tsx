@@ -4,6 +4,7 @@ import { readStored, removeStoredUnder } from "@dish/app/provider/kv/storage";
 import { restoreSession } from "@dish/app/provider/session/session";
 import { currentSession, sessionAtom, updateRequiredAtom } from "@dish/app/provider/session/state";
 import { call } from "@dish/app/utils/api/call";
+import * as server from "@dish/app/utils/api/server";
 import { getAccount } from "@dish/domain/account/endpoints";
 import { openSession } from "@dish/domain/auth/endpoints";
 import { spendCoins } from "@dish/domain/coins/endpoints";
@@ -18,12 +19,6 @@ import { api } from "./support/fake-api";
 import { camille, renderApp, renderPart } from "./support/render";
 
 jest.mock("expo-crypto", () => require("node:crypto"));
-
-jest.mock("expo-constants", () => ({
-  ...jest.requireActual("expo-constants"),
-  __esModule: true,
-  default: { expoConfig: { version: "1.2.3", scheme: "dishrating" } },
-}));
 
 jest.mock("expo-auth-session", () => ({
   ...jest.requireActual("expo-auth-session"),
@@ -101,6 +96,7 @@ test("a 402 opens the Shop, and a 401 signs out", async () => {
 });
 
 test("the app sends its version, and asks for an update when it is too old", async () => {
+  jest.spyOn(server, "appVersion").mockReturnValue("1.2.3");
   await renderApp("/notifications");
   api.refuse(getAccount, "update_required");
   await act(() => call(getAccount).catch(() => undefined));
