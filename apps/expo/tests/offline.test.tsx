@@ -11,8 +11,6 @@ import { api } from "./support/fake-api";
 import { FakeSocket } from "./support/fake-socket";
 import { camille, renderPart } from "./support/render";
 
-jest.mock("expo-crypto", () => require("node:crypto"));
-
 function ReportForm() {
   const { form, submit, needsRetry } = useApiForm({
     endpoint: createReport,

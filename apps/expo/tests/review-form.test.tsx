@@ -13,7 +13,6 @@ import { api } from "./support/fake-api";
 import { disk, picked, picker } from "./support/fake-photos";
 import { renderPart } from "./support/render";
 
-jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-file-system", () => require("./support/fake-photos").fileSystem);
 jest.mock("expo-image-picker", () => require("./support/fake-photos").picker);
 jest.mock("expo-image-manipulator", () => require("./support/fake-photos").manipulator);

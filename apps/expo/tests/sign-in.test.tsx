@@ -18,8 +18,6 @@ import { View } from "react-native";
 import { api } from "./support/fake-api";
 import { camille, renderApp, renderPart } from "./support/render";
 
-jest.mock("expo-crypto", () => require("node:crypto"));
-
 jest.mock("expo-auth-session", () => ({
   ...jest.requireActual("expo-auth-session"),
   fetchDiscoveryAsync: async (issuer: string) => ({ authorizationEndpoint: `${issuer}/auth` }),

@@ -25,7 +25,7 @@ import type { ReviewValues } from "./values";
 function Summary({ values, edited }: { values: ReviewValues; edited: Review | undefined }) {
   const { photo, dishName, place, rating } = values;
   return (
-    <Card className="gap-0 overflow-hidden p-0">
+    <Card className="w-full max-w-md gap-0 self-center overflow-hidden p-0">
       {photo && <KeptPhotoView photo={photo} alt="" className="rounded-none" />}
       {!photo && edited?.photoUrl && (
         <DishPhoto of={edited} size="medium" className="aspect-[4/3] rounded-none" />

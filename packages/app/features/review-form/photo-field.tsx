@@ -115,7 +115,7 @@ export function PhotoField({ form, draftKey, edited, beforePicking }: PhotoField
   }
 
   return (
-    <View>
+    <View className="w-full max-w-md self-center">
       {photo && <KeptPhotoView photo={photo} alt={t`Your photo`} />}
       {!photo && edited && (
         <DishPhoto

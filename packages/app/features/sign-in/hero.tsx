@@ -1,11 +1,11 @@
 import { Text } from "@dish/ui/src/elements/text";
 import { Star } from "@dish/ui/src/icons/star";
-import { Utensils } from "@dish/ui/src/icons/utensils";
 import { useColors } from "@dish/ui/src/theme/use-colors";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { Logo } from "../../components/logo";
 import { Pizza, Ramen, Shakshuka } from "./drawn-dishes";
 
 const AVENUES = "M-10 60 370 120M70-10l50 240M260-10 190 230M-10 190 370 20";
@@ -35,12 +35,7 @@ export function Hero(): ReactNode {
   const colors = useColors();
   return (
     <View className="min-h-64 grow gap-4">
-      <View className="flex-row items-center gap-2">
-        <View className="h-8 w-8 items-center justify-center rounded-lg bg-primary">
-          <Utensils size={18} className="text-primary-foreground" />
-        </View>
-        <Text variant="strong">Dish Rating Social</Text>
-      </View>
+      <Logo />
       <View aria-hidden className="flex-1 overflow-hidden rounded-3xl bg-teal-soft">
         <View className="absolute inset-0">
           <Svg

@@ -9,7 +9,7 @@ import {
 import { readStored, writeStored } from "../kv/storage";
 
 export const MAX_CACHED_CHARACTERS = 1_000_000;
-export const MAX_CACHED_ANSWERS = 200;
+const MAX_CACHED_ANSWERS = 200;
 const MAX_AGE_MS = 14 * DAY_MS;
 const SAVE_DELAY_MS = SECOND_MS / 2;
 
