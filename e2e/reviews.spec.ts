@@ -85,8 +85,6 @@ test("a near-duplicate is caught, the crop is sent, and the next dish keeps the 
 
   await submitButton(page).click();
   await expect(page.getByText("Choose a listed dish below")).toBeVisible();
-  // Half scrolled out of view, axe would measure this field against the button over it.
-  await page.getByLabel("Day of the meal").scrollIntoViewIfNeeded();
   await expectAccessible(page);
   await page.getByRole("button", { name: /Crème brûlée/ }).click();
   await submitButton(page).click();

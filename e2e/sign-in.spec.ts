@@ -63,3 +63,19 @@ test("an ended session signs out, and one tap signs a made-up person in", async 
   await page.getByRole("button", { name: "Settings" }).click();
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 });
+
+test("one browser is diner in the app and moderator on the website", async ({ server, open }) => {
+  await server.person("Maya", { subject: "maya", moderator: true });
+  const ana = await server.person("Ana");
+  await server.postReview(ana, { dishName: "Pot-au-feu" });
+  const page = await open(ana, "/app/my-reviews");
+  const office = await page.context().newPage();
+  await office.goto("/office");
+  await office.getByRole("button", { name: /^Maya/ }).click();
+  await expect(office.getByRole("article", { name: "Waiting for a decision" })).toContainText(
+    "Pot-au-feu",
+  );
+
+  await page.reload();
+  await expect(page.getByRole("button", { name: /Pot-au-feu/ })).toBeVisible();
+});

@@ -96,6 +96,9 @@ export async function expectAccessible(page: Page): Promise<void> {
   const { violations } = await axe.analyze();
   const serious = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html) }));
+    .map(({ id, nodes }) => ({
+      id,
+      nodes: nodes.map(({ html, failureSummary }) => [failureSummary, html]),
+    }));
   expect(serious).toEqual([]);
 }
