@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { unseatOwner } from "../../src/services/business/release";
 import { startTestServer } from "../support/server";
 import { ownersOn } from "./owners";
 
@@ -114,16 +115,17 @@ describe("a claim", () => {
   });
 
   test.each([
-    ["giving the place up", ({ claimId }) => `/claims/${claimId}`],
-    ["closing the account", () => "/account"],
-  ])("ends by %s, with its replies and highlights", async (_, pathOf) => {
+    ["giving the place up", ({ owner, claimId }) => owner.ok("DELETE", `/claims/${claimId}`)],
+    ["closing the account", ({ owner }) => owner.ok("DELETE", "/account")],
+    ["the operator's command", ({ placeId }) => unseatOwner(server.context(), placeId)],
+  ])("ends by %s, with its replies and highlights", async (_, end) => {
     const business = await ownerOfNewPlace();
     const { owner, placeId } = business;
     const { id, dishId } = await server.publishReview(diner, { placeId });
     await server.approve((await owner.ok("PUT", `/reviews/${id}/reply`, { text: "Thanks" })).id);
     await owner.ok("PUT", `/dishes/${dishId}/highlight`, { highlighted: true });
 
-    await owner.ok("DELETE", pathOf(business));
+    await end(business);
     expect((await diner.ok("GET", `/places/${placeId}`)).claimable).toBe(true);
     expect((await diner.ok("GET", `/reviews/${id}`)).ownerReply).toBeNull();
     expect((await diner.ok("GET", `/dishes/${dishId}`)).highlighted).toBe(false);

@@ -3,9 +3,11 @@ import { claims, replies, subscriptions } from "../../db/schema/business";
 import { dishes } from "../../db/schema/catalogue";
 import { places } from "../../db/schema/places";
 import { reviews } from "../../db/schema/reviews";
+import { lockUser } from "../coins/ledger";
 import type { Context } from "../context";
 import { discardMedia } from "../media/attach";
 import { withdrawFromQueue } from "../moderation/enqueue";
+import { nudge } from "../notifications/notify";
 
 /** Takes them off their reviews too. */
 export async function removeReplies(context: Context, where: SQL): Promise<void> {
@@ -55,4 +57,17 @@ export async function removeClaims(
 export async function releasePlaces(context: Context, userId: string): Promise<void> {
   await removeClaims(context, userId);
   await context.db.delete(subscriptions).where(eq(subscriptions.ownerId, userId));
+}
+
+/** Gives the place's name, or nothing if it has no owner. */
+export async function unseatOwner(context: Context, placeId: string): Promise<string | undefined> {
+  const [place] = await context.db
+    .select({ name: places.name, ownerId: places.ownerId })
+    .from(places)
+    .where(eq(places.id, placeId));
+  if (!place?.ownerId) return undefined;
+  await lockUser(context, place.ownerId);
+  await removeClaims(context, place.ownerId, eq(claims.placeId, placeId));
+  await nudge(context, [place.ownerId]);
+  return place.name;
 }

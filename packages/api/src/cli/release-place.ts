@@ -1,0 +1,26 @@
+import { idSchema } from "@dish/domain/http/fields";
+import { Command } from "commander";
+import { CommandError } from "../platform/command-error";
+import { unseatOwner } from "../services/business/release";
+import { contextOf } from "../services/context";
+import { inTransaction } from "../services/transaction";
+import { withPlatform } from "./with-platform";
+
+async function releasePlace(given: string, { demo }: { demo?: boolean }): Promise<void> {
+  const { data: placeId } = idSchema.safeParse(given);
+  const name =
+    placeId &&
+    (await withPlatform({ demo, mustExist: true }, (platform) =>
+      inTransaction(contextOf(platform), (context) => unseatOwner(context, placeId)),
+    ));
+  if (!name) throw new CommandError(`No place with an owner has the id ${given}.`);
+  console.log(`${name} has no owner now, and can be claimed again.`);
+}
+
+export function releasePlaceCommand(): Command {
+  return new Command("release-place")
+    .description("take a place from its owner, with their replies and highlights")
+    .argument("<place-id>")
+    .option("--demo", "on the demo's data")
+    .action(releasePlace);
+}
