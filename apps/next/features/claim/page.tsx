@@ -1,8 +1,7 @@
 "use client";
 
-import { ClaimButton, ClaimFields } from "@dish/app/features/claim/claim-form";
-import { OwnClaims } from "@dish/app/features/claim/own-claims";
-import { useClaimForm } from "@dish/app/features/claim/use-claim-form";
+import { ClaimButton, ClaimsPanel } from "@dish/app/features/claim/claims-panel";
+import { useClaims } from "@dish/app/features/claim/use-claims";
 import { claimWords } from "@dish/app/features/claim/words";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
@@ -11,7 +10,7 @@ import { MemberPage } from "../../components/member-page";
 
 function Claims() {
   const { t } = useLingui();
-  const claim = useClaimForm();
+  const claims = useClaims();
   const manage = (
     <LinkButton href="/app/business" variant="link" size="sm">
       {t(claimWords.manage)}
@@ -19,9 +18,8 @@ function Claims() {
   );
   return (
     <>
-      <OwnClaims manage={manage} />
-      <ClaimFields claim={claim} />
-      <ClaimButton claim={claim} />
+      <ClaimsPanel claims={claims} manage={manage} />
+      <ClaimButton claims={claims} />
     </>
   );
 }

@@ -42,7 +42,7 @@ export function ReviewsToAnswer({ placeId }: { placeId: string }): ReactNode {
                 icon={Flag}
                 onPress={() => setOpen({ dialog: "report", review })}
               >
-                {t`Doubtful?`}
+                {t`Report`}
               </Button>
             </View>
           </ReviewCard>

@@ -10,6 +10,7 @@ import { formatDay, formatNumber } from "../../utils/format";
 const HEIGHT = 104;
 /** Half a label's line, so that each label is level with its rule. */
 const MARGIN = 8;
+const CROWDED_WEEKS = 20;
 
 const heightOf = (value: number, low: number, high: number) =>
   HEIGHT - MARGIN - ((value - low) / (high - low)) * (HEIGHT - 2 * MARGIN);
@@ -78,7 +79,7 @@ export function WeekChart({ weeks }: { weeks: StatisticsWeek[] }): ReactNode {
                   strokeWidth={2}
                 />
               )}
-              <Circle cx={x} cy={y} r={4} fill={colors.star} />
+              <Circle cx={x} cy={y} r={weeks.length > CROWDED_WEEKS ? 2.5 : 4} fill={colors.star} />
             </G>
           );
         })}

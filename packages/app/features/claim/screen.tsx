@@ -6,27 +6,30 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { Page } from "../../components/page";
 import { useOrigin } from "../location/use-origin";
-import { ClaimButton, ClaimFields } from "./claim-form";
-import { OwnClaims } from "./own-claims";
-import { useClaimForm } from "./use-claim-form";
+import { ClaimButton, ClaimsPanel } from "./claims-panel";
+import { useClaims } from "./use-claims";
 import { claimWords } from "./words";
 
 export function ClaimScreen(): ReactNode {
   const { t } = useLingui();
-  const claim = useClaimForm(idSchema.safeParse(useLocalSearchParams().placeId).data);
+  const claims = useClaims(idSchema.safeParse(useLocalSearchParams().placeId).data);
   const { position } = useOrigin();
   const manage = (
-    <Button variant="link" size="sm" onPress={() => router.navigate("/business")}>
+    <Button variant="link" size="sm" onPress={() => router.dismissTo("/business")}>
       {t(claimWords.manage)}
     </Button>
   );
   return (
-    <Page title={t(claimWords.title)} backTo="/profile" footer={<ClaimButton claim={claim} />}>
-      <OwnClaims
-        manage={manage}
-        empty={<Text className="text-muted-foreground">{t(claimWords.invitation)}</Text>}
-      />
-      <ClaimFields claim={claim} near={position} />
+    <Page
+      title={t(claimWords.title)}
+      backTo="/profile"
+      onBack={claims.backToList}
+      footer={<ClaimButton claims={claims} />}
+    >
+      {claims.isWriting && (
+        <Text className="text-muted-foreground">{t(claimWords.invitation)}</Text>
+      )}
+      <ClaimsPanel claims={claims} manage={manage} near={position} />
     </Page>
   );
 }
