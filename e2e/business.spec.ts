@@ -46,7 +46,11 @@ test("a place is claimed on the website, and its owner's reply reaches a diner",
   const card = office.getByRole("article", { name: "Waiting for a decision" });
   await expect(card).toContainText("Café des Œillets");
   await card.getByRole("button", { name: /Approve/ }).click();
+  const told = app.getByText("Your claim is approved");
+  await expect(told).toBeVisible();
   await expect(app.getByText("You are the owner")).toBeVisible();
+  // axe would measure the toast while it fades.
+  await expect(told).toBeHidden({ timeout: 15_000 });
   await expectAccessible(app);
 
   await press(app, "Open business mode");
