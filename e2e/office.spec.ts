@@ -1,0 +1,172 @@
+import { getAccount } from "@dish/domain/account/endpoints";
+import { getDish } from "@dish/domain/dishes/endpoints";
+import { createReport, listQueue } from "@dish/domain/moderation/endpoints";
+import { getReview } from "@dish/domain/reviews/endpoints";
+import type { Page } from "@playwright/test";
+import { expect, expectAccessible, test } from "./support/test";
+
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
+const DECISIONS = "**/moderation/queue/*/decision";
+
+const cardOf = (page: Page) => page.getByRole("article", { name: "Waiting for a decision" });
+
+test("each keystroke decides one card, without waiting for the server", async ({
+  server,
+  open,
+}) => {
+  const [author, moderator] = [await server.person("Ada"), await server.moderator()];
+  const place = { name: "Le Nouveau", lat: 48.86, lng: 2.35 };
+  const reviews = [
+    await server.postReview(author, { dishName: "Aligot", text: "Stretchy.", place }),
+  ];
+  for (const dishName of ["Blanquette", "Cassoulet", "Daube"]) {
+    reviews.push(await server.postReview(author, { dishName }));
+  }
+  const page = await open(moderator, "/office", DESKTOP);
+  const card = cardOf(page);
+  await expect(card).toContainText(/Ada.*Aligot.*New dish.*Le Nouveau.*New place.*Stretchy\./);
+  await expect(card.getByRole("img", { name: "The submitted photo" })).toBeVisible();
+  await expectAccessible(page);
+
+  let release = () => {};
+  const held = new Promise<void>((resolve) => {
+    release = resolve;
+  });
+  await page.route(DECISIONS, (route) => held.then(() => route.continue()));
+
+  // The second press is the key repeating while held down, which must approve nothing.
+  await page.keyboard.down("a");
+  await page.keyboard.down("a");
+  await page.keyboard.up("a");
+  await expect(card).toContainText("Blanquette");
+  await page.keyboard.press("j");
+  await expect(card).toContainText("Cassoulet");
+  await page.keyboard.press("k");
+  await page.keyboard.press("a");
+
+  await page.keyboard.press("r");
+  await expect(page.getByRole("dialog", { name: "Reject" })).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press("1");
+  await expect(card).toContainText("Daube");
+
+  await page.keyboard.press("r");
+  await page.getByRole("dialog").waitFor();
+  await page.keyboard.press("t");
+  await page.keyboard.type("A dark jar, 2 of them");
+  await page.keyboard.press("Enter");
+  await expect(page.getByText("Nothing is waiting")).toBeVisible();
+  expect((await moderator.call(listQueue)).items).toHaveLength(4);
+
+  release();
+  await expect
+    .poll(() => Promise.all(reviews.map(({ id }) => author.call(getReview, { params: { id } }))))
+    .toMatchObject([
+      { status: "approved" },
+      { status: "approved" },
+      { status: "rejected", rejectionReason: "The photo does not show the dish." },
+      { status: "rejected", rejectionReason: "A dark jar, 2 of them" },
+    ]);
+});
+
+test("a decision that is lost comes back to the queue", async ({ server, open }) => {
+  await server.postReview(await server.person("Bea"), { dishName: "Flan" });
+  const page = await open(await server.moderator(), "/office");
+  await page.route(DECISIONS, (route) => route.abort(), { times: 1 });
+
+  await page.getByRole("button", { name: "Approve" }).click();
+  await expect(page.locator("[data-sonner-toast]")).toBeVisible();
+  await expect(cardOf(page)).toContainText("Flan");
+
+  const decided = page.waitForResponse(DECISIONS);
+  await page.getByRole("button", { name: "Approve" }).click();
+  expect((await decided).ok()).toBe(true);
+  await expect(page.getByText("Nothing is waiting")).toBeVisible();
+});
+
+test("reports are grouped, acted on and logged, and a suspension is lifted", async ({
+  server,
+  open,
+}) => {
+  const troll = await server.person("Troll");
+  const { id: reviewId } = await server.publishReview(troll, { text: "Too salty." });
+  for (const name of ["Cy", "Di"]) {
+    const { call } = await server.person(name);
+    const reason = `Rude to ${name}`;
+    await call(createReport, { body: { targetType: "user", targetId: troll.id, reason } });
+    await call(createReport, { body: { targetType: "review", targetId: reviewId, reason } });
+  }
+  const page = await open(await server.moderator(), "/office/reports", {
+    ...DESKTOP,
+    colorScheme: "dark",
+  });
+  const groups = page.getByRole("article");
+  await expect(groups).toHaveText([
+    /Troll.*2 reports.*Rude to Di.*Rude to Cy/,
+    /Too salty.*2 reports/,
+  ]);
+  await expectAccessible(page);
+
+  await groups.last().getByRole("button", { name: "Dismiss" }).click();
+  await expect(groups).toHaveCount(1);
+  await page.getByRole("button", { name: "Suspend the account" }).click();
+  await page.getByRole("button", { name: "Harassment" }).click();
+  await expect(page.getByText("No open reports")).toBeVisible();
+  expect((await troll.call(getAccount)).suspensionReason).toMatch(/^Harassment/);
+
+  await page.getByRole("link", { name: "Suspended" }).click();
+  await expect(page.getByRole("listitem")).toContainText("Troll");
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Lift the suspension" }).click();
+  await page.getByRole("button", { name: "The appeal was upheld." }).click();
+  await expect(page.getByText("Nobody is suspended")).toBeVisible();
+  expect((await troll.call(getAccount)).suspensionReason).toBeNull();
+
+  await page.getByRole("link", { name: "Log" }).click();
+  await expect(page.getByRole("listitem")).toContainText([
+    /Lift the suspension.*appeal was upheld.*Morgan/,
+    /Suspend the account.*Harassment/,
+    /Dismiss the reports/,
+  ]);
+  await expectAccessible(page);
+});
+
+test("a misspelt dish is merged into the right one, which is then renamed", async ({
+  server,
+  open,
+}) => {
+  const { id: placeId } = await server.place("Trattoria Due");
+  const [eli, fay] = [await server.person("Eli"), await server.person("Fay")];
+  const { dishId } = await server.publishReview(eli, { placeId, dishName: "Tiramisu", rating: 5 });
+  await server.publishReview(fay, { placeId, dishName: "Tiramissou", rating: 4 });
+  const page = await open(await server.moderator(), "/office/dishes", DESKTOP);
+  const rows = page.getByRole("listitem");
+  const dialog = page.getByRole("dialog");
+
+  await page.getByRole("searchbox").fill("trattoria due");
+  await expect(rows).toHaveCount(2);
+  await expectAccessible(page);
+  await rows.filter({ hasText: "Tiramissou" }).getByRole("button", { name: "Merge" }).click();
+  await dialog.getByRole("radio", { name: "Tiramisu" }).click();
+  await dialog.getByRole("button", { name: "Merge" }).click();
+  await expect(rows).toHaveText([/Tiramisu.*2 reviews/]);
+
+  await page.getByRole("button", { name: "Rename" }).click();
+  await dialog.getByLabel("Name", { exact: true }).fill("Tiramisù classico");
+  await dialog.getByLabel("Cuisine").selectOption("italian");
+  await dialog.getByRole("button", { name: "Save" }).click();
+  await expect(rows).toHaveText([/Tiramisù classico/]);
+  await expect(page.getByRole("button", { name: "Rename" })).toBeFocused();
+  expect(await eli.call(getDish, { params: { id: dishId } })).toMatchObject({
+    cuisine: "italian",
+    avgRating: 4.5,
+  });
+});
+
+test("someone who is not a moderator sees no queue", async ({ server, open }) => {
+  const diner = await server.person("Gus");
+  const page = await open(diner, "/office");
+  await expect(page.getByRole("heading", { name: "For moderators only" })).toBeVisible();
+  await expect(page.getByText(diner.id)).toBeVisible();
+  await expect(page.getByRole("link", { name: "Reports" })).toBeHidden();
+});
