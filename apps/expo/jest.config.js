@@ -5,7 +5,6 @@ const UNTRANSFORMED = [
   "@expo",
   "standard-navigation",
   "nativewind",
-  "@formatjs",
   "@rn-primitives",
   "@gorhom",
   "@shopify/flash-list",
@@ -35,7 +34,9 @@ function projectFor(platform) {
       "/node_modules/@react-native/babel-preset/",
     ],
     moduleNameMapper: {
-      "\\.css$": "<rootDir>/tests/support/no-styles.ts",
+      "\\.css$": "<rootDir>/tests/support/empty.ts",
+      // Left out of the bundle too, in metro.config.js.
+      "^@expo/ui/jetpack-compose$": "<rootDir>/tests/support/empty.ts",
       // The source, as Metro takes it: the compiled build's worklets capture all of react-native.
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
       "^axios$": require.resolve("axios"),

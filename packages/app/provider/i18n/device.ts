@@ -1,8 +1,5 @@
-// Hermes has no Intl.PluralRules, which Lingui's plurals need, nor the Intl.Locale under it.
-import "@formatjs/intl-locale/polyfill-force";
-import "@formatjs/intl-pluralrules/polyfill-force";
-import "@formatjs/intl-pluralrules/locale-data/en";
-import "@formatjs/intl-pluralrules/locale-data/fr";
+// Hermes has no Intl.PluralRules, which Lingui's plurals need.
+import "intl-pluralrules";
 import { getLocales } from "expo-localization";
 
 /** Most preferred first. */

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
-import { Temporal } from "temporal-polyfill";
 import { cn } from "../../utils/class-names";
 import { Field, type FieldProps, fieldBox } from "../field";
 import type { DateTimeFieldProps, DayFieldProps } from "./types";
+import { instantAt, wallClockOf } from "./wall-clock";
 
 function BrowserField({
   label,
@@ -41,24 +41,15 @@ export function DateTimeField({
   min,
   ...field
 }: DateTimeFieldProps): ReactNode {
-  const wallClock = (instant: Date) =>
-    Temporal.Instant.fromEpochMilliseconds(instant.getTime())
-      .toZonedDateTimeISO(timeZone)
-      .toPlainDateTime()
-      .toString({ smallestUnit: "minute" });
   return (
     <BrowserField
       {...field}
       type="datetime-local"
-      value={wallClock(value)}
-      min={min && wallClock(min)}
+      value={wallClockOf(value, timeZone)}
+      min={min && wallClockOf(min, timeZone)}
       // Without a limit, browsers accept years of six digits.
       max="9999-12-31T23:59"
-      onChange={({ target }) => {
-        if (!target.value) return;
-        const picked = Temporal.PlainDateTime.from(target.value).toZonedDateTime(timeZone);
-        onChange(new Date(picked.epochMilliseconds));
-      }}
+      onChange={({ target }) => target.value && onChange(instantAt(target.value, timeZone))}
     />
   );
 }

@@ -1,2 +1,0 @@
-// Stands in for a stylesheet, which only Metro can compile.
-export {};
