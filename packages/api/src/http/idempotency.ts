@@ -19,10 +19,11 @@ export interface Attempt {
 /** Call inside the write's transaction: a repeat that arrives meanwhile waits on the key's row. */
 export async function oncePerKey<Answer>(
   { db, now }: Context,
-  { userId, path, key: clientKey, request }: Attempt,
+  { userId, request, ...sent }: Attempt,
   write: () => Promise<Answer>,
 ): Promise<Answer> {
-  const key = hashOf(clientKey);
+  // Either can hold any character, and a path can hold a token.
+  const [path, key] = [hashOf(sent.path), hashOf(sent.key)];
   const bodyHash = hashOf(request.file ?? JSON.stringify(request.body ?? null));
   const thisAttempt = and(
     eq(idempotentRequests.userId, userId),

@@ -6,8 +6,13 @@ export const idParams = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime({ offset: true });
 export const daySchema = z.iso.date();
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL refuses arithmetic that underflows, as the square of 1e-200 does. */
+export function withoutDust(degrees: number): number {
+  return Math.abs(degrees) < 1e-9 ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(withoutDust);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(withoutDust);
 
 /** A number in a query string. An empty value is refused, where plain coercion would read 0. */
 export function queryNumber(schema: z.ZodNumber) {
