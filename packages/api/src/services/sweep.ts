@@ -8,7 +8,7 @@ import { type Context, contextOf } from "./context";
 import { dishSweeps } from "./dishes/sweeps";
 import { purgeExpiredMedia } from "./media/purge";
 import { meetSweeps } from "./meets/sweeps";
-import { peopleSweeps } from "./people/sweeps";
+import { expireFriendLinks } from "./people/friend-links";
 
 async function forgetOldRequests({ db, now }: Context): Promise<void> {
   await db.delete(idempotentRequests).where(lte(idempotentRequests.expiresAt, now));
@@ -21,7 +21,7 @@ const steps = [
   ...meetSweeps,
   ...dishSweeps,
   ...businessSweeps,
-  ...peopleSweeps,
+  expireFriendLinks,
   endIdleSessions,
   forgetOldRequests,
   purgeExpiredMedia,

@@ -2,7 +2,7 @@ import type { AchievementCode } from "@dish/domain/achievements/catalogue";
 import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import { earnedAchievements } from "../../db/schema/achievements";
 import { fieldProblem, orNotFound } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { ViewerContext } from "../context";
 import type { UserRef } from "../visibility";
 
@@ -17,7 +17,7 @@ export function badgesOf(userId: UserRef): SQL<AchievementCode[]> {
 }
 
 export async function showBadges(context: ViewerContext, codes: AchievementCode[]): Promise<void> {
-  await lockUser(context, context.viewer.id);
+  await lockOwnAccount(context);
   const earned = await context.db
     .update(earnedAchievements)
     .set({ shownInPublic: inArray(earnedAchievements.code, codes) })

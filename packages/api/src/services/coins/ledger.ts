@@ -1,6 +1,6 @@
 import type { CoinKind } from "@dish/domain/coins/ledger";
 import { extendedPremium } from "@dish/domain/coins/premium";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
 import { coinTransactions } from "../../db/schema/coins";
 import { users } from "../../db/schema/users";
@@ -62,4 +62,17 @@ export async function addPremiumDays(
     .update(users)
     .set({ premiumUntil: extendedPremium(premiumUntil, days, context.now) })
     .where(eq(users.id, userId));
+}
+
+/** A review can change its id, and the history must go on naming what was boosted. */
+export async function refileBoosts(
+  { db }: Context,
+  review: { id: string; authorId: string },
+  successorId: string,
+): Promise<void> {
+  const { userId, refId } = coinTransactions;
+  await db
+    .update(coinTransactions)
+    .set({ refId: successorId })
+    .where(and(eq(userId, review.authorId), eq(refId, review.id)));
 }

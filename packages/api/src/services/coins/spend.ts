@@ -13,11 +13,12 @@ import { photoUnlocks } from "../../db/schema/people";
 import { reviews } from "../../db/schema/reviews";
 import { users } from "../../db/schema/users";
 import { orNotFound, Problem } from "../../problem";
+import { lockOwnAccount } from "../account/lock-own";
 import type { ViewerContext } from "../context";
 import { sendPaidInvitation } from "../meets/paid-invitation";
 import { lockVisiblePair } from "../people/lock-pair";
 import { reviewVisibleTo, seesClearPhoto } from "../visibility";
-import { addPremiumDays, lockUser, moveCoins } from "./ledger";
+import { addPremiumDays, moveCoins } from "./ledger";
 
 /** Each of these can be bought again later, so the buyer's row lock is what stops a double charge. */
 async function charge(context: ViewerContext, kind: Spend["kind"], refId: string, price: number) {
@@ -37,7 +38,7 @@ async function unlockPhoto(context: ViewerContext, targetId: string): Promise<vo
 
 async function boostReview(context: ViewerContext, reviewId: string): Promise<void> {
   const { db, now, viewer } = context;
-  await lockUser(context, viewer.id);
+  await lockOwnAccount(context);
   const [found] = await db
     .select()
     .from(reviews)
@@ -79,6 +80,6 @@ function deliver(context: ViewerContext, order: Spend): Promise<unknown> {
 
 export async function spend(context: ViewerContext, order: Spend): Promise<{ coins: number }> {
   await deliver(context, order);
-  const { coins } = await lockUser(context, context.viewer.id);
+  const { coins } = await lockOwnAccount(context);
   return { coins };
 }

@@ -3,7 +3,7 @@ import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { and, eq, ne } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
 import { media } from "../../db/schema/media";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { Context, ViewerContext } from "../context";
 import { randomToken } from "../secrets";
 import { type PhotoVariant, photoFileName, signedPhotoUrl } from "./addresses";
@@ -48,7 +48,7 @@ export async function acceptUpload(
   { id, key, fingerprint, pictureId }: StoredPicture,
 ): Promise<{ id: string; url: string }> {
   const { db, now, viewer } = context;
-  await lockUser(context, viewer.id);
+  await lockOwnAccount(context);
   const earlier = await db
     .select({ fingerprint: media.fingerprint, pictureId: media.pictureId })
     .from(media)

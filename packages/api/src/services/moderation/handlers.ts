@@ -27,8 +27,8 @@ export type ReportedTarget = NonNullable<ReportGroup["target"]>;
 
 /** What one kind of target adds to reports. */
 export interface ReportHandler<Type extends ReportTargetType = ReportTargetType> {
-  /** Throws `not_found` unless the reporter can see the target. */
-  requireVisible(context: ViewerContext, targetId: string): Promise<unknown>;
+  /** Throws `not_found` unless the reporter can see the target, whose id a merge may have changed. */
+  requireVisible(context: ViewerContext, targetId: string): Promise<{ id: string }>;
   /** For many targets in one query, by target id. One that is gone is left out. */
   cards(context: ViewerContext, targetIds: string[]): Promise<Map<string, ReportedTarget>>;
   /** Also tells whoever it affects, with the reason. */

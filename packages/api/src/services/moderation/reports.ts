@@ -18,9 +18,10 @@ const isOpen = sql`${reports.state} = 'open'`;
 /** Reporting the same thing again replaces one's reason, so nobody can pile reports up. */
 export async function fileReport(
   context: ViewerContext,
-  report: EndpointRequest<typeof createReport>["body"],
+  sent: EndpointRequest<typeof createReport>["body"],
 ): Promise<EndpointResponse<typeof createReport>> {
-  await reportHandlers[report.targetType].requireVisible(context, report.targetId);
+  const target = await reportHandlers[sent.targetType].requireVisible(context, sent.targetId);
+  const report = { ...sent, targetId: target.id };
   const reporterId = context.viewer.id;
   const { id, state } = onlyRow(
     await context.db

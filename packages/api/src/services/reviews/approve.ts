@@ -1,11 +1,12 @@
 import { utcDay } from "@dish/domain/time/days";
-import { and, eq, isNotNull } from "drizzle-orm";
+import { and, eq, isNotNull, isNull } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
 import { reports } from "../../db/schema/moderation";
 import { places } from "../../db/schema/places";
 import { reviews } from "../../db/schema/reviews";
 import { Problem } from "../../problem";
 import { grantEarnedAchievements } from "../achievements/grant";
+import { refileBoosts } from "../coins/ledger";
 import type { Context } from "../context";
 import { findOrCreateDish } from "../dishes/identity";
 import { refreshDishTotals } from "../dishes/totals";
@@ -33,7 +34,19 @@ async function copyOver(context: Context, live: ReviewRecord, edit: ReviewRecord
         eq(reports.state, "open"),
       ),
     );
+  await refileBoosts(context, live, id);
   await settlePhotoAccess(context, live.mediaId);
+}
+
+/** Finds or lists the dish that a review names, and gives it every review that waits under that name. */
+async function listDishOf(context: Context, review: ReviewRecord): Promise<string> {
+  const { authorId: createdBy, placeId, dishName: name, nameKey, cuisine } = review;
+  const dishId = await findOrCreateDish(context, { placeId, name, cuisine, createdBy });
+  await context.db
+    .update(reviews)
+    .set({ dishId })
+    .where(and(eq(reviews.placeId, placeId), eq(reviews.nameKey, nameKey), isNull(reviews.dishId)));
+  return dishId;
 }
 
 /** Call it under `lockCatalogue`. */
@@ -41,21 +54,19 @@ export async function approveReview(context: Context, id: string): Promise<Resul
   const { db } = context;
   const [review] = await db.select().from(reviews).where(eq(reviews.id, id));
   if (!review) throw new Problem("superseded", "This version was replaced or withdrawn.");
-  const { authorId, placeId, dishName, cuisine } = review;
+  const { authorId, placeId, dishName } = review;
   await db
     .update(places)
     .set({ proposedBy: null })
     .where(and(eq(places.id, placeId), isNotNull(places.proposedBy)));
-  const dishId =
-    review.dishId ??
-    (await findOrCreateDish(context, { placeId, name: dishName, cuisine, createdBy: authorId }));
+  const dishId = review.dishId ?? (await listDishOf(context, review));
 
   const [live] = await db
     .select()
     .from(reviews)
     .where(and(eq(reviews.authorId, authorId), eq(reviews.dishId, dishId), reviewIsApproved));
   if (live) await copyOver(context, live, review);
-  else await db.update(reviews).set({ dishId, status: "approved" }).where(eq(reviews.id, id));
+  else await db.update(reviews).set({ status: "approved" }).where(eq(reviews.id, id));
 
   await settlePhotoAccess(context, review.mediaId);
   await refreshDishTotals(context, dishId);

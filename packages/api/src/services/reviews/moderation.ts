@@ -5,6 +5,7 @@ import { media } from "../../db/schema/media";
 import { places } from "../../db/schema/places";
 import { reviews } from "../../db/schema/reviews";
 import { users } from "../../db/schema/users";
+import { lockUser } from "../coins/ledger";
 import type { Context } from "../context";
 import { lockCatalogue, refreshDishTotals } from "../dishes/totals";
 import { photoUrlOf } from "../media/addresses";
@@ -86,6 +87,8 @@ export const reviewReports: ReportHandler<"review"> = {
       .from(reviews)
       .where(and(eq(reviews.id, targetId), reviewIsApproved));
     if (!review?.dishId) return;
+    const author = await lockUser(context, review.authorId);
+    if (author.closedAt) return removeReviews(context, eq(reviews.id, targetId));
     await removeReviews(context, editOf(review));
     await rejectReview(context, targetId, reason);
     await refreshDishTotals(context, review.dishId);

@@ -1,9 +1,11 @@
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { eq } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 import { media } from "../../db/schema/media";
 import { reviews } from "../../db/schema/reviews";
+import { fieldProblem } from "../../problem";
 import type { Context } from "../context";
 import { discardMedia } from "../media/attach";
+import { reviewIsApproved } from "../visibility";
 
 const KEPT_FOR_MENDING_MS = 30 * DAY_MS;
 
@@ -20,4 +22,32 @@ export async function settlePhotoAccess(context: Context, mediaId: string | null
   const access = has("approved") ? "public" : has("pending") ? "private" : "withheld";
   const expiresAt = access === "withheld" ? addMs(now, KEPT_FOR_MENDING_MS) : null;
   await db.update(media).set({ access, expiresAt }).where(eq(media.id, mediaId));
+}
+
+/**
+ * For a version that takes over an earlier one's photo. An edit shares it with the published review,
+ * so moving that edit to another dish would use one upload twice.
+ */
+export async function requireKeepablePhoto(
+  { db }: Context,
+  mediaId: string | null,
+  dishId: string | null,
+): Promise<string> {
+  const [kept] = mediaId
+    ? await db
+        .select({ id: media.id, publishedFor: reviews.dishId })
+        .from(media)
+        .leftJoin(reviews, and(eq(reviews.mediaId, media.id), reviewIsApproved))
+        .where(and(eq(media.id, mediaId), ne(media.access, "discarded")))
+        .for("no key update", { of: media })
+    : [];
+  if (!kept) throw fieldProblem("mediaId", "The earlier photo is gone. Add one.", "media_expired");
+  if (kept.publishedFor && kept.publishedFor !== dishId) {
+    throw fieldProblem(
+      "mediaId",
+      "The earlier photo shows another dish. Add one.",
+      "media_expired",
+    );
+  }
+  return kept.id;
 }

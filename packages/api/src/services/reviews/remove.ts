@@ -2,7 +2,7 @@ import { and, eq, isNotNull, not, notExists, type SQL } from "drizzle-orm";
 import { places } from "../../db/schema/places";
 import { reviews } from "../../db/schema/reviews";
 import { orNotFound } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { Context, ViewerContext } from "../context";
 import { lockCatalogue, refreshDishTotals } from "../dishes/totals";
 import { withdrawFromQueue } from "../moderation/enqueue";
@@ -55,7 +55,7 @@ export async function ownReview({ db, viewer }: ViewerContext, id: string): Prom
 
 export async function deleteOwnReview(context: ViewerContext, id: string): Promise<void> {
   await lockCatalogue(context);
-  await lockUser(context, context.viewer.id);
+  await lockOwnAccount(context);
   const review = await ownReview(context, id);
   if (review.status === "approved") await removeReviews(context, editOf(review));
   await removeReviews(context, eq(reviews.id, id));

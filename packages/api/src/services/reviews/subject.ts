@@ -3,7 +3,7 @@ import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { fieldRules } from "@dish/domain/http/field-rules";
 import type { DishChoice, NewPlace } from "@dish/domain/reviews/submission";
 import { nameKey } from "@dish/domain/text/name-key";
-import { and, eq } from "drizzle-orm";
+import { and, eq, isNull, ne, or } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
 import { dishes } from "../../db/schema/catalogue";
 import { places } from "../../db/schema/places";
@@ -32,7 +32,14 @@ async function proposePlace({ db, viewer }: ViewerContext, place: NewPlace): Pro
     .select({ id: places.id, lat: places.lat, lng: places.lng })
     .from(reviews)
     .innerJoin(places, eq(places.id, reviews.placeId))
-    .where(and(eq(reviews.authorId, viewer.id), eq(places.nameKey, key)));
+    .where(
+      and(
+        eq(reviews.authorId, viewer.id),
+        eq(places.nameKey, key),
+        // A proposal may be what its review was rejected for.
+        or(isNull(places.proposedBy), ne(reviews.status, "rejected")),
+      ),
+    );
   const same = namesakes.find((namesake) => metresBetween(namesake, place) < SAME_PIN_METRES);
   if (same) return same.id;
   const proposal = { ...place, nameKey: key, source: "diner", proposedBy: viewer.id };

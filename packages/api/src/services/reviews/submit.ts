@@ -5,27 +5,30 @@ import { and, eq, not, or } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
 import { reviews } from "../../db/schema/reviews";
 import { fieldProblem } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { ViewerContext } from "../context";
 import { attachMedia } from "../media/attach";
 import { enqueue } from "../moderation/enqueue";
 import { dayAt } from "../places/local-day";
 import { reviewIsApproved } from "../visibility";
+import { requireKeepablePhoto } from "./photo-access";
 import { readReview } from "./read";
 import { ownReview, type ReviewRecord, tidyUpAfter } from "./remove";
 import { resolveSubject } from "./subject";
 
-/** Saves a pending version, in place of any unpublished one of the same dish, and of `mendedId`. */
+/** Saves a pending version, in place of any unpublished one of the same dish, and of `earlier`. */
 async function saveVersion(
   context: ViewerContext,
-  { mediaId, rating, text, eatenOn, ...choice }: ReviewSubmission,
-  mendedId?: string,
+  { mediaId: uploadId, rating, text, eatenOn, ...choice }: ReviewEdit,
+  earlier?: ReviewRecord,
 ): Promise<Review> {
   const { db, now, viewer } = context;
   if (eatenOn && eatenOn > latestDayOnEarth(now)) {
     throw fieldProblem("eatenOn", "The day of the meal cannot be in the future.");
   }
   const { position, ...subject } = await resolveSubject(context, choice);
+  const mediaId =
+    uploadId ?? (await requireKeepablePhoto(context, earlier?.mediaId ?? null, subject.dishId));
   const sameDish = and(eq(reviews.placeId, subject.placeId), eq(reviews.nameKey, subject.nameKey));
   const replaced = await db
     .delete(reviews)
@@ -36,7 +39,7 @@ async function saveVersion(
         or(
           sameDish,
           subject.dishId ? eq(reviews.dishId, subject.dishId) : undefined,
-          mendedId ? eq(reviews.id, mendedId) : undefined,
+          earlier && eq(reviews.id, earlier.id),
         ),
       ),
     )
@@ -59,7 +62,7 @@ async function saveVersion(
   // Only now, since the new version may have taken over their photo or their proposed place.
   for (const version of replaced) await tidyUpAfter(context, version);
 
-  const words = [subject.dishName, choice.place?.name, text].join("\n");
+  const words = [subject.dishName, choice.place?.name, choice.place?.address, text].join("\n");
   await enqueue(context, { kind: "review", targetId: id, text: words, mediaId });
   return readReview(context, id);
 }
@@ -68,7 +71,7 @@ export async function submitReview(
   context: ViewerContext,
   submission: ReviewSubmission,
 ): Promise<Review> {
-  await lockUser(context, context.viewer.id);
+  await lockOwnAccount(context);
   await attachMedia(context, submission.mediaId);
   return saveVersion(context, submission);
 }
@@ -90,16 +93,13 @@ export async function submitEdit(
   id: string,
   edit: ReviewEdit,
 ): Promise<Review> {
-  await lockUser(context, context.viewer.id);
+  await lockOwnAccount(context);
   const earlier = await ownReview(context, id);
   if (edit.mediaId) await attachMedia(context, edit.mediaId);
-  const mediaId = edit.mediaId ?? earlier.mediaId;
-  if (!mediaId)
-    throw fieldProblem("mediaId", "The earlier photo is gone. Add one.", "media_expired");
-  const { rating, text, eatenOn = earlier.eatenOn } = edit;
+  const { mediaId, rating, text, eatenOn = earlier.eatenOn } = edit;
   return saveVersion(
     context,
     { mediaId, rating, text, eatenOn, ...dishAfterEdit(earlier, edit) },
-    id,
+    earlier,
   );
 }

@@ -1,0 +1,111 @@
+import { DAY_MS } from "@dish/domain/time/durations";
+import { eq } from "drizzle-orm";
+import { describe, expect, test, vi } from "vitest";
+import { notifications } from "../../src/db/schema/notifications";
+import { reviews } from "../../src/db/schema/reviews";
+import { submitEdit } from "../../src/services/reviews/submit";
+import { inTransaction } from "../../src/services/transaction";
+import { peopleOn, statusOf } from "../people/support";
+import { PARIS, startTestServer } from "../support/server";
+
+const server = await startTestServer();
+const { signUp } = peopleOn(server);
+
+describe("a new version", () => {
+  test("cannot carry a published review's photo to another dish", async () => {
+    const ana = await signUp();
+    const live = await server.publishReview(ana);
+    const edit = await ana.ok("POST", `/reviews/${live.id}/versions`, { rating: 5 });
+    const elsewhere = { rating: 5, dishName: "Another dish" };
+
+    const refused = await ana.post(`/reviews/${edit.id}/versions`, elsewhere);
+    expect(refused.body).toMatchObject({ code: "media_expired", status: 409 });
+
+    const mediaId = await ana.upload();
+    const moved = await ana.ok("POST", `/reviews/${edit.id}/versions`, { ...elsewhere, mediaId });
+    expect(moved.dishName).toBe("Another dish");
+  });
+
+  test("keeps the boost, and its entry in the coin history", async () => {
+    const ana = await signUp({ coins: 50 });
+    const live = await server.publishReview(ana, { dishName: "Cassoulet" });
+    await ana.ok("POST", "/coins/spend", { kind: "boost", refId: live.id });
+    const edit = await server.publishReview(ana, { dishId: live.dishId, rating: 2 });
+
+    expect(edit.boostedUntil).not.toBeNull();
+    const [entry] = await ana.items("/account/coin-transactions");
+    expect(entry).toMatchObject({ kind: "boost", refId: edit.id, subject: "Cassoulet" });
+  });
+
+  test("corrects the new place that its review was rejected for", async () => {
+    const ana = await signUp();
+    const place = { name: "Chez Ana", ...PARIS, address: "Call me" };
+    const first = await server.postReview(ana, { place });
+    await server.reject(first.id);
+
+    const mended = await ana.ok("POST", `/reviews/${first.id}/versions`, {
+      rating: 4,
+      place: { ...place, address: "1 rue Neuve" },
+    });
+    expect((await ana.ok("GET", `/places/${mended.placeId}`)).address).toBe("1 rue Neuve");
+    expect((await ana.get(`/places/${first.placeId}`)).status).toBe(404);
+  });
+
+  test("is refused if the account closed while it was on its way", async () => {
+    const ana = await signUp();
+    const live = await server.publishReview(ana);
+    await ana.ok("DELETE", "/account");
+
+    const admitted = {
+      ...server.context(),
+      viewer: { id: ana.id, moderator: false, premium: false },
+    };
+    await expect(
+      inTransaction(admitted, (context) => submitEdit(context, live.id, { rating: 1 })),
+    ).rejects.toThrow("closed");
+  });
+});
+
+test("a waiting review moves to its dish once someone else's has listed it", async () => {
+  const [ana, ben] = [await signUp(), await signUp()];
+  const dish = { placeId: (await server.addPlace()).id, dishName: "Aligot" };
+  const waiting = await server.postReview(ben, dish);
+  const { dishId } = await server.publishReview(ana, dish);
+
+  expect((await ben.items(`/dishes/${dishId}/reviews`))[0].id).toBe(waiting.id);
+  expect(await ana.items(`/dishes/${dishId}/reviews`)).toHaveLength(1);
+  const queue = await server.moderator.items("/moderation/queue");
+  expect(queue.find(({ targetId }) => targetId === waiting.id).dish.isNew).toBe(false);
+});
+
+test("removing a former member's review leaves nothing to mend and nobody to tell", async () => {
+  const [ana, ben] = [await signUp(), await signUp()];
+  const live = await server.publishReview(ana, { text: "Rude words" });
+  await ana.ok("DELETE", "/account");
+
+  const target = { targetType: "review", targetId: live.id, reason: "Rude" };
+  await ben.ok("POST", "/reports", target);
+  await server.moderator.ok("POST", "/moderation/reports/resolution", {
+    ...target,
+    action: "remove",
+  });
+
+  expect((await ben.ok("GET", `/dishes/${live.dishId}`)).reviewCount).toBe(0);
+  expect(await statusOf(live.photoUrl)).toBe(404);
+  expect(await server.db.$count(reviews, eq(reviews.authorId, ana.id))).toBe(0);
+  expect(await server.db.$count(notifications, eq(notifications.userId, ana.id))).toBe(0);
+});
+
+test("a rejected review cannot be mended with a photo whose removal has begun", async () => {
+  const ana = await signUp();
+  const { id } = await server.postReview(ana);
+  await server.reject(id);
+  server.advance(31 * DAY_MS);
+  const failing = vi.spyOn(server.platform.photoStore, "remove").mockRejectedValue(new Error());
+  await server.sweep();
+  failing.mockRestore();
+
+  expect((await ana.post(`/reviews/${id}/versions`, { rating: 4 })).body.code).toBe(
+    "media_expired",
+  );
+});
