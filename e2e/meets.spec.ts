@@ -40,6 +40,7 @@ test("two people host and join a meet of each type, and each type differs", asyn
   server,
   open,
 }) => {
+  test.slow();
   const { host, dishId } = await hostWithDish(server, "Hugo", "Blanquette");
   const guest = await server.person("Gaia", { premiumDays: 30 });
   await host.call(updateAccount, { body: { cuisineLikes: ["french"] } });

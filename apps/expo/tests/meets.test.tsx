@@ -53,8 +53,10 @@ const meet: MeetDetail = {
   shareUrl: null,
 };
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
 
 /** Answers the phone's own picker, and gives back the zone that it was shown in. */
 async function pickTime(instant: Date) {

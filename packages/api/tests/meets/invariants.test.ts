@@ -126,7 +126,12 @@ test("random joins, leaves, blocks, cancellations and clock moves break no rule"
     await passHours(12);
   }
 
-  const moves = fc.array(move, { minLength: 30, maxLength: 30 });
+  // Whoever blocks then tries the same table, which chance alone would seldom do.
+  const moves = fc
+    .array(move, { minLength: 25, maxLength: 25 })
+    .map((drawn) =>
+      drawn.flatMap((each) => (each.verb === "block" ? [each, { ...each, verb: "join" }] : each)),
+    );
   await fc.assert(fc.asyncProperty(moves, play), {
     seed: 5,
     numRuns: 8,
