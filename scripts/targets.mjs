@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { precompress } from "./precompress.mjs";
 import { root, step } from "./run.mjs";
@@ -21,7 +22,8 @@ const targets = {
   },
   app: {
     label: "the app, for the browser",
-    command: "node apps/expo/scripts/build-web.mjs",
+    // On two cores, Metro would otherwise use one.
+    command: `node apps/expo/scripts/build-web.mjs --max-workers ${availableParallelism()}`,
     sources: ["apps/expo", ...SHARED_SOURCES],
     output: "apps/expo/dist",
     served: true,

@@ -6,6 +6,7 @@ import { backupCommand } from "./backup";
 import { demoCommand } from "./demo";
 import { importPlacesCommand } from "./import-places";
 import { moderatorCommand } from "./moderator";
+import { releasePlaceCommand } from "./release-place";
 import { restoreCommand } from "./restore";
 import { serveCommand } from "./serve";
 
@@ -15,6 +16,7 @@ const program = new Command("dish-rating-social")
   .addCommand(demoCommand())
   .addCommand(serveCommand())
   .addCommand(importPlacesCommand())
+  .addCommand(releasePlaceCommand())
   .addCommand(moderatorCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
