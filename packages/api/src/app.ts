@@ -19,7 +19,10 @@ export async function createApi(platform: Platform): Promise<Api> {
   const sockets = await openSockets(platform);
   const app = new Hono();
   app.use(logRequests(platform.logger));
-  app.use("/base-map/*", compress());
+  app.use("/base-map/*", compress(), async (http, next) => {
+    await next();
+    if (http.res.ok) http.header("Cache-Control", "public, max-age=86400");
+  });
   app.onError(answerErrors(platform.logger));
   app.notFound(() => problemResponse(new Problem("not_found", "Nothing has this address.")));
 
