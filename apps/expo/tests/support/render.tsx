@@ -66,7 +66,7 @@ export function renderApp(url: string, options: RenderOptions = {}) {
 }
 
 /** One part inside the app's providers. Quicker than `renderApp`; every other route is blank. */
-export function renderPart(part: ReactElement, options: RenderOptions = {}) {
+export function renderPart(part: ReactElement | null, options: RenderOptions = {}) {
   const _layout = () => (
     <Provider>
       <Slot />

@@ -83,7 +83,7 @@ export function Desk({ kind }: { kind: ContentKind | undefined }): ReactNode {
         <Shortcuts />
         {upcoming.slice(0, PHOTOS_AHEAD).map((entry) => {
           const photo = photoToJudge(entry);
-          // biome-ignore lint/performance/noImgElement: fetched ahead, so that the next card is whole at once
+          // Fetched ahead, so that the next card is whole at once.
           return photo && <img key={entry.id} src={photo} alt="" hidden />;
         })}
       </div>
