@@ -13,6 +13,7 @@ import { api } from "./support/fake-api";
 import { renderPart } from "./support/render";
 
 const mockAnimateToRegion = jest.fn();
+const mockRedraw = jest.fn();
 
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
@@ -26,7 +27,11 @@ jest.mock("react-native-maps", () => {
     react.useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return require("react/jsx-runtime").jsx("MapView", props);
   }
-  return { __esModule: true, default: MapView, Marker: "Marker" };
+  function Marker({ ref, ...props }: { ref: unknown; accessibilityLabel: string }) {
+    react.useImperativeHandle(ref, () => ({ redraw: () => mockRedraw(props.accessibilityLabel) }));
+    return require("react/jsx-runtime").jsx("Marker", props);
+  }
+  return { __esModule: true, default: MapView, Marker };
 });
 
 const ramen: Pin = {
@@ -79,8 +84,10 @@ test("a pin is redrawn until its photo has loaded, then frozen, and opens the di
   const badge = screen.getByLabelText("3 more dishes around Kiwa");
   await waitFor(() => expect(badge.props.tracksViewChanges).toBe(false));
   expect(pin.props.tracksViewChanges).toBe(true);
+  expect(mockRedraw).not.toHaveBeenCalledWith(RAMEN_PIN);
   act(() => photo.props.onLoad());
   await waitFor(() => expect(pin.props.tracksViewChanges).toBe(false));
+  expect(mockRedraw).toHaveBeenCalledWith(RAMEN_PIN);
 
   fireEvent.press(pin);
   expect(app.getPathname()).toBe(`/dish/${ramen.id}`);

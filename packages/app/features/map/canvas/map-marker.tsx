@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { Marker } from "react-native-maps";
 import type { MapMarkerProps } from "./contract";
@@ -16,16 +16,22 @@ export function MapMarker({
   onPress,
   children,
 }: MapMarkerProps): ReactElement {
+  const marker = useRef<ComponentRef<typeof Marker>>(null);
   const [isFrozen, setFrozen] = useState(false);
 
   useEffect(() => {
     if (!isDrawn) return;
-    const timer = setTimeout(() => setFrozen(true), LAST_PAINT_MS);
+    const timer = setTimeout(() => {
+      // Android's own tracking stops a few frames after the layout, long before a photo arrives.
+      marker.current?.redraw();
+      setFrozen(true);
+    }, LAST_PAINT_MS);
     return () => clearTimeout(timer);
   }, [isDrawn]);
 
   return (
     <Marker
+      ref={marker}
       coordinate={{ latitude: position.lat, longitude: position.lng }}
       anchor={{ x: 0.5 - offset.x / size.width, y: 0.5 - offset.y / size.height }}
       centerOffset={offset}
