@@ -3,11 +3,12 @@ import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Text } from "@dish/ui/src/elements/text";
 import { LocateFixed } from "@dish/ui/src/icons/locate-fixed";
-import { MapPin } from "@dish/ui/src/icons/map-pin";
+import { useColors } from "@dish/ui/src/theme/use-colors";
 import { cn } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
 import { STREET_ZOOM } from "../map/canvas/camera";
 import { MapCanvas, useHasMap } from "../map/canvas/map-canvas";
 import { useSize } from "../map/canvas/use-size";
@@ -18,6 +19,17 @@ interface PositionPickerProps {
   onChange: (position: Position) => void;
   initialZoom?: number;
   className?: string;
+}
+
+/** Its tip is the middle of its lower edge. */
+function Pin() {
+  const { primary, card } = useColors();
+  return (
+    <Svg aria-hidden width={30} height={40} viewBox="0 0 30 40">
+      <Path d="M15 40C6 30 0 23 0 15a15 15 0 0 1 30 0c0 8-6 15-15 25Z" fill={primary} />
+      <Circle cx={15} cy={15} r={6} fill={card} />
+    </Svg>
+  );
 }
 
 /** A map that is moved under a fixed pin. With no map to draw, it offers the device's position. */
@@ -57,11 +69,8 @@ export function PositionPicker({
           }}
         />
       )}
-      <View className="pointer-events-none absolute inset-0 items-center justify-center pb-9">
-        <View>
-          <MapPin size={40} filled className="text-primary" />
-          <View className="absolute top-[11px] left-3.5 h-3 w-3 rounded-full bg-card" />
-        </View>
+      <View className="pointer-events-none absolute inset-0 items-center justify-center pb-10">
+        <Pin />
       </View>
       <IconButton
         variant="floating"
