@@ -6,7 +6,7 @@ import type { Notification } from "@dish/domain/notifications/events";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { getDefaultStore } from "jotai";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { api } from "./support/fake-api";
 import { pushEvent } from "./support/fake-socket";
 import { renderPart } from "./support/render";
@@ -25,7 +25,9 @@ function list(...items: Notification[]) {
 }
 
 test("a live event is shown once by the system, and a tap opens its screen", async () => {
-  const unasked = { granted: false, status: "undetermined" };
+  // Android 13 says "denied" before it has asked.
+  const status = Platform.OS === "android" ? "denied" : "undetermined";
+  const unasked = { granted: false, status, canAskAgain: true };
   system.getPermissionsAsync.mockResolvedValueOnce(
     unasked as Notifications.NotificationPermissionsStatus,
   );

@@ -26,6 +26,8 @@ export function watchNetwork(): () => void {
   });
   const appState = AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
+    // iOS reports no change of network that happened in the background.
+    if (state === "active") void NetInfo.refresh();
   });
 
   return () => {

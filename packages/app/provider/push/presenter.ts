@@ -19,8 +19,9 @@ export async function askToShowNotifications(): Promise<boolean> {
     name: t`Reviews, meets and friends`,
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (status !== "undetermined") return granted;
+  // Not by `status`, which Android 13 gives as "denied" before anyone has been asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return granted;
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 

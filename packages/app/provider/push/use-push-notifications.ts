@@ -6,6 +6,7 @@ import { useEffect } from "react";
 import { describeEvent } from "../../features/notifications/describe-event";
 import { useNotifications } from "../../features/notifications/queries";
 import { accountAtom } from "../kv/atoms";
+import { onSessionEnd } from "../session/session";
 import { notificationsEnabledAtom } from "./enabled";
 import { pushGateway } from "./gateway";
 import { dismissNotifications, onNotificationOpened, showNotification } from "./presenter";
@@ -57,13 +58,15 @@ export function usePushNotifications(): void {
 
   useEffect(() => {
     const stopMessages = pushGateway.onMessage((notification) => announce([notification]));
-    const stopTaps = onNotificationOpened((href) => router.push(href));
+    const stopTaps = onNotificationOpened((href) => router.navigate(href));
     return () => {
       stopMessages();
       stopTaps();
-      void dismissNotifications();
     };
   }, []);
+
+  // Not on unmounting: Android unmounts the app when it is left with the back button.
+  useEffect(() => onSessionEnd(() => void dismissNotifications()), []);
 
   useMissedNotifications();
 }

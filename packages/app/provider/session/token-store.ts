@@ -10,7 +10,9 @@ export function readToken(key: string): string | null {
 }
 
 export function writeToken(key: string, token: string): void {
-  SecureStore.setItem(key, token);
+  // iOS may start the app ahead of time on a locked phone, where the default cannot be read.
+  const keychainAccessible = SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+  SecureStore.setItem(key, token, { keychainAccessible });
 }
 
 export function deleteToken(key: string): Promise<void> {
