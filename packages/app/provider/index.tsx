@@ -1,11 +1,22 @@
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
+import { useIsBehindDialog } from "@dish/ui/src/utils/modality";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Celebrations } from "../features/achievements/celebrations";
 import { AppServices } from "./app-services";
 import { DataProvider } from "./data";
 import { LanguageProvider } from "./i18n";
 import { ThemeProvider } from "./theme";
+
+function Screens({ children }: { children: ReactNode }) {
+  return (
+    // Never flattened: Android would otherwise move every screen to another parent, and back.
+    <View collapsable={false} aria-hidden={useIsBehindDialog() || undefined} className="flex-1">
+      {children}
+    </View>
+  );
+}
 
 /** Everything that the phone app's screens stand on. expo-router provides the safe areas. */
 export function Provider({ children }: { children: ReactNode }): ReactNode {
@@ -14,7 +25,7 @@ export function Provider({ children }: { children: ReactNode }): ReactNode {
       <LanguageProvider>
         <ThemeProvider>
           <DataProvider client="app">
-            {children}
+            <Screens>{children}</Screens>
             <AppServices />
             <Celebrations />
             <OverlayHost />

@@ -53,7 +53,7 @@ export function DishRow({
               {dish.name}
             </Text>
             {dish.highlighted && (
-              <View role="img" aria-label={t`Highlighted`}>
+              <View accessible role="img" aria-label={t`Highlighted`}>
                 <Award size={16} className="text-teal" />
               </View>
             )}

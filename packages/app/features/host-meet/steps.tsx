@@ -6,6 +6,7 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { Page } from "../../components/page";
 import type { ApiForm } from "../../utils/forms/use-api-form";
+import { useBackKey } from "../../utils/use-back-key";
 import { SafetySheet } from "../meets/safety-sheet";
 import { DetailsStep } from "./details-step";
 import type { MeetValues } from "./form";
@@ -13,7 +14,6 @@ import type { FormLimits } from "./limits";
 import { PlanStep } from "./plan-step";
 import { PlanSummary } from "./plan-summary";
 import { TypeStep } from "./type-step";
-import { useBackKey } from "./use-back-key";
 import { STEP_COUNT, useSteps } from "./use-steps";
 
 interface MeetStepsProps extends ApiForm<MeetValues, Hosting> {
@@ -27,7 +27,8 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
   const { t } = useLingui();
   const { step, isLast, goTo, check } = useSteps(form);
   const [showsSafety, setShowsSafety] = useState(false);
-  useBackKey(step, goTo);
+  const stepBack = step > 0 ? () => goTo(step - 1) : undefined;
+  useBackKey(stepBack);
 
   async function goOn() {
     if (!(await check())) return;
@@ -51,7 +52,7 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
       key={step}
       title={title}
       backTo="/meets"
-      onBack={step > 0 ? () => goTo(step - 1) : undefined}
+      onBack={stepBack}
       actions={<Text variant="muted">{`${step + 1} / ${STEP_COUNT}`}</Text>}
       footer={footer}
     >

@@ -40,6 +40,8 @@ export function MapButtons({ view, bottom, children }: MapButtonsProps): ReactNo
   const { t } = useLingui();
   return (
     <View
+      // Flattened away, it would let Android draw the raised buttons over the sheet.
+      collapsable={false}
       pointerEvents="box-none"
       className="absolute right-4 items-end gap-2.5"
       style={{ bottom }}

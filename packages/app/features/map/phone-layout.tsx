@@ -11,6 +11,7 @@ import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackKey } from "../../utils/use-back-key";
 import type { Size } from "./canvas/camera";
 import { COVERED_EDGE } from "./canvas/contract";
 import { useHasMap } from "./canvas/map-canvas";
@@ -84,6 +85,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
   );
   // With no map, Trending has nowhere else to be, so the sheet stays under the list.
   const hasSheet = !isList || (!hasMap && !isFiltered(controls.filters));
+  useBackKey(hasSheet && isRaised ? () => sheet.current?.snapToIndex(STOPS.resting) : undefined);
 
   return (
     <>

@@ -1,5 +1,5 @@
 import * as DialogPrimitive from "@rn-primitives/dialog";
-import { type ReactNode, useContext } from "react";
+import { type ReactNode, useContext, useId } from "react";
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -10,7 +10,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { X } from "../icons/x";
 import { cn } from "../utils/class-names";
-import { useFocusReturn } from "../utils/focus-return";
+import { useModality } from "../utils/modality";
 import { IconButton } from "./icon-button";
 import { KitLabels } from "./labels";
 import { Heading, InheritedTextClass, Text } from "./text";
@@ -32,7 +32,7 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
   const labels = useContext(KitLabels);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const focusReturn = useFocusReturn();
+  const modality = useModality();
   const wide = width >= WIDE_WINDOW;
   return (
     <KeyboardAvoidingView
@@ -43,15 +43,18 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
         <Pressable accessible={false} tabIndex={-1} className="absolute inset-0 bg-black/50" />
       </DialogPrimitive.Overlay>
       <View className={cn("w-full shrink", wide && "max-w-md")} style={{ marginTop: insets.top }}>
-        <DialogPrimitive.Content asChild {...focusReturn}>
+        <DialogPrimitive.Content asChild {...modality}>
           <View
             className={cn("shrink bg-background", wide ? "rounded-2xl" : "rounded-t-2xl")}
             style={{ maxHeight: height * 0.9, paddingBottom: wide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 pt-2 pr-2 pl-4">
-              <DialogPrimitive.Title asChild>
-                <Heading className="flex-1 py-2">{title}</Heading>
-              </DialogPrimitive.Title>
+              {/* On a phone the title is nested text, which takes no layout of its own. */}
+              <View className="flex-1 py-2">
+                <DialogPrimitive.Title asChild>
+                  <Heading>{title}</Heading>
+                </DialogPrimitive.Title>
+              </View>
               <IconButton icon={X} label={labels.close} onPress={onClose} />
             </View>
             <ScrollView
@@ -75,11 +78,13 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
 
 /** Rises from the bottom on a phone, and sits in the middle of a wide window. */
 export function Dialog({ open, ...panel }: DialogProps): ReactNode {
+  // The portal lists dialogs without keys, so one would inherit the back key of the one before.
+  const key = useId();
   if (!open) return null;
   return (
     <DialogPrimitive.Root open onOpenChange={panel.onClose} style={{ position: "absolute" }}>
       <DialogPrimitive.Portal>
-        <View className="absolute inset-0 z-50 web:fixed">
+        <View key={key} className="absolute inset-0 web:fixed web:z-50">
           <InheritedTextClass value={undefined}>
             <Panel {...panel} />
           </InheritedTextClass>

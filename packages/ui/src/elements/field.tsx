@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../utils/announce";
 import { cn } from "../utils/class-names";
 import { Text } from "./text";
 
@@ -45,6 +46,7 @@ export function Field({
 }
 
 export function FieldError({ children }: { children: string }): ReactNode {
+  useAnnouncement(children);
   return (
     <Text role="alert" aria-live="polite" className="text-destructive text-sm">
       {children}

@@ -34,6 +34,7 @@ export function Sheet({ header, scrollKey, children, ...props }: SheetProps): Re
       {header}
       <BottomSheetScrollView
         key={scrollKey}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       >
         {children}

@@ -26,6 +26,8 @@ export function TextField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         textAlignVertical={props.multiline ? "top" : "center"}
+        // A text area grows instead: iOS would not lift one that scrolls above the keyboard.
+        scrollEnabled={props.multiline ? false : undefined}
         className={cn(
           fieldBox(error),
           INK,

@@ -34,7 +34,8 @@ function Words({ label, hint }: Pick<ToggleProps, "label" | "hint">) {
 export function Switch({ label, hint, ...props }: ToggleProps): ReactNode {
   return (
     <SwitchPrimitive.Root asChild aria-label={label} {...props}>
-      <Pressable className={rowStyles(props.disabled)}>
+      {/* Left to itself, the primitive adds "on" or "off", in English. */}
+      <Pressable aria-valuetext={undefined} className={rowStyles(props.disabled)}>
         <Words label={label} hint={hint} />
         <View
           className={cn(

@@ -35,6 +35,8 @@ function InstantField({
       mode,
       value: from,
       is24Hour: true,
+      // With no day yet, as for a birth date, the month on show would be years away.
+      startOnYearSelection: !value,
       onValueChange: (_event, picked) =>
         withTime && mode === "date" ? askAndroid("time", picked) : onChange(picked),
     });

@@ -1,2 +1,0 @@
-/** A browser's back button leaves the form, whose draft is kept. */
-export function useBackKey(): void {}

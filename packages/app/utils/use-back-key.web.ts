@@ -1,0 +1,2 @@
+/** A browser has no back key to take over. */
+export function useBackKey(): void {}
