@@ -18,16 +18,7 @@ function projectFor(platform) {
     displayName: platform,
     testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
     resolver: "react-native-worklets/jest/resolver",
-    // Unlike the preset's own entry, this one finds the Babel config for files outside this folder.
-    transform: {
-      "\\.[jt]sx?$": [
-        "babel-jest",
-        {
-          configFile: require.resolve("./babel.config.js"),
-          caller: { name: "metro", bundler: "jest", platform },
-        },
-      ],
-    },
+    transform: { "\\.[jt]sx?$": ["<rootDir>/tests/support/shared-transform.js", { platform }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSFORMED.join("|")})`,
       "/node_modules/react-native-(reanimated|worklets)/plugin/",
