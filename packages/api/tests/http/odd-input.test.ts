@@ -24,6 +24,7 @@ test.each([5e-324, 1e-200])("a coordinate of %d, too small to square, is 0", asy
     `/meets?${near}`,
     `/dishes?${box}`,
     `/dishes/list?${box}`,
+    `/dishes/list?q=dish&bbox=${tiny},${tiny},${tiny},${tiny}`,
   ]) {
     const { status, body } = await ana.get(path);
     expect.soft([path, status, body.items?.length > 0]).toEqual([path, 200, true]);

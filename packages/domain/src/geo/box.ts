@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { withoutDust } from "../http/fields";
 import { EARTH_RADIUS_METRES, type Position, RADIANS } from "./position";
 
 /** In degrees. `west` is greater than `east` where the box crosses the antimeridian. */
@@ -35,7 +36,9 @@ export function clampBox({ west, south, east, north }: Box): Box {
 /** `west,south,east,north` in a query string. */
 export const boxParam = z
   .string()
-  .transform((text) => text.split(",").map((part) => (part.trim() ? Number(part) : Number.NaN)))
+  .transform((text) =>
+    text.split(",").map((part) => (part.trim() ? withoutDust(Number(part)) : Number.NaN)),
+  )
   .pipe(z.tuple([z.number(), z.number(), z.number(), z.number()]))
   .refine(([, south, , north]) => south <= north, "South must not be greater than north.")
   .transform(([west, south, east, north]) => clampBox({ west, south, east, north }));

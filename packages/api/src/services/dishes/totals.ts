@@ -21,7 +21,9 @@ async function recountReviews({ db }: Context, dishId: string): Promise<void> {
     (stars) => sql`count(*) filter (where ${reviews.rating} = ${stars})`,
   );
   // Someone who has eaten it since it was retired shows that it is served again.
-  const servedAgain = sql`bool_or(${reviews.eatenOn} > (${dishes.retiredAt} at time zone 'UTC')::date)`;
+  const retiredOn = sql`(${dishes.retiredAt} at time zone 'UTC')::date`;
+  const servedAgain = sql`bool_or(${reviews.eatenOn} > ${retiredOn}
+    and (${reviews.createdAt} > ${dishes.retiredAt} or ${reviews.editedOn} > ${retiredOn}))`;
   await db.execute(sql`
     update ${dishes} set (rating_sum, review_count, spread, retired_at) = (
       select coalesce(sum(${reviews.rating}), 0), count(*), array[${sql.join(votes, sql`, `)}],

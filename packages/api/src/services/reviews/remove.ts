@@ -29,11 +29,14 @@ export async function tidyUpAfter(context: Context, removed: ReviewRecord): Prom
 }
 
 /** Removes the reviews that match, with all that hangs on them. */
-export async function removeReviews(context: Context, where: SQL | undefined): Promise<void> {
+export async function removeReviews(
+  context: Context,
+  where: SQL | undefined,
+): Promise<ReviewRecord[]> {
   if (!where) throw new Error("Removing reviews needs a condition.");
-  for (const removed of await context.db.delete(reviews).where(where).returning()) {
-    await tidyUpAfter(context, removed);
-  }
+  const removed = await context.db.delete(reviews).where(where).returning();
+  for (const review of removed) await tidyUpAfter(context, review);
+  return removed;
 }
 
 /** The pending or rejected edit of an approved review. */

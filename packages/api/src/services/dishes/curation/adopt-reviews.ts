@@ -1,9 +1,27 @@
-import { and, desc, eq, inArray, isNull, not, or } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, not, or, sql } from "drizzle-orm";
+import { onlyRow } from "../../../db/rows";
 import { reviews } from "../../../db/schema/reviews";
+import { refileBoosts } from "../../coins/ledger";
 import type { Context } from "../../context";
-import { removeReviews } from "../../reviews/remove";
+import { type ReviewRecord, removeReviews } from "../../reviews/remove";
 import { reviewIsApproved } from "../../visibility";
 import type { DishRecord } from "../identity";
+
+const lastWrittenOn = sql`coalesce(${reviews.editedOn}, (${reviews.createdAt} at time zone 'UTC')::date)`;
+
+/** A boost was paid for, so it passes to the review that its author keeps. */
+async function passOnBoost(context: Context, dropped: ReviewRecord, dishId: string): Promise<void> {
+  if (!dropped.boostedUntil) return;
+  const until = dropped.boostedUntil.toISOString();
+  const kept = await context.db
+    .update(reviews)
+    .set({ boostedUntil: sql`greatest(${reviews.boostedUntil}, ${until})` })
+    .where(
+      and(eq(reviews.authorId, dropped.authorId), eq(reviews.dishId, dishId), reviewIsApproved),
+    )
+    .returning({ id: reviews.id });
+  await refileBoosts(context, dropped, onlyRow(kept).id);
+}
 
 /**
  * Gives `dish` the reviews of `former`, which is itself before a rename or another dish before a
@@ -28,10 +46,17 @@ export async function adoptReviews(
     .selectDistinctOn([reviews.authorId, reviewIsApproved], { id: reviews.id })
     .from(reviews)
     .where(concerned)
-    .orderBy(reviews.authorId, reviewIsApproved, desc(reviews.createdAt), desc(reviews.seq));
-  await removeReviews(context, and(concerned, not(inArray(reviews.id, newest))));
+    .orderBy(
+      reviews.authorId,
+      reviewIsApproved,
+      desc(lastWrittenOn),
+      desc(reviews.createdAt),
+      desc(reviews.seq),
+    );
+  const dropped = await removeReviews(context, and(concerned, not(inArray(reviews.id, newest))));
   await db
     .update(reviews)
     .set({ dishId: dish.id, dishName: dish.name, nameKey: dish.nameKey, cuisine: dish.cuisine })
     .where(concerned);
+  for (const review of dropped) await passOnBoost(context, review, dish.id);
 }

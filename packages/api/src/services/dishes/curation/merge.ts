@@ -51,9 +51,12 @@ export async function mergeDishInto(
   await moveReferences(context, from, into.id);
   await refreshDishTotals(context, from.id);
   await db.delete(dishes).where(eq(dishes.id, from.id));
+  const { createdBy, createdAt } = from.seq < into.seq ? from : into;
   await db
     .update(dishes)
     .set({
+      createdBy,
+      createdAt,
       highlighted: from.highlighted || into.highlighted,
       retiredAt: from.retiredAt && into.retiredAt,
     })
