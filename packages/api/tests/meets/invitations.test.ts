@@ -202,6 +202,19 @@ describe("a private meet", () => {
     expect((await outsider.post("/reports", report)).status).toBe(404);
     expect((await host.post("/meets", plan({ coHostId: coHost.id }))).status).toBe(400);
   });
+
+  test("asks its co-host while it is full, and they take the next free seat", async () => {
+    const [host, guest, coHost] = await people(3);
+    await befriend(host, guest);
+    await befriend(host, coHost);
+    const table = await meet({ private: true, seats: 2 }, host);
+    await guest.join(table);
+    await host.ok("PUT", `/meets/${table.id}`, plan({ coHostId: coHost.id }));
+    await guest.leave(table);
+
+    expect(await coHost.invitations()).toMatchObject([{ reason: "co_host" }]);
+    expect((await coHost.join(table)).body.myRole).toBe("co_host");
+  });
 });
 
 test("a planned meet is unlisted, for the two, with a free invitation", async () => {

@@ -30,13 +30,14 @@ export async function inviteFriendsOf(
 
 /** Invites whoever the meet is for and has not been asked yet. A draft invites nobody. */
 export async function inviteAudience(context: Context, meet: MeetRow): Promise<void> {
-  if (meet.state !== "open") return;
+  if (meet.state === "draft") return;
   const released = await context.db
     .update(invitations)
     .set({ state: "sent", createdAt: context.now })
     .where(and(eq(invitations.meetId, meet.id), eq(invitations.state, "held")))
     .returning();
   await announceInvitations(context, meet, released);
+  if (meet.state === "full") return;
   if (meet.audience === "private") await inviteFriendsOf(context, meet, meet.hostId);
   if (!meet.nextBatchAt) await sendBatch(context, meet);
 }
