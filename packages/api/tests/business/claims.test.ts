@@ -77,6 +77,15 @@ describe("a claim", () => {
     expect(await cardFor(latest.id)).toBeUndefined();
   });
 
+  test("of a moderator is for another moderator", async () => {
+    const { id } = await claim(moderator, (await server.addPlace()).id);
+    expect(await cardFor(id)).toBeUndefined();
+    const path = `/moderation/queue/${(await server.entryFor(id)).id}/decision`;
+    const approval = { status: "approved" };
+    expect((await moderator.post(path, approval)).body.code).toBe("conflict_of_interest");
+    expect((await (await server.signUpModerator()).post(path, approval)).status).toBe(200);
+  });
+
   test("of a rival never unseats the owner, even when both are approved at once", async () => {
     const place = await server.addPlace();
     const rivals = [await server.signUp(), await server.signUp()];

@@ -87,6 +87,8 @@ test("a signed address lasts ten minutes, and cannot be altered", async () => {
   expect(await statusOf(url)).toBe(200);
   server.advance(MINUTE_MS);
   expect(await statusOf(url)).toBe(404);
+  server.advance(MINUTE_MS);
+  expect(await statusOf(url)).toBe(404);
 });
 
 test("a store that is down gives a clear error, and unattached uploads leave no file", async () => {

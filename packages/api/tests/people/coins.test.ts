@@ -122,6 +122,14 @@ test("a boost pins one's own published review for 7 days, and is not charged twi
   expect((await boost(ben, review)).body).toEqual({ coins: 0 });
 });
 
+test("five spends at once, with the coins for one, are charged once", async () => {
+  const ben = await signUp({ coins: 200 });
+  const spend = () => ben.post("/coins/spend", { kind: "premium", period: "week" });
+  const answers = await Promise.all(Array.from({ length: 5 }, spend));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 402, 402, 402, 402]);
+  expect(await coinsOf(ben)).toBe(0);
+});
+
 test("Premium adds its days to the later of now and its end", async () => {
   const ben = await signUp({ coins: 5800 });
   const redeem = async (period) => {
