@@ -1,7 +1,6 @@
-import { EARTH_RADIUS_METRES, type Position } from "@dish/domain/geo/position";
+import { EARTH_RADIUS_METRES, type Position, RADIANS } from "@dish/domain/geo/position";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
-const RADIANS = Math.PI / 180;
 const LAST_LATITUDE = 89.9;
 
 /**

@@ -19,7 +19,12 @@ export function pageOf<Row extends { seq: number }, Item>(
 }
 
 /** For short lists in an order of their own, whose cursor is an offset. */
+export function offsetOf(cursor: string | undefined): number {
+  return Number(cursor ?? 0);
+}
+
+/** For rows read with `PAGE_LIMIT`, from `offsetOf(cursor)`. */
 export function offsetPageOf<Row>(rows: Row[], cursor: string | undefined): List<Row> {
-  const nextCursor = rows.length > PAGE_SIZE ? String(Number(cursor ?? 0) + PAGE_SIZE) : undefined;
+  const nextCursor = rows.length > PAGE_SIZE ? String(offsetOf(cursor) + PAGE_SIZE) : undefined;
   return { items: rows.slice(0, PAGE_SIZE), nextCursor };
 }

@@ -1,6 +1,7 @@
 import { type SQL, sql } from "drizzle-orm";
 import { customType } from "drizzle-orm/pg-core";
 import type { Located } from "./geo";
+import { lexeme } from "./lexeme";
 
 // These character ranges read the same in JavaScript and in PostgreSQL, whatever its locale.
 const SIGNS = String.raw`\u0021-\u002F\u003A-\u0040\u005B-\u0060\u007B-\u007E\u00A1-\u00BF\u2010-\u2027`;
@@ -21,9 +22,7 @@ export function wordQuery(key: string): SQL {
   const split = (text: string) =>
     text.replace(new RegExp(WORD_BY_ITSELF, "g"), " $1 ").split(" ").filter(Boolean);
   const words = split(key.replace(new RegExp(`[${SIGNS}]`, "g"), " "));
-  const terms = (words.length > 0 ? words : split(key)).map(
-    (word) => `'${word.replace(/['\\]/g, "$&$&")}':*`,
-  );
+  const terms = (words.length > 0 ? words : split(key)).map((word) => `${lexeme(word)}:*`);
   return sql`${terms.join(" & ")}::tsquery`;
 }
 

@@ -5,7 +5,7 @@ import type { Platform } from "../platform/platform";
 import { endIdleSessions } from "./auth/sessions";
 import { businessSweeps } from "./business/sweeps";
 import { type Context, contextOf } from "./context";
-import { dishSweeps } from "./dishes/sweeps";
+import { ageTrends } from "./dishes/sweeps";
 import { purgeExpiredMedia } from "./media/purge";
 import { meetSweeps } from "./meets/sweeps";
 import { expireFriendLinks } from "./people/friend-links";
@@ -17,9 +17,10 @@ async function forgetOldRequests({ db, now }: Context): Promise<void> {
   await db.delete(spentIdTokens).where(lte(spentIdTokens.expiresAt, new Date()));
 }
 
+/** Each runs outside a transaction, perhaps on several servers at once. */
 const steps = [
   ...meetSweeps,
-  ...dishSweeps,
+  ageTrends,
   ...businessSweeps,
   expireFriendLinks,
   endIdleSessions,

@@ -2,7 +2,7 @@ import { type AchievementCode, achievementRules } from "@dish/domain/achievement
 import type { Evidence } from "@dish/domain/achievements/progress";
 import type { List } from "@dish/domain/http/fields";
 import { sql } from "drizzle-orm";
-import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { rowsOf } from "../../db/rows";
 import type { ViewerContext } from "../context";
 import { counterSources } from "./records";
@@ -27,7 +27,7 @@ export async function evidencePage(
         rows between unbounded preceding and 1 preceding
       )
       order by position desc, id
-      limit ${PAGE_LIMIT} offset ${Number(cursor ?? 0)}`,
+      limit ${PAGE_LIMIT} offset ${offsetOf(cursor)}`,
   );
   return offsetPageOf(rows, cursor);
 }

@@ -9,16 +9,9 @@ import type { Context } from "../context";
 import { lockCatalogue } from "../dishes/totals";
 import { photoUrlOf } from "../media/addresses";
 import { discardMedia } from "../media/attach";
+import { placeOnCard } from "../moderation/cards";
 import type { ContentHandler } from "../moderation/handlers";
 import { removeReviews } from "../reviews/remove";
-
-export const placeOnCard = {
-  id: places.id,
-  name: places.name,
-  address: places.address,
-  lat: places.lat,
-  lng: places.lng,
-};
 
 function selectWithPlace({ db }: Context, ids: string[]) {
   return db
@@ -52,7 +45,7 @@ export const claimContent: ContentHandler = {
         {
           text: claim.note,
           photoUrl: photoUrlOf(context, proof, "large"),
-          place: { ...place, isNew: false },
+          place,
         },
       ]),
     );

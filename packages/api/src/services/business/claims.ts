@@ -6,7 +6,7 @@ import { onlyRow } from "../../db/rows";
 import { claims } from "../../db/schema/business";
 import { places } from "../../db/schema/places";
 import { fieldProblem, orNotFound } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { Context, ViewerContext } from "../context";
 import { attachMedia } from "../media/attach";
 import { enqueue } from "../moderation/enqueue";
@@ -61,7 +61,7 @@ export async function submitClaim(
   { placeId, mediaId, note }: ClaimSubmission,
 ): Promise<Claim> {
   const { db, now, viewer } = context;
-  await lockUser(context, viewer.id);
+  await lockOwnAccount(context);
   const [place] = await db
     .select({ ownerId: places.ownerId })
     .from(places)
@@ -91,7 +91,7 @@ export async function submitClaim(
 }
 
 export async function withdrawClaim(context: ViewerContext, id: string): Promise<void> {
-  await lockUser(context, context.viewer.id);
+  await lockOwnAccount(context);
   const [removed] = await removeClaims(context, context.viewer.id, eq(claims.id, id));
   orNotFound(removed, "claim");
 }

@@ -1,11 +1,11 @@
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { List } from "@dish/domain/http/fields";
 import { and, desc, eq, inArray, ne, or, sql } from "drizzle-orm";
-import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { dishes } from "../../db/schema/catalogue";
 import { places } from "../../db/schema/places";
 import { Problem } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { Context, ViewerContext } from "../context";
 import { withDishes } from "../dishes/cards";
 import { isListed } from "../dishes/ranking";
@@ -27,7 +27,7 @@ export async function dishesOfOwnPlace(
     .where(and(eq(dishes.placeId, placeId), or(isListed, isHighlighted)))
     .orderBy(mostReviewedFirst)
     .limit(PAGE_LIMIT)
-    .offset(Number(cursor ?? 0));
+    .offset(offsetOf(cursor));
   const page = offsetPageOf(rows, cursor);
   return { ...page, items: await withDishes(context, page.items) };
 }
@@ -38,7 +38,7 @@ export async function setHighlight(
   highlighted: boolean,
 ): Promise<void> {
   const { db, viewer } = context;
-  await lockUser(context, viewer.id);
+  await lockOwnAccount(context);
   const { id, placeId } = await ownDish(context, dishId);
   if (highlighted) {
     const limit = (await planOf(context, viewer.id)).allowance.highlights;

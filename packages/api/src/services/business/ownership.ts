@@ -1,12 +1,11 @@
 import { and, eq } from "drizzle-orm";
-import { dishes } from "../../db/schema/catalogue";
 import { places } from "../../db/schema/places";
 import { orNotFound, Problem } from "../../problem";
 import type { ViewerContext } from "../context";
-import { currentDishId } from "../dishes/identity";
+import { type DishRecord, requireDish } from "../dishes/identity";
 import { placeVisibleTo } from "../visibility";
 
-/** Before a write, hold the viewer's `lockUser`, which giving a place up takes too. */
+/** Before a write, hold `lockOwnAccount`, which giving a place up takes too. */
 export async function requireOwnPlace(
   { db, viewer }: ViewerContext,
   placeId: string,
@@ -20,15 +19,8 @@ export async function requireOwnPlace(
   }
 }
 
-export async function ownDish(
-  context: ViewerContext,
-  dishId: string,
-): Promise<{ id: string; placeId: string }> {
-  const [found] = await context.db
-    .select({ id: dishes.id, placeId: dishes.placeId })
-    .from(dishes)
-    .where(eq(dishes.id, currentDishId(dishId)));
-  const dish = orNotFound(found, "dish");
+export async function ownDish(context: ViewerContext, dishId: string): Promise<DishRecord> {
+  const dish = await requireDish(context, dishId);
   await requireOwnPlace(context, dish.placeId);
   return dish;
 }

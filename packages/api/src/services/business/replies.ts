@@ -5,7 +5,7 @@ import { onlyRow } from "../../db/rows";
 import { replies } from "../../db/schema/business";
 import { reviews } from "../../db/schema/reviews";
 import { orNotFound } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { ViewerContext } from "../context";
 import { enqueue } from "../moderation/enqueue";
 import { reviewsPage } from "../reviews/read";
@@ -49,7 +49,7 @@ export async function reviewsToAnswer(
 
 async function requireAnswerable(context: ViewerContext, reviewId: string): Promise<void> {
   const { db, viewer } = context;
-  await lockUser(context, viewer.id);
+  await lockOwnAccount(context);
   const [review] = await db
     .select({ placeId: reviews.placeId })
     .from(reviews)

@@ -6,16 +6,16 @@ import { reviews } from "../../db/schema/reviews";
 import { Problem } from "../../problem";
 import type { Context } from "../context";
 import { lockCatalogue } from "../dishes/totals";
+import { dishOnCard, placeOnCard } from "../moderation/cards";
 import type { ContentHandler } from "../moderation/handlers";
 import { reviewIsApproved } from "../visibility";
-import { placeOnCard } from "./claim-moderation";
 
 function selectWithReview({ db }: Context, ids: string[]) {
   return db
     .select({
       reply: replies,
       review: { text: reviews.text, rating: reviews.rating },
-      dish: { id: dishes.id, name: dishes.name, cuisine: dishes.cuisine },
+      dish: dishOnCard,
       place: placeOnCard,
     })
     .from(replies)
@@ -47,7 +47,7 @@ export const replyContent: ContentHandler = {
           rating: review.rating,
           earlierText: review.text ?? undefined,
           dish: { ...dish, isNew: false },
-          place: { ...place, isNew: false },
+          place,
         },
       ]),
     );

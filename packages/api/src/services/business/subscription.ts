@@ -5,7 +5,7 @@ import { Temporal } from "temporal-polyfill";
 import { subscriptions } from "../../db/schema/business";
 import { places } from "../../db/schema/places";
 import { orNotFound, Problem } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import { redeemReceipt } from "../coins/redeem-receipt";
 import type { Context, ViewerContext } from "../context";
 
@@ -31,7 +31,7 @@ export async function paySubscription(
   purchase: { productId: SubscriptionProductId; receipt: string },
 ): Promise<Plan> {
   const { db, now, viewer } = context;
-  await lockUser(context, viewer.id);
+  await lockOwnAccount(context);
   const { subscription } = await planOf(context, viewer.id);
   if (!subscription && (await db.$count(places, eq(places.ownerId, viewer.id))) === 0) {
     throw new Problem("forbidden", "A subscription needs an approved claim.");

@@ -42,5 +42,4 @@ async function withdrawRepliesToRemovedReviews({ db }: Context): Promise<void> {
     );
 }
 
-/** Each runs outside a transaction, perhaps on several servers at once. */
 export const businessSweeps = [lapseSubscriptions, withdrawRepliesToRemovedReviews];

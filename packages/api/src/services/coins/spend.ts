@@ -65,7 +65,7 @@ async function redeemPremium(context: ViewerContext, period: PremiumPeriod): Pro
   await addPremiumDays(context, context.viewer.id, days);
 }
 
-function deliver(context: ViewerContext, order: Spend): Promise<unknown> {
+function deliver(context: ViewerContext, order: Spend): Promise<void> {
   switch (order.kind) {
     case "unlock":
       return unlockPhoto(context, order.refId);

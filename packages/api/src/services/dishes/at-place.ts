@@ -3,7 +3,7 @@ import { likeness } from "@dish/domain/dishes/likeness";
 import type { List } from "@dish/domain/http/fields";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, desc, eq, sql } from "drizzle-orm";
-import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { dishes } from "../../db/schema/catalogue";
 import type { ViewerContext } from "../context";
 import { readPlace } from "../places/read";
@@ -22,7 +22,7 @@ export async function placeDishesPage(
     .where(and(eq(dishes.placeId, placeId), isListed))
     .orderBy(desc(standing))
     .limit(PAGE_LIMIT)
-    .offset(Number(cursor ?? 0));
+    .offset(offsetOf(cursor));
   if (rows.length === 0) await readPlace(context, placeId);
   return offsetPageOf(
     rows.map((row) => presentCard(context, row)),

@@ -21,6 +21,8 @@ async function cards(context: ViewerContext, ids: string[]): Promise<Map<string,
   );
 }
 
-export const dishReports: { dish: ReportHandler<"dish"> } = {
-  dish: { requireVisible: requireDish, cards, act: retireDish },
+export const dishReports: ReportHandler<"dish"> = {
+  requireVisible: requireDish,
+  cards,
+  act: retireDish,
 };

@@ -8,7 +8,7 @@ import { lockCatalogue } from "./totals";
 /** Small enough that an approval never waits long for the lock. */
 const BATCH = 500;
 
-async function ageTrends(context: Context): Promise<void> {
+export async function ageTrends(context: Context): Promise<void> {
   for (;;) {
     const stale = await context.db
       .select({ dishId: trends.dishId })
@@ -23,6 +23,3 @@ async function ageTrends(context: Context): Promise<void> {
     });
   }
 }
-
-/** Each runs outside a transaction, perhaps on several servers at once. */
-export const dishSweeps: ((context: Context) => Promise<void>)[] = [ageTrends];

@@ -4,7 +4,7 @@ import { meetTypeRules } from "@dish/domain/meets/types";
 import { onlyRow } from "../../db/rows";
 import { meetMembers, meets } from "../../db/schema/meets";
 import { Problem } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { ViewerContext } from "../context";
 import { askCoHost, askPartner } from "./ask";
 import { descriptionColumns, queueDescription } from "./description";
@@ -19,10 +19,10 @@ function audienceOf(hosting: Hosting): Audience {
 
 /** Returns the new meet's id. */
 export async function createMeet(context: ViewerContext, hosting: Hosting): Promise<string> {
-  const { db, now, viewer } = context;
+  const { db, now } = context;
   const { withUserId, coHostId } = hosting;
-  const host = await lockUser(context, viewer.id);
-  if (host.closedAt || host.suspensionReason) throw new Problem("forbidden", "You cannot host.");
+  const host = await lockOwnAccount(context);
+  if (host.suspensionReason) throw new Problem("forbidden", "You cannot host.");
   const plan = withUserId ? { ...hosting, seats: MIN_SEATS } : hosting;
   const meet = onlyRow(
     await db

@@ -3,7 +3,8 @@ import { FREE_JOINS, nextFreeJoinTime } from "@dish/domain/meets/join-limit";
 import { and, desc, eq } from "drizzle-orm";
 import { invitations, meetJoins, meets } from "../../db/schema/meets";
 import { Problem } from "../../problem";
-import { lockUser, type UserRow } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
+import type { UserRow } from "../coins/ledger";
 import type { ViewerContext } from "../context";
 import { announceChange, hostIdsOf } from "./announce";
 import { invitationWaits, noBlockAtTable } from "./conditions";
@@ -52,7 +53,7 @@ async function countJoin(context: ViewerContext, meetId: string, guest: UserRow)
 export async function takeSeat(context: ViewerContext, meetId: string): Promise<void> {
   const { db, viewer } = context;
   // Held by a block and a closing too, and it makes one person's joins count one after another.
-  const joiner = await lockUser(context, viewer.id);
+  const joiner = await lockOwnAccount(context);
   const meet = await lockVisibleMeet(context, meetId);
   if (await roleIn(context, meetId, viewer.id)) return;
   refuseUnlessSeatIsFree(meet, context.now);
@@ -60,7 +61,7 @@ export async function takeSeat(context: ViewerContext, meetId: string): Promise<
     meets,
     and(eq(meets.id, meetId), noBlockAtTable(viewer.id, meetId)),
   );
-  if (!isClear || joiner.closedAt || joiner.suspensionReason) throw refusal();
+  if (!isClear || joiner.suspensionReason) throw refusal();
 
   const [accepted] = await db
     .update(invitations)

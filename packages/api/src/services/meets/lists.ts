@@ -7,7 +7,7 @@ import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, asc, desc, eq, getTableColumns, gt, ne, not, sql } from "drizzle-orm";
 import { metresApart } from "../../db/geo";
 import { nearestRows, planePoint } from "../../db/nearest";
-import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { meetMembers, meets } from "../../db/schema/meets";
 import type { ViewerContext } from "../context";
 import { currentDishId } from "../dishes/identity";
@@ -64,7 +64,7 @@ export async function openMeetsNear(
       one.metres - other.metres ||
       one.id.localeCompare(other.id),
   );
-  return pageFrom(context, nearest.slice(Number(query.cursor ?? 0)), query.cursor);
+  return pageFrom(context, nearest.slice(offsetOf(query.cursor)), query.cursor);
 }
 
 export async function meetsOfDish(
@@ -85,7 +85,7 @@ export async function meetsOfDish(
       ),
     )
     .orderBy(meets.startsAt, meets.id)
-    .offset(Number(cursor ?? 0))
+    .offset(offsetOf(cursor))
     .limit(PAGE_LIMIT);
   return pageFrom(context, rows, cursor);
 }
@@ -110,7 +110,7 @@ export async function ownMeets(
     .innerJoin(meets, eq(meets.id, meetMembers.meetId))
     .where(and(eq(meetMembers.userId, viewer.id), periods[when], meetVisibleTo(viewer.id)))
     .orderBy((when === "coming" ? asc : desc)(meets.startsAt), meets.id)
-    .offset(Number(cursor ?? 0))
+    .offset(offsetOf(cursor))
     .limit(PAGE_LIMIT);
   return pageFrom(context, rows, cursor);
 }

@@ -4,7 +4,7 @@ import { addMs } from "@dish/domain/time/durations";
 import { and, eq, type SQL } from "drizzle-orm";
 import { meetMembers, meets } from "../../db/schema/meets";
 import { orNotFound, Problem } from "../../problem";
-import { lockUser } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
 import type { Context, ViewerContext } from "../context";
 import { meetVisibleTo } from "./conditions";
 
@@ -51,7 +51,7 @@ export async function lockMeetAsMember(context: ViewerContext, id: string): Prom
 
 /** Takes the host's row first, as a decision on the description does. */
 export async function lockMeetAsHost(context: ViewerContext, id: string): Promise<MeetRow> {
-  await lockUser(context, context.viewer.id);
+  await lockOwnAccount(context);
   const meet = await lockVisibleMeet(context, id);
   if (meet.hostId === context.viewer.id) return meet;
   throw new Problem("forbidden", "Only the host can do this.");

@@ -5,6 +5,7 @@ import { meets } from "../../db/schema/meets";
 import { places } from "../../db/schema/places";
 import { users } from "../../db/schema/users";
 import type { Context } from "../context";
+import { authorOnCard, dishOnCard, placeOnCard } from "../moderation/cards";
 import type {
   ContentHandler,
   ReportedTarget,
@@ -24,15 +25,9 @@ async function meetCards({ db }: Context, ids: string[]): Promise<Map<string, Re
       id: meets.id,
       text: meets.description,
       startsAt: meets.startsAt,
-      author: { id: users.id, displayName: users.displayName },
-      dish: { id: dishes.id, name: dishes.name, cuisine: dishes.cuisine },
-      place: {
-        id: places.id,
-        name: places.name,
-        address: places.address,
-        lat: places.lat,
-        lng: places.lng,
-      },
+      author: authorOnCard,
+      dish: dishOnCard,
+      place: placeOnCard,
     })
     .from(meets)
     .innerJoin(users, eq(users.id, meets.hostId))
@@ -48,7 +43,7 @@ async function meetCards({ db }: Context, ids: string[]): Promise<Map<string, Re
         photoUrl: null,
         startsAt: startsAt.toISOString(),
         dish: { ...dish, isNew: false },
-        place: { ...place, isNew: false },
+        place,
       },
     ]),
   );
@@ -66,30 +61,25 @@ async function settleDescription(
   return { subject: await dishNameOf(context, meet) };
 }
 
-export const meetContent: { meet: ContentHandler } = {
-  meet: {
-    cards: meetCards,
-    approve: (context, { targetId }) =>
-      settleDescription(context, targetId, ({ state, startsAt, seatsTaken, seats }) => ({
-        descStatus: "approved",
-        state:
-          state === "draft" && startsAt > context.now ? stateBySeats(seatsTaken, seats) : state,
-      })),
-    reject: (context, { targetId }, reason) =>
-      settleDescription(context, targetId, () => ({
-        descStatus: "rejected",
-        descRejectionReason: reason,
-      })),
-  },
+export const meetContent: ContentHandler = {
+  cards: meetCards,
+  approve: (context, { targetId }) =>
+    settleDescription(context, targetId, ({ state, startsAt, seatsTaken, seats }) => ({
+      descStatus: "approved",
+      state: state === "draft" && startsAt > context.now ? stateBySeats(seatsTaken, seats) : state,
+    })),
+  reject: (context, { targetId }, reason) =>
+    settleDescription(context, targetId, () => ({
+      descStatus: "rejected",
+      descRejectionReason: reason,
+    })),
 };
 
-export const meetReports: { meet: ReportHandler<"meet"> } = {
-  meet: {
-    requireVisible: readVisibleMeet,
-    cards: meetCards,
-    async act(context, id, _action, reason) {
-      const [meet] = await lockMeets(context, and(eq(meets.id, id), meetIsStillOn(context.now)));
-      if (meet) await callOff(context, meet, { reason });
-    },
+export const meetReports: ReportHandler<"meet"> = {
+  requireVisible: readVisibleMeet,
+  cards: meetCards,
+  async act(context, id, _action, reason) {
+    const [meet] = await lockMeets(context, and(eq(meets.id, id), meetIsStillOn(context.now)));
+    if (meet) await callOff(context, meet, { reason });
   },
 };

@@ -4,7 +4,8 @@ import { onlyRow } from "../../db/rows";
 import { invitations, meets } from "../../db/schema/meets";
 import { users } from "../../db/schema/users";
 import { orNotFound, Problem } from "../../problem";
-import { lockUser, moveCoins } from "../coins/ledger";
+import { lockOwnAccount } from "../account/lock-own";
+import { moveCoins } from "../coins/ledger";
 import type { ViewerContext } from "../context";
 import { personVisibleTo } from "../visibility";
 import { announceInvitations } from "./announce";
@@ -16,9 +17,9 @@ export async function sendPaidInvitation(
   context: ViewerContext,
   meetId: string,
   toUserId: string,
-): Promise<{ coins: number }> {
+): Promise<void> {
   const { db, now, viewer } = context;
-  await lockUser(context, viewer.id);
+  await lockOwnAccount(context);
   const meet = await lockMeetAsMember(context, meetId);
   const [found] = await db
     .select({
@@ -48,7 +49,7 @@ export async function sendPaidInvitation(
     .values({ meetId, toUserId, ...personal })
     .onConflictDoUpdate({ target: [invitations.meetId, invitations.toUserId], set: personal })
     .returning();
-  const { coins } = await moveCoins(context, {
+  await moveCoins(context, {
     userId: viewer.id,
     delta: -coinPrices.invite,
     kind: "invite",
@@ -56,5 +57,4 @@ export async function sendPaidInvitation(
     reference: `invitation:${onlyRow(sent).id}`,
   });
   await announceInvitations(context, meet, sent);
-  return { coins };
 }

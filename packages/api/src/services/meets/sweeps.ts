@@ -82,5 +82,4 @@ function sendDueBatches(context: Context): Promise<void> {
   return forEachDue(context, due, sendBatch);
 }
 
-/** Each runs outside a transaction, perhaps on several servers at once. */
 export const meetSweeps = [cancelLateDrafts, expireInvitationsAtStart, finishMeets, sendDueBatches];

@@ -1,3 +1,21 @@
+import { isNotNull } from "drizzle-orm";
+import { dishes } from "../../db/schema/catalogue";
+import { places } from "../../db/schema/places";
+import { users } from "../../db/schema/users";
+
+export const authorOnCard = { id: users.id, displayName: users.displayName };
+
+export const dishOnCard = { id: dishes.id, name: dishes.name, cuisine: dishes.cuisine };
+
+export const placeOnCard = {
+  id: places.id,
+  name: places.name,
+  address: places.address,
+  lat: places.lat,
+  lng: places.lng,
+  isNew: isNotNull(places.proposedBy).mapWith(Boolean),
+};
+
 /** Loads the cards of a mixed page with one query per kind, by target id within each kind. */
 export async function loadCards<Kind extends string, Card>(
   targets: { kind: Kind; targetId: string }[],

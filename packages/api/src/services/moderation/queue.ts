@@ -2,11 +2,11 @@ import type { List } from "@dish/domain/http/fields";
 import type { QueueEntry } from "@dish/domain/moderation/endpoints";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { and, eq, ne, or } from "drizzle-orm";
-import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { queueEntries } from "../../db/schema/moderation";
 import { users } from "../../db/schema/users";
 import type { ViewerContext } from "../context";
-import { loadCards } from "./cards";
+import { authorOnCard, loadCards } from "./cards";
 import { contentHandlers } from "./registry";
 
 export async function queuePage(
@@ -20,7 +20,7 @@ export async function queuePage(
       targetId: queueEntries.targetId,
       flags: queueEntries.flags,
       createdAt: queueEntries.createdAt,
-      author: { id: users.id, displayName: users.displayName },
+      author: authorOnCard,
     })
     .from(queueEntries)
     .innerJoin(users, eq(users.id, queueEntries.authorId))
@@ -33,7 +33,7 @@ export async function queuePage(
     )
     .orderBy(queueEntries.dueAt, queueEntries.seq)
     .limit(PAGE_LIMIT)
-    .offset(Number(cursor ?? 0));
+    .offset(offsetOf(cursor));
   const { items, nextCursor } = offsetPageOf(rows, cursor);
   const cardOf = await loadCards(items, (kind, ids) => contentHandlers[kind].cards(context, ids));
   return {

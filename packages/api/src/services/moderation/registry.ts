@@ -1,21 +1,24 @@
 import type { ContentKind, ReportTargetType } from "@dish/domain/moderation/kinds";
-import { businessContent } from "../business/moderation";
+import { claimContent } from "../business/claim-moderation";
+import { replyContent } from "../business/reply-moderation";
 import { dishReports } from "../dishes/moderation";
 import { meetContent, meetReports } from "../meets/moderation";
-import { peopleContent, peopleReports } from "../people/moderation";
+import { bioContent, personReports, profilePhotoContent } from "../people/moderation";
 import { reviewContent, reviewReports } from "../reviews/moderation";
 import type { ContentHandler, ReportHandler } from "./handlers";
 
-export const contentHandlers = {
+export const contentHandlers: Record<ContentKind, ContentHandler> = {
   review: reviewContent,
-  ...peopleContent,
-  ...meetContent,
-  ...businessContent,
-} as Record<ContentKind, ContentHandler>;
+  bio: bioContent,
+  profile_photo: profilePhotoContent,
+  meet: meetContent,
+  reply: replyContent,
+  claim: claimContent,
+};
 
-export const reportHandlers = {
+export const reportHandlers: Record<ReportTargetType, ReportHandler> = {
   review: reviewReports,
-  ...peopleReports,
-  ...meetReports,
-  ...dishReports,
-} as Record<ReportTargetType, ReportHandler>;
+  user: personReports,
+  meet: meetReports,
+  dish: dishReports,
+};

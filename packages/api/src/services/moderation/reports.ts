@@ -3,7 +3,7 @@ import type { List } from "@dish/domain/http/fields";
 import type { createReport, ReportGroup, resolveReports } from "@dish/domain/moderation/endpoints";
 import { type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
 import { and, count, eq, sql } from "drizzle-orm";
-import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { onlyRow } from "../../db/rows";
 import { reports } from "../../db/schema/moderation";
 import { fieldProblem, Problem } from "../../problem";
@@ -57,7 +57,7 @@ export async function reportGroupsPage(
     .groupBy(reports.targetType, reports.targetId)
     .orderBy(firstReportedAt, reports.targetId)
     .limit(PAGE_LIMIT)
-    .offset(Number(cursor ?? 0));
+    .offset(offsetOf(cursor));
   const { items, nextCursor } = offsetPageOf(rows, cursor);
   const cardOf = await loadCards(items, (kind, ids) => reportHandlers[kind].cards(context, ids));
   const groups = items.map(({ kind, ...group }) => ({

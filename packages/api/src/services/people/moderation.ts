@@ -7,7 +7,7 @@ import { cardsOfPeople } from "./cards";
 import { readPerson } from "./person";
 import { sanctions } from "./sanctions";
 
-const bio: ContentHandler = {
+export const bioContent: ContentHandler = {
   cards: (context, ids) =>
     cardsOfPeople(context, ids, "photoId", (user) => ({
       text: user.submittedBio,
@@ -26,7 +26,7 @@ const bio: ContentHandler = {
   },
 };
 
-const profilePhoto: ContentHandler = {
+export const profilePhotoContent: ContentHandler = {
   cards: (context, ids) =>
     cardsOfPeople(context, ids, "submittedPhotoId", (_user, photoUrl) => ({
       text: null,
@@ -47,7 +47,7 @@ const profilePhoto: ContentHandler = {
   },
 };
 
-const user: ReportHandler<"user"> = {
+export const personReports: ReportHandler<"user"> = {
   requireVisible: readPerson,
   cards: (context, ids) =>
     cardsOfPeople(context, ids, "photoId", ({ id, displayName, bio: text }, photoUrl) => ({
@@ -60,6 +60,3 @@ const user: ReportHandler<"user"> = {
     if (!reported.closedAt) await sanctions[action](context, reported, reason);
   },
 };
-
-export const peopleContent = { bio, profile_photo: profilePhoto };
-export const peopleReports = { user };

@@ -1,7 +1,7 @@
 import type { List } from "@dish/domain/http/fields";
 import type { Suspension } from "@dish/domain/people/endpoints";
 import { and, desc, eq, isNotNull } from "drizzle-orm";
-import { offsetPageOf, PAGE_LIMIT } from "../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { users } from "../../db/schema/users";
 import { orNotFound } from "../../problem";
 import type { Context, ViewerContext } from "../context";
@@ -18,7 +18,7 @@ export async function suspensionsPage(
     .where(isNotNull(users.suspendedAt))
     .orderBy(desc(users.suspendedAt), users.id)
     .limit(PAGE_LIMIT)
-    .offset(Number(cursor ?? 0));
+    .offset(offsetOf(cursor));
   const suspensions = rows.flatMap(({ id, displayName, suspensionReason: reason, suspendedAt }) =>
     reason && suspendedAt
       ? { id, displayName, reason, suspendedAt: suspendedAt.toISOString() }

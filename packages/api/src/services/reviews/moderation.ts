@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, ne } from "drizzle-orm";
+import { and, eq, inArray, ne } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { dishes } from "../../db/schema/catalogue";
 import { media } from "../../db/schema/media";
@@ -9,6 +9,7 @@ import { lockUser } from "../coins/ledger";
 import type { Context } from "../context";
 import { lockCatalogue, refreshDishTotals } from "../dishes/totals";
 import { photoUrlOf } from "../media/addresses";
+import { authorOnCard, dishOnCard, placeOnCard } from "../moderation/cards";
 import type { ContentHandler, ReportedTarget, ReportHandler } from "../moderation/handlers";
 import { notify } from "../notifications/notify";
 import { reviewIsApproved } from "../visibility";
@@ -22,17 +23,10 @@ async function reviewCards(context: Context, ids: string[]): Promise<Map<string,
   const rows = await context.db
     .select({
       review: reviews,
-      author: { id: users.id, displayName: users.displayName },
+      author: authorOnCard,
       photo: { key: media.key, access: media.access },
-      dish: { id: dishes.id, name: dishes.name, cuisine: dishes.cuisine },
-      place: {
-        id: places.id,
-        name: places.name,
-        address: places.address,
-        lat: places.lat,
-        lng: places.lng,
-        isNew: isNotNull(places.proposedBy).mapWith(Boolean),
-      },
+      dish: dishOnCard,
+      place: placeOnCard,
       earlierText: live.text,
     })
     .from(reviews)
@@ -88,7 +82,10 @@ export const reviewReports: ReportHandler<"review"> = {
       .where(and(eq(reviews.id, targetId), reviewIsApproved));
     if (!review?.dishId) return;
     const author = await lockUser(context, review.authorId);
-    if (author.closedAt) return removeReviews(context, eq(reviews.id, targetId));
+    if (author.closedAt) {
+      await removeReviews(context, eq(reviews.id, targetId));
+      return;
+    }
     await removeReviews(context, editOf(review));
     await rejectReview(context, targetId, reason);
     await refreshDishTotals(context, review.dishId);

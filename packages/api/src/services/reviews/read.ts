@@ -10,9 +10,9 @@ import { reviews } from "../../db/schema/reviews";
 import { users } from "../../db/schema/users";
 import { orNotFound } from "../../problem";
 import type { ViewerContext } from "../context";
-import { currentDishId } from "../dishes/identity";
+import { currentDishId, requireDish } from "../dishes/identity";
 import { photoUrlOf } from "../media/addresses";
-import { avatarOfUser, avatars, personColumns, presentPerson } from "../people/person";
+import { avatarOfUser, avatars, personColumns, presentPerson, readPerson } from "../people/person";
 import {
   personVisibleTo,
   reviewIsApproved,
@@ -114,11 +114,7 @@ export async function reviewsByPerson(
   personId: string,
   cursor: string | undefined,
 ): Promise<List<Review>> {
-  const [person] = await context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, personId), personVisibleTo(context.viewer.id)));
-  orNotFound(person, "person");
+  await readPerson(context, personId);
   return reviewsPage(context, and(eq(reviews.authorId, personId), reviewIsApproved), cursor);
 }
 
@@ -127,7 +123,7 @@ export async function reviewsOfDish(
   dishId: string,
   cursor: string | undefined,
 ): Promise<List<Review>> {
-  const { db, now, viewer } = context;
+  const { now, viewer } = context;
   const ofDish = eq(reviews.dishId, currentDishId(dishId));
   const published = reviewPublishedTo(viewer.id);
   const ownWaiting = and(eq(reviews.authorId, viewer.id), eq(reviews.status, "pending"));
@@ -137,12 +133,6 @@ export async function reviewsOfDish(
     cursor ? [] : allReviews(context, and(ofDish, or(ownWaiting, boosted))),
     reviewsPage(context, and(ofDish, published, unboosted), cursor),
   ]);
-  if (page.items.length === 0) {
-    const [dish] = await db
-      .select({ id: dishes.id })
-      .from(dishes)
-      .where(eq(dishes.id, currentDishId(dishId)));
-    orNotFound(dish, "dish");
-  }
+  if (page.items.length === 0) await requireDish(context, dishId);
   return { ...page, items: [...pinned, ...page.items] };
 }

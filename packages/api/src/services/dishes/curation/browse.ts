@@ -2,7 +2,7 @@ import type { searchCatalogue } from "@dish/domain/dishes/endpoints";
 import { WHOLE_WORLD } from "@dish/domain/geo/box";
 import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
 import { desc, eq } from "drizzle-orm";
-import { offsetPageOf, PAGE_LIMIT } from "../../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../../db/paging";
 import { dishes } from "../../../db/schema/catalogue";
 import type { Context, ViewerContext } from "../../context";
 import { withDishes } from "../cards";
@@ -13,7 +13,7 @@ type Query = EndpointRequest<typeof searchCatalogue>["query"];
 
 async function rowsFromCursor({ db }: Context, query: Query): Promise<{ dishId: string }[]> {
   const { placeId, q = "" } = query;
-  const offset = Number(query.cursor ?? 0);
+  const offset = offsetOf(query.cursor);
   const terms = placeId ? [] : await termsOfSearch(db, q);
   if (terms.length > 0) {
     return (await bestMatches(db, { terms }, WHOLE_WORLD, MOST_MATCHES)).slice(offset);

@@ -2,7 +2,7 @@ import type { listDishes } from "@dish/domain/dishes/endpoints";
 import { centreOf } from "@dish/domain/geo/box";
 import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
 import { PAGE_SIZE } from "@dish/domain/http/fields";
-import { offsetPageOf, PAGE_LIMIT } from "../../../db/paging";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../../db/paging";
 import type { ViewerContext } from "../../context";
 import { withDishes } from "../cards";
 import { findNearest } from "../search/find";
@@ -14,7 +14,7 @@ export async function listDishesInView(
 ): Promise<EndpointResponse<typeof listDishes>> {
   const { bbox, cursor, lat, lng } = query;
   const filter = await filterOf(context, query);
-  const offset = Number(cursor ?? 0);
+  const offset = offsetOf(cursor);
   // A search is ordered anew once found, so each of its pages needs all of it.
   const needed =
     filter.terms.length > 0 ? MOST_MATCHES : Math.min(MOST_MATCHES, offset + PAGE_LIMIT);

@@ -3,15 +3,11 @@ import { cuisineTag, cuisineWords, indexedWordsOf } from "@dish/domain/dishes/se
 import { type Box, splitBox } from "@dish/domain/geo/box";
 import { type CellAddress, cellAt, cellKey, cellsOver } from "@dish/domain/geo/mercator";
 import type { Position } from "@dish/domain/geo/position";
+import { lexeme } from "../../../db/lexeme";
 
 /** A listing's cells at these levels are words too, so one index finds "pizza" and "here" at once. */
 const AREA_LEVELS = [6, 8, 10, 12, 14, 16];
 const MOST_AREAS = 16;
-
-/** A word as PostgreSQL reads it inside a `tsvector` or a `tsquery`, with no parser in between. */
-export function lexeme(word: string): string {
-  return `'${word.replace(/['\\]/g, "$&$&")}'`;
-}
 
 const areaTag = (cell: CellAddress) => ` ${cellKey(cell)}`;
 
