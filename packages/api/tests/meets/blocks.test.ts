@@ -1,7 +1,10 @@
 import { describe, expect, test } from "vitest";
+import { takeSeat } from "../../src/services/meets/join";
+import { inTransaction } from "../../src/services/transaction";
+import { peopleOn } from "../people/support";
 import { codesOf, idsOf, NEARBY, startMeetScene } from "./scene";
 
-const { person, people, meet, dishId, befriend } = await startMeetScene();
+const { server, person, people, meet, dishId, befriend, inHours } = await startMeetScene();
 
 describe("a block", () => {
   test.each(["host", "guest"])("by the %s frees the seat and hides the meet", async (blocker) => {
@@ -91,4 +94,32 @@ test("closing an account cancels and refunds its meets, and frees its seats", as
   });
   expect((await guest.account()).coins).toBe(20);
   expect((await guest.see(attended)).state).toBe("open");
+});
+
+test("a block during the meal gives no join back, and one before it does", async () => {
+  const guest = await person();
+  const tonight = await meet({ startsAt: inHours(1) });
+  const [tomorrow, third, fourth] = [await meet(), await meet(), await meet()];
+  for (const table of [tonight, tomorrow, third]) await guest.join(table);
+  server.setTime(tonight.startsAt);
+
+  await guest.block(tonight.host);
+  expect((await guest.join(fourth)).body.code).toBe("join_limit");
+  await tomorrow.host.block(guest);
+  expect((await guest.join(fourth)).status).toBe(200);
+});
+
+test("a suspension cancels what one hosts, frees one's seats, and stops a join on its way", async () => {
+  const [suspended, guest] = await people(2);
+  const [hosted, joined] = [await meet({}, suspended), await meet()];
+  await guest.join(hosted);
+  await suspended.join(joined);
+  await peopleOn(server).sanction(suspended, "suspend");
+
+  expect((await guest.see(hosted)).state).toBe("cancelled");
+  expect((await guest.see(joined)).seatsLeft).toBe(3);
+  const viewer = { id: suspended.id, moderator: false, premium: false };
+  await expect(
+    inTransaction({ ...server.context(), viewer }, (context) => takeSeat(context, joined.id)),
+  ).rejects.toThrow("cannot join");
 });
