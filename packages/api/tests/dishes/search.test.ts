@@ -86,6 +86,13 @@ test("with nothing in view, the list offers the nearest matches", async () => {
   expect(await list({ q: "sushi" })).toMatchObject({ outsideView: false });
 });
 
+test("among the nearest at one place, a dish of that name leads those of the place's name", async () => {
+  const place = await server.addPlace({ name: "Aligot et compagnie", lat: 44.7, lng: 2.8 });
+  await server.publishReview(diner, { placeId: place.id, dishName: "Farçous", rating: 5 });
+  await server.publishReview(diner, { placeId: place.id, dishName: "Aligot", rating: 3 });
+  expect(await found("aligot")).toEqual(["Aligot", "Farçous"]);
+});
+
 test("a name that waits for a moderator is not found", async () => {
   const review = await server.postReview(diner, { dishName: "Kouign-amann" });
   expect(await found("kouign")).toEqual([]);

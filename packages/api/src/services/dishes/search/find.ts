@@ -21,6 +21,11 @@ export interface Filter {
 /** The spatial index measures in degrees, so more than the nearest few are read and then sorted. */
 const NEAREST_SURPLUS = 4;
 
+/** Someone who craves pizza gets the pizzas before the tiramisu of Pizza Roma. */
+export function namedFirst(one: Match, other: Match): number {
+  return Number(other.byName) - Number(one.byName);
+}
+
 /** One person's saved dishes are few, so they are all read. */
 function scanSaved({ terms, cuisine }: Filter, userId: string, where: SQL) {
   const saved = sql`(
@@ -63,7 +68,7 @@ async function scanNearest(
   const walkOrder = sql`${pointOf(listings)} <-> point(${origin.lng}, ${origin.lat})`;
   if (filter.savedBy) {
     const saved = scanSaved(filter, filter.savedBy, sql`true`);
-    return scanListings(db, { ...saved, order: sortOrder, limit });
+    return scanListings(db, { ...saved, order: sortOrder, limit }, filter.terms);
   }
   if (filter.terms.length > 0) {
     const words = await wordsOf(db, filter);
@@ -82,6 +87,8 @@ export async function findNearest(
   const found = await scanNearest(db, filter, origin, limit * NEAREST_SURPLUS);
   const away = (match: Match) => metresBetween(origin, match);
   return found
-    .sort((one, other) => away(one) - away(other) || bestFirst(one, other))
+    .sort(
+      (one, other) => away(one) - away(other) || namedFirst(one, other) || bestFirst(one, other),
+    )
     .slice(0, limit);
 }

@@ -2,7 +2,7 @@ import type { ViewQuery } from "@dish/domain/dishes/endpoints";
 import type { Box } from "@dish/domain/geo/box";
 import type { Db } from "../../../db/database";
 import type { ViewerContext } from "../../context";
-import { type Filter, findBest } from "./find";
+import { type Filter, findBest, namedFirst } from "./find";
 import type { Match } from "./scans";
 import { termsOfSearch } from "./terms";
 
@@ -17,7 +17,6 @@ export async function filterOf({ db, viewer }: ViewerContext, query: ViewQuery):
   };
 }
 
-/** Someone who craves pizza gets the pizzas before the tiramisu of Pizza Roma. */
 export async function bestMatches(
   db: Db,
   filter: Filter,
@@ -25,5 +24,5 @@ export async function bestMatches(
   limit: number,
 ): Promise<Match[]> {
   const matches = await findBest(db, filter, box, limit);
-  return matches.sort((one, other) => Number(other.byName) - Number(one.byName));
+  return matches.sort(namedFirst);
 }
