@@ -8,6 +8,7 @@ import { createReview } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
+import { Image } from "expo-image";
 import { View } from "react-native";
 import { api } from "./support/fake-api";
 import { disk, picked, picker } from "./support/fake-photos";
@@ -73,6 +74,7 @@ test("a camera photo is shrunk, cropped and sent with its review", async () => {
   expect(api.callsTo(createReview)).toMatchObject([
     { body: { mediaId: MEDIA_ID, rating: 4, dishName: "Chakchouka", placeId: place.id } },
   ]);
+  expect(disk.keptPhotos()).toEqual([]);
   expect(Haptics.selectionAsync).toHaveBeenCalled();
   expect(Haptics.notificationAsync).toHaveBeenLastCalledWith("success");
 });
@@ -129,6 +131,30 @@ test("a photo taken while the app was killed joins its draft, until signing out"
   expect(disk.keptPhotos()).toHaveLength(1);
 
   screen.unmount();
+  const clearDiskCache = jest.spyOn(Image, "clearDiskCache");
   signOut();
-  await waitFor(() => expect(disk.keptPhotos()).toEqual([]));
+  await waitFor(() => expect([...disk.files]).toEqual([]));
+  expect(clearDiskCache).toHaveBeenCalled();
+});
+
+test("a review whose author signs out during the upload is not posted for the next person", async () => {
+  let finishUpload = () => {};
+  const answer = { id: MEDIA_ID, url: "" };
+  api.answer(uploadMedia, () => {
+    return new Promise((resolve) => {
+      finishUpload = () => resolve(answer);
+    });
+  });
+  await renderPart(<NewReviewScreen />);
+  await writeReview();
+  await press("Submit");
+  await waitFor(() => expect(api.callsTo(uploadMedia)).toHaveLength(1));
+
+  screen.unmount();
+  signOut();
+  await renderPart(null, { account: { id: place.id } });
+  jest.mocked(Haptics.notificationAsync).mockClear();
+  await act(async () => finishUpload());
+  expect(api.callsTo(createReview)).toEqual([]);
+  expect(Haptics.notificationAsync).not.toHaveBeenCalled();
 });

@@ -43,7 +43,7 @@ class Entry {
   }
 
   delete() {
-    disk.files.delete(this.uri);
+    for (const { uri } of this.list()) disk.files.delete(uri);
   }
 }
 
@@ -51,6 +51,7 @@ export const fileSystem = {
   File: Entry,
   Directory: Entry,
   Paths: {
+    cache: "file:///cache",
     get document() {
       return disk.documents;
     },
@@ -87,7 +88,7 @@ function manipulate() {
       ...size,
       release() {},
       async saveAsync() {
-        const uri = `file:///cache/${++rendered}-${size.width}x${size.height}.jpg`;
+        const uri = `file:///cache/ImageManipulator/${++rendered}-${size.width}x${size.height}.jpg`;
         disk.files.add(uri);
         return { uri, ...size };
       },

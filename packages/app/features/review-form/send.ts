@@ -7,7 +7,7 @@ import { attemptFor } from "../../utils/api/attempt";
 import { request } from "../../utils/api/call";
 import { renderPhoto } from "../photo-picker/device";
 import type { KeptPhoto } from "../photo-picker/kept-photos";
-import { photoFileUri } from "../photo-picker/photo-files";
+import { deletePhotoFile, photoFileUri } from "../photo-picker/photo-files";
 import { uploadPhoto } from "../photo-picker/upload";
 import type { ChosenPlace } from "../place-picker/chosen-place";
 import { changeDraft, type ReviewDraft, reviewDrafts } from "./drafts";
@@ -31,30 +31,34 @@ async function upload(key: string, { name, crop }: KeptPhoto): Promise<string> {
   return (await uploadPhoto(uri, (fraction) => setProgress(key, fraction))).id;
 }
 
-/** Each step is written down before the next, so a retry repeats the same request under the same key. */
-async function deliver({ key, values: { photo }, mediaId }: ReviewDraft): Promise<void> {
+/**
+ * Each step is written down before the next, so a retry repeats the same request under the same key.
+ * False if the draft was discarded, or its author signed out, while the photo was on its way.
+ */
+async function deliver({ key, values: { photo }, mediaId }: ReviewDraft): Promise<boolean> {
   const uploaded = mediaId ?? (photo ? await upload(key, photo) : undefined);
   setProgress(key, 1);
   const draft = updateDraft<ReviewDraft>(key, ({ values, attempt, mediaId = uploaded }) => ({
     mediaId,
     attempt: attemptFor(toRequestBody(values, mediaId), attempt),
   }));
-  if (!draft) return;
+  if (!draft) return false;
   await request(
     draft.editedId ? editReview : createReview,
     { params: { id: draft.editedId }, body: toRequestBody(draft.values, draft.mediaId) },
     { idempotencyKey: draft.attempt?.idempotencyKey },
   );
+  return true;
 }
 
 /** An upload expires after a day, and a draft can wait for longer. */
-async function deliverWithFreshPhoto(draft: ReviewDraft): Promise<void> {
+async function deliverWithFreshPhoto(draft: ReviewDraft): Promise<boolean> {
   try {
-    await deliver(draft);
+    return await deliver(draft);
   } catch (error) {
     if (!hasCode(error, "media_expired") || !draft.values.photo) throw error;
     const again = changeDraft(draft.key, { mediaId: undefined });
-    if (again) await deliver(again);
+    return again ? deliver(again) : false;
   }
 }
 
@@ -72,8 +76,10 @@ export async function sendReview(key: string): Promise<boolean> {
   if (!draft) return false;
   setProgress(key, 0);
   try {
-    await deliverWithFreshPhoto(draft);
+    if (!(await deliverWithFreshPhoto(draft))) return false;
+    // A session that expired meanwhile keeps the draft, whose retry needs only the upload's id.
     removeDraft(key);
+    if (draft.values.photo) void deletePhotoFile(draft.values.photo.name);
     refetchScreens();
     return true;
   } catch (error) {

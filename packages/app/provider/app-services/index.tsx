@@ -7,8 +7,12 @@ import { useLiveConnection } from "../live/use-live-connection";
 import { watchNetwork } from "../network/watch-network";
 import { usePushNotifications } from "../push/use-push-notifications";
 import { useSession } from "../session/hooks";
+import { onSessionEnd } from "../session/session";
+import { eraseCaches } from "./erase-caches";
 
 const PAYMENT_REQUIRED = 402;
+
+onSessionEnd(() => void eraseCaches());
 
 function ShopOpener(): null {
   const isInShop = usePathname() === "/shop";
