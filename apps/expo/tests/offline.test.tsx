@@ -2,6 +2,7 @@ import { FormTextField } from "@dish/app/components/form-text-field";
 import { keepSocketOpen } from "@dish/app/provider/live/socket";
 import { queryClient, wipeCache } from "@dish/app/provider/query/client";
 import { MAX_CACHED_CHARACTERS, openOfflineCache } from "@dish/app/provider/query/offline-cache";
+import * as server from "@dish/app/utils/api/server";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { createReport } from "@dish/domain/moderation/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
@@ -79,6 +80,10 @@ test("the offline cache keeps the newest answers that asked for it, until a bloc
   }
   await waitFor(() => expect(restoredKeys()).toEqual(["new", "older"]));
   expect(queryClient.getQueryData(["oldest"])).toBeUndefined();
+
+  const update = jest.spyOn(server, "appVersion").mockReturnValue("99.0.0");
+  expect(restoredKeys()).toEqual([]);
+  update.mockRestore();
 
   wipeCache();
   await waitFor(() => expect(restoredKeys()).toEqual([]));

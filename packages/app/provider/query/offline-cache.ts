@@ -6,12 +6,16 @@ import {
   type Query,
   type QueryClient,
 } from "@tanstack/react-query";
+import { appVersion } from "../../utils/api/server";
 import { readStored, writeStored } from "../kv/storage";
 
 export const MAX_CACHED_CHARACTERS = 1_000_000;
 const MAX_CACHED_ANSWERS = 200;
 const MAX_AGE_MS = 14 * DAY_MS;
 const SAVE_DELAY_MS = SECOND_MS / 2;
+
+/** Another version of the app may expect other fields, and would crash on every start. */
+type Snapshot = DehydratedState & { version: string | undefined };
 
 const isKept = (query: Query) => query.meta?.keepOffline === true;
 
@@ -37,10 +41,11 @@ function evictOldest(client: QueryClient): Set<Query> {
   return fitting;
 }
 
-function snapshot(client: QueryClient): DehydratedState {
+function snapshot(client: QueryClient): Snapshot {
   const fitting = evictOldest(client);
   const { queries } = dehydrate(client, { shouldDehydrateQuery: (query) => fitting.has(query) });
   return {
+    version: appVersion(),
     mutations: [],
     // An answer whose refetch failed is still the best one to show offline.
     queries: queries.map(({ state, ...query }) => ({
@@ -55,8 +60,8 @@ function snapshot(client: QueryClient): DehydratedState {
  * saving them. Returns the function that stops and erases them.
  */
 export function openOfflineCache(client: QueryClient, storageKey: string): () => void {
-  const stored = readStored<DehydratedState>(storageKey);
-  if (stored) {
+  const stored = readStored<Snapshot>(storageKey);
+  if (stored && stored.version === appVersion()) {
     hydrate(client, stored, { defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } });
   }
 
