@@ -61,7 +61,7 @@ export function formatDay(day: string): string {
   return formatDate(`${day}T12:00:00Z`, "UTC");
 }
 
-/** "19:30". */
+/** "19:30", also on a phone that is set to twelve hours. */
 export function formatTime(instant: string | Date, timeZone?: string): string {
-  return formatInstant(instant, { hour: "2-digit", minute: "2-digit", timeZone });
+  return formatInstant(instant, { hour: "2-digit", minute: "2-digit", hourCycle: "h23", timeZone });
 }

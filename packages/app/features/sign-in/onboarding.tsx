@@ -15,6 +15,7 @@ import { Controller } from "react-hook-form";
 import { FormTextField } from "../../components/form-text-field";
 import { startSession } from "../../provider/session/session";
 import { useApiForm } from "../../utils/forms/use-api-form";
+import { useBackKey } from "../../utils/use-back-key";
 import type { Proof } from "./authorize";
 import { LegalLinks } from "./legal-links";
 import { Notice } from "./notice";
@@ -22,6 +23,7 @@ import { Notice } from "./notice";
 export function Onboarding({ proof, onLeave }: { proof: Proof; onLeave: () => void }): ReactNode {
   const { t } = useLingui();
   const today = deviceDay(new Date());
+  useBackKey(onLeave);
   const { form, submit, isSending, needsRetry, error } = useApiForm({
     endpoint: openSession,
     schema: signUpSchema,
