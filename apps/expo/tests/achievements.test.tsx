@@ -1,6 +1,7 @@
 import { AchievementsScreen } from "@dish/app/features/achievements/screen";
 import { achievementCodes, achievementRules } from "@dish/domain/achievements/catalogue";
 import { listAchievements, markCelebrated } from "@dish/domain/achievements/endpoints";
+import type { Achievement } from "@dish/domain/achievements/progress";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { api } from "./support/fake-api";
@@ -11,7 +12,7 @@ jest.mock("expo-haptics", () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
-function answerWith(changes) {
+function answerWith(changes: Record<string, Partial<Achievement>>) {
   const items = achievementCodes.map((code) => ({
     code,
     ...achievementRules[code],

@@ -9,13 +9,17 @@ import {
   formatTime,
 } from "@dish/app/utils/format";
 import { listQueue } from "@dish/domain/moderation/endpoints";
+import { Button } from "@dish/ui/src/elements/button";
 import { DateTimeField, DayField } from "@dish/ui/src/elements/date-field";
+import { Dialog } from "@dish/ui/src/elements/dialog";
 import { Text } from "@dish/ui/src/elements/text";
 import { i18n } from "@lingui/core";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { useState } from "react";
+import { Keyboard, Platform } from "react-native";
+import { pressBackKey } from "./support/back-key";
 import { api } from "./support/fake-api";
 import { renderApp, renderPart } from "./support/render";
 
@@ -131,6 +135,45 @@ describe("date fields", () => {
     fireEvent.press(screen.getByRole("button", { name: "Born, 4 May 1990" }));
     pick(new Date("1992-02-29T12:00:00Z"));
     expect(onChange.mock.calls).toEqual([["1992-02-29"]]);
+  });
+});
+
+describe("a dialog", () => {
+  function MenuThenQuestion() {
+    const [shown, setShown] = useState<"menu" | "question">();
+    const close = () => setShown(undefined);
+    return (
+      <>
+        <Button onPress={() => setShown("menu")}>More</Button>
+        <Dialog open={shown === "menu"} onClose={close} title="Menu">
+          <Button onPress={() => setShown("question")}>Report</Button>
+        </Dialog>
+        <Dialog open={shown === "question"} onClose={() => setShown("menu")} title="Why?" />
+      </>
+    );
+  }
+
+  it("lowers the keyboard, hides the screen from screen readers, and lets its content scroll", async () => {
+    const dismiss = jest.spyOn(Keyboard, "dismiss");
+    await renderPart(<MenuThenQuestion />);
+    fireEvent.press(screen.getByText("More"));
+    expect(dismiss).toHaveBeenCalled();
+    expect(screen.queryByText("More")).toBeNull();
+    const dialog = screen.UNSAFE_root.find(
+      ({ type, props }) => String(type) === "View" && props.role === "dialog",
+    );
+    expect(dialog.props.onStartShouldSetResponder).toBeUndefined();
+  });
+
+  it("takes the back key, also from the dialog that it replaced", async () => {
+    await renderPart(<MenuThenQuestion />);
+    fireEvent.press(screen.getByText("More"));
+    fireEvent.press(screen.getByText("Report"));
+    pressBackKey();
+    expect(screen.getByText("Menu")).toBeOnTheScreen();
+    pressBackKey();
+    expect(screen.getByText("More")).toBeOnTheScreen();
+    expect(pressBackKey()).toBe(false);
   });
 });
 

@@ -10,6 +10,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { pressBackKey } from "./support/back-key";
 import { api } from "./support/fake-api";
 import { camille, renderApp, renderPart } from "./support/render";
 
@@ -106,6 +107,10 @@ it("hosts with the phone's date picker, and goes back to a field that is refused
   }
   await goToTheEnd();
   await screen.findByText("This dish is no longer listed. Pick another.");
+  await press("Continue");
+  await screen.findByText("2 / 3");
+  expect(pressBackKey()).toBe(true);
+  await screen.findByText("1 / 3");
   api.answer(hostMeet, meet);
   await goToTheEnd();
   await screen.findByText("Paprika 42");

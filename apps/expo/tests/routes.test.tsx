@@ -132,3 +132,19 @@ test("business mode shows each of its desks", async () => {
     expectNoFault();
   }
 });
+
+test("a place opens its dialog of directions", async () => {
+  await open("place/[id]", "full");
+  fireEvent.press(screen.getByRole("button", { name: "Directions" }));
+  await screen.findByText("Walk");
+  expectNoFault();
+});
+
+test("someone who is signed out is welcomed in place of the route", async () => {
+  answerEveryRead("full");
+  await renderApp(addressOf("dish/[id]"), { account: null });
+  await settle();
+  expect(screen.getByText("Rate the dish, not the restaurant.")).toBeOnTheScreen();
+  expect(screen.queryByText(/Sample name/)).toBeNull();
+  expectNoFault();
+});

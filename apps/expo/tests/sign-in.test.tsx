@@ -11,10 +11,11 @@ import { spendCoins } from "@dish/domain/coins/endpoints";
 import { getServerInfo, type ServerInfo } from "@dish/domain/server/endpoints";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { exchangeCodeAsync } from "expo-auth-session";
+import { router } from "expo-router";
 import * as SecureStore from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { getDefaultStore } from "jotai";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { api } from "./support/fake-api";
 import { camille, renderApp, renderPart } from "./support/render";
 
@@ -77,6 +78,24 @@ test("signing in uses PKCE and a nonce, and keeps the token in the secure store"
   removeStoredUnder("");
   restart();
   expect(currentSession()).toBeNull();
+});
+
+test("a link outlives signing in, though Android also navigates to the redirect", async () => {
+  api.answer(openSession, { token: "new-token", user: camille });
+  api.answer(getAccount, camille);
+  const answerOfBrowser = jest.mocked(openAuthSessionAsync).getMockImplementation();
+  jest.mocked(openAuthSessionAsync).mockImplementationOnce(async (...asked) => {
+    if (Platform.OS === "android") router.navigate("/sign-in?code=the-code");
+    return answerOfBrowser?.(...asked) ?? Promise.reject();
+  });
+  const app = await renderApp("/review/new", { account: null });
+  const name = "Continue with Keycloak";
+  const button = await screen.findByRole("button", { name, disabled: false });
+  expect(screen.queryByText("New review")).toBeNull();
+
+  await act(async () => void fireEvent.press(button));
+  await screen.findByText("New review");
+  expect(app.getPathname()).toBe("/review/new");
 });
 
 test("a 402 opens the Shop, and a 401 signs out", async () => {

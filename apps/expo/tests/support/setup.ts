@@ -1,6 +1,8 @@
+import { format } from "node:util";
 import { removeStoredUnder } from "@dish/app/provider/kv/storage";
 import { queryClient } from "@dish/app/provider/query/client";
 import { forgetSession } from "@dish/app/provider/session/session";
+import { toast } from "@dish/ui/src/elements/toast";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
 import axios from "axios";
@@ -8,6 +10,8 @@ import { api, fakeAdapter } from "./fake-api";
 import { FakeSocket } from "./fake-socket";
 
 process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+// React records a stack for every element, and Jest would make each one a hundred frames deep.
+Error.stackTraceLimit = 10;
 axios.defaults.adapter = fakeAdapter;
 Object.assign(globalThis, { WebSocket: FakeSocket });
 configure({ asyncUtilTimeout: 10_000 });
@@ -20,7 +24,16 @@ queryClient.setDefaultOptions({
   mutations: { ...defaults.mutations, gcTime: Number.POSITIVE_INFINITY },
 });
 
+/** About the test renderer, and never logged on a phone. */
+const HARMLESS = /not wrapped in act|scrollable node handle/;
+const logged: string[] = [];
+console.error = console.warn = (...parts) => {
+  const text = format(...parts);
+  if (!HARMLESS.test(text)) logged.push(text);
+};
+
 afterEach(() => {
+  act(() => void toast.dismiss());
   cleanup();
   forgetSession("signed_out");
   queryClient.clear();
@@ -28,4 +41,5 @@ afterEach(() => {
   onlineManager.setOnline(true);
   api.reset();
   jest.clearAllMocks();
+  expect(logged.splice(0)).toEqual([]);
 });
