@@ -61,7 +61,10 @@ export function peopleOf(platform: Platform, origin: string) {
 }
 
 /** What a browser keeps once this person has signed in to the app or to the website. */
-export async function storedSession(person: Person, client: "app" | "website") {
+export async function storedSession(
+  person: Pick<Person, "token" | "call">,
+  client: "app" | "website",
+) {
   return [
     { name: `${client}.token`, value: person.token },
     { name: `dish\\${client}/account`, value: JSON.stringify(await person.call(getAccount)) },
