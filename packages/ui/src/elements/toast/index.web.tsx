@@ -1,7 +1,27 @@
 import type { ReactNode } from "react";
 import { Toaster } from "sonner";
+import type { ColorName } from "../../theme/palettes";
 
 export { toast } from "sonner";
+
+const fontSize = "0.875rem";
+const color = (name: ColorName) => `rgb(var(--${name}))`;
+
+const LOOK = {
+  style: {
+    fontSize,
+    background: color("card"),
+    color: color("foreground"),
+    borderColor: color("border"),
+  },
+  actionButtonStyle: {
+    fontSize,
+    height: 44,
+    padding: "0 12px",
+    background: color("teal-soft"),
+    color: color("teal"),
+  },
+};
 
 export function ToastHost(): ReactNode {
   return (
@@ -9,7 +29,7 @@ export function ToastHost(): ReactNode {
       position="top-center"
       theme="system"
       style={{ fontFamily: "inherit" }}
-      toastOptions={{ style: { fontSize: 14 } }}
+      toastOptions={LOOK}
     />
   );
 }
