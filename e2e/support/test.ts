@@ -77,8 +77,6 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: T
 
 export { expect };
 
-const DIALOG = "[role=dialog]";
-
 /** axe finds nothing serious on the page as it is now. */
 export async function expectAccessible(page: Page): Promise<void> {
   // A toast that is still fading in would be measured at half its contrast.
@@ -90,10 +88,7 @@ export async function expectAccessible(page: Page): Promise<void> {
         .map((animation) => animation.finished),
     ),
   );
-  const axe = new AxeBuilder({ page }).setLegacyMode();
-  // What lies dimmed behind a dialog cannot be read or reached until it closes.
-  if ((await page.locator(DIALOG).count()) > 0) axe.include(DIALOG);
-  const { violations } = await axe.analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const serious = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => ({
