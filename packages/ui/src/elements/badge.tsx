@@ -21,14 +21,14 @@ export function Badge({
   return (
     <View
       className={cn(
-        "max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-1",
+        "max-w-full flex-row items-center gap-1 self-start rounded-2xl px-2 py-1",
         tones[tone].soft,
         className,
       )}
     >
       <InheritedTextClass value={tones[tone].text}>
         {BadgeIcon && <BadgeIcon size={14} />}
-        <Text className="shrink font-semibold text-xs">{label}</Text>
+        <Text className="min-w-0 shrink font-semibold text-xs">{label}</Text>
       </InheritedTextClass>
     </View>
   );

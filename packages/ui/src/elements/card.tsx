@@ -8,6 +8,11 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
   return <View className={cn(CARD, className)} {...props} />;
 }
 
+/** Around `ListItem`s and toggles, which bring their own padding. */
+export function ListCard({ children }: { children: ReactNode }): ReactNode {
+  return <Card className="gap-0 py-1">{children}</Card>;
+}
+
 /** Must hold no other control: screen readers cannot reach a button inside a button. */
 export function PressableCard({ className, ...props }: PressableProps): ReactNode {
   return (

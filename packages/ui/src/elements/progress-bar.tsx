@@ -5,7 +5,7 @@ import { cn } from "../utils/class-names";
 interface ProgressBarProps {
   label: string;
   value: number;
-  /** On its way, and drawn paler after `value`. */
+  /** On its way, and drawn fainter after `value`. */
   pending?: number;
   max?: number;
   className?: string;

@@ -54,7 +54,7 @@ export function Screen({
           <View
             className={cn(
               READABLE_COLUMN,
-              "min-h-14 flex-row items-center gap-1 px-4",
+              "min-h-14 flex-row items-center gap-1 px-4 py-1",
               tab && "pt-4 pb-2",
             )}
           >
@@ -62,7 +62,7 @@ export function Screen({
             <Heading
               level={1}
               numberOfLines={2}
-              className={cn("flex-1", tab ? "text-3xl" : "font-semibold text-xl")}
+              className={cn("min-w-0 flex-1", tab ? "text-3xl" : "font-semibold text-xl")}
             >
               {title}
             </Heading>

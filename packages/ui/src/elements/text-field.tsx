@@ -7,7 +7,7 @@ import { Field, type FieldProps, fieldBox } from "./field";
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 // A size with no line height: iOS pushes one-line text down when it has one.
-const INK = "text-[16px] text-foreground placeholder:text-muted-foreground";
+const INK = "text-[1rem] text-foreground placeholder:text-muted-foreground";
 
 export type TextFieldProps = FieldProps & InputProps;
 

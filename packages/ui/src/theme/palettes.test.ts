@@ -35,6 +35,10 @@ describe.each(Object.entries(palettes))("the %s palette", (_, palette) => {
     expect(below(4.5, ink, grounds)).toEqual([]);
   });
 
+  it("tells waiting progress from done progress, and from its track", () => {
+    expect(below(1.5, "accent", ["primary", "muted"])).toEqual([]);
+  });
+
   it("keeps the edge of a control visible", () => {
     expect(below(3, "input", pages)).toEqual([]);
   });

@@ -39,7 +39,7 @@ const dark: Palette = {
   card: "#1e2124",
   primary: "#3cbcdd",
   "primary-foreground": "#0b1d22",
-  accent: "#8ecae6",
+  accent: "#2f7488",
   muted: "#383b40",
   "muted-foreground": "#bfbfbf",
   secondary: "#414448",

@@ -1,4 +1,5 @@
 import type { Config } from "tailwindcss";
+import defaultTheme from "tailwindcss/defaultTheme";
 import plugin from "tailwindcss/plugin";
 import { type Palette, palettes } from "./palettes";
 
@@ -12,10 +13,19 @@ function variables(palette: Palette): Record<string, string> {
   );
 }
 
+// A browser's large text would otherwise grow margins and photos too, which a phone's does not.
+const spacing = Object.fromEntries(
+  Object.entries(defaultTheme.spacing).map(([step, size]) => [
+    step,
+    size.endsWith("rem") ? `${Number.parseFloat(size) * 16}px` : size,
+  ]),
+);
+
 export const themePreset = {
   darkMode: "media",
   theme: {
     extend: {
+      spacing,
       colors: Object.fromEntries(
         Object.keys(palettes.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
       ),
