@@ -136,14 +136,14 @@ test("a saved dish filters the map, and what was seen stays offline", async ({ s
   await expect(button(page, "Remove from Want to try")).toBeVisible();
   await page.goBack();
 
-  await page.getByRole("checkbox", { name: "Saved" }).click();
+  await page.getByRole("checkbox", { name: "Want to try" }).click();
   await expect(pin(page, "Sushi moriawase")).toBeHidden();
   await button(page, "All saved").click();
   await expect(page.getByRole("heading", { name: "Want to try" })).toBeVisible();
   await expect(page.getByRole("link", { name: /Pizza margherita/ })).toBeVisible();
   await expectAccessible(page);
   await button(page, "On the map").click();
-  await page.getByRole("checkbox", { name: "Saved" }).click();
+  await page.getByRole("checkbox", { name: "Want to try" }).click();
 
   // The page itself still loads, as an installed app would, but the API is out of reach.
   await expect

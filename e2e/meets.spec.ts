@@ -207,7 +207,7 @@ test("acceptance 7: a fourth join in 30 days shows the limit and the Premium off
   await expect(limit).toContainText("Unlimited joins with Premium");
   await expectAccessible(page);
   await button(page, "Get Premium").click();
-  await expect(page).toHaveURL(/\/shop$/);
+  await expect(page).toHaveURL(/\/shop\?for=premium$/);
   expect((await guest.call(getMeet, { params: { id } })).myRole).toBeNull();
 });
 

@@ -1,9 +1,10 @@
 import { List, type ListProps } from "@dish/ui/src/elements/list";
 import { Spinner } from "@dish/ui/src/elements/spinner";
 import { useLingui } from "@lingui/react/macro";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { LoadFailure } from "./load-failure";
 import { type QueryState, QueryView } from "./query-view";
+import { usePullToRefresh } from "./use-pull-to-refresh";
 
 interface PagedListProps<Item> extends Omit<ListProps<Item>, "data" | "renderItem"> {
   query: QueryState<unknown> & {
@@ -26,13 +27,7 @@ export function PagedList<Item extends { id: string }>({
   ...list
 }: PagedListProps<Item>): ReactNode {
   const { t } = useLingui();
-  const [pulled, setPulled] = useState(false);
-
-  async function refresh() {
-    setPulled(true);
-    await query.refetch();
-    setPulled(false);
-  }
+  const pull = usePullToRefresh(query.refetch);
 
   const footer = query.isFetchingNextPage ? (
     <Spinner label={t`Loading`} className="py-4" />
@@ -46,8 +41,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={query.loadMore}
-      refreshing={pulled && !query.isPaused}
-      onRefresh={refresh}
+      {...pull}
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>
           {() => empty}

@@ -19,7 +19,7 @@ export function rewardUse(code: AchievementCode): RewardUse {
     .with({ code: "reviews-10" }, () => ({
       sentence: t`${reward} added: enough to boost a review for a week.`,
       action: t`Boost a review`,
-      href: "/shop",
+      href: "/shop?for=boost",
     }))
     .with({ code: "photos-10" }, () => ({
       sentence: t`${reward} added: enough to unlock someone’s photo.`,

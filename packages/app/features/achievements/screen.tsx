@@ -3,8 +3,8 @@ import { type Achievement, earnedNewestFirst, nextUp } from "@dish/domain/achiev
 import { DAY_MS } from "@dish/domain/time/durations";
 import { Button } from "@dish/ui/src/elements/button";
 import { Section } from "@dish/ui/src/elements/section";
-import { Coins } from "@dish/ui/src/icons/coins";
 import { Stamp } from "@dish/ui/src/icons/stamp";
+import { Wallet } from "@dish/ui/src/icons/wallet";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -42,7 +42,7 @@ function Overview({ achievements }: { achievements: Achievement[] }) {
         <Button
           variant="outline"
           size="sm"
-          icon={Coins}
+          icon={Wallet}
           className="grow"
           onPress={() => router.push("/coin-history")}
         >

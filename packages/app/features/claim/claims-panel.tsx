@@ -7,6 +7,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { FormTextField } from "../../components/form-text-field";
 import { QueryView } from "../../components/query-view";
+import { ShowMore } from "../../components/show-more";
 import { ClaimCard } from "./claim-card";
 import { PlaceField } from "./place-field";
 import { ProofField } from "./proof-field";
@@ -52,11 +53,7 @@ export function ClaimsPanel({
           {sent.items.map((claim) => (
             <ClaimCard key={claim.id} claim={claim} manage={manage} />
           ))}
-          {sent.hasNextPage && (
-            <Button variant="outline" loading={sent.isFetchingNextPage} onPress={sent.loadMore}>
-              {t`Show more`}
-            </Button>
-          )}
+          <ShowMore query={sent} />
         </Section>
       )}
     </QueryView>

@@ -8,10 +8,10 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { QueryView } from "../../components/query-view";
+import { ShowMore } from "../../components/show-more";
 import { useAccount } from "../../provider/session/hooks";
 import { ReviewCard } from "../reviews/review-card";
 import type { DishQueries } from "./queries";
-import { ShowMore } from "./show-more";
 
 /** Few enough that what follows the reviews is still found. */
 const SHOWN_AT_FIRST = 3;

@@ -10,6 +10,7 @@ import { Pressable, View } from "react-native";
 import { MeanRating } from "../../components/rating";
 import { usePosition } from "../location/use-position";
 import { DishPhoto } from "./dish-photo";
+import { PlaceLine } from "./place-line";
 import { distanceWords, reviewCountWords } from "./words";
 
 interface DishRowProps {
@@ -18,8 +19,8 @@ interface DishRowProps {
   from?: Position;
   /** In place of the place and its distance. */
   subtitle?: string;
-  /** In place of the number of reviews. */
-  note?: string;
+  /** Why it is listed: a line of its own, in place of the number of reviews. */
+  reason?: string;
   /** In place of opening the dish. */
   onPress?: () => void;
   className?: string;
@@ -29,13 +30,13 @@ export function DishRow({
   dish,
   from,
   subtitle,
-  note,
+  reason,
   onPress,
   className,
 }: DishRowProps): ReactNode {
   const { t } = useLingui();
   const { position } = usePosition();
-  const distance = subtitle === undefined && distanceWords(from ?? position, dish);
+  const distance = subtitle === undefined ? distanceWords(from ?? position, dish) : null;
   return (
     <Pressable
       role={onPress ? "button" : "link"}
@@ -46,7 +47,7 @@ export function DishRow({
       )}
     >
       <DishPhoto of={dish} className="h-14 w-14" />
-      <View className="flex-1 gap-0.5">
+      <View className={cn("flex-1", !reason && "gap-0.5")}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1 flex-row items-center gap-1">
             <Text variant="strong" numberOfLines={2} className="shrink leading-5">
@@ -60,19 +61,23 @@ export function DishRow({
           </View>
           {dish.reviewCount > 0 && <MeanRating mean={dish.avgRating} />}
         </View>
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 flex-row">
-            <Text variant="muted" numberOfLines={1} className="shrink">
-              {subtitle ?? dish.placeName}
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <PlaceLine
+            name={subtitle ?? dish.placeName}
+            distance={distance}
+            className="shrink grow basis-32"
+          />
+          {reason ? null : (
+            <Text variant="caption">
+              {dish.retired ? t`No longer served` : reviewCountWords(dish.reviewCount)}
             </Text>
-            {distance ? (
-              <Text variant="muted" className="shrink-0">{`\u00A0·\u00A0${distance}`}</Text>
-            ) : null}
-          </View>
-          <Text variant="caption">
-            {note ?? (dish.retired ? t`No longer served` : reviewCountWords(dish.reviewCount))}
-          </Text>
+          )}
         </View>
+        {reason ? (
+          <Text variant="caption" className="font-medium text-gold">
+            {reason}
+          </Text>
+        ) : null}
       </View>
     </Pressable>
   );

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { QueryView } from "../../components/query-view";
+import { WindowTitle } from "../../components/window-title";
 import { useSize } from "../map/canvas/use-size";
 import { DishMeets } from "../meets/dish-meets";
 import { Actions, ReportGone } from "./actions";
@@ -41,6 +42,7 @@ export function DishScreen(): ReactNode {
 
   return (
     <View role="main" className="flex-1 bg-background">
+      {dish.data && <WindowTitle title={dish.data.name} />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
         <TopBar dish={dish.data} isSolid={isPastGallery} />
       </View>

@@ -26,7 +26,10 @@ function Locked({ count }: { count: number }) {
       })}
       message={t`Premium shows who. Mutual interest is always shown, with or without it.`}
     >
-      <Button icon={Crown} onPress={() => router.push("/shop")}>{t`Get Premium`}</Button>
+      <Button
+        icon={Crown}
+        onPress={() => router.push("/shop?for=premium")}
+      >{t`Get Premium`}</Button>
     </EmptyState>
   );
 }

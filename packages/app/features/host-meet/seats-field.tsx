@@ -33,7 +33,7 @@ export function SeatsField({ form, meet }: { form: MeetForm; meet?: MeetDetail }
         <Chip
           icon={Lock}
           label={t`${firstLocked}–${MAX_SEATS} with Premium`}
-          onPress={() => router.push("/shop")}
+          onPress={() => router.push("/shop?for=premium")}
         />
       )}
     </ChipField>

@@ -3,6 +3,7 @@ import { MAX_FREE_SEATS, seatsFixedBy } from "@dish/domain/meets/hosting";
 import { choicesOfType, type MeetType, meetTypeRules, meetTypes } from "@dish/domain/meets/types";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { Field } from "@dish/ui/src/elements/field";
+import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
@@ -45,16 +46,19 @@ export function TypeStep({ form, limits }: { form: MeetForm; limits: FormLimits 
             >
               {each === type.value &&
                 asked.map((choice) => (
-                  <ChipGroup key={choice} label={t(choiceNames[choice])} className="px-3 pb-2">
-                    {optionsOf(choice).map((option) => (
-                      <Chip
-                        key={option}
-                        label={t(optionNames[option])}
-                        selected={picked[choice] === option}
-                        onPress={() => choose(each, { ...picked, [choice]: option })}
-                      />
-                    ))}
-                  </ChipGroup>
+                  <View key={choice} className="px-3 pb-2">
+                    {asked.length > 1 && <Text variant="caption">{t(choiceNames[choice])}</Text>}
+                    <ChipGroup label={t(choiceNames[choice])}>
+                      {optionsOf(choice).map((option) => (
+                        <Chip
+                          key={option}
+                          label={t(optionNames[option])}
+                          selected={picked[choice] === option}
+                          onPress={() => choose(each, { ...picked, [choice]: option })}
+                        />
+                      ))}
+                    </ChipGroup>
+                  </View>
                 ))}
             </TypeOption>
           ))}

@@ -41,7 +41,7 @@ export function CuisineChips({ controls, canUnfold }: CuisineChipsProps): ReactN
         <Chip
           multiple
           icon={Bookmark}
-          label={t({ message: "Saved", context: "dishes" })}
+          label={t`Want to try`}
           selected={Boolean(saved)}
           onPress={controls.toggleSaved}
         />

@@ -62,7 +62,7 @@ export function TrendingList(): ReactNode {
               key={dish.id}
               dish={dish}
               from={position}
-              note={plural(dish.recentReviewCount, {
+              reason={plural(dish.recentReviewCount, {
                 one: "# review this week",
                 other: "# reviews this week",
               })}

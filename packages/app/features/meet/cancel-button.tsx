@@ -11,7 +11,7 @@ export function CancelButton({ meetId }: { meetId: string }): ReactNode {
   const cancel = useApiMutation(cancelMeet, { onSuccess: () => setAsking(false) });
   return (
     <>
-      <Button variant="outline" className="grow" onPress={() => setAsking(true)}>
+      <Button variant="outline" className="grow px-2.5" onPress={() => setAsking(true)}>
         {t`Cancel meet`}
       </Button>
       <ConfirmDialog

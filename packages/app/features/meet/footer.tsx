@@ -22,11 +22,11 @@ export function MeetFooter({ meet }: { meet: MeetDetail }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {canInvite && (
-        <Button className="grow" onPress={() => setInviting(true)}>
+        <Button className="grow px-2.5" onPress={() => setInviting(true)}>
           {t`Invite someone`}
         </Button>
       )}
-      {canLeave && <LeaveButton meet={meet} className="grow" />}
+      {canLeave && <LeaveButton meet={meet} className="grow px-2.5" />}
       {canManage && <CancelButton meetId={meet.id} />}
       {isInviting && <InvitePicker meetId={meet.id} onClose={() => setInviting(false)} />}
     </View>

@@ -16,7 +16,7 @@ export function MeetHeader({ meet }: { meet: MeetDetail }): ReactNode {
       onPress={() => router.push(`/dish/${meet.dishId}`)}
       className="flex-row items-center gap-3 rounded-xl active:opacity-70"
     >
-      <DishPhoto of={meet.dish} className="h-28 w-28 rounded-xl" />
+      <DishPhoto of={meet.dish} className="h-24 w-24 rounded-xl" />
       <View className="flex-1 gap-1">
         <TypeLine meet={meet} />
         <Heading className="font-bold text-xl">{meet.dish.name}</Heading>

@@ -1,5 +1,5 @@
 import type { MeetDetail } from "@dish/domain/meets/meet";
-import { Card } from "@dish/ui/src/elements/card";
+import { ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
@@ -38,7 +38,7 @@ export function Table({ meet }: { meet: MeetDetail }): ReactNode {
     .map((member, place) => ({ member, key: member.id ?? place }));
   return (
     <Section title={t`At the table`} className="gap-2">
-      <Card className="gap-0 py-1">
+      <ListCard>
         {named.map(({ member, key }) => (
           <MemberRow key={key} meet={meet} member={member} />
         ))}
@@ -49,7 +49,7 @@ export function Table({ meet }: { meet: MeetDetail }): ReactNode {
             subtitle={t`Names show once you have a seat`}
           />
         )}
-      </Card>
+      </ListCard>
       <HostNotes meet={meet} />
     </Section>
   );

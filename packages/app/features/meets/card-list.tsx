@@ -1,18 +1,13 @@
-import { Button } from "@dish/ui/src/elements/button";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
-import { useLingui } from "@lingui/react/macro";
 import { Fragment, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { type QueryState, QueryView } from "../../components/query-view";
+import { type Paging, ShowMore } from "../../components/show-more";
 
 const AT_A_TIME = 4;
 
 interface CardListProps<Item> {
-  query: QueryState<unknown> & {
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    loadMore: () => void;
-  };
+  query: QueryState<unknown> & Paging;
   items: Item[];
   empty: ReactNode;
   children: (item: Item) => ReactNode;
@@ -25,7 +20,6 @@ export function CardList<Item extends { id: string }>({
   empty,
   children,
 }: CardListProps<Item>): ReactNode {
-  const { t } = useLingui();
   const [shown, setShown] = useState(AT_A_TIME);
 
   function showMore() {
@@ -45,11 +39,13 @@ export function CardList<Item extends { id: string }>({
           {items.slice(0, shown).map((item) => (
             <Fragment key={item.id}>{children(item)}</Fragment>
           ))}
-          {(items.length > shown || query.hasNextPage) && (
-            <Button variant="link" size="sm" loading={query.isFetchingNextPage} onPress={showMore}>
-              {t`Show more`}
-            </Button>
-          )}
+          <ShowMore
+            query={{
+              ...query,
+              hasNextPage: items.length > shown || query.hasNextPage,
+              loadMore: showMore,
+            }}
+          />
         </View>
       )}
     </QueryView>

@@ -28,7 +28,7 @@ export function LimitDialog({ nextFreeJoinAt, onClose }: LimitDialogProps): Reac
       cancelLabel={t`Not now`}
       onConfirm={() => {
         onClose();
-        router.push("/shop");
+        router.push("/shop?for=premium");
       }}
     >
       <Banner

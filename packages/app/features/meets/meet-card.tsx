@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { DishPhoto } from "../dish/dish-photo";
+import { PlaceLine } from "../dish/place-line";
 import { distanceWords, joinFacts } from "../dish/words";
 import { usePosition } from "../location/use-position";
 import { AvatarStack } from "./avatar-stack";
@@ -30,23 +31,21 @@ export function MeetCard({ meet, children }: MeetCardProps): ReactNode {
         onPress={() => router.push(`/meet/${meet.id}`)}
         className="flex-row items-center gap-3 rounded-xl p-3 active:opacity-70"
       >
-        <DishPhoto of={meet.dish} className="h-20 w-20" />
+        <DishPhoto of={meet.dish} className="h-[88px] w-[88px]" />
         <View className="flex-1 gap-0.5">
           <TypeLine meet={meet} />
           <Text variant="strong" numberOfLines={2}>
             {meet.dish.name}
           </Text>
-          <Text variant="muted" numberOfLines={2}>
-            {joinFacts(shortWhenWords(meet), meet.place.name)}
-          </Text>
+          <Text className="font-medium text-sm">{shortWhenWords(meet)}</Text>
+          <PlaceLine
+            name={meet.place.name}
+            distance={meet.state === "open" ? distanceWords(position, meet.place) : null}
+          />
           <View className="flex-row items-center gap-x-1.5">
             <AvatarStack members={meet.members} size={20} />
             <Text variant="muted" className="shrink">
-              {joinFacts(
-                seatsWords(meet),
-                meet.state === "open" && distanceWords(position, meet.place),
-                isHosting ? t`Your table` : audienceWords(meet),
-              )}
+              {joinFacts(seatsWords(meet), isHosting ? t`Your table` : audienceWords(meet))}
             </Text>
           </View>
         </View>

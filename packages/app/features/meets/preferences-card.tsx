@@ -1,5 +1,5 @@
 import { Button } from "@dish/ui/src/elements/button";
-import { Card } from "@dish/ui/src/elements/card";
+import { Card, ListCard } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Utensils } from "@dish/ui/src/icons/utensils";
@@ -21,7 +21,6 @@ export function MeetPreferencesCard({ onlyToAsk }: { onlyToAsk?: boolean }): Rea
   const [isSkipped, setSkipped] = useAtom(skippedAtom);
   const [isEditing, setEditing] = useState(false);
   const asks = cuisineLikes.length === 0 && !isSkipped;
-  const leading = <IconDisc icon={Utensils} tone="teal" />;
   const summary =
     cuisineLikes.length > 0 && homeLat !== null
       ? cuisineLikes.map((cuisine) => cuisineName(cuisine)).join(", ")
@@ -31,26 +30,35 @@ export function MeetPreferencesCard({ onlyToAsk }: { onlyToAsk?: boolean }): Rea
     <>
       {asks && (
         <Card className="pt-1">
-          <ListItem leading={leading} title={t`Get invited to food you like`} subtitle={summary} />
+          <ListItem
+            leading={<IconDisc icon={Utensils} tone="teal" />}
+            title={t`Get invited to food you like`}
+            subtitle={summary}
+          />
           <View className="flex-row gap-2.5">
-            <Button variant="outline" size="sm" className="flex-1" onPress={() => setEditing(true)}>
+            <Button
+              variant="outline"
+              size="sm"
+              className="shrink grow"
+              onPress={() => setEditing(true)}
+            >
               {t`Set my tastes`}
             </Button>
-            <Button variant="ghost" size="sm" className="flex-1" onPress={() => setSkipped(true)}>
+            <Button variant="ghost" size="sm" className="px-5" onPress={() => setSkipped(true)}>
               {t`Skip`}
             </Button>
           </View>
         </Card>
       )}
       {!asks && !onlyToAsk && (
-        <Card className="py-1">
+        <ListCard>
           <ListItem
-            leading={leading}
-            title={t`Your invitations`}
+            icon={Utensils}
+            title={t`Invitation preferences`}
             subtitle={summary}
             onPress={() => setEditing(true)}
           />
-        </Card>
+        </ListCard>
       )}
       {isEditing && <PreferencesDialog onClose={() => setEditing(false)} />}
     </>

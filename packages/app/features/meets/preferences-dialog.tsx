@@ -61,7 +61,7 @@ export function PreferencesDialog({ onClose }: { onClose: () => void }): ReactNo
     <Dialog
       open
       onClose={onClose}
-      title={t`Your invitations`}
+      title={t`Invitation preferences`}
       footer={
         <Button loading={isSending} onPress={submit}>
           {needsRetry ? t`Retry` : t`Save preferences`}

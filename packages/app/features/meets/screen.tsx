@@ -3,8 +3,9 @@ import { Screen } from "@dish/ui/src/elements/screen";
 import { Plus } from "@dish/ui/src/icons/plus";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
+import { usePullToRefresh } from "../../components/use-pull-to-refresh";
 import { queryClient } from "../../provider/query/client";
 import { Invitations } from "./invitations";
 import { LatestAfterwards } from "./latest-afterwards";
@@ -15,13 +16,7 @@ import { ReminderCard } from "./reminder-card";
 
 export function MeetsScreen(): ReactNode {
   const { t } = useLingui();
-  const [isPulled, setPulled] = useState(false);
-
-  async function refresh() {
-    setPulled(true);
-    await queryClient.invalidateQueries();
-    setPulled(false);
-  }
+  const pull = usePullToRefresh(() => queryClient.invalidateQueries());
 
   return (
     <Screen
@@ -32,7 +27,7 @@ export function MeetsScreen(): ReactNode {
           {t({ message: "Host", context: "verb" })}
         </Button>
       }
-      refreshControl={<RefreshControl refreshing={isPulled} onRefresh={refresh} />}
+      refreshControl={<RefreshControl {...pull} />}
       className="gap-5"
     >
       <ReminderCard />

@@ -34,13 +34,18 @@ export function fullWhenWords(timing: Timing): string {
   return `${datedWords(timing)} ${zoneWords(timing.timeZone)}`;
 }
 
+function nearDayOf(timing: Timing): string {
+  const dayAt = (instant: string | Date) => formatDate(instant, timing.timeZone);
+  return dayAt(timing.startsAt) === dayAt(new Date()) ? t`Today` : weekdayOf(timing);
+}
+
 /** "Thu 19:30". It gains its date when further off, and its zone when the device's clock differs. */
 export function shortWhenWords(timing: Timing): string {
   const { startsAt, timeZone } = timing;
   const ahead = Date.parse(startsAt) - Date.now();
   const words =
     ahead > 0 && ahead < THIS_WEEK_MS
-      ? `${weekdayOf(timing)} ${hoursWords(timing)}`
+      ? `${nearDayOf(timing)} ${hoursWords(timing)}`
       : datedWords(timing);
   const isLocal = formatTime(startsAt) === formatTime(startsAt, timeZone);
   return isLocal ? words : `${words} ${zoneWords(timeZone)}`;

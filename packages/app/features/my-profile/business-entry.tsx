@@ -1,3 +1,4 @@
+import { ListCard } from "@dish/ui/src/elements/card";
 import { Switch } from "@dish/ui/src/elements/toggles";
 import { Store } from "@dish/ui/src/icons/store";
 import { useLingui } from "@lingui/react/macro";
@@ -5,7 +6,7 @@ import { router } from "expo-router";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { accountAtom } from "../../provider/kv/atoms";
-import { LinkGroup, LinkRow } from "./links";
+import { LinkRow } from "./links";
 
 const businessModeAtom = accountAtom("business-mode", false);
 
@@ -19,7 +20,7 @@ export function BusinessMode(): ReactNode {
   }
 
   return (
-    <LinkGroup>
+    <ListCard>
       <Switch
         label={t`Business mode`}
         hint={t`Replies, highlighted dishes and statistics`}
@@ -27,20 +28,20 @@ export function BusinessMode(): ReactNode {
         onCheckedChange={toggle}
       />
       {on && <LinkRow icon={Store} title={t`Manage your places`} href="/business" />}
-    </LinkGroup>
+    </ListCard>
   );
 }
 
 export function ClaimLink(): ReactNode {
   const { t } = useLingui();
   return (
-    <LinkGroup>
+    <ListCard>
       <LinkRow
         icon={Store}
         title={t`Own a restaurant?`}
         subtitle={t`Claim it to reply to reviews`}
         href="/claim"
       />
-    </LinkGroup>
+    </ListCard>
   );
 }

@@ -21,18 +21,20 @@ interface FigureProps {
 
 function Figure({ icon, value, caption, href }: FigureProps) {
   return (
-    <PressableCard
-      className="flex-1 items-center gap-0.5 px-1"
-      onPress={() => router.navigate(href)}
-    >
-      {icon}
-      <Text variant="strong" className="text-center">
-        {value}
-      </Text>
-      <Text variant="caption" className="text-center">
-        {caption}
-      </Text>
-    </PressableCard>
+    <View className="min-w-[33.3%] grow p-1">
+      <PressableCard
+        className="grow items-center gap-0.5 px-1"
+        onPress={() => router.navigate(href)}
+      >
+        {icon}
+        <Text variant="strong" className="text-center">
+          {value}
+        </Text>
+        <Text variant="caption" className="text-center">
+          {caption}
+        </Text>
+      </PressableCard>
+    </View>
   );
 }
 
@@ -42,7 +44,7 @@ export function Figures(): ReactNode {
   const premiumEnd = usePremiumEnd();
   const lastDay = premiumEnd && formatDate(premiumEnd);
   return (
-    <View className="flex-row gap-2">
+    <View className="-m-1 flex-row flex-wrap">
       <Figure
         icon={<Utensils className="text-teal" />}
         value={formatNumber(participations)}
@@ -64,7 +66,7 @@ export function Figures(): ReactNode {
         }
         value={t`Premium`}
         caption={lastDay ? t`until ${lastDay}` : t`not active`}
-        href="/shop"
+        href="/shop?for=premium"
       />
     </View>
   );

@@ -27,7 +27,7 @@ export function Identity(): ReactNode {
       </View>
       <CheckState of="photo" />
       <CheckState of="bio" />
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         <Button
           variant="outline"
           icon={Pencil}

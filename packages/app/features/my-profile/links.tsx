@@ -1,6 +1,6 @@
 import { listReceivedInterests } from "@dish/domain/people/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
-import { Card } from "@dish/ui/src/elements/card";
+import { ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
 import { Copy } from "@dish/ui/src/icons/copy";
@@ -20,10 +20,6 @@ import { formatNumber } from "../../utils/format";
 import { useFriendLink } from "../friends/use-friend-link";
 import { usePremiumEnd } from "../shop/use-premium-end";
 
-export function LinkGroup({ children }: { children: ReactNode }): ReactNode {
-  return <Card className="gap-0 py-1">{children}</Card>;
-}
-
 export function LinkRow({
   href,
   ...item
@@ -34,11 +30,11 @@ export function LinkRow({
 export function DishLinks(): ReactNode {
   const { t } = useLingui();
   return (
-    <LinkGroup>
+    <ListCard>
       <LinkRow icon={Star} title={t`My reviews`} href="/my-reviews" />
       <LinkRow icon={Bookmark} title={t`Want to try`} href="/saved" />
       <LinkRow icon={Trophy} title={t`Achievements`} href="/achievements" />
-    </LinkGroup>
+    </ListCard>
   );
 }
 
@@ -69,7 +65,7 @@ export function PeopleLinks(): ReactNode {
   const { t } = useLingui();
   const { copy, isBusy } = useFriendLink();
   return (
-    <LinkGroup>
+    <ListCard>
       <WhoIsInterested />
       <LinkRow icon={Users} title={t`Friends`} href="/friends" />
       <ListItem
@@ -79,16 +75,16 @@ export function PeopleLinks(): ReactNode {
         disabled={isBusy}
         onPress={copy}
       />
-    </LinkGroup>
+    </ListCard>
   );
 }
 
 export function RewardLinks(): ReactNode {
   const { t } = useLingui();
   return (
-    <LinkGroup>
+    <ListCard>
       <LinkRow icon={ShoppingBag} title={t`Shop`} href="/shop" />
       <LinkRow icon={Wallet} title={t`Coin history`} href="/coin-history" />
-    </LinkGroup>
+    </ListCard>
   );
 }

@@ -22,9 +22,12 @@ export function NotificationsBell(): ReactNode {
       {unreadCount > 0 && (
         <View
           aria-hidden
-          className="pointer-events-none absolute top-0.5 right-0.5 min-w-5 items-center rounded-full bg-primary px-1 py-0.5"
+          className="pointer-events-none absolute top-0 left-[22px] min-w-5 items-center rounded-full border-2 border-background bg-primary px-1"
         >
-          <Text allowFontScaling={false} className="font-bold text-primary-foreground text-xs">
+          <Text
+            allowFontScaling={false}
+            className="font-bold text-[11px] text-primary-foreground leading-[16px]"
+          >
             {unreadCount > MOST_COUNTED ? `${MOST_COUNTED}+` : unreadCount}
           </Text>
         </View>

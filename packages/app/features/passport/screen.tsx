@@ -18,6 +18,8 @@ function StampGrid({ title, stamps }: { title: string; stamps: Stamp[] }) {
         {stamps.map((stamp) => (
           <StampTile key={stamp.cuisine} stamp={stamp} />
         ))}
+        {/* Tiles widen for large text. This keeps an odd last one from filling its row. */}
+        <View className="w-1/2" />
       </View>
     </Section>
   );

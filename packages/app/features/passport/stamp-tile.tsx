@@ -19,7 +19,7 @@ export function StampTile({ stamp: { cuisine, dishCount, pending } }: { stamp: S
   const tried = dishCount > 0;
   const untriedNote = pending > 0 ? t`Being checked` : t`See the map`;
   return (
-    <View className="w-1/2 p-1">
+    <View className="min-w-[50%] max-w-full grow p-1">
       <PressableCard
         role="link"
         className={cn(
@@ -33,7 +33,7 @@ export function StampTile({ stamp: { cuisine, dishCount, pending } }: { stamp: S
         ) : (
           <IconDisc icon={pending > 0 ? Hourglass : MapPin} size={36} />
         )}
-        <View className="flex-1">
+        <View className="shrink">
           <Text variant="label">{cuisineName(cuisine)}</Text>
           <Text variant="caption">
             {tried ? plural(dishCount, { one: "# dish", other: "# dishes" }) : untriedNote}

@@ -1,5 +1,6 @@
 import { OPENSTREETMAP, OPENSTREETMAP_COPYRIGHT_URL, type Place } from "@dish/domain/places/place";
 import { Button } from "@dish/ui/src/elements/button";
+import { ListCard } from "@dish/ui/src/elements/card";
 import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -48,20 +49,27 @@ export function PlaceHeader({ place }: { place: Place }): ReactNode {
   );
 }
 
+function OwnerRow(item: { title: string; subtitle?: string; onPress: () => void }) {
+  return (
+    <ListCard>
+      <ListItem icon={Store} {...item} />
+    </ListCard>
+  );
+}
+
 function OwnerEntry({ place }: { place: Place }) {
   const { t } = useLingui();
   const claim = () => router.push(`/claim?placeId=${place.id}`);
   if (place.ownedByViewer) {
     const open = () => router.push("/business");
-    return <ListItem icon={Store} title={t`Manage this place`} onPress={open} />;
+    return <OwnerRow title={t`Manage this place`} onPress={open} />;
   }
   if (place.claimStatus === "pending") {
-    return <ListItem icon={Store} title={t`Your claim is being checked`} onPress={claim} />;
+    return <OwnerRow title={t`Your claim is being checked`} onPress={claim} />;
   }
   if (!place.claimable) return null;
   return (
-    <ListItem
-      icon={Store}
+    <OwnerRow
       title={t`Own this place?`}
       subtitle={t`Claim it to reply to reviews and highlight dishes.`}
       onPress={claim}
@@ -72,7 +80,7 @@ function OwnerEntry({ place }: { place: Place }) {
 export function PlaceFooter({ place }: { place: Place }): ReactNode {
   const { t } = useLingui();
   return (
-    <View className="mt-2 border-border border-t pt-2">
+    <View className="mt-2 gap-1">
       <OwnerEntry place={place} />
       {place.source === OPENSTREETMAP && (
         <ExternalLink href={OPENSTREETMAP_COPYRIGHT_URL} className="text-sm">

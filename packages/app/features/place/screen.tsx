@@ -8,11 +8,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Page } from "../../components/page";
 import { QueryView } from "../../components/query-view";
+import { ShowMore } from "../../components/show-more";
 import { useApiQuery } from "../../utils/api/use-api-query";
 import { usePagedQuery } from "../../utils/api/use-paged-query";
 import { cuisineName } from "../cuisines/names";
 import { DishRow } from "../dish/dish-row";
-import { ShowMore } from "../dish/show-more";
 import { PlaceFooter, PlaceHeader } from "./place-details";
 
 export function PlaceScreen(): ReactNode {

@@ -93,8 +93,8 @@ export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomePro
         </View>
       </View>
       {unsent && <DraftNextStep draft={unsent} onEdit={onEdit} />}
-      <Summary values={(unsent ?? submitted).values} edited={edited} />
       {!unsent && !edited && <CloserLine counter="reviews" />}
+      <Summary values={(unsent ?? submitted).values} edited={edited} />
     </Page>
   );
 }

@@ -62,14 +62,16 @@ function Invitation(props: {
       <Text variant="strong" className="text-center">
         {props.message}
       </Text>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="w-full max-w-xs flex-row flex-wrap gap-2">
         <Button
           variant="outline"
+          className="grow px-3"
           icon={Camera}
           onPress={() => props.onPick("camera")}
         >{t`Camera`}</Button>
         <Button
           variant="outline"
+          className="grow px-3"
           icon={Images}
           onPress={() => props.onPick("gallery")}
         >{t`Gallery`}</Button>

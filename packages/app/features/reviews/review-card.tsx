@@ -14,8 +14,8 @@ import { ReviewPhoto } from "./review-photo";
 
 interface ReviewCardProps {
   review: Review;
-  /** What the card is headed with: the author on a dish's page, the dish on a person's. */
-  heading?: "author" | "dish";
+  /** What the card is headed with: the author on a dish's page, the dish on a person's, both for an owner. */
+  heading?: "author" | "dish" | "both";
   /** Drawn at the bottom of the card. */
   children?: ReactNode;
 }
@@ -31,7 +31,11 @@ export function ReviewCard({ review, heading = "author", children }: ReviewCardP
     <Card role="article" className="gap-0 pt-1">
       <View className="-mr-2 flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          {heading === "dish" ? <DishLink review={review} /> : <AuthorLink review={review} />}
+          {heading === "author" ? (
+            <AuthorLink review={review} />
+          ) : (
+            <DishLink review={review} signed={heading === "both"} />
+          )}
           {review.boostedUntil && <Badge label={t`Boosted · paid`} className="my-1 self-center" />}
           {review.status === "pending" && (
             <Badge

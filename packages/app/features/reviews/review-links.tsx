@@ -30,7 +30,9 @@ export function AuthorLink({ review: { author } }: { review: Review }): ReactNod
   );
 }
 
-export function DishLink({ review }: { review: Review }): ReactNode {
+export function DishLink({ review, signed }: { review: Review; signed: boolean }): ReactNode {
+  const { t } = useLingui();
+  const author = review.author?.displayName ?? t`Former member`;
   return (
     <Pressable
       role="link"
@@ -39,7 +41,7 @@ export function DishLink({ review }: { review: Review }): ReactNode {
       onPress={() => router.push(`/dish/${review.dishId}`)}
     >
       <Text variant="strong">{review.dishName}</Text>
-      <Text variant="muted">{review.placeName}</Text>
+      <Text variant="muted">{signed ? author : review.placeName}</Text>
     </Pressable>
   );
 }

@@ -32,7 +32,7 @@ export function ReviewPhoto({ review }: { review: Review }): ReactNode {
           thumbhash={thumbhash}
           alt={dishName}
           fit="contain"
-          className="aspect-square w-full"
+          className="aspect-square w-full bg-black"
         />
       </Dialog>
     </>

@@ -1,7 +1,9 @@
+import { ListCard } from "@dish/ui/src/elements/card";
 import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
+import { ArrowUpRight } from "@dish/ui/src/icons/arrow-up-right";
 import { Copy } from "@dish/ui/src/icons/copy";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
@@ -22,19 +24,35 @@ function Fact({ label, value }: { label: string; value: string }) {
   );
 }
 
+function PageLink({ path, label }: { path: string; label: string }) {
+  return (
+    <View className="min-h-12 justify-center">
+      <ExternalLink
+        href={serverUrl() + path}
+        className="pr-8 font-medium text-base text-foreground no-underline"
+      >
+        {label}
+      </ExternalLink>
+      <View pointerEvents="none" className="absolute right-0">
+        <ArrowUpRight size={18} className="text-muted-foreground" />
+      </View>
+    </View>
+  );
+}
+
 export function About(): ReactNode {
   const { t } = useLingui();
   const { id } = useAccount();
   const contact = useServerInfo().data?.operator.contact;
 
   return (
-    <Section title={t`About`} className="gap-1">
-      <View>
-        <ExternalLink href={`${serverUrl()}/how-reviews-work`}>{t`How reviews work`}</ExternalLink>
-        <ExternalLink href={`${serverUrl()}/terms`}>{t`Terms of use`}</ExternalLink>
-        <ExternalLink href={`${serverUrl()}/privacy`}>{t`Privacy policy`}</ExternalLink>
+    <Section title={t`About`} className="gap-2">
+      <ListCard>
+        <PageLink path="/how-reviews-work" label={t`How reviews work`} />
+        <PageLink path="/terms" label={t`Terms of use`} />
+        <PageLink path="/privacy" label={t`Privacy policy`} />
         {contact ? <Fact label={t`Contact`} value={contact} /> : null}
-        <View className="flex-row items-center gap-2">
+        <View className="-mr-3 flex-row items-center gap-2">
           <Fact label={t`Your account id`} value={id} />
           <IconButton
             icon={Copy}
@@ -42,7 +60,7 @@ export function About(): ReactNode {
             onPress={() => copyText(id, t`Account id copied`)}
           />
         </View>
-      </View>
+      </ListCard>
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { Card, ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Section } from "@dish/ui/src/elements/section";
 import { Ban } from "@dish/ui/src/icons/ban";
@@ -5,7 +6,6 @@ import { LogOut } from "@dish/ui/src/icons/log-out";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Page } from "../../components/page";
 import { useAccount } from "../../provider/session/hooks";
 import { useSignOut } from "../sign-in/use-sign-out";
@@ -20,13 +20,13 @@ export function SettingsScreen(): ReactNode {
   const { signOut, question } = useSignOut();
   return (
     <Page title={t`Settings`} backTo="/profile" className="gap-6">
-      <View className="gap-3">
+      <Card className="py-2">
         <NotificationsSwitch />
         <UsageStatsSwitch />
-      </View>
+      </Card>
       <LanguageChoice />
-      <Section title={t`Account`} className="gap-1">
-        <View>
+      <Section title={t`Account`} className="gap-2">
+        <ListCard>
           {suspensionReason ? null : (
             <ListItem
               icon={Ban}
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactNode {
           <DownloadData />
           <ListItem icon={LogOut} title={t`Sign out`} trailing={null} onPress={signOut} />
           <CloseAccount />
-        </View>
+        </ListCard>
       </Section>
       <About />
       {question}

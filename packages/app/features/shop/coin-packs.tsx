@@ -38,7 +38,9 @@ function Pack({ id, price, ...press }: PackProps) {
       {...press}
     >
       <Coins className="text-gold" />
-      <Text variant="strong">{coins}</Text>
+      <Text variant="strong" className="text-center">
+        {coins}
+      </Text>
       <Text className="font-semibold text-teal">{price}</Text>
     </PressableCard>
   );

@@ -1,7 +1,7 @@
 import { extendedPremium } from "@dish/domain/coins/premium";
 import { type PremiumPeriod, premiumOffers, premiumPeriods } from "@dish/domain/coins/prices";
 import { Badge } from "@dish/ui/src/elements/badge";
-import { Card } from "@dish/ui/src/elements/card";
+import { ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
@@ -63,7 +63,7 @@ export function PremiumSection(): ReactNode {
       aside={lastDay ? <Badge tone="gold" icon={Crown} label={t`Active until ${lastDay}`} /> : null}
     >
       <Perks />
-      <Card className="gap-0 py-1">
+      <ListCard>
         {premiumPeriods.map((period) => (
           <ListItem
             key={period}
@@ -78,7 +78,7 @@ export function PremiumSection(): ReactNode {
             onPress={() => setChosen(period)}
           />
         ))}
-      </Card>
+      </ListCard>
       {chosen && <PremiumDialog period={chosen} onClose={() => setChosen(undefined)} />}
     </Section>
   );

@@ -14,6 +14,8 @@ import { MapMarker } from "../canvas/map-marker";
 const BODY = { width: 84, height: 80 };
 const BADGE = { width: 48, height: 44 };
 const BADGE_OFFSET = { x: 24, y: -33 };
+/** Pins are spaced for their size, so their figures do not grow with large text. */
+const FIXED_SIZE = "text-[12px] leading-[16px]";
 
 /** Hermes has no compact notation, and a pin has room for three characters. */
 function shortCount(count: number): string {
@@ -46,10 +48,10 @@ function Body({ pin }: { pin: Pin }) {
         </View>
         <View className="-mt-2 h-[22px] flex-row items-center gap-0.5 rounded-full border border-border bg-card px-1.5 shadow-md">
           <Star size={12} filled className="text-star" />
-          <Text allowFontScaling={false} className="font-bold text-xs">
+          <Text allowFontScaling={false} className={`font-bold ${FIXED_SIZE}`}>
             {rating}
           </Text>
-          <Text allowFontScaling={false} variant="caption">
+          <Text allowFontScaling={false} variant="caption" className={FIXED_SIZE}>
             {`(${shortCount(pin.reviewCount)})`}
           </Text>
         </View>
@@ -78,7 +80,10 @@ function MoreBadge({ pin, onMore }: DishPinProps) {
     >
       <View className="w-full flex-1 items-center justify-center">
         <View className="rounded-full border-2 border-card bg-primary px-1.5 py-0.5">
-          <Text allowFontScaling={false} className="font-bold text-primary-foreground text-xs">
+          <Text
+            allowFontScaling={false}
+            className={`font-bold text-primary-foreground ${FIXED_SIZE}`}
+          >
             {`+${shortCount(more)}`}
           </Text>
         </View>

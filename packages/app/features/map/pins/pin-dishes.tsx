@@ -5,9 +5,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { QueryView } from "../../../components/query-view";
+import { ShowMore } from "../../../components/show-more";
 import { cuisineName } from "../../cuisines/names";
 import { DishRow } from "../../dish/dish-row";
-import { ShowMore } from "../../dish/show-more";
 import type { Filters } from "../filters";
 import { useDishList } from "../queries";
 

@@ -2,17 +2,15 @@ import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
-interface ShowMoreProps {
-  query: {
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    isFetchNextPageError: boolean;
-    loadMore: () => void;
-  };
+export interface Paging {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  loadMore: () => void;
 }
 
 /** Pages a list that shares its scroll with other content. */
-export function ShowMore({ query }: ShowMoreProps): ReactNode {
+export function ShowMore({ query }: { query: Paging }): ReactNode {
   const { t } = useLingui();
   if (!query.hasNextPage) return null;
   return (

@@ -1,0 +1,24 @@
+import { Text } from "@dish/ui/src/elements/text";
+import { cn } from "@dish/ui/src/utils/class-names";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+interface PlaceLineProps {
+  name: string;
+  distance: string | null;
+  className?: string;
+}
+
+/** One line, where a long name is cut and the distance never is. */
+export function PlaceLine({ name, distance, className }: PlaceLineProps): ReactNode {
+  return (
+    <View className={cn("flex-row", className)}>
+      <Text variant="muted" numberOfLines={1} className="shrink">
+        {name}
+      </Text>
+      {distance ? (
+        <Text variant="muted" className="shrink-0">{`\u00A0·\u00A0${distance}`}</Text>
+      ) : null}
+    </View>
+  );
+}
