@@ -58,6 +58,7 @@ test("a place is claimed on the website, and its owner's reply reaches a diner",
   await app.getByRole("textbox", { name: "Your reply" }).fill("Fewer anchovies from now on.");
   await press(app, "Send reply");
   await expect(app.getByText("Your reply, visible once checked")).toBeVisible();
+  await expect(app.getByRole("article")).toContainText(diner.displayName);
   await expectAccessible(app);
   await app.getByRole("radio", { name: "Highlights" }).click();
   await app.getByRole("switch", { name: "Pissaladière" }).click();

@@ -95,6 +95,11 @@ test("two people host and join a meet of each type, and each type differs", asyn
   }
   await expect(words(joining, "Your next 14 days · 5 meets")).toBeVisible();
   await joining.goto(`/app/dish/${dishId}`);
+  // The five start together, so any of them may be the one behind "Show more".
+  await button(joining, "Show more").click();
+  for (const { type } of journeys) {
+    await expect(joining.getByRole("link", { name: new RegExp(`^${type}`) })).toBeVisible();
+  }
   await expect(joining.getByRole("link", { name: /Leisure.*Museum after/ })).toBeVisible();
 });
 
@@ -208,6 +213,7 @@ test("acceptance 7: a fourth join in 30 days shows the limit and the Premium off
   await expectAccessible(page);
   await button(page, "Get Premium").click();
   await expect(page).toHaveURL(/\/shop\?for=premium$/);
+  await expect(page.getByRole("heading", { level: 2 }).first()).toHaveText("Premium");
   expect((await guest.call(getMeet, { params: { id } })).myRole).toBeNull();
 });
 
