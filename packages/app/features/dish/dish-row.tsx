@@ -65,7 +65,7 @@ export function DishRow({
           <PlaceLine
             name={subtitle ?? dish.placeName}
             distance={distance}
-            className="shrink grow basis-32"
+            className="shrink grow basis-40"
           />
           {reason ? null : (
             <Text variant="caption">

@@ -25,7 +25,7 @@ import { TrendingHeading, TrendingList } from "./trending";
 import { useView } from "./use-view";
 
 /** The resting sheet shows two dishes, or one on a short screen. */
-const restingHeight = (screenHeight: number) => (screenHeight < 680 ? 134 : 200);
+const restingHeight = (screenHeight: number) => (screenHeight < 680 ? 140 : 206);
 
 const STOPS = { resting: 0, half: 1, full: 2 };
 

@@ -36,7 +36,11 @@ export function Field({
         <Text variant="label" className="shrink">
           {label}
         </Text>
-        {counter ? <Text variant="caption">{counter}</Text> : null}
+        {counter ? (
+          <Text variant="caption" className="shrink-0">
+            {counter}
+          </Text>
+        ) : null}
       </View>
       {children}
       {error ? <FieldError>{error}</FieldError> : null}
