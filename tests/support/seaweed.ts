@@ -63,6 +63,10 @@ export async function startSeaweed(folder: string) {
   try {
     await create("/photos");
     await create("/photos/ready", "It takes writes a little after it takes buckets.");
+    // Its first writes side by side can stall for 20 s, which is longer than the server waits.
+    await Promise.all(
+      [1, 2, 3, 4].map((count) => create(`/photos/ready-${count}`, "x".repeat(900))),
+    );
   } catch (error) {
     await stop();
     throw error;
