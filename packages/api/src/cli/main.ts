@@ -1,31 +1,4 @@
 #!/usr/bin/env node
-import { Command } from "commander";
-import { CommandError } from "../platform/command-error";
-import { VERSION } from "../platform/version";
-import { backupCommand } from "./backup";
-import { demoCommand } from "./demo";
-import { importPlacesCommand } from "./import-places";
-import { moderatorCommand } from "./moderator";
-import { releasePlaceCommand } from "./release-place";
-import { restoreCommand } from "./restore";
-import { serveCommand } from "./serve";
+import { runCommandLine } from "./program";
 
-const program = new Command("dish-rating-social")
-  .description("Rate dishes, find them on a map, and meet over a meal.")
-  .version(VERSION)
-  .addCommand(demoCommand())
-  .addCommand(serveCommand())
-  .addCommand(importPlacesCommand())
-  .addCommand(releasePlaceCommand())
-  .addCommand(moderatorCommand())
-  .addCommand(backupCommand())
-  .addCommand(restoreCommand())
-  .addHelpText("after", "\nSettings come from the environment; docs/operations.md lists them.");
-
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof CommandError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+await runCommandLine(process.argv.slice(2));
