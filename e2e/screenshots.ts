@@ -32,9 +32,8 @@ async function startDemo(folder: string) {
 }
 
 async function shoot(page: Page): Promise<Buffer> {
-  await page.waitForLoadState("networkidle");
   // Photos fade in, and the map draws after its data has come.
-  await page.waitForTimeout(2500);
+  await page.waitForTimeout(4000);
   const [width, height] = [PHONE.width * SCALE, PHONE.height * SCALE];
   const corners = `<svg width="${width}" height="${height}"><rect width="100%" height="100%" rx="36"/></svg>`;
   return sharp(await page.screenshot())
@@ -77,15 +76,18 @@ try {
     .first()
     .click();
   const dish = await shoot(page);
+  const dishId = page.url().split("/").at(-1);
   await saveSideBySide("app", [map, dish, await visit("/meets"), await visit("/achievements")]);
 
   await page.emulateMedia({ colorScheme: "dark" });
-  const dark = [
-    await visit("/?q=ramen"),
-    await visit("/meet/new"),
-    await visit("/my-reviews"),
-    await visit("/passport"),
-  ];
+  const filtered = await visit("/?cuisine=french");
+  await page.goto(`/app/meet/new?dishId=${dishId}`);
+  await page.getByText("Spaghetti carbonara").waitFor();
+  const professional = page.getByRole("radio", { name: /^Professional/ });
+  if (!(await professional.isVisible()))
+    await page.getByRole("button", { name: "Continue" }).click();
+  await professional.click();
+  const dark = [filtered, await shoot(page), await visit("/my-reviews"), await visit("/passport")];
   await saveSideBySide("dark", dark);
 } finally {
   await browser.close();
