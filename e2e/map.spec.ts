@@ -108,7 +108,9 @@ test("with no location, the map goes to a picked city and stays", async ({ serve
   await button(page, "Pick a city").click();
   await page.getByRole("searchbox", { name: "Search cities" }).fill("lyo");
   await page.getByRole("button", { name: /^Lyon/ }).click();
-  await expect(pin(page, "Quenelle de brochet")).toBeVisible();
+  await expect(pin(page, "Quenelle de brochet")).toBeInViewport();
+  // Hovering waits for the pin to hold still. A wheel would otherwise stop the glide part of the way.
+  await pin(page, "Quenelle de brochet").hover();
 
   const zoomedOut = page.waitForRequest(/\/dishes\?.*zoom=12/);
   await page.mouse.move(20, 400);
