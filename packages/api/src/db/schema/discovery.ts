@@ -13,11 +13,11 @@ import {
 } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { pointOf } from "../geo";
+import { wordList } from "../place-index";
 import { dishes } from "./catalogue";
 
 // Every table here is derived from dishes, places and reviews, by services/dishes/totals.ts.
 
-const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 /** Sorts by bytes, so that the words with one beginning are a range of its index. */
 const byteOrderedText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 
@@ -52,7 +52,7 @@ export const listings = pgTable(
     standing: doublePrecision().notNull(),
     cuisine: text().$type<Cuisine>().notNull(),
     /** Weight A for the dish's names, B for its cuisine's, C for its areas, D for its place's. */
-    words: tsvector().notNull(),
+    words: wordList().notNull(),
   },
   (table) => [
     index("listings_best").using("gist", pointOf(table), scorePoint(table.standing)),

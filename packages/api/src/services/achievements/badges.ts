@@ -13,6 +13,7 @@ export function badgesOf(userId: UserRef): SQL<AchievementCode[]> {
     where ${earnedAchievements.userId} = ${userId} and ${earnedAchievements.shownInPublic}
     order by ${earnedAchievements.unlockedAt}
   )`;
+  // Nested, or Drizzle would drop the table names above in a select from one table.
   return sql`${shown}`;
 }
 
