@@ -50,6 +50,7 @@ it.each([
   [{ OIDC_PROVIDERS: providers("http://localhost.example") }, "issuer: must be https"],
   [{ S3_BUCKET: "photos" }, "S3_ENDPOINT: must be set with S3_BUCKET"],
   [{ MAP_STYLE_URL: "file:///style.json" }, "MAP_STYLE_URL: must be an http"],
+  [{ REVIEW_CHECK_DAYS: "0" }, "REVIEW_CHECK_DAYS: must be a whole number from 1"],
   [{ MIN_APP_VERSION: "2" }, "MIN_APP_VERSION: must look like 1.2.0"],
   [{ ANDROID_PACKAGE: "com.example.app" }, "ANDROID_FINGERPRINTS: must be set with"],
   [{ LOG_LEVEL: "loud" }, "LOG_LEVEL"],

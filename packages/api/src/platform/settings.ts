@@ -13,9 +13,9 @@ const origin = webAddress
   .refine((url) => url.href === `${url.origin}/`, "must be an origin, with no path")
   .transform((url) => url.origin);
 
-function wholeNumber(most: number) {
-  const error = `must be a whole number from 0 to ${most}`;
-  return z.coerce.number({ error }).int({ error }).min(0, { error }).max(most, { error });
+function wholeNumber(most: number, least = 0) {
+  const error = `must be a whole number from ${least} to ${most}`;
+  return z.coerce.number({ error }).int({ error }).min(least, { error }).max(most, { error });
 }
 
 function commaList<Item>(item: z.ZodType<Item, string>) {
@@ -68,6 +68,8 @@ const settingsSchema = z.object({
   EXTRA_ORIGINS: commaList(origin),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
+  GOVERNING_LAW: z.string().optional(),
+  REVIEW_CHECK_DAYS: wholeNumber(365, 1).optional(),
   MIN_APP_VERSION: z
     .string()
     .regex(/^\d+\.\d+\.\d+$/, "must look like 1.2.0")

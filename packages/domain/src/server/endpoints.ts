@@ -16,7 +16,14 @@ const serverInfoSchema = z.object({
   providers: z.array(
     z.object({ name: z.string(), issuer: z.string(), clientIds: z.array(z.string()) }),
   ),
-  operator: z.object({ name: z.string().nullable(), contact: z.string().nullable() }),
+  operator: z.object({
+    name: z.string().nullable(),
+    contact: z.string().nullable(),
+    /** The country or state whose law governs the terms. */
+    governingLaw: z.string().optional(),
+    /** The longest that the operator lets a review wait for its check. */
+    reviewCheckDays: z.int().optional(),
+  }),
   mapStyleUrl: z.string().nullable(),
   /** `local` approves at once and exists only in the demo; `none` sells nothing. */
   billing: z.enum(["local", "store", "none"]),
