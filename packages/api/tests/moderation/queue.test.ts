@@ -30,9 +30,10 @@ describe("the queue", () => {
     ).toBe(403);
   });
 
-  test("takes one decision when two moderators race, and logs who and why", async () => {
+  test("takes one decision when two moderators race, and logs who, about whom and why", async () => {
     const other = await server.signUpModerator();
-    const review = await server.postReview(await server.signUp());
+    const author = await server.signUp();
+    const review = await server.postReview(author, { dishName: "Aligot" });
     const path = `/moderation/queue/${(await entryOf(review.id)).id}/decision`;
     expect((await moderator.post(path, { status: "rejected" })).body.fields).toHaveProperty(
       "reason",
@@ -42,9 +43,13 @@ describe("the queue", () => {
     );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
     const winner = answers[0].status === 200 ? moderator : other;
+    const logged = { moderator: { id: winner.id }, subject: "Aligot", reason: "Blurry" };
     expect(await moderator.items("/moderation/log")).toMatchObject([
-      { moderator: { id: winner.id }, action: "rejected", targetId: review.id, reason: "Blurry" },
+      { ...logged, action: "rejected", targetId: review.id, person: { id: author.id } },
     ]);
+
+    await author.ok("DELETE", "/account");
+    expect(await moderator.items("/moderation/log")).toMatchObject([{ ...logged, person: null }]);
   });
 
   test.each(["chili con carne", "spotted dick"])(

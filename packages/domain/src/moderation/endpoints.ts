@@ -134,21 +134,27 @@ export const resolveReports = endpoint({
   ]),
 });
 
+const logEntrySchema = z.object({
+  id: idSchema,
+  moderator: personSchema,
+  action: z.string(),
+  targetType: z.string(),
+  targetId: idSchema,
+  /** Whom it concerned, unless their account is closed. */
+  person: personSchema.nullable(),
+  /** The dish or the place that it was about, as named at the time. */
+  subject: z.string().nullable(),
+  reason: z.string().nullable(),
+  createdAt: instantSchema,
+});
+
+export type LogEntry = z.output<typeof logEntrySchema>;
+
 export const listModerationLog = endpoint({
   method: "get",
   path: "/moderation/log",
   summary: "Every decision, with who took it and why, newest first",
   access: "moderator",
   query: pageQuery,
-  response: listOf(
-    z.object({
-      id: idSchema,
-      moderator: personSchema,
-      action: z.string(),
-      targetType: z.string(),
-      targetId: idSchema,
-      reason: z.string().nullable(),
-      createdAt: instantSchema,
-    }),
-  ),
+  response: listOf(logEntrySchema),
 });

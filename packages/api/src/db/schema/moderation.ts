@@ -65,6 +65,10 @@ export const moderationLog = pgTable("moderation_log", {
   action: text().notNull(),
   targetType: text().notNull(),
   targetId: uuid().notNull(),
+  /** Whom it concerned. The name is not copied, so that closing the account erases it here too. */
+  personId: uuid().references(() => users.id),
+  /** The dish or the place, as it was named then: the log outlives its targets. */
+  subject: text(),
   reason: text(),
   createdAt: instant().notNull(),
 });

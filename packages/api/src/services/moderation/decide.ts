@@ -35,7 +35,14 @@ export async function decide(
       ? await handler.approve(context, entry)
       : await handler.reject(context, entry, decision.reason);
   const { status, ...why } = decision;
-  await logDecision(context, { action: status, targetType: kind, targetId, ...why });
+  await logDecision(context, {
+    action: status,
+    targetType: kind,
+    targetId,
+    personId: authorId,
+    subject: about.subject,
+    ...why,
+  });
   await notify(context, {
     userId: authorId,
     event: { type: "moderation.result", kind, targetId, ...decision, ...about },

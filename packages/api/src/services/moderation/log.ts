@@ -1,32 +1,50 @@
-import type { EndpointResponse } from "@dish/domain/http/endpoint";
-import type { listModerationLog } from "@dish/domain/moderation/endpoints";
-import { desc, eq } from "drizzle-orm";
+import type { List } from "@dish/domain/http/fields";
+import type { LogEntry } from "@dish/domain/moderation/endpoints";
+import { and, desc, eq, isNull } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
 import { moderationLog } from "../../db/schema/moderation";
 import { users } from "../../db/schema/users";
 import type { ViewerContext } from "../context";
+import { authorOnCard } from "./cards";
+
+type LoggedDecision = Omit<typeof moderationLog.$inferInsert, "moderatorId" | "createdAt">;
+
+/** A log entry's `subject`, for a dish. */
+export function dishAtPlace(dishName: string, placeName: string): string {
+  return `${dishName}, ${placeName}`;
+}
 
 export async function logDecision(
   { db, now, viewer }: ViewerContext,
-  decision: { action: string; targetType: string; targetId: string; reason?: string },
+  decision: LoggedDecision,
 ): Promise<void> {
   await db.insert(moderationLog).values({ ...decision, moderatorId: viewer.id, createdAt: now });
 }
 
+const concerned = alias(users, "concerned");
+
 export async function logPage(
   { db }: ViewerContext,
   cursor: string | undefined,
-): Promise<EndpointResponse<typeof listModerationLog>> {
+): Promise<List<LogEntry>> {
   const rows = await db
-    .select({ seq: moderationLog.seq, entry: moderationLog, displayName: users.displayName })
+    .select({
+      seq: moderationLog.seq,
+      entry: moderationLog,
+      moderator: authorOnCard,
+      person: { id: concerned.id, displayName: concerned.displayName },
+    })
     .from(moderationLog)
     .innerJoin(users, eq(users.id, moderationLog.moderatorId))
+    .leftJoin(concerned, and(eq(concerned.id, moderationLog.personId), isNull(concerned.closedAt)))
     .where(beforeCursor(moderationLog.seq, cursor))
     .orderBy(desc(moderationLog.seq))
     .limit(PAGE_LIMIT);
-  return pageOf(rows, ({ entry: { seq, moderatorId, createdAt, ...decision }, displayName }) => ({
-    ...decision,
-    moderator: { id: moderatorId, displayName },
-    createdAt: createdAt.toISOString(),
+  return pageOf(rows, ({ entry: { seq, moderatorId, personId, ...entry }, moderator, person }) => ({
+    ...entry,
+    moderator,
+    person,
+    createdAt: entry.createdAt.toISOString(),
   }));
 }

@@ -10,7 +10,7 @@ import { fieldProblem, Problem } from "../../problem";
 import type { ViewerContext } from "../context";
 import { notify } from "../notifications/notify";
 import { loadCards } from "./cards";
-import { logDecision } from "./log";
+import { dishAtPlace, logDecision } from "./log";
 import { reportHandlers } from "./registry";
 
 const isOpen = sql`${reports.state} = 'open'`;
@@ -101,7 +101,11 @@ export async function resolveReportsOn(
     }
     if (target) await handler.act(context, targetId, resolution.action, resolution.reason);
   }
-  await logDecision(context, resolution);
+  await logDecision(context, {
+    ...resolution,
+    personId: target?.author?.id,
+    subject: target?.dish && target.place && dishAtPlace(target.dish.name, target.place.name),
+  });
   const event = { type: "report.resolved", targetType, outcome } as const;
   await notify(context, ...closed.map(({ userId }) => ({ userId, event })));
 }
