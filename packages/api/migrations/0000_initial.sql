@@ -488,6 +488,7 @@ CREATE INDEX "saved_dishes_of_user" ON "saved_dishes" USING btree ("user_id","se
 CREATE INDEX "coin_transactions_of_user" ON "coin_transactions" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "listings_best" ON "listings" USING gist (point("lng", "lat"),point("standing", 0));--> statement-breakpoint
 CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0));--> statement-breakpoint
+CREATE INDEX "listings_nearest" ON "listings" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng")));--> statement-breakpoint
 CREATE INDEX "listings_ranked" ON "listings" USING btree ("standing","lat","lng");--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_words_spelling" ON "search_words" USING gin ("spelling_keys") WITH (fastupdate=false);--> statement-breakpoint
@@ -504,7 +505,7 @@ CREATE UNIQUE INDEX "meet_members_one_of_each_host" ON "meet_members" USING btre
 CREATE INDEX "meets_host" ON "meets" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "meets_co_host" ON "meets" USING btree ("co_host_id") WHERE "meets"."co_host_id" is not null;--> statement-breakpoint
 CREATE INDEX "meets_of_dish" ON "meets" USING btree ("dish_id","starts_at");--> statement-breakpoint
-CREATE INDEX "meets_open_nearby" ON "meets" USING gist (point("lng", degrees(asinh(tan(radians("lat")))))) WHERE "meets"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "meets_open_nearby" ON "meets" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng"))) WHERE "meets"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "meets_unfinished" ON "meets" USING btree ("starts_at") WHERE "meets"."state" in ('draft', 'open', 'full');--> statement-breakpoint
 CREATE INDEX "meets_batch_due" ON "meets" USING btree ("next_batch_at") WHERE "meets"."state" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "queue_entries_one_waiting" ON "queue_entries" USING btree ("kind","target_id") WHERE "queue_entries"."state" = 'waiting';--> statement-breakpoint
@@ -522,7 +523,7 @@ CREATE INDEX "friendships_reverse" ON "friendships" USING btree ("user_b","user_
 CREATE INDEX "interests_received" ON "interests" USING btree ("to_id","seq");--> statement-breakpoint
 CREATE INDEX "photo_unlocks_target" ON "photo_unlocks" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "places_words" ON "places" USING gin ("name_words");--> statement-breakpoint
-CREATE INDEX "places_nearest" ON "places" USING gist (point(tan(radians(45 - "lat" / 2)) * cosd("lng"), tan(radians(45 - "lat" / 2)) * sind("lng")));--> statement-breakpoint
+CREATE INDEX "places_nearest" ON "places" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng")));--> statement-breakpoint
 CREATE INDEX "places_owner" ON "places" USING btree ("owner_id") WHERE "places"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "places_proposer" ON "places" USING btree ("proposed_by") WHERE "places"."proposed_by" is not null;--> statement-breakpoint
 CREATE INDEX "idempotent_requests_expiry" ON "idempotent_requests" USING btree ("expires_at");--> statement-breakpoint
@@ -537,5 +538,5 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sessions_idle" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "users_photo" ON "users" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "users_submitted_photo" ON "users" USING btree ("submitted_photo_id");--> statement-breakpoint
-CREATE INDEX "users_home" ON "users" USING gist (point("home_lng", degrees(asinh(tan(radians("home_lat")))))) WHERE "users"."home_lat" is not null;--> statement-breakpoint
+CREATE INDEX "users_home" ON "users" USING gist (point(tan(radians(45 - "home_lat"::float8 / 2)) * cosd("home_lng"), tan(radians(45 - "home_lat"::float8 / 2)) * sind("home_lng"))) WHERE "users"."home_lat" is not null;--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("suspended_at") WHERE "users"."suspended_at" is not null;

@@ -13,7 +13,8 @@ import {
 } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { pointOf } from "../geo";
-import { wordList } from "../place-index";
+import { onPlane } from "../nearest";
+import { wordList } from "../words";
 import { dishes } from "./catalogue";
 
 // Every table here is derived from dishes, places and reviews, by services/dishes/totals.ts.
@@ -62,6 +63,7 @@ export const listings = pgTable(
       pointOf(table),
       scorePoint(table.standing),
     ),
+    index("listings_nearest").using("gist", onPlane(table)),
     index("listings_ranked").on(table.standing, table.lat, table.lng),
     index("listings_words").using("gin", table.words).with({ fastupdate: false }),
   ],

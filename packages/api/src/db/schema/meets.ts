@@ -28,7 +28,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { instant, isOneOf, primaryId, sequence } from "../columns";
-import { planePoint } from "../nearest";
+import { onPlane } from "../nearest";
 import { dishes } from "./catalogue";
 import { users } from "./users";
 
@@ -77,9 +77,7 @@ export const meets = pgTable(
     index("meets_host").on(table.hostId),
     index("meets_co_host").on(table.coHostId).where(sql`${table.coHostId} is not null`),
     index("meets_of_dish").on(table.dishId, table.startsAt),
-    index("meets_open_nearby")
-      .using("gist", planePoint(table.lat, table.lng))
-      .where(sql`${table.state} = 'open'`),
+    index("meets_open_nearby").using("gist", onPlane(table)).where(sql`${table.state} = 'open'`),
     index("meets_unfinished")
       .on(table.startsAt)
       .where(sql`${table.state} in ('draft', 'open', 'full')`),

@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
 import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { primaryId } from "../columns";
-import { onPlane, wordList, wordsOf } from "../place-index";
+import { onPlane } from "../nearest";
+import { wordList, wordsOf } from "../words";
 import { users } from "./users";
 
 export const places = pgTable(

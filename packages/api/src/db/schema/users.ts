@@ -13,7 +13,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
-import { planePoint } from "../nearest";
+import { onPlane } from "../nearest";
 import { media } from "./media";
 
 /** A closed account keeps its row, emptied, so that what it leaves behind has an author. */
@@ -51,7 +51,7 @@ export const users = pgTable(
     index("users_photo").on(table.photoId),
     index("users_submitted_photo").on(table.submittedPhotoId),
     index("users_home")
-      .using("gist", planePoint(table.homeLat, table.homeLng))
+      .using("gist", onPlane({ lat: table.homeLat, lng: table.homeLng }))
       .where(sql`${table.homeLat} is not null`),
     index("users_suspended").on(table.suspendedAt).where(sql`${table.suspendedAt} is not null`),
   ],

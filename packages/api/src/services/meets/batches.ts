@@ -2,8 +2,7 @@ import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { nextBatchTime } from "@dish/domain/meets/schedule";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, eq, gt, isNotNull, sql } from "drizzle-orm";
-import { metresApart } from "../../db/geo";
-import { nearestRows, planePoint } from "../../db/nearest";
+import { nearestFirst, withinReach } from "../../db/nearest";
 import { onlyRow } from "../../db/rows";
 import { dishes } from "../../db/schema/catalogue";
 import { invitations } from "../../db/schema/meets";
@@ -32,32 +31,23 @@ export async function chooseBatch(
     eq(invitations.reason, "nearby"),
     gt(invitations.createdAt, addMs(now, -DAY_MS)),
   );
-  const chosen = await nearestRows(
-    {
-      point: planePoint(home.lat, home.lng),
-      centre: meet,
-      metres: REACH_METRES,
-      limit: BATCH_SIZE,
-    },
-    ({ inReach, nearestFirst }) =>
-      db
-        .select({ id: users.id, metres: metresApart(home, meet) })
-        .from(users)
-        .where(
-          and(
-            isNotNull(users.homeLat),
-            inReach,
-            sql`${cuisine} = any(${users.cuisineLikes})`,
-            sql`(${users.meetTypes} = '{}' or ${meet.type} = any(${users.meetTypes}))`,
-            // As one subquery, these run on each person that the scan reaches, and never as joins.
-            sql`(select ${isInvitable(meet)}
-              and ${db.$count(invitations, and(theirs, eq(invitations.meetId, meet.id)))} = 0
-              and ${db.$count(invitations, today)} < ${DAILY_LIMIT})`,
-          ),
-        )
-        .orderBy(nearestFirst)
-        .limit(BATCH_SIZE),
-  );
+  const chosen = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        isNotNull(users.homeLat),
+        withinReach(home, meet, REACH_METRES),
+        sql`${cuisine} = any(${users.cuisineLikes})`,
+        sql`(${users.meetTypes} = '{}' or ${meet.type} = any(${users.meetTypes}))`,
+        // As one subquery, these run on each person that the scan reaches, and never as joins.
+        sql`(select ${isInvitable(meet)}
+          and ${db.$count(invitations, and(theirs, eq(invitations.meetId, meet.id)))} = 0
+          and ${db.$count(invitations, today)} < ${DAILY_LIMIT})`,
+      ),
+    )
+    .orderBy(nearestFirst(home, meet))
+    .limit(BATCH_SIZE);
   return chosen.map(({ id }) => id);
 }
 

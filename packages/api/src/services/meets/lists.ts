@@ -6,7 +6,7 @@ import type { MeetType } from "@dish/domain/meets/types";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, asc, desc, eq, getTableColumns, gt, ne, not, sql } from "drizzle-orm";
 import { metresApart } from "../../db/geo";
-import { nearestRows, planePoint } from "../../db/nearest";
+import { nearestFirst, withinReach } from "../../db/nearest";
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
 import { meetMembers, meets } from "../../db/schema/meets";
 import type { ViewerContext } from "../context";
@@ -34,30 +34,25 @@ export async function openMeetsNear(
   query: NearbyQuery,
 ): Promise<List<Meet>> {
   const { db, now, viewer } = context;
-  const point = planePoint(meets.lat, meets.lng);
-  const nearest = await nearestRows(
-    { point, centre: query, metres: NEARBY_METRES, limit: NEARBY_LIMIT },
-    ({ inReach, nearestFirst }) =>
-      db
-        .select({ ...getTableColumns(meets), metres: metresApart(meets, query) })
-        .from(meets)
-        .where(
-          and(
-            meetIsOpen,
-            inReach,
-            // As one subquery, these leave the planner nothing to prefer to the nearest-first scan.
-            sql`(select ${and(
-              gt(meets.startsAt, now),
-              ne(meets.audience, "unlisted"),
-              query.type && eq(meets.type, query.type),
-              sql`${meets.choices} @> ${JSON.stringify(choicesSchema.parse(query))}::text::jsonb`,
-              meetVisibleTo(viewer.id),
-            )})`,
-          ),
-        )
-        .orderBy(nearestFirst)
-        .limit(NEARBY_LIMIT),
-  );
+  const nearest = await db
+    .select({ ...getTableColumns(meets), metres: metresApart(meets, query) })
+    .from(meets)
+    .where(
+      and(
+        meetIsOpen,
+        withinReach(meets, query, NEARBY_METRES),
+        // As one subquery, these leave the planner nothing to prefer to the nearest-first scan.
+        sql`(select ${and(
+          gt(meets.startsAt, now),
+          ne(meets.audience, "unlisted"),
+          query.type && eq(meets.type, query.type),
+          sql`${meets.choices} @> ${JSON.stringify(choicesSchema.parse(query))}::text::jsonb`,
+          meetVisibleTo(viewer.id),
+        )})`,
+      ),
+    )
+    .orderBy(nearestFirst(meets, query))
+    .limit(NEARBY_LIMIT);
   nearest.sort(
     (one, other) =>
       one.startsAt.getTime() - other.startsAt.getTime() ||

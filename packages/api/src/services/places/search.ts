@@ -4,8 +4,9 @@ import type { Place } from "@dish/domain/places/place";
 import { nameKey } from "@dish/domain/text/name-key";
 import { type SQL, sql } from "drizzle-orm";
 import { metresApart } from "../../db/geo";
-import { onPlane, wordQuery } from "../../db/place-index";
+import { nearestFirst } from "../../db/nearest";
 import { places } from "../../db/schema/places";
+import { wordQuery } from "../../db/words";
 import type { ViewerContext } from "../context";
 import { placeVisibleTo } from "../visibility";
 import { readPlaces } from "./read";
@@ -37,10 +38,9 @@ function firstBy(context: ViewerContext, wanted: SQL, order: SQL): Promise<Place
 }
 
 function inNeighbourhood(context: ViewerContext, wanted: SQL, origin: Position): Promise<Place[]> {
-  const centre = onPlane({ lat: sql`${origin.lat}::float8`, lng: sql`${origin.lng}::float8` });
   const ids = sql`
     select ${places.id} from (
-      select *, ${onPlane(places)} <-> ${centre} as apart from ${places}
+      select *, ${nearestFirst(places, origin)} as apart from ${places}
       order by apart limit ${NEIGHBOURHOOD}
     ) as ${places}
     where ${wanted} order by apart limit ${PAGE_SIZE}`;

@@ -5,7 +5,8 @@ import { type Box, splitBox, WHOLE_WORLD } from "@dish/domain/geo/box";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../../../db/database";
-import { metresApart, pointOf, withinBox } from "../../../db/geo";
+import { metresApart, withinBox } from "../../../db/geo";
+import { nearestFirst } from "../../../db/nearest";
 import { savedDishes } from "../../../db/schema/catalogue";
 import { highestFirst, listings, ofCuisine } from "../../../db/schema/discovery";
 import { searchByWords } from "./by-words";
@@ -18,8 +19,8 @@ export interface Filter {
   savedBy?: string;
 }
 
-/** The spatial index measures in degrees, so more than the nearest few are read and then sorted. */
-const NEAREST_SURPLUS = 4;
+/** The dishes of one place are equally near, so more than the nearest few are read and then sorted. */
+const NEAREST_SURPLUS = 2;
 
 /** Someone who craves pizza gets the pizzas before the tiramisu of Pizza Roma. */
 export function namedFirst(one: Match, other: Match): number {
@@ -65,17 +66,13 @@ async function scanNearest(
   limit: number,
 ): Promise<Match[]> {
   const sortOrder = metresApart(listings, origin);
-  const walkOrder = sql`${pointOf(listings)} <-> point(${origin.lng}, ${origin.lat})`;
+  const walkOrder = nearestFirst(listings, origin);
   if (filter.savedBy) {
     const saved = scanSaved(filter, filter.savedBy, sql`true`);
     return scanListings(db, { ...saved, order: sortOrder, limit }, filter.terms);
   }
-  if (filter.terms.length > 0) {
-    const words = await wordsOf(db, filter);
-    return searchByWords(db, { ...words, box: WHOLE_WORLD, walkOrder, sortOrder, limit });
-  }
-  const where = filter.cuisine ? ofCuisine(filter.cuisine) : sql`true`;
-  return scanListings(db, { where, order: walkOrder, limit });
+  const words = await wordsOf(db, filter);
+  return searchByWords(db, { ...words, box: WHOLE_WORLD, walkOrder, sortOrder, limit });
 }
 
 export async function findNearest(

@@ -3,9 +3,9 @@ import { tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { correctionsOf, type KnownWord, lookupKeys } from "@dish/domain/dishes/spelling";
 import { sql } from "drizzle-orm";
 import type { Db } from "../../../db/database";
-import { lexeme } from "../../../db/lexeme";
 import { oncePerDatabase } from "../../../db/prepared";
 import { searchWords } from "../../../db/schema/discovery";
+import { lexeme } from "../../../db/words";
 
 /** One thing that a listing must have among its words. */
 export interface Term {

@@ -1,7 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
 import { customType } from "drizzle-orm/pg-core";
-import type { Located } from "./geo";
-import { lexeme } from "./lexeme";
 
 // These character ranges read the same in JavaScript and in PostgreSQL, whatever its locale.
 const SIGNS = String.raw`\u0021-\u002F\u003A-\u0040\u005B-\u0060\u007B-\u007E\u00A1-\u00BF\u2010-\u2027`;
@@ -9,6 +7,11 @@ const SCRIPTS_WITHOUT_SPACES = String.raw`\u0E00-\u0E7F\u3040-\u9FFF`;
 const WORD_BY_ITSELF = `([${SIGNS}${SCRIPTS_WITHOUT_SPACES}])`;
 
 export const wordList = customType<{ data: string }>({ dataType: () => "tsvector" });
+
+/** A word as PostgreSQL reads it inside a `tsvector` or a `tsquery`, with no parser in between. */
+export function lexeme(word: string): string {
+  return `'${word.replace(/['\\]/g, "$&$&")}'`;
+}
 
 /** The words of a name key, then again without apostrophes, so that "leons" finds "Leon's". */
 export function wordsOf(key: SQL): SQL {
@@ -24,13 +27,4 @@ export function wordQuery(key: string): SQL {
   const words = split(key.replace(new RegExp(`[${SIGNS}]`, "g"), " "));
   const terms = (words.length > 0 ? words : split(key)).map((word) => `${lexeme(word)}:*`);
   return sql`${terms.join(" & ")}::tsquery`;
-}
-
-/**
- * The stereographic projection, for nearest-first index scans. Unlike plain degrees, it scales
- * north and east alike around any point, and has no seam at the antimeridian.
- */
-export function onPlane({ lat, lng }: Located): SQL {
-  const radius = sql`tan(radians(45 - ${lat} / 2))`;
-  return sql`point(${radius} * cosd(${lng}), ${radius} * sind(${lng}))`;
 }
