@@ -38,13 +38,15 @@ describe("a block", () => {
     expect(await host.see(table)).toMatchObject({ coHostId: null, seatsLeft: 3 });
   });
 
-  test("at a third person's table leaves it listed without them, and refuses the seat neutrally", async () => {
+  test("at a third person's table changes nothing in how it is listed, and refuses the seat neutrally", async () => {
     const [seated, other] = await people(2);
     const table = await meet();
     await seated.join(table);
+    const listed = async () => (await other.items(NEARBY)).find(({ id }) => id === table.id);
+    const before = await listed();
     await seated.block(other);
-    const listed = (await other.items(NEARBY)).find(({ id }) => id === table.id);
-    expect(listed).toMatchObject({ seatsLeft: 2, members: [{ role: "host" }] });
+    expect(before.members).toHaveLength(2);
+    expect(await listed()).toEqual(before);
     const { body } = await other.join(table);
     expect(body.code).toBe("cannot_join");
     expect(JSON.stringify(body)).not.toMatch(/block/i);

@@ -47,7 +47,7 @@ describe("seats", () => {
     expect((await guest.join(table)).body.code).toBe("cannot_join");
   });
 
-  test("outsiders see the host and blurred photos; members also names, the word and attendance", async () => {
+  test("outsiders learn nothing that tells one guest from another; members see who is there", async () => {
     const guest = await person({ cuisineLikes: ["thai", "french"] });
     await guest.ok("PATCH", "/account", { mediaId: await guest.upload() });
     await server.approve(guest.id, "profile_photo");
@@ -64,12 +64,16 @@ describe("seats", () => {
 
     const outsider = await person();
     const outside = await outsider.see(table);
-    expect(outside.members.map(({ displayName }) => displayName)).toEqual([
-      table.host.displayName,
-      null,
+    const anonymous = { id: null, displayName: null, photoUrl: null, attendance: null };
+    expect(outside.members).toEqual([
+      expect.objectContaining({ displayName: table.host.displayName }),
+      { role: "guest", ...anonymous },
     ]);
-    for (const secret of [guest.id, inside.tableWord, '"late"']) {
-      expect(JSON.stringify(outside)).not.toContain(secret);
+    const { photoUrl } = await outsider.ok("GET", `/users/${guest.id}`);
+    const received = JSON.stringify([outside, await outsider.items(NEARBY)]);
+    expect(received).toContain(table.id);
+    for (const secret of [guest.id, photoUrl, inside.tableWord, '"late"']) {
+      expect(received).not.toContain(secret);
     }
     expect((await attend(outsider, "arrived")).status).toBe(403);
   });

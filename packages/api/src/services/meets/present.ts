@@ -1,7 +1,7 @@
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { Meet, MeetMember } from "@dish/domain/meets/meet";
 import { plannedEnd } from "@dish/domain/meets/schedule";
-import { and, desc, eq, inArray, ne } from "drizzle-orm";
+import { desc, eq, inArray, ne, not } from "drizzle-orm";
 import { media } from "../../db/schema/media";
 import { meetMembers } from "../../db/schema/meets";
 import { users } from "../../db/schema/users";
@@ -21,11 +21,12 @@ function seatsAt({ db, viewer }: ViewerContext, meetIds: string[]) {
       displayName: users.displayName,
       closedAt: users.closedAt,
       blurKey: media.blurKey,
+      isHidden: not(noBlockBetween(viewer.id, users.id)).mapWith(Boolean),
     })
     .from(meetMembers)
     .innerJoin(users, eq(users.id, meetMembers.userId))
     .leftJoin(media, eq(media.id, users.photoId))
-    .where(and(inArray(meetMembers.meetId, meetIds), noBlockBetween(viewer.id, users.id)))
+    .where(inArray(meetMembers.meetId, meetIds))
     .orderBy(
       desc(eq(meetMembers.role, "host")),
       desc(ne(meetMembers.role, "guest")),
@@ -36,15 +37,30 @@ function seatsAt({ db, viewer }: ViewerContext, meetIds: string[]) {
 
 type Seat = Awaited<ReturnType<typeof seatsAt>>[number];
 
-function presentMember(context: ViewerContext, seat: Seat, toMember: boolean): MeetMember {
-  const isNamed = (toMember || seat.role !== "guest") && !seat.closedAt;
-  return {
-    id: isNamed ? seat.userId : null,
-    displayName: isNamed ? seat.displayName : null,
-    role: seat.role,
-    photoUrl: seat.blurKey && blurredPhotoUrl(context, seat.blurKey),
-    attendance: toMember ? seat.attendance : null,
-  };
+/**
+ * All that an outsider learns of any guest. Even a blur can be matched to its profile, and a seat
+ * that vanished on blocking someone would say whose it is.
+ */
+const ANONYMOUS_GUEST: MeetMember = {
+  id: null,
+  displayName: null,
+  role: "guest",
+  photoUrl: null,
+  attendance: null,
+};
+
+function presentMembers(context: ViewerContext, seats: Seat[], toMember: boolean): MeetMember[] {
+  return seats.flatMap((seat) => {
+    if (!toMember && seat.role === "guest") return ANONYMOUS_GUEST;
+    if (seat.isHidden) return [];
+    return {
+      id: seat.closedAt ? null : seat.userId,
+      displayName: seat.closedAt ? null : seat.displayName,
+      role: seat.role,
+      photoUrl: seat.blurKey && blurredPhotoUrl(context, seat.blurKey),
+      attendance: toMember ? seat.attendance : null,
+    };
+  });
 }
 
 function presentMeet(
@@ -69,7 +85,7 @@ function presentMeet(
     description: readsDescription ? row.description : null,
     descStatus: readsDescription ? row.descStatus : null,
     private: audience !== "open",
-    members: seats.map((seat) => presentMember(context, seat, myRole !== null)),
+    members: presentMembers(context, seats, myRole !== null),
   };
 }
 
