@@ -3,8 +3,10 @@ import { meetTypeRules } from "@dish/domain/meets/types";
 import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { RefreshControl } from "react-native";
 import { Page } from "../../components/page";
 import { QueryView } from "../../components/query-view";
+import { usePullToRefresh } from "../../components/use-pull-to-refresh";
 import { CloserLine } from "../achievements/closer-line";
 import { AfterwardsCard } from "../meets/afterwards-card";
 import { Facts } from "./facts";
@@ -39,11 +41,13 @@ export function MeetScreen(): ReactNode {
   const { t } = useLingui();
   const query = useMeetOfRoute();
   const meet = query.data;
+  const pull = usePullToRefresh(query.refetch);
   return (
     <Page
       title={t({ message: "Meet", context: "noun" })}
       backTo="/meets"
       actions={meet && <HeaderActions meet={meet} />}
+      refreshControl={<RefreshControl {...pull} />}
       footer={meet && hasFooter(meet) && <MeetFooter meet={meet} />}
     >
       <QueryView query={query}>{(data) => <MeetBody meet={data} />}</QueryView>
