@@ -1,7 +1,7 @@
 import { type Hosting, hostingSchema } from "@dish/domain/meets/hosting";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { startFault } from "@dish/domain/meets/schedule";
-import { meetTypeRules } from "@dish/domain/meets/types";
+import { meetTypeRules, meetTypeSchema } from "@dish/domain/meets/types";
 import { addMs, DAY_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import { t } from "@lingui/core/macro";
 import type { UseFormReturn } from "react-hook-form";
@@ -26,12 +26,16 @@ export function meetFormSchema(keptStart?: string): z.ZodType<Hosting, MeetValue
   });
 }
 
-export function newMeetValues(from: { dishId?: string; withUserId?: string }): MeetValues {
-  const { choices, defaultSeats } = meetTypeRules.friendly;
+/** What a link to the form can settle beforehand. */
+export type MeetPreset = Partial<Record<"dishId" | "withUserId" | "type", string>>;
+
+export function newMeetValues(from: MeetPreset): MeetValues {
+  const type = meetTypeSchema.safeParse(from.type).data ?? "friendly";
+  const { choices, defaultSeats } = meetTypeRules[type];
   return {
     dishId: from.dishId ?? "",
     startsAt: "",
-    type: "friendly",
+    type,
     choices,
     seats: defaultSeats,
     description: "",

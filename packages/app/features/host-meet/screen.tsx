@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useApiQuery } from "../../utils/api/use-api-query";
 import { useApiForm } from "../../utils/forms/use-api-form";
 import { haptics } from "../../utils/haptics";
-import { meetFormSchema, newMeetValues } from "./form";
+import { type MeetPreset, meetFormSchema, newMeetValues } from "./form";
 import { limitsOf } from "./limits";
 import { MeetSteps } from "./steps";
 
@@ -14,7 +14,8 @@ const schema = meetFormSchema();
 
 export function HostMeetScreen(): ReactNode {
   const { t } = useLingui();
-  const { dishId, withUserId } = useLocalSearchParams<{ dishId?: string; withUserId?: string }>();
+  const preset = useLocalSearchParams<MeetPreset>();
+  const { dishId, withUserId } = preset;
   const name = useApiQuery(
     getProfile,
     { params: { id: withUserId ?? "" } },
@@ -23,7 +24,7 @@ export function HostMeetScreen(): ReactNode {
   const hosting = useApiForm({
     endpoint: hostMeet,
     schema,
-    defaultValues: newMeetValues({ dishId, withUserId }),
+    defaultValues: newMeetValues(preset),
     draftKey: `meet/new/${dishId ?? ""}/${withUserId ?? ""}`,
     toInput: (body) => ({ body }),
     onSuccess: ({ id }) => {

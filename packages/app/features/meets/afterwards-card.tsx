@@ -40,7 +40,7 @@ function FollowUp({ meet }: { meet: Meet }) {
         variant="link"
         size="sm"
         icon={CalendarPlus}
-        onPress={() => router.push(`/meet/new?dishId=${meet.dishId}`)}
+        onPress={() => router.push(`/meet/new?dishId=${meet.dishId}&type=${meet.type}`)}
       >
         {t`Worth repeating? Host the next one`}
       </Button>

@@ -49,7 +49,7 @@ export async function nextDishes(
     passportOf(context),
   ]);
   const untried = passport
-    .filter(({ dishCount, pending }) => dishCount + pending === 0)
+    .filter(({ cuisine, dishCount, pending }) => cuisine !== "other" && dishCount + pending === 0)
     .map(({ cuisine }) => cuisine);
   const unratedId = candidates[0]?.id;
   const inNewCuisineId = candidates.find(({ cuisine }) => untried.includes(cuisine))?.id;
