@@ -44,6 +44,7 @@ const meet: MeetDetail = {
   members: [{ ...camille, role: "host", attendance: null }],
   myRole: "host",
   tableWord: "Paprika 42",
+  hostBadges: [],
   sharedCuisines: [],
   invitation: null,
   invitationCounts: { sent: 10, accepted: 0, declined: 1 },

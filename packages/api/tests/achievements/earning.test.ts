@@ -140,12 +140,15 @@ test("an achievement added later credits what was already done", async () => {
 
 test("only earned badges are shown, three at most, and a celebration is noted", async () => {
   const [author, visitor] = [await server.signUp(), await server.signUp()];
-  await server.publishReview(author);
+  const { dishId } = await server.publishReview(author);
   const show = async (...codes) => (await author.put("/account/badges", { codes })).status;
   expect(await show("reviews-1", "reviews-50")).toBe(400);
   expect(await show("reviews-1", "discoverer-1", "reviews-1", "discoverer-1")).toBe(400);
   expect(await show("discoverer-1")).toBe(204);
   expect((await visitor.ok("GET", `/users/${author.id}`)).badges).toEqual(["discoverer-1"]);
+  const startsAt = new Date(server.now().getTime() + DAY_MS).toISOString();
+  const meet = await author.ok("POST", "/meets", { dishId, startsAt, type: "friendly" });
+  expect((await visitor.ok("GET", `/meets/${meet.id}`)).hostBadges).toEqual(["discoverer-1"]);
 
   await author.ok("POST", "/account/achievements/reviews-1/celebration");
   expect(await achievementsOf(author)).toMatchObject({
@@ -161,7 +164,9 @@ test("the next step is a well-rated dish nearby that is new to the person", asyn
   const rate = (who, dishName, cuisine, rating) =>
     server.publishReview(who, { placeId, dishName, cuisine, rating });
   await rate(person, "Quenelle", "french", 5);
-  await rate(critic, "Praline tart", "french", 5);
+  const { dishId } = await rate(critic, "Praline tart", "french", 5);
+  await server.publishReview(await server.signUp(), { dishId, rating: 5 });
+  await rate(critic, "Mystery stew", "other", 5);
   await rate(critic, "Falafel", "lebanese", 4);
   await rate(critic, "Soggy roll", "japanese", 2);
   await server.publishReview(critic, {

@@ -7,6 +7,7 @@ import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { BadgeRow } from "../achievements/badge-row";
 import { joinFacts } from "../dish/words";
 import { AvatarStack } from "../meets/avatar-stack";
 import { MemberRow } from "./member-row";
@@ -40,7 +41,10 @@ export function Table({ meet }: { meet: MeetDetail }): ReactNode {
     <Section title={t`At the table`} className="gap-2">
       <ListCard>
         {named.map(({ member, key }) => (
-          <MemberRow key={key} meet={meet} member={member} />
+          <View key={key}>
+            <MemberRow meet={meet} member={member} />
+            {member.role === "host" && <BadgeRow codes={meet.hostBadges} className="pb-3" />}
+          </View>
         ))}
         {unnamed.length > 0 && (
           <ListItem

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { achievementCodeSchema } from "../achievements/catalogue";
 import { cuisineSchema } from "../dishes/cuisines";
 import { idSchema, instantSchema } from "../http/fields";
 import { photoFields } from "../media/photos";
@@ -24,7 +25,7 @@ export type InvitationReason = (typeof invitationReasons)[number];
 
 export const invitationStates = ["sent", "accepted", "declined", "expired"] as const;
 
-/** Outsiders get the id and name of the hosts alone, and nobody's attendance. */
+/** Outsiders get nothing of a guest but the role, and nobody's attendance. */
 const memberSchema = z.object({
   id: idSchema.nullable(),
   displayName: z.string().nullable(),
@@ -86,6 +87,8 @@ export const invitationSchema = invitationFields.extend({ meet: meetSchema });
 export type Invitation = z.output<typeof invitationSchema>;
 
 export const meetDetailSchema = meetSchema.extend({
+  /** Those that the host chose to show. */
+  hostBadges: z.array(achievementCodeSchema),
   /** For members, to find each other by. */
   tableWord: z.string().nullable(),
   /** Cuisines that both the viewer and the host like, on a type that shows them. */

@@ -8,7 +8,7 @@ import { reports } from "../../db/schema/moderation";
 import { notifications } from "../../db/schema/notifications";
 import { blocks, interests, photoUnlocks } from "../../db/schema/people";
 import { users } from "../../db/schema/users";
-import { exportAchievements } from "../achievements/progress";
+import { readAchievements } from "../achievements/progress";
 import { exportBusiness } from "../business/export";
 import type { ViewerContext } from "../context";
 import { exportMeets } from "../meets/export";
@@ -76,7 +76,7 @@ export async function exportOwnData(
     ),
     reviews: await exportReviews(context),
     meets: await exportMeets(context, viewer.id),
-    achievements: await exportAchievements(context, viewer.id),
+    achievements: await readAchievements(context, viewer.id),
     business: await exportBusiness(context, viewer.id),
     ...(await exportTies(context)),
     ...(await exportActivity(context)),

@@ -32,7 +32,7 @@ function talliesOf({ db }: Context, userId: string): Promise<Tally[]> {
   return rowsOf(db, sql.join(tallies, sql` union all `));
 }
 
-export async function exportAchievements(context: Context, userId: string): Promise<Achievement[]> {
+export async function readAchievements(context: Context, userId: string): Promise<Achievement[]> {
   const [tallies, earned] = await Promise.all([
     talliesOf(context, userId),
     context.db.select().from(earnedAchievements).where(eq(earnedAchievements.userId, userId)),
@@ -57,11 +57,11 @@ export async function exportAchievements(context: Context, userId: string): Prom
 
 /** An achievement that was added after someone had done its work is granted when they next look. */
 export async function achievementsOf(context: Context, userId: string): Promise<Achievement[]> {
-  const achievements = await exportAchievements(context, userId);
+  const achievements = await readAchievements(context, userId);
   const owed = achievements.some(
     ({ progress, target, unlockedAt }) => progress >= target && !unlockedAt,
   );
   if (!owed) return achievements;
   await inTransaction(context, (transaction) => grantEarnedAchievements(transaction, userId));
-  return exportAchievements(context, userId);
+  return readAchievements(context, userId);
 }

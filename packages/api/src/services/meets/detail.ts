@@ -1,25 +1,36 @@
-import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
-import { and, count, eq, inArray, ne } from "drizzle-orm";
+import { and, count, eq, ne } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import { onlyRow } from "../../db/rows";
 import { invitations, meets } from "../../db/schema/meets";
 import { blocks } from "../../db/schema/people";
 import { users } from "../../db/schema/users";
 import { orNotFound } from "../../problem";
+import { badgesOf } from "../achievements/badges";
 import type { ViewerContext } from "../context";
 import { invitationIsUnanswered, isSeated } from "./conditions";
 import { presentInvitation, waitingInvitations } from "./invitations";
 import { type MeetRow, readVisibleMeet } from "./lock";
 import { presentMeets } from "./present";
 
-async function sharedCuisines({ db, viewer }: ViewerContext, meet: MeetRow): Promise<Cuisine[]> {
-  if (!meetTypeRules[meet.type].showsSharedTastes || meet.hostId === viewer.id) return [];
-  const [one, other] = await db
-    .select({ likes: users.cuisineLikes })
-    .from(users)
-    .where(inArray(users.id, [viewer.id, meet.hostId]));
-  return one?.likes.filter((cuisine) => other?.likes.includes(cuisine)).sort() ?? [];
+const host = alias(users, "host");
+
+async function aboutHost({ db, viewer }: ViewerContext, meet: MeetRow) {
+  const { hostBadges, theirs, mine } = onlyRow(
+    await db
+      .select({
+        hostBadges: badgesOf(host.id),
+        theirs: host.cuisineLikes,
+        mine: users.cuisineLikes,
+      })
+      .from(host)
+      .innerJoin(users, eq(users.id, viewer.id))
+      .where(eq(host.id, meet.hostId)),
+  );
+  const compares = meetTypeRules[meet.type].showsSharedTastes && meet.hostId !== viewer.id;
+  const shared = compares ? mine.filter((cuisine) => theirs.includes(cuisine)) : [];
+  return { hostBadges, sharedCuisines: shared.sort() };
 }
 
 async function invitationCounts({ db }: ViewerContext, meetId: string) {
@@ -64,8 +75,8 @@ async function detailOf(context: ViewerContext, found: MeetRow): Promise<MeetDet
   const [invitation] = myRole ? [] : await waitingInvitations(context, eq(meets.id, id));
   return {
     ...meet,
+    ...(await aboutHost(context, found)),
     tableWord: myRole && isOn ? found.tableWord : null,
-    sharedCuisines: await sharedCuisines(context, found),
     invitation: invitation ? presentInvitation(invitation) : null,
     invitationCounts: isHost || myRole === "co_host" ? await invitationCounts(context, id) : null,
     askedCoHost: isHost && audience === "private" ? await askedCoHost(context, id) : null,
