@@ -13,15 +13,17 @@ import { Button } from "@dish/ui/src/elements/button";
 import { DateTimeField, DayField } from "@dish/ui/src/elements/date-field";
 import { Dialog } from "@dish/ui/src/elements/dialog";
 import { Text } from "@dish/ui/src/elements/text";
+import { toast } from "@dish/ui/src/elements/toast";
 import { i18n } from "@lingui/core";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
-import { Keyboard, Platform } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform, ScrollView } from "react-native";
 import { pressBackKey } from "./support/back-key";
 import { api } from "./support/fake-api";
 import { renderApp, renderPart } from "./support/render";
+import { setTextScale } from "./support/text-scale";
 
 function Queue() {
   return (
@@ -175,6 +177,25 @@ describe("a dialog", () => {
     expect(screen.getByText("More")).toBeOnTheScreen();
     expect(pressBackKey()).toBe(false);
   });
+
+  it("keeps its buttons in view, until large text would leave its content no room", async () => {
+    const scrolling = () => within(screen.UNSAFE_getByType(ScrollView)).queryByText("Save");
+    await renderPart(<Dialog open onClose={jest.fn()} title="Bio" footer={<Text>Save</Text>} />);
+    expect(screen.getByText("Save")).toBeOnTheScreen();
+    expect(scrolling()).toBeNull();
+    setTextScale(2);
+    expect(scrolling()).toBeOnTheScreen();
+  });
+});
+
+it("has VoiceOver read a toast, which TalkBack does unasked", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
+  await renderPart(null);
+  act(() => void toast.error("Not saved"));
+  await screen.findByText("Not saved");
+  expect(announce.mock.calls.map(([words]) => words)).toEqual(
+    Platform.OS === "ios" ? ["Not saved"] : [],
+  );
 });
 
 it("leads back to the map from a link that goes nowhere", async () => {

@@ -8,6 +8,7 @@ import { act, cleanup, configure } from "@testing-library/react-native";
 import axios from "axios";
 import { api, fakeAdapter } from "./fake-api";
 import { FakeSocket } from "./fake-socket";
+import { setTextScale } from "./text-scale";
 
 process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
 // React records a stack for every element, and Jest would make each one a hundred frames deep.
@@ -31,6 +32,9 @@ console.error = console.warn = (...parts) => {
   const text = format(...parts);
   if (!HARMLESS.test(text)) logged.push(text);
 };
+
+// React Native's own fake has it at 2.
+beforeEach(() => setTextScale(1));
 
 afterEach(() => {
   act(() => void toast.dismiss());

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { type Tone, tones } from "../theme/tones";
+import { useAnnouncement } from "../utils/announce";
 import { cn } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
+import { useIsLargeText } from "../utils/large-text";
 import { Text } from "./text";
 
 interface BannerProps {
@@ -24,17 +26,22 @@ export function Banner({
   action,
   className,
 }: BannerProps): ReactNode {
+  const wraps = useIsLargeText();
+  const isUrgent = tone === "warning";
+  useAnnouncement(isUrgent ? message : undefined);
   return (
     <View
-      role={tone === "warning" ? "alert" : "status"}
+      role={isUrgent ? "alert" : "status"}
+      aria-live={isUrgent ? "assertive" : undefined}
       className={cn(
         "flex-row items-center gap-3 rounded-xl px-3 py-2.5",
+        wraps && "flex-wrap",
         tones[tone].soft,
         className,
       )}
     >
       {BannerIcon && <BannerIcon className={tones[tone].text} />}
-      <View className="flex-1">
+      <View className={cn("flex-1", wraps && "min-w-[65%]")}>
         {title ? <Text variant="label">{title}</Text> : null}
         <Text className="text-sm">{message}</Text>
       </View>

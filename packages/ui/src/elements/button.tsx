@@ -7,7 +7,7 @@ import { Spinner } from "./spinner";
 import { InheritedTextClass, Text } from "./text";
 
 export const buttonStyles = cva(
-  "flex-row items-center justify-center gap-2 rounded-lg active:opacity-70 web:transition-colors",
+  "max-w-full flex-row items-center justify-center gap-2 rounded-lg active:opacity-70 web:transition-colors",
   {
     variants: {
       variant: {

@@ -39,14 +39,14 @@ export function Chip({
       onPress={onPress}
       disabled={disabled}
       className={cn(
-        "min-h-11 max-w-full justify-center rounded-full active:opacity-70",
+        "min-h-11 max-w-full justify-center rounded-3xl active:opacity-70",
         disabled && "opacity-40",
       )}
       {...(isChoice && !disabled && pressOnSpace(onPress))}
     >
       <View
         className={cn(
-          "min-h-10 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
+          "min-h-10 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1",
           selected ? "border-primary bg-primary" : "border-border bg-card web:hover:bg-muted",
           className,
         )}

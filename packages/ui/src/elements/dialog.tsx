@@ -10,7 +10,9 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { X } from "../icons/x";
 import { cn } from "../utils/class-names";
+import { useIsLargeText } from "../utils/large-text";
 import { useModality } from "../utils/modality";
+import { IsCovered } from "./covered";
 import { IconButton } from "./icon-button";
 import { KitLabels } from "./labels";
 import { Heading, InheritedTextClass, Text } from "./text";
@@ -22,7 +24,7 @@ export interface DialogProps {
   description?: string;
   /** On a phone they are drawn at the root, so they see the app's providers but no nearer context. */
   children?: ReactNode;
-  /** Stays in view under the scrolling content. */
+  /** Stays in view under the scrolling content, unless large text would leave that no room. */
   footer?: ReactNode;
 }
 
@@ -33,6 +35,8 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const modality = useModality();
+  const footerScrolls = useIsLargeText();
+  const buttons = footer ? <View className="gap-2 px-4 pt-3 pb-4">{footer}</View> : null;
   const wide = width >= WIDE_WINDOW;
   return (
     <KeyboardAvoidingView
@@ -57,18 +61,18 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
               </View>
               <IconButton icon={X} label={labels.close} onPress={onClose} />
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName={cn("gap-3 px-4 pt-1", footer ? "pb-1" : "pb-4")}
-            >
-              {description ? (
-                <DialogPrimitive.Description asChild>
-                  <Text className="text-muted-foreground">{description}</Text>
-                </DialogPrimitive.Description>
-              ) : null}
-              {children}
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View className={cn("gap-3 px-4 pt-1", footer ? "pb-1" : "pb-4")}>
+                {description ? (
+                  <DialogPrimitive.Description asChild>
+                    <Text className="text-muted-foreground">{description}</Text>
+                  </DialogPrimitive.Description>
+                ) : null}
+                {children}
+              </View>
+              {footerScrolls && buttons}
             </ScrollView>
-            {footer ? <View className="gap-2 px-4 pt-3 pb-4">{footer}</View> : null}
+            {!footerScrolls && buttons}
           </View>
         </DialogPrimitive.Content>
       </View>
@@ -80,7 +84,9 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
 export function Dialog({ open, ...panel }: DialogProps): ReactNode {
   // The portal lists dialogs without keys, so one would inherit the back key of the one before.
   const key = useId();
-  if (!open) return null;
+  // Drawn at the root, it would stay over whatever a link or a notification opens.
+  const isCovered = useContext(IsCovered);
+  if (!open || isCovered) return null;
   return (
     <DialogPrimitive.Root open onOpenChange={panel.onClose} style={{ position: "absolute" }}>
       <DialogPrimitive.Portal>

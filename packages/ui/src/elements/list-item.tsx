@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { ChevronRight } from "../icons/chevron-right";
 import { cn } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
+import { useIsLargeText } from "../utils/large-text";
 import { InheritedTextClass, Text } from "./text";
 
 interface ListItemProps {
@@ -19,8 +20,6 @@ interface ListItemProps {
   className?: string;
 }
 
-const ROW = "min-h-12 flex-row items-center gap-3 rounded-lg py-2";
-
 export function ListItem({
   title,
   subtitle,
@@ -32,11 +31,14 @@ export function ListItem({
   disabled,
   className,
 }: ListItemProps): ReactNode {
+  // With large text, a wide trailing part goes under the words instead of squeezing them.
+  const wraps = useIsLargeText();
+  const row = cn("min-h-12 flex-row items-center gap-3 rounded-lg py-2", wraps && "flex-wrap");
   const content = (
     <>
       <InheritedTextClass value={destructive ? "text-destructive" : undefined}>
         {ItemIcon ? <ItemIcon /> : leading}
-        <View className="flex-1">
+        <View className={cn("flex-1", wraps && "min-w-[55%]")}>
           <Text className="font-medium">{title}</Text>
           {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
         </View>
@@ -44,14 +46,14 @@ export function ListItem({
       {trailing}
     </>
   );
-  if (!onPress) return <View className={cn(ROW, className)}>{content}</View>;
+  if (!onPress) return <View className={cn(row, className)}>{content}</View>;
   return (
     <Pressable
       role="button"
       onPress={onPress}
       disabled={disabled}
       className={cn(
-        ROW,
+        row,
         "active:opacity-60 web:hover:opacity-80",
         disabled && "opacity-40",
         className,

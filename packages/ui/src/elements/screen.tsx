@@ -55,18 +55,21 @@ export function Screen({
             className={cn(
               READABLE_COLUMN,
               "min-h-14 flex-row items-center gap-1 px-4 py-1",
-              tab && "pt-4 pb-2",
+              tab && "flex-wrap pt-4 pb-2",
             )}
           >
             {leading ? <View className="-ml-3">{leading}</View> : null}
             <Heading
               level={1}
               numberOfLines={2}
-              className={cn("min-w-0 flex-1", tab ? "text-3xl" : "font-semibold text-xl")}
+              className={cn(
+                "min-w-0",
+                tab ? "shrink grow text-3xl" : "flex-1 font-semibold text-xl",
+              )}
             >
               {title}
             </Heading>
-            {actions}
+            {actions ? <View className="flex-row items-center gap-1">{actions}</View> : null}
           </View>
         )}
         {scroll ? (

@@ -32,7 +32,7 @@ export function TextField({
           fieldBox(error),
           INK,
           "focus:border-primary web:outline-offset-0",
-          props.multiline && "min-h-28 py-3",
+          props.multiline && "min-h-28 py-3 web:[field-sizing:content]",
         )}
         {...props}
       />

@@ -26,11 +26,12 @@ export function Text({ variant, className, ...props }: TextProps): ReactNode {
   return <NativeText className={cn(textStyles({ variant }), inherited, className)} {...props} />;
 }
 
-const headingStyles = {
-  1: "font-bold text-2xl",
-  2: "font-semibold text-lg",
-  3: "font-semibold text-base",
-};
+// With no ramp, iOS multiplies a title as much as the body, and its words break on a small phone.
+const headings = {
+  1: { styles: "font-bold text-2xl", ramp: "largeTitle" },
+  2: { styles: "font-semibold text-lg", ramp: "title2" },
+  3: { styles: "font-semibold text-base", ramp: "headline" },
+} as const;
 
 export function Heading({
   level = 2,
@@ -41,7 +42,8 @@ export function Heading({
     <Text
       role="heading"
       aria-level={level}
-      className={cn(headingStyles[level], className)}
+      dynamicTypeRamp={headings[level].ramp}
+      className={cn(headings[level].styles, className)}
       {...props}
     />
   );

@@ -13,19 +13,36 @@ function variables(palette: Palette): Record<string, string> {
   );
 }
 
+const pixels = (rems: string) => Number.parseFloat(rems) * 16;
+
 // A browser's large text would otherwise grow margins and photos too, which a phone's does not.
 const spacing = Object.fromEntries(
   Object.entries(defaultTheme.spacing).map(([step, size]) => [
     step,
-    size.endsWith("rem") ? `${Number.parseFloat(size) * 16}px` : size,
+    size.endsWith("rem") ? `${pixels(size)}px` : size,
   ]),
 );
+
+// As on a phone, large text adds to a title as much as to the body, instead of multiplying it.
+const browserTitles = Object.fromEntries(
+  Object.entries(defaultTheme.fontSize)
+    .filter(([, [size]]) => pixels(size) > 16)
+    .map(([step, [size, { lineHeight }]]) => [
+      step,
+      [
+        `calc(1rem + ${pixels(size) - 16}px)`,
+        lineHeight.endsWith("rem") ? `${pixels(lineHeight) / pixels(size)}em` : lineHeight,
+      ] satisfies [string, string],
+    ]),
+);
+const isForBrowser = (process.env.NATIVEWIND_OS ?? "web") === "web";
 
 export const themePreset = {
   darkMode: "media",
   theme: {
     extend: {
       spacing,
+      fontSize: isForBrowser ? browserTitles : {},
       colors: Object.fromEntries(
         Object.keys(palettes.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
       ),

@@ -1,11 +1,16 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-/** Has VoiceOver read the words when they appear. iOS ignores `aria-live`, which Android follows. */
-export function useAnnouncement(words: string): void {
+/** Has VoiceOver read the words. iOS ignores `aria-live`, which Android and browsers follow. */
+export function announce(words: string): void {
+  if (Platform.OS === "ios") {
+    AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+  }
+}
+
+/** Announces the words when they appear or change. */
+export function useAnnouncement(words: string | undefined): void {
   useEffect(() => {
-    if (Platform.OS === "ios") {
-      AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
-    }
+    if (words) announce(words);
   }, [words]);
 }

@@ -16,7 +16,11 @@ function BrowserField({
       <input
         aria-label={label}
         aria-invalid={Boolean(error)}
-        className={cn(fieldBox(error), "w-full text-base text-foreground outline-offset-0")}
+        // It cannot wrap, so its text grows only as far as a small window holds it.
+        className={cn(
+          fieldBox(error),
+          "w-full text-[length:min(1rem,6.5vw)] text-foreground outline-offset-0",
+        )}
         {...input}
       />
     </Field>

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
+import { createPortal } from "react-dom";
 import { Toaster } from "sonner";
 import type { ColorName } from "../../theme/palettes";
 
@@ -23,8 +24,12 @@ const LOOK = {
   },
 };
 
+/** Drawn beside the dialogs, in the page's body: from inside the app it would be under them. */
 export function ToastHost(): ReactNode {
-  return (
+  // The website is first rendered at build time, where there is no body.
+  const [body, setBody] = useState<HTMLElement>();
+  useEffect(() => setBody(document.body), []);
+  const toaster = (
     <Toaster
       position="top-center"
       theme="system"
@@ -32,4 +37,5 @@ export function ToastHost(): ReactNode {
       toastOptions={LOOK}
     />
   );
+  return body && createPortal(toaster, body);
 }
