@@ -3,10 +3,13 @@ import path from "node:path";
 import { queryClient } from "@dish/app/provider/query/client";
 import { markNotificationsRead } from "@dish/domain/notifications/endpoints";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { pressBackKey } from "./support/back-key";
 import { api } from "./support/fake-api";
 import { applyNativeStyles, whatOnlyBrowsersDraw } from "./support/native-styles";
 import { renderApp } from "./support/render";
 import { answerEveryRead, type Filling, SAMPLE_ID } from "./support/sample-answers";
+import { setTextScale } from "./support/text-scale";
 
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
@@ -116,7 +119,8 @@ describe.each(Object.entries(ROUTES))("%s", (route, words) => {
     expectNoFault();
   });
 
-  test("shows bare answers, in French", async () => {
+  test("shows bare answers, in French and large text", async () => {
+    setTextScale(2);
     await open(route, "bare");
     expectNoFault();
   });
@@ -133,11 +137,34 @@ test("business mode shows each of its desks", async () => {
   }
 });
 
-test("a place opens its dialog of directions", async () => {
+test("a dialog leaves with its screen when a link opens another, and returns with it", async () => {
   await open("place/[id]", "full");
   fireEvent.press(screen.getByRole("button", { name: "Directions" }));
   await screen.findByText("Walk");
   expectNoFault();
+
+  act(() => router.navigate("/settings"));
+  await screen.findByText("Blocked people");
+  expect(screen.queryByText("Walk")).toBeNull();
+  pressBackKey();
+  await screen.findByText("Walk");
+});
+
+test("a tab's dialog leaves with it too", async () => {
+  await open("(tabs)/meets", "full");
+  fireEvent.press(screen.getByRole("button", { name: "Set my tastes" }));
+  await screen.findByLabelText("Close");
+  act(() => router.navigate("/profile"));
+  await screen.findAllByText(/Sample bio/);
+  expect(screen.queryByLabelText("Close")).toBeNull();
+});
+
+test("after a link started the app, the back key leads to the tabs before it leaves", async () => {
+  await open("dish/[id]", "full");
+  expect(pressBackKey()).toBe(true);
+  await settle();
+  expect(screen.getByRole("tab", { name: "Map", selected: true })).toBeOnTheScreen();
+  expect(pressBackKey()).toBe(false);
 });
 
 test("someone who is signed out is welcomed in place of the route", async () => {

@@ -3,6 +3,7 @@ import { ChevronLeft } from "@dish/ui/src/icons/chevron-left";
 import { useLingui } from "@lingui/react/macro";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
+import { useBackKey } from "../utils/use-back-key";
 
 /** After a deep link or a reload there is nothing to go back to, so `fallback` opens instead. */
 export function goBack(fallback: Href = "/"): void {
@@ -18,12 +19,14 @@ interface BackButtonProps {
   floating?: boolean;
 }
 
+/** Android's back key presses it too, and so never leaves the app from a screen that has one. */
 export function BackButton({
   fallback,
   onPress = () => goBack(fallback),
   floating,
 }: BackButtonProps): ReactNode {
   const { t } = useLingui();
+  useBackKey(onPress);
   return (
     <IconButton
       icon={ChevronLeft}

@@ -8,6 +8,7 @@ import { useLingui } from "@lingui/react/macro";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { Scene } from "./scene";
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useLingui();
@@ -50,5 +51,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function MainTabs(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useSession } from "../../provider/session/hooks";
 import { onSessionEnd } from "../../provider/session/session";
 import { updateRequiredAtom } from "../../provider/session/state";
+import { Scene } from "../navigation/scene";
 import { SignInFlow } from "./flow";
 import { Suspended } from "./suspended";
 import { UpdateRequired } from "./update-required";
@@ -26,7 +27,7 @@ function useObstacle(route: string): ReactNode | undefined {
 }
 
 function Admitted({ route, children }: { route: string; children: ReactNode }) {
-  return useObstacle(route) === undefined ? children : null;
+  return useObstacle(route) === undefined ? <Scene>{children}</Scene> : null;
 }
 
 function Cover() {
