@@ -12,7 +12,11 @@ export function watchNetwork(): () => void {
   NetInfo.configure({
     reachabilityUrl: serverUrl() + getHealth.path,
     reachabilityMethod: "GET",
-    reachabilityTest: async (response) => response.status < 500,
+    reachabilityTest: async (response) => {
+      // A request stays open until its body is read.
+      await response.text();
+      return response.status < 500;
+    },
     reachabilityShortTimeout: 3 * SECOND_MS,
     reachabilityLongTimeout: 5 * MINUTE_MS,
     useNativeReachability: false,

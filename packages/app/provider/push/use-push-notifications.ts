@@ -26,7 +26,10 @@ function announce(notifications: Notification[], { silently = false } = {}): voi
   store.set(knownIdsAtom, [...unknown.map(({ id }) => id), ...known].slice(0, MOST_REMEMBERED));
   if (silently || !store.get(notificationsEnabledAtom)) return;
 
-  const messages = unknown.flatMap((notification) => describeEvent(notification) ?? []);
+  const messages = unknown
+    // It gets a celebration instead.
+    .filter(({ type }) => type !== "achievement.unlocked")
+    .flatMap((notification) => describeEvent(notification) ?? []);
   const count = messages.length;
   const summary = {
     title: plural(count, { one: "# new notification", other: "# new notifications" }),
@@ -40,12 +43,8 @@ function announce(notifications: Notification[], { silently = false } = {}): voi
 function useMissedNotifications(): void {
   const newest = useNotifications().data?.pages[0]?.items;
   useEffect(() => {
-    const silently = store.get(knownIdsAtom) === null;
-    if (newest)
-      announce(
-        newest.filter(({ read }) => !read),
-        { silently },
-      );
+    const unread = newest?.filter(({ read }) => !read);
+    if (unread) announce(unread, { silently: store.get(knownIdsAtom) === null });
   }, [newest]);
 }
 
