@@ -43,8 +43,7 @@ export function joinClusters(one: Cluster, other: Cluster): Cluster {
   };
 }
 
-/** One cluster for each cell of this level that holds a dish, by the cell's key. */
-export function clusterByCell(spots: PlacedSpot[], level: number): Map<string, Cluster> {
+function clusterBy(spots: PlacedSpot[], keyOf: (at: Position) => string): Map<string, Cluster> {
   const clusters = new Map<string, Cluster>();
   const seenPlaces = new Set<string>();
   for (const { placeId, dishId, standing, lat, lng } of spots) {
@@ -52,9 +51,18 @@ export function clusterByCell(spots: PlacedSpot[], level: number): Map<string, C
     seenPlaces.add(placeId);
     const box = { west: lng, south: lat, east: lng, north: lat };
     const alone = { dishId, standing, lat, lng, dishCount: 1, placeCount, ...box };
-    const key = cellKey(cellAt(alone, level));
+    const key = keyOf(alone);
     const others = clusters.get(key);
     clusters.set(key, others ? joinClusters(others, alone) : alone);
   }
   return clusters;
+}
+
+/** One cluster for each cell of this level that holds a dish, by the cell's key. */
+export function clusterByCell(spots: PlacedSpot[], level: number): Map<string, Cluster> {
+  return clusterBy(spots, (at) => cellKey(cellAt(at, level)));
+}
+
+export function clusterByPosition(spots: PlacedSpot[]): Cluster[] {
+  return [...clusterBy(spots, ({ lat, lng }) => `${lat} ${lng}`).values()];
 }

@@ -1,5 +1,5 @@
 import { type Box, clampBox } from "../geo/box";
-import { type MapPoint, project, projectedSize } from "../geo/mercator";
+import { type MapPoint, project, projectedSize, unproject } from "../geo/mercator";
 import { bestFirst, type Cluster, COARSEST_LEVEL, joinClusters } from "./clusters";
 
 /** The room that the server leaves for each pin, in points, its badge and label included. */
@@ -12,7 +12,8 @@ const TILE_POINTS = 256;
 const PHONE_SCREEN = { width: 390, height: 844 };
 const LARGEST_SCREEN = { width: 3840, height: 3840 };
 const CLOSEST_ZOOM = 24;
-const CROWDED_FROM = 5;
+/** In pins. A dish that may soon give way gets a pin of its own only this far from any other. */
+const WIDE_GAP = 2.5;
 
 function zoomToFit(box: Box, screen: typeof PHONE_SCREEN): number {
   const { width, height } = projectedSize(box);
@@ -30,20 +31,27 @@ export function levelAtZoom(zoom: number): number {
   return Math.max(COARSEST_LEVEL, Math.round(zoom + 0.75));
 }
 
+/** The box and all that could overlap a pin inside it, as far as the antimeridian. */
+export function withPinMargin(box: Box, zoom: number): Box {
+  const margin = Math.max(PIN_SIZE.width, PIN_SIZE.height) / (TILE_POINTS * 2 ** zoom);
+  const shifted = (lat: number, by: number) =>
+    unproject({ x: 0, y: project({ lat, lng: 0 }).y + by }).lat;
+  return {
+    west: Math.max(-180, box.west - 360 * margin),
+    south: Math.min(box.south, shifted(box.south, margin)),
+    east: Math.min(180, box.east + 360 * margin),
+    north: Math.max(box.north, shifted(box.north, -margin)),
+  };
+}
+
 export interface Candidate extends Cluster {
-  /** Its cell's best dish is out of view, and this one stands in for it. */
-  standIn?: boolean;
+  /** One out of view gets no pin. A stand-in is the best in view of a cell whose best is not. */
+  role?: "outOfView" | "standIn";
 }
 
 interface Placed {
   point: MapPoint;
-  /** Its own pin, or the one that it folded into. */
-  pin: { cluster: Cluster };
-}
-
-/** A crowded cell's stand-in changes with every move of the map, so it shows only in a wide gap. */
-function isRestless({ standIn, dishCount }: Candidate): boolean {
-  return standIn === true && dishCount >= CROWDED_FROM;
+  cluster: Candidate;
 }
 
 function foldInto(pin: Cluster, other: Cluster): Cluster {
@@ -53,28 +61,31 @@ function foldInto(pin: Cluster, other: Cluster): Cluster {
 }
 
 /**
- * Folds each cluster that would cover a better one into that one's pin. Whether the better one was
- * itself folded plays no part, and stand-ins come last, so panning changes pins only at the edges.
+ * A cluster gets a pin if it would cover no better one, whether that one has a pin, is folded or is
+ * out of view. So the view plays no part, and panning moves no such pin. The rest fold into the
+ * nearest.
  */
 export function layOutPins(candidates: Candidate[], zoom: number): Cluster[] {
   const worldPoints = TILE_POINTS * 2 ** zoom;
-  const pinsApart = (one: MapPoint, other: MapPoint) => {
+  const pinsApart = ({ point: one }: Placed, { point: other }: Placed) => {
     const across = Math.min(Math.abs(one.x - other.x), 1 - Math.abs(one.x - other.x));
     const down = Math.abs(one.y - other.y);
     return worldPoints * Math.max(across / PIN_SIZE.width, down / PIN_SIZE.height);
   };
-  const inTurn = [...candidates].sort(
-    (one, other) => Number(!!one.standIn) - Number(!!other.standIn) || bestFirst(one, other),
+  const all = [...candidates]
+    .sort(bestFirst)
+    .map((cluster) => ({ cluster, point: project(cluster) }));
+  const rivals = all.filter(({ cluster }) => cluster.role !== "standIn");
+  const pins = rivals.filter(
+    (each) => !each.cluster.role && rivals.find((rival) => pinsApart(rival, each) < 1) === each,
   );
-  const placed: Placed[] = [];
-  for (const cluster of inTurn) {
-    const point = project(cluster);
-    const within = (pins: number) => placed.find((other) => pinsApart(other.point, point) < pins);
-    const covered = (within(1) ?? (isRestless(cluster) ? within(2) : undefined))?.pin;
-    if (covered) covered.cluster = foldInto(covered.cluster, cluster);
-    placed.push({ point, pin: covered ?? { cluster } });
+  for (const each of all) {
+    if (each.cluster.role === "outOfView" || pins.includes(each)) continue;
+    const gaps = pins.map((pin) => pinsApart(pin, each));
+    const gap = Math.min(...gaps);
+    const nearest = gap < WIDE_GAP && pins[gaps.indexOf(gap)];
+    if (nearest) nearest.cluster = foldInto(nearest.cluster, each.cluster);
+    else pins.push(each);
   }
-  return [...new Set(placed.map(({ pin }) => pin))]
-    .map(({ cluster }) => ({ ...cluster, ...clampBox(cluster) }))
-    .sort(bestFirst);
+  return pins.map(({ cluster }) => ({ ...cluster, ...clampBox(cluster) })).sort(bestFirst);
 }

@@ -1,5 +1,5 @@
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
-import type { Candidate } from "@dish/domain/dishes/pin-layout";
+import { type Candidate, levelAtZoom, withPinMargin } from "@dish/domain/dishes/pin-layout";
 import { type Box, boxHolds } from "@dish/domain/geo/box";
 import { cellsOver } from "@dish/domain/geo/mercator";
 import { and, type SQL, sql } from "drizzle-orm";
@@ -40,7 +40,14 @@ function cellsStatement(name: string, cuisineFits?: SQL) {
     const standIn = db
       .select({ dishId, standing, lat, lng })
       .from(listings)
-      .where(and(bestIsOutOfView, sql`${pointOf(listings)} <@ ${partInView}`, cuisineFits))
+      .where(
+        and(
+          bestIsOutOfView,
+          reachesIntoView,
+          sql`${pointOf(listings)} <@ ${partInView}`,
+          cuisineFits,
+        ),
+      )
       .orderBy(highestFirst(standing))
       .limit(1)
       .as("stand_in");
@@ -56,7 +63,7 @@ function cellsStatement(name: string, cuisineFits?: SQL) {
       })
       .from(mapCells)
       .leftJoinLateral(standIn, sql`true`)
-      .where(and(inCellRange, reachesIntoView))
+      .where(inCellRange)
       .prepare(name);
   });
 }
@@ -65,25 +72,26 @@ const readCells = cellsStatement("read_cells");
 const readCuisineCells = cellsStatement("read_cuisine_cells", ofCuisine(given("cuisine")));
 
 /**
- * One candidate for each cell that has a dish in the box, which must not cross the antimeridian.
- * A cell on the edge keeps its whole count, which so stays the same while the map moves.
+ * The best dish of each cell in and around the box, which must not cross the antimeridian. A cell
+ * on the edge keeps its whole count, which so stays the same while the map moves.
  */
 export async function cellsInView(
   db: Db,
   box: Box,
-  level: number,
+  zoom: number,
   cuisine: Cuisine | undefined,
 ): Promise<Candidate[]> {
   const statement = cuisine ? readCuisineCells(db) : readCells(db);
-  const range = cellsOver(box, level);
+  const level = levelAtZoom(zoom);
   const rows = await statement.execute({
     cuisine: cuisine ?? ALL_CUISINES,
     level,
-    ...range,
+    ...cellsOver(withPinMargin(box, zoom), level),
     ...box,
   });
   return rows.flatMap(({ cell, standIn }): Candidate[] => {
-    if (standIn) return [{ ...cell, ...standIn, standIn: true }];
-    return boxHolds(box, cell) ? [cell] : [];
+    if (boxHolds(box, cell)) return [cell];
+    const best: Candidate = { ...cell, role: "outOfView" };
+    return standIn ? [best, { ...cell, ...standIn, role: "standIn" }] : [best];
   });
 }

@@ -1,13 +1,14 @@
-import { type Cluster, clusterByCell, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
+import { type Cluster, clusterByPosition, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import type { Pin } from "@dish/domain/dishes/dish";
 import type { ViewQuery } from "@dish/domain/dishes/endpoints";
 import {
   type Candidate,
   layOutPins,
   levelAtZoom,
+  withPinMargin,
   zoomOfView,
 } from "@dish/domain/dishes/pin-layout";
-import { splitBox } from "@dish/domain/geo/box";
+import { boxHolds, splitBox } from "@dish/domain/geo/box";
 import type { List } from "@dish/domain/http/fields";
 import { and, eq } from "drizzle-orm";
 import { withinBox } from "../../../db/geo";
@@ -23,7 +24,7 @@ const MOST_SAVED_PINS = 2000;
 async function candidatesOf(
   context: ViewerContext,
   query: ViewQuery,
-  level: number,
+  zoom: number,
 ): Promise<Candidate[]> {
   const { db } = context;
   const { bbox, cuisine } = query;
@@ -32,17 +33,21 @@ async function candidatesOf(
     const limit = filter.savedBy ? MOST_SAVED_PINS : MOST_MATCHES;
     const matches = await bestMatches(db, filter, bbox, limit);
     const inOrder = matches.map((match, place) => ({ ...match, standing: -place }));
-    return [...clusterByCell(inOrder, level).values()];
+    return clusterByPosition(inOrder);
   }
-  if (level <= FINEST_LEVEL) {
-    const halves = splitBox(bbox).map((half) => cellsInView(db, half, level, cuisine));
+  if (levelAtZoom(zoom) <= FINEST_LEVEL) {
+    const halves = splitBox(bbox).map((half) => cellsInView(db, half, zoom, cuisine));
     return (await Promise.all(halves)).flat();
   }
   const spots = await db
     .select(placedSpotFields)
     .from(listings)
-    .where(and(withinBox(listings, bbox), cuisine && eq(listings.cuisine, cuisine)));
-  return [...clusterByCell(spots, level).values()];
+    .where(
+      and(withinBox(listings, withPinMargin(bbox, zoom)), cuisine && eq(listings.cuisine, cuisine)),
+    );
+  return clusterByPosition(spots).map((each) =>
+    boxHolds(bbox, each) ? each : { ...each, role: "outOfView" },
+  );
 }
 
 export async function presentPins(context: ViewerContext, clusters: Cluster[]): Promise<List<Pin>> {
@@ -62,6 +67,6 @@ export async function listPinsInView(
   query: ViewQuery & { zoom?: number },
 ): Promise<List<Pin>> {
   const zoom = zoomOfView(query.bbox, query.zoom);
-  const candidates = await candidatesOf(context, query, levelAtZoom(zoom));
+  const candidates = await candidatesOf(context, query, zoom);
   return presentPins(context, layOutPins(candidates, zoom));
 }
