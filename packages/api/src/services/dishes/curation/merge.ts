@@ -4,11 +4,10 @@ import { dishAliases, dishes, mergedDishes, savedDishes } from "../../../db/sche
 import { meets } from "../../../db/schema/meets";
 import { fieldProblem } from "../../../problem";
 import type { Context, ViewerContext } from "../../context";
-import { logDecision } from "../../moderation/log";
 import { type DishRecord, keepAsAlias, requireDish } from "../identity";
-import { readDish } from "../read";
 import { lockCatalogue, refreshDishTotals } from "../totals";
 import { adoptReviews } from "./adopt-reviews";
+import { logCuration } from "./log";
 
 async function moveReferences(context: Context, from: DishRecord, dishId: string): Promise<void> {
   const { db } = context;
@@ -63,6 +62,5 @@ export async function mergeDishInto(
     .where(eq(dishes.id, into.id));
   await refreshDishTotals(context, into.id);
   const reason = `${from.name} → ${into.name}`;
-  await logDecision(context, { action: "merge", targetType: "dish", targetId: into.id, reason });
-  return readDish(context, into.id);
+  return logCuration(context, into.id, "merge", reason);
 }

@@ -6,11 +6,10 @@ import { onlyRow } from "../../../db/rows";
 import { dishes } from "../../../db/schema/catalogue";
 import { fieldProblem } from "../../../problem";
 import type { ViewerContext } from "../../context";
-import { logDecision } from "../../moderation/log";
 import { findDishByName, keepAsAlias, requireDish } from "../identity";
-import { readDish } from "../read";
 import { lockCatalogue, refreshDishTotals } from "../totals";
 import { adoptReviews } from "./adopt-reviews";
+import { logCuration } from "./log";
 
 export async function changeDishName(
   context: ViewerContext,
@@ -37,6 +36,5 @@ export async function changeDishName(
   await adoptReviews(context, dish, former);
   await refreshDishTotals(context, dish.id);
   const reason = `${former.name} (${former.cuisine}) → ${dish.name} (${dish.cuisine})`;
-  await logDecision(context, { action: "rename", targetType: "dish", targetId: dish.id, reason });
-  return readDish(context, dish.id);
+  return logCuration(context, dish.id, "rename", reason);
 }

@@ -2,10 +2,9 @@ import type { DishDetail } from "@dish/domain/dishes/dish";
 import { eq } from "drizzle-orm";
 import { dishes } from "../../../db/schema/catalogue";
 import type { Context, ViewerContext } from "../../context";
-import { logDecision } from "../../moderation/log";
 import { requireDish } from "../identity";
-import { readDish } from "../read";
 import { lockCatalogue, refreshDishTotals } from "../totals";
+import { logCuration } from "./log";
 
 async function setRetiredAt(context: Context, id: string, retiredAt: Date | null): Promise<void> {
   await lockCatalogue(context);
@@ -20,6 +19,5 @@ export function retireDish(context: Context, id: string): Promise<void> {
 
 export async function restoreRetiredDish(context: ViewerContext, id: string): Promise<DishDetail> {
   await setRetiredAt(context, id, null);
-  await logDecision(context, { action: "restore", targetType: "dish", targetId: id });
-  return readDish(context, id);
+  return logCuration(context, id, "restore");
 }
