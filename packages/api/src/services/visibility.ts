@@ -3,10 +3,15 @@ import { blocks, friendships, photoUnlocks } from "../db/schema/people";
 import { places } from "../db/schema/places";
 import { reviews } from "../db/schema/reviews";
 import { users } from "../db/schema/users";
-import type { Viewer } from "./context";
 
 /** A user's id: a value, a column, or a prepared statement's placeholder. */
 export type UserRef = string | SQLWrapper;
+
+/** A viewer, or a prepared statement's placeholders for one. */
+export interface ViewerRef {
+  id: UserRef;
+  premium: boolean | SQLWrapper;
+}
 
 export function noBlockBetween(one: UserRef, other: UserRef): SQL {
   return sql`${other}::uuid not in (
@@ -27,12 +32,12 @@ export function personVisibleTo(viewerId: UserRef): SQL {
   return sql`(${users.closedAt} is null and ${users.suspensionReason} is null and ${noBlockBetween(viewerId, users.id)})`;
 }
 
-export function seesClearPhoto(viewer: Viewer, personId: UserRef): SQL<boolean> {
-  if (viewer.premium) return sql`true`;
-  return sql`(${personId}::uuid = ${viewer.id} or ${areFriends(viewer.id, personId)} or exists (
-    select from ${photoUnlocks}
-    where ${photoUnlocks.viewerId} = ${viewer.id} and ${photoUnlocks.targetId} = ${personId}
-  ))`;
+export function seesClearPhoto(viewer: ViewerRef, personId: UserRef): SQL<boolean> {
+  return sql`(${viewer.premium} or ${personId}::uuid = ${viewer.id}
+    or ${areFriends(viewer.id, personId)} or exists (
+      select from ${photoUnlocks}
+      where ${photoUnlocks.viewerId} = ${viewer.id} and ${photoUnlocks.targetId} = ${personId}
+    ))`;
 }
 
 /** Written as a literal, so that the partial indexes serve prepared statements too. */

@@ -8,12 +8,8 @@ import {
   listPersonReviews,
 } from "@dish/domain/reviews/endpoints";
 import { type Route, route } from "../../http/route";
-import {
-  readReview,
-  reviewsByPerson,
-  reviewsOfDish,
-  reviewsOfViewer,
-} from "../../services/reviews/read";
+import { reviewsOfDish } from "../../services/reviews/of-dish";
+import { readReview, reviewsByPerson, reviewsOfViewer } from "../../services/reviews/read";
 import { deleteOwnReview } from "../../services/reviews/remove";
 import { submitEdit, submitReview } from "../../services/reviews/submit";
 

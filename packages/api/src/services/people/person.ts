@@ -4,15 +4,15 @@ import { alias } from "drizzle-orm/pg-core";
 import { media } from "../../db/schema/media";
 import { users } from "../../db/schema/users";
 import { orNotFound } from "../../problem";
-import type { Context, Viewer, ViewerContext } from "../context";
+import type { Context, ViewerContext } from "../context";
 import { blurredPhotoUrl, signedPhotoUrl } from "../media/addresses";
-import { personVisibleTo, seesClearPhoto } from "../visibility";
+import { personVisibleTo, seesClearPhoto, type ViewerRef } from "../visibility";
 
 export const avatars = alias(media, "avatars");
 export const avatarOfUser: SQL = eq(avatars.id, users.photoId);
 
 /** Select these from `users` with `.leftJoin(avatars, avatarOfUser)`. */
-export function personColumns(viewer: Viewer) {
+export function personColumns(viewer: ViewerRef) {
   return {
     id: users.id,
     displayName: users.displayName,

@@ -1,7 +1,8 @@
 import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
 import { utcDay } from "@dish/domain/time/days";
-import { and, desc, eq, gt, isNull, lte, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import type { Db } from "../../db/database";
 import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
 import { dishes } from "../../db/schema/catalogue";
 import { media } from "../../db/schema/media";
@@ -10,17 +11,14 @@ import { reviews } from "../../db/schema/reviews";
 import { users } from "../../db/schema/users";
 import { orNotFound } from "../../problem";
 import type { ViewerContext } from "../context";
-import { currentDishId, requireDish } from "../dishes/identity";
 import { photoUrlOf } from "../media/addresses";
 import { avatarOfUser, avatars, personColumns, presentPerson, readPerson } from "../people/person";
-import {
-  personVisibleTo,
-  reviewIsApproved,
-  reviewPublishedTo,
-  reviewVisibleTo,
-} from "../visibility";
+import { personVisibleTo, reviewIsApproved, reviewVisibleTo, type ViewerRef } from "../visibility";
 
-function selectReviews({ db, viewer }: ViewerContext, where: SQL | undefined) {
+export function selectReviews(
+  { db, viewer }: { db: Db; viewer: ViewerRef },
+  where: SQL | undefined,
+) {
   return db
     .select({
       seq: reviews.seq,
@@ -43,7 +41,7 @@ function selectReviews({ db, viewer }: ViewerContext, where: SQL | undefined) {
 
 type ReviewRow = Awaited<ReturnType<typeof selectReviews>>[number];
 
-function presentReview(context: ViewerContext, row: ReviewRow): Review {
+export function presentReview(context: ViewerContext, row: ReviewRow): Review {
   const { review, dish, photo } = row;
   const own = review.authorId === context.viewer.id;
   // A time would tell others when someone was at a place.
@@ -116,23 +114,4 @@ export async function reviewsByPerson(
 ): Promise<List<Review>> {
   await readPerson(context, personId);
   return reviewsPage(context, and(eq(reviews.authorId, personId), reviewIsApproved), cursor);
-}
-
-export async function reviewsOfDish(
-  context: ViewerContext,
-  dishId: string,
-  cursor: string | undefined,
-): Promise<List<Review>> {
-  const { now, viewer } = context;
-  const ofDish = eq(reviews.dishId, currentDishId(dishId));
-  const published = reviewPublishedTo(viewer.id);
-  const ownWaiting = and(eq(reviews.authorId, viewer.id), eq(reviews.status, "pending"));
-  const boosted = and(published, gt(reviews.boostedUntil, now));
-  const unboosted = or(isNull(reviews.boostedUntil), lte(reviews.boostedUntil, now));
-  const [pinned, page] = await Promise.all([
-    cursor ? [] : allReviews(context, and(ofDish, or(ownWaiting, boosted))),
-    reviewsPage(context, and(ofDish, published, unboosted), cursor),
-  ]);
-  if (page.items.length === 0) await requireDish(context, dishId);
-  return { ...page, items: [...pinned, ...page.items] };
 }
