@@ -121,7 +121,7 @@ describe("among many dishes", () => {
         ratingSum: 40 + ((n * 37) % 61),
       }));
     planted = await plantDishes(server, [
-      ...around(TOKYO, "Soba", 1500),
+      ...around(TOKYO, "Soba zaru", 1500),
       ...around(OSAKA, "Takoyaki", 1500),
       { name: "Takoyaki from afar", ...TOKYO },
     ]);
@@ -129,9 +129,20 @@ describe("among many dishes", () => {
     const best = planted
       .filter((dish) => boxHolds(box, dish) && dish.name.startsWith("Soba"))
       .sort((one, other) => other.ratingSum - one.ratingSum);
-    const lastPage = await list({ q: "soba", cursor: 180 }, box);
-    expect(namesOf(lastPage.items)).toEqual(namesOf(best.slice(180, 200)));
-    expect(lastPage.nextCursor).toBeUndefined();
+    for (const q of ["soba", "zaru sob"]) {
+      const lastPage = await list({ q, cursor: 180 }, box);
+      expect(namesOf(lastPage.items)).toEqual(namesOf(best.slice(180, 200)));
+      expect(lastPage.nextCursor).toBeUndefined();
+    }
+  });
+
+  test("a beginning finds its words whether it has few endings or many", async () => {
+    for (const typed of ["149", "1"]) {
+      const matches = planted.filter(({ name }) => name.startsWith(`Soba zaru ${typed}`));
+      const { items } = await list({ q: `soba ${typed}` }, phoneView(TOKYO, 11));
+      const best = matches.sort((one, other) => other.ratingSum - one.ratingSum).slice(0, 20);
+      expect(namesOf(items)).toEqual(namesOf(best));
+    }
   });
 
   test("a word that is common elsewhere still finds its one dish here", async () => {

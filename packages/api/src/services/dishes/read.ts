@@ -25,9 +25,11 @@ const savedById = oncePerDatabase((db) =>
 
 export async function readDish(context: ViewerContext, id: string): Promise<DishDetail> {
   const values = { id, viewerId: context.viewer.id };
-  const [found] = await cardById(context.db).execute(values);
+  const [[found], saved] = await Promise.all([
+    cardById(context.db).execute(values),
+    savedById(context.db).execute(values),
+  ]);
   const row = orNotFound(found, "dish");
-  const saved = await savedById(context.db).execute(values);
   return {
     ...presentCard(context, row, "medium"),
     placeAddress: row.placeAddress,

@@ -10,7 +10,7 @@ import { nearestFirst } from "../../../db/nearest";
 import { savedDishes } from "../../../db/schema/catalogue";
 import { highestFirst, listings, ofCuisine } from "../../../db/schema/discovery";
 import { searchByWords } from "./by-words";
-import { betweenEdges, hasTerms, type Match, scanListings } from "./scans";
+import { betweenEdges, byStanding, hasTerms, type Match, scanListings } from "./scans";
 import { exactTerms, type Term } from "./terms";
 
 export interface Filter {
@@ -38,18 +38,16 @@ function scanSaved({ terms, cuisine }: Filter, userId: string, where: SQL) {
 }
 
 async function wordsOf(db: Db, { terms, cuisine }: Filter) {
-  return { typed: terms, tags: cuisine ? await exactTerms(db, [cuisineTag(cuisine)]) : [] };
+  return { typed: terms, tags: cuisine ? await exactTerms(db, [cuisineTag(cuisine)], "B") : [] };
 }
 
 export async function findBest(db: Db, filter: Filter, box: Box, limit: number): Promise<Match[]> {
-  const order = sql`standing desc`;
   if (filter.savedBy) {
     const saved = scanSaved(filter, filter.savedBy, betweenEdges(box));
-    return scanListings(db, { ...saved, order, limit }, filter.terms);
+    return scanListings(db, { ...saved, order: byStanding, limit }, filter.terms);
   }
   if (filter.terms.length > 0) {
-    const words = await wordsOf(db, filter);
-    return searchByWords(db, { ...words, box, walkOrder: order, sortOrder: order, limit });
+    return searchByWords(db, { ...(await wordsOf(db, filter)), box, limit });
   }
   const cuisineFits = filter.cuisine ? ofCuisine(filter.cuisine) : sql`true`;
   const halves = splitBox(box).map((half) => {

@@ -25,6 +25,8 @@ export function betweenEdges(box: Box): SQL {
   return sql`lat between ${box.south} and ${box.north} and (${sql.join(across, sql` or `)})`;
 }
 
+export const byStanding: SQL = sql`standing desc`;
+
 export function hasTerms(terms: Term[]): SQL {
   if (terms.length === 0) return sql`true`;
   return sql`words @@ ${allOf(terms.map((term) => term.anywhere))}::tsquery`;

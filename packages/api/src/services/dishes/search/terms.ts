@@ -14,7 +14,12 @@ export interface Term {
   inName: string;
   /** About how many listings have it. */
   listingCount: number;
+  /** It asks for any word with a beginning, so the index must gather all that have one. */
+  isOpenEnded: boolean;
 }
+
+/** Whole words let the index skip ahead, so a beginning is spelt out where it has few endings. */
+const MOST_COMPLETIONS = 24;
 
 const knownFields = {
   word: searchWords.word,
@@ -28,10 +33,12 @@ const countBeginnings = oncePerDatabase((db) =>
       word: sql<string>`typed`,
       listingCount: sql<number>`coalesce(listing_count, 0)::int`,
       foodCount: sql<number>`coalesce(food_count, 0)::int`,
+      completions: sql<string[] | null>`completions`,
     })
     .from(
       sql`unnest(${sql.placeholder("words")}::text[]) typed, lateral (
-        select sum(listing_count) as listing_count, sum(food_count) as food_count
+        select sum(listing_count) as listing_count, sum(food_count) as food_count,
+          case when count(*) <= ${sql.raw(String(MOST_COMPLETIONS))} then array_agg(word) end as completions
         from ${searchWords} where word between typed and typed || chr(1114111)
       ) counts`,
     )
@@ -49,19 +56,21 @@ const findKnownWords = oncePerDatabase((db) =>
     .prepare("find_known_words"),
 );
 
-function termOf(typed: KnownWord, known: KnownWord[]): Term {
+function termOf(typed: KnownWord & { completions: string[] | null }, known: KnownWord[]): Term {
   const translations = otherWordsFor(typed.word).filter((other) =>
     known.some(({ word }) => word === other),
   );
   const meant = translations.length > 0 ? translations : correctionsOf(typed, known);
   const others = known.filter(({ word }) => meant.includes(word));
+  const whole = [...(typed.completions ?? []), ...others.map(({ word }) => word)];
   const query = (weight: string) =>
     [
-      `${lexeme(typed.word)}:*${weight}`,
-      ...others.map(({ word }) => lexeme(word) + (weight && `:${weight}`)),
+      ...(typed.completions ? [] : [`${lexeme(typed.word)}:*${weight}`]),
+      ...whole.map((word) => lexeme(word) + (weight && `:${weight}`)),
     ].join(" | ");
   const listingCount = others.reduce((sum, other) => sum + other.listingCount, typed.listingCount);
-  return { anywhere: query(""), inName: query("A"), listingCount };
+  const isOpenEnded = !typed.completions && typed.listingCount > 0;
+  return { anywhere: query(""), inName: query("A"), listingCount, isOpenEnded };
 }
 
 /** Each word may be unfinished, misspelt, or in the other language. */
@@ -78,13 +87,14 @@ export async function termsOfSearch(db: Db, text: string): Promise<Term[]> {
   return typed.map((word) => termOf(word, known));
 }
 
-/** Each word as it stands, and not in a place's name. */
-export async function exactTerms(db: Db, words: string[]): Promise<Term[]> {
+/** Each word as it stands, among those of one weight: A for a dish's names, B for its cuisine's. */
+export async function exactTerms(db: Db, words: string[], weight: "A" | "B"): Promise<Term[]> {
   const known = await findKnownWords(db).execute({ words, keys: [] });
   return words.map((word) => ({
-    anywhere: `${lexeme(word)}:AB`,
+    anywhere: `${lexeme(word)}:${weight}`,
     inName: `${lexeme(word)}:A`,
     listingCount: known.find((each) => each.word === word)?.foodCount ?? 0,
+    isOpenEnded: false,
   }));
 }
 
