@@ -1,3 +1,4 @@
+import type { Profile } from "@dish/domain/people/profile";
 import { Button } from "@dish/ui/src/elements/button";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Send } from "@dish/ui/src/icons/send";
@@ -6,17 +7,20 @@ import { type ReactNode, useState } from "react";
 import { DishPhoto } from "../dish/dish-photo";
 import { useComingMeets } from "../meets/queries";
 import { shortWhenWords } from "../meets/when";
-import { InviteButton, type InviteButtonProps } from "./invite-button";
+import { InviteButton } from "./invite-button";
 import { InviteDialog } from "./invite-dialog";
 import { standingIn } from "./standing";
 
 /** For a profile. It draws nothing unless the viewer has a table with a seat to offer. */
-export function InviteToMeet({ person }: Pick<InviteButtonProps, "person">): ReactNode {
+export function InviteToMeet({ person }: { person: Profile }): ReactNode {
   const { t } = useLingui();
   const [isOpen, setOpen] = useState(false);
   const name = person.displayName;
   const meets = useComingMeets().items.filter(
-    (meet) => standingIn(meet).canInvite && !meet.members.some(({ id }) => id === person.id),
+    (meet) =>
+      standingIn(meet).canInvite &&
+      (meet.audience === "open" || person.friend) &&
+      !meet.members.some(({ id }) => id === person.id),
   );
   const close = () => setOpen(false);
   if (meets.length === 0) return null;

@@ -2,6 +2,7 @@ import { coinPrices } from "@dish/domain/coins/prices";
 import { and, eq, sql } from "drizzle-orm";
 import { onlyRow } from "../../db/rows";
 import { invitations, meets } from "../../db/schema/meets";
+import { notifications } from "../../db/schema/notifications";
 import { users } from "../../db/schema/users";
 import { orNotFound, Problem } from "../../problem";
 import { lockOwnAccount } from "../account/lock-own";
@@ -49,12 +50,21 @@ export async function sendPaidInvitation(
     .values({ meetId, toUserId, ...personal })
     .onConflictDoUpdate({ target: [invitations.meetId, invitations.toUserId], set: personal })
     .returning();
+  const { id } = onlyRow(sent);
+  await db
+    .delete(notifications)
+    .where(
+      and(
+        eq(notifications.userId, toUserId),
+        sql`${notifications.event} ->> 'invitationId' = ${id}`,
+      ),
+    );
   await moveCoins(context, {
     userId: viewer.id,
     delta: -coinPrices.invite,
     kind: "invite",
     refId: toUserId,
-    reference: `invitation:${onlyRow(sent).id}`,
+    reference: `invitation:${id}`,
   });
   await announceInvitations(context, meet, sent);
 }
