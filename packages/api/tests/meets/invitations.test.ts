@@ -136,6 +136,16 @@ describe("a paid invitation", () => {
     expect(await two.invitations()).toEqual([]);
   });
 
+  test("replaces an automatic one, and its notification", async () => {
+    const { dishId, local } = await town();
+    const near = await local(1);
+    const table = await meet({ dishId }, await person({ coins: 20 }));
+    expect(await near.invitations()).toMatchObject([{ reason: "nearby" }]);
+    await table.host.invite(near, table);
+    expect(await near.invitations()).toMatchObject([{ reason: "personal" }]);
+    expect(await near.notifications()).toHaveLength(1);
+  });
+
   test("costs nothing when it cannot be delivered", async () => {
     const host = await person({ coins: 20 });
     const [guest, blocker, other] = await people(3);
@@ -174,6 +184,8 @@ describe("a paid invitation", () => {
       { id: match.id, tie: "mutual_interest", invited: true },
       { id: reviewer.id, tie: "reviewer", photoBlurred: true },
     ]);
+    const amongFriends = await meet({ dishId: table.dishId, private: true }, host);
+    expect(idsOf(await host.items(`/meets/${amongFriends.id}/invitees`))).toEqual([friend.id]);
   });
 });
 
@@ -201,6 +213,9 @@ describe("a private meet", () => {
     const report = { targetType: "meet", targetId: table.id, reason: "Curious" };
     expect((await outsider.post("/reports", report)).status).toBe(404);
     expect((await host.post("/meets", plan({ coHostId: coHost.id }))).status).toBe(400);
+
+    await passHours(27);
+    expect((await coHost.account()).coins).toBe(40);
   });
 
   test("asks its co-host while it is full, and they take the next free seat", async () => {
@@ -223,10 +238,13 @@ test("a planned meet is unlisted, for the two, with a free invitation", async ()
   await host.ok("POST", "/interests", { toId: match.id });
   expect((await host.post("/meets", plan({ withUserId: match.id }))).status).toBe(409);
   await match.ok("POST", "/interests", { toId: host.id });
-  const table = await meet({ withUserId: match.id, type: "leisure", seats: 4 }, host);
+  const soonest = { startsAt: inHours(1), type: "leisure", seats: 4 };
+  const table = await meet({ withUserId: match.id, ...soonest }, host);
   expect(table).toMatchObject({ audience: "unlisted", seats: 2 });
   expect(await match.invitations()).toMatchObject([{ reason: "planned", paid: false }]);
   expect(await friend.sees(table)).toBe(false);
   expect(idsOf(await match.items(NEARBY))).not.toContain(table.id);
+  expect(idsOf(await match.items(`/dishes/${table.dishId}/meets`))).not.toContain(table.id);
+  expect((await host.ok("PUT", `/meets/${table.id}`, plan({ seats: 4 }))).seats).toBe(2);
   expect((await match.join(table)).body.state).toBe("full");
 });

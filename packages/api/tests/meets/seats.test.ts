@@ -25,6 +25,9 @@ describe("seats", () => {
     server.setTime(table.startsAt);
     expect((await second.join(table)).body.code).toBe("meet_closed");
     expect((await table.host.cancel(table)).body.code).toBe("meet_closed");
+    const { dishId, startsAt, type } = table;
+    const edited = await table.host.put(`/meets/${table.id}`, { dishId, startsAt, type });
+    expect(edited.body.code).toBe("meet_closed");
     expect(idsOf(await second.items(NEARBY))).not.toContain(table.id);
   });
 
@@ -36,7 +39,7 @@ describe("seats", () => {
   });
 
   test("the host removes a guest, who is told and cannot come back", async () => {
-    const table = await meet();
+    const table = await meet({}, await person({ coins: 20 }));
     const [guest, other] = await people(2);
     await Promise.all([guest.join(table), other.join(table)]);
     const remove = (by, id) => by.delete(`/meets/${table.id}/guests/${id}`);
@@ -45,6 +48,9 @@ describe("seats", () => {
     expect((await remove(table.host, guest.id)).body.seatsLeft).toBe(2);
     expect((await guest.notifications())[0]).toMatchObject({ change: "seat_lost" });
     expect((await guest.join(table)).body.code).toBe("cannot_join");
+    expect((await table.host.invite(guest, table)).body.code).toBe("cannot_invite");
+    server.setTime(table.startsAt);
+    expect((await remove(table.host, other.id)).body.code).toBe("meet_closed");
   });
 
   test("outsiders learn nothing that tells one guest from another; members see who is there", async () => {
@@ -55,6 +61,10 @@ describe("seats", () => {
     await guest.join(table);
     const attend = (who, attendance) => who.put(`/meets/${table.id}/attendance`, { attendance });
     expect((await attend(guest, "late")).body.sharedCuisines).toEqual(["french"]);
+    expect((await guest.see(table)).invitationCounts).toBeNull();
+    expect((await guest.see(await meet({ type: "leisure" }, table.host))).sharedCuisines).toEqual(
+      [],
+    );
     expect((await attend(guest, "stuck in traffic")).status).toBe(400);
 
     const inside = await table.host.see(table);
@@ -145,11 +155,15 @@ describe("afterwards", () => {
     expect((await guest.see(date)).state).toBe("done");
     for (const member of [host, guest]) expect((await member.account()).participations).toBe(1);
     expect((await guest.leave(lunch)).body.code).toBe("meet_closed");
+    const late = await guest.put(`/meets/${lunch.id}/attendance`, { attendance: "late" });
+    expect(late.body.code).toBe("meet_closed");
 
     const cards = async () => idsOf(await guest.items("/account/meets?when=afterwards"));
     expect(await cards()).toEqual([date.id, lunch.id]);
     await guest.ok("DELETE", `/meets/${date.id}/afterwards`);
     expect(await cards()).toEqual([lunch.id]);
+    await passHours(7 * 24);
+    expect(await cards()).toEqual([]);
     expect(await guest.items("/account/meets?when=past")).toHaveLength(2);
   });
 

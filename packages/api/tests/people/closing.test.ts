@@ -62,7 +62,11 @@ async function livedInAccount(mark) {
   const hosted = await hostMeet(zoe, { dishId: review.dishId, description: `Come ${mark}` });
   await friend.post(`/meets/${hosted.id}/join`, undefined, { "Idempotency-Key": "join" });
   await friend.ok("POST", "/coins/spend", { kind: "invite", refId: host.id, meetId: hosted.id });
-  const joined = await hostMeet(host, { dishId: review.dishId, startsAt: "2027-01-20T12:00:00Z" });
+  const joined = await hostMeet(host, {
+    dishId: review.dishId,
+    startsAt: "2027-01-20T12:00:00Z",
+    description: "The host’s words",
+  });
   await zoe.ok("POST", `/meets/${joined.id}/join`);
   return { zoe, friend, host, review, hosted, joined };
 }
@@ -176,7 +180,10 @@ test("the data export holds what the person gave, and not who is interested in t
     account: { birthDate: "1990-05-17", bio: "Waiting Wombat", homeLat: 48.87 },
     publishedBio: "Published Wombat",
     reviews: [{ text: "Wombat" }, { id: review.id }],
-    meets: [{ id: hosted.id, description: "Come Wombat" }, { role: "guest" }],
+    meets: [
+      { id: hosted.id, description: "Come Wombat" },
+      { role: "guest", description: null },
+    ],
     friends: [{ id: friend.id }],
     interestedIn: [{ id: friend.id }],
     wantToTry: [{ dishId: review.dishId }],
