@@ -42,7 +42,8 @@ describe("the Shop", () => {
     await screen.findByText("Coins are not for sale here");
     await press(/A week of Premium/);
     expect(await screen.findByText("You are 50 coins short.")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Spend 200 coins" })).toBeDisabled();
+    expect(screen.queryByRole("button", { name: "Spend 200 coins" })).toBeNull();
+    expect(screen.getByRole("button", { name: "Get coins" })).toBeEnabled();
   });
 
   it("restores a purchase whose receipt never reached the server", async () => {

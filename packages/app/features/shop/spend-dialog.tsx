@@ -4,6 +4,7 @@ import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { toast } from "@dish/ui/src/elements/toast";
 import { Coins } from "@dish/ui/src/icons/coins";
 import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useAccount } from "../../provider/session/hooks";
 import { useApiMutation } from "../../utils/api/use-api-mutation";
@@ -30,13 +31,18 @@ export function SpendDialog({ order, coins, done, ...dialog }: SpendDialogProps)
   });
   const price = coinsInWords(coins);
   const difference = coinsInWords(Math.abs(left));
+
+  function showPacks() {
+    dialog.onClose();
+    router.replace("/shop");
+  }
+
   return (
     <ConfirmDialog
       open
-      confirmLabel={t`Spend ${price}`}
-      disabled={left < 0}
+      confirmLabel={left < 0 ? t`Get coins` : t`Spend ${price}`}
       loading={spend.isPending}
-      onConfirm={() => spend.mutate({ body: order })}
+      onConfirm={left < 0 ? showPacks : () => spend.mutate({ body: order })}
       {...dialog}
     >
       <Banner
