@@ -13,9 +13,8 @@ export function CloserLine({ counter }: { counter: "reviews" | "hosted" }): Reac
   );
   if (!next?.pending) return null;
   const left = next.target - next.progress - next.pending;
+  const lastStep = counter === "hosted" ? t`yours if a guest comes` : t`then it is yours`;
   const hint =
-    left > 0
-      ? plural(left, { one: "then # more to go", other: "then # more to go" })
-      : t`then it is yours`;
+    left > 0 ? plural(left, { one: "then # more to go", other: "then # more to go" }) : lastStep;
   return <AchievementCard achievement={next} hint={hint} />;
 }

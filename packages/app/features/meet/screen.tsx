@@ -1,5 +1,6 @@
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
+import { HOUR_MS } from "@dish/domain/time/durations";
 import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
@@ -20,18 +21,24 @@ import { Table } from "./table";
 import { TurningUp } from "./turning-up";
 import { WhatToExpect } from "./what-to-expect";
 
+/** From then on, the table word and "Running late" are what a member opens the meet for. */
+const ON_THE_WAY_MS = HOUR_MS;
+
 function MeetBody({ meet }: { meet: MeetDetail }) {
   const { hosted } = useLocalSearchParams<{ hosted?: string }>();
   const bringsRewardCloser = hosted && standingIn(meet).isOn && meetTypeRules[meet.type].counts;
+  const isAtHand = Date.parse(meet.startsAt) - Date.now() < ON_THE_WAY_MS;
+  const isOver = meet.state === "done" || meet.state === "cancelled";
   return (
     <>
       <MeetHeader meet={meet} />
       <Notices meet={meet} />
       {bringsRewardCloser ? <CloserLine counter="hosted" /> : null}
       {meet.state === "done" && meet.myRole && <AfterwardsCard meet={meet} />}
+      {isAtHand && <TurningUp meet={meet} />}
       <Facts meet={meet} />
-      <WhatToExpect meet={meet} />
-      <TurningUp meet={meet} />
+      {!isOver && <WhatToExpect meet={meet} />}
+      {!isAtHand && <TurningUp meet={meet} />}
       <Table meet={meet} />
     </>
   );

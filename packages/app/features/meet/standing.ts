@@ -1,8 +1,7 @@
-import type { Meet } from "@dish/domain/meets/meet";
+import { isAnnounced, type Meet } from "@dish/domain/meets/meet";
 import { hasStarted } from "../meets/when";
 
 export interface Standing {
-  /** Open or full: people may be on their way. */
   isOn: boolean;
   canJoin: boolean;
   canInvite: boolean;
@@ -14,7 +13,7 @@ export interface Standing {
 /** What the screen offers this viewer. The server decides again. */
 export function standingIn(meet: Meet): Standing {
   const { state, myRole, audience } = meet;
-  const isOn = state === "open" || state === "full";
+  const isOn = isAnnounced(state);
   const isAhead = !hasStarted(meet);
   return {
     isOn,

@@ -34,19 +34,18 @@ export function fullWhenWords(timing: Timing): string {
   return `${datedWords(timing)} ${zoneWords(timing.timeZone)}`;
 }
 
-function nearDayOf(timing: Timing): string {
+function nearDayOf(timing: Timing): string | undefined {
   const dayAt = (instant: string | Date) => formatDate(instant, timing.timeZone);
-  return dayAt(timing.startsAt) === dayAt(new Date()) ? t`Today` : weekdayOf(timing);
+  if (dayAt(timing.startsAt) === dayAt(new Date())) return t`Today`;
+  const ahead = Date.parse(timing.startsAt) - Date.now();
+  return ahead > 0 && ahead < THIS_WEEK_MS ? weekdayOf(timing) : undefined;
 }
 
 /** "Thu 19:30". It gains its date when further off, and its zone when the device's clock differs. */
 export function shortWhenWords(timing: Timing): string {
   const { startsAt, timeZone } = timing;
-  const ahead = Date.parse(startsAt) - Date.now();
-  const words =
-    ahead > 0 && ahead < THIS_WEEK_MS
-      ? `${nearDayOf(timing)} ${hoursWords(timing)}`
-      : datedWords(timing);
+  const day = nearDayOf(timing);
+  const words = day ? `${day} ${hoursWords(timing)}` : datedWords(timing);
   const isLocal = formatTime(startsAt) === formatTime(startsAt, timeZone);
   return isLocal ? words : `${words} ${zoneWords(timeZone)}`;
 }

@@ -1,9 +1,12 @@
-import type { Invitation, Meet } from "@dish/domain/meets/meet";
+import { type Invitation, isAnnounced, type Meet } from "@dish/domain/meets/meet";
 import { plural, t } from "@lingui/core/macro";
 import { match } from "ts-pattern";
 import { cuisineName } from "../cuisines/names";
+import { hasStarted } from "./when";
 
-export function seatsWords({ state, seatsLeft }: Meet): string {
+export function seatsWords(meet: Meet): string {
+  const { state, seatsLeft } = meet;
+  if (isAnnounced(state) && hasStarted(meet)) return t`Under way`;
   return match(state)
     .with("open", () => plural(seatsLeft, { one: "# seat left", other: "# seats left" }))
     .with("full", () => t({ message: "Full", context: "meet" }))

@@ -10,6 +10,11 @@ import { meetTypeSchema } from "./types";
 export const meetStates = ["draft", "open", "full", "cancelled", "done"] as const;
 export type MeetState = (typeof meetStates)[number];
 
+/** People may be on their way. */
+export function isAnnounced(state: MeetState): boolean {
+  return state === "open" || state === "full";
+}
+
 /** `private` is for the hosts' friends; `unlisted` is for the two people of a planned meet. */
 export const audiences = ["open", "private", "unlisted"] as const;
 export type Audience = (typeof audiences)[number];

@@ -1,4 +1,4 @@
-import type { MeetDetail } from "@dish/domain/meets/meet";
+import { isAnnounced, type MeetDetail } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { and, count, eq, ne } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
@@ -70,7 +70,7 @@ async function hasBlockedSomeoneAt({ db, viewer }: ViewerContext, meetId: string
 async function detailOf(context: ViewerContext, found: MeetRow): Promise<MeetDetail> {
   const meet = orNotFound((await presentMeets(context, [found]))[0], "meet");
   const { id, myRole, state, audience } = meet;
-  const isOn = state === "open" || state === "full";
+  const isOn = isAnnounced(state);
   const isHost = myRole === "host";
   const [invitation] = myRole ? [] : await waitingInvitations(context, eq(meets.id, id));
   return {

@@ -1,4 +1,4 @@
-import type { Meet } from "@dish/domain/meets/meet";
+import { isAnnounced, type Meet } from "@dish/domain/meets/meet";
 import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { t } from "@lingui/core/macro";
 import { formatTime } from "../../../utils/format";
@@ -18,7 +18,7 @@ const MOST_MEETS = 30;
 /** A closed app hears of no cancellation, so each one asks the person to check. None names the type. */
 export function remindersFor(meets: Meet[], now: Date): Reminder[] {
   return meets
-    .filter(({ state }) => state === "open" || state === "full")
+    .filter(({ state }) => isAnnounced(state))
     .slice(0, MOST_MEETS)
     .flatMap((meet) => {
       const time = formatTime(meet.startsAt, meet.timeZone);
