@@ -1,5 +1,4 @@
 import type { Achievement } from "@dish/domain/achievements/progress";
-import { Badge } from "@dish/ui/src/elements/badge";
 import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
 import { Text } from "@dish/ui/src/elements/text";
 import { cn } from "@dish/ui/src/utils/class-names";
@@ -23,7 +22,7 @@ export function Summary({ achievement }: { achievement: Achievement }): ReactNod
       )}
     >
       <Emblem code={code} earned={unlockedAt !== null} size={72} />
-      <Badge tone="gold" className="self-center" label={t`Reward: ${reward}`} />
+      <Text variant="label" className="text-center text-gold">{t`Reward: ${reward}`}</Text>
       {!day && (
         <ProgressBar
           label={achievementTitle(code)}

@@ -22,10 +22,10 @@ export function BadgeRow({
       {codes.map((code) => (
         <View
           key={code}
-          className="flex-row items-center gap-1.5 rounded-full bg-gold-soft py-0.5 pr-2.5 pl-0.5"
+          className="max-w-full flex-row items-center gap-1.5 rounded-2xl bg-gold-soft py-0.5 pr-2.5 pl-0.5"
         >
           <Emblem code={code} earned size={24} />
-          <Text className="font-semibold text-gold text-xs">{achievementTitle(code)}</Text>
+          <Text className="shrink font-semibold text-gold text-xs">{achievementTitle(code)}</Text>
         </View>
       ))}
     </View>

@@ -19,9 +19,9 @@ function Balance() {
   const { t } = useLingui();
   const { coins } = useAccount();
   return (
-    <View className="mb-3 flex-row items-center gap-3 rounded-xl border border-medal bg-gold-soft p-4">
+    <View className="mb-3 flex-row flex-wrap items-center gap-3 rounded-xl border border-medal bg-gold-soft p-4">
       <Medal icon={Coins} size={48} />
-      <View className="flex-1">
+      <View className="shrink grow">
         <Text variant="muted">{t`Your balance`}</Text>
         <Text className="font-bold text-xl">{coinsInWords(coins)}</Text>
       </View>

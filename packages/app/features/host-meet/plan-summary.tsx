@@ -1,5 +1,6 @@
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -19,11 +20,12 @@ export function PlanSummary({
   const { t } = useLingui();
   const { data: dish } = useChosenDish(form);
   const startsAt = useWatch({ control: form.control, name: "startsAt" });
+  const isStacked = useIsLargeText();
   if (!dish) return null;
   return (
-    <View className="flex-row items-center gap-3">
-      <DishPhoto of={dish} className="h-14 w-14" />
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3">
+      {!isStacked && <DishPhoto of={dish} className="h-14 w-14" />}
+      <View className={isStacked ? "w-full" : "flex-1"}>
         <Text variant="strong" numberOfLines={2}>
           {dish.name}
         </Text>
@@ -32,7 +34,7 @@ export function PlanSummary({
         </Text>
         <Text variant="muted">{fullWhenWords({ startsAt, timeZone: dish.timeZone })}</Text>
       </View>
-      <Button variant="link" size="sm" className="-mr-3" onPress={onChange}>
+      <Button variant="link" size="sm" className={isStacked ? "-ml-3" : "-mr-3"} onPress={onChange}>
         {t({ message: "Change", context: "verb" })}
       </Button>
     </View>

@@ -2,11 +2,11 @@ import type { Hosting } from "@dish/domain/meets/hosting";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { Page } from "../../components/page";
 import type { ApiForm } from "../../utils/forms/use-api-form";
-import { useBackKey } from "../../utils/use-back-key";
 import { SafetySheet } from "../meets/safety-sheet";
 import { DetailsStep } from "./details-step";
 import type { MeetValues } from "./form";
@@ -27,8 +27,8 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
   const { t } = useLingui();
   const { step, isLast, goTo, check } = useSteps(form);
   const [showsSafety, setShowsSafety] = useState(false);
+  const isLargeText = useIsLargeText();
   const stepBack = step > 0 ? () => goTo(step - 1) : undefined;
-  useBackKey(stepBack);
 
   async function goOn() {
     if (!(await check())) return;
@@ -39,12 +39,15 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
   }
 
   const lastLabel = needsRetry ? t`Retry` : submitLabel;
+  const note = (
+    <Text variant="muted" className="text-center">{t`The app does not book the table`}</Text>
+  );
   const footer = (
     <>
       <Button loading={isSending} onPress={goOn}>
         {isLast ? lastLabel : t`Continue`}
       </Button>
-      <Text variant="muted" className="text-center">{t`The app does not book the table`}</Text>
+      {!isLargeText && note}
     </>
   );
   return (
@@ -60,6 +63,7 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
       {step === 0 && <PlanStep form={form} limits={limits} />}
       {step === 1 && <TypeStep form={form} limits={limits} />}
       {isLast && <DetailsStep form={form} />}
+      {isLargeText && note}
       <SafetySheet
         open={showsSafety}
         onClose={() => setShowsSafety(false)}

@@ -46,7 +46,7 @@ export function TypeStep({ form, limits }: { form: MeetForm; limits: FormLimits 
             >
               {each === type.value &&
                 asked.map((choice) => (
-                  <View key={choice} className="px-3 pb-2">
+                  <View key={choice} className="gap-1 px-3 pb-2">
                     {asked.length > 1 && <Text variant="caption">{t(choiceNames[choice])}</Text>}
                     <ChipGroup label={t(choiceNames[choice])}>
                       {optionsOf(choice).map((option) => (

@@ -1,6 +1,8 @@
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
+import { cn } from "@dish/ui/src/utils/class-names";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -10,19 +12,20 @@ import { TypeLine } from "../meets/type-line";
 import { audienceWords, seatsWords } from "../meets/words";
 
 export function MeetHeader({ meet }: { meet: MeetDetail }): ReactNode {
+  const isStacked = useIsLargeText();
   return (
     <Pressable
       role="link"
       onPress={() => router.push(`/dish/${meet.dishId}`)}
-      className="flex-row items-center gap-3 rounded-xl active:opacity-70"
+      className="flex-row flex-wrap items-center gap-3 rounded-xl active:opacity-70"
     >
       <DishPhoto of={meet.dish} className="h-24 w-24 rounded-xl" />
-      <View className="flex-1 gap-1">
+      <View className={cn("gap-1", isStacked ? "w-full" : "flex-1")}>
         <TypeLine meet={meet} />
         <Heading className="font-bold text-xl">{meet.dish.name}</Heading>
         <Text variant="muted">{joinFacts(seatsWords(meet), audienceWords(meet))}</Text>
       </View>
-      <ChevronRight size={18} className="text-muted-foreground" />
+      {!isStacked && <ChevronRight size={18} className="text-muted-foreground" />}
     </Pressable>
   );
 }

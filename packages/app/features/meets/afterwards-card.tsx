@@ -74,9 +74,7 @@ export function AfterwardsCard({ meet, action }: { meet: Meet; action?: ReactNod
         <DishPhoto of={meet.dish} className="h-14 w-14" />
         <View className="flex-1">
           <Text variant="strong">{t`How was your meal?`}</Text>
-          <Text variant="muted" numberOfLines={2}>
-            {dishAtPlaceWords(meet)}
-          </Text>
+          <Text variant="muted">{dishAtPlaceWords(meet)}</Text>
         </View>
         {action}
       </View>

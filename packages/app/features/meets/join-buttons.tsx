@@ -41,10 +41,10 @@ export function JoinButtons({ meet, invitation, size, onJoined }: JoinButtonsPro
   const joinWords = invitation?.reason === "co_host" ? t`Co-host it` : t`Join`;
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <Button
         size={size}
-        className="flex-1"
+        className="min-w-[45%] grow"
         disabled={isFull}
         loading={join.isPending}
         onPress={meetTypeRules[meet.type].optIn ? () => setShowsSafety(true) : takeSeat}
@@ -55,7 +55,7 @@ export function JoinButtons({ meet, invitation, size, onJoined }: JoinButtonsPro
         <Button
           size={size}
           variant="outline"
-          className="flex-1"
+          className="min-w-[45%] grow"
           loading={decline.isPending}
           onPress={() => decline.mutate({ params: { id: invitation.id } })}
         >

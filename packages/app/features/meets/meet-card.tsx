@@ -1,6 +1,8 @@
 import type { Meet } from "@dish/domain/meets/meet";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
+import { cn } from "@dish/ui/src/utils/class-names";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -23,16 +25,17 @@ interface MeetCardProps {
 export function MeetCard({ meet, children }: MeetCardProps): ReactNode {
   const { t } = useLingui();
   const { position } = usePosition();
+  const isStacked = useIsLargeText();
   const isHosting = meet.myRole === "host" || meet.myRole === "co_host";
   return (
     <Card className="gap-0 p-0">
       <Pressable
         role="link"
         onPress={() => router.push(`/meet/${meet.id}`)}
-        className="flex-row items-center gap-3 rounded-xl p-3 active:opacity-70"
+        className="flex-row flex-wrap items-center gap-3 rounded-xl p-3 active:opacity-70"
       >
         <DishPhoto of={meet.dish} className="h-[88px] w-[88px]" />
-        <View className="flex-1 gap-0.5">
+        <View className={cn("gap-0.5", isStacked ? "w-full" : "flex-1")}>
           <TypeLine meet={meet} />
           <Text variant="strong" numberOfLines={2}>
             {meet.dish.name}

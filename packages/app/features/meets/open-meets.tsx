@@ -17,9 +17,9 @@ function MapCentreNote() {
   const { t } = useLingui();
   const [isPicking, setPicking] = useState(false);
   return (
-    <View className="-my-3 flex-row items-center gap-2">
-      <Text variant="muted" className="flex-1">{t`Around the centre of the map`}</Text>
-      <Button variant="link" size="sm" className="-mr-3" onPress={() => setPicking(true)}>
+    <View className="-my-3 flex-row flex-wrap items-center justify-between gap-x-2">
+      <Text variant="muted" className="shrink">{t`Around the centre of the map`}</Text>
+      <Button variant="link" size="sm" className="-mx-3" onPress={() => setPicking(true)}>
         {t`Pick a city`}
       </Button>
       <CityPicker open={isPicking} onClose={() => setPicking(false)} />

@@ -35,7 +35,7 @@ export function MeetPreferencesCard({ onlyToAsk }: { onlyToAsk?: boolean }): Rea
             title={t`Get invited to food you like`}
             subtitle={summary}
           />
-          <View className="flex-row gap-2.5">
+          <View className="flex-row flex-wrap justify-center gap-2.5">
             <Button
               variant="outline"
               size="sm"

@@ -38,7 +38,7 @@ export function ReminderCard(): ReactNode {
         <CalendarClock size={26} />
         <View className="flex-1">
           <Text className="text-sm">{joinFacts(t`Your next 14 days`, count > 0 && howMany)}</Text>
-          <Text variant="strong" numberOfLines={3}>
+          <Text variant="strong">
             {next
               ? joinFacts(shortWhenWords(next), dishAtPlaceWords(next))
               : t`Nothing planned. Pick a dish to share`}
