@@ -91,6 +91,7 @@ test("a dish leads to good ones at its place, and to itself elsewhere nearby", a
   const dishId = await listDish(here.id, "Quenelle");
   await listDish(here.id, "Praline", 5);
   await listDish(here.id, "Tablier", 2);
+  await listDish(here.id, "Quenelle froide", 2);
   await listDish(near.id, "Quenelle de brochet");
   await listDish(namesake.id, "Saucisson");
   await listDish((await server.addPlace()).id, "Quenelle");

@@ -188,11 +188,6 @@ describe("with a dish at every Paris restaurant (real ones where the sample data
   }
 
   test("pins hold still while panning, up to the very edge", async () => {
-    console.log(
-      await shareThatJumps(0),
-      await shareThatJumps(42),
-      await shareThatJumps(88, { q: "dish" }),
-    );
     expect(await shareThatJumps(0)).toBeLessThan(0.01);
   });
 
