@@ -6,6 +6,8 @@ import { expect, test } from "vitest";
 import { rowsOf } from "../../src/db/rows";
 import { dishes } from "../../src/db/schema/catalogue";
 import { reviews } from "../../src/db/schema/reviews";
+import { readPlaceFile } from "../../src/services/places/import/read";
+import { savePlaces } from "../../src/services/places/import/save";
 import { onPostgres } from "../support/database";
 import { PARIS, startTestServer } from "../support/server";
 import { rebuildDiscovery } from "./rebuild";
@@ -15,8 +17,8 @@ const { db, moderator } = server;
 const diners = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
 // They share a finest cell, then ever coarser ones, and the last is out of Trending's reach.
 const places = await Promise.all(
-  [0, 0.00002, 0.002, 0.02, 0.3].map((east) =>
-    server.addPlace({ ...PARIS, lng: PARIS.lng + east }),
+  [0, 0.00002, 0.002, 0.02, 0.3].map((east, n) =>
+    server.addPlace({ ...PARIS, lng: PARIS.lng + east, providerId: `node/${n}` }),
   ),
 );
 const NAMES = ["Pho", "Phở bò", "Nems", "Bo bun"];
@@ -26,7 +28,7 @@ const steps = fc.noBias(
   fc.record({
     kind: fc.constantFrom(
       ...["approve", "approve", "approve", "approve", "edit", "edit", "delete"],
-      ...["merge", "rename", "retire", "wait", "sweep"],
+      ...["merge", "rename", "retire", "import", "wait", "sweep"],
     ),
     one: fc.nat(1000),
     other: fc.nat(1000),
@@ -74,6 +76,13 @@ async function prepare({ kind, one, other, rating }) {
       await diners[0].ok("POST", "/reports", target);
       return () =>
         moderator.post("/moderation/reports/resolution", { ...target, action: "retire" });
+    }
+    case "import": {
+      const moved = places.filter((_, at) => (other >> at) & 1);
+      for (const place of moved) place.lng += (rating - 3) / 2000;
+      const rows = moved.map(({ providerId, lat, lng }) => [providerId, `Chez ${name}`, lat, lng]);
+      const file = ["osmid,name,lat,lng", "99,Elsewhere,1,1", ...rows].join("\n");
+      return () => savePlaces(server.context(), readPlaceFile(file, "osm").entries);
     }
     case "wait":
       server.advance(rating * 11 * HOUR_MS);

@@ -5,8 +5,11 @@ import { reviews } from "../../db/schema/reviews";
 import type { Context } from "../context";
 import { takeLock } from "../transaction";
 import { reviewIsApproved } from "../visibility";
-import { refreshListing } from "./indexing/listing";
+import { refreshListings } from "./indexing/listing";
 import { refreshTrends } from "./indexing/trends";
+
+/** Few enough that their cells and words fit among the parameters of one statement. */
+const DISHES_AT_ONCE = 25;
 
 /**
  * Map cells and search words are shared between dishes, so whatever changes the catalogue takes
@@ -38,17 +41,23 @@ async function recountReviews({ db }: Context, dishId: string): Promise<void> {
  */
 export async function refreshDishTotals(context: Context, dishId: string): Promise<void> {
   await recountReviews(context, dishId);
-  await refreshListing(context, dishId);
+  await refreshListings(context, [dishId]);
   await refreshTrends(context, [dishId]);
 }
 
 /** For places that have moved or changed name. */
 export async function refreshPlaceListings(context: Context, placeIds: string[]): Promise<void> {
+  if (placeIds.length === 0) return;
   await lockCatalogue(context);
   const affected = await context.db
     .select({ id: dishes.id })
     .from(dishes)
     .innerJoin(listings, eq(listings.dishId, dishes.id))
-    .where(sql`${dishes.placeId} = any(${sql.param(placeIds)}::uuid[])`);
-  for (const { id } of affected) await refreshDishTotals(context, id);
+    .where(sql`${dishes.placeId} = any(${sql.param(placeIds)}::uuid[])`)
+    .orderBy(dishes.placeId);
+  for (let start = 0; start < affected.length; start += DISHES_AT_ONCE) {
+    const dishIds = affected.slice(start, start + DISHES_AT_ONCE).map(({ id }) => id);
+    await refreshListings(context, dishIds);
+    await refreshTrends(context, dishIds);
+  }
 }

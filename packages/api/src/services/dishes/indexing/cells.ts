@@ -3,11 +3,13 @@ import {
   type Cluster,
   COARSEST_LEVEL,
   clusterByCell,
+  FINEST_LEVEL,
   joinClusters,
 } from "@dish/domain/dishes/clusters";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
-import { boxAroundCell, type CellAddress, cellKey } from "@dish/domain/geo/mercator";
-import { type SQL, sql } from "drizzle-orm";
+import { boxAroundCell, type CellAddress, cellAt, cellKey } from "@dish/domain/geo/mercator";
+import type { Position } from "@dish/domain/geo/position";
+import { or, type SQL, sql } from "drizzle-orm";
 import { withinBox } from "../../../db/geo";
 import { ALL_CUISINES, listings, mapCells } from "../../../db/schema/discovery";
 import type { Context } from "../../context";
@@ -57,27 +59,39 @@ function propagate(cells: Map<string, Cluster>, leaf: CellId, content?: Cluster)
   return changed;
 }
 
-/** Recomputes one finest cell and its ancestors, for this cuisine and for all together. */
+const distinct = (ids: CellId[]) => [...new Map(ids.map((id) => [keyOf(id), id])).values()];
+
+/** Recomputes the cells where these dishes are or were, for their cuisines and for all together. */
 export async function refreshCells(
   { db }: Context,
-  leaf: CellAddress,
-  cuisine: Cuisine,
+  touched: (Position & { cuisine: Cuisine })[],
 ): Promise<void> {
+  if (touched.length === 0) return;
+  const leaves = distinct(
+    touched.flatMap((at) =>
+      ([ALL_CUISINES, at.cuisine] as const).map((cuisine) => ({
+        ...cellAt(at, FINEST_LEVEL),
+        cuisine,
+      })),
+    ),
+  );
+  const boxes = leaves.filter(({ cuisine }) => cuisine === ALL_CUISINES).map(boxAroundCell);
   const spots = await db
     .select({ ...placedSpotFields, cuisine: listings.cuisine })
     .from(listings)
-    .where(withinBox(listings, boxAroundCell(leaf)));
-  const leaves = ([ALL_CUISINES, cuisine] as const).map((layer) => ({ ...leaf, cuisine: layer }));
+    .where(or(...boxes.map((box) => withinBox(listings, box))));
   const stored = await db
     .select({ id: idFields, cluster: clusterFields })
     .from(mapCells)
-    .where(isAmong(leaves.flatMap(pathFrom).flatMap(familyOf)));
+    .where(isAmong(distinct(leaves.flatMap(pathFrom).flatMap(familyOf))));
 
   const cells = new Map(stored.map(({ id, cluster }) => [keyOf(id), cluster]));
-  const changed = leaves.flatMap((id) => {
-    const inLayer = spots.filter((spot) => [ALL_CUISINES, spot.cuisine].includes(id.cuisine));
-    return propagate(cells, id, clusterByCell(inLayer, id.level).get(cellKey(id)));
-  });
+  const changed = distinct(
+    leaves.flatMap((id) => {
+      const inLayer = spots.filter((spot) => [ALL_CUISINES, spot.cuisine].includes(id.cuisine));
+      return propagate(cells, id, clusterByCell(inLayer, id.level).get(cellKey(id)));
+    }),
+  );
   if (changed.length === 0) return;
 
   await db.delete(mapCells).where(isAmong(changed));

@@ -1,6 +1,5 @@
-import { FINEST_LEVEL } from "@dish/domain/dishes/clusters";
-import { cellAt, cellKey } from "@dish/domain/geo/mercator";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../../../db/database";
 import { dishes } from "../../../db/schema/catalogue";
 import { listings } from "../../../db/schema/discovery";
@@ -9,12 +8,12 @@ import type { Context } from "../../context";
 import { allNameKeys } from "../identity";
 import { isListed, standing } from "../ranking";
 import { listingWords } from "../search/lexemes";
+import { placedSpotFields } from "../spots";
 import { refreshCells } from "./cells";
 import { updateVocabulary } from "./vocabulary";
 
 const written = {
-  lat: listings.lat,
-  lng: listings.lng,
+  ...placedSpotFields,
   cuisine: listings.cuisine,
   words: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b,d}'))`,
   foodWords: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b}'))`,
@@ -41,28 +40,27 @@ export function selectListable(db: Db, which: SQL) {
     .where(and(which, isListed));
 }
 
-async function addListing({ db }: Context, dishId: string) {
-  const [dish] = await selectListable(db, eq(dishes.id, dishId));
-  if (!dish) return [];
-  const words = listingWords(dish.listing, dish.names, dish.placeName);
-  return db
-    .insert(listings)
-    .values({ ...dish.listing, words })
-    .returning(written);
+async function addListings({ db }: Context, dishIds: string[]) {
+  const listable = await selectListable(db, inArray(dishes.id, dishIds));
+  const rows = listable.map(({ listing, names, placeName }) => ({
+    ...listing,
+    words: listingWords(listing, names, placeName),
+  }));
+  return rows.length > 0 ? db.insert(listings).values(rows).returning(written) : [];
 }
 
-/** Puts a dish on the map and in the search as it now is, or takes it off. */
-export async function refreshListing(context: Context, dishId: string): Promise<void> {
-  const [before] = await context.db
+/** Puts dishes on the map and in the search as they now are, or takes them off. */
+export async function refreshListings(context: Context, dishIds: string[]): Promise<void> {
+  const before = await context.db
     .delete(listings)
-    .where(eq(listings.dishId, dishId))
+    .where(inArray(listings.dishId, dishIds))
     .returning(written);
-  const [after] = await addListing(context, dishId);
+  const after = await addListings(context, dishIds);
   await updateVocabulary(context, before, after);
 
-  const touched = [before, after].flatMap((listing) =>
-    listing ? { leaf: cellAt(listing, FINEST_LEVEL), cuisine: listing.cuisine } : [],
+  const spots = [...before, ...after].map(({ words, foodWords, ...spot }) => spot);
+  const changed = spots.filter(
+    (spot) => !spots.some((other) => other !== spot && isDeepStrictEqual(other, spot)),
   );
-  const distinct = new Map(touched.map((each) => [cellKey(each.leaf) + each.cuisine, each]));
-  for (const { leaf, cuisine } of distinct.values()) await refreshCells(context, leaf, cuisine);
+  await refreshCells(context, changed);
 }

@@ -8,15 +8,17 @@ interface Worded {
   foodWords: string[];
 }
 
-/** Counts the words that a listing gained, and discounts those that it lost. */
+/** Counts the words that some listings gained, and discounts those that they lost. */
 export async function updateVocabulary(
   { db }: Context,
-  before: Worded | undefined,
-  after: Worded | undefined,
+  before: Worded[],
+  after: Worded[],
 ): Promise<void> {
-  const gain = (list: keyof Worded, word: string) =>
-    Number(after?.[list].includes(word) ?? 0) - Number(before?.[list].includes(word) ?? 0);
-  const changes = [...new Set([...(before?.words ?? []), ...(after?.words ?? [])])]
+  const gain = (list: keyof Worded, word: string) => {
+    const hasWord = (listing: Worded) => listing[list].includes(word);
+    return after.filter(hasWord).length - before.filter(hasWord).length;
+  };
+  const changes = [...new Set([...before, ...after].flatMap(({ words }) => words))]
     .map((word) => ({
       word,
       listingCount: gain("words", word),

@@ -29,6 +29,12 @@ function placesLike({ db }: Context, entries: Entry[]): Promise<KnownPlace[]> {
     );
 }
 
+function movedOrRenamed(known: KnownPlace[], updated: KnownPlace[]): string[] {
+  const onMap = ({ id, name, lat, lng }: KnownPlace) => [id, name, lat, lng].join();
+  const before = new Set(known.map(onMap));
+  return updated.filter((place) => !before.has(onMap(place))).map(({ id }) => id);
+}
+
 function asTable(rows: (Entry | KnownPlace)[]): SQL {
   return sql`json_to_recordset(${JSON.stringify(rows)}::text::json) as batch(
     id uuid, source text, "providerId" text, name text, "nameKey" text, lat float8, lng float8, address text
@@ -46,7 +52,8 @@ export function savePlaces(
 ): Promise<Changes> {
   return inTransaction(outer, async (context) => {
     await takeLock(context, "import-places");
-    const changes = changesFor(entries, await placesLike(context, entries));
+    const known = await placesLike(context, entries);
+    const changes = changesFor(entries, known);
     const { added, updated } = changes;
     let done = 0;
 
@@ -68,15 +75,13 @@ export function savePlaces(
       (batch) =>
         sql`update ${places} set (${COLUMNS}) = (${VALUES}) from ${batch} where ${places.id} = batch.id`,
     );
-    await refreshPlaceListings(
-      context,
-      updated.map(({ id }) => id),
-    );
     if (done > 0) {
       // Until these run, searches read the new words from an unsorted list, on stale statistics.
       await context.db.execute(sql`select gin_clean_pending_list('places_words')`);
       await context.db.execute(sql`analyze ${places}`);
     }
+    // Last, since approvals wait from here until the import ends.
+    await refreshPlaceListings(context, movedOrRenamed(known, updated));
     return changes;
   });
 }
