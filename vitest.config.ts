@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 import { canRun, findPostgres } from "./scripts/programs.mjs";
 
@@ -9,6 +10,8 @@ function routeTests(database: "pglite" | "postgres") {
       name: database,
       include: ["packages/api/tests/**/*.test.ts"],
       globalSetup: `packages/api/tests/support/setup-${database}.ts`,
+      // Each file has a server and a database of its own, and loading the modules takes longer than most files do.
+      isolate: false,
       testTimeout: TIMEOUT_MS,
       hookTimeout: TIMEOUT_MS,
     },
@@ -19,6 +22,7 @@ const hasPostgres = canRun("The route tests on PostgreSQL", "PostgreSQL", findPo
 
 export default defineConfig({
   test: {
+    maxWorkers: availableParallelism(),
     projects: [
       {
         test: { name: "rules", include: ["packages/*/src/**/*.test.ts"], testTimeout: TIMEOUT_MS },
