@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { expect } from "vitest";
-import { storedPhotoKeys } from "../../packages/api/src/backup/photo-keys";
+import { storedPhotoFiles } from "../../packages/api/src/backup/photo-files";
 import { rowsOf } from "../../packages/api/src/db/rows";
 import type { Site } from "./site";
 import type { Traffic } from "./traffic";
@@ -42,7 +42,7 @@ export function auditAfter({ acknowledged, statuses }: Traffic, site: Site) {
     for (const [invariant, query] of Object.entries(INVARIANTS)) {
       expect(await idsOf(query), invariant).toEqual([]);
     }
-    for (const key of await storedPhotoKeys(db)) {
+    for (const key of await storedPhotoFiles(db)) {
       expect(await photoStore.get(key), key).not.toBeNull();
     }
   });

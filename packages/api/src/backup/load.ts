@@ -1,7 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { sql } from "drizzle-orm";
-import pLimit from "p-limit";
 import type { Db } from "../db/database";
 import { rowsOf } from "../db/rows";
 import { tableNames } from "../db/tables";
@@ -10,7 +9,7 @@ import type { PhotoStore } from "../platform/photo-store";
 import type { Platform } from "../platform/platform";
 import { setSequences, withoutForeignKeys } from "./constraints";
 import { ENTRIES, type Manifest } from "./manifest";
-import { PHOTOS_AT_ONCE } from "./photo-keys";
+import { forEachFile } from "./photo-files";
 import { loadTable } from "./table-files";
 
 async function refuseUnlessEmpty(db: Db, tables: string[]): Promise<void> {
@@ -29,10 +28,10 @@ function expectCount(what: string, found: number, listed: number | undefined): v
 }
 
 async function loadPhotos(store: PhotoStore, folder: string, listed: number): Promise<void> {
-  const keys = await readdir(folder);
-  expectCount("photo files", keys.length, listed);
-  await pLimit(PHOTOS_AT_ONCE).map(keys, async (key) =>
-    store.put(key, await readFile(path.join(folder, key))),
+  const names = await readdir(folder);
+  expectCount("photo files", names.length, listed);
+  await forEachFile(names, async (name) =>
+    store.put(name, await readFile(path.join(folder, name))),
   );
 }
 

@@ -1,23 +1,27 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
-import pLimit from "p-limit";
 import { tableNames } from "../db/tables";
 import type { PhotoStore } from "../platform/photo-store";
 import type { Platform } from "../platform/platform";
 import { VERSION } from "../platform/version";
 import { readSequences } from "./constraints";
 import { currentSchema, ENTRIES, type Manifest, secretCheckOf } from "./manifest";
-import { PHOTOS_AT_ONCE, storedPhotoKeys } from "./photo-keys";
+import { forEachFile, storedPhotoFiles } from "./photo-files";
 import { saveTable } from "./table-files";
 
-/** Returns how many there were: a running server may have removed some since the rows were read. */
-async function savePhotos(store: PhotoStore, keys: string[], folder: string): Promise<number> {
-  const saved = await pLimit(PHOTOS_AT_ONCE).map(keys, async (key) => {
-    const bytes = await store.get(key);
-    if (bytes) await writeFile(path.join(folder, key), bytes);
-    return bytes !== null;
+/** Some can be missing: a running server may have removed them since the rows were read. */
+async function savePhotos(
+  store: PhotoStore,
+  names: Iterable<string>,
+  folder: string,
+): Promise<{ saved: number; missing: number }> {
+  const counts = { saved: 0, missing: 0 };
+  await forEachFile(names, async (name) => {
+    const bytes = await store.get(name);
+    if (bytes) await writeFile(path.join(folder, name), bytes);
+    counts[bytes ? "saved" : "missing"]++;
   });
-  return saved.filter(Boolean).length;
+  return counts;
 }
 
 /** Writes the database as it stands at one instant, then its photos, into an empty folder. */
@@ -29,25 +33,27 @@ export async function saveInto(
   const photosFolder = path.join(folder, ENTRIES.photos);
   await Promise.all([mkdir(tablesFolder), mkdir(photosFolder)]);
 
-  const { photoKeys, ...snapshot } = await database.db.transaction(
+  const { photoFiles, ...snapshot } = await database.db.transaction(
     async (db) => {
       const rows: Manifest["rows"] = {};
       for (const table of await tableNames(db)) {
         rows[table] = await saveTable(db, table, tablesFolder);
       }
-      return { rows, sequences: await readSequences(db), photoKeys: await storedPhotoKeys(db) };
+      return { rows, sequences: await readSequences(db), photoFiles: await storedPhotoFiles(db) };
     },
     { isolationLevel: "repeatable read", accessMode: "read only" },
   );
 
+  const createdAt = clock.now().toISOString();
+  const { saved, missing } = await savePhotos(photoStore, photoFiles, photosFolder);
   const manifest: Manifest = {
     version: VERSION,
-    createdAt: clock.now().toISOString(),
+    createdAt,
     schema: currentSchema(),
     secretCheck: secretCheckOf(secret),
-    photos: await savePhotos(photoStore, photoKeys, photosFolder),
+    photos: saved,
     ...snapshot,
   };
   await writeFile(path.join(folder, ENTRIES.manifest), JSON.stringify(manifest, null, 2));
-  return { manifest, missingPhotos: photoKeys.length - manifest.photos };
+  return { manifest, missingPhotos: missing };
 }

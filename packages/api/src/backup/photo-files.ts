@@ -1,0 +1,26 @@
+import { Readable } from "node:stream";
+import { ne } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { media } from "../db/schema/media";
+import { photoFileNames } from "../services/media/purge";
+
+const FILES_AT_ONCE = 16;
+
+function* filesOf(photos: { key: string }[]): Generator<string> {
+  for (const { key } of photos) yield* photoFileNames(key);
+}
+
+/** The files of every photo that is still wanted. */
+export async function storedPhotoFiles(db: Db): Promise<Iterable<string>> {
+  return filesOf(
+    await db.select({ key: media.key }).from(media).where(ne(media.access, "discarded")),
+  );
+}
+
+/** Takes a name only when there is room for it, since a queue of millions would fill the memory. */
+export function forEachFile(
+  names: Iterable<string>,
+  work: (name: string) => Promise<void>,
+): Promise<void> {
+  return Readable.from(names).forEach(work, { concurrency: FILES_AT_ONCE });
+}
