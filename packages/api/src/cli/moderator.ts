@@ -1,6 +1,6 @@
+import { idSchema } from "@dish/domain/http/fields";
 import { Command } from "commander";
 import { and, eq, isNull } from "drizzle-orm";
-import { z } from "zod";
 import { users } from "../db/schema/users";
 import { CommandError } from "../platform/command-error";
 import { contextOf } from "../services/context";
@@ -8,7 +8,7 @@ import { nudge } from "../services/notifications/notify";
 import { withPlatform } from "./with-platform";
 
 async function setModerator(userId: string, moderator: boolean, demo?: boolean): Promise<void> {
-  if (!z.uuid().safeParse(userId).success) {
+  if (!idSchema.safeParse(userId).success) {
     throw new CommandError(`"${userId}" is not an account id. The app shows one's id in Settings.`);
   }
   await withPlatform({ demo, mustExist: true }, async (platform) => {

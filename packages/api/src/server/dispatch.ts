@@ -2,6 +2,7 @@ import type { HttpBindings } from "@hono/node-server";
 import { RESPONSE_ALREADY_SENT } from "@hono/node-server/utils/response";
 import type { Hono } from "hono";
 import type { DemoProvider } from "../demo/provider";
+import { problemResponse } from "../http/errors";
 import { Problem } from "../problem";
 import { DEMO_REFUSALS, type DemoReach, isWithinReach } from "./demo-guard";
 
@@ -13,12 +14,6 @@ export interface DemoOptions {
 type Dispatch = (request: Request, env: HttpBindings) => Response | Promise<Response>;
 
 const firstSegment = (path: string) => path.split("/", 2)[1];
-
-function refusal(reach: DemoReach): Response {
-  const { body } = new Problem("forbidden", DEMO_REFUSALS[reach]);
-  const headers = { "Content-Type": "application/problem+json" };
-  return Response.json(body, { status: body.status, headers });
-}
 
 /** The API owns every path that starts as one of its routes does, so no page can shadow one. */
 export function dispatcher(
@@ -32,7 +27,7 @@ export function dispatcher(
   return (request, env) => {
     const { hostname, pathname } = new URL(request.url);
     if (demo && !isWithinReach(demo.reach, env.incoming.socket.remoteAddress ?? "", hostname)) {
-      return refusal(demo.reach);
+      return problemResponse(new Problem("forbidden", DEMO_REFUSALS[demo.reach]));
     }
     // A WebSocket handshake has no `outgoing`.
     if (env.outgoing && demo?.provider.handle(env.incoming, env.outgoing)) {
