@@ -10,7 +10,7 @@ function routeTests(database: "pglite" | "postgres") {
       name: database,
       include: ["packages/api/tests/**/*.test.ts"],
       globalSetup: `packages/api/tests/support/setup-${database}.ts`,
-      // Each file has a server and a database of its own, and loading the modules takes longer than most files do.
+      // Each file has its own server and database. Loading them anew would take longer than its tests.
       isolate: false,
       testTimeout: TIMEOUT_MS,
       hookTimeout: TIMEOUT_MS,

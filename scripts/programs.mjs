@@ -23,8 +23,10 @@ export function findPostgres() {
   );
 }
 
+/** The headless shell first, since it builds no browser window for each page. */
 export function findChromium() {
-  return process.env.CHROMIUM ?? findProgram(["chromium", "chromium-browser", "google-chrome"]);
+  const names = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
+  return process.env.CHROMIUM ?? findProgram(names);
 }
 
 /** SeaweedFS, which is the S3-compatible store of the tests. */

@@ -27,7 +27,7 @@ function vitest(options, builds) {
 const suites = {
   routes: vitest(""),
   native: {
-    command: `npm run test -w @dish/expo -- --json --outputFile="${REPORT}"`,
+    command: `npm run test -w @dish/expo -- --maxWorkers=100% --json --outputFile="${REPORT}"`,
     countsOf: jestCounts,
   },
   browser: {

@@ -1,5 +1,6 @@
 import { execFile, execFileSync } from "node:child_process";
-import { chownSync, existsSync, mkdirSync, mkdtempSync, rmSync } from "node:fs";
+import { chownSync, existsSync, mkdirSync, mkdtempSync } from "node:fs";
+import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
@@ -75,7 +76,7 @@ export async function startCluster({ folder, settings }: ClusterOptions = {}) {
     },
     async stop() {
       await halt(folder ? "fast" : "immediate");
-      if (!folder) rmSync(home, { recursive: true });
+      if (!folder) await rm(home, { recursive: true });
     },
   };
 }
