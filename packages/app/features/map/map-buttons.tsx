@@ -2,6 +2,7 @@ import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Camera } from "@dish/ui/src/icons/camera";
 import { LocateFixed } from "@dish/ui/src/icons/locate-fixed";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -28,6 +29,26 @@ function LocateButton({ view }: { view: MapView }) {
   );
 }
 
+/** With large text, its words would cover half of the map that is left. */
+function RateButton() {
+  const { t } = useLingui();
+  const rate = () => router.push("/review/new");
+  return useIsLargeText() ? (
+    <IconButton
+      variant="floating"
+      icon={Camera}
+      className="h-14 w-14 bg-primary web:hover:bg-teal"
+      iconClassName="text-primary-foreground"
+      label={t`Rate a dish`}
+      onPress={rate}
+    />
+  ) : (
+    <Button icon={Camera} className="rounded-full px-5 shadow-md" onPress={rate}>
+      {t`Rate a dish`}
+    </Button>
+  );
+}
+
 interface MapButtonsProps {
   /** What "My position" moves. Left out, there is no such button. */
   view?: MapView;
@@ -37,7 +58,6 @@ interface MapButtonsProps {
 }
 
 export function MapButtons({ view, bottom, children }: MapButtonsProps): ReactNode {
-  const { t } = useLingui();
   return (
     <View
       // Flattened away, it would let Android draw the raised buttons over the sheet.
@@ -48,13 +68,7 @@ export function MapButtons({ view, bottom, children }: MapButtonsProps): ReactNo
     >
       {children}
       {view && <LocateButton view={view} />}
-      <Button
-        icon={Camera}
-        className="rounded-full px-5 shadow-md"
-        onPress={() => router.push("/review/new")}
-      >
-        {t`Rate a dish`}
-      </Button>
+      <RateButton />
     </View>
   );
 }

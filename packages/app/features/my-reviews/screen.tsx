@@ -6,6 +6,7 @@ import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
 import { Camera } from "@dish/ui/src/icons/camera";
 import { Plus } from "@dish/ui/src/icons/plus";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
@@ -32,7 +33,8 @@ export function MyReviewsScreen(): ReactNode {
   const { t } = useLingui();
   const reviews = usePagedQuery(listOwnReviews, {}, { keepOffline: true });
   const drafts = useReviewDrafts();
-  const columns = useWindowDimensions().width >= WIDE_WINDOW ? 3 : 2;
+  const usualColumns = useWindowDimensions().width >= WIDE_WINDOW ? 3 : 2;
+  const columns = useIsLargeText() ? usualColumns - 1 : usualColumns;
   const rows = useMemo(() => diaryRows(reviews.items, columns), [reviews.items, columns]);
   const [opened, setOpened] = useState<Review>();
   const rate = () => router.push("/review/new");
