@@ -79,6 +79,24 @@ test("a camera photo is shrunk, cropped and sent with its review", async () => {
   expect(Haptics.notificationAsync).toHaveBeenLastCalledWith("success");
 });
 
+test("a retaken photo and a discarded draft leave no file behind", async () => {
+  await renderPart(<NewReviewScreen />);
+  await press("Camera");
+  await screen.findByText("Retake");
+  const [first] = disk.keptPhotos();
+  await press("Retake");
+  await press("Take a photo");
+  await waitFor(() => expect(disk.keptPhotos()).not.toContain(first));
+  expect(disk.files.size).toBe(1);
+
+  screen.unmount();
+  await renderPart(<MyReviewsScreen />);
+  await press(/^Edit or discard/);
+  await press("Discard the draft");
+  await press("Discard the draft");
+  expect([...disk.files]).toEqual([]);
+});
+
 test("a refused camera says where to allow it", async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await renderPart(<NewReviewScreen />);

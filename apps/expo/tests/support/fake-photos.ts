@@ -37,8 +37,9 @@ class Entry {
     return [...disk.files].filter((uri) => uri.startsWith(this.uri)).map((uri) => new Entry(uri));
   }
 
-  async copy(to: Entry) {
+  async move(to: Entry) {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
+    disk.files.delete(this.uri);
     disk.files.add(to.uri);
   }
 

@@ -13,12 +13,11 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { removeDraft } from "../../provider/outbox/drafts";
 import { KeptPhotoView } from "../photo-picker/kept-photo-view";
 import { DiscardDialog } from "../review-form/discard-dialog";
 import { DraftNextStep } from "../review-form/draft-next-step";
 import { stateOf } from "../review-form/draft-state";
-import { pathOfDraft, type ReviewDraft, reopenDraft } from "../review-form/drafts";
+import { eraseDraft, pathOfDraft, type ReviewDraft, reopenDraft } from "../review-form/drafts";
 import { progressAtom } from "../review-form/send";
 
 function DraftCard({ draft }: { draft: ReviewDraft }) {
@@ -78,7 +77,7 @@ function DraftCard({ draft }: { draft: ReviewDraft }) {
         ]}
       />
       {shown === "discard" && (
-        <DiscardDialog onClose={() => setShown(null)} onConfirm={() => removeDraft(draft.key)} />
+        <DiscardDialog onClose={() => setShown(null)} onConfirm={() => eraseDraft(draft.key)} />
       )}
     </Card>
   );

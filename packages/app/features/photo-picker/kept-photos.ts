@@ -6,7 +6,7 @@ import { deletePhotoFile, listPhotoFiles, photoFileUri, savePhotoFile } from "./
 
 const size = { width: z.number(), height: z.number() };
 
-/** A photo copied out of the cache, known by name. Its crop is applied on sending, so it can be redone. */
+/** A photo moved out of the cache, known by name. Its crop is applied on sending, so it can be redone. */
 export const keptPhotoSchema = z.object({
   name: z.string(),
   ...size,

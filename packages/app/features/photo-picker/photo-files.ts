@@ -5,7 +5,7 @@ const folder = () => new Directory(Paths.document, "draft-photos");
 
 export async function savePhotoFile(name: string, uri: string): Promise<void> {
   folder().create({ idempotent: true });
-  await new File(uri).copy(new File(folder(), name));
+  await new File(uri).move(new File(folder(), name));
 }
 
 export async function photoFileUri(name: string): Promise<string | null> {

@@ -1,7 +1,6 @@
 import type { Review } from "@dish/domain/reviews/review";
 import { type ReactNode, useState } from "react";
-import { removeDraft } from "../../provider/outbox/drafts";
-import { newDraft, type ReviewDraft, reopenDraft, reviewDrafts } from "./drafts";
+import { eraseDraft, newDraft, type ReviewDraft, reopenDraft, reviewDrafts } from "./drafts";
 import { ReviewForm } from "./form";
 import { Outcome } from "./outcome";
 import { blankValues, type ReviewValues } from "./values";
@@ -24,7 +23,7 @@ export function Composer({ origin, draftKey, values, edited }: ComposerProps): R
   const [draft, setDraft] = useState<ReviewDraft>(() => unfinished ?? start());
 
   function startOver() {
-    removeDraft(draft.key);
+    eraseDraft(draft.key);
     setDraft(start());
   }
 

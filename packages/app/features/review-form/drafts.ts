@@ -1,8 +1,15 @@
 import { atom, getDefaultStore, useAtomValue } from "jotai";
 import { accountAtom } from "../../provider/kv/atoms";
-import { type Draft, draftsAtom, updateDraft } from "../../provider/outbox/drafts";
+import {
+  type Draft,
+  draftsAtom,
+  readDraft,
+  removeDraft,
+  updateDraft,
+} from "../../provider/outbox/drafts";
 import type { FailureCode } from "../../utils/api/api-error";
 import { randomKey } from "../../utils/random-key";
+import { deletePhotoFile } from "../photo-picker/photo-files";
 import { isStarted, type ReviewValues } from "./values";
 
 const KEY_PREFIX = "review:";
@@ -47,6 +54,13 @@ export function reviewDrafts(): ReviewDraft[] {
 
 export function changeDraft(key: string, change: Partial<ReviewDraft>): ReviewDraft | undefined {
   return updateDraft<ReviewDraft>(key, () => change);
+}
+
+/** Its photo goes with it. */
+export function eraseDraft(key: string): void {
+  const photo = readDraft<ReviewDraft>(key)?.values.photo;
+  removeDraft(key);
+  if (photo) void deletePhotoFile(photo.name);
 }
 
 /** Takes a draft out of the queue, so that it is not sent while it is being changed. */

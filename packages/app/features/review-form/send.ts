@@ -1,16 +1,16 @@
 import { createReview, editReview } from "@dish/domain/reviews/endpoints";
 import { atom, getDefaultStore } from "jotai";
-import { removeDraft, updateDraft } from "../../provider/outbox/drafts";
+import { updateDraft } from "../../provider/outbox/drafts";
 import { refetchScreens } from "../../provider/query/client";
 import { ApiError, hasCode } from "../../utils/api/api-error";
 import { attemptFor } from "../../utils/api/attempt";
 import { request } from "../../utils/api/call";
 import { renderPhoto } from "../photo-picker/device";
 import type { KeptPhoto } from "../photo-picker/kept-photos";
-import { deletePhotoFile, photoFileUri } from "../photo-picker/photo-files";
+import { photoFileUri } from "../photo-picker/photo-files";
 import { uploadPhoto } from "../photo-picker/upload";
 import type { ChosenPlace } from "../place-picker/chosen-place";
-import { changeDraft, type ReviewDraft, reviewDrafts } from "./drafts";
+import { changeDraft, eraseDraft, type ReviewDraft, reviewDrafts } from "./drafts";
 import { toRequestBody } from "./values";
 
 /** How far each draft that is being sent has got, from 0 to 1. */
@@ -77,9 +77,7 @@ export async function sendReview(key: string): Promise<boolean> {
   setProgress(key, 0);
   try {
     if (!(await deliverWithFreshPhoto(draft))) return false;
-    // A session that expired meanwhile keeps the draft, whose retry needs only the upload's id.
-    removeDraft(key);
-    if (draft.values.photo) void deletePhotoFile(draft.values.photo.name);
+    eraseDraft(key);
     refetchScreens();
     return true;
   } catch (error) {

@@ -4,6 +4,7 @@ import { useOnline } from "../../provider/network/use-online";
 import { readDraft, removeDraft, saveDraft } from "../../provider/outbox/drafts";
 import { useSchemaForm } from "../../utils/forms/use-schema-form";
 import { haptics } from "../../utils/haptics";
+import { deletePhotoFile } from "../photo-picker/photo-files";
 import type { ReviewDraft } from "./drafts";
 import { sendReview } from "./send";
 import { type DishSuggestions, useDishSuggestions } from "./use-dish-suggestions";
@@ -26,6 +27,8 @@ function saveValues(
   const hasSamePhoto = JSON.stringify(earlier.values.photo) === JSON.stringify(values.photo);
   const saved = { ...earlier, values, stage, mediaId: hasSamePhoto ? earlier.mediaId : undefined };
   saveDraft(saved);
+  const replaced = earlier.values.photo?.name;
+  if (replaced && replaced !== values.photo?.name) void deletePhotoFile(replaced);
   return saved;
 }
 
