@@ -1,4 +1,4 @@
-import type { DishDetail } from "@dish/domain/dishes/dish";
+import type { Dish } from "@dish/domain/dishes/dish";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
@@ -13,7 +13,7 @@ import { View } from "react-native";
 import { DirectionsButton } from "../directions/directions-button";
 import { ReportDialog } from "../report/report-dialog";
 
-export function Actions({ dish }: { dish: DishDetail }): ReactNode {
+export function Actions({ dish }: { dish: Dish }): ReactNode {
   const { t } = useLingui();
   if (dish.retired) {
     return <Banner icon={Info} message={t`This dish is no longer served, and is off the map.`} />;
@@ -46,10 +46,9 @@ export function Actions({ dish }: { dish: DishDetail }): ReactNode {
   );
 }
 
-export function ReportGone({ dish }: { dish: DishDetail }): ReactNode {
+export function ReportGone({ dishId }: { dishId: string }): ReactNode {
   const { t } = useLingui();
   const [isOpen, setOpen] = useState(false);
-  if (dish.retired) return null;
   return (
     <View className="items-center">
       <Button variant="ghost" size="sm" icon={Flag} onPress={() => setOpen(true)}>
@@ -59,7 +58,7 @@ export function ReportGone({ dish }: { dish: DishDetail }): ReactNode {
         open={isOpen}
         onClose={() => setOpen(false)}
         targetType="dish"
-        targetId={dish.id}
+        targetId={dishId}
       />
     </View>
   );

@@ -11,7 +11,7 @@ import { QueryView } from "../../components/query-view";
 import { ShowMore } from "../../components/show-more";
 import { useAccount } from "../../provider/session/hooks";
 import { ReviewCard } from "../reviews/review-card";
-import type { DishQueries } from "./queries";
+import { useDishReviews } from "./queries";
 
 /** Few enough that what follows the reviews is still found. */
 const SHOWN_AT_FIRST = 3;
@@ -33,8 +33,9 @@ function BoostButton({ review }: { review: Review }) {
   );
 }
 
-export function DishReviews({ reviews }: Pick<DishQueries, "reviews">): ReactNode {
+export function DishReviews({ dishId }: { dishId: string }): ReactNode {
   const { t } = useLingui();
+  const reviews = useDishReviews(dishId);
   const [isOpened, setOpened] = useState(false);
   const isCut = !isOpened && reviews.items.length > SHOWN_AT_FIRST;
   const shown = isCut ? reviews.items.slice(0, SHOWN_AT_FIRST) : reviews.items;

@@ -4,12 +4,12 @@ import { Text } from "@dish/ui/src/elements/text";
 import { Award } from "@dish/ui/src/icons/award";
 import { cn } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { MeanRating } from "../../components/rating";
 import { usePosition } from "../location/use-position";
 import { DishPhoto } from "./dish-photo";
+import { openDish } from "./open-dish";
 import { PlaceLine } from "./place-line";
 import { distanceWords, reviewCountWords } from "./words";
 
@@ -26,7 +26,7 @@ interface DishRowProps {
   className?: string;
 }
 
-export function DishRow({
+export const DishRow = memo(function DishRow({
   dish,
   from,
   subtitle,
@@ -40,7 +40,7 @@ export function DishRow({
   return (
     <Pressable
       role={onPress ? "button" : "link"}
-      onPress={onPress ?? (() => router.push(`/dish/${dish.id}`))}
+      onPress={onPress ?? (() => openDish(dish))}
       className={cn(
         "flex-row items-center gap-3 rounded-lg web:hover:opacity-80 active:opacity-60",
         className,
@@ -81,4 +81,4 @@ export function DishRow({
       </View>
     </Pressable>
   );
-}
+});

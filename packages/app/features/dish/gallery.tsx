@@ -1,4 +1,4 @@
-import type { DishDetail } from "@dish/domain/dishes/dish";
+import type { Dish } from "@dish/domain/dishes/dish";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Text } from "@dish/ui/src/elements/text";
 import { ChevronLeft } from "@dish/ui/src/icons/chevron-left";
@@ -8,19 +8,19 @@ import { type ReactNode, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import type { Size } from "../map/canvas/camera";
 import { DishPhoto } from "./dish-photo";
-import type { DishQueries } from "./queries";
+import { useDishPhotos } from "./queries";
 
 /** Wider than any phone, where there may be a mouse and nothing to swipe with. */
 const ARROWS_FROM = 500;
 
 interface GalleryProps {
-  dish: DishDetail;
-  photos: DishQueries["photos"];
+  dish: Dish;
   size: Size;
 }
 
-export function Gallery({ dish, photos, size }: GalleryProps): ReactNode {
+export function Gallery({ dish, size }: GalleryProps): ReactNode {
   const { t } = useLingui();
+  const photos = useDishPhotos(dish.id);
   const list = useRef<FlatList>(null);
   const [scrolledTo, setScrolledTo] = useState(0);
   const pictures = photos.items.length > 0 ? photos.items : [dish];

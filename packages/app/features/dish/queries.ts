@@ -1,26 +1,44 @@
+import type { Dish, DishDetail } from "@dish/domain/dishes/dish";
 import { getDish, getRelatedDishes, listDishPhotos } from "@dish/domain/dishes/endpoints";
 import { listDishMeets } from "@dish/domain/meets/endpoints";
 import { listDishReviews } from "@dish/domain/reviews/endpoints";
+import type { QueryState } from "../../components/query-view";
+import { hasCode } from "../../utils/api/api-error";
 import { type ApiQuery, useApiQuery } from "../../utils/api/use-api-query";
 import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
+import { tappedDish } from "./open-dish";
 
-export interface DishQueries {
-  dish: ApiQuery<typeof getDish>;
-  photos: PagedQuery<typeof listDishPhotos>;
-  reviews: PagedQuery<typeof listDishReviews>;
-  related: ApiQuery<typeof getRelatedDishes>;
+/** Its details are missing until the server has answered. */
+export type ShownDish = Dish & Partial<DishDetail>;
+
+const KEPT = { keepOffline: true };
+
+export function useDish(id: string): QueryState<ShownDish> {
+  const query = useApiQuery(getDish, { params: { id } }, KEPT);
+  const isGone = hasCode(query.error, "not_found");
+  return query.data || isGone ? query : { ...query, data: tappedDish(id) };
 }
 
-/** All need only the id, so none waits for another. */
-export function useDishQueries(id: string): DishQueries {
-  const input = { params: { id } };
-  const options = { keepOffline: true };
-  // The meets section mounts once the dish is known, and finds its answer waiting.
-  usePagedQuery(listDishMeets, input);
-  return {
-    dish: useApiQuery(getDish, input, options),
-    photos: usePagedQuery(listDishPhotos, input, options),
-    reviews: usePagedQuery(listDishReviews, input, options),
-    related: useApiQuery(getRelatedDishes, input, options),
-  };
+export function useDishPhotos(id: string): PagedQuery<typeof listDishPhotos> {
+  return usePagedQuery(listDishPhotos, { params: { id } }, KEPT);
+}
+
+export function useDishReviews(id: string): PagedQuery<typeof listDishReviews> {
+  return usePagedQuery(listDishReviews, { params: { id } }, KEPT);
+}
+
+export function useRelatedDishes(id: string): ApiQuery<typeof getRelatedDishes> {
+  return useApiQuery(getRelatedDishes, { params: { id } }, KEPT);
+}
+
+/**
+ * After a link, the sections mount only once the dish is known, and find their answers waiting.
+ * A component and not a hook, so that an answer renders its own section and not the whole page.
+ */
+export function AskAhead({ id }: { id: string }): null {
+  useDishPhotos(id);
+  useDishReviews(id);
+  useRelatedDishes(id);
+  usePagedQuery(listDishMeets, { params: { id } });
+  return null;
 }

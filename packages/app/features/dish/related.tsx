@@ -1,22 +1,23 @@
-import type { Dish, DishDetail } from "@dish/domain/dishes/dish";
+import type { Dish } from "@dish/domain/dishes/dish";
+import type { Position } from "@dish/domain/geo/position";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { MeanRating } from "../../components/rating";
 import { formatNumber } from "../../utils/format";
 import { DishPhoto } from "./dish-photo";
 import { DishRow } from "./dish-row";
-import type { DishQueries } from "./queries";
+import { openDish } from "./open-dish";
+import { useRelatedDishes } from "./queries";
 
 function DishTile({ dish }: { dish: Dish }) {
   return (
     <Pressable
       role="link"
       className="w-32 gap-1 web:hover:opacity-80 active:opacity-60"
-      onPress={() => router.push(`/dish/${dish.id}`)}
+      onPress={() => openDish(dish)}
     >
       <DishPhoto of={dish} className="h-24 w-32" />
       <View className="flex-row items-center gap-1">
@@ -31,12 +32,9 @@ function DishTile({ dish }: { dish: Dish }) {
 }
 
 /** Extras, so they take no room while loading, when there are none, or when they fail. */
-export function Related({
-  dish,
-  related,
-}: { dish: DishDetail } & Pick<DishQueries, "related">): ReactNode {
+export function Related({ dishId, from }: { dishId: string; from: Position }): ReactNode {
   const { t } = useLingui();
-  const { here = [], elsewhere = [] } = related.data ?? {};
+  const { here = [], elsewhere = [] } = useRelatedDishes(dishId).data ?? {};
   return (
     <>
       {here.length > 0 && (
@@ -59,7 +57,7 @@ export function Related({
           aside={<Text variant="caption">{t`Distances from this place`}</Text>}
         >
           {elsewhere.map((other) => (
-            <DishRow key={other.id} dish={other} from={dish} />
+            <DishRow key={other.id} dish={other} from={from} />
           ))}
         </Section>
       )}

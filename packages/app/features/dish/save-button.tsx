@@ -1,4 +1,3 @@
-import type { DishDetail } from "@dish/domain/dishes/dish";
 import { saveDish, unsaveDish } from "@dish/domain/dishes/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
@@ -6,8 +5,9 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useApiMutation } from "../../utils/api/use-api-mutation";
 import { haptics } from "../../utils/haptics";
+import type { ShownDish } from "./queries";
 
-export function SaveButton({ dish }: { dish: DishDetail }): ReactNode {
+export function SaveButton({ dish }: { dish: ShownDish }): ReactNode {
   const { t } = useLingui();
   // Shown at once, and dropped when the server agrees or refuses.
   const [wanted, setWanted] = useState<boolean | null>(null);
@@ -15,7 +15,7 @@ export function SaveButton({ dish }: { dish: DishDetail }): ReactNode {
   const onError = () => setWanted(null);
   const save = useApiMutation(saveDish, { onError });
   const unsave = useApiMutation(unsaveDish, { onError });
-  const isSaved = wanted ?? dish.saved;
+  const isSaved = wanted ?? dish.saved ?? false;
 
   function toggle() {
     if (save.isPending || unsave.isPending) return;

@@ -1,32 +1,45 @@
+import type { Dish } from "@dish/domain/dishes/dish";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Skeleton, SkeletonRows } from "@dish/ui/src/elements/skeleton";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { QueryView } from "../../components/query-view";
 import { WindowTitle } from "../../components/window-title";
-import { useSize } from "../map/canvas/use-size";
 import { DishMeets } from "../meets/dish-meets";
 import { Actions, ReportGone } from "./actions";
 import { DishReviews } from "./dish-reviews";
 import { Gallery } from "./gallery";
 import { OfflineLabel } from "./offline-label";
-import { useDishQueries } from "./queries";
+import { AskAhead, useDish } from "./queries";
 import { Related } from "./related";
 import { Summary } from "./summary";
 import { TOP_BAR_HEIGHT, TopBar } from "./top-bar";
 
 const TALLEST_GALLERY = 400;
 
+type SectionsProps = Pick<Dish, "id" | "retired" | "lat" | "lng">;
+
+/** Needs so little of the dish that neither its details nor scrolling render it again. */
+const Sections = memo(function Sections({ id, retired, ...position }: SectionsProps) {
+  return (
+    <>
+      <DishReviews dishId={id} />
+      <Related dishId={id} from={position} />
+      {!retired && <DishMeets dishId={id} />}
+      {!retired && <ReportGone dishId={id} />}
+    </>
+  );
+});
+
 export function DishScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { dish, photos, reviews, related } = useDishQueries(id);
+  const dish = useDish(id);
   const { top, bottom } = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const [column, onLayout] = useSize();
+  const [width, setWidth] = useState(window.width);
   const [isPastGallery, setPastGallery] = useState(false);
-  const { width } = column ?? window;
   const gallery = { width, height: Math.min(width * 0.7, TALLEST_GALLERY) + top };
   const barBottom = top + TOP_BAR_HEIGHT;
 
@@ -42,6 +55,7 @@ export function DishScreen(): ReactNode {
 
   return (
     <View role="main" className="flex-1 bg-background">
+      <AskAhead id={id} />
       {dish.data && <WindowTitle title={dish.data.name} />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
         <TopBar dish={dish.data} isSolid={isPastGallery} />
@@ -55,22 +69,19 @@ export function DishScreen(): ReactNode {
         <View
           className={READABLE_COLUMN}
           style={{ paddingTop: dish.data ? 0 : barBottom, paddingBottom: bottom + 16 }}
-          onLayout={onLayout}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         >
           <QueryView query={dish} skeleton={skeleton}>
             {(shown) => (
               <>
-                <Gallery dish={shown} photos={photos} size={gallery} />
+                <Gallery dish={shown} size={gallery} />
                 <View className="gap-5 px-4 pt-4">
                   <View className="gap-3">
                     <OfflineLabel />
                     <Summary dish={shown} />
                     <Actions dish={shown} />
                   </View>
-                  <DishReviews reviews={reviews} />
-                  <Related dish={shown} related={related} />
-                  {!shown.retired && <DishMeets dishId={id} />}
-                  <ReportGone dish={shown} />
+                  <Sections id={id} retired={shown.retired} lat={shown.lat} lng={shown.lng} />
                 </View>
               </>
             )}

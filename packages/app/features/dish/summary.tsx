@@ -1,4 +1,3 @@
-import type { DishDetail } from "@dish/domain/dishes/dish";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { Award } from "@dish/ui/src/icons/award";
@@ -11,17 +10,18 @@ import { Pressable, View } from "react-native";
 import { formatRating } from "../../utils/format";
 import { cuisineName } from "../cuisines/names";
 import { usePosition } from "../location/use-position";
+import type { ShownDish } from "./queries";
 import { distanceWords, joinFacts, reviewCountWords } from "./words";
 
 const STARS_DOWNWARD = [5, 4, 3, 2, 1];
 
-function Spread({ dish: { spread, reviewCount } }: { dish: DishDetail }) {
-  const rows = STARS_DOWNWARD.map((stars) => ({ stars, count: spread[stars - 1] ?? 0 }));
+function Spread({ dish: { spread, reviewCount } }: { dish: ShownDish }) {
+  const rows = STARS_DOWNWARD.map((stars) => ({ stars, count: spread?.[stars - 1] ?? 0 }));
   const label = rows
     .map(({ stars, count }) => `${plural(stars, { one: "# star", other: "# stars" })}: ${count}`)
     .join(", ");
   return (
-    <View accessible role="img" aria-label={label} className="flex-1">
+    <View accessible role="img" aria-label={label} aria-hidden={!spread} className="flex-1">
       {rows.map(({ stars, count }) => (
         <View key={stars} className="flex-row items-center gap-1.5">
           <Text variant="caption" className="min-w-2 text-[11px] leading-[13px]">
@@ -39,7 +39,7 @@ function Spread({ dish: { spread, reviewCount } }: { dish: DishDetail }) {
   );
 }
 
-export function Summary({ dish }: { dish: DishDetail }): ReactNode {
+export function Summary({ dish }: { dish: ShownDish }): ReactNode {
   const { t } = useLingui();
   const { position } = usePosition();
   return (

@@ -1,4 +1,3 @@
-import type { DishDetail } from "@dish/domain/dishes/dish";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Text } from "@dish/ui/src/elements/text";
@@ -11,17 +10,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackButton } from "../../components/back-button";
 import { serverUrl } from "../../utils/api/server";
 import { copyText } from "../../utils/copy-text";
+import type { ShownDish } from "./queries";
 import { SaveButton } from "./save-button";
 
 export const TOP_BAR_HEIGHT = 64;
 
 interface TopBarProps {
-  dish: DishDetail | undefined;
+  dish: ShownDish | undefined;
   /** Once the photo has scrolled away, the bar gets a ground and the dish's name. */
   isSolid: boolean;
 }
 
-function ShareButton({ dish }: { dish: DishDetail }) {
+function ShareButton({ dish }: { dish: ShownDish }) {
   const { t } = useLingui();
   const copyLink = () => copyText(`${serverUrl()}/dish/${dish.id}`, t`Link copied`);
   return <IconButton variant="floating" icon={Share2} label={t`Share`} onPress={copyLink} />;

@@ -25,7 +25,7 @@ export function LocationBanner(): ReactNode {
   const setView = useSetAtom(lastViewAtom);
   const { locate, isLocating } = useLocate((here) => setView({ ...here, zoom: DISTRICT_ZOOM }));
 
-  if (isDismissed || status === "found" || status === "checking") return null;
+  if (isDismissed || ["found", "checking", "searching"].includes(status)) return null;
   return (
     <View className="mx-4 rounded-xl border border-border bg-card">
       <View className="flex-row pl-3">

@@ -1,10 +1,14 @@
 import type { Position } from "@dish/domain/geo/position";
 
-/** `blocked`: the system will not ask again. `failed`: allowed, but no fix came in time. */
+/**
+ * `searching`: the first fix is too slow for screens to wait. `blocked`: the system will not ask
+ * again. `failed`: allowed, but no fix came in time.
+ */
 export type PositionReading =
   | { status: "found"; position: Position }
-  | { status: "checking" | "unasked" | "blocked" | "failed"; position: null };
+  | { status: "checking" | "searching" | "unasked" | "blocked" | "failed"; position: null };
 
+export const FIX_PATIENCE_MS = 1_000;
 export const FIX_TIMEOUT_MS = 10_000;
 export const FIX_MAX_AGE_MS = 60_000;
 

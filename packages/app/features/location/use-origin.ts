@@ -1,5 +1,6 @@
 import type { Position } from "@dish/domain/geo/position";
 import { atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
 import { lastViewAtom, PARIS } from "./last-view";
 import { usePosition } from "./use-position";
 
@@ -7,7 +8,7 @@ export interface Origin {
   /** Rounded to about ten metres, and ready to be a query's `lat` and `lng`. */
   position: Position;
   source: "device" | "map";
-  /** False for the moment it takes to learn whether the device has a position. */
+  /** False while the device is asked for its position, which is a second at most. */
   isSettled: boolean;
 }
 
@@ -20,7 +21,7 @@ export function useOrigin(): Origin {
   const view = useAtomValue(position ? noViewAtom : lastViewAtom);
   const { lat, lng } = position ?? view ?? PARIS;
   return {
-    position: { lat: rounded(lat), lng: rounded(lng) },
+    position: useMemo(() => ({ lat: rounded(lat), lng: rounded(lng) }), [lat, lng]),
     source: position ? "device" : "map",
     isSettled: status !== "checking",
   };

@@ -1,16 +1,22 @@
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { AppState } from "react-native";
 import { readPosition } from "./device-position";
-import type { PositionReading } from "./reading";
+import { FIX_PATIENCE_MS, type PositionReading } from "./reading";
+
+const SEARCHING: PositionReading = { status: "searching", position: null };
 
 const readingAtom = atom<PositionReading>({ status: "checking", position: null });
 
 const positionAtom = atom(
   (get) => get(readingAtom),
   async (get, set, mayAsk: boolean): Promise<PositionReading> => {
+    const patience = setTimeout(() => {
+      if (get(readingAtom).status === "checking") set(readingAtom, SEARCHING);
+    }, FIX_PATIENCE_MS);
     const reading = await readPosition(mayAsk).catch(
       (): PositionReading => ({ status: "failed", position: null }),
     );
+    clearTimeout(patience);
     // Going underground must not cost the position that was found at the door.
     if (reading.status !== "failed" || !get(readingAtom).position) set(readingAtom, reading);
     return reading;

@@ -6,20 +6,22 @@ import { ChevronDown } from "@dish/ui/src/icons/chevron-down";
 import { ChevronUp } from "@dish/ui/src/icons/chevron-up";
 import { cn } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { memo, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { cuisineName } from "../cuisines/names";
-import type { FilterControls } from "./filters";
+import { type Filters, setChips } from "./filters";
 
-interface CuisineChipsProps {
-  controls: FilterControls;
+interface CuisineChipsProps extends Pick<Filters, "cuisine" | "saved"> {
   /** Adds a button that spreads the chips over several lines: a mouse cannot swipe a row. */
   canUnfold?: boolean;
 }
 
-export function CuisineChips({ controls, canUnfold }: CuisineChipsProps): ReactNode {
+export const CuisineChips = memo(function CuisineChips({
+  cuisine: chosen,
+  saved,
+  canUnfold,
+}: CuisineChipsProps): ReactNode {
   const { t } = useLingui();
-  const { cuisine: chosen, saved } = controls.filters;
   const [isUnfolded, setUnfolded] = useState(false);
   const tapped = useRef<string>(undefined);
   // A cuisine that a link chose comes first, or its chip could be out of sight.
@@ -36,14 +38,14 @@ export function CuisineChips({ controls, canUnfold }: CuisineChipsProps): ReactN
         <Chip
           label={t({ message: "All", context: "cuisines" })}
           selected={!chosen}
-          onPress={() => controls.setCuisine(undefined)}
+          onPress={() => setChips({ cuisine: undefined })}
         />
         <Chip
           multiple
           icon={Bookmark}
           label={t`Want to try`}
           selected={Boolean(saved)}
-          onPress={controls.toggleSaved}
+          onPress={() => setChips({ saved: saved ? undefined : "true" })}
         />
         {[...new Set([linked ?? cuisines[0], ...cuisines])].map((cuisine) => (
           <Chip
@@ -52,7 +54,7 @@ export function CuisineChips({ controls, canUnfold }: CuisineChipsProps): ReactN
             selected={cuisine === chosen}
             onPress={() => {
               tapped.current = cuisine;
-              controls.setCuisine(cuisine === chosen ? undefined : cuisine);
+              setChips({ cuisine: cuisine === chosen ? undefined : cuisine });
             }}
           />
         ))}
@@ -67,4 +69,4 @@ export function CuisineChips({ controls, canUnfold }: CuisineChipsProps): ReactN
       )}
     </View>
   );
-}
+});

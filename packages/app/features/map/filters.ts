@@ -1,7 +1,7 @@
 import { type Cuisine, cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
 import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useDebounced } from "../../utils/use-debounced";
 
 export interface Filters {
@@ -15,8 +15,6 @@ export interface FilterControls {
   /** As typed. `filters.q` follows it after a pause. */
   text: string;
   setText: (text: string) => void;
-  setCuisine: (cuisine: Cuisine | undefined) => void;
-  toggleSaved: () => void;
   clear: () => void;
 }
 
@@ -25,31 +23,33 @@ export function isFiltered({ q, cuisine, saved }: Filters): boolean {
 }
 
 /** The chips live in the address, so that other screens can link to a filtered map. */
+export function setChips(chips: Pick<Filters, "cuisine" | "saved">): void {
+  router.setParams(chips);
+}
+
+/** The same object until a filter changes, so that leaving the map or coming back renders none of it. */
 export function useFilters(): FilterControls {
   const params = useLocalSearchParams();
   const linkedText = typeof params.q === "string" ? params.q.slice(0, SEARCH_LIMIT) : undefined;
   const [text, setText] = useState(linkedText ?? "");
   const q = useDebounced(text.trim()) || undefined;
   const saved = params.saved === "true" ? "true" : undefined;
+  const cuisine = cuisineSchema.safeParse(params.cuisine).data;
+  const filters = useMemo<Filters>(() => ({ q, saved, cuisine }), [q, saved, cuisine]);
 
   useEffect(() => {
     if (linkedText !== undefined) setText(linkedText);
   }, [linkedText]);
 
-  function type(typed: string) {
-    setText(typed);
-    if (linkedText !== undefined) router.setParams({ q: undefined });
-  }
-
-  return {
-    filters: { q, saved, cuisine: cuisineSchema.safeParse(params.cuisine).data },
-    text,
-    setText: type,
-    setCuisine: (cuisine) => router.setParams({ cuisine }),
-    toggleSaved: () => router.setParams({ saved: saved ? undefined : "true" }),
-    clear: () => {
+  return useMemo(() => {
+    function type(typed: string) {
+      setText(typed);
+      if (linkedText !== undefined) router.setParams({ q: undefined });
+    }
+    function clear() {
       type("");
-      router.setParams({ cuisine: undefined, saved: undefined });
-    },
-  };
+      setChips({ cuisine: undefined, saved: undefined });
+    }
+    return { filters, text, setText: type, clear };
+  }, [filters, text, linkedText]);
 }

@@ -6,9 +6,10 @@ import { ChevronUp } from "@dish/ui/src/icons/chevron-up";
 import { ListIcon } from "@dish/ui/src/icons/list";
 import { MapIcon } from "@dish/ui/src/icons/map";
 import { cn } from "@dish/ui/src/utils/class-names";
+import { useTextScale } from "@dish/ui/src/utils/text-scale";
 import { useLingui } from "@lingui/react/macro";
-import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackKey } from "../../utils/use-back-key";
@@ -24,8 +25,10 @@ import { HEADER_HEIGHT, SearchHeader } from "./search-header";
 import { TrendingHeading, TrendingList } from "./trending";
 import { useView } from "./use-view";
 
-/** The resting sheet shows two dishes, or one on a short screen. */
-const restingHeight = (screenHeight: number) => (screenHeight < 680 ? 140 : 206);
+/** The resting sheet shows two dishes, or one on a short screen. Large text leaves the heading and one. */
+function restingHeight(screenHeight: number, textScale: number): number {
+  return Math.round(Math.max(screenHeight < 680 ? 140 : 206, 100 * textScale));
+}
 
 const STOPS = { resting: 0, half: 1, full: 2 };
 
@@ -38,13 +41,12 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
   const { t } = useLingui();
   const { top } = useSafeAreaInsets();
   const hasMap = useHasMap();
-  const isFocused = useIsFocused();
   const [prefersList, setPrefersList] = useState(false);
   const isList = prefersList || !hasMap;
   const sheet = useRef<SheetHandle>(null);
   const [stop, setStop] = useState(STOPS.resting);
 
-  const resting = restingHeight(size.height);
+  const resting = restingHeight(size.height, useTextScale());
   const full = Math.max(resting + 2, size.height - top - HEADER_HEIGHT);
   const stops = useMemo(() => [resting, (resting + full) / 2, full], [resting, full]);
   const mapSize = useMemo(
@@ -56,16 +58,17 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
   const showsResults = !isList && isFiltered(controls.filters);
 
   // The keyboard would hide the resting sheet, and with it the matches.
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", () => sheet.current?.snapToIndex(STOPS.half)),
-      Keyboard.addListener("keyboardDidHide", () => sheet.current?.snapToIndex(STOPS.resting)),
-    ];
-    return () => {
-      for (const subscription of subscriptions) subscription.remove();
-    };
-  }, [isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      const subscriptions = [
+        Keyboard.addListener("keyboardDidShow", () => sheet.current?.snapToIndex(STOPS.half)),
+        Keyboard.addListener("keyboardDidHide", () => sheet.current?.snapToIndex(STOPS.resting)),
+      ];
+      return () => {
+        for (const subscription of subscriptions) subscription.remove();
+      };
+    }, []),
+  );
 
   const toggle = hasMap && (
     <IconButton

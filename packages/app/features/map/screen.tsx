@@ -1,20 +1,24 @@
 import { Heading } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useHasMap } from "./canvas/map-canvas";
 import { useSize } from "./canvas/use-size";
 import { useFilters } from "./filters";
 import { PhoneLayout } from "./phone-layout";
+import { useIsViewKnown } from "./use-view";
 import { WideLayout } from "./wide-layout";
 
 const WIDE_FROM = 860;
+
+const layouts = { phone: memo(PhoneLayout), wide: memo(WideLayout) };
 
 export function MapScreen(): ReactNode {
   const { t } = useLingui();
   const [size, onLayout] = useSize();
   const controls = useFilters();
-  const Layout = useHasMap() && size && size.width >= WIDE_FROM ? WideLayout : PhoneLayout;
+  const isViewKnown = useIsViewKnown();
+  const Layout = useHasMap() && size && size.width >= WIDE_FROM ? layouts.wide : layouts.phone;
   return (
     <View
       role="main"
@@ -25,7 +29,7 @@ export function MapScreen(): ReactNode {
       <Heading level={1} className="absolute h-px w-px overflow-hidden opacity-0">
         {t`Dishes on the map`}
       </Heading>
-      {size && <Layout size={size} controls={controls} />}
+      {size && isViewKnown && <Layout size={size} controls={controls} />}
     </View>
   );
 }

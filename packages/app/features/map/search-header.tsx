@@ -22,7 +22,7 @@ interface SearchHeaderProps {
 
 export function SearchHeader({ controls, toggle, isWide }: SearchHeaderProps): ReactNode {
   const { t } = useLingui();
-  const { text, setText } = controls;
+  const { text, setText, filters } = controls;
   return (
     <View pointerEvents="box-none" className="gap-1 pt-3">
       <SearchField
@@ -40,7 +40,7 @@ export function SearchHeader({ controls, toggle, isWide }: SearchHeaderProps): R
           </View>
         }
       />
-      <CuisineChips controls={controls} canUnfold={isWide} />
+      <CuisineChips cuisine={filters.cuisine} saved={filters.saved} canUnfold={isWide} />
       <OfflineLabel className="mx-4" />
       {text === "" && <LocationBanner />}
     </View>

@@ -1,6 +1,6 @@
 import { PIN_SIZE } from "@dish/domain/dishes/pin-layout";
 import type { Box } from "@dish/domain/geo/box";
-import { useAtom } from "jotai";
+import { atom, useAtom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { lastViewAtom, PARIS } from "../location/last-view";
 import { usePosition } from "../location/use-position";
@@ -11,6 +11,14 @@ export interface MapView {
   size: Size;
   box: Box;
   moveTo: (camera: Camera) => void;
+}
+
+const hasLastViewAtom = atom((get) => get(lastViewAtom) !== null);
+
+/** A map opened any sooner would load Paris, only to leave it for the device's position. */
+export function useIsViewKnown(): boolean {
+  const { status } = usePosition();
+  return useAtomValue(hasLastViewAtom) || status !== "checking";
 }
 
 const HALF_A_PIN = PIN_SIZE.height / 2;

@@ -31,7 +31,7 @@ function cameraOf({ map }: LoadedMap): Camera {
 
 export function useMaplibre(
   container: RefObject<HTMLDivElement | null>,
-  { camera, label, onMoved }: MapCanvasProps,
+  { camera, size, label, onMoved }: MapCanvasProps,
 ): LoadedMap | null {
   const [loaded, setLoaded] = useState<LoadedMap | null>(null);
   const setFailed = useSetAtom(mapFailedAtom);
@@ -47,6 +47,8 @@ export function useMaplibre(
       dragRotate: false,
       touchPitch: false,
       attributionControl: false,
+      // It would otherwise be drawn anew each time that another screen hides or uncovers it.
+      trackResize: false,
       locale: { "Map.Title": label },
     });
     map.touchZoomRotate.disableRotation();
@@ -72,6 +74,13 @@ export function useMaplibre(
       .catch(() => setFailed(true));
     return () => opened?.map.remove();
   }, [container, setFailed]);
+
+  const { width, height } = size;
+  useEffect(() => {
+    const canvas = loaded?.map.getCanvas().style;
+    const fits = canvas?.width === `${width}px` && canvas.height === `${height}px`;
+    if (!fits) loaded?.map.resize();
+  }, [loaded, width, height]);
 
   useEffect(() => {
     if (!loaded || isSameCamera(cameraOf(loaded), camera)) return;

@@ -7,7 +7,8 @@ export function useSize(): [Size | null, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size | null>(null);
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;
-    if (width > 0 && height > 0) setSize({ width, height });
+    const isSame = width === size?.width && height === size.height;
+    if (width > 0 && height > 0 && !isSame) setSize({ width, height });
   }
   return [size, onLayout];
 }

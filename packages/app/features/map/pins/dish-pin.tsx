@@ -3,11 +3,11 @@ import { Text } from "@dish/ui/src/elements/text";
 import { Star } from "@dish/ui/src/icons/star";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { formatRating } from "../../../utils/format";
 import { DishPhoto } from "../../dish/dish-photo";
+import { openDish } from "../../dish/open-dish";
 import { reviewCountWords } from "../../dish/words";
 import { MapMarker } from "../canvas/map-marker";
 
@@ -23,7 +23,7 @@ function shortCount(count: number): string {
   return count < 100_000 ? `${Math.floor(count / 1000)}k` : "99k";
 }
 
-function Body({ pin }: { pin: Pin }) {
+const Body = memo(function Body({ pin }: { pin: Pin }) {
   const { t } = useLingui();
   const [isDrawn, setDrawn] = useState(!pin.photoUrl);
   const { name, placeName } = pin;
@@ -36,7 +36,7 @@ function Body({ pin }: { pin: Pin }) {
       layer={2}
       label={t`${name} at ${placeName}, rated ${rating} from ${reviews}`}
       isDrawn={isDrawn}
-      onPress={() => router.push(`/dish/${pin.id}`)}
+      onPress={() => openDish(pin)}
     >
       <View className="w-full items-center pt-1">
         <View className="rounded-2xl border border-border bg-card p-0.5 shadow-md">
@@ -58,7 +58,7 @@ function Body({ pin }: { pin: Pin }) {
       </View>
     </MapMarker>
   );
-}
+});
 
 interface DishPinProps {
   pin: Pin;

@@ -1,13 +1,13 @@
 import type { Pin } from "@dish/domain/dishes/dish";
 import { Dialog } from "@dish/ui/src/elements/dialog";
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { QueryView } from "../../../components/query-view";
 import { ShowMore } from "../../../components/show-more";
 import { cuisineName } from "../../cuisines/names";
 import { DishRow } from "../../dish/dish-row";
+import { openDish } from "../../dish/open-dish";
 import type { Filters } from "../filters";
 import { useDishList } from "../queries";
 
@@ -33,7 +33,7 @@ export function PinDishes({ pin, filters, onClose }: PinDishesProps): ReactNode 
                 subtitle={pin.onePlace ? cuisineName(dish.cuisine) : undefined}
                 onPress={() => {
                   onClose();
-                  router.push(`/dish/${dish.id}`);
+                  openDish(dish);
                 }}
               />
             ))}
