@@ -7,9 +7,9 @@ import { tableNames } from "../db/tables";
 import { CommandError } from "../platform/command-error";
 import type { PhotoStore } from "../platform/photo-store";
 import type { Platform } from "../platform/platform";
+import { forEachFile } from "../services/media/files";
 import { setSequences, withoutForeignKeys } from "./constraints";
 import { ENTRIES, type Manifest } from "./manifest";
-import { forEachFile } from "./photo-files";
 import { loadTable } from "./table-files";
 
 async function refuseUnlessEmpty(db: Db, tables: string[]): Promise<void> {

@@ -4,9 +4,9 @@ import { tableNames } from "../db/tables";
 import type { PhotoStore } from "../platform/photo-store";
 import type { Platform } from "../platform/platform";
 import { VERSION } from "../platform/version";
+import { forEachFile, storedPhotoFiles } from "../services/media/files";
 import { readSequences } from "./constraints";
 import { currentSchema, ENTRIES, type Manifest, secretCheckOf } from "./manifest";
-import { forEachFile, storedPhotoFiles } from "./photo-files";
 import { saveTable } from "./table-files";
 
 /** Some can be missing: a running server may have removed them since the rows were read. */

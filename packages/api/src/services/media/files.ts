@@ -1,13 +1,15 @@
 import { Readable } from "node:stream";
+import { photoSizes } from "@dish/domain/media/photos";
 import { ne } from "drizzle-orm";
-import type { Db } from "../db/database";
-import { media } from "../db/schema/media";
-import { photoFileNames } from "../services/media/purge";
+import type { Db } from "../../db/database";
+import { media } from "../../db/schema/media";
+import { type PhotoVariant, photoFileName } from "./addresses";
 
 const FILES_AT_ONCE = 16;
+const VARIANTS = [...Object.keys(photoSizes), "blur"] as PhotoVariant[];
 
-function* filesOf(photos: { key: string }[]): Generator<string> {
-  for (const { key } of photos) yield* photoFileNames(key);
+export function* filesOf(photos: { key: string }[]): Generator<string> {
+  for (const { key } of photos) yield* VARIANTS.map((variant) => photoFileName(key, variant));
 }
 
 /** The files of every photo that is still wanted. */
