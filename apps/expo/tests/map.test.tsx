@@ -3,6 +3,7 @@ import { MapScreen } from "@dish/app/features/map/screen";
 import type { Pin } from "@dish/domain/dishes/dish";
 import { listDishes, listPins, listTrending } from "@dish/domain/dishes/endpoints";
 import { boxHolds, boxParam } from "@dish/domain/geo/box";
+import { HOUR_MS } from "@dish/domain/time/durations";
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
@@ -129,6 +130,36 @@ test("offline, pins that were seen are laid out again for a new view or a search
   await waitFor(() => expect(screen.queryByLabelText(RAMEN_PIN) === null).toBe(true));
   fireEvent.changeText(search, "japonais");
   expect(await screen.findByLabelText(RAMEN_PIN)).toBeTruthy();
+});
+
+test("the map opens where the device is, unless it was moved within the hour", async () => {
+  const [lyon, nantes] = [
+    { lat: 45.764, lng: 4.836 },
+    { lat: 47.21, lng: -1.59 },
+  ];
+  const viewsAsked = () => api.callsTo(listPins).map(({ query }) => boxParam.parse(query.bbox));
+  async function reopenAt({ lat, lng }: typeof lyon) {
+    standAt(lat, lng);
+    await openMap();
+    await screen.findByLabelText(RAMEN_PIN);
+    return map().props.initialRegion.latitude;
+  }
+
+  expect(await reopenAt(lyon)).toBe(lyon.lat);
+  expect(viewsAsked().map((box) => boxHolds(box, lyon))).toEqual([true]);
+  fireEvent(map(), "mapReady");
+  const moved = { latitude: 45, longitude: 5, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+  fireEvent(map(), "regionChangeComplete", moved);
+
+  screen.unmount();
+  expect(await reopenAt(nantes)).toBe(moved.latitude);
+
+  screen.unmount();
+  const now = Date.now;
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => now() + 2 * HOUR_MS);
+  await reopenAt(nantes);
+  await waitFor(() => expect(viewsAsked().some((box) => boxHolds(box, nantes))).toBe(true));
+  clock.mockRestore();
 });
 
 test("with no Google Maps key, Android lists the dishes instead of crashing", async () => {

@@ -1,6 +1,7 @@
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { AppState } from "react-native";
 import { readPosition } from "./device-position";
+import { leaveOldViewAtom } from "./last-view";
 import { FIX_PATIENCE_MS, type PositionReading } from "./reading";
 
 const SEARCHING: PositionReading = { status: "searching", position: null };
@@ -19,6 +20,7 @@ const positionAtom = atom(
     clearTimeout(patience);
     // Going underground must not cost the position that was found at the door.
     if (reading.status !== "failed" || !get(readingAtom).position) set(readingAtom, reading);
+    if (reading.position) set(leaveOldViewAtom, reading.position);
     return reading;
   },
 );
