@@ -1,9 +1,11 @@
+import { queryClient, refetchScreens } from "@dish/app/provider/query/client";
 import type { DishDetail } from "@dish/domain/dishes/dish";
 import { getDish, getRelatedDishes, listDishPhotos, saveDish } from "@dish/domain/dishes/endpoints";
 import { listDishMeets } from "@dish/domain/meets/endpoints";
 import { listDishReviews } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Share } from "react-native";
 import { api } from "./support/fake-api";
 import { camille, renderApp } from "./support/render";
 
@@ -94,6 +96,24 @@ test("no request of a dish's page waits for the dish", async () => {
   for (const endpoint of [listDishPhotos, listDishReviews, getRelatedDishes, listDishMeets]) {
     await waitFor(() => expect(api.callsTo(endpoint)).toHaveLength(1));
   }
+});
+
+test("a tapped dish is shown and shared before the server answers, until it proves gone", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const gone = { ...dish, id: idOf(9), name: "Gricia" };
+  api.answer(getRelatedDishes, { here: [gone], elsewhere: [] });
+  await renderApp(`/dish/${dish.id}`);
+  const tile = await screen.findByRole("link", { name: /Gricia/ });
+
+  api.answer(getDish, () => new Promise<DishDetail>(() => undefined));
+  await act(async () => fireEvent.press(tile));
+  expect(screen.getByRole("heading", { name: "Gricia" })).toBeTruthy();
+  fireEvent.press(screen.getByRole("button", { name: "Share" }));
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`/dish/${gone.id}`) });
+
+  api.refuse(getDish, "not_found");
+  await act(() => queryClient.cancelQueries().then(refetchScreens));
+  await waitFor(() => expect(screen.queryByRole("heading", { name: "Gricia" })).toBeNull());
 });
 
 test("the bookmark fills at once, and empties again if saving fails", async () => {

@@ -19,29 +19,29 @@ export function Actions({ dish }: { dish: Dish }): ReactNode {
     return <Banner icon={Info} message={t`This dish is no longer served, and is off the map.`} />;
   }
   return (
-    <View className="flex-row gap-2">
-      <View className="flex-1 flex-row flex-wrap gap-2">
-        <Button
-          icon={Camera}
-          size="sm"
-          className="min-h-12 grow-[2] gap-1.5"
-          onPress={() => router.push(`/review/new?dishId=${dish.id}`)}
-        >
-          {t`Rate this dish`}
-        </Button>
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        icon={Camera}
+        size="sm"
+        className="min-h-12 grow-[2] gap-1.5"
+        onPress={() => router.push(`/review/new?dishId=${dish.id}`)}
+      >
+        {t`Rate this dish`}
+      </Button>
+      <View className="grow flex-row gap-2">
         <DirectionsButton
           to={dish}
           placeName={dish.placeName}
           size="sm"
           className="min-h-12 grow gap-1.5 px-2.5"
         />
+        <IconButton
+          variant="outline"
+          icon={Users}
+          label={t`Host a meet around this dish`}
+          onPress={() => router.push(`/meet/new?dishId=${dish.id}`)}
+        />
       </View>
-      <IconButton
-        variant="outline"
-        icon={Users}
-        label={t`Host a meet around this dish`}
-        onPress={() => router.push(`/meet/new?dishId=${dish.id}`)}
-      />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { Position } from "@dish/domain/geo/position";
 import { Text } from "@dish/ui/src/elements/text";
 import { Award } from "@dish/ui/src/icons/award";
 import { cn } from "@dish/ui/src/utils/class-names";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -37,12 +38,15 @@ export const DishRow = memo(function DishRow({
   const { t } = useLingui();
   const { position } = usePosition();
   const distance = subtitle === undefined ? distanceWords(from ?? position, dish) : null;
+  const isLarge = useIsLargeText();
+  const rating = dish.reviewCount > 0 && <MeanRating mean={dish.avgRating} />;
   return (
     <Pressable
       role={onPress ? "button" : "link"}
       onPress={onPress ?? (() => openDish(dish))}
       className={cn(
         "flex-row items-center gap-3 rounded-lg web:hover:opacity-80 active:opacity-60",
+        isLarge && "items-start py-1",
         className,
       )}
     >
@@ -50,7 +54,7 @@ export const DishRow = memo(function DishRow({
       <View className={cn("flex-1", !reason && "gap-0.5")}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1 flex-row items-center gap-1">
-            <Text variant="strong" numberOfLines={2} className="shrink leading-5">
+            <Text variant="strong" numberOfLines={isLarge ? 3 : 2} className="shrink leading-5">
               {dish.name}
             </Text>
             {dish.highlighted && (
@@ -59,14 +63,15 @@ export const DishRow = memo(function DishRow({
               </View>
             )}
           </View>
-          {dish.reviewCount > 0 && <MeanRating mean={dish.avgRating} />}
+          {!isLarge && rating}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <PlaceLine
             name={subtitle ?? dish.placeName}
             distance={distance}
-            className="shrink grow basis-40"
+            className={isLarge ? "w-full" : "shrink grow basis-40"}
           />
+          {isLarge && rating}
           {reason ? null : (
             <Text variant="caption">
               {dish.retired ? t`No longer served` : reviewCountWords(dish.reviewCount)}

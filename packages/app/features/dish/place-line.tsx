@@ -1,7 +1,9 @@
 import { Text } from "@dish/ui/src/elements/text";
 import { cn } from "@dish/ui/src/utils/class-names";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { joinFacts } from "./words";
 
 interface PlaceLineProps {
   name: string;
@@ -9,8 +11,15 @@ interface PlaceLineProps {
   className?: string;
 }
 
-/** One line, where a long name is cut and the distance never is. */
+/** One line, where a long name is cut and the distance never is. Large text wraps instead. */
 export function PlaceLine({ name, distance, className }: PlaceLineProps): ReactNode {
+  if (useIsLargeText()) {
+    return (
+      <Text variant="muted" className={className}>
+        {joinFacts(name, distance)}
+      </Text>
+    );
+  }
   return (
     <View className={cn("flex-row", className)}>
       <Text variant="muted" numberOfLines={1} className="shrink">

@@ -2,6 +2,8 @@ import type { Dish } from "@dish/domain/dishes/dish";
 import type { Position } from "@dish/domain/geo/position";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
+import { cn } from "@dish/ui/src/utils/class-names";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
@@ -13,13 +15,14 @@ import { openDish } from "./open-dish";
 import { useRelatedDishes } from "./queries";
 
 function DishTile({ dish }: { dish: Dish }) {
+  const isLarge = useIsLargeText();
   return (
     <Pressable
       role="link"
-      className="w-32 gap-1 web:hover:opacity-80 active:opacity-60"
+      className={cn("gap-1 web:hover:opacity-80 active:opacity-60", isLarge ? "w-52" : "w-32")}
       onPress={() => openDish(dish)}
     >
-      <DishPhoto of={dish} className="h-24 w-32" />
+      <DishPhoto of={dish} className="aspect-[4/3] w-full" />
       <View className="flex-row items-center gap-1">
         <MeanRating mean={dish.avgRating} />
         <Text variant="caption">{`(${formatNumber(dish.reviewCount)})`}</Text>

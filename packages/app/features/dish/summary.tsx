@@ -2,7 +2,6 @@ import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { Award } from "@dish/ui/src/icons/award";
 import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -11,15 +10,13 @@ import { formatRating } from "../../utils/format";
 import { cuisineName } from "../cuisines/names";
 import { usePosition } from "../location/use-position";
 import type { ShownDish } from "./queries";
-import { distanceWords, joinFacts, reviewCountWords } from "./words";
+import { distanceWords, joinFacts, reviewCountWords, starWords } from "./words";
 
 const STARS_DOWNWARD = [5, 4, 3, 2, 1];
 
 function Spread({ dish: { spread, reviewCount } }: { dish: ShownDish }) {
   const rows = STARS_DOWNWARD.map((stars) => ({ stars, count: spread?.[stars - 1] ?? 0 }));
-  const label = rows
-    .map(({ stars, count }) => `${plural(stars, { one: "# star", other: "# stars" })}: ${count}`)
-    .join(", ");
+  const label = rows.map(({ stars, count }) => `${starWords(stars)}: ${count}`).join(", ");
   return (
     <View accessible role="img" aria-label={label} aria-hidden={!spread} className="flex-1">
       {rows.map(({ stars, count }) => (

@@ -9,9 +9,9 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackButton } from "../../components/back-button";
 import { serverUrl } from "../../utils/api/server";
-import { copyText } from "../../utils/copy-text";
 import type { ShownDish } from "./queries";
 import { SaveButton } from "./save-button";
+import { shareLink } from "./share-link";
 
 export const TOP_BAR_HEIGHT = 64;
 
@@ -23,8 +23,8 @@ interface TopBarProps {
 
 function ShareButton({ dish }: { dish: ShownDish }) {
   const { t } = useLingui();
-  const copyLink = () => copyText(`${serverUrl()}/dish/${dish.id}`, t`Link copied`);
-  return <IconButton variant="floating" icon={Share2} label={t`Share`} onPress={copyLink} />;
+  const share = () => shareLink(`${serverUrl()}/dish/${dish.id}`);
+  return <IconButton variant="floating" icon={Share2} label={t`Share`} onPress={share} />;
 }
 
 export function TopBar({ dish, isSolid }: TopBarProps): ReactNode {

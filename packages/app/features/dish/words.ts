@@ -6,6 +6,10 @@ export function reviewCountWords(count: number): string {
   return plural(count, { one: "# review", other: "# reviews" });
 }
 
+export function starWords(count: number): string {
+  return plural(count, { one: "# star", other: "# stars" });
+}
+
 export function distanceWords(from: Position | null, to: Position): string | null {
   return from && formatDistance(metresBetween(from, to));
 }

@@ -27,7 +27,7 @@ import { useView } from "./use-view";
 
 /** The resting sheet shows two dishes, or one on a short screen. Large text leaves the heading and one. */
 function restingHeight(screenHeight: number, textScale: number): number {
-  return Math.round(Math.max(screenHeight < 680 ? 140 : 206, 100 * textScale));
+  return Math.round(Math.max(screenHeight < 680 ? 140 : 206, 115 * textScale));
 }
 
 const STOPS = { resting: 0, half: 1, full: 2 };

@@ -2,6 +2,7 @@ import { SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { SearchField } from "@dish/ui/src/elements/text-field";
 import { X } from "@dish/ui/src/icons/x";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -23,10 +24,12 @@ interface SearchHeaderProps {
 export function SearchHeader({ controls, toggle, isWide }: SearchHeaderProps): ReactNode {
   const { t } = useLingui();
   const { text, setText, filters } = controls;
+  const isLarge = useIsLargeText();
   return (
     <View pointerEvents="box-none" className="gap-1 pt-3">
       <SearchField
         label={t`What are you craving?`}
+        placeholder={isLarge ? t`Craving?` : t`What are you craving?`}
         value={text}
         onChangeText={setText}
         maxLength={SEARCH_LIMIT}

@@ -38,14 +38,20 @@ export function PlaceDialog({ onPick, onClose, onLater }: PlaceDialogProps): Rea
   const { t } = useLingui();
   const origin = useOrigin();
   const { height } = useWindowDimensions();
-  const [missingName, setMissingName] = useState<string>();
+  const [name, setName] = useState("");
+  const [isAdding, setAdding] = useState(false);
 
-  if (missingName !== undefined) {
+  function add(typed: string) {
+    setName(typed);
+    setAdding(true);
+  }
+
+  if (isAdding) {
     return (
       <MissingPlaceDialog
-        start={{ name: missingName, ...origin.position }}
+        start={{ name, ...origin.position }}
         onPick={onPick}
-        onClose={() => setMissingName(undefined)}
+        onClose={() => setAdding(false)}
       />
     );
   }
@@ -63,11 +69,12 @@ export function PlaceDialog({ onPick, onClose, onLater }: PlaceDialogProps): Rea
       <View style={{ minHeight: height * 0.85 }}>
         <PlaceSearch
           position={origin.position}
+          initialText={name}
           note={origin.source === "map" && <MapCentreNote />}
           onPick={(place) => onPick(chooseListed(place))}
-          after={(name) =>
-            name ? (
-              <Button variant="outline" icon={Plus} onPress={() => setMissingName(name)}>
+          after={(typed) =>
+            typed ? (
+              <Button variant="outline" icon={Plus} onPress={() => add(typed)}>
                 {t`Add a missing place`}
               </Button>
             ) : (

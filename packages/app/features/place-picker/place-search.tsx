@@ -17,6 +17,7 @@ const QUERY_LIMIT = 100;
 interface PlaceSearchProps {
   /** Results are nearest to it first, and show how far they are. */
   position?: Position;
+  initialText?: string;
   onPick: (place: Place) => void;
   /** Shown under the field. */
   note?: ReactNode;
@@ -24,9 +25,15 @@ interface PlaceSearchProps {
   after?: (typed: string) => ReactNode;
 }
 
-export function PlaceSearch({ position, onPick, note, after }: PlaceSearchProps): ReactNode {
+export function PlaceSearch({
+  position,
+  initialText = "",
+  onPick,
+  note,
+  after,
+}: PlaceSearchProps): ReactNode {
   const { t } = useLingui();
-  const [text, setText] = useState("");
+  const [text, setText] = useState(initialText);
   const q = useDebounced(text.trim());
   const hasQuestion = Boolean(q || position);
   const places = useApiQuery(

@@ -85,7 +85,7 @@ export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomePro
 
   return (
     <Page title={t`Your review`} actions={toDiary} footer={footer}>
-      <View role="status" className="flex-row items-center gap-3">
+      <View role="status" className="flex-row items-start gap-3">
         <IconDisc icon={icon} tone={tone} size={48} />
         <View className="flex-1">
           <Heading>{title}</Heading>

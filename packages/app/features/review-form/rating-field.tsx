@@ -1,15 +1,13 @@
 import { FieldError } from "@dish/ui/src/elements/field";
 import { StarsInput } from "@dish/ui/src/elements/stars";
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { haptics } from "../../utils/haptics";
+import { starWords } from "../dish/words";
 import type { Reveal } from "./use-reveal";
 import type { ReviewFormHandle } from "./values";
-
-const starWords = (count: number) => plural(count, { one: "# star", other: "# stars" });
 
 export function RatingField({
   form,

@@ -3,6 +3,7 @@ import { Badge } from "@dish/ui/src/elements/badge";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { Hourglass } from "@dish/ui/src/icons/hourglass";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -26,6 +27,8 @@ export function ReviewCard({ review, heading = "author", children }: ReviewCardP
   const eaten = formatDay(review.eatenOn);
   const published = formatDate(review.createdAt, "UTC");
   const edited = review.editedOn && formatDay(review.editedOn);
+  const isLarge = useIsLargeText();
+  const text = review.text ? <Text>{review.text}</Text> : null;
 
   return (
     <Card role="article" className="gap-0 pt-1">
@@ -54,7 +57,7 @@ export function ReviewCard({ review, heading = "author", children }: ReviewCardP
             <RatingStars rating={review.rating} />
             <Text variant="muted">{t`Eaten ${eaten}`}</Text>
           </View>
-          {review.text ? <Text>{review.text}</Text> : null}
+          {!isLarge && text}
           {review.status === "approved" && (
             <Text variant="caption">
               {edited ? t`Published ${published} · edited ${edited}` : t`Published ${published}`}
@@ -63,6 +66,7 @@ export function ReviewCard({ review, heading = "author", children }: ReviewCardP
         </View>
         <ReviewPhoto review={review} />
       </View>
+      {isLarge && text}
       {review.ownerReply ? (
         <View className="mt-3 gap-0.5 rounded-lg bg-muted px-3 py-2">
           <Text variant="label">{t`${placeName} replied`}</Text>

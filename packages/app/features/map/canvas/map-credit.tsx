@@ -11,7 +11,7 @@ export function MapCredit(): ReactNode {
       className="pointer-events-none absolute left-2 rounded-md bg-card/90 px-1.5 py-0.5"
       style={{ bottom: COVERED_EDGE + 8 }}
     >
-      <Text variant="caption">{t`Schematic map`}</Text>
+      <Text variant="caption" className="text-[12px] leading-[16px]">{t`Schematic map`}</Text>
     </View>
   );
 }
