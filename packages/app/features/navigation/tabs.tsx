@@ -4,6 +4,7 @@ import { MapIcon } from "@dish/ui/src/icons/map";
 import { Users } from "@dish/ui/src/icons/users";
 import { cn } from "@dish/ui/src/utils/class-names";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { pressOnSpace } from "@dish/ui/src/utils/space-key";
 import { useLingui } from "@lingui/react/macro";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
@@ -27,12 +28,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {tabs.map(({ name, label, icon: TabIcon }) => {
           const selected = state.routes[state.index]?.name === name;
           const ink = selected ? "text-primary" : "text-muted-foreground";
+          const open = () => navigation.navigate(name);
           return (
             <Pressable
               key={name}
               role="tab"
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={open}
+              {...pressOnSpace(open)}
               className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1.5 active:opacity-60"
             >
               <TabIcon size={24} className={ink} />

@@ -1,14 +1,21 @@
-import { useRef } from "react";
+import { useId } from "react";
+
+/** For each open dialog, where focus will go back to. */
+const openers = new Map<string, Element | null | undefined>();
 
 /** Dialogs here have no Radix trigger, so focus goes back to whatever held it on opening. */
 export function useModality(): object {
-  const opener = useRef<Element | null>(null);
+  const id = useId();
   return {
     onOpenAutoFocus() {
-      opener.current = document.activeElement;
+      const { activeElement, body } = document;
+      // Nothing holds it when this dialog replaces a menu, so it inherits the menu's opener.
+      openers.set(id, activeElement === body ? [...openers.values()].at(-1) : activeElement);
     },
     onCloseAutoFocus() {
-      if (opener.current instanceof HTMLElement) opener.current.focus();
+      const opener = openers.get(id);
+      openers.delete(id);
+      if (opener instanceof HTMLElement) opener.focus();
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { KeyboardEvent } from "react";
 
-/** react-native-web lets Space press a button, but not a radio or a checkbox. */
+/** react-native-web lets Space press a button, but not a radio, a checkbox or a tab. */
 export function pressOnSpace(onPress: () => void): object {
   return {
     onKeyDown(event: KeyboardEvent) {
