@@ -35,6 +35,7 @@ test("short words allow no slip, and long ones two", () => {
 test("a listed word is taken at its word, unless a near one is far more common", () => {
   expect(correctionsOf(known("boeuf", 10), [known("oeuf", 100)])).toEqual([]);
   expect(correctionsOf(known("piza", 1), [known("pizza", 400)])).toEqual(["pizza"]);
+  expect(correctionsOf(known("chez", 0, 800), [known("chef", 500)])).toEqual([]);
 });
 
 test("a place's name does not hide a food, and food is guessed before places", () => {

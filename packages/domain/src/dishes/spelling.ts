@@ -62,15 +62,18 @@ export interface KnownWord {
 
 /** One diner's "piza" must not stop everybody's from finding pizza. */
 const COMMONER_BY = 50;
+/** So many listings, even by their places' names, show that "chez" is no slip for "chef". */
+const ESTABLISHED_FROM = 50;
 const MOST_CORRECTIONS = 3;
 
 /** What a typed word may have meant. Its counts are those of the words that start with it. */
 export function correctionsOf(typed: KnownWord, known: KnownWord[]): string[] {
+  const outnumbers = ({ foodCount }: KnownWord) =>
+    foodCount > COMMONER_BY * typed.foodCount &&
+    typed.listingCount < Math.max(ESTABLISHED_FROM, foodCount);
   const near = known
     .filter(({ word }) => !word.startsWith(typed.word))
-    .filter(
-      ({ foodCount }) => typed.listingCount === 0 || foodCount > COMMONER_BY * typed.foodCount,
-    )
+    .filter((candidate) => typed.listingCount === 0 || outnumbers(candidate))
     .flatMap((candidate) => {
       const slips = slipsBetween(typed.word, candidate.word);
       return slips === undefined ? [] : { ...candidate, slips };
