@@ -35,8 +35,8 @@ test("a renamed dish is still found, and reviewed, under its old name", async ()
   expect(await pinsAt(place, { q: "foie" })).toMatchObject([{ name: "Terrine", reviewCount: 3 }]);
   expect(await pinsAt(place, { cuisine: "german" })).toHaveLength(1);
   expect(await pinsAt(place, { cuisine: "french" })).toEqual([]);
-  expect((await moderator.items("/moderation/log")).map(({ action }) => action)).toContain(
-    "rename",
+  expect(await moderator.items("/moderation/log")).toContainEqual(
+    expect.objectContaining({ action: "rename", subject: `Terrine, ${place.name}` }),
   );
 });
 

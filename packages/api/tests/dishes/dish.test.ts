@@ -99,6 +99,8 @@ test("a dish leads to good ones at its place, and to itself elsewhere nearby", a
   const related = await cy.ok("GET", `/dishes/${dishId}/related`);
   expect(namesOf(related.here)).toEqual(["Praline"]);
   expect(namesOf(related.elsewhere)).toEqual(["Quenelle de brochet"]);
+  const namedAsItsCuisine = await listDish(here.id, "French");
+  expect((await cy.ok("GET", `/dishes/${namedAsItsCuisine}/related`)).elsewhere).toEqual([]);
 });
 
 test("saved dishes are one's own, as a list and as a map filter", async () => {
@@ -110,6 +112,7 @@ test("saved dishes are one's own, as a list and as a map filter", async () => {
 
   expect(namesOf(await cy.items("/account/saved-dishes"))).toEqual(["Far breton", "Flan"]);
   expect(await ben.items("/account/saved-dishes")).toEqual([]);
+  expect(await ben.items(viewPath("/dishes", phoneView(PARIS, 14), { saved: "true" }))).toEqual([]);
   expect((await cy.ok("GET", `/dishes/${ids[0]}`)).saved).toBe(true);
   expect(await savedPins()).toMatchObject([{ name: "Flan", more: 1 }]);
   expect(await savedPins({ q: "breton" })).toMatchObject([{ name: "Far breton", more: 0 }]);

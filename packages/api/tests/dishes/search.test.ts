@@ -124,6 +124,7 @@ describe("among many dishes", () => {
       ...around(TOKYO, "Soba zaru", 1500),
       ...around(OSAKA, "Takoyaki", 1500),
       { name: "Takoyaki from afar", ...TOKYO },
+      { name: "Monjayaki", lat: TOKYO.lat, lng: phoneView(TOKYO, 11).east + 0.001 },
     ]);
     const box = phoneView(TOKYO, 11);
     const best = planted
@@ -143,6 +144,12 @@ describe("among many dishes", () => {
       const best = matches.sort((one, other) => other.ratingSum - one.ratingSum).slice(0, 20);
       expect(namesOf(items)).toEqual(namesOf(best));
     }
+  });
+
+  test("a rare word just outside the view is not found in it", async () => {
+    expect(await list({ q: "monjayaki" }, phoneView(TOKYO, 11))).toMatchObject({
+      outsideView: true,
+    });
   });
 
   test("a word that is common elsewhere still finds its one dish here", async () => {

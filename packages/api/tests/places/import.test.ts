@@ -39,6 +39,8 @@ test("follows a source id through a new name and address, and keeps what hangs o
   expect(await diner.items("/dishes?bbox=10.9,10.9,11.1,11.1")).toMatchObject([
     { id: review.dishId, placeName: "Alpha II" },
   ]);
+  await run(`${header}1,Alpha Omega,11,11,,`);
+  expect(await diner.items("/dishes?bbox=10.9,10.9,11.1,11.1&q=omega")).toHaveLength(1);
 });
 
 test("keeps namesakes 20 m apart, with ids or without, and changes nothing when run again", async () => {
@@ -66,7 +68,9 @@ test("matches across sources by name and distance, and neither undoes the other"
   ]);
 });
 
-test("never takes over a made-up place", async () => {
+test("never takes over a made-up place, or one that waits for a moderator", async () => {
+  await server.addPlace({ name: "Eta", lat: 36, lng: 36, source: "diner", proposedBy: diner.id });
+  expect(await run("osmid,name,lat,lng\n7,Eta,36,36")).toMatchObject({ added: 1, updated: 0 });
   await server.addPlace({ source: "made-up", name: "Epsilon", lat: 35, lng: 35 });
   expect(await run("osmid,name,lat,lng\n6,Epsilon,35,35")).toMatchObject({ added: 1, updated: 0 });
 });

@@ -109,3 +109,17 @@ test("a rejected review cannot be mended with a photo whose removal has begun", 
     "media_expired",
   );
 });
+
+test("a boosted review leads its dish once, and not for someone who blocked its author", async () => {
+  const [author, blocker] = [await signUp({ coins: 50 }), await signUp()];
+  const stranger = await signUp();
+  const { id, dishId } = await server.publishReview(author);
+  const newer = await server.publishReview(blocker, { dishId });
+  await author.ok("POST", "/coins/spend", { kind: "boost", refId: id });
+  await blocker.ok("POST", "/blocks", { userId: author.id });
+  expect(await stranger.items(`/dishes/${dishId}/reviews`)).toMatchObject([
+    { id },
+    { id: newer.id },
+  ]);
+  expect(await blocker.items(`/dishes/${dishId}/reviews`)).toMatchObject([{ id: newer.id }]);
+});

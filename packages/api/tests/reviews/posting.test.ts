@@ -29,6 +29,12 @@ describe("a new review", () => {
     expect(await statusOf(shown.photoUrl)).toBe(200);
   });
 
+  test("is of a meal on the day that it is at the place, unless told otherwise", async () => {
+    const author = await server.signUp();
+    const { id: placeId } = await server.addPlace({ lat: -36.85, lng: 174.76 });
+    expect((await server.postReview(author, { placeId })).eatenOn).toBe("2027-01-07");
+  });
+
   test("is saved once when its answer is lost and it is sent again", async () => {
     const author = await server.signUp();
     const body = {
