@@ -128,7 +128,7 @@ describe("a session", () => {
     const [active, idle] = [await server.signUp(), await server.signUp()];
     server.advance(59 * DAY_MS);
     await active.ok("GET", "/account");
-    server.advance(2 * DAY_MS);
+    server.advance(DAY_MS);
     expect([(await active.get("/account")).status, (await idle.get("/account")).status]).toEqual([
       200, 401,
     ]);

@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { MINUTE_MS } from "@dish/domain/time/durations";
 import { expect, test } from "vitest";
 import { WebSocket } from "ws";
+import { notify } from "../../src/services/notifications/notify";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();
@@ -102,4 +103,12 @@ test("events go to their own person only, and wait in the list until read", asyn
   });
   await author.ok("POST", "/account/notifications/read", { upToId: event.id });
   expect((await author.ok("GET", "/account/notifications")).unreadCount).toBe(0);
+});
+
+test("a notification that races a block stays out of the list and its count", async () => {
+  const [ana, ben] = [await server.signUp(), await server.signUp()];
+  await ben.ok("POST", "/blocks", { blockedId: ana.id });
+  const event = { type: "friend.added", userId: ben.id, displayName: ben.displayName };
+  await notify(server.context(), { userId: ana.id, aboutUserId: ben.id, event });
+  expect(await ana.ok("GET", "/account/notifications")).toEqual({ items: [], unreadCount: 0 });
 });

@@ -4,6 +4,7 @@ import { photoAtSize } from "@dish/domain/media/photos";
 import { HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
+import { media } from "../../src/db/schema/media";
 import { picture } from "../support/pictures";
 import { startTestServer } from "../support/server";
 
@@ -100,7 +101,7 @@ test("a store that is down gives a clear error, and unattached uploads leave no 
   expect(photoStore.files.size).toBeGreaterThan(0);
   server.advance(25 * HOUR_MS);
   await server.sweep();
-  expect(photoStore.files.size).toBe(0);
+  expect([photoStore.files.size, await server.db.$count(media)]).toEqual([0, 0]);
 });
 
 describe.skipIf(!existsSync(formats))("real files", () => {
