@@ -126,16 +126,16 @@ it("leaves the database empty when rows turn out to be missing", async () => {
   await expectSameService(site);
 });
 
-it("names the version that can restore a backup of another schema", async () => {
-  const older = repacked("older", (folder) => {
+it("names the version that can restore a backup from a later release", async () => {
+  const newer = repacked("newer", (folder) => {
     const manifest = JSON.parse(readFileSync(`${folder}/manifest.json`, "utf8"));
     writeFileSync(
       `${folder}/manifest.json`,
-      JSON.stringify({ ...manifest, schema: 1, version: "0.0.1" }),
+      JSON.stringify({ ...manifest, schema: manifest.schema + 1, version: "9.0.0" }),
     );
   });
-  expect((await (await createSite("embedded")).run("restore", older)).output).toContain(
-    "with version 0.0.1",
+  expect((await (await createSite("embedded")).run("restore", newer)).output).toContain(
+    "with version 9.0.0",
   );
 });
 

@@ -10,10 +10,11 @@ import type { Platform } from "../platform/platform";
 import { forEachFile } from "../services/media/files";
 import { setSequences, withoutForeignKeys } from "./constraints";
 import { ENTRIES, type Manifest } from "./manifest";
+import { inEarlierSchema, type Migration, ownMigrations } from "./schema";
 import { loadTable } from "./table-files";
 
-async function refuseUnlessEmpty(db: Db, tables: string[]): Promise<void> {
-  for (const table of tables) {
+async function refuseUnlessEmpty(db: Db): Promise<void> {
+  for (const table of await tableNames(db)) {
     await db.execute(sql`lock table ${sql.identifier(table)}`);
     const rows = await rowsOf(db, sql`select 1 from ${sql.identifier(table)} limit 1`);
     if (rows.length === 0) continue;
@@ -35,25 +36,35 @@ async function loadPhotos(store: PhotoStore, folder: string, listed: number): Pr
   );
 }
 
-/** One transaction, in which `beforeCommit` runs last: a failure leaves the database empty. */
+async function loadRows(db: Db, folder: string, manifest: Manifest): Promise<void> {
+  await withoutForeignKeys(db, async () => {
+    for (const table of await tableNames(db)) {
+      const loaded = await loadTable(db, table, folder);
+      expectCount(`rows of ${table}`, loaded, manifest.rows[table]);
+    }
+  });
+  await setSequences(db, manifest.sequences);
+}
+
+interface LoadOptions {
+  beforeCommit?(): Promise<void>;
+  migrations?: Migration[];
+}
+
+/** One transaction, so a failure leaves the database empty. */
 export async function loadFrom(
   folder: string,
   manifest: Manifest,
   { database, photoStore }: Platform,
-  beforeCommit: () => Promise<void>,
+  { beforeCommit, migrations = ownMigrations() }: LoadOptions = {},
 ): Promise<void> {
   await database.db.transaction(async (db) => {
-    const tables = await tableNames(db);
-    await refuseUnlessEmpty(db, tables);
-    await withoutForeignKeys(db, async () => {
-      for (const table of tables) {
-        const loaded = await loadTable(db, table, path.join(folder, ENTRIES.tables));
-        expectCount(`rows of ${table}`, loaded, manifest.rows[table]);
-      }
-    });
-    await setSequences(db, manifest.sequences);
+    await refuseUnlessEmpty(db);
+    await inEarlierSchema(db, { schema: manifest.schema, migrations }, () =>
+      loadRows(db, path.join(folder, ENTRIES.tables), manifest),
+    );
     await db.execute(sql`analyze`);
     await loadPhotos(photoStore, path.join(folder, ENTRIES.photos), manifest.photos);
-    await beforeCommit();
+    await beforeCommit?.();
   });
 }

@@ -1,6 +1,4 @@
-import { readMigrationFiles } from "drizzle-orm/migrator";
 import { z } from "zod";
-import { MIGRATIONS } from "../db/database";
 import { keyedHashOf } from "../services/secrets";
 
 /** What a backup holds. `secret` is there only if the server made it. */
@@ -15,7 +13,6 @@ export const manifestSchema = z.object({
   /** The release that made it. */
   version: z.string(),
   createdAt: z.iso.datetime(),
-  /** When the latest migration was written. Rows fit only the schema that they came from. */
   schema: z.number(),
   secretCheck: z.string(),
   rows: z.record(z.string(), z.int()),
@@ -24,10 +21,6 @@ export const manifestSchema = z.object({
 });
 
 export type Manifest = z.output<typeof manifestSchema>;
-
-export function currentSchema(): number {
-  return Math.max(...readMigrationFiles(MIGRATIONS).map(({ folderMillis }) => folderMillis));
-}
 
 export function secretCheckOf(secret: string): string {
   return keyedHashOf(secret, "backup", "");

@@ -6,7 +6,8 @@ import type { Platform } from "../platform/platform";
 import { VERSION } from "../platform/version";
 import { forEachFile, storedPhotoFiles } from "../services/media/files";
 import { readSequences } from "./constraints";
-import { currentSchema, ENTRIES, type Manifest, secretCheckOf } from "./manifest";
+import { ENTRIES, type Manifest, secretCheckOf } from "./manifest";
+import { currentSchema } from "./schema";
 import { saveTable } from "./table-files";
 
 /** Some can be missing: a running server may have removed them since the rows were read. */

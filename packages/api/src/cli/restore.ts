@@ -2,7 +2,8 @@ import path from "node:path";
 import { Command } from "commander";
 import { unpack, withScratchFolder } from "../backup/archive";
 import { loadFrom } from "../backup/load";
-import { currentSchema, describeContents, ENTRIES, secretCheckOf } from "../backup/manifest";
+import { describeContents, ENTRIES, secretCheckOf } from "../backup/manifest";
+import { isKnownSchema } from "../backup/schema";
 import { blame, CommandError } from "../platform/command-error";
 import { keepSecret } from "../platform/data-folder";
 import { readIfPresent } from "../platform/durable-files";
@@ -15,9 +16,9 @@ async function restore(file: string, { demo = false }: { demo?: boolean }): Prom
 
   await withScratchFolder(async (folder) => {
     const manifest = await unpack(file, folder);
-    if (manifest.schema !== currentSchema()) {
+    if (!isKnownSchema(manifest.schema)) {
       throw new CommandError(
-        `This backup has another schema. Restore it with version ${manifest.version}, then upgrade.`,
+        `This version does not know the backup's schema. Restore it with version ${manifest.version} or later.`,
       );
     }
 
@@ -30,8 +31,10 @@ async function restore(file: string, { demo = false }: { demo?: boolean }): Prom
     }
 
     await withPlatform({ demo, settings }, (platform) =>
-      loadFrom(folder, manifest, platform, async () => {
-        if (!settings.SECRET) await keepSecret(dataFolderOf(settings, demo), secret);
+      loadFrom(folder, manifest, platform, {
+        async beforeCommit() {
+          if (!settings.SECRET) await keepSecret(dataFolderOf(settings, demo), secret);
+        },
       }),
     );
     console.log(`Restored ${describeContents(manifest)}, as of ${manifest.createdAt}.`);

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { rowsOf } from "./rows";
 
@@ -8,7 +8,15 @@ export async function tableNames(db: Db): Promise<string[]> {
   return (await rowsOf<{ tablename: string }>(db, query)).map(({ tablename }) => tablename);
 }
 
-export async function emptyEveryTable(db: Db): Promise<void> {
+async function everyTable(db: Db): Promise<SQL> {
   const tables = (await tableNames(db)).map((name) => sql.identifier(name));
-  await db.execute(sql`truncate ${sql.join(tables, sql`, `)} restart identity`);
+  return sql.join(tables, sql`, `);
+}
+
+export async function emptyEveryTable(db: Db): Promise<void> {
+  await db.execute(sql`truncate ${await everyTable(db)} restart identity`);
+}
+
+export async function dropEveryTable(db: Db): Promise<void> {
+  await db.execute(sql`drop table ${await everyTable(db)}`);
 }
