@@ -116,7 +116,7 @@ test("a boosted review leads its dish once, and not for someone who blocked its 
   const { id, dishId } = await server.publishReview(author);
   const newer = await server.publishReview(blocker, { dishId });
   await author.ok("POST", "/coins/spend", { kind: "boost", refId: id });
-  await blocker.ok("POST", "/blocks", { userId: author.id });
+  await blocker.ok("POST", "/blocks", { blockedId: author.id });
   expect(await stranger.items(`/dishes/${dishId}/reviews`)).toMatchObject([
     { id },
     { id: newer.id },
