@@ -4,8 +4,8 @@ import { signInAs } from "./support/steps";
 import { expect, expectAccessible, test } from "./support/test";
 
 const PAGES = [
-  { link: "How reviews work", says: "We do not verify that the author ate the dish" },
-  { link: "Terms of use", says: "Test Operator" },
+  { link: "How reviews work", says: /within 3 days.*We do not verify that the author ate/ },
+  { link: "Terms of use", says: /Test Operator.*governs these terms: France/ },
   { link: "Privacy policy", says: "Test Operator" },
   { link: "Subscription terms", says: "10 highlighted dishes" },
   { link: "Subscription privacy policy", says: "Test Operator" },
@@ -34,6 +34,13 @@ test("it speaks the browser's language, and remembers another choice", async ({ 
   await expect(page.getByRole("heading", { level: 1 })).toHaveText(/^Notez le plat/);
   await expect(page.locator("html")).toHaveAttribute("lang", "fr");
   await expectAccessible(page);
+
+  const scrollsSideways = await page.evaluate(() => {
+    const root = document.documentElement;
+    root.style.fontSize = "200%";
+    return root.scrollWidth > root.clientWidth;
+  });
+  expect(scrollsSideways, "with large text").toBe(false);
 
   await page.getByRole("button", { name: "English" }).click();
   await page.getByRole("link", { name: "Contact" }).click();

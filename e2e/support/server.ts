@@ -25,7 +25,12 @@ export async function startTestServer() {
       trustedProxies: 0,
       minAppVersion: null,
       mapStyleUrl: null,
-      operator: { name: "Test Operator", contact: "operator@example.org" },
+      operator: {
+        name: "Test Operator",
+        contact: "operator@example.org",
+        governingLaw: "France",
+        reviewCheckDays: 3,
+      },
       demo: null,
     },
   });

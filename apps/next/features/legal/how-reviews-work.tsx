@@ -1,10 +1,28 @@
 "use client";
 
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { BOOST_DAYS } from "@dish/domain/coins/prices";
-import { Trans, useLingui } from "@lingui/react/macro";
+import { Plural, Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { SitePage } from "../../components/site-frame";
 import { Part, Points, TextLink } from "./parts";
+
+function TimeToPublish() {
+  const { t } = useLingui();
+  const operator = useServerInfo().data?.operator;
+  if (!operator) return null;
+  if (!operator.reviewCheckDays)
+    return <p>{t`The operator has set no maximum time for this check.`}</p>;
+  return (
+    <p>
+      <Plural
+        value={operator.reviewCheckDays}
+        one="The operator undertakes to publish or refuse a review within # day."
+        other="The operator undertakes to publish or refuse a review within # days."
+      />
+    </p>
+  );
+}
 
 export function HowReviewsWorkPage(): ReactNode {
   const { t } = useLingui();
@@ -12,7 +30,8 @@ export function HowReviewsWorkPage(): ReactNode {
     <SitePage title={t`How reviews work`}>
       <p>{t`A review covers one dish, with a photo, 1 to 5 stars, the day of the meal and, if the author wishes, a few words. Each member has one review of a dish at most. A restaurant never gets an overall score.`}</p>
       <Part title={t`Checks`}>
-        <p>{t`A moderator reads every review before it is published, oldest first. There is no fixed delay, and nothing is published automatically. Filters point out strong language, contact details and reused photos, but decide nothing.`}</p>
+        <p>{t`A moderator reads every review before it is published, oldest first. Nothing is published automatically. Filters point out strong language, contact details and reused photos, but decide nothing.`}</p>
+        <TimeToPublish />
         <p>{t`We do not verify that the author ate the dish, and we do not contact authors.`}</p>
         <p>
           <Trans>
@@ -36,8 +55,11 @@ export function HowReviewsWorkPage(): ReactNode {
       <Part title={t`Rewards for reviewing`}>
         <p>{t`Published reviews and photos count toward achievements, some of which give coins or days of Premium. A reward is given once, and never depends on the stars or the words.`}</p>
       </Part>
+      <Part title={t`How long a review is kept`}>
+        <p>{t`There is no time limit. A review stays published until its author deletes it or a moderator removes it. It is also deleted if its author becomes the owner of the place, or has a newer review of a duplicate dish when the two are merged.`}</p>
+      </Part>
       <Part title={t`Changes and doubts`}>
-        <p>{t`Authors can edit or delete a review at any time. An edit is checked again. A review stays published until its author deletes it or a moderator removes it.`}</p>
+        <p>{t`Authors can edit or delete a review at any time. An edit is checked again. A review is dated the day that it was first sent, and also shows the day of its last edit.`}</p>
         <p>{t`Any member can report a doubtful review, free of charge and with a reason. Owners can too, and can reply in public. They cannot rate their own place.`}</p>
       </Part>
     </SitePage>

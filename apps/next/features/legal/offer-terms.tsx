@@ -32,7 +32,7 @@ export function OfferTermsPage(): ReactNode {
       </Part>
       <Part title={t`Cancelling`}>
         <p>{t`You can cancel at any time in Business mode. Cancel in your app store too, or its billing continues. You keep everything until the end of the period that you paid for.`}</p>
-        <p>{t`After that you return to the free allowance, and your ${freeHighlights} most reviewed highlights stay. Closing your account ends the subscription at once and releases your places.`}</p>
+        <p>{t`After that you return to the free allowance, and your ${freeHighlights} most reviewed highlights stay. Closing your account ends the subscription at once and releases your places, but does not stop the store’s billing.`}</p>
       </Part>
     </SitePage>
   );

@@ -5,14 +5,16 @@ import type { ReactNode } from "react";
 export function Part({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <section className="mt-3 flex flex-col gap-2">
-      <h2 className="font-semibold text-xl">{title}</h2>
+      <h2 className="font-semibold text-subtitle">{title}</h2>
       {children}
     </section>
   );
 }
 
 export function Points({ children }: { children: ReactNode }): ReactNode {
-  return <ul className="flex list-disc flex-col gap-1.5 pl-5 marker:text-primary">{children}</ul>;
+  return (
+    <ul className="flex list-disc flex-col gap-1.5 pl-[1.25em] marker:text-primary">{children}</ul>
+  );
 }
 
 export function TextLink({ href, children }: { href: string; children: ReactNode }): ReactNode {
@@ -28,6 +30,15 @@ function hrefOf(contact: string): string | undefined {
   return /^\S+@\S+$/.test(contact) ? `mailto:${contact}` : undefined;
 }
 
+function Fact({ term, children }: { term: string; children: ReactNode }) {
+  return (
+    <div className="flex flex-wrap">
+      <dt className="w-[5.5rem] text-muted-foreground">{term}</dt>
+      <dd className="font-medium">{children}</dd>
+    </div>
+  );
+}
+
 /** Who runs this server, from its settings. */
 export function Operator(): ReactNode {
   const { t } = useLingui();
@@ -37,17 +48,11 @@ export function Operator(): ReactNode {
   const absent = info ? t`Not published` : isError ? t`This could not be loaded` : "…";
   return (
     <div className="rounded-xl bg-muted p-4">
-      <dl className="grid grid-cols-[auto_1fr] gap-x-4 gap-y-1 [overflow-wrap:anywhere]">
-        <dt className="text-muted-foreground">
-          <Trans>Operator</Trans>
-        </dt>
-        <dd className="font-medium">{name ?? absent}</dd>
-        <dt className="text-muted-foreground">
-          <Trans>Contact</Trans>
-        </dt>
-        <dd className="font-medium">
+      <dl className="flex flex-col gap-1 [overflow-wrap:anywhere]">
+        <Fact term={t`Operator`}>{name ?? absent}</Fact>
+        <Fact term={t`Contact`}>
           {href ? <TextLink href={href}>{contact}</TextLink> : (contact ?? absent)}
-        </dd>
+        </Fact>
       </dl>
       {info?.demo && (
         <p className="mt-2 text-sm">

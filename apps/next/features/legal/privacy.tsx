@@ -22,16 +22,20 @@ export function PrivacyPage(): ReactNode {
       </Part>
       <Part title={t`Who sees what`}>
         <Points>
-          <li>{t`Members see your name, badges, approved bio and approved reviews. They never see your date of birth or your home area.`}</li>
+          <li>{t`Members see your name, badges, number of meets attended, approved bio and approved reviews. They never see your date of birth or your home area.`}</li>
           <li>{t`Your profile photo is blurred, except for friends, Premium members and those who unlock it with coins.`}</li>
           <li>{t`The host of an open meet is named on it. Guests are named only to the others at the table.`}</li>
+          <li>{t`A friendly meet that you host shows each member the cuisines that you both like.`}</li>
           <li>{t`Someone you mark interest in learns of it if it is mutual, or if they have Premium.`}</li>
-          <li>{t`Moderators see what waits for a check, and what is reported.`}</li>
+          <li>{t`Moderators see what waits for a check, what is reported, and the log of their decisions.`}</li>
         </Points>
       </Part>
       <Part title={t`Other companies`}>
         <p>{t`Your sign-in provider knows that you sign in here, and your app store handles payments. The provider of the map sees the area that you look at, and your maps app gets the destination when you ask for directions.`}</p>
         <p>{t`Usage statistics are off unless you turn them on. Even then, this version sends no statistics and no crash reports.`}</p>
+      </Part>
+      <Part title={t`For how long`}>
+        <p>{t`Your data is kept while your account is open, unless you delete it sooner. The photo of a refused review is kept for 30 days, so that you can mend the review. What is erased can remain in the operator’s backups until those are replaced.`}</p>
       </Part>
       <Part title={t`When you close your account`}>
         <p>{t`Your profile, ties, sessions and unchecked content are erased at once. Approved reviews stay, signed “Former member”, unless you ask for them to be deleted too. Past meets, coin history and moderators’ decisions stay without your name.`}</p>

@@ -1,9 +1,24 @@
 "use client";
 
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { SitePage } from "../../components/site-frame";
 import { Operator, Part, Points, TextLink } from "./parts";
+
+function GoverningLaw() {
+  const { t } = useLingui();
+  const operator = useServerInfo().data?.operator;
+  if (!operator) return null;
+  const law = operator.governingLaw;
+  return (
+    <p>
+      {law
+        ? t`The law that governs these terms: ${law}.`
+        : t`The operator has named no governing law.`}
+    </p>
+  );
+}
 
 export function TermsPage(): ReactNode {
   const { t } = useLingui();
@@ -27,12 +42,15 @@ export function TermsPage(): ReactNode {
           <li>{t`a photo that is not yours, or anything that shows or names someone else without their consent;`}</li>
           <li>{t`insults, harassment, hate or sexual content;`}</li>
           <li>{t`advertising, links or contact details;`}</li>
-          <li>{t`anything illegal. Content that sexualises or endangers a child is never tolerated.`}</li>
+          <li>{t`anything illegal.`}</li>
         </Points>
       </Part>
       <Part title={t`Moderation`}>
         <p>{t`A person checks every review, photo, bio, meet description and owner’s reply before others see it. Automatic filters only draw their attention. You can report a review, a person or a meet, and block anyone.`}</p>
-        <p>{t`Moderators can reject or remove content, reset a name, cancel a meet or suspend an account. You are told the reason, and can appeal by writing to the operator.`}</p>
+        <p>{t`Moderators can reject or remove content, reset a name, cancel a meet or suspend an account. You are told the reason, and can appeal free of charge by writing to the operator.`}</p>
+      </Part>
+      <Part title={t`Child safety`}>
+        <p>{t`Any content or conduct that sexualises, exploits or endangers a child is forbidden. Use Report in the app, or write to the contact above, if you see any or believe that a member is under 18. Moderators can remove the content and suspend the account.`}</p>
       </Part>
       <Part title={t`Meets`}>
         <p>{t`Meets are organised by members. The service books no table, pays no bill and does not verify identities. Meet in public, tell someone where you are going, and leave whenever you wish.`}</p>
@@ -52,6 +70,10 @@ export function TermsPage(): ReactNode {
             and allergens.
           </Trans>
         </p>
+      </Part>
+      <Part title={t`Governing law`}>
+        <GoverningLaw />
+        <p>{t`If you are a consumer, these terms take away none of the rights that the law of your own country guarantees.`}</p>
       </Part>
     </SitePage>
   );

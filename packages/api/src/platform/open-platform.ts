@@ -75,6 +75,8 @@ export async function openPlatform(settings: Settings, demo: boolean): Promise<P
       operator: {
         name: settings.OPERATOR_NAME ?? null,
         contact: settings.OPERATOR_CONTACT ?? null,
+        governingLaw: settings.GOVERNING_LAW,
+        reviewCheckDays: settings.REVIEW_CHECK_DAYS,
       },
       demo: null,
     },
