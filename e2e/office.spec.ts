@@ -1,7 +1,11 @@
-import { getAccount } from "@dish/domain/account/endpoints";
+import { getAccount, updateAccount } from "@dish/domain/account/endpoints";
+import { createClaim } from "@dish/domain/business/claims";
+import { putReply } from "@dish/domain/business/endpoints";
 import { getDish } from "@dish/domain/dishes/endpoints";
-import { createReport, listQueue } from "@dish/domain/moderation/endpoints";
+import { getMeet, hostMeet } from "@dish/domain/meets/endpoints";
+import { createReport, listQueue, resolveReports } from "@dish/domain/moderation/endpoints";
 import { getReview } from "@dish/domain/reviews/endpoints";
+import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import type { Page } from "@playwright/test";
 import { expect, expectAccessible, test } from "./support/test";
 
@@ -69,19 +73,68 @@ test("each keystroke decides one card, without waiting for the server", async ({
     ]);
 });
 
-test("a decision that is lost comes back to the queue", async ({ server, open }) => {
-  await server.postReview(await server.person("Bea"), { dishName: "Flan" });
-  const page = await open(await server.moderator(), "/office");
-  await page.route(DECISIONS, (route) => route.abort(), { times: 1 });
+test("every kind of content is decided and logged by name, and a lost decision comes back", async ({
+  server,
+  open,
+}) => {
+  const [bea, olga] = [await server.person("Bea"), await server.person("Olga")];
+  const moderator = await server.moderator();
+  const { id: placeId } = await server.place("Chez Olga");
+  const { id, dishId } = await server.publishReview(bea, {
+    placeId,
+    dishName: "Flan",
+    text: "Dry.",
+  });
+  await olga.call(createClaim, { body: { placeId, mediaId: await olga.upload() } });
+  const startsAt = addMs(server.now(), DAY_MS).toISOString();
+  const meet = await bea.call(hostMeet, {
+    body: { dishId, startsAt, type: "other", description: "Bring a poem" },
+  });
+  await bea.call(updateAccount, { body: { bio: "Fond of flans" } });
+  await bea.call(updateAccount, { body: { mediaId: await bea.upload() } });
+  const page = await open(moderator, "/office");
+  const card = cardOf(page);
+  const approve = async (shown: RegExp) => {
+    await expect(card).toContainText(shown);
+    const decided = page.waitForResponse(DECISIONS);
+    await card.getByRole("button", { name: "Approve" }).click();
+    expect((await decided).ok()).toBe(true);
+  };
 
-  await page.getByRole("button", { name: "Approve" }).click();
-  await expect(page.locator("[data-sonner-toast]")).toBeVisible();
-  await expect(cardOf(page)).toContainText("Flan");
-
-  const decided = page.waitForResponse(DECISIONS);
-  await page.getByRole("button", { name: "Approve" }).click();
-  expect((await decided).ok()).toBe(true);
+  await approve(/Meet.*Bea.*Flan.*Starts.*Bring a poem/);
+  await approve(/Claim.*Olga.*Chez Olga/);
+  await approve(/Bio.*Bea.*Fond of flans/);
+  await expect(card.getByRole("img", { name: "The submitted photo" })).toBeVisible();
+  await card.getByRole("button", { name: "Reject" }).click();
+  await page.getByRole("button", { name: "The photo is not your own." }).click();
   await expect(page.getByText("Nothing is waiting")).toBeVisible();
+
+  await olga.call(putReply, { params: { id }, body: { text: "More caramel next time." } });
+  await page.getByRole("radio", { name: "Reply" }).click();
+  await page.route(DECISIONS, (route) => route.abort(), { times: 1 });
+  await card.getByRole("button", { name: "Approve" }).click();
+  await expect(page.locator("[data-sonner-toast]")).toBeVisible();
+  await approve(/Reply.*Olga.*Flan.*Dry\..*More caramel/);
+  expect((await bea.call(getMeet, { params: { id: meet.id } })).state).toBe("open");
+  expect((await bea.call(getReview, { params: { id } })).ownerReply).toMatch(/^More caramel/);
+
+  const target = { targetType: "dish", targetId: dishId, reason: "Gone" } as const;
+  await bea.call(createReport, { body: target });
+  await moderator.call(resolveReports, { body: { ...target, action: "retire" } });
+  await page.getByRole("link", { name: "Dishes" }).click();
+  await page.getByRole("button", { name: "Put back on the map" }).click();
+  await expect(page.getByText("Off the map")).toBeHidden();
+
+  await page.getByRole("link", { name: "Log" }).click();
+  await expect(page.getByRole("listitem")).toContainText([
+    /Back on the map.*Flan, Chez Olga/,
+    /Taken off the map.*Flan, Chez Olga.*Gone/,
+    /Approved.*Reply.*Flan · Olga/,
+    /Rejected.*Profile photo.*Bea.*not your own.*By Morgan/,
+    /Approved.*Bio.*Bea/,
+    /Approved.*Claim.*Chez Olga · Olga/,
+    /Approved.*Meet.*Flan · Bea/,
+  ]);
 });
 
 test("reports are grouped, acted on and logged, and a suspension is lifted", async ({
@@ -109,6 +162,8 @@ test("reports are grouped, acted on and logged, and a suspension is lifted", asy
 
   await groups.last().getByRole("button", { name: "Dismiss" }).click();
   await expect(groups).toHaveCount(1);
+  // Troll has neither a bio nor a photo to remove.
+  await expect(groups.getByRole("button")).toHaveText(["Dismiss", /^Suspend/, /^Reset/]);
   await page.getByRole("button", { name: "Suspend the account" }).click();
   await page.getByRole("button", { name: "Harassment" }).click();
   await expect(page.getByText("No open reports")).toBeVisible();
@@ -124,9 +179,9 @@ test("reports are grouped, acted on and logged, and a suspension is lifted", asy
 
   await page.getByRole("link", { name: "Log" }).click();
   await expect(page.getByRole("listitem")).toContainText([
-    /Lift the suspension.*appeal was upheld.*Morgan/,
-    /Suspend the account.*Harassment/,
-    /Dismiss the reports/,
+    /Suspension lifted.*Troll.*appeal was upheld.*Morgan/,
+    /Suspended.*Troll.*Harassment/,
+    /Reports dismissed.*Soupe à l’oignon, Chez Test · Troll/,
   ]);
   await expectAccessible(page);
 });

@@ -1,11 +1,12 @@
 import { RatingStars } from "@dish/app/components/rating";
 import { cuisineName } from "@dish/app/features/cuisines/names";
-import { formatDate, formatDay, formatTime } from "@dish/app/utils/format";
+import { formatDay } from "@dish/app/utils/format";
 import type { ContentCard } from "@dish/domain/moderation/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
+import { momentWords } from "./words";
 
 const ROW = "flex flex-wrap items-center gap-x-2 gap-y-1";
 const NOTE = "text-muted-foreground text-sm";
@@ -35,16 +36,22 @@ function PlaceLine({ place }: { place: NonNullable<ContentCard["place"]> }) {
 
 interface ContentDetailsProps {
   content: ContentCard;
-  /** Says what `earlierText` is. */
-  earlierLabel?: string;
+  /** The rating and `earlierText` are then those of the review that it answers. */
+  isReply?: boolean;
 }
 
 /** Every word of a piece of content that others would see. */
-export function ContentDetails({ content, earlierLabel }: ContentDetailsProps): ReactNode {
+export function ContentDetails({ content, isReply }: ContentDetailsProps): ReactNode {
   const { t } = useLingui();
   const { dish, place, rating, eatenOn, startsAt, text, earlierText } = content;
   const day = eatenOn && formatDay(eatenOn);
-  const start = startsAt && `${formatDate(startsAt)}, ${formatTime(startsAt)}`;
+  const start = startsAt && momentWords(startsAt);
+  const stars = rating !== undefined && (
+    <div className={ROW}>
+      <RatingStars rating={rating} size={18} />
+      {day && <span className={NOTE}>{t`Eaten ${day}`}</span>}
+    </div>
+  );
   return (
     <>
       {dish && (
@@ -55,17 +62,15 @@ export function ContentDetails({ content, earlierLabel }: ContentDetailsProps): 
         </div>
       )}
       {place && <PlaceLine place={place} />}
-      {rating !== undefined && (
-        <div className={ROW}>
-          <RatingStars rating={rating} size={18} />
-          {day && <span className={NOTE}>{t`Eaten ${day}`}</span>}
-        </div>
-      )}
+      {!isReply && stars}
       {start && <p className={NOTE}>{t`Starts ${start}, your time`}</p>}
-      {earlierText && (
-        <div className="rounded-lg bg-muted p-3 text-sm">
-          <p className="font-semibold">{earlierLabel}</p>
-          <p className={PROSE}>{earlierText}</p>
+      {(isReply || earlierText) && (
+        <div className="flex flex-col gap-1 rounded-lg bg-muted p-3 text-sm">
+          <p className="font-semibold">
+            {isReply ? t`The review that it answers` : t`The version that it replaces`}
+          </p>
+          {isReply && stars}
+          {earlierText && <p className={PROSE}>{earlierText}</p>}
         </div>
       )}
       {text && <p className={`text-lg ${PROSE}`}>{text}</p>}

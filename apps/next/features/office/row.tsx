@@ -1,19 +1,22 @@
 import type { ReactNode } from "react";
 
 interface RowProps {
-  leading?: ReactNode;
+  picture?: ReactNode;
   title: ReactNode;
+  /** A line in full ink, above the quiet ones. */
+  lead?: string;
   lines: string[];
   children?: ReactNode;
 }
 
 /** One line of a back-office list, with its buttons at the end. */
-export function Row({ leading, title, lines, children }: RowProps): ReactNode {
+export function Row({ picture, title, lead, lines, children }: RowProps): ReactNode {
   return (
     <li className="flex flex-wrap items-center gap-3 border-border border-b py-3">
-      {leading}
-      <div className="min-w-48 flex-1 [overflow-wrap:anywhere]">
+      {picture}
+      <div className="min-w-0 grow basis-[12rem] [overflow-wrap:anywhere]">
         <div className="flex flex-wrap items-center gap-x-2 font-semibold">{title}</div>
+        {lead && <p>{lead}</p>}
         {lines.map((line) => (
           <p key={line} className="text-muted-foreground text-sm">
             {line}

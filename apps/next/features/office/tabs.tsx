@@ -14,7 +14,7 @@ export function OfficeTabs(): ReactNode {
     { href: "/office/log", label: t`Log` },
   ];
   return (
-    <nav aria-label={t`Back office`} className="mx-auto flex max-w-6xl overflow-x-auto px-1">
+    <nav aria-label={t`Back office`} className="mx-auto flex max-w-6xl flex-wrap px-1">
       {tabs.map(({ href, label }) => (
         <Link
           key={href}

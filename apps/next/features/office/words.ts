@@ -1,3 +1,4 @@
+import { formatDate, formatTime } from "@dish/app/utils/format";
 import type {
   ContentFlag,
   ContentKind,
@@ -6,6 +7,15 @@ import type {
 } from "@dish/domain/moderation/kinds";
 import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
+
+export function momentWords(instant: string): string {
+  return `${formatDate(instant)}, ${formatTime(instant)}`;
+}
+
+/** Names are not unique, and an appeal quotes the account's id. */
+export function nameWithId({ id, displayName }: { id: string; displayName: string }): string {
+  return `${displayName} (${id.slice(0, 8)})`;
+}
 
 export const subjectNames: Record<ContentKind | ReportTargetType, MessageDescriptor> = {
   review: msg({ context: "moderated", message: "Review" }),
@@ -38,9 +48,10 @@ const abusive = msg`It is insulting, hateful or sexual.`;
 const contact = msg`It holds contact details or advertising.`;
 const personal = msg`It shows or names someone else.`;
 const notOwn = msg`The photo is not your own.`;
+const pretence = msg`Pretending to be someone else.`;
 
 /** Worded for the author, who is sent the one that is chosen. */
-export const presetReasons: Record<ContentKind | ReportTargetType, MessageDescriptor[]> = {
+export const rejectionReasons: Record<ContentKind, MessageDescriptor[]> = {
   review: [
     msg`The photo does not show the dish.`,
     notOwn,
@@ -58,11 +69,19 @@ export const presetReasons: Record<ContentKind | ReportTargetType, MessageDescri
     msg`The proof does not tie you to this place.`,
     msg`This place already has an owner.`,
   ],
-  user: [
+};
+
+export const actionReasons: Record<ReportAction, MessageDescriptor[]> = {
+  remove: rejectionReasons.review,
+  remove_bio: rejectionReasons.bio,
+  remove_photo: rejectionReasons.profile_photo,
+  cancel: rejectionReasons.meet,
+  reset_name: [abusive, contact, pretence],
+  suspend: [
     msg`Harassment or abuse of other members.`,
     msg`Fake reviews, spam or advertising.`,
-    msg`Pretending to be someone else.`,
+    pretence,
     msg`The account holder appears to be under 18.`,
   ],
-  dish: [msg`The place no longer serves this dish.`, msg`The place has closed.`],
+  retire: [msg`The place no longer serves this dish.`, msg`The place has closed.`],
 };

@@ -1,11 +1,11 @@
 import { cuisineName } from "@dish/app/features/cuisines/names";
 import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { joinFacts, reviewCountWords } from "@dish/app/features/dish/words";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { restoreDish } from "@dish/domain/dishes/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Button } from "@dish/ui/src/elements/button";
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { Row } from "../row";
@@ -23,20 +23,18 @@ export function DishRow({ dish, onShowPlace }: DishRowProps): ReactNode {
   const [dialog, setDialog] = useState<"rename" | "merge">();
   const restore = useApiMutation(restoreDish);
   const close = () => setDialog(undefined);
-  const { reviewCount } = dish;
-  const reviews = t`${plural(reviewCount, { one: "# review", other: "# reviews" })}`;
   return (
     <Row
-      leading={<DishPhoto of={dish} className="h-16 w-16" />}
+      picture={<DishPhoto of={dish} className="h-16 w-16" />}
       title={
         <>
           {dish.name}
-          {dish.retired && <Badge tone="warning" label={t`Off the map`} />}
+          {dish.retired && <Badge tone="warning" label={t`Off the map`} className="self-center" />}
         </>
       }
       lines={[
-        [dish.placeName, dish.placeAddress].filter(Boolean).join(" · "),
-        `${cuisineName(dish.cuisine)} · ${reviews}`,
+        joinFacts(dish.placeName, dish.placeAddress),
+        joinFacts(cuisineName(dish.cuisine), reviewCountWords(dish.reviewCount)),
       ]}
     >
       {dish.retired && (

@@ -11,7 +11,7 @@ import { type ReactNode, useState } from "react";
 import { useHotkeys } from "react-hotkeys-hook";
 import { KeyCap } from "../key-cap";
 import { ReasonDialog } from "../reason-dialog";
-import { presetReasons } from "../words";
+import { rejectionReasons } from "../words";
 import { EntryCard, photoToJudge } from "./entry-card";
 import { useQueue } from "./use-queue";
 import { WaitingList } from "./waiting-list";
@@ -73,10 +73,15 @@ export function Desk({ kind }: { kind: ContentKind | undefined }): ReactNode {
     <div className="flex flex-col gap-4 lg:flex-row">
       <div className="flex min-w-0 flex-1 flex-col gap-3">
         <EntryCard entry={current}>
-          <Button icon={Check} className="flex-1" onPress={approve}>
+          <Button icon={Check} className="grow basis-[8rem]" onPress={approve}>
             <Trans>Approve</Trans>
           </Button>
-          <Button icon={X} variant="outline" className="flex-1" onPress={() => setRejecting(true)}>
+          <Button
+            icon={X}
+            variant="outline"
+            className="grow basis-[8rem]"
+            onPress={() => setRejecting(true)}
+          >
             <Trans>Reject</Trans>
           </Button>
         </EntryCard>
@@ -97,7 +102,7 @@ export function Desk({ kind }: { kind: ContentKind | undefined }): ReactNode {
         <ReasonDialog
           title={t`Reject`}
           description={t`${author} will be told this reason.`}
-          presets={presetReasons[current.kind]}
+          presets={rejectionReasons[current.kind]}
           onClose={() => setRejecting(false)}
           onReason={(reason) => {
             setRejecting(false);

@@ -1,4 +1,3 @@
-import { formatDate, formatTime } from "@dish/app/utils/format";
 import { photoAtSize } from "@dish/domain/media/photos";
 import type { QueueEntry } from "@dish/domain/moderation/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
@@ -7,7 +6,7 @@ import { Flag } from "@dish/ui/src/icons/flag";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { ContentDetails } from "../content-details";
-import { flagNames, subjectNames } from "../words";
+import { flagNames, momentWords, subjectNames } from "../words";
 
 /** A claim's proof is a document, which has to be read. */
 export function photoToJudge({ photoUrl, kind }: QueueEntry): string | null {
@@ -29,7 +28,7 @@ export function EntryCard({
       aria-label={t`Waiting for a decision`}
       className="overflow-hidden rounded-xl border border-border bg-card"
     >
-      <div className="flex flex-col md:min-h-[22rem] md:flex-row">
+      <div className="flex flex-col md:min-h-[352px] md:flex-row">
         {photo && (
           <a
             href={photoAtSize(photo, "large")}
@@ -49,22 +48,15 @@ export function EntryCard({
           <div className="flex flex-wrap items-center gap-2 text-sm">
             <Badge tone="teal" label={t(subjectNames[kind])} />
             <span className="font-semibold">{author.displayName}</span>
-            <span className="text-muted-foreground">
-              {formatDate(createdAt)}, {formatTime(createdAt)}
-            </span>
+            <span className="text-muted-foreground">{momentWords(createdAt)}</span>
           </div>
           {flags.map((flag) => (
             <Badge key={flag} tone="warning" icon={Flag} label={t(flagNames[flag])} />
           ))}
-          <ContentDetails
-            content={entry}
-            earlierLabel={
-              kind === "reply" ? t`The review that it answers` : t`The version that it replaces`
-            }
-          />
+          <ContentDetails content={entry} isReply={kind === "reply"} />
         </div>
       </div>
-      <div className="flex gap-2 border-border border-t p-3">{children}</div>
+      <div className="flex flex-wrap gap-2 border-border border-t p-3">{children}</div>
     </article>
   );
 }

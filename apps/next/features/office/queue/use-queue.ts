@@ -38,11 +38,13 @@ export function useQueue(kind: ContentKind | undefined): Queue {
     { refetchInterval: REFRESH_MS, staleTime: 0 },
   );
   const [decidedIds, setDecidedIds] = useAtom(decidedIdsAtom);
-  // Held, not looked up: a refresh must never change the card under a moderator's finger.
-  const [current, show] = useState<QueueEntry>();
+  // A refresh must never put another entry under a moderator's finger, even if this one has gone.
+  const [held, show] = useState<QueueEntry>();
   const waiting = query.items.filter(({ id }) => !decidedIds.includes(id));
-  if (!current && waiting[0]) show(waiting[0]);
-  const position = waiting.findIndex(({ id }) => id === current?.id);
+  if (!held && waiting[0]) show(waiting[0]);
+  const position = waiting.findIndex(({ id }) => id === held?.id);
+  // The list's own copy comes first, since a photo's address expires.
+  const current = waiting[position] ?? held;
   const upcoming = waiting.slice(position + 1);
 
   const runningLow = upcoming.length < LOAD_MORE_WITHIN && !query.isFetching && !query.isError;

@@ -15,9 +15,9 @@ export function WaitingList({ entries, currentId, hasMore, onPick }: WaitingList
   const { t } = useLingui();
   const count = `${entries.length}${hasMore ? "+" : ""}`;
   return (
-    <section className="flex flex-col gap-2 lg:w-64">
+    <section className="flex flex-col gap-2 lg:w-1/4">
       <h2 className="px-2 font-semibold">{t`Waiting: ${count}`}</h2>
-      <ol className="max-h-[28rem] overflow-y-auto">
+      <ol className="max-h-[448px] overflow-y-auto">
         {entries.map((entry) => (
           <li key={entry.id}>
             <button

@@ -10,7 +10,7 @@ import { Plural, Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { ContentDetails } from "../content-details";
 import { ReasonDialog } from "../reason-dialog";
-import { actionNames, presetReasons, subjectNames } from "../words";
+import { actionNames, actionReasons, subjectNames } from "../words";
 
 function Target({ group: { target, targetType } }: { group: ReportGroup }) {
   const { t } = useLingui();
@@ -25,7 +25,7 @@ function Target({ group: { target, targetType } }: { group: ReportGroup }) {
         />
       )}
       <div className="flex min-w-0 flex-1 flex-col gap-2">
-        <div className="flex items-center gap-2 font-semibold text-sm">
+        <div className="flex flex-wrap items-center gap-2 font-semibold text-sm">
           <Badge tone="teal" label={t(subjectNames[targetType])} />
           {target?.author?.displayName}
         </div>
@@ -35,18 +35,25 @@ function Target({ group: { target, targetType } }: { group: ReportGroup }) {
   );
 }
 
+function actionsOn({ target, targetType }: ReportGroup): ReportAction[] {
+  if (!target) return [];
+  const isMoot = (action: ReportAction) =>
+    (action === "remove_bio" && !target.text) || (action === "remove_photo" && !target.photoUrl);
+  return reportActions[targetType].filter((action) => !isMoot(action));
+}
+
 export function GroupCard({ group }: { group: ReportGroup }): ReactNode {
   const { t } = useLingui();
   const { targetType, targetId, target, reportCount, reasons } = group;
   const [action, setAction] = useState<ReportAction>();
   const resolve = useApiMutation(resolveReports, { onSuccess: () => setAction(undefined) });
+  const author = target?.author?.displayName;
   const since = formatDate(group.firstReportedAt);
-  const actions = target ? reportActions[targetType] : [];
 
   return (
     <article className="flex flex-col gap-4 rounded-xl border border-border bg-card p-4 lg:flex-row">
       <Target group={group} />
-      <div className="flex flex-col gap-3 lg:w-96">
+      <div className="flex flex-col gap-3 lg:w-2/5">
         <div className="rounded-lg bg-destructive-soft p-3 text-sm">
           <h2 className="font-semibold">
             <Plural
@@ -55,7 +62,7 @@ export function GroupCard({ group }: { group: ReportGroup }): ReactNode {
               other={`# reports, since ${since}`}
             />
           </h2>
-          <ul className="list-disc pl-4 [overflow-wrap:anywhere]">
+          <ul className="list-disc pl-[1.25em] [overflow-wrap:anywhere]">
             {[...new Set(reasons)].map((reason) => (
               <li key={reason}>{reason}</li>
             ))}
@@ -70,7 +77,7 @@ export function GroupCard({ group }: { group: ReportGroup }): ReactNode {
           >
             {t({ context: "reports", message: "Dismiss" })}
           </Button>
-          {actions.map((each) => (
+          {actionsOn(group).map((each) => (
             <Button key={each} variant="outline" size="sm" onPress={() => setAction(each)}>
               {t(actionNames[each])}
             </Button>
@@ -80,12 +87,8 @@ export function GroupCard({ group }: { group: ReportGroup }): ReactNode {
       {action && (
         <ReasonDialog
           title={t(actionNames[action])}
-          description={
-            target?.author
-              ? t`The reason is logged, and sent to the person concerned.`
-              : t`The reason is logged.`
-          }
-          presets={presetReasons[targetType]}
+          description={author ? t`${author} will be told this reason.` : t`The reason is logged.`}
+          presets={actionReasons[action]}
           sending={resolve.isPending}
           onClose={() => setAction(undefined)}
           onReason={(reason) => resolve.mutate({ body: { targetType, targetId, action, reason } })}

@@ -14,6 +14,7 @@ import { type ReactNode, useState } from "react";
 import { PagedRows } from "../paged-rows";
 import { ReasonDialog } from "../reason-dialog";
 import { Row } from "../row";
+import { nameWithId } from "../words";
 
 const PRESETS = [msg`The appeal was upheld.`, msg`The suspension has lasted long enough.`];
 
@@ -23,7 +24,7 @@ function SuspensionRow({ id, displayName, reason, suspendedAt }: Suspension) {
   const lift = useApiMutation(liftSuspension, { onSuccess: () => setLifting(false) });
   const since = formatDate(suspendedAt);
   return (
-    <Row title={displayName} lines={[reason, t`Suspended since ${since}`]}>
+    <Row title={nameWithId({ id, displayName })} lines={[reason, t`Suspended since ${since}`]}>
       <Button
         variant="outline"
         size="sm"
