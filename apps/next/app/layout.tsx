@@ -7,7 +7,7 @@ import { SiteProvider } from "../components/site-provider";
 export default function RootLayout({ children }: { children: ReactNode }) {
   return (
     <html lang="en">
-      <body>
+      <body className="break-words">
         <SiteProvider>{children}</SiteProvider>
       </body>
     </html>

@@ -32,7 +32,7 @@ export function SiteFooter(): ReactNode {
   ];
   return (
     <footer className="border-border border-t">
-      <div className="mx-auto grid max-w-6xl items-start gap-6 px-4 py-8 sm:grid-cols-2 lg:grid-cols-4">
+      <div className="mx-auto grid max-w-6xl items-start gap-6 px-4 py-8 sm:grid-cols-[repeat(auto-fit,minmax(14rem,1fr))]">
         <Brand />
         {columns.map(({ title, links }) => (
           <nav key={title} aria-label={title} className="flex flex-col text-sm">
@@ -41,7 +41,7 @@ export function SiteFooter(): ReactNode {
               <a
                 key={href}
                 href={href}
-                className="flex min-h-11 items-center text-muted-foreground hover:underline lg:min-h-8"
+                className="flex min-h-11 items-center py-1 text-muted-foreground hover:underline lg:min-h-8"
               >
                 {label}
               </a>

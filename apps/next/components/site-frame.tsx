@@ -11,7 +11,7 @@ export function SiteFrame({ title, children }: { title: string; children: ReactN
   return (
     <div className="flex min-h-screen flex-col">
       <WindowTitle title={title} />
-      <header className="mx-auto flex w-full max-w-6xl items-center gap-2 px-4 py-3">
+      <header className="mx-auto flex w-full max-w-6xl flex-wrap items-center gap-x-2 px-4 py-3">
         <Brand />
         <div className="ml-auto">
           <LanguageSwitch />
@@ -29,7 +29,7 @@ export function SiteFrame({ title, children }: { title: string; children: ReactN
 export function Article({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <main className="mx-auto flex w-full max-w-2xl flex-col gap-4 px-4 pt-6 pb-16 leading-relaxed">
-      <h1 className="font-bold text-3xl tracking-tight">{title}</h1>
+      <h1 className="font-bold text-title tracking-tight">{title}</h1>
       {children}
     </main>
   );

@@ -3,6 +3,7 @@
 import { ClaimButton, ClaimsPanel } from "@dish/app/features/claim/claims-panel";
 import { useClaims } from "@dish/app/features/claim/use-claims";
 import { claimWords } from "@dish/app/features/claim/words";
+import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { LinkButton } from "../../components/link-button";
@@ -16,10 +17,15 @@ function Claims() {
       {t(claimWords.manage)}
     </LinkButton>
   );
+  // "New claim" comes first, so that the form opens where the reader and the keyboard already are.
   return (
     <>
+      {!claims.isWriting && <ClaimButton claims={claims} />}
       <ClaimsPanel claims={claims} manage={manage} />
-      <ClaimButton claims={claims} />
+      {claims.isWriting && <ClaimButton claims={claims} />}
+      {claims.backToList && (
+        <Button variant="outline" onPress={claims.backToList}>{t`Back to your claims`}</Button>
+      )}
     </>
   );
 }

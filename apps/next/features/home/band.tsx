@@ -6,17 +6,16 @@ import type { ReactNode } from "react";
 interface BandProps {
   title: string;
   lead: string;
-  columns: string;
   tiles: { icon: Icon; tone: Tone; title: string; text: string }[];
 }
 
 /** One of the product's parts: a promise, and a row of tiles that make it good. */
-export function Band({ title, lead, columns, tiles }: BandProps): ReactNode {
+export function Band({ title, lead, tiles }: BandProps): ReactNode {
   return (
     <section>
-      <h2 className="font-bold text-3xl tracking-tight">{title}</h2>
+      <h2 className="font-bold text-title tracking-tight">{title}</h2>
       <p className="mt-2 max-w-2xl text-lg text-muted-foreground">{lead}</p>
-      <ul className={`mt-6 grid gap-3 ${columns}`}>
+      <ul className="mt-6 grid gap-3 md:grid-cols-[repeat(auto-fit,minmax(12rem,1fr))]">
         {tiles.map(({ icon, tone, title: name, text }) => (
           <li
             key={name}

@@ -16,7 +16,6 @@ export function Bands(): ReactNode {
       <Band
         title={t`From a craving to the right plate`}
         lead={t`A great kitchen has weak dishes, and a modest one may do one thing perfectly. So every rating here is for a single dish.`}
-        columns="md:grid-cols-3"
         tiles={[
           {
             icon: Search,
@@ -41,7 +40,6 @@ export function Bands(): ReactNode {
       <Band
         title={t`Meet over a meal`}
         lead={t`There is no chat. Pick a dish, join a table or host your own. Its type tells you what you are walking into.`}
-        columns="md:grid-cols-3 lg:grid-cols-5"
         tiles={Object.values(typeLooks).map(({ icon, tone, name, tagline }) => ({
           icon,
           tone,
@@ -52,7 +50,6 @@ export function Bands(): ReactNode {
       <Band
         title={t`Get something back`}
         lead={t`Achievements bring badges, coins and days of Premium, whatever stars you give.`}
-        columns="md:grid-cols-3"
         tiles={[
           {
             icon: Star,

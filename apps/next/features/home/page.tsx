@@ -32,9 +32,9 @@ export function HomePage(): ReactNode {
       <meta name="description" content={promise} />
       <main className="mx-auto flex w-full max-w-6xl flex-col gap-16 px-4 pb-16">
         <section className="flex flex-col items-center gap-6 rounded-3xl bg-teal-soft px-5 py-10 md:flex-row md:justify-between md:gap-10 md:px-10 lg:px-20">
-          <div className="flex max-w-xl flex-col gap-5">
-            <h1 className="font-bold text-4xl tracking-tight lg:text-6xl">{t`Rate the dish, not the restaurant.`}</h1>
-            <p className="text-muted-foreground text-xl">{promise}</p>
+          <div className="flex w-full min-w-0 max-w-xl flex-col gap-5">
+            <h1 className="font-bold text-hero tracking-tight lg:text-hero-wide">{t`Rate the dish, not the restaurant.`}</h1>
+            <p className="text-muted-foreground text-subtitle">{promise}</p>
             <div className="flex flex-wrap gap-3">
               <LinkButton
                 href={APP_PATH}
@@ -52,8 +52,8 @@ export function HomePage(): ReactNode {
         </section>
         <Bands />
         <section className="flex flex-col gap-5 rounded-3xl bg-muted p-6 md:flex-row md:items-center md:p-10">
-          <div className="flex-1">
-            <h2 className="font-bold text-2xl tracking-tight">{t`Do you run a restaurant?`}</h2>
+          <div className="flex-1 md:min-w-[50%]">
+            <h2 className="font-bold text-title tracking-tight">{t`Do you run a restaurant?`}</h2>
             <p className="mt-1 text-muted-foreground">{t`Claim it for free to reply to reviews, highlight dishes and see how each one is doing.`}</p>
           </div>
           <LinkButton href="/claim">{t`Claim your place`}</LinkButton>

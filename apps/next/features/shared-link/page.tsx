@@ -20,7 +20,7 @@ function SharedLink({ icon, title, message }: { icon: Icon; title: string; messa
       <meta name="robots" content="noindex" />
       <main className="m-auto flex w-full max-w-sm flex-col items-center gap-3 px-4 py-16 text-center">
         <IconDisc icon={icon} tone="teal" size={80} />
-        <h1 className="font-bold text-2xl">{title}</h1>
+        <h1 className="font-bold text-title">{title}</h1>
         <p className="mb-3 text-muted-foreground">{message}</p>
         <LinkButton href={`dishrating://${path}`} className="w-full">
           <Trans>Open in the app</Trans>
