@@ -73,6 +73,11 @@ test("a place is claimed on the website, and its owner's reply reaches a diner",
   await expect(dish.getByRole("article")).toContainText("Café des Œillets replied");
   await expect(dish.getByRole("article")).toContainText("Fewer anchovies from now on.");
   await expect(dish.getByText("Highlighted", { exact: true })).toBeVisible();
+
+  await app.getByRole("radio", { name: "Reviews" }).click();
+  await press(app, "Delete reply");
+  await app.getByRole("dialog").getByRole("button", { name: "Delete reply" }).click();
+  await expect(app.getByRole("article")).not.toContainText("Fewer anchovies");
 });
 
 test("acceptance 12: an offer shows its terms and privacy links before paying", async ({

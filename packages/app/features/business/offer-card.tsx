@@ -39,7 +39,7 @@ export function OfferCard({ plan, product, isPaying, disabled, onPay }: OfferCar
         </Text>
       </View>
       {benefits.map((benefit) => (
-        <View key={benefit} className="flex-row gap-2">
+        <View key={benefit} className="flex-row items-center gap-2">
           <Check size={18} className="text-teal" />
           <Text className="flex-1 text-sm">{benefit}</Text>
         </View>

@@ -16,6 +16,7 @@ interface PlaceSwitchProps {
 export function PlaceSwitch({ places, current, onChange }: PlaceSwitchProps): ReactNode {
   const { t } = useLingui();
   const [isChoosing, setChoosing] = useState(false);
+  const hasNamesake = places.some(({ id, name }) => name === current.name && id !== current.id);
   const choice = places.length > 1 && {
     trailing: <ChevronDown />,
     onPress: () => setChoosing(true),
@@ -28,7 +29,12 @@ export function PlaceSwitch({ places, current, onChange }: PlaceSwitchProps): Re
 
   return (
     <View className="px-4">
-      <ListItem title={current.name} subtitle={current.address} className="pt-0" {...choice} />
+      <ListItem
+        title={current.name}
+        subtitle={hasNamesake ? current.address : undefined}
+        className="pt-0"
+        {...choice}
+      />
       <Dialog open={isChoosing} onClose={() => setChoosing(false)} title={t`Your places`}>
         <View>
           {places.map(({ id, name, address }) => (

@@ -30,8 +30,10 @@ export function WeekByWeek({ statistics }: { statistics: DishStatistics }): Reac
         return (
           week.avgRating !== null && (
             <View key={week.startsOn} className="flex-row items-center gap-3 px-3">
-              <Text className="flex-1">{t`Week of ${day}`}</Text>
-              <Text variant="muted">{reviewCountWords(week.reviewCount)}</Text>
+              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+                <Text className="shrink">{t`Week of ${day}`}</Text>
+                <Text variant="muted">{reviewCountWords(week.reviewCount)}</Text>
+              </View>
               <MeanRating mean={week.avgRating} />
             </View>
           )

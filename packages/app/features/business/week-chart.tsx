@@ -29,7 +29,7 @@ function Plot({ title, low, high, children }: PlotProps) {
     <View className="gap-1">
       <Text variant="muted">{title}</Text>
       <View className="flex-row">
-        <View className="w-7 justify-between">
+        <View className="w-8 justify-between">
           {ticks.map((tick) => (
             <Text key={tick} variant="caption">
               {formatNumber(tick)}
@@ -100,9 +100,11 @@ export function WeekChart({ weeks }: { weeks: StatisticsWeek[] }): ReactNode {
           );
         })}
       </Plot>
-      <View className="-mt-2 ml-7 flex-row justify-between">
-        <Text variant="caption">{weeks[0] && formatDay(weeks[0].startsOn)}</Text>
-        <Text variant="caption">{t`This week`}</Text>
+      <View className="-mt-2 ml-8 flex-row gap-3 justify-between">
+        <Text variant="caption" className="shrink">
+          {weeks[0] && formatDay(weeks[0].startsOn)}
+        </Text>
+        <Text variant="caption" className="shrink text-right">{t`This week`}</Text>
       </View>
     </View>
   );

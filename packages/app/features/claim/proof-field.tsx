@@ -31,11 +31,9 @@ export function ProofField({
   const choose = () => setChoosing(true);
 
   return (
-    <Field
-      label={t`Proof of ownership`}
-      hint={t`A business registration, a lease or a recent bill that names the place. Only moderators see it, and it is deleted once they decide.`}
-      error={fieldState.error?.message}
-    >
+    <Field label={t`Proof of ownership`} error={fieldState.error?.message}>
+      {/* Not a hint, which the error would replace just when it is needed. */}
+      <Text variant="muted">{t`A business registration, a lease or a recent bill that names the place. Only moderators see it, and it is deleted once they decide.`}</Text>
       {photo.isBusy || field.value ? (
         <Card className="flex-row items-center gap-3">
           <Photo url={photo.isBusy ? photo.uri : preview} alt="" className="h-16 w-16" />

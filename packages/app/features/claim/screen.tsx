@@ -21,6 +21,8 @@ export function ClaimScreen(): ReactNode {
   );
   return (
     <Page
+      // Or the form would open scrolled as far down as the list was.
+      key={String(claims.isWriting)}
       title={t(claimWords.title)}
       backTo="/profile"
       onBack={claims.backToList}

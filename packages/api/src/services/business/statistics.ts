@@ -22,7 +22,7 @@ function summaryOf(startsOn: string, days: DayTotals[]): StatisticsWeek {
   return { startsOn, reviewCount, avgRating: reviewCount > 0 ? ratingSum / reviewCount : null };
 }
 
-/** By the day that each review was published, in UTC, as its card shows it. */
+/** By the day that each review was first sent, in UTC, as its card shows it. */
 export async function statisticsOfDish(
   context: ViewerContext,
   dishId: string,
