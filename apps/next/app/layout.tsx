@@ -7,7 +7,7 @@ import { SiteProvider } from "../components/site-provider";
 export default function RootLayout({ children }: { children: ReactNode }) {
   return (
     <html lang="en">
-      <body className="break-words">
+      <body className="text-pretty break-words">
         <SiteProvider>{children}</SiteProvider>
       </body>
     </html>
