@@ -18,9 +18,8 @@ export async function removeReplies(context: Context, where: SQL): Promise<void>
     .delete(replies)
     .where(where)
     .returning({ id: replies.id, status: replies.status });
-  for (const { id } of removed.filter(({ status }) => status === "pending")) {
-    await withdrawFromQueue(context, "reply", id);
-  }
+  const waiting = removed.filter(({ status }) => status === "pending").map(({ id }) => id);
+  await withdrawFromQueue(context, "reply", ...waiting);
 }
 
 /** The next owner starts afresh, and is not taken to have written the last one's words. */
@@ -46,11 +45,12 @@ export async function removeClaims(
     .where(and(eq(claims.claimantId, claimantId), where))
     .returning();
   await discardMedia(context, ...removed.map(({ proofId }) => proofId));
-  for (const { id, placeId, status } of removed) {
-    if (status === "pending") await withdrawFromQueue(context, "claim", id);
+  const ids = removed.map(({ id }) => id);
+  await withdrawFromQueue(context, "claim", ...ids);
+  for (const { placeId, status } of removed) {
     if (status === "approved") await vacate(context, placeId);
   }
-  return removed.map(({ id }) => id);
+  return ids;
 }
 
 /** For an account that is closing. */

@@ -1,6 +1,6 @@
 import type { ContentFlag, ContentKind } from "@dish/domain/moderation/kinds";
 import { holdsContactDetails } from "@dish/domain/text/contact-details";
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { Filter } from "glin-profanity";
 import { queueEntries } from "../../db/schema/moderation";
 import type { Context, ViewerContext } from "../context";
@@ -29,15 +29,16 @@ async function flagsOf(context: Context, { text, mediaId }: NewSubmission): Prom
 export async function withdrawFromQueue(
   { db }: Context,
   kind: ContentKind,
-  targetId: string,
+  ...targetIds: string[]
 ): Promise<void> {
+  if (targetIds.length === 0) return;
   await db
     .update(queueEntries)
     .set({ state: "superseded" })
     .where(
       and(
         eq(queueEntries.kind, kind),
-        eq(queueEntries.targetId, targetId),
+        inArray(queueEntries.targetId, targetIds),
         eq(queueEntries.state, "waiting"),
       ),
     );
