@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { unseatOwner } from "../../src/services/business/release";
-import { startTestServer } from "../support/server";
+import { PARIS, startTestServer } from "../support/server";
 import { ownersOn } from "./owners";
 
 const server = await startTestServer();
@@ -49,6 +49,7 @@ describe("a claim", () => {
     await server.sweep();
     const key = new URL(photoUrl).pathname.split("/")[2];
     expect([...server.platform.photoStore.files.keys()].join()).not.toContain(key);
+    expect(await owner.items("/account/claims")).toMatchObject([{ note: null }]);
     expect((await owner.ok("GET", "/business")).places).toMatchObject([{ id: place.id }]);
     expect((await owner.ok("GET", "/account")).role).toBe("owner");
     const seen = await diner.ok("GET", `/places/${place.id}`);
@@ -75,6 +76,13 @@ describe("a claim", () => {
     expect((await diner.delete(`/claims/${latest.id}`)).status).toBe(404);
     await person.ok("DELETE", `/claims/${latest.id}`);
     expect(await cardFor(latest.id)).toBeUndefined();
+  });
+
+  test("cannot be made on a place that nobody has checked yet", async () => {
+    const person = await server.signUp();
+    const { placeId } = await server.postReview(person, { place: { name: "Made up", ...PARIS } });
+    const answer = await person.post("/claims", { placeId, mediaId: await person.upload() });
+    expect(answer.body.code).toBe("not_found");
   });
 
   test("of a moderator is for another moderator", async () => {
@@ -110,7 +118,9 @@ describe("a claim", () => {
     const owner = await server.signUp();
     const { dishId, placeId } = await server.publishReview(diner, { rating: 2 });
     await server.publishReview(owner, { dishId, rating: 5 });
+    const elsewhere = await server.publishReview(owner, { placeId: (await server.addPlace()).id });
     await server.approve((await claim(owner, placeId)).id);
+    expect(await owner.items("/account/reviews")).toMatchObject([{ id: elsewhere.id }]);
     expect(await diner.ok("GET", `/dishes/${dishId}`)).toMatchObject({
       avgRating: 2,
       reviewCount: 1,
@@ -173,10 +183,11 @@ describe("a reply", async () => {
     expect(await shownOn(edited.id)).toBeNull();
   });
 
-  test("leaves the queue when its review is deleted", async () => {
+  test("is flagged like a review, and leaves the queue when its review is deleted", async () => {
     const { id } = await server.publishReview(diner, { placeId, dishName: "Gone" });
-    const sent = await reply(id, "Thanks");
-    const entry = await server.entryFor(sent.id);
+    const sent = await reply(id, "Call 06 12 34 56 78");
+    const entry = await cardFor(sent.id);
+    expect(entry.flags).toEqual(["contact_details"]);
     await diner.ok("DELETE", `/reviews/${id}`);
     expect((await decision(entry)).body.code).toBe("superseded");
     await server.sweep();

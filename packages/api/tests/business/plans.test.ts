@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@dish/domain/time/durations";
-import { expect, test } from "vitest";
+import { eq } from "drizzle-orm";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { subscriptions } from "../../src/db/schema/business";
+import { approveAtOnce } from "../../src/platform/receipts";
+import { retireDish } from "../../src/services/dishes/curation/retire";
 import { startTestServer } from "../support/server";
 import { ownersOn } from "./owners";
 
@@ -9,7 +13,7 @@ const { ownerOfNewPlace } = ownersOn(server);
 const pay = (owner, productId = "owner-monthly", receipt = randomUUID()) =>
   owner.post("/business/subscription", { productId, receipt });
 
-test("highlights stop at 3, go to 10 with a subscription, and fall back when it lapses", async () => {
+test("highlights stop at 3, go to 10 with a subscription, and fall back each time it lapses", async () => {
   const diner = await server.signUp();
   const { owner, placeId } = await ownerOfNewPlace();
   const dishIds = [];
@@ -37,6 +41,16 @@ test("highlights stop at 3, go to 10 with a subscription, and fall back when it 
     allowance: { highlights: 3 },
   });
   expect(await highlighted()).toMatchObject([{ id: dishIds[10] }, {}, {}]);
+
+  await pay(owner);
+  await Promise.all(dishIds.map(highlight));
+  server.advance(32 * DAY_MS);
+  await server.sweep();
+  expect(await highlighted()).toHaveLength(3);
+
+  // A retired dish stays in the owner's list, or its highlight could never be taken back.
+  await retireDish(server.context(), dishIds[10]);
+  expect(await highlighted()).toContainEqual(expect.objectContaining({ retired: true }));
 });
 
 test("a subscription needs a place and a fresh receipt, adds up, and runs on once cancelled", async () => {
@@ -61,6 +75,23 @@ test("a subscription needs a place and a fresh receipt, adds up, and runs on onc
     status: "active",
     renewsAt: "2028-04-30T12:00:00.000Z",
   });
+});
+
+test("a subscription ends when the store says, never sooner than was paid, and goes with the account", async () => {
+  server.setTime("2027-04-01T12:00:00Z");
+  const { owner } = await ownerOfNewPlace();
+  const verify = vi.spyOn(approveAtOnce, "verify");
+  onTestFinished(() => verify.mockRestore());
+  const renewsAt = "2027-04-08T12:00:00.000Z";
+  for (const expiry of [renewsAt, "2027-04-02T12:00:00Z"]) {
+    verify.mockResolvedValue({ transactionId: expiry, expiresAt: new Date(expiry) });
+    expect((await pay(owner)).body.subscription).toMatchObject({ renewsAt });
+  }
+
+  await owner.ok("DELETE", "/account");
+  expect(await server.context().db.$count(subscriptions, eq(subscriptions.ownerId, owner.id))).toBe(
+    0,
+  );
 });
 
 test("statistics count one dish's approved reviews by week, for 30 days or 12 months", async () => {

@@ -120,12 +120,14 @@ describe("reports", () => {
     ]);
   });
 
-  test("follow a review through an edit, and can be dismissed", async () => {
+  test("follow a review through an edit, and are decided once", async () => {
     const [author, reporter] = [await server.signUp(), await server.signUp()];
     const review = await server.publishReview(author);
     await report(reporter, review.id, "Doubtful");
     const edit = await server.publishReview(author, { dishId: review.dishId });
     expect((await resolve(moderator, edit.id, { action: "dismiss" })).status).toBe(204);
+    const late = await resolve(moderator, edit.id, { action: "remove", reason: "Too late" });
+    expect(late.body.code).toBe("already_decided");
     expect(await reporter.items(`/dishes/${review.dishId}/reviews`)).toHaveLength(1);
   });
 
