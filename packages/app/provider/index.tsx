@@ -1,6 +1,7 @@
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
+import { pressLinksOnEnter } from "@dish/ui/src/utils/link-key";
 import { useIsBehindDialog } from "@dish/ui/src/utils/modality";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Celebrations } from "../features/achievements/celebrations";
@@ -10,6 +11,7 @@ import { LanguageProvider } from "./i18n";
 import { ThemeProvider } from "./theme";
 
 function Screens({ children }: { children: ReactNode }) {
+  useEffect(pressLinksOnEnter, []);
   return (
     // Never flattened: Android would otherwise move every screen to another parent, and back.
     <View collapsable={false} aria-hidden={useIsBehindDialog() || undefined} className="flex-1">

@@ -69,7 +69,7 @@ export function Screen({
             >
               {title}
             </Heading>
-            {actions ? <View className="flex-row items-center gap-1">{actions}</View> : null}
+            {actions}
           </View>
         )}
         {scroll ? (

@@ -2,10 +2,12 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
 import { useColors } from "../theme/use-colors";
+import { NEVER_SCROLLS, onKeyboardFocus } from "../utils/keyboard-focus";
 
 export type SheetHandle = BottomSheet;
 
@@ -19,7 +21,13 @@ interface SheetProps extends Omit<BottomSheetProps, "children"> {
 }
 
 /** Rests over a screen and is dragged between its `snapPoints`. To ask something, use `Dialog`. */
-export function Sheet({ header, scrollKey, children, ...props }: SheetProps): ReactNode {
+export function Sheet({
+  header,
+  scrollKey,
+  containerStyle,
+  children,
+  ...props
+}: SheetProps): ReactNode {
   return (
     <BottomSheet
       // As shipped, the sheet is one "adjustable" element, which hides its content from screen readers.
@@ -29,6 +37,7 @@ export function Sheet({ header, scrollKey, children, ...props }: SheetProps): Re
       enableDynamicSizing={false}
       handleComponent={Grip}
       backgroundComponent={Surface}
+      containerStyle={[NEVER_SCROLLS, containerStyle]}
       {...props}
     >
       {header}
@@ -37,10 +46,15 @@ export function Sheet({ header, scrollKey, children, ...props }: SheetProps): Re
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       >
-        {children}
+        <Content>{children}</Content>
       </BottomSheetScrollView>
     </BottomSheet>
   );
+}
+
+function Content({ children }: { children: ReactNode }) {
+  const { expand } = useBottomSheet();
+  return <View {...onKeyboardFocus(expand)}>{children}</View>;
 }
 
 function Grip() {
@@ -52,11 +66,13 @@ function Grip() {
 }
 
 function Surface({ style }: BottomSheetBackgroundProps) {
+  const { background, border } = useColors();
   const surface = {
-    backgroundColor: useColors().background,
+    backgroundColor: background,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
-    boxShadow: "0 -2px 10px rgba(0, 0, 0, 0.12)",
+    // The hairline is for dark, where the shadow does not show.
+    boxShadow: `0 -1px 0 ${border}, 0 -2px 10px rgba(0, 0, 0, 0.12)`,
   };
   return <View style={[style, surface]} />;
 }
