@@ -38,7 +38,7 @@ export function EntryRow({ entry }: { entry: CoinTransaction }): ReactNode {
       title={entryWords(entry)}
       subtitle={formatDate(createdAt)}
       trailing={
-        <View className="items-end">
+        <View className="ml-auto items-end">
           {delta !== 0 && (
             <Text variant="strong" className={delta > 0 ? "text-green" : undefined}>
               {`${delta > 0 ? "+" : "−"}${formatNumber(Math.abs(delta))}`}

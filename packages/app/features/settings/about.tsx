@@ -29,7 +29,7 @@ function PageLink({ path, label }: { path: string; label: string }) {
     <View className="min-h-12 justify-center">
       <ExternalLink
         href={serverUrl() + path}
-        className="pr-8 font-medium text-base text-foreground no-underline"
+        className="py-2 pr-8 font-medium text-base text-foreground no-underline"
       >
         {label}
       </ExternalLink>

@@ -22,7 +22,7 @@ function Pin(props: { rating: number; className: string; children: ReactNode }) 
       </View>
       <View className="-mt-3 flex-row items-center gap-1 rounded-full bg-card px-2 py-0.5 shadow-md">
         <Star size={13} filled className="text-star" />
-        <Text variant="label" allowFontScaling={false}>
+        <Text allowFontScaling={false} className="font-semibold text-[14px] leading-[20px]">
           {props.rating.toLocaleString(i18n.locale)}
         </Text>
       </View>

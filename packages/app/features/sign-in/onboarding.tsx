@@ -12,6 +12,7 @@ import { ChevronLeft } from "@dish/ui/src/icons/chevron-left";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
+import { View } from "react-native";
 import { FormTextField } from "../../components/form-text-field";
 import { startSession } from "../../provider/session/session";
 import { useApiForm } from "../../utils/forms/use-api-form";
@@ -52,12 +53,9 @@ export function Onboarding({ proof, onLeave }: { proof: Proof; onLeave: () => vo
       leading={<IconButton icon={ChevronLeft} label={t`Back to sign-in`} onPress={onLeave} />}
       className="gap-5"
       footer={
-        <>
-          <Button loading={isSending} onPress={submit}>
-            {needsRetry ? t`Retry` : t`Create account`}
-          </Button>
-          <LegalLinks />
-        </>
+        <Button loading={isSending} onPress={submit}>
+          {needsRetry ? t`Retry` : t`Create account`}
+        </Button>
       }
     >
       <Text className="text-muted-foreground">{t`Two details, and the map is yours.`}</Text>
@@ -98,6 +96,9 @@ export function Onboarding({ proof, onLeave }: { proof: Proof; onLeave: () => vo
           />
         )}
       />
+      <View className="grow justify-end">
+        <LegalLinks />
+      </View>
     </Screen>
   );
 }
