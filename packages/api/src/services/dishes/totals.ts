@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import { dishes } from "../../db/schema/catalogue";
 import { listings } from "../../db/schema/discovery";
 import { reviews } from "../../db/schema/reviews";
@@ -19,7 +19,7 @@ export async function lockCatalogue(context: Context): Promise<void> {
   await takeLock(context, "catalogue");
 }
 
-async function recountReviews({ db }: Context, dishId: string): Promise<void> {
+async function recountReviews({ db }: Context, dishIds: string[]): Promise<void> {
   const votes = [1, 2, 3, 4, 5].map(
     (stars) => sql`count(*) filter (where ${reviews.rating} = ${stars})`,
   );
@@ -32,17 +32,20 @@ async function recountReviews({ db }: Context, dishId: string): Promise<void> {
       select coalesce(sum(${reviews.rating}), 0), count(*), array[${sql.join(votes, sql`, `)}],
         case when ${servedAgain} then null else ${dishes.retiredAt} end
       from ${reviews} where ${reviews.dishId} = ${dishes.id} and ${reviewIsApproved}
-    ) where ${dishes.id} = ${dishId}`);
+    ) where ${inArray(dishes.id, dishIds)}`);
 }
 
 /**
- * Brings a dish's mean, count, rank, map cells, search words and Trending in line with its rows.
- * Call it under `lockCatalogue`, after the dish or one of its approved reviews has changed.
+ * Brings dishes' means, counts, ranks, map cells, search words and Trending in line with their rows.
+ * Call it under `lockCatalogue`, after a dish or one of its approved reviews has changed.
  */
-export async function refreshDishTotals(context: Context, dishId: string): Promise<void> {
-  await recountReviews(context, dishId);
-  await refreshListings(context, [dishId]);
-  await refreshTrends(context, [dishId]);
+export async function refreshDishTotals(context: Context, dishIds: string[]): Promise<void> {
+  for (let start = 0; start < dishIds.length; start += DISHES_AT_ONCE) {
+    const batch = dishIds.slice(start, start + DISHES_AT_ONCE);
+    await recountReviews(context, batch);
+    await refreshListings(context, batch);
+    await refreshTrends(context, batch);
+  }
 }
 
 /** For places that have moved or changed name. */
@@ -55,9 +58,8 @@ export async function refreshPlaceListings(context: Context, placeIds: string[])
     .innerJoin(listings, eq(listings.dishId, dishes.id))
     .where(sql`${dishes.placeId} = any(${sql.param(placeIds)}::uuid[])`)
     .orderBy(dishes.placeId);
-  for (let start = 0; start < affected.length; start += DISHES_AT_ONCE) {
-    const dishIds = affected.slice(start, start + DISHES_AT_ONCE).map(({ id }) => id);
-    await refreshListings(context, dishIds);
-    await refreshTrends(context, dishIds);
-  }
+  await refreshDishTotals(
+    context,
+    affected.map(({ id }) => id),
+  );
 }

@@ -69,7 +69,7 @@ export async function approveReview(context: Context, id: string): Promise<Resul
   else await db.update(reviews).set({ status: "approved" }).where(eq(reviews.id, id));
 
   await settlePhotoAccess(context, review.mediaId);
-  await refreshDishTotals(context, dishId);
+  await refreshDishTotals(context, [dishId]);
   await grantEarnedAchievements(context, authorId, [
     "reviews",
     "photos",

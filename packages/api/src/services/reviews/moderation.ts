@@ -88,7 +88,7 @@ export const reviewReports: ReportHandler<"review"> = {
     }
     await removeReviews(context, editOf(review));
     await rejectReview(context, targetId, reason);
-    await refreshDishTotals(context, review.dishId);
+    await refreshDishTotals(context, [review.dishId]);
     await notify(context, {
       userId: review.authorId,
       event: {

@@ -1,5 +1,5 @@
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, inArray, ne } from "drizzle-orm";
 import { media } from "../../db/schema/media";
 import { reviews } from "../../db/schema/reviews";
 import { fieldProblem } from "../../problem";
@@ -9,19 +9,35 @@ import { reviewIsApproved } from "../visibility";
 
 const KEPT_FOR_MENDING_MS = 30 * DAY_MS;
 
+const ACCESS_BY_STATUS = [
+  ["approved", "public"],
+  ["pending", "private"],
+  ["rejected", "withheld"],
+] as const;
+
 /** An edit can share its photo with the approved version, so access follows the best of them. */
-export async function settlePhotoAccess(context: Context, mediaId: string | null): Promise<void> {
-  if (!mediaId) return;
+export async function settlePhotoAccess(
+  context: Context,
+  ...mediaIds: (string | null)[]
+): Promise<void> {
   const { db, now } = context;
+  const ids = mediaIds.filter((id) => id !== null);
+  if (ids.length === 0) return;
   const uses = await db
-    .select({ status: reviews.status })
+    .select({ mediaId: reviews.mediaId, status: reviews.status })
     .from(reviews)
-    .where(eq(reviews.mediaId, mediaId));
-  if (uses.length === 0) return discardMedia(context, mediaId);
-  const has = (wanted: string) => uses.some(({ status }) => status === wanted);
-  const access = has("approved") ? "public" : has("pending") ? "private" : "withheld";
-  const expiresAt = access === "withheld" ? addMs(now, KEPT_FOR_MENDING_MS) : null;
-  await db.update(media).set({ access, expiresAt }).where(eq(media.id, mediaId));
+    .where(inArray(reviews.mediaId, ids));
+  const unsettled = new Set(ids);
+  for (const [status, access] of ACCESS_BY_STATUS) {
+    const photos = [...unsettled].filter((id) =>
+      uses.some((use) => use.mediaId === id && use.status === status),
+    );
+    if (photos.length === 0) continue;
+    const expiresAt = access === "withheld" ? addMs(now, KEPT_FOR_MENDING_MS) : null;
+    await db.update(media).set({ access, expiresAt }).where(inArray(media.id, photos));
+    for (const id of photos) unsettled.delete(id);
+  }
+  await discardMedia(context, ...unsettled);
 }
 
 /**

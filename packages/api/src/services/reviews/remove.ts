@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, not, notExists, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, not, notExists, type SQL } from "drizzle-orm";
 import { places } from "../../db/schema/places";
 import { reviews } from "../../db/schema/reviews";
 import { orNotFound } from "../../problem";
@@ -11,21 +11,30 @@ import { settlePhotoAccess } from "./photo-access";
 
 export type ReviewRecord = typeof reviews.$inferSelect;
 
-/** Follows the deletion of a review's row: its queue entry, photo, totals and proposed place. */
-export async function tidyUpAfter(context: Context, removed: ReviewRecord): Promise<void> {
+async function withdrawUnpublished(context: Context, removed: ReviewRecord[]): Promise<void> {
+  if (removed.length === 0) return;
   const { db } = context;
-  await settlePhotoAccess(context, removed.mediaId);
-  if (removed.status === "approved" && removed.dishId) {
-    await lockCatalogue(context);
-    return refreshDishTotals(context, removed.dishId);
-  }
-  await withdrawFromQueue(context, "review", removed.id);
-  const stillReviewed = db.select().from(reviews).where(eq(reviews.placeId, removed.placeId));
+  await withdrawFromQueue(context, "review", ...removed.map(({ id }) => id));
+  const placeIds = removed.map(({ placeId }) => placeId);
+  const stillReviewed = db.select().from(reviews).where(eq(reviews.placeId, places.id));
   await db
     .delete(places)
     .where(
-      and(eq(places.id, removed.placeId), isNotNull(places.proposedBy), notExists(stillReviewed)),
+      and(inArray(places.id, placeIds), isNotNull(places.proposedBy), notExists(stillReviewed)),
     );
+}
+
+/** Follows the deletion of reviews' rows: their photos, queue entries, proposed places and totals. */
+export async function tidyUpAfter(context: Context, removed: ReviewRecord[]): Promise<void> {
+  await settlePhotoAccess(context, ...removed.map(({ mediaId }) => mediaId));
+  await withdrawUnpublished(
+    context,
+    removed.filter(({ status }) => status !== "approved"),
+  );
+  const dishIds = removed.flatMap(({ status, dishId }) => (status === "approved" && dishId) || []);
+  if (dishIds.length === 0) return;
+  await lockCatalogue(context);
+  await refreshDishTotals(context, [...new Set(dishIds)]);
 }
 
 /** Removes the reviews that match, with all that hangs on them. */
@@ -35,7 +44,7 @@ export async function removeReviews(
 ): Promise<ReviewRecord[]> {
   if (!where) throw new Error("Removing reviews needs a condition.");
   const removed = await context.db.delete(reviews).where(where).returning();
-  for (const review of removed) await tidyUpAfter(context, review);
+  await tidyUpAfter(context, removed);
   return removed;
 }
 

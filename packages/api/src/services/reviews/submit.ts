@@ -60,7 +60,7 @@ async function saveVersion(
       .returning({ id: reviews.id }),
   );
   // Only now, since the new version may have taken over their photo or their proposed place.
-  for (const version of replaced) await tidyUpAfter(context, version);
+  await tidyUpAfter(context, replaced);
 
   const words = [subject.dishName, choice.place?.name, choice.place?.address, text].join("\n");
   await enqueue(context, { kind: "review", targetId: id, text: words, mediaId });

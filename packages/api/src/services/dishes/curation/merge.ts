@@ -48,7 +48,7 @@ export async function mergeDishInto(
 
   await adoptReviews(context, into, from);
   await moveReferences(context, from, into.id);
-  await refreshDishTotals(context, from.id);
+  await refreshDishTotals(context, [from.id]);
   await db.delete(dishes).where(eq(dishes.id, from.id));
   const { createdBy, createdAt } = from.seq < into.seq ? from : into;
   await db
@@ -60,7 +60,7 @@ export async function mergeDishInto(
       retiredAt: from.retiredAt && into.retiredAt,
     })
     .where(eq(dishes.id, into.id));
-  await refreshDishTotals(context, into.id);
+  await refreshDishTotals(context, [into.id]);
   const reason = `${from.name} → ${into.name}`;
   return logCuration(context, into.id, "merge", reason);
 }

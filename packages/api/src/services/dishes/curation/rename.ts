@@ -34,7 +34,7 @@ export async function changeDishName(
   );
   if (key !== former.nameKey) await keepAsAlias(context, former, dish.id);
   await adoptReviews(context, dish, former);
-  await refreshDishTotals(context, dish.id);
+  await refreshDishTotals(context, [dish.id]);
   const reason = `${former.name} (${former.cuisine}) → ${dish.name} (${dish.cuisine})`;
   return logCuration(context, dish.id, "rename", reason);
 }

@@ -10,7 +10,7 @@ async function setRetiredAt(context: Context, id: string, retiredAt: Date | null
   await lockCatalogue(context);
   const dish = await requireDish(context, id);
   await context.db.update(dishes).set({ retiredAt }).where(eq(dishes.id, dish.id));
-  await refreshDishTotals(context, dish.id);
+  await refreshDishTotals(context, [dish.id]);
 }
 
 export function retireDish(context: Context, id: string): Promise<void> {

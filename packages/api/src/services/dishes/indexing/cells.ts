@@ -87,9 +87,12 @@ export async function refreshCells(
 
   const cells = new Map(stored.map(({ id, cluster }) => [keyOf(id), cluster]));
   const changed = distinct(
-    leaves.flatMap((id) => {
-      const inLayer = spots.filter((spot) => [ALL_CUISINES, spot.cuisine].includes(id.cuisine));
-      return propagate(cells, id, clusterByCell(inLayer, id.level).get(cellKey(id)));
+    [...new Set(leaves.map(({ cuisine }) => cuisine))].flatMap((layer) => {
+      const inLayer = spots.filter(({ cuisine }) => layer === ALL_CUISINES || layer === cuisine);
+      const contents = clusterByCell(inLayer, FINEST_LEVEL);
+      return leaves
+        .filter(({ cuisine }) => cuisine === layer)
+        .flatMap((leaf) => propagate(cells, leaf, contents.get(cellKey(leaf))));
     }),
   );
   if (changed.length === 0) return;
