@@ -2,7 +2,7 @@ import { MyReviewsScreen } from "@dish/app/features/my-reviews/screen";
 import { NewReviewScreen } from "@dish/app/features/review-form/screen";
 import { signOut } from "@dish/app/provider/session/session";
 import { uploadMedia } from "@dish/domain/media/endpoints";
-import { searchPlaces } from "@dish/domain/places/endpoints";
+import { getPlace, searchPlaces } from "@dish/domain/places/endpoints";
 import type { Place } from "@dish/domain/places/place";
 import { createReview } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
@@ -95,6 +95,14 @@ test("a retaken photo and a discarded draft leave no file behind", async () => {
   await press("Discard the draft");
   await press("Discard the draft");
   expect([...disk.files]).toEqual([]);
+});
+
+test("an owner is told at once that their own place cannot be rated", async () => {
+  api.answer(getPlace, { ...place, ownedByViewer: true });
+  await renderPart(<NewReviewScreen />, { account: { ownsPlace: true } });
+  await press(/^Place/);
+  await press(/Café des Oliviers/);
+  expect(await screen.findByText(/Owners cannot rate/)).toBeTruthy();
 });
 
 test("a refused camera says where to allow it", async () => {

@@ -13,12 +13,19 @@ interface DishPhotoProps {
 }
 
 export function DishPhoto({ of, size = "small", alt = "", ...props }: DishPhotoProps): ReactNode {
+  // Offline, the thumbnail that was tapped is often all that the device has.
+  const fallback =
+    size !== "small" && of.photoUrl ? (
+      <DishPhoto of={of} alt={alt} className="h-full w-full rounded-none" />
+    ) : (
+      <Utensils size={size === "small" ? 24 : 48} className="text-input" />
+    );
   return (
     <Photo
       url={of.photoUrl && photoAtSize(of.photoUrl, size)}
       thumbhash={of.thumbhash}
       alt={alt}
-      fallback={<Utensils size={size === "small" ? 24 : 48} className="text-input" />}
+      fallback={fallback}
       {...props}
     />
   );

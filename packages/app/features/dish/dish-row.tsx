@@ -65,7 +65,7 @@ export const DishRow = memo(function DishRow({
           </View>
           {!isLarge && rating}
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-3">
           <PlaceLine
             name={subtitle ?? dish.placeName}
             distance={distance}

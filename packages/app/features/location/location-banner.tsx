@@ -4,6 +4,7 @@ import { Text } from "@dish/ui/src/elements/text";
 import { Globe } from "@dish/ui/src/icons/globe";
 import { LocateFixed } from "@dish/ui/src/icons/locate-fixed";
 import { X } from "@dish/ui/src/icons/x";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { useAtom, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
@@ -24,13 +25,16 @@ export function LocationBanner(): ReactNode {
   const [isPicking, setPicking] = useState(false);
   const setView = useSetAtom(lastViewAtom);
   const { locate, isLocating } = useLocate((here) => setView({ ...here, zoom: DISTRICT_ZOOM }));
+  const isLarge = useIsLargeText();
 
   if (isDismissed || ["found", "checking", "searching"].includes(status)) return null;
   return (
     <View className="mx-4 rounded-xl border border-border bg-card">
       <View className="flex-row pl-3">
         <Text className="flex-1 pt-2.5 text-sm">
-          {t`With your location, you see what is good near you and how far it is.`}
+          {isLarge
+            ? t`See what is good near you.`
+            : t`With your location, you see what is good near you and how far it is.`}
         </Text>
         <IconButton icon={X} label={t`Dismiss`} onPress={() => setDismissed(true)} />
       </View>

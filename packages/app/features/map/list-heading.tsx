@@ -1,4 +1,5 @@
 import { Heading, Text } from "@dish/ui/src/elements/text";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -10,14 +11,20 @@ interface ListHeadingProps {
 }
 
 export function ListHeading({ icon, title, note, actions }: ListHeadingProps): ReactNode {
+  // It never scrolls, so with large text it must leave the list some room.
+  const isLarge = useIsLargeText();
+  const caption = note ? <Text variant="caption">{note}</Text> : null;
   return (
-    <View className="min-h-11 flex-row items-center gap-2 pr-2 pb-1 pl-4">
-      {icon}
-      <View className="flex-1">
-        <Heading className="leading-6">{title}</Heading>
-        {note ? <Text variant="caption">{note}</Text> : null}
+    <View className="pr-2 pb-1 pl-4">
+      <View className="min-h-10 flex-row items-center gap-2">
+        {!isLarge && icon}
+        <View className="flex-1">
+          <Heading className={isLarge ? "text-xs" : "leading-6"}>{title}</Heading>
+          {!isLarge && caption}
+        </View>
+        <View className="flex-row">{actions}</View>
       </View>
-      <View className="flex-row">{actions}</View>
+      {isLarge && caption}
     </View>
   );
 }

@@ -23,6 +23,7 @@ import { MapButtons } from "./map-buttons";
 import { ResultList, ResultRows, ResultsHeading } from "./results";
 import { HEADER_HEIGHT, SearchHeader } from "./search-header";
 import { TrendingHeading, TrendingList } from "./trending";
+import { useSheetRoom } from "./use-sheet-room";
 import { useView } from "./use-view";
 
 /** The resting sheet shows two dishes, or one on a short screen. Large text leaves the heading and one. */
@@ -44,6 +45,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
   const [prefersList, setPrefersList] = useState(false);
   const isList = prefersList || !hasMap;
   const sheet = useRef<SheetHandle>(null);
+  const sheetRoom = useSheetRoom(size.height);
   const [stop, setStop] = useState(STOPS.resting);
 
   const resting = restingHeight(size.height, useTextScale());
@@ -118,6 +120,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
       />
       {hasSheet && (
         <Sheet
+          {...sheetRoom}
           ref={sheet}
           snapPoints={stops}
           scrollKey={JSON.stringify(controls.filters)}

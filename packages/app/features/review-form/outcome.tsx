@@ -73,12 +73,7 @@ export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomePro
     </>
   );
   const toDiary = !edited && (
-    <Button
-      variant="link"
-      size="sm"
-      className="-mr-3"
-      onPress={() => router.replace("/my-reviews")}
-    >
+    <Button variant="link" size="sm" onPress={() => router.replace("/my-reviews")}>
       {t`My reviews`}
     </Button>
   );

@@ -1,3 +1,4 @@
+import { getPlace } from "@dish/domain/places/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { PickerField } from "@dish/ui/src/elements/picker-field";
 import { Text } from "@dish/ui/src/elements/text";
@@ -6,6 +7,9 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useOnline } from "../../provider/network/use-online";
+import { useAccount } from "../../provider/session/hooks";
+import { codeWords } from "../../utils/api/problem-words";
+import { useApiQuery } from "../../utils/api/use-api-query";
 import { distanceWords } from "../dish/words";
 import { usePosition } from "../location/use-position";
 import { type ChosenPlace, listedIdOf, positionOf } from "../place-picker/chosen-place";
@@ -20,11 +24,22 @@ function PlaceNote({ place }: { place: ChosenPlace }) {
   return there && here && <Text variant="muted">{distanceWords(here, there)}</Text>;
 }
 
+/** The server would refuse the review, but only once all of it was written. */
+function useIsOwnPlace(place: ChosenPlace | null): boolean {
+  const id = listedIdOf(place) ?? "";
+  const enabled = useAccount().ownsPlace && id !== "";
+  return (
+    useApiQuery(getPlace, { params: { id } }, { enabled, keepOffline: true }).data
+      ?.ownedByViewer === true
+  );
+}
+
 export function PlaceField({ form }: { form: ReviewFormHandle }): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const { field, fieldState } = useController({ control: form.control, name: "place" });
   const [isOpen, setOpen] = useState(false);
+  const refusal = useIsOwnPlace(field.value) ? codeWords("own_place") : undefined;
 
   function choose(place: ChosenPlace | null) {
     // A listed dish belongs to its place. Elsewhere only its name is left.
@@ -44,7 +59,7 @@ export function PlaceField({ form }: { form: ReviewFormHandle }): ReactNode {
         value={field.value?.name}
         placeholder={online ? t`Where did you eat?` : t`Choose later`}
         hint={online || field.value ? undefined : t`You are offline, so the place can wait.`}
-        error={online ? fieldState.error?.message : undefined}
+        error={refusal ?? (online ? fieldState.error?.message : undefined)}
         trailing={field.value && <PlaceNote place={field.value} />}
         onPress={() => setOpen(true)}
       />

@@ -5,6 +5,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Page } from "../../components/page";
 import { useApiQuery } from "../../utils/api/use-api-query";
+import { tappedDish } from "../dish/open-dish";
 import { chooseListed } from "../place-picker/chosen-place";
 import { Composer } from "./composer";
 import { FormSkeleton } from "./form-skeleton";
@@ -28,8 +29,11 @@ export function NewReviewScreen(): ReactNode {
     { enabled: Boolean(placeId), keepOffline: true },
   );
 
+  const knownDish = dish.data ?? tappedDish(dishId);
+
   // A dish or a place that cannot be loaded leaves its fields empty, and the form still opens.
-  const isLoading = [dish, place].some((query) => query.isLoading && query.failureCount === 0);
+  const isLoading =
+    !knownDish && [dish, place].some((query) => query.isLoading && query.failureCount === 0);
   const [hasOpened, setOpened] = useState(false);
   if (!isLoading && !hasOpened) setOpened(true);
   if (!hasOpened) {
@@ -40,8 +44,8 @@ export function NewReviewScreen(): ReactNode {
     );
   }
 
-  const values = dish.data
-    ? valuesOfDish(dish.data)
+  const values = knownDish
+    ? valuesOfDish(knownDish)
     : blankValues({ place: place.data ? chooseListed(place.data) : null });
   const origin = `new:${dishId}${placeId}`;
   return <Composer key={draft ?? origin} origin={origin} draftKey={draft} values={values} />;

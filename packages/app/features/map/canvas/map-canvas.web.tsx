@@ -31,7 +31,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     <LoadedMapContext value={loaded}>
       <div
         ref={container}
-        className="isolate [&_.maplibregl-ctrl-bottom-left]:mb-5"
+        className="isolate [&_canvas]:-outline-offset-4 [&_.maplibregl-ctrl-bottom-left]:mb-5"
         style={{ position: "absolute", inset: 0 }}
       />
       {props.children}
