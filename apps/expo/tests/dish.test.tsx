@@ -113,7 +113,9 @@ test("a tapped dish is shown and shared before the server answers, until it prov
 
   api.refuse(getDish, "not_found");
   await act(() => queryClient.cancelQueries().then(refetchScreens));
-  await waitFor(() => expect(screen.queryByRole("heading", { name: "Gricia" })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole("heading", { name: "Gricia" }) === null).toBe(true),
+  );
 });
 
 test("the bookmark fills at once, and empties again if saving fails", async () => {

@@ -57,9 +57,13 @@ const ramen: Pin = {
 const RAMEN_PIN = "Ramen at Kiwa, rated 4.4 from 20 reviews";
 const map = () => screen.getByLabelText("Map of dishes");
 
-function standAt(latitude: number, longitude: number) {
+function allowLocation() {
   const granted = { granted: true } as Location.LocationPermissionResponse;
   jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce(granted);
+}
+
+function standAt(latitude: number, longitude: number) {
+  allowLocation();
   const fix = { coords: { latitude, longitude } } as Location.LocationObject;
   jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValueOnce(fix);
 }
@@ -74,6 +78,31 @@ async function openMap({ hasGoogleMapsKey = true } = {}) {
   fireEvent(screen.getByTestId("map-screen"), "layout", { nativeEvent: { layout } });
   return app;
 }
+
+// First, because only the first reading of a run is waited for.
+test("the map waits a moment for a slow position, and keeps it underground", async () => {
+  let giveFix = () => {};
+  const fix = { coords: { latitude: 48.86, longitude: 2.35 } } as Location.LocationObject;
+  allowLocation();
+  jest.mocked(Location.getCurrentPositionAsync).mockReturnValueOnce(
+    new Promise((resolve) => {
+      giveFix = () => resolve(fix);
+    }),
+  );
+  await openMap();
+  await screen.findByLabelText(RAMEN_PIN);
+  // Trending waits for the same moment, so the pins did not go ahead of it.
+  expect(api.callsTo(listTrending)).toHaveLength(1);
+  await act(async () => giveFix());
+  expect(screen.getByLabelText("You are here")).toBeTruthy();
+
+  allowLocation();
+  jest.mocked(Location.getCurrentPositionAsync).mockRejectedValueOnce(new Error("No signal"));
+  screen.unmount();
+  await openMap();
+  await screen.findByLabelText(RAMEN_PIN);
+  expect(screen.getByLabelText("You are here")).toBeTruthy();
+});
 
 test("a pin is redrawn until its photo has loaded, then frozen, and opens the dish", async () => {
   const app = await openMap();
@@ -130,6 +159,17 @@ test("offline, pins that were seen are laid out again for a new view or a search
   await waitFor(() => expect(screen.queryByLabelText(RAMEN_PIN) === null).toBe(true));
   fireEvent.changeText(search, "japonais");
   expect(await screen.findByLabelText(RAMEN_PIN)).toBeTruthy();
+
+  // A dish that the server no longer shows is forgotten.
+  api.answer(listPins, { items: [] });
+  api.answer(listDishes, { items: [], outsideView: false });
+  fireEvent.changeText(search, "");
+  await screen.findByText("Trending nearby");
+  act(() => onlineManager.setOnline(true));
+  await waitFor(() => expect(screen.queryByLabelText(RAMEN_PIN) === null).toBe(true));
+  act(() => onlineManager.setOnline(false));
+  fireEvent(map(), "regionChangeComplete", { ...around, longitude: 2.351 });
+  expect(screen.queryByLabelText(RAMEN_PIN) === null).toBe(true);
 });
 
 test("the map opens where the device is, unless it was moved within the hour", async () => {

@@ -97,6 +97,24 @@ test("a retaken photo and a discarded draft leave no file behind", async () => {
   expect([...disk.files]).toEqual([]);
 });
 
+test("a refused review waits to be mended, and its new photo is uploaded", async () => {
+  api.refuse(createReview, "photo_damaged");
+  await renderPart(<NewReviewScreen />);
+  await writeReview();
+  await press("Submit");
+  await screen.findByText("Not accepted");
+
+  api.answer(createReview, {} as Review);
+  await press("Continue editing");
+  await press("Retake");
+  await press("Take a photo");
+  await press("Submit");
+  await screen.findByText("Sent. Visible once checked");
+  const [first, second] = uploadedFiles().slice(-2);
+  expect(api.callsTo(uploadMedia)).toHaveLength(2);
+  expect(second).not.toEqual(first);
+});
+
 test("an owner is told at once that their own place cannot be rated", async () => {
   api.answer(getPlace, { ...place, ownedByViewer: true });
   await renderPart(<NewReviewScreen />, { account: { ownsPlace: true } });
