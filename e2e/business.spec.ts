@@ -38,7 +38,7 @@ test("a place is claimed on the website, and its owner's reply reaches a diner",
   await expect(website.getByText("Proof added")).toBeVisible();
   await expectAccessible(website);
   await press(website, "Send claim");
-  await expect(website.getByText("Being checked", { exact: true })).toBeVisible();
+  await expect(website.getByText("Being checked", { exact: true })).toBeInViewport();
 
   const app = await open(owner, "/app/claim");
   await expect(app.getByText("Being checked", { exact: true })).toBeVisible();
@@ -49,6 +49,8 @@ test("a place is claimed on the website, and its owner's reply reaches a diner",
   const told = app.getByText("Your claim is approved");
   await expect(told).toBeVisible();
   await expect(app.getByText("You are the owner")).toBeVisible();
+  await website.locator("html").dispatchEvent("visibilitychange");
+  await expect(website.getByText("You are the owner")).toBeVisible();
   // axe would measure the toast while it fades.
   await expect(told).toBeHidden({ timeout: 15_000 });
   await expectAccessible(app);

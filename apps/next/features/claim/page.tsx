@@ -5,13 +5,18 @@ import { useClaims } from "@dish/app/features/claim/use-claims";
 import { claimWords } from "@dish/app/features/claim/words";
 import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { LinkButton } from "../../components/link-button";
 import { MemberPage } from "../../components/member-page";
 
 function Claims() {
   const { t } = useLingui();
   const claims = useClaims();
+  const { isWriting } = claims;
+  useEffect(() => {
+    // The list is shorter than the form, so sending would leave only the footer in view.
+    if (!isWriting) window.scrollTo(0, 0);
+  }, [isWriting]);
   const manage = (
     <LinkButton href="/app/business" variant="link" size="sm">
       {t(claimWords.manage)}
@@ -20,12 +25,13 @@ function Claims() {
   // "New claim" comes first, so that the form opens where the reader and the keyboard already are.
   return (
     <>
-      {!claims.isWriting && <ClaimButton claims={claims} />}
+      {!isWriting && <ClaimButton claims={claims} />}
       <ClaimsPanel claims={claims} manage={manage} />
-      {claims.isWriting && <ClaimButton claims={claims} />}
+      {isWriting && <ClaimButton claims={claims} />}
       {claims.backToList && (
         <Button variant="outline" onPress={claims.backToList}>{t`Back to your claims`}</Button>
       )}
+      <p className="text-muted-foreground text-sm">{t`The decision appears on this page and in the app. No email is sent.`}</p>
     </>
   );
 }

@@ -25,7 +25,8 @@ export function useClaims(placeId?: string): Claims {
   const { t } = useLingui();
   const [askedForForm, setAskedForForm] = useState(false);
   const [hasSent, setHasSent] = useState(false);
-  const sent = usePagedQuery(listOwnClaims);
+  // The website gets no live events, so it asks again whenever the owner comes back to it.
+  const sent = usePagedQuery(listOwnClaims, {}, { staleTime: 0 });
   const draft: Claims["draft"] = useApiForm({
     endpoint: createClaim,
     schema: claimSubmissionSchema,
