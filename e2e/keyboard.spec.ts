@@ -21,6 +21,11 @@ test("dialogs, links, the sheet and the tabs work by keyboard", async ({ server,
   await page.goto("/app/");
   await page.getByRole("link", { name: /this week/ }).focus();
   await expect(button("Lower the list")).toBeVisible();
+  await page.keyboard.press("Enter");
+  await expect(page).toHaveURL(/\/dish\//);
+  await page.goBack();
+  await expect(button("Lower the list"), "the map is as it was left").toBeVisible();
+
   await page.getByRole("tab", { name: "Profile" }).press("Space");
   await expect(page.getByRole("heading", { name: "My profile" })).toBeVisible();
   await expect(page.locator("[role=searchbox]")).toBeHidden();

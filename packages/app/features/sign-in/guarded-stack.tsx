@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useSession } from "../../provider/session/hooks";
 import { onSessionEnd } from "../../provider/session/session";
 import { updateRequiredAtom } from "../../provider/session/state";
+import { renewHistoryEntry } from "../navigation/history-entry";
 import { Scene } from "../navigation/scene";
 import { SignInFlow } from "./flow";
 import { Suspended } from "./suspended";
@@ -42,6 +43,11 @@ function Cover() {
  */
 export function GuardedStack(props: ComponentProps<typeof Stack>): ReactNode {
   useEffect(() => void maybeCompleteAuthSession(), []);
+
+  const isSignedIn = Boolean(useSession());
+  useEffect(() => {
+    if (isSignedIn) renewHistoryEntry();
+  }, [isSignedIn]);
 
   useEffect(
     () =>

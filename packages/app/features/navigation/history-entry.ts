@@ -1,0 +1,2 @@
+/** A phone has no history beside its stack. */
+export function renewHistoryEntry(): void {}
