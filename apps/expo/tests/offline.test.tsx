@@ -1,15 +1,30 @@
 import { FormTextField } from "@dish/app/components/form-text-field";
+import { localBilling } from "@dish/app/provider/billing/local-billing";
+import { useCheckout } from "@dish/app/provider/billing/use-checkout";
 import { keepSocketOpen } from "@dish/app/provider/live/socket";
-import { queryClient, wipeCache } from "@dish/app/provider/query/client";
+import { queryClient, refetchScreens, wipeCache } from "@dish/app/provider/query/client";
 import { MAX_CACHED_CHARACTERS, openOfflineCache } from "@dish/app/provider/query/offline-cache";
+import { startSession } from "@dish/app/provider/session/session";
+import { currentSession } from "@dish/app/provider/session/state";
+import { ApiError } from "@dish/app/utils/api/api-error";
+import { call } from "@dish/app/utils/api/call";
 import * as server from "@dish/app/utils/api/server";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
+import type { Endpoint } from "@dish/domain/http/endpoint";
 import { createReport } from "@dish/domain/moderation/endpoints";
+import { markNotificationsRead } from "@dish/domain/notifications/endpoints";
+import { getHealth, getServerInfo } from "@dish/domain/server/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
+import { Text } from "@dish/ui/src/elements/text";
+import NetInfo from "@react-native-community/netinfo";
 import { QueryClient } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import { AppState } from "react-native";
 import { api } from "./support/fake-api";
-import { FakeSocket } from "./support/fake-socket";
+import { FakeSocket, pushEvent } from "./support/fake-socket";
 import { camille, renderPart } from "./support/render";
 
 function ReportForm() {
@@ -33,6 +48,10 @@ async function press(name: string) {
   await act(async () => void fireEvent.press(button));
 }
 
+function keysSentTo(endpoint: Endpoint) {
+  return api.callsTo(endpoint).map(({ headers }) => headers["Idempotency-Key"]);
+}
+
 test("a failed form keeps its draft and its key across a restart, and waits for Retry", async () => {
   await renderPart(<ReportForm />);
   await press("Send");
@@ -52,11 +71,94 @@ test("a failed form keeps its draft and its key across a restart, and waits for 
   expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Spam");
   expect(api.callsTo(createReport)).toHaveLength(2);
   await press("Retry");
-  const [refused, lost, retried] = api
-    .callsTo(createReport)
-    .map(({ headers }) => headers["Idempotency-Key"]);
+  const [refused, lost, retried] = keysSentTo(createReport);
   expect(retried).toBe(lost);
   expect(lost).not.toBe(refused);
+});
+
+test("a write keeps its key until it is answered, and checks the network when it is not", async () => {
+  function MarkRead() {
+    const { mutate } = useApiMutation(markNotificationsRead);
+    return <Button onPress={() => mutate({ body: { upToId: camille.id } })}>Read</Button>;
+  }
+  await renderPart(<MarkRead />);
+  api.loseConnection(markNotificationsRead);
+  await press("Read");
+  await screen.findByText(/cannot be reached/);
+  expect(NetInfo.refresh).toHaveBeenCalled();
+
+  api.answer(markNotificationsRead, undefined);
+  await press("Read");
+  await press("Read");
+  const [lost, retried, next] = keysSentTo(markNotificationsRead);
+  expect(retried).toBe(lost);
+  expect(next).not.toBe(lost);
+});
+
+test("a purchase is finished when only the answer to its delivery was lost", async () => {
+  function Restore() {
+    const deliver = () => Promise.reject(new ApiError("receipt_used", 409));
+    const { restore } = useCheckout({ productIds: ["coins-100"], deliver });
+    return <Button onPress={() => restore.mutate()}>Restore</Button>;
+  }
+  api.answer(getServerInfo, { billing: "local" } as never);
+  await renderPart(<Restore />);
+  await localBilling.purchase("coins-100");
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await press("Restore");
+  await waitFor(async () => expect(await localBilling.restore()).toEqual([]));
+});
+
+test("an answer outlives a failed refresh, but not the removal of what it shows", async () => {
+  const Status = () => {
+    const { data, error } = useApiQuery(getHealth);
+    return <Text>{`${data?.status ?? "nothing"} after ${error?.code ?? "success"}`}</Text>;
+  };
+  api.answer(getHealth, { status: "ok" });
+  await renderPart(<Status />);
+  await screen.findByText("ok after success");
+
+  api.refuse(getHealth, "unavailable");
+  act(refetchScreens);
+  await screen.findByText("ok after unavailable");
+  api.refuse(getHealth, "not_found");
+  act(refetchScreens);
+  await screen.findByText("nothing after not_found");
+});
+
+test("a late 401 for the last person does not sign out the next", async () => {
+  await renderPart(null);
+  api.refuse(getHealth, "unauthenticated");
+  await act(async () => {
+    const late = call(getHealth);
+    startSession({ token: "next", account: camille });
+    await expect(late).rejects.toMatchObject({ code: "unauthenticated" });
+  });
+  expect(currentSession()?.token).toBe("next");
+});
+
+test("the network's ping is read to its end, and only a server's failure means offline", async () => {
+  await renderPart(null);
+  const isReachable = jest.mocked(NetInfo.configure).mock.lastCall?.[0].reachabilityTest;
+  const answers = [200, 426, 503].map((status) => ({ status, text: jest.fn() }));
+  const verdicts = await Promise.all(answers.map((answer) => isReachable?.(answer as never)));
+  expect(verdicts).toEqual([true, true, false]);
+  for (const { text } of answers) expect(text).toHaveBeenCalled();
+});
+
+test("coming back to the front replaces the socket, and an achievement gets no banner", async () => {
+  await renderPart(null);
+  const suspended = FakeSocket.latest;
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+  for (const state of ["background", "active"] as const) {
+    await act(async () => listeners.map(([, listener]) => listener(state)));
+  }
+  expect(suspended?.close).toHaveBeenCalled();
+  expect(FakeSocket.latest).not.toBe(suspended);
+
+  const stored = { id: "1", createdAt: camille.createdAt, read: false };
+  await pushEvent({ ...stored, type: "achievement.unlocked", code: "reviews-10" });
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
 /** The keys that a new start of the app would find. */
@@ -81,7 +183,7 @@ test("the offline cache keeps the newest answers that asked for it, until a bloc
   await waitFor(() => expect(restoredKeys()).toEqual(["new", "older"]));
   expect(queryClient.getQueryData(["oldest"])).toBeUndefined();
 
-  const update = jest.spyOn(server, "appVersion").mockReturnValue("99.0.0");
+  const update = jest.spyOn(server, "buildName").mockReturnValue("99.0.0");
   expect(restoredKeys()).toEqual([]);
   update.mockRestore();
 

@@ -6,7 +6,7 @@ import {
   type Query,
   type QueryClient,
 } from "@tanstack/react-query";
-import { appVersion } from "../../utils/api/server";
+import { buildName } from "../../utils/api/server";
 import { readStored, writeStored } from "../kv/storage";
 
 export const MAX_CACHED_CHARACTERS = 1_000_000;
@@ -14,8 +14,8 @@ const MAX_CACHED_ANSWERS = 200;
 const MAX_AGE_MS = 14 * DAY_MS;
 const SAVE_DELAY_MS = SECOND_MS / 2;
 
-/** Another version of the app may expect other fields, and would crash on every start. */
-type Snapshot = DehydratedState & { version: string | undefined };
+/** Another build of the app may expect other fields, and would crash on every start. */
+type Snapshot = DehydratedState & { build: string | undefined };
 
 const isKept = (query: Query) => query.meta?.keepOffline === true;
 
@@ -45,7 +45,7 @@ function snapshot(client: QueryClient): Snapshot {
   const fitting = evictOldest(client);
   const { queries } = dehydrate(client, { shouldDehydrateQuery: (query) => fitting.has(query) });
   return {
-    version: appVersion(),
+    build: buildName(),
     mutations: [],
     // An answer whose refetch failed is still the best one to show offline.
     queries: queries.map(({ state, ...query }) => ({
@@ -61,7 +61,7 @@ function snapshot(client: QueryClient): Snapshot {
  */
 export function openOfflineCache(client: QueryClient, storageKey: string): () => void {
   const stored = readStored<Snapshot>(storageKey);
-  if (stored && stored.version === appVersion()) {
+  if (stored && stored.build === buildName()) {
     hydrate(client, stored, { defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } });
   }
 

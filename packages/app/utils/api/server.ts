@@ -15,3 +15,8 @@ export function serverUrl(): string {
 export function appVersion(): string | undefined {
   return Constants.expoConfig?.version;
 }
+
+/** Changes when the app is updated. */
+export function buildName(): string | undefined {
+  return appVersion();
+}

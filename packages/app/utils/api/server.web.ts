@@ -6,3 +6,8 @@ export function serverUrl(): string {
 export function appVersion(): string | undefined {
   return undefined;
 }
+
+/** Changes when the app is updated, since its script is named after its content. */
+export function buildName(): string | undefined {
+  return document.querySelector<HTMLScriptElement>("script[src]")?.src;
+}
