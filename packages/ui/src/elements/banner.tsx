@@ -35,7 +35,7 @@ export function Banner({
       aria-live={isUrgent ? "assertive" : undefined}
       className={cn(
         "flex-row items-center gap-3 rounded-xl px-3 py-2.5",
-        wraps && "flex-wrap",
+        wraps && "flex-wrap justify-end gap-y-1",
         tones[tone].soft,
         className,
       )}

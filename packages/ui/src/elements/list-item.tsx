@@ -33,7 +33,10 @@ export function ListItem({
 }: ListItemProps): ReactNode {
   // With large text, a wide trailing part goes under the words instead of squeezing them.
   const wraps = useIsLargeText();
-  const row = cn("min-h-12 flex-row items-center gap-3 rounded-lg py-2", wraps && "flex-wrap");
+  const row = cn(
+    "min-h-12 flex-row items-center gap-3 rounded-lg py-2",
+    wraps && "flex-wrap justify-end gap-y-1",
+  );
   const content = (
     <>
       <InheritedTextClass value={destructive ? "text-destructive" : undefined}>

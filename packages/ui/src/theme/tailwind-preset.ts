@@ -15,13 +15,12 @@ function variables(palette: Palette): Record<string, string> {
 
 const pixels = (rems: string) => Number.parseFloat(rems) * 16;
 
-// A browser's large text would otherwise grow margins and photos too, which a phone's does not.
-const spacing = Object.fromEntries(
-  Object.entries(defaultTheme.spacing).map(([step, size]) => [
-    step,
-    size.endsWith("rem") ? `${pixels(size)}px` : size,
-  ]),
-);
+// A browser's large text would otherwise grow margins, photos and corners, which a phone's does not.
+function inPixels(scale: [string, string][]): Record<string, string> {
+  return Object.fromEntries(
+    scale.map(([step, size]) => [step, size.endsWith("rem") ? `${pixels(size)}px` : size]),
+  );
+}
 
 // As on a phone, large text adds to a title as much as to the body, instead of multiplying it.
 const browserTitles = Object.fromEntries(
@@ -41,7 +40,8 @@ export const themePreset = {
   darkMode: "media",
   theme: {
     extend: {
-      spacing,
+      spacing: inPixels(Object.entries(defaultTheme.spacing)),
+      borderRadius: inPixels(Object.entries(defaultTheme.borderRadius)),
       fontSize: isForBrowser ? browserTitles : {},
       colors: Object.fromEntries(
         Object.keys(palettes.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
