@@ -1,4 +1,6 @@
+import { and, eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
+import { invitations } from "../../src/db/schema/meets";
 import { codesOf, idsOf, NEARBY, startMeetScene } from "./scene";
 
 const { server, person, people, meet, plan, inHours, dishAt, befriend, passHours } =
@@ -85,6 +87,8 @@ describe("automatic invitations", () => {
     expect(await sentFor(table)).toBe(35);
     await passHours(1.5);
     expect(await whoIsInvited(crowd)).not.toContain(true);
+    const expired = and(eq(invitations.meetId, table.id), eq(invitations.state, "expired"));
+    expect(await server.db.$count(invitations, expired)).toBe(24);
   });
 
   test("stop at ten a day for one person, even from meets that open at once", async () => {
