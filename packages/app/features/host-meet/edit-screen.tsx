@@ -2,6 +2,7 @@ import { editMeet } from "@dish/domain/meets/endpoints";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
+import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { goBack } from "../../components/back-button";
 import { Page } from "../../components/page";
@@ -34,9 +35,9 @@ export function EditMeetScreen(): ReactNode {
   const { t } = useLingui();
   const query = useMeetOfRoute();
   const title = t`Edit the meet`;
-  if (query.data) {
-    return <EditForm key={String(limitsOf(query.data).isLocked)} meet={query.data} title={title} />;
-  }
+  const meet = query.data;
+  if (meet && meet.myRole !== "host") return <Redirect href={`/meet/${meet.id}`} />;
+  if (meet) return <EditForm key={String(limitsOf(meet).isLocked)} meet={meet} title={title} />;
   return (
     <Page title={title} backTo="/meets">
       <QueryView query={query}>{() => null}</QueryView>

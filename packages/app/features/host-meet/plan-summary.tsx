@@ -15,7 +15,7 @@ export function PlanSummary({
   onChange,
 }: {
   form: MeetForm;
-  onChange: () => void;
+  onChange?: () => void;
 }): ReactNode {
   const { t } = useLingui();
   const { data: dish } = useChosenDish(form);
@@ -34,9 +34,16 @@ export function PlanSummary({
         </Text>
         <Text variant="muted">{fullWhenWords({ startsAt, timeZone: dish.timeZone })}</Text>
       </View>
-      <Button variant="link" size="sm" className={isStacked ? "-ml-3" : "-mr-3"} onPress={onChange}>
-        {t({ message: "Change", context: "verb" })}
-      </Button>
+      {onChange && (
+        <Button
+          variant="link"
+          size="sm"
+          className={isStacked ? "-ml-3" : "-mr-3"}
+          onPress={onChange}
+        >
+          {t({ message: "Change", context: "verb" })}
+        </Button>
+      )}
     </View>
   );
 }

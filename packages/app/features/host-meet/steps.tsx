@@ -59,7 +59,9 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
       actions={<Text variant="muted">{`${step + 1} / ${STEP_COUNT}`}</Text>}
       footer={footer}
     >
-      {step > 0 && <PlanSummary form={form} onChange={() => goTo(0)} />}
+      {(step > 0 || limits.isLocked) && (
+        <PlanSummary form={form} onChange={limits.isLocked ? undefined : () => goTo(0)} />
+      )}
       {step === 0 && <PlanStep form={form} limits={limits} />}
       {step === 1 && <TypeStep form={form} limits={limits} />}
       {isLast && <DetailsStep form={form} />}
