@@ -38,6 +38,12 @@ export async function reinstate(
     .where(and(eq(users.id, userId), isNotNull(users.suspensionReason)))
     .returning({ id: users.id });
   orNotFound(lifted, "suspended account");
-  await logDecision(context, { action: "reinstate", targetType: "user", targetId: userId, personId: userId, reason });
+  await logDecision(context, {
+    action: "reinstate",
+    targetType: "user",
+    targetId: userId,
+    personId: userId,
+    reason,
+  });
   await notify(context, { userId, event: { type: "account.reinstated" } });
 }
