@@ -39,7 +39,7 @@ test("a craving leads to directions in three taps", async ({ server, open }) => 
   await menuOf(server);
   const page = await open(await server.person("Bo"), "/app/", standingAt(MARAIS));
   await expect(pin(page, "Pizza margherita")).toBeVisible();
-  await expect(page.getByRole("link", { name: /Pizza.*1 review this week/ })).toBeVisible();
+  await expect(page.getByRole("link", { name: /Pizza.*1 review this week/ })).toBeInViewport();
   await expect(page.getByText("Schematic map")).toBeVisible();
   await expectAccessible(page);
 

@@ -124,7 +124,6 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
           ref={sheet}
           snapPoints={stops}
           scrollKey={JSON.stringify(controls.filters)}
-          animateOnMount={false}
           containerStyle={{ zIndex: 20 }}
           onChange={setStop}
           header={
