@@ -45,7 +45,7 @@ export const DishRow = memo(function DishRow({
       role={onPress ? "button" : "link"}
       onPress={onPress ?? (() => openDish(dish))}
       className={cn(
-        "flex-row items-center gap-3 rounded-lg web:hover:opacity-80 active:opacity-60",
+        "flex-row items-center gap-3 rounded-lg web:hover:opacity-90 active:opacity-60",
         isLarge && "items-start py-1",
         className,
       )}

@@ -19,7 +19,7 @@ function DishTile({ dish }: { dish: Dish }) {
   return (
     <Pressable
       role="link"
-      className={cn("gap-1 web:hover:opacity-80 active:opacity-60", isLarge ? "w-52" : "w-32")}
+      className={cn("gap-1 web:hover:opacity-90 active:opacity-60", isLarge ? "w-52" : "w-32")}
       onPress={() => openDish(dish)}
     >
       <DishPhoto of={dish} className="aspect-[4/3] w-full" />

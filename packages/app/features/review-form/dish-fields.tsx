@@ -14,7 +14,7 @@ import type { Reveal } from "./use-reveal";
 import type { ReviewFormHandle } from "./values";
 
 const ROW =
-  "min-h-11 flex-row items-center gap-3 rounded-lg web:hover:opacity-80 active:opacity-60";
+  "min-h-11 flex-row items-center gap-3 rounded-lg web:hover:opacity-90 active:opacity-60";
 
 interface SuggestionsProps {
   dishes: SuggestedDish[];
