@@ -61,7 +61,7 @@ const config: ExpoConfig = {
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     ["expo-localization", { supportedLocales: Object.keys(reasons) }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -1,8 +1,14 @@
 module.exports = (api) => {
-  api.cache(true);
+  const hasUiThread = api.caller(
+    (caller) => caller?.platform !== "web" && caller?.bundler !== "jest",
+  );
   return {
     presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
-    // The English stays in the code, in place of a catalog.
-    plugins: [["@lingui/babel-plugin-lingui-macro", { stripMessageField: false }]],
+    plugins: [
+      // The English stays in the code, in place of a catalog.
+      ["@lingui/babel-plugin-lingui-macro", { stripMessageField: false }],
+      // The presets would add each worklet's source as a string, which only a phone runs.
+      ...(hasUiThread ? [] : [["react-native-worklets/plugin", { omitNativeOnlyData: true }]]),
+    ],
   };
 };

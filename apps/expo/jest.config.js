@@ -17,7 +17,7 @@ function projectFor(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
-    resolver: "react-native-worklets/jest/resolver",
+    resolver: "<rootDir>/tests/support/resolver.js",
     transform: { "\\.[jt]sx?$": ["<rootDir>/tests/support/shared-transform.js", { platform }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSFORMED.join("|")})`,
@@ -26,8 +26,6 @@ function projectFor(platform) {
     ],
     moduleNameMapper: {
       "\\.css$": "<rootDir>/tests/support/empty.ts",
-      // Left out of the bundle too, in metro.config.js.
-      "^@expo/ui/jetpack-compose$": "<rootDir>/tests/support/empty.ts",
       // The source, as Metro takes it: the compiled build's worklets capture all of react-native.
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
       "^axios$": require.resolve("axios"),

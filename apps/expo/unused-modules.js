@@ -1,0 +1,23 @@
+const path = require("node:path");
+
+// Metro bundles all that a library exports, and these would take the bundles over their budgets.
+const UNUSED = [
+  // zod's messages in other languages (the app words its own errors), and its schema compilers.
+  { from: "zod", name: /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/ },
+  // Android's native toolbar, and the icon font of native tabs: every bar here is the kit's.
+  { from: "expo-router", name: /^(@expo\/ui\/jetpack-compose|expo-symbols)$/ },
+  // Ready-made effects, such as `ZoomIn`. The app, the sheet and the toasts write their own.
+  {
+    from: "react-native-reanimated",
+    name: /\/(defaultAnimations|screenTransition|PerformanceMonitor)(\/index)?(\.js)?$/,
+  },
+];
+
+/** Whether the code at `importer` gets an empty module for `name`: in the bundles, and so in the tests. */
+function isUnused(importer, name) {
+  return UNUSED.some(
+    (unused) => unused.name.test(name) && importer.split(path.sep).includes(unused.from),
+  );
+}
+
+module.exports = { isUnused };
