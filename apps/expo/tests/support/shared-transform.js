@@ -1,5 +1,6 @@
 // babel-jest, with one cache for both platforms. Jest's own is per project, so a first run would
 // spend most of its time compiling each library twice, to the same code.
+const { createHash } = require("node:crypto");
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require("node:fs");
 const path = require("node:path");
 const babelJest = require("babel-jest").default;
@@ -7,23 +8,33 @@ const babelJest = require("babel-jest").default;
 /** The one thing that Babel writes differently for each platform, outside production. */
 const INLINED = "process.env.EXPO_OS";
 
+// Named, so that it also applies to files outside this app's folder.
+const configFile = require.resolve("../../babel.config.js");
+
+const TOOLS = [__filename, configFile, require.resolve("../../../../package-lock.json")]
+  .reduce((hash, file) => hash.update(readFileSync(file)), createHash("sha1"))
+  .digest("hex");
+
+/** babel-jest's own key loads Babel's configuration again for every file. */
+function keyOf(source, file, { instrument }) {
+  return createHash("sha1").update(`${TOOLS}${instrument}${file}${source}`).digest("hex");
+}
+
 function createTransformer({ platform }) {
   const babelFor = (target) =>
     babelJest.createTransformer({
-      // Named, so that it also applies to files outside this app's folder.
-      configFile: require.resolve("../../babel.config.js"),
+      configFile,
       caller: { name: "metro", bundler: "jest", platform: target },
     });
   const own = babelFor(platform);
   const common = babelFor("ios");
 
   return {
-    getCacheKey: own.getCacheKey,
+    getCacheKey: (...input) => keyOf(...input) + platform,
     process(source, file, options) {
       if (source.includes(INLINED)) return own.process(source, file, options);
       const folder = path.join(options.config.cacheDirectory, "both-platforms");
-      const key = common.getCacheKey(source, file, { ...options, configString: "" });
-      const cached = path.join(folder, key);
+      const cached = path.join(folder, keyOf(source, file, options));
       if (existsSync(cached)) return JSON.parse(readFileSync(cached, "utf8"));
       const result = common.process(source, file, options);
       mkdirSync(folder, { recursive: true });
