@@ -57,7 +57,7 @@ export function ListItem({
       disabled={disabled}
       className={cn(
         row,
-        "active:opacity-60 web:hover:opacity-80",
+        "active:opacity-60 web:hover:opacity-90",
         disabled && "opacity-40",
         className,
       )}
