@@ -1,5 +1,5 @@
 import { buttonInk, buttonStyles } from "@dish/ui/src/elements/button";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
 
 interface LinkButtonProps {
@@ -18,7 +18,7 @@ export function LinkButton({
 }: LinkButtonProps): ReactNode {
   return (
     <a
-      className={cn(
+      className={mergeClasses(
         "inline-flex text-center font-semibold",
         buttonStyles({ variant, size }),
         buttonInk[variant].text,

@@ -1,7 +1,7 @@
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
 import { Text } from "@dish/ui/src/elements/text";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -16,7 +16,7 @@ export function Summary({ achievement }: { achievement: Achievement }): ReactNod
   const reward = rewardWords(achievement.reward);
   return (
     <View
-      className={cn(
+      className={mergeClasses(
         "items-center gap-3 rounded-xl border p-4",
         day ? "border-medal bg-gold-soft" : "border-border bg-card",
       )}

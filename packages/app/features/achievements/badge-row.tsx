@@ -1,6 +1,6 @@
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
 import { Text } from "@dish/ui/src/elements/text";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -18,7 +18,7 @@ export function BadgeRow({
   useLingui();
   if (codes.length === 0) return null;
   return (
-    <View className={cn("flex-row flex-wrap gap-1.5", className)}>
+    <View className={mergeClasses("flex-row flex-wrap gap-1.5", className)}>
       {codes.map((code) => (
         <View
           key={code}

@@ -2,7 +2,7 @@ import type { Dish } from "@dish/domain/dishes/dish";
 import type { Position } from "@dish/domain/geo/position";
 import { Text } from "@dish/ui/src/elements/text";
 import { Award } from "@dish/ui/src/icons/award";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
@@ -44,14 +44,14 @@ export const DishRow = memo(function DishRow({
     <Pressable
       role={onPress ? "button" : "link"}
       onPress={onPress ?? (() => openDish(dish))}
-      className={cn(
+      className={mergeClasses(
         "flex-row items-center gap-3 rounded-lg web:hover:opacity-90 active:opacity-60",
         isLarge && "items-start py-1",
         className,
       )}
     >
       <DishPhoto of={dish} className="h-14 w-14" />
-      <View className={cn("flex-1", !reason && "gap-0.5")}>
+      <View className={mergeClasses("flex-1", !reason && "gap-0.5")}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1 flex-row items-center gap-1">
             <Text variant="strong" numberOfLines={isLarge ? 3 : 2} className="shrink leading-5">

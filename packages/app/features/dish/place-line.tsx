@@ -1,5 +1,5 @@
 import { Text } from "@dish/ui/src/elements/text";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -21,7 +21,7 @@ export function PlaceLine({ name, distance, className }: PlaceLineProps): ReactN
     );
   }
   return (
-    <View className={cn("flex-row", className)}>
+    <View className={mergeClasses("flex-row", className)}>
       <Text variant="muted" numberOfLines={1} className="shrink">
         {name}
       </Text>

@@ -2,7 +2,7 @@ import type { Dish } from "@dish/domain/dishes/dish";
 import type { Position } from "@dish/domain/geo/position";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
@@ -19,7 +19,10 @@ function DishTile({ dish }: { dish: Dish }) {
   return (
     <Pressable
       role="link"
-      className={cn("gap-1 web:hover:opacity-90 active:opacity-60", isLarge ? "w-52" : "w-32")}
+      className={mergeClasses(
+        "gap-1 web:hover:opacity-90 active:opacity-60",
+        isLarge ? "w-52" : "w-32",
+      )}
       onPress={() => openDish(dish)}
     >
       <DishPhoto of={dish} className="aspect-[4/3] w-full" />

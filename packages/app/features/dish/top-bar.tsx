@@ -2,7 +2,7 @@ import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Text } from "@dish/ui/src/elements/text";
 import { Share2 } from "@dish/ui/src/icons/share-2";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -32,7 +32,7 @@ export function TopBar({ dish, isSolid }: TopBarProps): ReactNode {
   return (
     <View
       pointerEvents="box-none"
-      className={cn(
+      className={mergeClasses(
         READABLE_COLUMN,
         "flex-row items-center gap-2 border-b px-3",
         isSolid ? "border-border bg-background" : "border-transparent bg-transparent",

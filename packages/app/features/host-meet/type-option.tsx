@@ -4,7 +4,7 @@ import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { Text } from "@dish/ui/src/elements/text";
 import { CircleCheck } from "@dish/ui/src/icons/circle-check";
 import { tones } from "@dish/ui/src/theme/tones";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { pressOnSpace } from "@dish/ui/src/utils/space-key";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
@@ -23,7 +23,9 @@ export function TypeOption({ type, selected, onSelect, children }: TypeOptionPro
   const { t } = useLingui();
   const { icon, tone, name, tagline } = typeLooks[type];
   return (
-    <Card className={cn("gap-0", selected ? ["border-2 p-0", tones[tone].border] : "p-px")}>
+    <Card
+      className={mergeClasses("gap-0", selected ? ["border-2 p-0", tones[tone].border] : "p-px")}
+    >
       <Pressable
         role="radio"
         aria-checked={selected}

@@ -4,7 +4,7 @@ import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Text } from "@dish/ui/src/elements/text";
 import { LocateFixed } from "@dish/ui/src/icons/locate-fixed";
 import { useColors } from "@dish/ui/src/theme/use-colors";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
@@ -57,7 +57,10 @@ export function PositionPicker({
   }
 
   return (
-    <View className={cn("h-56 overflow-hidden rounded-xl bg-muted", className)} onLayout={onLayout}>
+    <View
+      className={mergeClasses("h-56 overflow-hidden rounded-xl bg-muted", className)}
+      onLayout={onLayout}
+    >
       {size && (
         <MapCanvas
           camera={camera}

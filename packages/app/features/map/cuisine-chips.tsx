@@ -4,7 +4,7 @@ import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
 import { ChevronDown } from "@dish/ui/src/icons/chevron-down";
 import { ChevronUp } from "@dish/ui/src/icons/chevron-up";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
@@ -34,7 +34,7 @@ export const CuisineChips = memo(function CuisineChips({
   const Chips = isUnfolded ? ChipGroup : ChipRow;
   return (
     <View className="flex-row items-start">
-      <Chips label={t`Filters`} className={cn("flex-1", isUnfolded && "py-1 pl-4")}>
+      <Chips label={t`Filters`} className={mergeClasses("flex-1", isUnfolded && "py-1 pl-4")}>
         <Chip
           label={t({ message: "All", context: "cuisines" })}
           selected={!chosen}

@@ -5,7 +5,7 @@ import { ChevronDown } from "@dish/ui/src/icons/chevron-down";
 import { ChevronUp } from "@dish/ui/src/icons/chevron-up";
 import { ListIcon } from "@dish/ui/src/icons/list";
 import { MapIcon } from "@dish/ui/src/icons/map";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useTextScale } from "@dish/ui/src/utils/text-scale";
 import { useLingui } from "@lingui/react/macro";
 import { useFocusEffect } from "expo-router";
@@ -96,7 +96,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
     <>
       <View
         pointerEvents="box-none"
-        className={cn(READABLE_COLUMN, "z-10")}
+        className={mergeClasses(READABLE_COLUMN, "z-10")}
         style={{ paddingTop: top }}
         onLayout={onHeaderLayout}
       >
@@ -104,7 +104,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
       </View>
       {isList ? (
         <View
-          className={cn(READABLE_COLUMN, "flex-1 pt-1")}
+          className={mergeClasses(READABLE_COLUMN, "flex-1 pt-1")}
           style={{ marginBottom: hasSheet ? resting : 0 }}
         >
           <ResultList view={view} controls={controls} />

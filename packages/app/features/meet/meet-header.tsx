@@ -1,7 +1,7 @@
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -20,7 +20,7 @@ export function MeetHeader({ meet }: { meet: MeetDetail }): ReactNode {
       className="flex-row flex-wrap items-center gap-3 rounded-xl active:opacity-70"
     >
       <DishPhoto of={meet.dish} className="h-24 w-24 rounded-xl" />
-      <View className={cn("gap-1", isStacked ? "w-full" : "flex-1")}>
+      <View className={mergeClasses("gap-1", isStacked ? "w-full" : "flex-1")}>
         <TypeLine meet={meet} />
         <Heading className="font-bold text-xl">{meet.dish.name}</Heading>
         <Text variant="muted">{joinFacts(seatsWords(meet), audienceWords(meet))}</Text>

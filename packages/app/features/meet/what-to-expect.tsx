@@ -3,7 +3,7 @@ import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { Hourglass } from "@dish/ui/src/icons/hourglass";
 import { tones } from "@dish/ui/src/theme/tones";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -15,10 +15,10 @@ export function WhatToExpect({ meet }: { meet: MeetDetail }): ReactNode {
   const { icon: TypeIcon, tone, expect } = typeLooks[meet.type];
   const shared = meet.sharedCuisines.map((cuisine) => cuisineName(cuisine)).join(", ");
   return (
-    <View className={cn("gap-2 rounded-xl p-3", tones[tone].soft)}>
+    <View className={mergeClasses("gap-2 rounded-xl p-3", tones[tone].soft)}>
       <View className="flex-row items-center gap-2">
         <TypeIcon size={18} className={tones[tone].text} />
-        <Heading level={3} className={cn("shrink", tones[tone].text)}>
+        <Heading level={3} className={mergeClasses("shrink", tones[tone].text)}>
           {t`What to expect`}
         </Heading>
       </View>

@@ -1,7 +1,7 @@
 import type { Meet } from "@dish/domain/meets/meet";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
@@ -35,7 +35,7 @@ export function MeetCard({ meet, children }: MeetCardProps): ReactNode {
         className="flex-row flex-wrap items-center gap-3 rounded-xl p-3 active:opacity-70"
       >
         <DishPhoto of={meet.dish} className="h-[88px] w-[88px]" />
-        <View className={cn("gap-0.5", isStacked ? "w-full" : "flex-1")}>
+        <View className={mergeClasses("gap-0.5", isStacked ? "w-full" : "flex-1")}>
           <TypeLine meet={meet} />
           <Text variant="strong" numberOfLines={2}>
             {meet.dish.name}

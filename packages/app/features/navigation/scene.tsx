@@ -1,5 +1,5 @@
 import { IsCovered } from "@dish/ui/src/elements/covered";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -9,7 +9,7 @@ export function Scene({ children }: { children: ReactNode }): ReactNode {
   const isCovered = !useIsFocused();
   return (
     // A browser only stacks the tabs, so the Tab key would walk through those underneath.
-    <View className={cn("flex-1", isCovered && "web:invisible")}>
+    <View className={mergeClasses("flex-1", isCovered && "web:invisible")}>
       <IsCovered value={isCovered}>{children}</IsCovered>
     </View>
   );

@@ -2,7 +2,7 @@ import { Text } from "@dish/ui/src/elements/text";
 import { CircleUser } from "@dish/ui/src/icons/circle-user";
 import { MapIcon } from "@dish/ui/src/icons/map";
 import { Users } from "@dish/ui/src/icons/users";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
 import { pressOnSpace } from "@dish/ui/src/utils/space-key";
 import { useLingui } from "@lingui/react/macro";
@@ -41,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <TabIcon size={24} className={ink} />
               <Text
                 maxFontSizeMultiplier={1.4}
-                className={cn("text-xs", ink, selected && "font-semibold")}
+                className={mergeClasses("text-xs", ink, selected && "font-semibold")}
               >
                 {label}
               </Text>

@@ -5,7 +5,7 @@ import { Text } from "@dish/ui/src/elements/text";
 import { Hourglass } from "@dish/ui/src/icons/hourglass";
 import { MapPin } from "@dish/ui/src/icons/map-pin";
 import { Stamp as StampIcon } from "@dish/ui/src/icons/stamp";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
@@ -22,7 +22,7 @@ export function StampTile({ stamp: { cuisine, dishCount, pending } }: { stamp: S
     <View className="min-w-[50%] max-w-full grow p-1">
       <PressableCard
         role="link"
-        className={cn(
+        className={mergeClasses(
           "grow flex-row items-center p-2.5",
           tried ? "border-medal bg-gold-soft" : "border-dashed border-input",
         )}

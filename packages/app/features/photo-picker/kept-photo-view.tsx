@@ -1,5 +1,5 @@
 import { Photo } from "@dish/ui/src/elements/photo";
-import { cn } from "@dish/ui/src/utils/class-names";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { fullCrop, PHOTO_ASPECT } from "./crop-geometry";
@@ -18,7 +18,7 @@ export function KeptPhotoView({ photo, alt, className }: KeptPhotoViewProps): Re
   const crop = photo.crop ?? fullCrop(photo);
   return (
     <View
-      className={cn("overflow-hidden rounded-xl bg-muted", className)}
+      className={mergeClasses("overflow-hidden rounded-xl bg-muted", className)}
       style={{ aspectRatio: PHOTO_ASPECT }}
     >
       <Photo

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { User } from "../icons/user";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { Photo } from "./photo";
 
 interface AvatarProps {
@@ -16,7 +16,7 @@ export function Avatar({ url, alt = "", size = 40, className }: AvatarProps): Re
       url={url}
       alt={alt}
       fallback={<User size={size * 0.55} className="text-muted-foreground" />}
-      className={cn("rounded-full bg-secondary", className)}
+      className={mergeClasses("rounded-full bg-secondary", className)}
       style={{ width: size, height: size }}
     />
   );

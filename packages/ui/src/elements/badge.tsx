@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { type Tone, tones } from "../theme/tones";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 import { InheritedTextClass, Text } from "./text";
 
@@ -20,7 +20,7 @@ export function Badge({
 }: BadgeProps): ReactNode {
   return (
     <View
-      className={cn(
+      className={mergeClasses(
         "max-w-full flex-row items-center gap-1 self-start rounded-2xl px-2 py-1",
         tones[tone].soft,
         className,

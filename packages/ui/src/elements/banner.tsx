@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { type Tone, tones } from "../theme/tones";
 import { useAnnouncement } from "../utils/announce";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 import { useIsLargeText } from "../utils/large-text";
 import { Text } from "./text";
@@ -33,7 +33,7 @@ export function Banner({
     <View
       role={isUrgent ? "alert" : "status"}
       aria-live={isUrgent ? "assertive" : undefined}
-      className={cn(
+      className={mergeClasses(
         "flex-row items-center gap-3 rounded-xl px-3 py-2.5",
         wraps && "flex-wrap justify-end gap-y-1",
         tones[tone].soft,
@@ -41,7 +41,7 @@ export function Banner({
       )}
     >
       {BannerIcon && <BannerIcon className={tones[tone].text} />}
-      <View className={cn("flex-1", wraps && "min-w-[65%]")}>
+      <View className={mergeClasses("flex-1", wraps && "min-w-[65%]")}>
         {title ? <Text variant="label">{title}</Text> : null}
         <Text className="text-sm">{message}</Text>
       </View>

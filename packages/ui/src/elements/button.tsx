@@ -1,7 +1,7 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 import { Spinner } from "./spinner";
 import { InheritedTextClass, Text } from "./text";
@@ -59,12 +59,14 @@ export function Button({
       role="button"
       aria-busy={loading}
       disabled={disabled || loading}
-      className={cn(buttonStyles({ variant, size }), disabled && "opacity-40", className)}
+      className={mergeClasses(buttonStyles({ variant, size }), disabled && "opacity-40", className)}
       {...props}
     >
       <InheritedTextClass value={ink.text}>
         {loading ? <Spinner color={ink.color} /> : ButtonIcon && <ButtonIcon size={18} />}
-        <Text className={cn("shrink text-center font-semibold", size === "sm" && "text-sm")}>
+        <Text
+          className={mergeClasses("shrink text-center font-semibold", size === "sm" && "text-sm")}
+        >
           {children}
         </Text>
       </InheritedTextClass>

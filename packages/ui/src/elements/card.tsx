@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, View, type ViewProps } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 
 const CARD = "gap-2 rounded-xl border border-border bg-card p-3";
 
 export function Card({ className, ...props }: ViewProps): ReactNode {
-  return <View className={cn(CARD, className)} {...props} />;
+  return <View className={mergeClasses(CARD, className)} {...props} />;
 }
 
 /** Around `ListItem`s and toggles, which bring their own padding. */
@@ -18,7 +18,7 @@ export function PressableCard({ className, ...props }: PressableProps): ReactNod
   return (
     <Pressable
       role="button"
-      className={cn(CARD, "active:opacity-70 web:hover:border-input", className)}
+      className={mergeClasses(CARD, "active:opacity-70 web:hover:border-input", className)}
       {...props}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { type Tone, tones } from "../theme/tones";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 import { pressOnSpace } from "../utils/space-key";
 import { InheritedTextClass, Text } from "./text";
@@ -38,14 +38,14 @@ export function Chip({
       aria-checked={selected}
       onPress={onPress}
       disabled={disabled}
-      className={cn(
+      className={mergeClasses(
         "min-h-11 max-w-full justify-center rounded-3xl active:opacity-70",
         disabled && "opacity-40",
       )}
       {...(isChoice && !disabled && pressOnSpace(onPress))}
     >
       <View
-        className={cn(
+        className={mergeClasses(
           "min-h-10 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1",
           selected ? "border-primary bg-primary" : "border-border bg-card web:hover:bg-muted",
           className,
@@ -73,7 +73,7 @@ export function ChipGroup({ label, children, className }: ChipsProps): ReactNode
     <View
       role="group"
       aria-label={label}
-      className={cn("flex-row flex-wrap gap-x-2 gap-y-1", className)}
+      className={mergeClasses("flex-row flex-wrap gap-x-2 gap-y-1", className)}
     >
       {children}
     </View>

@@ -9,7 +9,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { X } from "../icons/x";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { useIsLargeText } from "../utils/large-text";
 import { useModality } from "../utils/modality";
 import { IsCovered } from "./covered";
@@ -41,15 +41,18 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      className={cn("flex-1 items-center", wide ? "justify-center" : "justify-end")}
+      className={mergeClasses("flex-1 items-center", wide ? "justify-center" : "justify-end")}
     >
       <DialogPrimitive.Overlay asChild>
         <Pressable accessible={false} tabIndex={-1} className="absolute inset-0 bg-black/50" />
       </DialogPrimitive.Overlay>
-      <View className={cn("w-full shrink", wide && "max-w-md")} style={{ marginTop: insets.top }}>
+      <View
+        className={mergeClasses("w-full shrink", wide && "max-w-md")}
+        style={{ marginTop: insets.top }}
+      >
         <DialogPrimitive.Content asChild {...modality}>
           <View
-            className={cn("shrink bg-background", wide ? "rounded-2xl" : "rounded-t-2xl")}
+            className={mergeClasses("shrink bg-background", wide ? "rounded-2xl" : "rounded-t-2xl")}
             style={{ maxHeight: height * 0.9, paddingBottom: wide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 pt-2 pr-2 pl-4">
@@ -62,7 +65,7 @@ function Panel({ onClose, title, description, children, footer }: Omit<DialogPro
               <IconButton icon={X} label={labels.close} onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className={cn("gap-3 px-4 pt-1", footer ? "pb-1" : "pb-4")}>
+              <View className={mergeClasses("gap-3 px-4 pt-1", footer ? "pb-1" : "pb-4")}>
                 {description ? (
                   <DialogPrimitive.Description asChild>
                     <Text className="text-muted-foreground">{description}</Text>

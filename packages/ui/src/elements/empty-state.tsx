@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "../theme/tones";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 import { IconDisc } from "./icon-disc";
 import { Text } from "./text";
@@ -26,7 +26,7 @@ export function EmptyState({
   className,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className={cn("items-center gap-3 px-4 py-8", className)}>
+    <View className={mergeClasses("items-center gap-3 px-4 py-8", className)}>
       <IconDisc icon={icon} tone={tone} size={56} />
       <View className="max-w-sm gap-1">
         <Text variant="strong" className="text-center">

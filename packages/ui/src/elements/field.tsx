@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useAnnouncement } from "../utils/announce";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { Text } from "./text";
 
 export interface FieldProps {
@@ -15,7 +15,7 @@ export interface FieldProps {
 
 /** The look of a box that is typed into or pressed to choose. */
 export function fieldBox(error?: string): string {
-  return cn(
+  return mergeClasses(
     "min-h-12 rounded-lg border bg-card px-3",
     error ? "border-destructive" : "border-input",
   );
@@ -31,7 +31,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   return (
-    <View className={cn("gap-1.5", className)}>
+    <View className={mergeClasses("gap-1.5", className)}>
       <View className="flex-row items-end justify-between gap-3">
         <Text variant="label" className="shrink">
           {label}

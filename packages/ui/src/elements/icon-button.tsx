@@ -1,7 +1,7 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 
 const iconButtonStyles = cva("items-center justify-center active:opacity-70", {
@@ -38,7 +38,11 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
-      className={cn(iconButtonStyles({ variant }), props.disabled && "opacity-40", className)}
+      className={mergeClasses(
+        iconButtonStyles({ variant }),
+        props.disabled && "opacity-40",
+        className,
+      )}
       {...props}
     >
       <ButtonIcon size={22} filled={filled} className={iconClassName} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { type Tone, tones } from "../theme/tones";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 
 interface IconDiscProps {
@@ -17,7 +17,7 @@ export function IconDisc({
 }: IconDiscProps): ReactNode {
   return (
     <View
-      className={cn("items-center justify-center rounded-full", tones[tone].soft)}
+      className={mergeClasses("items-center justify-center rounded-full", tones[tone].soft)}
       style={{ width: size, height: size }}
     >
       <DiscIcon size={size / 2} className={tones[tone].text} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { ChevronRight } from "../icons/chevron-right";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 import { useIsLargeText } from "../utils/large-text";
 import { InheritedTextClass, Text } from "./text";
@@ -33,7 +33,7 @@ export function ListItem({
 }: ListItemProps): ReactNode {
   // With large text, a wide trailing part goes under the words instead of squeezing them.
   const wraps = useIsLargeText();
-  const row = cn(
+  const row = mergeClasses(
     "min-h-12 flex-row items-center gap-3 rounded-lg py-2",
     wraps && "flex-wrap justify-end gap-y-1",
   );
@@ -41,7 +41,7 @@ export function ListItem({
     <>
       <InheritedTextClass value={destructive ? "text-destructive" : undefined}>
         {ItemIcon ? <ItemIcon /> : leading}
-        <View className={cn("flex-1", wraps && "min-w-[55%]")}>
+        <View className={mergeClasses("flex-1", wraps && "min-w-[55%]")}>
           <Text className="font-medium">{title}</Text>
           {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
         </View>
@@ -49,13 +49,13 @@ export function ListItem({
       {trailing}
     </>
   );
-  if (!onPress) return <View className={cn(row, className)}>{content}</View>;
+  if (!onPress) return <View className={mergeClasses(row, className)}>{content}</View>;
   return (
     <Pressable
       role="button"
       onPress={onPress}
       disabled={disabled}
-      className={cn(
+      className={mergeClasses(
         row,
         "active:opacity-60 web:hover:opacity-90",
         disabled && "opacity-40",

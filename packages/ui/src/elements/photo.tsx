@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { ImageIcon } from "../icons/image";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { Picture } from "./picture";
 
 interface PhotoProps extends Pick<ViewProps, "className" | "style"> {
@@ -27,7 +27,10 @@ export function Photo({
   const [failedUrl, setFailedUrl] = useState<string>();
   return (
     <View
-      className={cn("items-center justify-center overflow-hidden rounded-lg bg-muted", className)}
+      className={mergeClasses(
+        "items-center justify-center overflow-hidden rounded-lg bg-muted",
+        className,
+      )}
       style={style}
     >
       {url && url !== failedUrl ? (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import type { Icon } from "../utils/create-icon";
 import { Field, type FieldProps, fieldBox } from "./field";
 import { Text } from "./text";
@@ -31,13 +31,13 @@ export function PickerField({
         aria-label={`${field.label}, ${value ?? placeholder}`}
         disabled={disabled}
         onPress={onPress}
-        className={cn(
+        className={mergeClasses(
           fieldBox(field.error),
           "flex-row items-center gap-2.5 py-2 active:opacity-70",
         )}
       >
         {FieldIcon && <FieldIcon />}
-        <Text className={cn("flex-1", !value && "text-muted-foreground")}>
+        <Text className={mergeClasses("flex-1", !value && "text-muted-foreground")}>
           {value ?? placeholder}
         </Text>
         {trailing}

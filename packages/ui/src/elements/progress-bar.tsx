@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 
 interface ProgressBarProps {
   label: string;
@@ -30,9 +30,9 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(done)}
-      className={cn("h-2 flex-row overflow-hidden rounded-full bg-muted", className)}
+      className={mergeClasses("h-2 flex-row overflow-hidden rounded-full bg-muted", className)}
     >
-      <View className={cn("bg-primary", barClassName)} style={{ width: `${done}%` }} />
+      <View className={mergeClasses("bg-primary", barClassName)} style={{ width: `${done}%` }} />
       <View className="bg-accent" style={{ width: `${percentOf(value + pending) - done}%` }} />
     </View>
   );

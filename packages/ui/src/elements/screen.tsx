@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { Heading } from "./text";
 
 export const READABLE_COLUMN = "w-full max-w-2xl self-center";
@@ -52,7 +52,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         {title !== undefined && (
           <View
-            className={cn(
+            className={mergeClasses(
               READABLE_COLUMN,
               "min-h-14 flex-row items-center gap-1 px-4 py-1",
               tab && "flex-wrap pt-4 pb-2",
@@ -62,7 +62,7 @@ export function Screen({
             <Heading
               level={1}
               numberOfLines={2}
-              className={cn(
+              className={mergeClasses(
                 "min-w-0",
                 tab ? "shrink grow text-3xl" : "flex-1 font-semibold text-xl",
               )}
@@ -79,17 +79,22 @@ export function Screen({
             contentContainerClassName="grow"
           >
             <View
-              className={cn(READABLE_COLUMN, "grow gap-4 pb-6", !bleed && "px-4 pt-1", className)}
+              className={mergeClasses(
+                READABLE_COLUMN,
+                "grow gap-4 pb-6",
+                !bleed && "px-4 pt-1",
+                className,
+              )}
             >
               {children}
             </View>
           </ScrollView>
         ) : (
-          <View className={cn(READABLE_COLUMN, "flex-1", className)}>{children}</View>
+          <View className={mergeClasses(READABLE_COLUMN, "flex-1", className)}>{children}</View>
         )}
         {footer ? (
           <View className="border-border border-t">
-            <View className={cn(READABLE_COLUMN, "gap-2 px-4 py-3")}>{footer}</View>
+            <View className={mergeClasses(READABLE_COLUMN, "gap-2 px-4 py-3")}>{footer}</View>
           </View>
         ) : null}
       </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { Heading } from "./text";
 
 interface SectionProps {
@@ -13,7 +13,7 @@ interface SectionProps {
 
 export function Section({ title, aside, children, className }: SectionProps): ReactNode {
   return (
-    <View className={cn("gap-3", className)}>
+    <View className={mergeClasses("gap-3", className)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Heading className="shrink">{title}</Heading>
         {aside}

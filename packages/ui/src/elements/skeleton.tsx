@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 
 export function Skeleton({ className }: { className?: string }): ReactNode {
-  return <View className={cn("rounded-lg bg-muted web:motion-safe:animate-pulse", className)} />;
+  return (
+    <View
+      className={mergeClasses("rounded-lg bg-muted web:motion-safe:animate-pulse", className)}
+    />
+  );
 }
 
 /** Stands in for a list of rows, each a picture and two lines. */

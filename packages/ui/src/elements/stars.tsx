@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Star } from "../icons/star";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { pressOnSpace } from "../utils/space-key";
 
 const STEPS = [1, 2, 3, 4, 5];
@@ -46,7 +46,11 @@ export function StarsInput({
   className,
 }: StarsInputProps): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className={cn("flex-row justify-center", className)}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={mergeClasses("flex-row justify-center", className)}
+    >
       {STEPS.map((step) => (
         <Pressable
           key={step}

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { Search } from "../icons/search";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { Field, type FieldProps, fieldBox } from "./field";
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -28,7 +28,7 @@ export function TextField({
         textAlignVertical={props.multiline ? "top" : "center"}
         // A text area grows instead: iOS would not lift one that scrolls above the keyboard.
         scrollEnabled={props.multiline ? false : undefined}
-        className={cn(
+        className={mergeClasses(
           fieldBox(error),
           INK,
           "focus:border-primary web:outline-offset-0",
@@ -49,7 +49,7 @@ interface SearchFieldProps extends InputProps {
 export function SearchField({ label, trailing, className, ...props }: SearchFieldProps): ReactNode {
   return (
     <View
-      className={cn(
+      className={mergeClasses(
         "min-h-12 flex-row items-center gap-2 rounded-full border border-input bg-card pr-1 pl-4 web:ring-primary web:has-[input:focus]:ring-2",
         className,
       )}
@@ -62,7 +62,7 @@ export function SearchField({ label, trailing, className, ...props }: SearchFiel
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        className={cn(INK, "min-h-11 min-w-0 flex-1 web:outline-none")}
+        className={mergeClasses(INK, "min-h-11 min-w-0 flex-1 web:outline-none")}
         {...props}
       />
       {trailing}

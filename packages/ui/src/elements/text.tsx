@@ -1,7 +1,7 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import { createContext, type ReactNode, useContext } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 
 /** Lets a button, a badge or a card colour the text and the icons inside it. */
 export const InheritedTextClass = createContext<string | undefined>(undefined);
@@ -23,7 +23,12 @@ type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
 
 export function Text({ variant, className, ...props }: TextProps): ReactNode {
   const inherited = useContext(InheritedTextClass);
-  return <NativeText className={cn(textStyles({ variant }), inherited, className)} {...props} />;
+  return (
+    <NativeText
+      className={mergeClasses(textStyles({ variant }), inherited, className)}
+      {...props}
+    />
+  );
 }
 
 // With no ramp, iOS multiplies a title as much as the body, and its words break on a small phone.
@@ -43,7 +48,7 @@ export function Heading({
       role="heading"
       aria-level={level}
       dynamicTypeRamp={headings[level].ramp}
-      className={cn(headings[level].styles, className)}
+      className={mergeClasses(headings[level].styles, className)}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import * as SwitchPrimitive from "@rn-primitives/switch";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Check } from "../icons/check";
-import { cn } from "../utils/class-names";
+import { mergeClasses } from "../utils/class-names";
 import { pressOnSpace } from "../utils/space-key";
 import { Text } from "./text";
 
@@ -16,7 +16,7 @@ interface ToggleProps {
 }
 
 function rowStyles(disabled?: boolean): string {
-  return cn(
+  return mergeClasses(
     "min-h-11 flex-row items-center gap-3 rounded-lg py-1 active:opacity-70",
     disabled && "opacity-40",
   );
@@ -38,7 +38,7 @@ export function Switch({ label, hint, ...props }: ToggleProps): ReactNode {
       <Pressable aria-valuetext={undefined} className={rowStyles(props.disabled)}>
         <Words label={label} hint={hint} />
         <View
-          className={cn(
+          className={mergeClasses(
             "h-7 w-12 justify-center rounded-full px-0.5",
             props.checked ? "items-end bg-primary" : "items-start bg-input",
           )}
@@ -58,7 +58,7 @@ export function Checkbox({ label, hint, ...props }: ToggleProps): ReactNode {
         {...pressOnSpace(() => props.onCheckedChange(!props.checked))}
       >
         <View
-          className={cn(
+          className={mergeClasses(
             "h-6 w-6 items-center justify-center rounded-md border-2",
             props.checked ? "border-primary bg-primary" : "border-input",
           )}

@@ -1,2 +1,2 @@
 /** Joins classes; of two that conflict, the later wins. */
-export { twMerge as cn } from "tailwind-merge";
+export { twMerge as mergeClasses } from "tailwind-merge";

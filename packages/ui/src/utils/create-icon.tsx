@@ -2,7 +2,7 @@ import type { LucideIcon, LucideProps } from "lucide-react-native";
 import { cssInterop } from "nativewind";
 import { type ComponentType, useContext } from "react";
 import { InheritedTextClass } from "../elements/text";
-import { cn } from "./class-names";
+import { mergeClasses } from "./class-names";
 
 export interface IconProps {
   /** Sets the colour, as on text: `text-primary`. */
@@ -28,7 +28,11 @@ const StyledDrawing = cssInterop(Drawing, {
 
 export function createIcon(glyph: LucideIcon): Icon {
   return function ThemedIcon({ className, size = 20, ...props }) {
-    const classes = cn("shrink-0 text-foreground", useContext(InheritedTextClass), className);
+    const classes = mergeClasses(
+      "shrink-0 text-foreground",
+      useContext(InheritedTextClass),
+      className,
+    );
     return <StyledDrawing glyph={glyph} size={size} className={classes} {...props} />;
   };
 }

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { cn } from "../../utils/class-names";
+import { mergeClasses } from "../../utils/class-names";
 import { Field, type FieldProps, fieldBox } from "../field";
 import type { DateTimeFieldProps, DayFieldProps } from "./types";
 import { instantAt, wallClockOf } from "./wall-clock";
@@ -17,7 +17,7 @@ function BrowserField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         // It cannot wrap, so its text grows only as far as a small window holds it.
-        className={cn(
+        className={mergeClasses(
           fieldBox(error),
           "w-full text-[length:min(1rem,6.5vw)] text-foreground outline-offset-0",
         )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Linking, Pressable } from "react-native";
-import { cn } from "../../utils/class-names";
+import { mergeClasses } from "../../utils/class-names";
 import { Text } from "../text";
 import { toast } from "../toast";
 import { type ExternalLinkProps, LINK_TEXT } from "./shared";
@@ -10,14 +10,14 @@ export function ExternalLink({ href, inline, children, className }: ExternalLink
   const open = () => Linking.openURL(href).catch(() => toast.error(href));
   if (inline) {
     return (
-      <Text role="link" onPress={open} className={cn(LINK_TEXT, className)}>
+      <Text role="link" onPress={open} className={mergeClasses(LINK_TEXT, className)}>
         {children}
       </Text>
     );
   }
   return (
     <Pressable role="link" onPress={open} className="min-h-11 justify-center active:opacity-60">
-      <Text className={cn(LINK_TEXT, className)}>{children}</Text>
+      <Text className={mergeClasses(LINK_TEXT, className)}>{children}</Text>
     </Pressable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { cn } from "../../utils/class-names";
+import { mergeClasses } from "../../utils/class-names";
 import { type ExternalLinkProps, LINK_TEXT } from "./shared";
 
 export function ExternalLink({ href, inline, children, className }: ExternalLinkProps): ReactNode {
@@ -8,7 +8,7 @@ export function ExternalLink({ href, inline, children, className }: ExternalLink
       href={href}
       target="_blank"
       rel="noreferrer"
-      className={cn(LINK_TEXT, !inline && "flex min-h-11 items-center", className)}
+      className={mergeClasses(LINK_TEXT, !inline && "flex min-h-11 items-center", className)}
     >
       {children}
     </a>
