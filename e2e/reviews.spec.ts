@@ -120,6 +120,10 @@ test("a rejection is heard on next opening the app, then mended, resent and dele
 
   const tile = page.getByRole("button", { name: /Tartiflette.*Chez Test/ });
   await tile.click();
+  await expect(page.getByRole("link", { name: "How to appeal" })).toHaveAttribute(
+    "href",
+    /contact$/,
+  );
   await page.getByRole("button", { name: "Mend and resend" }).click();
   await page.getByRole("textbox", { name: "Your words" }).fill("Proper reblochon.");
   await submitButton(page).click();

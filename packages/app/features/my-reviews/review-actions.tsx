@@ -3,6 +3,7 @@ import type { Review } from "@dish/domain/reviews/review";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { Dialog } from "@dish/ui/src/elements/dialog";
+import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Text } from "@dish/ui/src/elements/text";
 import { toast } from "@dish/ui/src/elements/toast";
@@ -15,6 +16,7 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { serverUrl } from "../../utils/api/server";
 import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 interface ReviewActionsProps {
@@ -62,12 +64,15 @@ export function ReviewActions({ review, onClose }: ReviewActionsProps): ReactNod
     <Dialog open title={review.dishName} onClose={onClose}>
       {review.text ? <Text className="text-muted-foreground">{review.text}</Text> : null}
       {rejectionReason ? (
-        <Banner
-          tone="warning"
-          icon={CircleAlert}
-          title={t`Not published`}
-          message={rejectionReason}
-        />
+        <View>
+          <Banner
+            tone="warning"
+            icon={CircleAlert}
+            title={t`Not published`}
+            message={rejectionReason}
+          />
+          <ExternalLink href={`${serverUrl()}/contact`}>{t`How to appeal`}</ExternalLink>
+        </View>
       ) : null}
       <View>
         <ListItem
