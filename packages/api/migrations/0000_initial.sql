@@ -104,6 +104,7 @@ CREATE TABLE "listings" (
 	"lng" double precision NOT NULL,
 	"standing" double precision NOT NULL,
 	"cuisine" text NOT NULL,
+	"name_key" text NOT NULL,
 	"words" "tsvector" NOT NULL
 );
 --> statement-breakpoint
@@ -488,6 +489,7 @@ CREATE INDEX "saved_dishes_of_user" ON "saved_dishes" USING btree ("user_id","se
 CREATE INDEX "coin_transactions_of_user" ON "coin_transactions" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "listings_best" ON "listings" USING gist (point("lng", "lat"),point("standing", 0));--> statement-breakpoint
 CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0));--> statement-breakpoint
+CREATE INDEX "listings_best_of_name" ON "listings" USING gist (point(hashtext("name_key"), hashtext("name_key")),point("lng", "lat"),point("standing", 0));--> statement-breakpoint
 CREATE INDEX "listings_nearest" ON "listings" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng")));--> statement-breakpoint
 CREATE INDEX "listings_ranked" ON "listings" USING btree ("standing","lat","lng");--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint

@@ -93,12 +93,13 @@ test("a dish leads to good ones at its place, and to itself elsewhere nearby", a
   await listDish(here.id, "Tablier", 2);
   await listDish(here.id, "Quenelle froide", 2);
   await listDish(near.id, "Quenelle de brochet");
+  await listDish(near.id, "QUENELLE", 3);
   await listDish(namesake.id, "Saucisson");
   await listDish((await server.addPlace()).id, "Quenelle");
 
   const related = await cy.ok("GET", `/dishes/${dishId}/related`);
   expect(namesOf(related.here)).toEqual(["Praline"]);
-  expect(namesOf(related.elsewhere)).toEqual(["Quenelle de brochet"]);
+  expect(namesOf(related.elsewhere)).toEqual(["QUENELLE", "Quenelle de brochet"]);
   const namedAsItsCuisine = await listDish(here.id, "French");
   expect((await cy.ok("GET", `/dishes/${namedAsItsCuisine}/related`)).elsewhere).toEqual([]);
 });

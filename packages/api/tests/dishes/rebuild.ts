@@ -22,6 +22,7 @@ async function fillListings(db: Db) {
         ...listing,
         dish_id: listing.dishId,
         place_id: listing.placeId,
+        name_key: listing.nameKey,
         words: listingWords(listing, names, placeName),
       })),
     );

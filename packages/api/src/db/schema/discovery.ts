@@ -37,8 +37,8 @@ export function highestFirst(score: SQLWrapper): SQL {
 }
 
 /** Without an extension, a spatial index takes text only as a point. */
-function cuisinePoint(cuisine: SQLWrapper | Cuisine): SQL {
-  return sql`point(hashtext(${cuisine}), hashtext(${cuisine}))`;
+function textPoint(words: SQLWrapper | string): SQL {
+  return sql`point(hashtext(${words}), hashtext(${words}))`;
 }
 
 /** The dishes that are on the map: those with an approved review, unless retired. */
@@ -52,6 +52,7 @@ export const listings = pgTable(
     ...position(),
     standing: doublePrecision().notNull(),
     cuisine: text().$type<Cuisine>().notNull(),
+    nameKey: text().notNull(),
     /** Weight A for the dish's names, B for its cuisine's, C for its areas, D for its place's. */
     words: wordList().notNull(),
   },
@@ -59,7 +60,13 @@ export const listings = pgTable(
     index("listings_best").using("gist", pointOf(table), scorePoint(table.standing)),
     index("listings_best_of_cuisine").using(
       "gist",
-      cuisinePoint(table.cuisine),
+      textPoint(table.cuisine),
+      pointOf(table),
+      scorePoint(table.standing),
+    ),
+    index("listings_best_of_name").using(
+      "gist",
+      textPoint(table.nameKey),
       pointOf(table),
       scorePoint(table.standing),
     ),
@@ -70,7 +77,12 @@ export const listings = pgTable(
 );
 
 export function ofCuisine(cuisine: SQLWrapper | Cuisine): SQL {
-  return sql`${cuisinePoint(listings.cuisine)} ~= ${cuisinePoint(cuisine)}`;
+  return sql`${textPoint(listings.cuisine)} ~= ${textPoint(cuisine)}`;
+}
+
+/** Names are many, so two can share a hash. */
+export function ofName(key: string): SQL {
+  return sql`(${textPoint(listings.nameKey)} ~= ${textPoint(key)} and ${listings.nameKey} = ${key})`;
 }
 
 export const ALL_CUISINES = "";

@@ -1,15 +1,18 @@
 import type { Dish } from "@dish/domain/dishes/dish";
 import { tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { boxAround } from "@dish/domain/geo/box";
+import { nameKey } from "@dish/domain/text/name-key";
 import { and, desc, eq, gte, ne, sql } from "drizzle-orm";
+import { withinBox } from "../../db/geo";
 import { oncePerDatabase } from "../../db/prepared";
 import { dishes } from "../../db/schema/catalogue";
-import { listings } from "../../db/schema/discovery";
+import { highestFirst, listings, ofName } from "../../db/schema/discovery";
 import type { ViewerContext } from "../context";
 import { presentCard, selectCards, withDishes } from "./cards";
 import { isListed, meanRating, standing } from "./ranking";
 import { readDish } from "./read";
 import { searchByWords } from "./search/by-words";
+import { scanListings } from "./search/scans";
 import { exactTerms } from "./search/terms";
 
 const MOST_RELATED = 6;
@@ -32,17 +35,21 @@ async function goodHere(context: ViewerContext, { id, placeId }: Dish): Promise<
   return rows.map((row) => presentCard(context, row));
 }
 
-/** The same dish is one whose name holds every telling word of this one's. */
+/** The best of the very same name, which an index yields at once, then those that hold its words. */
 async function sameNearby(context: ViewerContext, dish: Dish): Promise<Dish[]> {
-  const typed = await exactTerms(context.db, tellingWordsOf(dish.name), "A");
-  if (typed.length === 0) return [];
-  const matches = await searchByWords(context.db, {
-    typed,
-    box: boxAround(dish, NEARBY_METRES),
-    also: ne(listings.placeId, dish.placeId),
+  const { db } = context;
+  const [key, box] = [nameKey(dish.name), boxAround(dish, NEARBY_METRES)];
+  const elsewhere = ne(listings.placeId, dish.placeId);
+  const namesakes = await scanListings(db, {
+    where: sql`${ofName(key)} and ${withinBox(listings, box)} and ${elsewhere}`,
+    order: highestFirst(listings.standing),
     limit: MOST_RELATED,
   });
-  return withDishes(context, matches);
+  const limit = MOST_RELATED - namesakes.length;
+  const typed = limit > 0 ? await exactTerms(db, tellingWordsOf(dish.name), "A") : [];
+  const also = and(elsewhere, ne(listings.nameKey, key));
+  const variants = typed.length > 0 ? await searchByWords(db, { typed, box, also, limit }) : [];
+  return withDishes(context, [...namesakes, ...variants]);
 }
 
 export async function relatedDishes(

@@ -28,6 +28,7 @@ export function selectListable(db: Db, which: SQL) {
         dishId: dishes.id,
         placeId: dishes.placeId,
         cuisine: dishes.cuisine,
+        nameKey: dishes.nameKey,
         lat: places.lat,
         lng: places.lng,
         standing,
