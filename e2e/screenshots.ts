@@ -12,7 +12,7 @@ import { findChromium } from "../scripts/programs.mjs";
 const PHONE = { width: 390, height: 844 };
 const SCALE = 1.5;
 const GAP = 24;
-const THE_MARAIS = { latitude: 48.8637, longitude: 2.3575 };
+const THE_MARAIS = { latitude: 48.8606, longitude: 2.3562 };
 const OUTPUT = path.join(import.meta.dirname, "../docs/screenshots");
 
 async function startDemo(folder: string) {
