@@ -1,4 +1,4 @@
-import type { MeetDetail } from "@dish/domain/meets/meet";
+import { isOver, type MeetDetail } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { HOUR_MS } from "@dish/domain/time/durations";
 import { useLingui } from "@lingui/react/macro";
@@ -28,7 +28,6 @@ function MeetBody({ meet }: { meet: MeetDetail }) {
   const { hosted } = useLocalSearchParams<{ hosted?: string }>();
   const bringsRewardCloser = hosted && standingIn(meet).isOn && meetTypeRules[meet.type].counts;
   const isAtHand = Date.parse(meet.startsAt) - Date.now() < ON_THE_WAY_MS;
-  const isOver = meet.state === "done" || meet.state === "cancelled";
   return (
     <>
       <MeetHeader meet={meet} />
@@ -37,7 +36,7 @@ function MeetBody({ meet }: { meet: MeetDetail }) {
       {meet.state === "done" && meet.myRole && <AfterwardsCard meet={meet} />}
       {isAtHand && <TurningUp meet={meet} />}
       <Facts meet={meet} />
-      {!isOver && <WhatToExpect meet={meet} />}
+      {!isOver(meet.state) && <WhatToExpect meet={meet} />}
       {!isAtHand && <TurningUp meet={meet} />}
       <Table meet={meet} />
     </>

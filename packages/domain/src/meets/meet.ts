@@ -15,6 +15,10 @@ export function isAnnounced(state: MeetState): boolean {
   return state === "open" || state === "full";
 }
 
+export function isOver(state: MeetState): boolean {
+  return state === "done" || state === "cancelled";
+}
+
 /** `private` is for the hosts' friends; `unlisted` is for the two people of a planned meet. */
 export const audiences = ["open", "private", "unlisted"] as const;
 export type Audience = (typeof audiences)[number];

@@ -1,4 +1,5 @@
 import type { MemberRole } from "@dish/domain/meets/meet";
+import { isOver } from "@dish/domain/meets/meet";
 import { DONE_AFTER_MS } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";
 import { and, eq, type SQL } from "drizzle-orm";
@@ -59,7 +60,7 @@ export async function lockMeetAsHost(context: ViewerContext, id: string): Promis
 
 export function refuseIfOver(meet: MeetRow, now: Date): void {
   const timeIsUp = addMs(meet.startsAt, DONE_AFTER_MS) <= now;
-  if (timeIsUp || meet.state === "done" || meet.state === "cancelled") {
+  if (timeIsUp || isOver(meet.state)) {
     throw new Problem("meet_closed", "This meet is over or was cancelled.");
   }
 }
