@@ -1,8 +1,8 @@
 /** @jsxImportSource react */
 import "./global.css";
 import "@dish/ui/src/theme/browser.css";
+import { SiteProvider } from "@dish/next/components/site-provider";
 import type { ReactNode } from "react";
-import { SiteProvider } from "../components/site-provider";
 
 export default function RootLayout({ children }: { children: ReactNode }) {
   return (

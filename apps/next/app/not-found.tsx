@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "../features/not-found/page";
+export { NotFoundPage as default } from "@dish/next/features/not-found/page";

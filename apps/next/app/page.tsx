@@ -1,1 +1,1 @@
-export { HomePage as default } from "../features/home/page";
+export { HomePage as default } from "@dish/next/features/home/page";

@@ -2,13 +2,13 @@
 
 import { DataProvider } from "@dish/app/provider/data";
 import { LanguageProvider } from "@dish/app/provider/i18n";
+import { messages as french } from "@dish/next/locales/compiled/fr";
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
 import { i18n } from "@lingui/core";
 import { useServerInsertedHTML } from "next/navigation";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import { messages as french } from "../locales/compiled/fr";
 
 i18n.load("fr", french);
 

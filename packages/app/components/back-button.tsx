@@ -1,9 +1,9 @@
+import { useBackKey } from "@dish/app/utils/use-back-key";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { ChevronLeft } from "@dish/ui/src/icons/chevron-left";
 import { useLingui } from "@lingui/react/macro";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
-import { useBackKey } from "../utils/use-back-key";
 
 /** After a deep link or a reload there is nothing to go back to, so `fallback` opens instead. */
 export function goBack(fallback: Href = "/"): void {

@@ -1,8 +1,8 @@
+import { formatNumber } from "@dish/app/utils/format";
 import { textLength } from "@dish/domain/text/user-text";
 import { TextField, type TextFieldProps } from "@dish/ui/src/elements/text-field";
 import type { ReactNode } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
-import { formatNumber } from "../utils/format";
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

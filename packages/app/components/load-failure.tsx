@@ -1,3 +1,5 @@
+import { hasCode } from "@dish/app/utils/api/api-error";
+import { problemWords } from "@dish/app/utils/api/problem-words";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { CircleAlert } from "@dish/ui/src/icons/circle-alert";
@@ -5,8 +7,6 @@ import { Compass } from "@dish/ui/src/icons/compass";
 import { WifiOff } from "@dish/ui/src/icons/wifi-off";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { hasCode } from "../utils/api/api-error";
-import { problemWords } from "../utils/api/problem-words";
 
 interface LoadFailureProps {
   /** Null when nothing was tried, for want of a network. */

@@ -1,10 +1,10 @@
+import { formatRating } from "@dish/app/utils/format";
 import { Stars } from "@dish/ui/src/elements/stars";
 import { Text } from "@dish/ui/src/elements/text";
 import { Star } from "@dish/ui/src/icons/star";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatRating } from "../utils/format";
 
 /** A dish's mean: one star and its figure. */
 export function MeanRating({ mean }: { mean: number }): ReactNode {

@@ -1,5 +1,5 @@
+import { useOnline } from "@dish/app/provider/network/use-online";
 import { useState } from "react";
-import { useOnline } from "../provider/network/use-online";
 
 interface PullToRefresh {
   refreshing: boolean;

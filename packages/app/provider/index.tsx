@@ -1,10 +1,10 @@
+import { Celebrations } from "@dish/app/features/achievements/celebrations";
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
 import { pressLinksOnEnter } from "@dish/ui/src/utils/link-key";
 import { useIsBehindDialog } from "@dish/ui/src/utils/modality";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Celebrations } from "../features/achievements/celebrations";
 import { AppServices } from "./app-services";
 import { DataProvider } from "./data";
 import { LanguageProvider } from "./i18n";

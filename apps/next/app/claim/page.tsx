@@ -1,1 +1,1 @@
-export { ClaimPage as default } from "../../features/claim/page";
+export { ClaimPage as default } from "@dish/next/features/claim/page";

@@ -1,1 +1,1 @@
-export { CloseAccountPage as default } from "../../features/close-account/page";
+export { CloseAccountPage as default } from "@dish/next/features/close-account/page";

@@ -1,1 +1,1 @@
-export { ContactPage as default } from "../../features/legal/contact";
+export { ContactPage as default } from "@dish/next/features/legal/contact";

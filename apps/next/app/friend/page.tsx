@@ -1,1 +1,1 @@
-export { SharedFriendPage as default } from "../../features/shared-link/page";
+export { SharedFriendPage as default } from "@dish/next/features/shared-link/page";

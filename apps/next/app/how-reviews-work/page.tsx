@@ -1,1 +1,1 @@
-export { HowReviewsWorkPage as default } from "../../features/legal/how-reviews-work";
+export { HowReviewsWorkPage as default } from "@dish/next/features/legal/how-reviews-work";

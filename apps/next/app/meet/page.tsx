@@ -1,1 +1,1 @@
-export { SharedMeetPage as default } from "../../features/shared-link/page";
+export { SharedMeetPage as default } from "@dish/next/features/shared-link/page";

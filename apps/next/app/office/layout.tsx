@@ -1,1 +1,1 @@
-export { OfficeFrame as default } from "../../features/office/frame";
+export { OfficeFrame as default } from "@dish/next/features/office/frame";

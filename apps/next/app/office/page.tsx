@@ -1,1 +1,1 @@
-export { QueuePage as default } from "../../features/office/queue/page";
+export { QueuePage as default } from "@dish/next/features/office/queue/page";

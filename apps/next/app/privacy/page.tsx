@@ -1,1 +1,1 @@
-export { PrivacyPage as default } from "../../features/legal/privacy";
+export { PrivacyPage as default } from "@dish/next/features/legal/privacy";

@@ -1,1 +1,1 @@
-export { SignedInPage as default } from "../../features/signed-in/page";
+export { SignedInPage as default } from "@dish/next/features/signed-in/page";

@@ -1,1 +1,1 @@
-export { TermsPage as default } from "../../features/legal/terms";
+export { TermsPage as default } from "@dish/next/features/legal/terms";

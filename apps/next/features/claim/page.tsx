@@ -3,11 +3,11 @@
 import { ClaimButton, ClaimsPanel } from "@dish/app/features/claim/claims-panel";
 import { useClaims } from "@dish/app/features/claim/use-claims";
 import { claimWords } from "@dish/app/features/claim/words";
+import { LinkButton } from "@dish/next/components/link-button";
+import { MemberPage } from "@dish/next/components/member-page";
 import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect } from "react";
-import { LinkButton } from "../../components/link-button";
-import { MemberPage } from "../../components/member-page";
 
 function Claims() {
   const { t } = useLingui();

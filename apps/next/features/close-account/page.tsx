@@ -1,11 +1,11 @@
 "use client";
 
 import { CloseAccount } from "@dish/app/features/settings/close-account";
+import { MemberPage } from "@dish/next/components/member-page";
+import { Points } from "@dish/next/features/legal/parts";
 import { Card } from "@dish/ui/src/elements/card";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { MemberPage } from "../../components/member-page";
-import { Points } from "../legal/parts";
 
 export function CloseAccountPage(): ReactNode {
   const { t } = useLingui();

@@ -1,12 +1,12 @@
 "use client";
 
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
+import { APP_PATH } from "@dish/next/components/brand";
+import { LinkButton } from "@dish/next/components/link-button";
+import { SiteFrame } from "@dish/next/components/site-frame";
+import { TextLink } from "@dish/next/features/legal/parts";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { APP_PATH } from "../../components/brand";
-import { LinkButton } from "../../components/link-button";
-import { SiteFrame } from "../../components/site-frame";
-import { TextLink } from "../legal/parts";
 import { Bands } from "./bands";
 import { PhonePicture } from "./phone-picture";
 

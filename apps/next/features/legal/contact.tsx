@@ -1,8 +1,8 @@
 "use client";
 
+import { SitePage } from "@dish/next/components/site-frame";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { SitePage } from "../../components/site-frame";
 import { Operator, Part } from "./parts";
 
 export function ContactPage(): ReactNode {

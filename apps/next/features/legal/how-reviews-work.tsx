@@ -2,9 +2,9 @@
 
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { BOOST_DAYS } from "@dish/domain/coins/prices";
+import { SitePage } from "@dish/next/components/site-frame";
 import { Plural, Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { SitePage } from "../../components/site-frame";
 import { Part, Points, TextLink } from "./parts";
 
 function TimeToPublish() {

@@ -1,9 +1,9 @@
 "use client";
 
 import { allowances } from "@dish/domain/business/plans";
+import { SitePage } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { SitePage } from "../../components/site-frame";
 import { Operator, Part, Points, TextLink } from "./parts";
 
 const { highlights: freeHighlights, statisticsDays: freeDays } = allowances.free;

@@ -1,8 +1,8 @@
 "use client";
 
+import { SitePage } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { SitePage } from "../../components/site-frame";
 import { Operator, Part, Points, TextLink } from "./parts";
 
 export function PrivacyPage(): ReactNode {

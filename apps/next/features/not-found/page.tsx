@@ -1,9 +1,9 @@
 "use client";
 
+import { LinkButton } from "@dish/next/components/link-button";
+import { SitePage } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { LinkButton } from "../../components/link-button";
-import { SitePage } from "../../components/site-frame";
 
 export function NotFoundPage(): ReactNode {
   const { t } = useLingui();

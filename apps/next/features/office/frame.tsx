@@ -2,13 +2,13 @@
 
 import { WindowTitle } from "@dish/app/components/window-title";
 import { useSession } from "@dish/app/provider/session/hooks";
+import { Brand } from "@dish/next/components/brand";
+import { LanguageSwitch } from "@dish/next/components/language-switch";
+import { SignIn } from "@dish/next/components/sign-in";
+import { SignedInAs } from "@dish/next/components/signed-in-as";
+import { Article } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Brand } from "../../components/brand";
-import { LanguageSwitch } from "../../components/language-switch";
-import { SignIn } from "../../components/sign-in";
-import { SignedInAs } from "../../components/signed-in-as";
-import { Article } from "../../components/site-frame";
 import { OfficeTabs } from "./tabs";
 
 function NotAModerator({ id }: { id: string }) {

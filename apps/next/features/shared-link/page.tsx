@@ -1,5 +1,8 @@
 "use client";
 
+import { APP_PATH } from "@dish/next/components/brand";
+import { LinkButton } from "@dish/next/components/link-button";
+import { SiteFrame } from "@dish/next/components/site-frame";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { UserPlus } from "@dish/ui/src/icons/user-plus";
 import { Users } from "@dish/ui/src/icons/users";
@@ -7,9 +10,6 @@ import { Utensils } from "@dish/ui/src/icons/utensils";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
 import { Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
-import { APP_PATH } from "../../components/brand";
-import { LinkButton } from "../../components/link-button";
-import { SiteFrame } from "../../components/site-frame";
 
 /** One exported page serves every id, and names nothing: only members may see what was shared. */
 function SharedLink({ icon, title, message }: { icon: Icon; title: string; message: string }) {

@@ -1,3 +1,6 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { joinFacts } from "@dish/app/features/dish/words";
+import { formatDay } from "@dish/app/utils/format";
 import type { Evidence, Verdict } from "@dish/domain/achievements/progress";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
@@ -11,9 +14,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { match } from "ts-pattern";
-import { formatDay } from "../../utils/format";
-import { cuisineName } from "../cuisines/names";
-import { joinFacts } from "../dish/words";
 
 const verdictWords: Record<Verdict, MessageDescriptor> = {
   counted: msg`Counted`,

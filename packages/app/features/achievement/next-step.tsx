@@ -1,3 +1,6 @@
+import { useNextDishes } from "@dish/app/features/achievements/queries";
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { DishRow } from "@dish/app/features/dish/dish-row";
 import type { Counter } from "@dish/domain/achievements/catalogue";
 import { Button } from "@dish/ui/src/elements/button";
 import { Card } from "@dish/ui/src/elements/card";
@@ -12,9 +15,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { match } from "ts-pattern";
-import { useNextDishes } from "../achievements/queries";
-import { cuisineName } from "../cuisines/names";
-import { DishRow } from "../dish/dish-row";
 
 interface Step {
   icon: Icon;

@@ -1,3 +1,5 @@
+import { achievementTitle } from "@dish/app/features/achievements/words";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { type AchievementCode, MAX_PUBLIC_BADGES } from "@dish/domain/achievements/catalogue";
 import { choosePublicBadges } from "@dish/domain/achievements/endpoints";
 import type { Achievement } from "@dish/domain/achievements/progress";
@@ -5,8 +7,6 @@ import { Card } from "@dish/ui/src/elements/card";
 import { Switch } from "@dish/ui/src/elements/toggles";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { achievementTitle } from "../achievements/words";
 
 export function PublicSwitch({
   code,

@@ -1,3 +1,8 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { useAchievements } from "@dish/app/features/achievements/queries";
+import { achievementTitle } from "@dish/app/features/achievements/words";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import {
   type AchievementCode,
   achievementCodeSchema,
@@ -9,11 +14,6 @@ import { useLingui } from "@lingui/react/macro";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { useAchievements } from "../achievements/queries";
-import { achievementTitle } from "../achievements/words";
 import { EvidenceRow } from "./evidence-row";
 import { NextStep } from "./next-step";
 import { PublicSwitch } from "./public-switch";

@@ -1,3 +1,11 @@
+import { Emblem } from "@dish/app/features/achievements/emblem";
+import {
+  achievementTitle,
+  countingRule,
+  progressWords,
+  rewardWords,
+} from "@dish/app/features/achievements/words";
+import { formatDate } from "@dish/app/utils/format";
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
 import { Text } from "@dish/ui/src/elements/text";
@@ -5,9 +13,6 @@ import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatDate } from "../../utils/format";
-import { Emblem } from "../achievements/emblem";
-import { achievementTitle, countingRule, progressWords, rewardWords } from "../achievements/words";
 
 export function Summary({ achievement }: { achievement: Achievement }): ReactNode {
   const { t } = useLingui();

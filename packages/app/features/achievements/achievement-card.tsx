@@ -1,3 +1,5 @@
+import { joinFacts } from "@dish/app/features/dish/words";
+import { formatDate } from "@dish/app/utils/format";
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { PressableCard } from "@dish/ui/src/elements/card";
@@ -7,8 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatDate } from "../../utils/format";
-import { joinFacts } from "../dish/words";
 import { Emblem } from "./emblem";
 import { achievementTitle, progressWords, rewardWords } from "./words";
 

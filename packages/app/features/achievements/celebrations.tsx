@@ -1,3 +1,6 @@
+import { useSession } from "@dish/app/provider/session/hooks";
+import { call } from "@dish/app/utils/api/call";
+import { haptics } from "@dish/app/utils/haptics";
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
 import { markCelebrated } from "@dish/domain/achievements/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
@@ -6,9 +9,6 @@ import { Heading, Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
-import { useSession } from "../../provider/session/hooks";
-import { call } from "../../utils/api/call";
-import { haptics } from "../../utils/haptics";
 import { Burst } from "./burst";
 import { Emblem } from "./emblem";
 import { useAchievements } from "./queries";

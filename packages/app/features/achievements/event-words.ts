@@ -1,5 +1,5 @@
+import type { EventWords } from "@dish/app/features/notifications/event-message";
 import { t } from "@lingui/core/macro";
-import type { EventWords } from "../notifications/event-message";
 import { achievementTitle } from "./words";
 
 export const achievementEventWords: EventWords<"achievement.unlocked"> = {

@@ -1,6 +1,6 @@
+import { useOrigin } from "@dish/app/features/location/use-origin";
+import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { listAchievements, suggestNextDishes } from "@dish/domain/achievements/endpoints";
-import { type ApiQuery, useApiQuery } from "../../utils/api/use-api-query";
-import { useOrigin } from "../location/use-origin";
 
 export function useAchievements(): ApiQuery<typeof listAchievements> {
   return useApiQuery(listAchievements, undefined, { keepOffline: true });

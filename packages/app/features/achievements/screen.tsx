@@ -1,3 +1,5 @@
+import { Page } from "@dish/app/components/page";
+import { QueryView } from "@dish/app/components/query-view";
 import { achievementRules } from "@dish/domain/achievements/catalogue";
 import { type Achievement, earnedNewestFirst, nextUp } from "@dish/domain/achievements/progress";
 import { DAY_MS } from "@dish/domain/time/durations";
@@ -9,8 +11,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Page } from "../../components/page";
-import { QueryView } from "../../components/query-view";
 import { AchievementCard } from "./achievement-card";
 import { LatestEarned } from "./latest-earned";
 import { useAchievements } from "./queries";

@@ -1,8 +1,8 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { distanceWords } from "@dish/app/features/dish/words";
+import { useOrigin } from "@dish/app/features/location/use-origin";
 import type { Counter } from "@dish/domain/achievements/catalogue";
 import { useLingui } from "@lingui/react/macro";
-import { cuisineName } from "../cuisines/names";
-import { distanceWords } from "../dish/words";
-import { useOrigin } from "../location/use-origin";
 import { useNextDishes } from "./queries";
 
 /** A few words beside the progress, for the counters that need them. */

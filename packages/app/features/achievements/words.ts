@@ -1,3 +1,4 @@
+import { coinsInWords } from "@dish/app/features/shop/words";
 import {
   type AchievementCode,
   achievementRules,
@@ -7,7 +8,6 @@ import {
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { i18n, type MessageDescriptor } from "@lingui/core";
 import { msg, plural, t } from "@lingui/core/macro";
-import { coinsInWords } from "../shop/words";
 
 const titles: Record<AchievementCode, MessageDescriptor> = {
   "reviews-1": msg`First review`,

@@ -1,3 +1,9 @@
+import { PagedList } from "@dish/app/components/paged-list";
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { joinFacts, reviewCountWords } from "@dish/app/features/dish/words";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
+import { formatRating } from "@dish/app/utils/format";
 import { listBusinessDishes, type OwnedPlace, putHighlight } from "@dish/domain/business/endpoints";
 import { allowances } from "@dish/domain/business/plans";
 import { Text } from "@dish/ui/src/elements/text";
@@ -5,12 +11,6 @@ import { Switch } from "@dish/ui/src/elements/toggles";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { PagedList } from "../../components/paged-list";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { formatRating } from "../../utils/format";
-import { DishPhoto } from "../dish/dish-photo";
-import { joinFacts, reviewCountWords } from "../dish/words";
 import { NothingReviewed } from "./nothing-reviewed";
 import { OfferHint } from "./offer-hint";
 

@@ -1,3 +1,5 @@
+import { serverUrl } from "@dish/app/utils/api/server";
+import { formatPrice } from "@dish/app/utils/format";
 import { allowances } from "@dish/domain/business/plans";
 import type { Product, SubscriptionProductId } from "@dish/domain/coins/products";
 import { Button } from "@dish/ui/src/elements/button";
@@ -8,8 +10,6 @@ import { Check } from "@dish/ui/src/icons/check";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { serverUrl } from "../../utils/api/server";
-import { formatPrice } from "../../utils/format";
 import { planNames } from "./plan-names";
 
 interface OfferCardProps {

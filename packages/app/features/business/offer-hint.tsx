@@ -1,8 +1,8 @@
+import { useBilling } from "@dish/app/provider/billing/use-billing";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { useBilling } from "../../provider/billing/use-billing";
 
 export function OfferHint({
   message,

@@ -1,3 +1,8 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { useCheckout } from "@dish/app/provider/billing/use-checkout";
+import { useProducts } from "@dish/app/provider/billing/use-products";
+import { call } from "@dish/app/utils/api/call";
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { subscribe } from "@dish/domain/business/endpoints";
 import type { Plan } from "@dish/domain/business/plans";
 import { subscriptionProductIds } from "@dish/domain/coins/products";
@@ -8,11 +13,6 @@ import { Info } from "@dish/ui/src/icons/info";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useCheckout } from "../../provider/billing/use-checkout";
-import { useProducts } from "../../provider/billing/use-products";
-import { call } from "../../utils/api/call";
-import { useServerInfo } from "../../utils/api/use-server-info";
 import { OfferCard } from "./offer-card";
 import { SubscriptionStatus } from "./subscription-status";
 

@@ -1,6 +1,6 @@
+import type { ProblemWords } from "@dish/app/utils/api/words";
 import type { businessProblems } from "@dish/domain/business/problems";
 import { t } from "@lingui/core/macro";
-import type { ProblemWords } from "../../utils/api/words";
 
 export const businessProblemWords: ProblemWords<typeof businessProblems> = {
   already_claimed: () => t`This place already has an owner.`,

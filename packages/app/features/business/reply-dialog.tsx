@@ -1,3 +1,5 @@
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import {
   type AnsweredReview,
   putReply,
@@ -8,8 +10,6 @@ import { Button } from "@dish/ui/src/elements/button";
 import { Dialog } from "@dish/ui/src/elements/dialog";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { FormTextField } from "../../components/form-text-field";
-import { useApiForm } from "../../utils/forms/use-api-form";
 
 export function ReplyDialog({
   review,

@@ -1,3 +1,7 @@
+import { PagedList } from "@dish/app/components/paged-list";
+import { ReviewCard } from "@dish/app/features/reviews/review-card";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import {
   type AnsweredReview,
   deleteReply,
@@ -9,10 +13,6 @@ import { Reply } from "@dish/ui/src/icons/reply";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { PagedList } from "../../components/paged-list";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { ReviewCard } from "../reviews/review-card";
 import { NothingReviewed } from "./nothing-reviewed";
 import { ReplyDialog } from "./reply-dialog";
 import { UnpublishedReply } from "./unpublished-reply";

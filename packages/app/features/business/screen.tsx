@@ -1,3 +1,6 @@
+import { Page } from "@dish/app/components/page";
+import { QueryView } from "@dish/app/components/query-view";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getBusiness } from "@dish/domain/business/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -8,9 +11,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Page } from "../../components/page";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
 import { Desk } from "./desk";
 import { SubscriptionStatus } from "./subscription-status";
 

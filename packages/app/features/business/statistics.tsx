@@ -1,12 +1,12 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { getDishStatistics, listBusinessDishes } from "@dish/domain/business/endpoints";
 import { Chip, ChipRow } from "@dish/ui/src/elements/chip";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { ScrollView } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
 import { NothingReviewed } from "./nothing-reviewed";
 import { OfferHint } from "./offer-hint";
 import { WeekByWeek } from "./week-by-week";

@@ -1,3 +1,6 @@
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
+import { formatDate } from "@dish/app/utils/format";
 import { cancelSubscription } from "@dish/domain/business/endpoints";
 import { allowances, type Plan } from "@dish/domain/business/plans";
 import { Button } from "@dish/ui/src/elements/button";
@@ -11,9 +14,6 @@ import { Clock } from "@dish/ui/src/icons/clock";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { match } from "ts-pattern";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { useServerInfo } from "../../utils/api/use-server-info";
-import { formatDate } from "../../utils/format";
 import { planNames } from "./plan-names";
 
 export function SubscriptionStatus({

@@ -1,12 +1,12 @@
+import { MeanRating } from "@dish/app/components/rating";
+import { reviewCountWords } from "@dish/app/features/dish/words";
+import { formatDay } from "@dish/app/utils/format";
 import type { DishStatistics } from "@dish/domain/business/endpoints";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { MeanRating } from "../../components/rating";
-import { formatDay } from "../../utils/format";
-import { reviewCountWords } from "../dish/words";
 import { WeekChart } from "./week-chart";
 
 export function WeekByWeek({ statistics }: { statistics: DishStatistics }): ReactNode {

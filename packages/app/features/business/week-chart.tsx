@@ -1,3 +1,4 @@
+import { formatDay, formatNumber } from "@dish/app/utils/format";
 import type { StatisticsWeek } from "@dish/domain/business/endpoints";
 import { Text } from "@dish/ui/src/elements/text";
 import { useColors } from "@dish/ui/src/theme/use-colors";
@@ -5,7 +6,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Rect } from "react-native-svg";
-import { formatDay, formatNumber } from "../../utils/format";
 
 const HEIGHT = 104;
 /** Half a label's line, so that each label is level with its rule. */

@@ -1,3 +1,4 @@
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { type Claim, deleteClaim } from "@dish/domain/business/claims";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Button } from "@dish/ui/src/elements/button";
@@ -10,7 +11,6 @@ import { Hourglass } from "@dish/ui/src/icons/hourglass";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 interface ClaimCardProps {
   claim: Claim;

@@ -1,3 +1,6 @@
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { QueryView } from "@dish/app/components/query-view";
+import { ShowMore } from "@dish/app/components/show-more";
 import { CLAIM_NOTE_LIMIT } from "@dish/domain/business/claims";
 import type { Position } from "@dish/domain/geo/position";
 import { Button } from "@dish/ui/src/elements/button";
@@ -5,9 +8,6 @@ import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { FormTextField } from "../../components/form-text-field";
-import { QueryView } from "../../components/query-view";
-import { ShowMore } from "../../components/show-more";
 import { ClaimCard } from "./claim-card";
 import { PlaceField } from "./place-field";
 import { ProofField } from "./proof-field";

@@ -1,3 +1,5 @@
+import { PlaceSearch } from "@dish/app/features/place-picker/place-search";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import type { ClaimSubmission } from "@dish/domain/business/claims";
 import type { Position } from "@dish/domain/geo/position";
 import { getPlace } from "@dish/domain/places/endpoints";
@@ -10,8 +12,6 @@ import { t as translate } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { PlaceSearch } from "../place-picker/place-search";
 
 interface PlaceFieldProps {
   control: Control<ClaimSubmission, unknown, ClaimSubmission>;

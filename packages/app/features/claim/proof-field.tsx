@@ -1,3 +1,5 @@
+import { PhotoSourceMenu } from "@dish/app/features/photo-picker/source-menu";
+import { usePhotoUpload } from "@dish/app/features/photo-picker/use-photo-upload";
 import type { ClaimSubmission } from "@dish/domain/business/claims";
 import { Button } from "@dish/ui/src/elements/button";
 import { Card } from "@dish/ui/src/elements/card";
@@ -10,8 +12,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 import { View } from "react-native";
-import { PhotoSourceMenu } from "../photo-picker/source-menu";
-import { usePhotoUpload } from "../photo-picker/use-photo-upload";
 
 export function ProofField({
   control,

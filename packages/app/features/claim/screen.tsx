@@ -1,11 +1,11 @@
+import { Page } from "@dish/app/components/page";
+import { useOrigin } from "@dish/app/features/location/use-origin";
 import { idSchema } from "@dish/domain/http/fields";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { Page } from "../../components/page";
-import { useOrigin } from "../location/use-origin";
 import { ClaimButton, ClaimsPanel } from "./claims-panel";
 import { useClaims } from "./use-claims";
 import { claimWords } from "./words";

@@ -1,3 +1,5 @@
+import { type PagedQuery, usePagedQuery } from "@dish/app/utils/api/use-paged-query";
+import { type ApiForm, useApiForm } from "@dish/app/utils/forms/use-api-form";
 import {
   type ClaimSubmission,
   claimSubmissionSchema,
@@ -7,8 +9,6 @@ import {
 import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
-import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
-import { type ApiForm, useApiForm } from "../../utils/forms/use-api-form";
 
 export interface Claims {
   sent: PagedQuery<typeof listOwnClaims>;

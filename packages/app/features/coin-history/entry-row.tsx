@@ -1,3 +1,4 @@
+import { formatDate, formatNumber } from "@dish/app/utils/format";
 import type { CoinKind, CoinTransaction } from "@dish/domain/coins/ledger";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { ListItem } from "@dish/ui/src/elements/list-item";
@@ -14,7 +15,6 @@ import type { Icon } from "@dish/ui/src/utils/create-icon";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatDate, formatNumber } from "../../utils/format";
 import { entryWords } from "./entry-words";
 
 const icons: Record<CoinKind, Icon> = {

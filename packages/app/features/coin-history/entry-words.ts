@@ -1,10 +1,10 @@
+import { achievementTitle, rewardWords } from "@dish/app/features/achievements/words";
+import { premiumInWords } from "@dish/app/features/shop/words";
 import { achievementCodeSchema, achievementRules } from "@dish/domain/achievements/catalogue";
 import type { CoinTransaction } from "@dish/domain/coins/ledger";
 import { premiumPeriods } from "@dish/domain/coins/prices";
 import { t } from "@lingui/core/macro";
 import { match, P } from "ts-pattern";
-import { achievementTitle, rewardWords } from "../achievements/words";
-import { premiumInWords } from "../shop/words";
 
 function rewardEntryWords({ refId, delta }: CoinTransaction): string {
   const { data: code } = achievementCodeSchema.safeParse(refId);

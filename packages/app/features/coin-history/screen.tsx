@@ -1,3 +1,9 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { Medal } from "@dish/app/features/achievements/medal";
+import { coinsInWords } from "@dish/app/features/shop/words";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listCoinTransactions } from "@dish/domain/coins/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -7,12 +13,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { useAccount } from "../../provider/session/hooks";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { Medal } from "../achievements/medal";
-import { coinsInWords } from "../shop/words";
 import { EntryRow } from "./entry-row";
 
 function Balance() {

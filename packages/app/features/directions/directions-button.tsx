@@ -1,3 +1,4 @@
+import { usePosition } from "@dish/app/features/location/use-position";
 import {
   directionsUrl,
   mapsAppOn,
@@ -17,7 +18,6 @@ import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { Linking, Platform } from "react-native";
-import { usePosition } from "../location/use-position";
 
 const modes = {
   walk: { icon: Footprints, name: msg({ message: "Walk", context: "travel mode" }) },

@@ -1,3 +1,5 @@
+import { DirectionsButton } from "@dish/app/features/directions/directions-button";
+import { ReportDialog } from "@dish/app/features/report/report-dialog";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
@@ -10,8 +12,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { DirectionsButton } from "../directions/directions-button";
-import { ReportDialog } from "../report/report-dialog";
 
 export function Actions({ dish }: { dish: Dish }): ReactNode {
   const { t } = useLingui();

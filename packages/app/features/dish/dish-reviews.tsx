@@ -1,3 +1,7 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { ShowMore } from "@dish/app/components/show-more";
+import { ReviewCard } from "@dish/app/features/reviews/review-card";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";
 import { Section } from "@dish/ui/src/elements/section";
@@ -7,10 +11,6 @@ import { Rocket } from "@dish/ui/src/icons/rocket";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { QueryView } from "../../components/query-view";
-import { ShowMore } from "../../components/show-more";
-import { useAccount } from "../../provider/session/hooks";
-import { ReviewCard } from "../reviews/review-card";
 import { useDishReviews } from "./queries";
 
 /** Few enough that what follows the reviews is still found. */

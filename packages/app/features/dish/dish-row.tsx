@@ -1,3 +1,5 @@
+import { MeanRating } from "@dish/app/components/rating";
+import { usePosition } from "@dish/app/features/location/use-position";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { Position } from "@dish/domain/geo/position";
 import { Text } from "@dish/ui/src/elements/text";
@@ -7,8 +9,6 @@ import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { MeanRating } from "../../components/rating";
-import { usePosition } from "../location/use-position";
 import { DishPhoto } from "./dish-photo";
 import { openDish } from "./open-dish";
 import { PlaceLine } from "./place-line";

@@ -1,3 +1,4 @@
+import type { Size } from "@dish/app/features/map/canvas/camera";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Text } from "@dish/ui/src/elements/text";
@@ -6,7 +7,6 @@ import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
-import type { Size } from "../map/canvas/camera";
 import { DishPhoto } from "./dish-photo";
 import { useDishPhotos } from "./queries";
 

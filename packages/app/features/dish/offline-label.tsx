@@ -1,9 +1,9 @@
+import { useOnline } from "@dish/app/provider/network/use-online";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { WifiOff } from "@dish/ui/src/icons/wifi-off";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useOnline } from "../../provider/network/use-online";
 
 export function OfflineLabel({ className }: { className?: string }): ReactNode {
   const { t } = useLingui();

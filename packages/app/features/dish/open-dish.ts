@@ -1,6 +1,6 @@
+import { queryClient } from "@dish/app/provider/query/client";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { router } from "expo-router";
-import { queryClient } from "../../provider/query/client";
 
 // In the query cache, so that it is wiped with the rest on a block or a sign-out.
 const keyOf = (id: string) => ["tapped-dish", id];

@@ -1,11 +1,11 @@
+import type { QueryState } from "@dish/app/components/query-view";
+import { hasCode } from "@dish/app/utils/api/api-error";
+import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { type PagedQuery, usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import type { Dish, DishDetail } from "@dish/domain/dishes/dish";
 import { getDish, getRelatedDishes, listDishPhotos } from "@dish/domain/dishes/endpoints";
 import { listDishMeets } from "@dish/domain/meets/endpoints";
 import { listDishReviews } from "@dish/domain/reviews/endpoints";
-import type { QueryState } from "../../components/query-view";
-import { hasCode } from "../../utils/api/api-error";
-import { type ApiQuery, useApiQuery } from "../../utils/api/use-api-query";
-import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
 import { tappedDish } from "./open-dish";
 
 /** Its details are missing until the server has answered. */

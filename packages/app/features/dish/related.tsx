@@ -1,3 +1,5 @@
+import { MeanRating } from "@dish/app/components/rating";
+import { formatNumber } from "@dish/app/utils/format";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { Position } from "@dish/domain/geo/position";
 import { Section } from "@dish/ui/src/elements/section";
@@ -7,8 +9,6 @@ import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
-import { MeanRating } from "../../components/rating";
-import { formatNumber } from "../../utils/format";
 import { DishPhoto } from "./dish-photo";
 import { DishRow } from "./dish-row";
 import { openDish } from "./open-dish";

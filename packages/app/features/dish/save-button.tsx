@@ -1,10 +1,10 @@
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { haptics } from "@dish/app/utils/haptics";
 import { saveDish, unsaveDish } from "@dish/domain/dishes/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { haptics } from "../../utils/haptics";
 import type { ShownDish } from "./queries";
 
 export function SaveButton({ dish }: { dish: ShownDish }): ReactNode {

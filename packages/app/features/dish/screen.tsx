@@ -1,3 +1,6 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { WindowTitle } from "@dish/app/components/window-title";
+import { DishMeets } from "@dish/app/features/meets/dish-meets";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Skeleton, SkeletonRows } from "@dish/ui/src/elements/skeleton";
@@ -5,9 +8,6 @@ import { useLocalSearchParams } from "expo-router";
 import { memo, type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { QueryView } from "../../components/query-view";
-import { WindowTitle } from "../../components/window-title";
-import { DishMeets } from "../meets/dish-meets";
 import { Actions, ReportGone } from "./actions";
 import { DishReviews } from "./dish-reviews";
 import { Gallery } from "./gallery";

@@ -1,5 +1,5 @@
+import { copyText } from "@dish/app/utils/copy-text";
 import { t } from "@lingui/core/macro";
-import { copyText } from "../../utils/copy-text";
 
 export async function shareLink(url: string): Promise<void> {
   await copyText(url, t`Link copied`);

@@ -1,3 +1,6 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { usePosition } from "@dish/app/features/location/use-position";
+import { formatRating } from "@dish/app/utils/format";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { Award } from "@dish/ui/src/icons/award";
@@ -6,9 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { formatRating } from "../../utils/format";
-import { cuisineName } from "../cuisines/names";
-import { usePosition } from "../location/use-position";
 import type { ShownDish } from "./queries";
 import { distanceWords, joinFacts, reviewCountWords, starWords } from "./words";
 

@@ -1,3 +1,5 @@
+import { BackButton } from "@dish/app/components/back-button";
+import { serverUrl } from "@dish/app/utils/api/server";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Text } from "@dish/ui/src/elements/text";
@@ -7,8 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BackButton } from "../../components/back-button";
-import { serverUrl } from "../../utils/api/server";
 import type { ShownDish } from "./queries";
 import { SaveButton } from "./save-button";
 import { shareLink } from "./share-link";

@@ -1,6 +1,6 @@
+import { formatDistance } from "@dish/app/utils/format";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { plural } from "@lingui/core/macro";
-import { formatDistance } from "../../utils/format";
 
 export function reviewCountWords(count: number): string {
   return plural(count, { one: "# review", other: "# reviews" });

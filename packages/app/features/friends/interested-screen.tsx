@@ -1,3 +1,7 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { PersonRow } from "@dish/app/features/person/row";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listMutualInterests, listReceivedInterests } from "@dish/domain/people/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
@@ -9,10 +13,6 @@ import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { PersonRow } from "../person/row";
 
 function Locked({ count }: { count: number }) {
   const { t } = useLingui();

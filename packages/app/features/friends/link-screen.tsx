@@ -1,3 +1,11 @@
+import { goBack } from "@dish/app/components/back-button";
+import { Page } from "@dish/app/components/page";
+import { QueryView } from "@dish/app/components/query-view";
+import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { hasCode } from "@dish/app/utils/api/api-error";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { acceptFriendLink, previewFriendLink } from "@dish/domain/people/endpoints";
 import type { Person } from "@dish/domain/people/person";
 import { Button } from "@dish/ui/src/elements/button";
@@ -9,14 +17,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { goBack } from "../../components/back-button";
-import { Page } from "../../components/page";
-import { QueryView } from "../../components/query-view";
-import { useAccount } from "../../provider/session/hooks";
-import { hasCode } from "../../utils/api/api-error";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { PersonAvatar } from "../person/avatar";
 
 function Offer({ token, owner, friend }: { token: string; owner: Person; friend: boolean }) {
   const { t } = useLingui();

@@ -1,3 +1,8 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { PersonRow } from "@dish/app/features/person/row";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listFriends, removeFriend } from "@dish/domain/people/endpoints";
 import type { Person } from "@dish/domain/people/person";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
@@ -7,11 +12,6 @@ import { UserX } from "@dish/ui/src/icons/user-x";
 import { Users } from "@dish/ui/src/icons/users";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { PersonRow } from "../person/row";
 import { FriendLinkCard } from "./link-card";
 
 function RemoveFriend({ friend: { id, displayName } }: { friend: Person }) {

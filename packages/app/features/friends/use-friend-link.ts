@@ -1,9 +1,9 @@
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { copyText } from "@dish/app/utils/copy-text";
 import { createFriendLink, getOwnFriendLink } from "@dish/domain/people/endpoints";
 import type { FriendLink } from "@dish/domain/people/friends";
 import { useLingui } from "@lingui/react/macro";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { copyText } from "../../utils/copy-text";
 
 interface FriendLinkControls {
   link: FriendLink | null | undefined;

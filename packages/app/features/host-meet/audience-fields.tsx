@@ -1,11 +1,11 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listFriends } from "@dish/domain/people/endpoints";
 import { Chip } from "@dish/ui/src/elements/chip";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { QueryView } from "../../components/query-view";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
 import { ChipField } from "./chip-field";
 import type { MeetForm } from "./form";
 import type { FormLimits } from "./limits";

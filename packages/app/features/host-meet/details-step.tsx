@@ -1,11 +1,11 @@
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { payerNames, tableLanguageNames } from "@dish/app/features/meets/choice-words";
 import { payers, tableLanguages } from "@dish/domain/meets/choices";
 import { DESCRIPTION_LIMIT } from "@dish/domain/meets/hosting";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { FormTextField } from "../../components/form-text-field";
-import { payerNames, tableLanguageNames } from "../meets/choice-words";
 import { ChipField } from "./chip-field";
 import type { MeetForm } from "./form";
 

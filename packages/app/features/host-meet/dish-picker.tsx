@@ -1,3 +1,8 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { DishRow } from "@dish/app/features/dish/dish-row";
+import { useOrigin } from "@dish/app/features/location/use-origin";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { useDebounced } from "@dish/app/utils/use-debounced";
 import { listDishes, SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
 import { boxAround, formatBox } from "@dish/domain/geo/box";
 import { Dialog } from "@dish/ui/src/elements/dialog";
@@ -7,11 +12,6 @@ import { Utensils } from "@dish/ui/src/icons/utensils";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { useDebounced } from "../../utils/use-debounced";
-import { DishRow } from "../dish/dish-row";
-import { useOrigin } from "../location/use-origin";
 
 const REACH_METRES = 10_000;
 

@@ -1,3 +1,4 @@
+import { formatTime } from "@dish/app/utils/format";
 import { type Hosting, hostingSchema } from "@dish/domain/meets/hosting";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { startFault } from "@dish/domain/meets/schedule";
@@ -6,7 +7,6 @@ import { addMs, DAY_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import { t } from "@lingui/core/macro";
 import type { UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
-import { formatTime } from "../../utils/format";
 
 export type MeetValues = z.input<typeof hostingSchema>;
 export type MeetForm = UseFormReturn<MeetValues, unknown, Hosting>;

@@ -1,3 +1,7 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { joinFacts } from "@dish/app/features/dish/words";
+import { zoneWords } from "@dish/app/features/meets/when";
+import { problemWords } from "@dish/app/utils/api/problem-words";
 import { MIN_NOTICE_MS } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";
 import { Banner } from "@dish/ui/src/elements/banner";
@@ -9,10 +13,6 @@ import { Utensils } from "@dish/ui/src/icons/utensils";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
 import { useController } from "react-hook-form";
-import { problemWords } from "../../utils/api/problem-words";
-import { DishPhoto } from "../dish/dish-photo";
-import { joinFacts } from "../dish/words";
-import { zoneWords } from "../meets/when";
 import { AudienceFields } from "./audience-fields";
 import { DishPicker } from "./dish-picker";
 import { type MeetForm, tomorrowEvening } from "./form";

@@ -1,3 +1,5 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { fullWhenWords } from "@dish/app/features/meets/when";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
@@ -5,8 +7,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { DishPhoto } from "../dish/dish-photo";
-import { fullWhenWords } from "../meets/when";
 import type { MeetForm } from "./form";
 import { useChosenDish } from "./queries";
 

@@ -1,6 +1,6 @@
+import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getDish } from "@dish/domain/dishes/endpoints";
 import { useWatch } from "react-hook-form";
-import { type ApiQuery, useApiQuery } from "../../utils/api/use-api-query";
 import type { MeetForm } from "./form";
 
 export function useChosenDish({ control }: MeetForm): ApiQuery<typeof getDish> {

@@ -1,11 +1,11 @@
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { useApiForm } from "@dish/app/utils/forms/use-api-form";
+import { haptics } from "@dish/app/utils/haptics";
 import { hostMeet } from "@dish/domain/meets/endpoints";
 import { getProfile } from "@dish/domain/people/endpoints";
 import { useLingui } from "@lingui/react/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { useApiForm } from "../../utils/forms/use-api-form";
-import { haptics } from "../../utils/haptics";
 import { type MeetPreset, meetFormSchema, newMeetValues } from "./form";
 import { limitsOf } from "./limits";
 import { MeetSteps } from "./steps";

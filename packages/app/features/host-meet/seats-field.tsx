@@ -1,3 +1,4 @@
+import { usePremiumEnd } from "@dish/app/features/shop/use-premium-end";
 import { MAX_FREE_SEATS, MAX_SEATS, MIN_SEATS, seatsFixedBy } from "@dish/domain/meets/hosting";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Chip } from "@dish/ui/src/elements/chip";
@@ -6,7 +7,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { usePremiumEnd } from "../shop/use-premium-end";
 import { ChipField } from "./chip-field";
 import type { MeetForm } from "./form";
 

@@ -1,3 +1,6 @@
+import { Page } from "@dish/app/components/page";
+import { SafetySheet } from "@dish/app/features/meets/safety-sheet";
+import type { ApiForm } from "@dish/app/utils/forms/use-api-form";
 import type { Hosting } from "@dish/domain/meets/hosting";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { Button } from "@dish/ui/src/elements/button";
@@ -5,9 +8,6 @@ import { Text } from "@dish/ui/src/elements/text";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { Page } from "../../components/page";
-import type { ApiForm } from "../../utils/forms/use-api-form";
-import { SafetySheet } from "../meets/safety-sheet";
 import { DetailsStep } from "./details-step";
 import type { MeetValues } from "./form";
 import type { FormLimits } from "./limits";

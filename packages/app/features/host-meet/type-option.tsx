@@ -1,3 +1,4 @@
+import { typeLooks } from "@dish/app/features/meets/type-looks";
 import type { MeetType } from "@dish/domain/meets/types";
 import { Card } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
@@ -9,7 +10,6 @@ import { pressOnSpace } from "@dish/ui/src/utils/space-key";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { typeLooks } from "../meets/type-looks";
 
 interface TypeOptionProps {
   type: MeetType;

@@ -1,3 +1,4 @@
+import { choiceNames, optionNames } from "@dish/app/features/meets/choice-words";
 import { type Choices, optionsOf } from "@dish/domain/meets/choices";
 import { MAX_FREE_SEATS, seatsFixedBy } from "@dish/domain/meets/hosting";
 import { choicesOfType, type MeetType, meetTypeRules, meetTypes } from "@dish/domain/meets/types";
@@ -8,7 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
-import { choiceNames, optionNames } from "../meets/choice-words";
 import type { MeetForm } from "./form";
 import type { FormLimits } from "./limits";
 import { SeatsField } from "./seats-field";

@@ -1,3 +1,7 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { CITY_ZOOM } from "@dish/app/features/map/canvas/camera";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { useDebounced } from "@dish/app/utils/use-debounced";
 import { type City, searchCities } from "@dish/domain/base-map/endpoints";
 import { Dialog } from "@dish/ui/src/elements/dialog";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -9,10 +13,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { useDebounced } from "../../utils/use-debounced";
-import { CITY_ZOOM } from "../map/canvas/camera";
 import { lastViewAtom } from "./last-view";
 
 interface CityPickerProps {

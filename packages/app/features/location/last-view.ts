@@ -1,8 +1,8 @@
+import { type Camera, DISTRICT_ZOOM } from "@dish/app/features/map/canvas/camera";
+import { accountAtom } from "@dish/app/provider/kv/atoms";
 import type { Position } from "@dish/domain/geo/position";
 import { HOUR_MS } from "@dish/domain/time/durations";
 import { atom } from "jotai";
-import { accountAtom } from "../../provider/kv/atoms";
-import { type Camera, DISTRICT_ZOOM } from "../map/canvas/camera";
 
 /** Where the map opens before anything is known of the person. */
 export const PARIS: Camera = { lat: 48.862, lng: 2.352, zoom: 14 };

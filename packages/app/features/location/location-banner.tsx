@@ -1,3 +1,5 @@
+import { DISTRICT_ZOOM } from "@dish/app/features/map/canvas/camera";
+import { accountAtom } from "@dish/app/provider/kv/atoms";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Text } from "@dish/ui/src/elements/text";
@@ -9,8 +11,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useAtom, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { accountAtom } from "../../provider/kv/atoms";
-import { DISTRICT_ZOOM } from "../map/canvas/camera";
 import { CityPicker } from "./city-picker";
 import { lastViewAtom } from "./last-view";
 import { useLocate } from "./use-locate";

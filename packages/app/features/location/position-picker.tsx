@@ -1,3 +1,6 @@
+import { STREET_ZOOM } from "@dish/app/features/map/canvas/camera";
+import { MapCanvas, useHasMap } from "@dish/app/features/map/canvas/map-canvas";
+import { useSize } from "@dish/app/features/map/canvas/use-size";
 import type { Position } from "@dish/domain/geo/position";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
@@ -9,9 +12,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { STREET_ZOOM } from "../map/canvas/camera";
-import { MapCanvas, useHasMap } from "../map/canvas/map-canvas";
-import { useSize } from "../map/canvas/use-size";
 import { useLocate } from "./use-locate";
 
 interface PositionPickerProps {

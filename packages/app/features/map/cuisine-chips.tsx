@@ -1,3 +1,4 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
 import { cuisines } from "@dish/domain/dishes/cuisines";
 import { Chip, ChipGroup, ChipRow } from "@dish/ui/src/elements/chip";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
@@ -8,7 +9,6 @@ import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { cuisineName } from "../cuisines/names";
 import { type Filters, setChips } from "./filters";
 
 interface CuisineChipsProps extends Pick<Filters, "cuisine" | "saved"> {

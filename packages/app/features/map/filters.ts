@@ -1,8 +1,8 @@
+import { useDebounced } from "@dish/app/utils/use-debounced";
 import { type Cuisine, cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
-import { useDebounced } from "../../utils/use-debounced";
 
 export interface Filters {
   q?: string;

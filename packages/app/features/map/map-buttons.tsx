@@ -1,3 +1,4 @@
+import { useLocate } from "@dish/app/features/location/use-locate";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Camera } from "@dish/ui/src/icons/camera";
@@ -7,7 +8,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLocate } from "../location/use-locate";
 import { DISTRICT_ZOOM } from "./canvas/camera";
 import type { MapView } from "./use-view";
 

@@ -1,3 +1,4 @@
+import { useBackKey } from "@dish/app/utils/use-back-key";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Sheet, type SheetHandle } from "@dish/ui/src/elements/sheet";
@@ -12,7 +13,6 @@ import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useBackKey } from "../../utils/use-back-key";
 import type { Size } from "./canvas/camera";
 import { COVERED_EDGE } from "./canvas/contract";
 import { useHasMap } from "./canvas/map-canvas";

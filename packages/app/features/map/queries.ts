@@ -1,11 +1,11 @@
+import { useOrigin } from "@dish/app/features/location/use-origin";
+import { useOnline } from "@dish/app/provider/network/use-online";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { type PagedQuery, usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import type { Dish, Pin } from "@dish/domain/dishes/dish";
 import { listDishes, listPins } from "@dish/domain/dishes/endpoints";
 import { type Box, formatBox } from "@dish/domain/geo/box";
 import { useEffect } from "react";
-import { useOnline } from "../../provider/network/use-online";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
-import { useOrigin } from "../location/use-origin";
 import { type Filters, isFiltered } from "./filters";
 import { forgetDishesIn, pinsOf, rememberDishes, useSeenDishes } from "./seen-dishes";
 

@@ -1,3 +1,5 @@
+import { OfflineLabel } from "@dish/app/features/dish/offline-label";
+import { LocationBanner } from "@dish/app/features/location/location-banner";
 import { SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { SearchField } from "@dish/ui/src/elements/text-field";
@@ -6,8 +8,6 @@ import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { OfflineLabel } from "../dish/offline-label";
-import { LocationBanner } from "../location/location-banner";
 import { CuisineChips } from "./cuisine-chips";
 import type { FilterControls } from "./filters";
 

@@ -1,3 +1,6 @@
+import { queryClient } from "@dish/app/provider/query/client";
+import { toQueryOptions } from "@dish/app/utils/api/read-options";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { clusterByCell } from "@dish/domain/dishes/clusters";
 import type { Dish, Pin } from "@dish/domain/dishes/dish";
 import { listSavedDishes } from "@dish/domain/dishes/endpoints";
@@ -5,9 +8,6 @@ import { layOutPins, levelAtZoom } from "@dish/domain/dishes/pin-layout";
 import { cuisineWords, indexedWordsOf, tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { type Box, boxHolds } from "@dish/domain/geo/box";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { queryClient } from "../../provider/query/client";
-import { toQueryOptions } from "../../utils/api/read-options";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
 import type { Filters } from "./filters";
 
 const MAX_SEEN_DISHES = 300;

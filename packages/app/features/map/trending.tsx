@@ -1,3 +1,8 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { DishRow } from "@dish/app/features/dish/dish-row";
+import { ChangeCityButton } from "@dish/app/features/location/change-city-button";
+import { useOrigin } from "@dish/app/features/location/use-origin";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { listTrending } from "@dish/domain/dishes/endpoints";
 import { MINUTE_MS } from "@dish/domain/time/durations";
 import { SkeletonRows } from "@dish/ui/src/elements/skeleton";
@@ -8,11 +13,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { DishRow } from "../dish/dish-row";
-import { ChangeCityButton } from "../location/change-city-button";
-import { useOrigin } from "../location/use-origin";
 import { ListHeading } from "./list-heading";
 
 export function TrendingHeading({ action }: { action?: ReactNode }): ReactNode {

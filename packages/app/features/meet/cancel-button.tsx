@@ -1,9 +1,9 @@
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { cancelMeet } from "@dish/domain/meets/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 export function CancelButton({ meetId }: { meetId: string }): ReactNode {
   const { t } = useLingui();

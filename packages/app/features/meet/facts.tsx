@@ -1,3 +1,8 @@
+import { DirectionsButton } from "@dish/app/features/directions/directions-button";
+import { distanceWords, joinFacts } from "@dish/app/features/dish/words";
+import { usePosition } from "@dish/app/features/location/use-position";
+import { payerNames, tableLanguageNames } from "@dish/app/features/meets/choice-words";
+import { datedWords, zoneWords } from "@dish/app/features/meets/when";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Card } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
@@ -7,11 +12,6 @@ import { MapPin } from "@dish/ui/src/icons/map-pin";
 import { Wallet } from "@dish/ui/src/icons/wallet";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { DirectionsButton } from "../directions/directions-button";
-import { distanceWords, joinFacts } from "../dish/words";
-import { usePosition } from "../location/use-position";
-import { payerNames, tableLanguageNames } from "../meets/choice-words";
-import { datedWords, zoneWords } from "../meets/when";
 
 export function Facts({ meet }: { meet: MeetDetail }): ReactNode {
   const { t } = useLingui();

@@ -1,9 +1,9 @@
+import { JoinButtons } from "@dish/app/features/meets/join-buttons";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { JoinButtons } from "../meets/join-buttons";
 import { CancelButton } from "./cancel-button";
 import { InvitePicker } from "./invite-picker";
 import { LeaveButton } from "./leave-button";

@@ -1,3 +1,6 @@
+import { goBack } from "@dish/app/components/back-button";
+import { ReportDialog } from "@dish/app/features/report/report-dialog";
+import { copyText } from "@dish/app/utils/copy-text";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Flag } from "@dish/ui/src/icons/flag";
@@ -7,9 +10,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { goBack } from "../../components/back-button";
-import { copyText } from "../../utils/copy-text";
-import { ReportDialog } from "../report/report-dialog";
 import { standingIn } from "./standing";
 
 export function HeaderActions({ meet }: { meet: MeetDetail }): ReactNode {

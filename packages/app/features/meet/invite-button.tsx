@@ -1,3 +1,4 @@
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { spendCoins } from "@dish/domain/coins/endpoints";
 import { coinPrices } from "@dish/domain/coins/prices";
 import type { Person } from "@dish/domain/people/person";
@@ -6,7 +7,6 @@ import { toast } from "@dish/ui/src/elements/toast";
 import { Coins } from "@dish/ui/src/icons/coins";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 export interface InviteButtonProps {
   meetId: string;

@@ -1,9 +1,9 @@
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { formatNumber } from "@dish/app/utils/format";
 import { coinPrices } from "@dish/domain/coins/prices";
 import { Dialog, type DialogProps } from "@dish/ui/src/elements/dialog";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { useAccount } from "../../provider/session/hooks";
-import { formatNumber } from "../../utils/format";
 
 export function InviteDialog(
   props: Pick<DialogProps, "title" | "onClose" | "children">,

@@ -1,3 +1,6 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { listInvitees } from "@dish/domain/meets/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -7,9 +10,6 @@ import { Users } from "@dish/ui/src/icons/users";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { PersonAvatar } from "../person/avatar";
 import { InviteButton, type InviteButtonProps } from "./invite-button";
 import { InviteDialog } from "./invite-dialog";
 

@@ -1,12 +1,12 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { useComingMeets } from "@dish/app/features/meets/queries";
+import { shortWhenWords } from "@dish/app/features/meets/when";
 import type { Profile } from "@dish/domain/people/profile";
 import { Button } from "@dish/ui/src/elements/button";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Send } from "@dish/ui/src/icons/send";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { DishPhoto } from "../dish/dish-photo";
-import { useComingMeets } from "../meets/queries";
-import { shortWhenWords } from "../meets/when";
 import { InviteButton } from "./invite-button";
 import { InviteDialog } from "./invite-dialog";
 import { standingIn } from "./standing";

@@ -1,3 +1,5 @@
+import { goBack } from "@dish/app/components/back-button";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { leaveMeet } from "@dish/domain/meets/endpoints";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Button, type ButtonProps } from "@dish/ui/src/elements/button";
@@ -5,8 +7,6 @@ import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { goBack } from "../../components/back-button";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 interface LeaveButtonProps extends Pick<ButtonProps, "size" | "className"> {
   meet: MeetDetail;

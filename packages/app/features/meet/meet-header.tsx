@@ -1,3 +1,7 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { joinFacts } from "@dish/app/features/dish/words";
+import { TypeLine } from "@dish/app/features/meets/type-line";
+import { audienceWords, seatsWords } from "@dish/app/features/meets/words";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
@@ -6,10 +10,6 @@ import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { DishPhoto } from "../dish/dish-photo";
-import { joinFacts } from "../dish/words";
-import { TypeLine } from "../meets/type-line";
-import { audienceWords, seatsWords } from "../meets/words";
 
 export function MeetHeader({ meet }: { meet: MeetDetail }): ReactNode {
   const isStacked = useIsLargeText();

@@ -1,3 +1,5 @@
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { removeGuest } from "@dish/domain/meets/endpoints";
 import type { MeetDetail, MeetMember } from "@dish/domain/meets/meet";
 import { Avatar } from "@dish/ui/src/elements/avatar";
@@ -10,8 +12,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 import { attendanceNames } from "./attendance-names";
 import { standingIn } from "./standing";
 

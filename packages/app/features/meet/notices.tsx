@@ -1,3 +1,5 @@
+import { hasStarted } from "@dish/app/features/meets/when";
+import { whyInvitedWords } from "@dish/app/features/meets/words";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Ban } from "@dish/ui/src/icons/ban";
@@ -7,8 +9,6 @@ import { Send } from "@dish/ui/src/icons/send";
 import { TriangleAlert } from "@dish/ui/src/icons/triangle-alert";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { hasStarted } from "../meets/when";
-import { whyInvitedWords } from "../meets/words";
 import { LeaveButton } from "./leave-button";
 import { standingIn } from "./standing";
 

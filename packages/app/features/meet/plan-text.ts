@@ -1,7 +1,7 @@
+import { fullWhenWords } from "@dish/app/features/meets/when";
+import { dishAtPlaceWords } from "@dish/app/features/meets/words";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { t } from "@lingui/core/macro";
-import { fullWhenWords } from "../meets/when";
-import { dishAtPlaceWords } from "../meets/words";
 
 /** For someone trusted, who has no account: where, when and with whom. */
 export function planText(meet: MeetDetail, ownId: string): string {

@@ -1,6 +1,6 @@
+import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getMeet } from "@dish/domain/meets/endpoints";
 import { useLocalSearchParams } from "expo-router";
-import { type ApiQuery, useApiQuery } from "../../utils/api/use-api-query";
 
 /**
  * Kept on the device, so that the table word is at hand in a cellar with no signal. Always stale,

@@ -1,5 +1,5 @@
+import { hasStarted } from "@dish/app/features/meets/when";
 import { isAnnounced, type Meet } from "@dish/domain/meets/meet";
-import { hasStarted } from "../meets/when";
 
 export interface Standing {
   isOn: boolean;

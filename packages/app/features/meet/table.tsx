@@ -1,3 +1,6 @@
+import { BadgeRow } from "@dish/app/features/achievements/badge-row";
+import { joinFacts } from "@dish/app/features/dish/words";
+import { AvatarStack } from "@dish/app/features/meets/avatar-stack";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
@@ -7,9 +10,6 @@ import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BadgeRow } from "../achievements/badge-row";
-import { joinFacts } from "../dish/words";
-import { AvatarStack } from "../meets/avatar-stack";
 import { MemberRow } from "./member-row";
 import { standingIn } from "./standing";
 

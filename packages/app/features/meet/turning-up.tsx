@@ -1,3 +1,9 @@
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { call } from "@dish/app/utils/api/call";
+import { showFailure } from "@dish/app/utils/api/show-failure";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { copyText } from "@dish/app/utils/copy-text";
+import { shareFile } from "@dish/app/utils/share-file";
 import { getMeetCalendar, setAttendance } from "@dish/domain/meets/endpoints";
 import { attendances, type MeetDetail } from "@dish/domain/meets/meet";
 import { Button } from "@dish/ui/src/elements/button";
@@ -12,12 +18,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { call } from "../../utils/api/call";
-import { showFailure } from "../../utils/api/show-failure";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { copyText } from "../../utils/copy-text";
-import { shareFile } from "../../utils/share-file";
 import { attendanceNames } from "./attendance-names";
 import { planText } from "./plan-text";
 

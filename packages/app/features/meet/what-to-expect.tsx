@@ -1,3 +1,5 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { typeLooks } from "@dish/app/features/meets/type-looks";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -7,8 +9,6 @@ import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { cuisineName } from "../cuisines/names";
-import { typeLooks } from "../meets/type-looks";
 
 export function WhatToExpect({ meet }: { meet: MeetDetail }): ReactNode {
   const { t } = useLingui();

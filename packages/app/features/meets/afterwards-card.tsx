@@ -1,3 +1,6 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { useFriendLink } from "@dish/app/features/friends/use-friend-link";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Meet } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { Button } from "@dish/ui/src/elements/button";
@@ -13,9 +16,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { match } from "ts-pattern";
-import { useAccount } from "../../provider/session/hooks";
-import { DishPhoto } from "../dish/dish-photo";
-import { useFriendLink } from "../friends/use-friend-link";
 import { dishAtPlaceWords } from "./words";
 
 function FriendLinkButton() {

@@ -1,8 +1,8 @@
+import { type QueryState, QueryView } from "@dish/app/components/query-view";
+import { type Paging, ShowMore } from "@dish/app/components/show-more";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
 import { Fragment, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { type QueryState, QueryView } from "../../components/query-view";
-import { type Paging, ShowMore } from "../../components/show-more";
 
 const AT_A_TIME = 4;
 

@@ -1,3 +1,4 @@
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listDishMeets } from "@dish/domain/meets/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { Section } from "@dish/ui/src/elements/section";
@@ -6,7 +7,6 @@ import { Plus } from "@dish/ui/src/icons/plus";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
 import { CardList } from "./card-list";
 import { MeetCard } from "./meet-card";
 

@@ -1,7 +1,7 @@
+import type { EventWords } from "@dish/app/features/notifications/event-message";
 import type { MeetChange, meetEventSchemas } from "@dish/domain/meets/events";
 import { t } from "@lingui/core/macro";
 import type { z } from "zod";
-import type { EventWords } from "../notifications/event-message";
 
 const changeWords: Record<MeetChange, () => string> = {
   joined: () => t`Someone took a seat at your table`,

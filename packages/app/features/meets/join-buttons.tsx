@@ -1,3 +1,6 @@
+import { refetchScreens } from "@dish/app/provider/query/client";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { haptics } from "@dish/app/utils/haptics";
 import { declineInvitation, joinMeet } from "@dish/domain/meets/endpoints";
 import type { Invitation, Meet } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
@@ -6,9 +9,6 @@ import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { refetchScreens } from "../../provider/query/client";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { haptics } from "../../utils/haptics";
 import { LimitDialog } from "./limit-dialog";
 import { SafetySheet } from "./safety-sheet";
 

@@ -1,10 +1,10 @@
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { dismissAfterwards, listOwnMeets } from "@dish/domain/meets/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { X } from "@dish/ui/src/icons/x";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { useApiQuery } from "../../utils/api/use-api-query";
 import { AfterwardsCard } from "./afterwards-card";
 
 /** One finished meet at a time, until it is put away or a week has passed. */

@@ -1,3 +1,4 @@
+import { formatDate, formatTime } from "@dish/app/utils/format";
 import { premiumOffers } from "@dish/domain/coins/prices";
 import { FREE_JOINS } from "@dish/domain/meets/join-limit";
 import { Banner } from "@dish/ui/src/elements/banner";
@@ -6,7 +7,6 @@ import { Crown } from "@dish/ui/src/icons/crown";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { formatDate, formatTime } from "../../utils/format";
 
 interface LimitDialogProps {
   nextFreeJoinAt: string;

@@ -1,3 +1,7 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { PlaceLine } from "@dish/app/features/dish/place-line";
+import { distanceWords, joinFacts } from "@dish/app/features/dish/words";
+import { usePosition } from "@dish/app/features/location/use-position";
 import type { Meet } from "@dish/domain/meets/meet";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
@@ -7,10 +11,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { DishPhoto } from "../dish/dish-photo";
-import { PlaceLine } from "../dish/place-line";
-import { distanceWords, joinFacts } from "../dish/words";
-import { usePosition } from "../location/use-position";
 import { AvatarStack } from "./avatar-stack";
 import { TypeLine } from "./type-line";
 import { shortWhenWords } from "./when";

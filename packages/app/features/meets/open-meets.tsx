@@ -1,3 +1,6 @@
+import { CityPicker } from "@dish/app/features/location/city-picker";
+import { useOrigin } from "@dish/app/features/location/use-origin";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listOpenMeets } from "@dish/domain/meets/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { Section } from "@dish/ui/src/elements/section";
@@ -5,9 +8,6 @@ import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { CityPicker } from "../location/city-picker";
-import { useOrigin } from "../location/use-origin";
 import { CardList } from "./card-list";
 import { MeetCard } from "./meet-card";
 import { type MeetFilter, MeetFilters } from "./meet-filters";

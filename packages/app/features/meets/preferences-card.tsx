@@ -1,3 +1,6 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { accountAtom } from "@dish/app/provider/kv/atoms";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import { Button } from "@dish/ui/src/elements/button";
 import { Card, ListCard } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
@@ -7,9 +10,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { accountAtom } from "../../provider/kv/atoms";
-import { useAccount } from "../../provider/session/hooks";
-import { cuisineName } from "../cuisines/names";
 import { PreferencesDialog } from "./preferences-dialog";
 
 const skippedAtom = accountAtom("meet-preferences-skipped", false);

@@ -1,3 +1,8 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { PositionPicker } from "@dish/app/features/location/position-picker";
+import { useOrigin } from "@dish/app/features/location/use-origin";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { updateAccount } from "@dish/domain/account/endpoints";
 import { cuisineSchema, cuisines } from "@dish/domain/dishes/cuisines";
 import { meetTypeSchema, meetTypes, typesOpenByDefault } from "@dish/domain/meets/types";
@@ -11,11 +16,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { z } from "zod";
-import { useAccount } from "../../provider/session/hooks";
-import { useApiForm } from "../../utils/forms/use-api-form";
-import { cuisineName } from "../cuisines/names";
-import { PositionPicker } from "../location/position-picker";
-import { useOrigin } from "../location/use-origin";
 import { typeLooks } from "./type-looks";
 
 const DISTRICT_ZOOM = 12;

@@ -1,5 +1,5 @@
+import { type PagedQuery, usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listInvitations, listOwnMeets } from "@dish/domain/meets/endpoints";
-import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
 
 /** Always stale, so that it is read again each time the app comes to the front. */
 export function useComingMeets(): PagedQuery<typeof listOwnMeets> {

@@ -1,3 +1,4 @@
+import { joinFacts } from "@dish/app/features/dish/words";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
@@ -9,7 +10,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { joinFacts } from "../dish/words";
 import { useComingMeets } from "./queries";
 import { shortWhenWords } from "./when";
 import { dishAtPlaceWords } from "./words";

@@ -1,3 +1,5 @@
+import { usePullToRefresh } from "@dish/app/components/use-pull-to-refresh";
+import { queryClient } from "@dish/app/provider/query/client";
 import { Button } from "@dish/ui/src/elements/button";
 import { Screen } from "@dish/ui/src/elements/screen";
 import { Plus } from "@dish/ui/src/icons/plus";
@@ -5,8 +7,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
-import { usePullToRefresh } from "../../components/use-pull-to-refresh";
-import { queryClient } from "../../provider/query/client";
 import { Invitations } from "./invitations";
 import { LatestAfterwards } from "./latest-afterwards";
 import { MyMeets } from "./my-meets";

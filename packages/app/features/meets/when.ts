@@ -1,7 +1,7 @@
+import { formatDate, formatInstant, formatTime } from "@dish/app/utils/format";
 import type { Meet } from "@dish/domain/meets/meet";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { t } from "@lingui/core/macro";
-import { formatDate, formatInstant, formatTime } from "../../utils/format";
 
 type Timing = Pick<Meet, "startsAt" | "timeZone"> & Partial<Pick<Meet, "endsAt">>;
 

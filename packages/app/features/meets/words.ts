@@ -1,7 +1,7 @@
+import { cuisineName } from "@dish/app/features/cuisines/names";
 import { type Invitation, isAnnounced, type Meet } from "@dish/domain/meets/meet";
 import { plural, t } from "@lingui/core/macro";
 import { match } from "ts-pattern";
-import { cuisineName } from "../cuisines/names";
 import { hasStarted } from "./when";
 
 export function seatsWords(meet: Meet): string {

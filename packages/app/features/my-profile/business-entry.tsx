@@ -1,3 +1,4 @@
+import { accountAtom } from "@dish/app/provider/kv/atoms";
 import { ListCard } from "@dish/ui/src/elements/card";
 import { Switch } from "@dish/ui/src/elements/toggles";
 import { Store } from "@dish/ui/src/icons/store";
@@ -5,7 +6,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
-import { accountAtom } from "../../provider/kv/atoms";
 import { LinkRow } from "./links";
 
 const businessModeAtom = accountAtom("business-mode", false);

@@ -1,9 +1,9 @@
+import { useAccount } from "@dish/app/provider/session/hooks";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { CircleAlert } from "@dish/ui/src/icons/circle-alert";
 import { Hourglass } from "@dish/ui/src/icons/hourglass";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { useAccount } from "../../provider/session/hooks";
 
 /** Says where the bio or the photo stands with the moderators, unless it is published. */
 export function CheckState({ of }: { of: "bio" | "photo" }): ReactNode {

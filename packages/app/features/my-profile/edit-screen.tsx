@@ -1,15 +1,15 @@
+import { goBack } from "@dish/app/components/back-button";
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { Page } from "@dish/app/components/page";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { rememberAccount } from "@dish/app/provider/session/session";
+import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { BIO_LIMIT, bioSchema } from "@dish/domain/account/changes";
 import { updateAccount } from "@dish/domain/account/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { goBack } from "../../components/back-button";
-import { FormTextField } from "../../components/form-text-field";
-import { Page } from "../../components/page";
-import { useAccount } from "../../provider/session/hooks";
-import { rememberAccount } from "../../provider/session/session";
-import { useApiForm } from "../../utils/forms/use-api-form";
 import { CheckState } from "./check-state";
 import { PhotoEditor } from "./photo-editor";
 

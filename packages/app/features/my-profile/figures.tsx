@@ -1,3 +1,6 @@
+import { usePremiumEnd } from "@dish/app/features/shop/use-premium-end";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { formatDate, formatNumber } from "@dish/app/utils/format";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { Coins } from "@dish/ui/src/icons/coins";
@@ -8,9 +11,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { formatDate, formatNumber } from "../../utils/format";
-import { usePremiumEnd } from "../shop/use-premium-end";
 
 interface FigureProps {
   icon: ReactNode;

@@ -1,3 +1,5 @@
+import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -7,8 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { PersonAvatar } from "../person/avatar";
 import { CheckState } from "./check-state";
 
 export function Identity(): ReactNode {

@@ -1,3 +1,7 @@
+import { useFriendLink } from "@dish/app/features/friends/use-friend-link";
+import { usePremiumEnd } from "@dish/app/features/shop/use-premium-end";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
+import { formatNumber } from "@dish/app/utils/format";
 import { listReceivedInterests } from "@dish/domain/people/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { ListCard } from "@dish/ui/src/elements/card";
@@ -15,10 +19,6 @@ import { Wallet } from "@dish/ui/src/icons/wallet";
 import { useLingui } from "@lingui/react/macro";
 import { type Href, router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { formatNumber } from "../../utils/format";
-import { useFriendLink } from "../friends/use-friend-link";
-import { usePremiumEnd } from "../shop/use-premium-end";
 
 export function LinkRow({
   href,

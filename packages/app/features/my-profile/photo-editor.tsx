@@ -1,3 +1,9 @@
+import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { PhotoSourceMenu } from "@dish/app/features/photo-picker/source-menu";
+import { usePhotoUpload } from "@dish/app/features/photo-picker/use-photo-upload";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { rememberAccount } from "@dish/app/provider/session/session";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { updateAccount } from "@dish/domain/account/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
@@ -6,12 +12,6 @@ import { Camera } from "@dish/ui/src/icons/camera";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { rememberAccount } from "../../provider/session/session";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { PersonAvatar } from "../person/avatar";
-import { PhotoSourceMenu } from "../photo-picker/source-menu";
-import { usePhotoUpload } from "../photo-picker/use-photo-upload";
 import { CheckState } from "./check-state";
 
 /** A chosen photo is sent at once, without waiting for the bio's Save. */

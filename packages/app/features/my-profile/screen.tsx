@@ -1,12 +1,12 @@
+import { MeetPreferencesCard } from "@dish/app/features/meets/preferences-card";
+import { NotificationsBell } from "@dish/app/features/notifications/bell";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Screen } from "@dish/ui/src/elements/screen";
 import { Settings } from "@dish/ui/src/icons/settings";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useAccount } from "../../provider/session/hooks";
-import { MeetPreferencesCard } from "../meets/preferences-card";
-import { NotificationsBell } from "../notifications/bell";
 import { BusinessMode, ClaimLink } from "./business-entry";
 import { Figures } from "./figures";
 import { Identity } from "./identity";

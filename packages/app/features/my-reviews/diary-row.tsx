@@ -1,3 +1,6 @@
+import { RatingStars } from "@dish/app/components/rating";
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { formatDay, formatInstant } from "@dish/app/utils/format";
 import type { Review } from "@dish/domain/reviews/review";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -7,9 +10,6 @@ import { Hourglass } from "@dish/ui/src/icons/hourglass";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { RatingStars } from "../../components/rating";
-import { formatDay, formatInstant } from "../../utils/format";
-import { DishPhoto } from "../dish/dish-photo";
 import type { DiaryRow } from "./diary";
 
 function Tile({ review, onPress }: { review: Review; onPress: () => void }) {

@@ -1,3 +1,5 @@
+import { serverUrl } from "@dish/app/utils/api/server";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { deleteReview } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
 import { Banner } from "@dish/ui/src/elements/banner";
@@ -16,8 +18,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { serverUrl } from "../../utils/api/server";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 interface ReviewActionsProps {
   review: Review;

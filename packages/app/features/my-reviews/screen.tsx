@@ -1,3 +1,7 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { useReviewDrafts } from "@dish/app/features/review-form/drafts";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listOwnReviews } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";
@@ -11,10 +15,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { useReviewDrafts } from "../review-form/drafts";
 import { diaryRows } from "./diary";
 import { DiaryRowView } from "./diary-row";
 import { ReviewActions } from "./review-actions";

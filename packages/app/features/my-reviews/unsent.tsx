@@ -1,3 +1,14 @@
+import { KeptPhotoView } from "@dish/app/features/photo-picker/kept-photo-view";
+import { DiscardDialog } from "@dish/app/features/review-form/discard-dialog";
+import { DraftNextStep } from "@dish/app/features/review-form/draft-next-step";
+import { stateOf } from "@dish/app/features/review-form/draft-state";
+import {
+  eraseDraft,
+  pathOfDraft,
+  type ReviewDraft,
+  reopenDraft,
+} from "@dish/app/features/review-form/drafts";
+import { progressAtom } from "@dish/app/features/review-form/send";
 import { ActionMenu } from "@dish/ui/src/elements/action-menu";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Card } from "@dish/ui/src/elements/card";
@@ -13,12 +24,6 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { KeptPhotoView } from "../photo-picker/kept-photo-view";
-import { DiscardDialog } from "../review-form/discard-dialog";
-import { DraftNextStep } from "../review-form/draft-next-step";
-import { stateOf } from "../review-form/draft-state";
-import { eraseDraft, pathOfDraft, type ReviewDraft, reopenDraft } from "../review-form/drafts";
-import { progressAtom } from "../review-form/send";
 
 function DraftCard({ draft }: { draft: ReviewDraft }) {
   const { t } = useLingui();

@@ -1,10 +1,10 @@
+import { Page } from "@dish/app/components/page";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Compass } from "@dish/ui/src/icons/compass";
 import { Trans, useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Page } from "../../components/page";
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useLingui();

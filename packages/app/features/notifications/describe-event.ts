@@ -1,7 +1,7 @@
+import { achievementEventWords } from "@dish/app/features/achievements/event-words";
+import { meetEventWords } from "@dish/app/features/meets/event-words";
+import { peopleEventWords } from "@dish/app/features/person/event-words";
 import type { AppEvent } from "@dish/domain/notifications/events";
-import { achievementEventWords } from "../achievements/event-words";
-import { meetEventWords } from "../meets/event-words";
-import { peopleEventWords } from "../person/event-words";
 import type { EventMessage, EventWords } from "./event-message";
 import { moderationEventWords } from "./event-words";
 

@@ -1,3 +1,4 @@
+import { formatDate, formatTime } from "@dish/app/utils/format";
 import type { Notification } from "@dish/domain/notifications/events";
 import { deviceDay } from "@dish/domain/time/days";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
@@ -18,7 +19,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatDate, formatTime } from "../../utils/format";
 import type { EventMessage } from "./event-message";
 
 interface Look {

@@ -1,5 +1,5 @@
+import { type PagedQuery, usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listNotifications } from "@dish/domain/notifications/endpoints";
-import { type PagedQuery, usePagedQuery } from "../../utils/api/use-paged-query";
 
 export function useNotifications(): PagedQuery<typeof listNotifications> & { unreadCount: number } {
   const query = usePagedQuery(listNotifications, {}, { keepOffline: true });

@@ -1,13 +1,13 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { useOnline } from "@dish/app/provider/network/use-online";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { markNotificationsRead } from "@dish/domain/notifications/endpoints";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Bell } from "@dish/ui/src/icons/bell";
 import { useLingui } from "@lingui/react/macro";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { useOnline } from "../../provider/network/use-online";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 import { describeEvent } from "./describe-event";
 import { NotificationRow } from "./notification-row";
 import { useNotifications } from "./queries";

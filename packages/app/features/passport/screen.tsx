@@ -1,3 +1,6 @@
+import { Page } from "@dish/app/components/page";
+import { QueryView } from "@dish/app/components/query-view";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getPassport, type Stamp } from "@dish/domain/achievements/endpoints";
 import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
 import { Section } from "@dish/ui/src/elements/section";
@@ -5,9 +8,6 @@ import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Page } from "../../components/page";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
 import { StampTile } from "./stamp-tile";
 
 function StampGrid({ title, stamps }: { title: string; stamps: Stamp[] }) {

@@ -1,3 +1,5 @@
+import { Medal } from "@dish/app/features/achievements/medal";
+import { cuisineName } from "@dish/app/features/cuisines/names";
 import type { Stamp } from "@dish/domain/achievements/endpoints";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
@@ -11,8 +13,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Medal } from "../achievements/medal";
-import { cuisineName } from "../cuisines/names";
 
 export function StampTile({ stamp: { cuisine, dishCount, pending } }: { stamp: Stamp }): ReactNode {
   const { t } = useLingui();

@@ -1,3 +1,6 @@
+import { InviteToMeet } from "@dish/app/features/meet/invite-to-meet";
+import { coinsInWords } from "@dish/app/features/shop/words";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { spendCoins } from "@dish/domain/coins/endpoints";
 import { coinPrices } from "@dish/domain/coins/prices";
 import { markInterest, withdrawInterest } from "@dish/domain/people/endpoints";
@@ -12,9 +15,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { InviteToMeet } from "../meet/invite-to-meet";
-import { coinsInWords } from "../shop/words";
 
 function Interest({ person }: { person: Profile }) {
   const { t } = useLingui();

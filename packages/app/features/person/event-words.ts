@@ -1,7 +1,7 @@
+import type { EventWords } from "@dish/app/features/notifications/event-message";
 import type { peopleEventSchemas } from "@dish/domain/people/events";
 import { t } from "@lingui/core/macro";
 import type { z } from "zod";
-import type { EventWords } from "../notifications/event-message";
 
 export const peopleEventWords: EventWords<z.output<(typeof peopleEventSchemas)[number]>["type"]> = {
   "interest.mutual": ({ userId, displayName }) => ({

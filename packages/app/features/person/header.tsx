@@ -1,3 +1,4 @@
+import { BadgeRow } from "@dish/app/features/achievements/badge-row";
 import type { Profile } from "@dish/domain/people/profile";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -6,7 +7,6 @@ import { Users } from "@dish/ui/src/icons/users";
 import { Plural, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BadgeRow } from "../achievements/badge-row";
 import { ProfileActions } from "./actions";
 import { PersonAvatar } from "./avatar";
 

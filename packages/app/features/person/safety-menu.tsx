@@ -1,3 +1,6 @@
+import { goBack } from "@dish/app/components/back-button";
+import { BlockDialog } from "@dish/app/features/report/block-dialog";
+import { ReportDialog } from "@dish/app/features/report/report-dialog";
 import type { Person } from "@dish/domain/people/person";
 import { ActionMenu } from "@dish/ui/src/elements/action-menu";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
@@ -6,9 +9,6 @@ import { Ellipsis } from "@dish/ui/src/icons/ellipsis";
 import { Flag } from "@dish/ui/src/icons/flag";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { goBack } from "../../components/back-button";
-import { BlockDialog } from "../report/block-dialog";
-import { ReportDialog } from "../report/report-dialog";
 
 export function SafetyMenu({ person }: { person: Person }): ReactNode {
   const { t } = useLingui();

@@ -1,3 +1,10 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { QueryView } from "@dish/app/components/query-view";
+import { ReviewCard } from "@dish/app/features/reviews/review-card";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { getProfile } from "@dish/domain/people/endpoints";
 import { listPersonReviews } from "@dish/domain/reviews/endpoints";
 import { Skeleton, SkeletonRows } from "@dish/ui/src/elements/skeleton";
@@ -6,13 +13,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { QueryView } from "../../components/query-view";
-import { useAccount } from "../../provider/session/hooks";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { ReviewCard } from "../reviews/review-card";
 import { ProfileHeader } from "./header";
 import { SafetyMenu } from "./safety-menu";
 

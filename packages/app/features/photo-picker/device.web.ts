@@ -1,7 +1,7 @@
+import { ApiError } from "@dish/app/utils/api/api-error";
+import { call } from "@dish/app/utils/api/call";
 import { uploadMedia } from "@dish/domain/media/endpoints";
 import { MAX_PHOTO_BYTES, photoAtSize } from "@dish/domain/media/photos";
-import { ApiError } from "../../utils/api/api-error";
-import { call } from "../../utils/api/call";
 import { type Crop, JPEG_QUALITY, type LocalPhoto, type PhotoSource, shrunk } from "./local-photo";
 
 const blobAt = async (uri: string) => (await fetch(uri)).blob();

@@ -1,6 +1,6 @@
+import { randomKey } from "@dish/app/utils/random-key";
 import { useQuery } from "@tanstack/react-query";
 import { z } from "zod";
-import { randomKey } from "../../utils/random-key";
 import type { LocalPhoto } from "./local-photo";
 import { deletePhotoFile, listPhotoFiles, photoFileUri, savePhotoFile } from "./photo-files";
 

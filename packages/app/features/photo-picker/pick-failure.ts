@@ -1,8 +1,8 @@
+import { ApiError, hasCode } from "@dish/app/utils/api/api-error";
+import { showFailure } from "@dish/app/utils/api/show-failure";
 import { toast } from "@dish/ui/src/elements/toast";
 import { t } from "@lingui/core/macro";
 import { Linking } from "react-native";
-import { ApiError, hasCode } from "../../utils/api/api-error";
-import { showFailure } from "../../utils/api/show-failure";
 import { CameraRefused } from "./local-photo";
 
 export function showPickFailure(error: unknown): void {

@@ -1,6 +1,6 @@
+import { call } from "@dish/app/utils/api/call";
 import type { EndpointResponse } from "@dish/domain/http/endpoint";
 import { uploadMedia } from "@dish/domain/media/endpoints";
-import { call } from "../../utils/api/call";
 import { formWithPhoto } from "./device";
 
 export type UploadedPhoto = EndpointResponse<typeof uploadMedia>;

@@ -1,7 +1,7 @@
+import type { ApiError } from "@dish/app/utils/api/api-error";
+import { showFailure } from "@dish/app/utils/api/show-failure";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import type { ApiError } from "../../utils/api/api-error";
-import { showFailure } from "../../utils/api/show-failure";
 import { pickPhoto } from "./device";
 import type { PhotoSource } from "./local-photo";
 import { showPickFailure } from "./pick-failure";

@@ -1,3 +1,7 @@
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { PositionPicker } from "@dish/app/features/location/position-picker";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { useSchemaForm } from "@dish/app/utils/forms/use-schema-form";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { searchPlaces } from "@dish/domain/places/endpoints";
 import { type NewPlace, newPlaceSchema } from "@dish/domain/reviews/submission";
@@ -8,10 +12,6 @@ import { Field } from "@dish/ui/src/elements/field";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { FormTextField } from "../../components/form-text-field";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { useSchemaForm } from "../../utils/forms/use-schema-form";
-import { PositionPicker } from "../location/position-picker";
 import { type ChosenPlace, chooseListed } from "./chosen-place";
 import { PlaceRows } from "./place-rows";
 

@@ -1,3 +1,5 @@
+import { useLocate } from "@dish/app/features/location/use-locate";
+import { useOrigin } from "@dish/app/features/location/use-origin";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { Dialog } from "@dish/ui/src/elements/dialog";
@@ -7,8 +9,6 @@ import { Plus } from "@dish/ui/src/icons/plus";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useLocate } from "../location/use-locate";
-import { useOrigin } from "../location/use-origin";
 import { type ChosenPlace, chooseListed } from "./chosen-place";
 import { MissingPlaceDialog } from "./missing-place-dialog";
 import { PlaceSearch } from "./place-search";

@@ -1,3 +1,4 @@
+import { formatDistance } from "@dish/app/utils/format";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { OPENSTREETMAP, OPENSTREETMAP_COPYRIGHT_URL, type Place } from "@dish/domain/places/place";
 import { ExternalLink } from "@dish/ui/src/elements/external-link";
@@ -8,7 +9,6 @@ import { MapPin } from "@dish/ui/src/icons/map-pin";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatDistance } from "../../utils/format";
 
 interface PlaceRowsProps {
   places: Place[];

@@ -1,3 +1,6 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { useDebounced } from "@dish/app/utils/use-debounced";
 import type { Position } from "@dish/domain/geo/position";
 import { searchPlaces } from "@dish/domain/places/endpoints";
 import type { Place } from "@dish/domain/places/place";
@@ -7,9 +10,6 @@ import { SearchField } from "@dish/ui/src/elements/text-field";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { useDebounced } from "../../utils/use-debounced";
 import { PlaceRows } from "./place-rows";
 
 const QUERY_LIMIT = 100;

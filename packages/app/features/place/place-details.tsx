@@ -1,3 +1,7 @@
+import { DirectionsButton } from "@dish/app/features/directions/directions-button";
+import { OfflineLabel } from "@dish/app/features/dish/offline-label";
+import { distanceWords, joinFacts } from "@dish/app/features/dish/words";
+import { usePosition } from "@dish/app/features/location/use-position";
 import { OPENSTREETMAP, OPENSTREETMAP_COPYRIGHT_URL, type Place } from "@dish/domain/places/place";
 import { Button } from "@dish/ui/src/elements/button";
 import { ListCard } from "@dish/ui/src/elements/card";
@@ -11,10 +15,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DirectionsButton } from "../directions/directions-button";
-import { OfflineLabel } from "../dish/offline-label";
-import { distanceWords, joinFacts } from "../dish/words";
-import { usePosition } from "../location/use-position";
 
 export function PlaceHeader({ place }: { place: Place }): ReactNode {
   const { t } = useLingui();

@@ -1,3 +1,10 @@
+import { Page } from "@dish/app/components/page";
+import { QueryView } from "@dish/app/components/query-view";
+import { ShowMore } from "@dish/app/components/show-more";
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { DishRow } from "@dish/app/features/dish/dish-row";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listPlaceDishes } from "@dish/domain/dishes/endpoints";
 import { getPlace } from "@dish/domain/places/endpoints";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -6,13 +13,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Page } from "../../components/page";
-import { QueryView } from "../../components/query-view";
-import { ShowMore } from "../../components/show-more";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { cuisineName } from "../cuisines/names";
-import { DishRow } from "../dish/dish-row";
 import { PlaceFooter, PlaceHeader } from "./place-details";
 
 export function PlaceScreen(): ReactNode {

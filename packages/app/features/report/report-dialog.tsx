@@ -1,3 +1,5 @@
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { createReport, reasonSchema } from "@dish/domain/moderation/endpoints";
 import type { ReportTargetType } from "@dish/domain/moderation/kinds";
 import { Button } from "@dish/ui/src/elements/button";
@@ -9,8 +11,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { z } from "zod";
-import { FormTextField } from "../../components/form-text-field";
-import { useApiForm } from "../../utils/forms/use-api-form";
 import { reportWords } from "./reasons";
 import { type Blockable, useBlock } from "./use-block";
 

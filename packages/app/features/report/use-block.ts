@@ -1,8 +1,8 @@
+import { wipeCache } from "@dish/app/provider/query/client";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { blockPerson } from "@dish/domain/people/endpoints";
 import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
-import { wipeCache } from "../../provider/query/client";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 export interface Blockable {
   id: string;

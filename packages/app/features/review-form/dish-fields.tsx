@@ -1,3 +1,5 @@
+import { MeanRating } from "@dish/app/components/rating";
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { TextField } from "@dish/ui/src/elements/text-field";
@@ -6,8 +8,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Keyboard, Pressable, View } from "react-native";
-import { MeanRating } from "../../components/rating";
-import { DishPhoto } from "../dish/dish-photo";
 import { CuisineField } from "./cuisine-field";
 import type { SuggestedDish } from "./use-dish-suggestions";
 import type { Reveal } from "./use-reveal";

@@ -1,3 +1,6 @@
+import { PlaceDialog } from "@dish/app/features/place-picker/place-dialog";
+import { useOnline } from "@dish/app/provider/network/use-online";
+import { haptics } from "@dish/app/utils/haptics";
 import { Button } from "@dish/ui/src/elements/button";
 import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
 import { MapPin } from "@dish/ui/src/icons/map-pin";
@@ -6,9 +9,6 @@ import { RefreshCw } from "@dish/ui/src/icons/refresh-cw";
 import { useLingui } from "@lingui/react/macro";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
-import { useOnline } from "../../provider/network/use-online";
-import { haptics } from "../../utils/haptics";
-import { PlaceDialog } from "../place-picker/place-dialog";
 import type { ReviewDraft } from "./drafts";
 import { placeMeal, progressAtom, sendReview } from "./send";
 

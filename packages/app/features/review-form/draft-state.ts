@@ -1,3 +1,4 @@
+import { codeWords } from "@dish/app/utils/api/problem-words";
 import { CircleAlert } from "@dish/ui/src/icons/circle-alert";
 import { MapPin } from "@dish/ui/src/icons/map-pin";
 import { Pencil } from "@dish/ui/src/icons/pencil";
@@ -7,7 +8,6 @@ import type { Tone } from "@dish/ui/src/theme/tones";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
 import { t } from "@lingui/core/macro";
 import { match } from "ts-pattern";
-import { codeWords } from "../../utils/api/problem-words";
 import type { ReviewDraft } from "./drafts";
 
 export interface DraftState {

@@ -1,15 +1,15 @@
-import { atom, getDefaultStore, useAtomValue } from "jotai";
-import { accountAtom } from "../../provider/kv/atoms";
+import { deletePhotoFile } from "@dish/app/features/photo-picker/photo-files";
+import { accountAtom } from "@dish/app/provider/kv/atoms";
 import {
   type Draft,
   draftsAtom,
   readDraft,
   removeDraft,
   updateDraft,
-} from "../../provider/outbox/drafts";
-import type { FailureCode } from "../../utils/api/api-error";
-import { randomKey } from "../../utils/random-key";
-import { deletePhotoFile } from "../photo-picker/photo-files";
+} from "@dish/app/provider/outbox/drafts";
+import type { FailureCode } from "@dish/app/utils/api/api-error";
+import { randomKey } from "@dish/app/utils/random-key";
+import { atom, getDefaultStore, useAtomValue } from "jotai";
 import { isStarted, type ReviewValues } from "./values";
 
 const KEY_PREFIX = "review:";

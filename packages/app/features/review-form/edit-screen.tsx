@@ -1,12 +1,12 @@
+import { Page } from "@dish/app/components/page";
+import { QueryView } from "@dish/app/components/query-view";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getReview } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
 import { useLingui } from "@lingui/react/macro";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
-import { Page } from "../../components/page";
-import { QueryView } from "../../components/query-view";
-import { useAccount } from "../../provider/session/hooks";
-import { useApiQuery } from "../../utils/api/use-api-query";
 import { Composer } from "./composer";
 import { FormSkeleton } from "./form-skeleton";
 import { valuesOfReview } from "./values";

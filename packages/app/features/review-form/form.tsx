@@ -1,3 +1,5 @@
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { Page } from "@dish/app/components/page";
 import type { Review } from "@dish/domain/reviews/review";
 import { REVIEW_TEXT_LIMIT } from "@dish/domain/reviews/submission";
 import { deviceDay } from "@dish/domain/time/days";
@@ -8,8 +10,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { ScrollView, View } from "react-native";
-import { FormTextField } from "../../components/form-text-field";
-import { Page } from "../../components/page";
 import { DishFields } from "./dish-fields";
 import type { ReviewDraft } from "./drafts";
 import { PhotoField } from "./photo-field";

@@ -1,3 +1,12 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { CropDialog } from "@dish/app/features/photo-picker/crop-dialog";
+import { pickPhoto } from "@dish/app/features/photo-picker/device";
+import { KeptPhotoView } from "@dish/app/features/photo-picker/kept-photo-view";
+import { keepPhoto } from "@dish/app/features/photo-picker/kept-photos";
+import type { PhotoSource } from "@dish/app/features/photo-picker/local-photo";
+import { showPickFailure } from "@dish/app/features/photo-picker/pick-failure";
+import { PhotoSourceMenu } from "@dish/app/features/photo-picker/source-menu";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";
 import { Spinner } from "@dish/ui/src/elements/spinner";
@@ -11,15 +20,6 @@ import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { Pressable, View } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { DishPhoto } from "../dish/dish-photo";
-import { CropDialog } from "../photo-picker/crop-dialog";
-import { pickPhoto } from "../photo-picker/device";
-import { KeptPhotoView } from "../photo-picker/kept-photo-view";
-import { keepPhoto } from "../photo-picker/kept-photos";
-import type { PhotoSource } from "../photo-picker/local-photo";
-import { showPickFailure } from "../photo-picker/pick-failure";
-import { PhotoSourceMenu } from "../photo-picker/source-menu";
 import { pickingForAtom } from "./drafts";
 import type { ReviewFormHandle } from "./values";
 

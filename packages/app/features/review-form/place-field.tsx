@@ -1,3 +1,15 @@
+import { distanceWords } from "@dish/app/features/dish/words";
+import { usePosition } from "@dish/app/features/location/use-position";
+import {
+  type ChosenPlace,
+  listedIdOf,
+  positionOf,
+} from "@dish/app/features/place-picker/chosen-place";
+import { PlaceDialog } from "@dish/app/features/place-picker/place-dialog";
+import { useOnline } from "@dish/app/provider/network/use-online";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { codeWords } from "@dish/app/utils/api/problem-words";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getPlace } from "@dish/domain/places/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { PickerField } from "@dish/ui/src/elements/picker-field";
@@ -6,14 +18,6 @@ import { MapPin } from "@dish/ui/src/icons/map-pin";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
-import { useOnline } from "../../provider/network/use-online";
-import { useAccount } from "../../provider/session/hooks";
-import { codeWords } from "../../utils/api/problem-words";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { distanceWords } from "../dish/words";
-import { usePosition } from "../location/use-position";
-import { type ChosenPlace, listedIdOf, positionOf } from "../place-picker/chosen-place";
-import { PlaceDialog } from "../place-picker/place-dialog";
 import type { ReviewFormHandle } from "./values";
 
 function PlaceNote({ place }: { place: ChosenPlace }) {

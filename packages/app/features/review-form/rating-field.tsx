@@ -1,11 +1,11 @@
+import { starWords } from "@dish/app/features/dish/words";
+import { haptics } from "@dish/app/utils/haptics";
 import { FieldError } from "@dish/ui/src/elements/field";
 import { StarsInput } from "@dish/ui/src/elements/stars";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
-import { haptics } from "../../utils/haptics";
-import { starWords } from "../dish/words";
 import type { Reveal } from "./use-reveal";
 import type { ReviewFormHandle } from "./values";
 

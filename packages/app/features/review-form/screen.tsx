@@ -1,12 +1,12 @@
+import { Page } from "@dish/app/components/page";
+import { tappedDish } from "@dish/app/features/dish/open-dish";
+import { chooseListed } from "@dish/app/features/place-picker/chosen-place";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getDish } from "@dish/domain/dishes/endpoints";
 import { getPlace } from "@dish/domain/places/endpoints";
 import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { Page } from "../../components/page";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { tappedDish } from "../dish/open-dish";
-import { chooseListed } from "../place-picker/chosen-place";
 import { Composer } from "./composer";
 import { FormSkeleton } from "./form-skeleton";
 import { blankValues, valuesOfDish } from "./values";

@@ -1,15 +1,15 @@
+import { renderPhoto } from "@dish/app/features/photo-picker/device";
+import type { KeptPhoto } from "@dish/app/features/photo-picker/kept-photos";
+import { photoFileUri } from "@dish/app/features/photo-picker/photo-files";
+import { uploadPhoto } from "@dish/app/features/photo-picker/upload";
+import type { ChosenPlace } from "@dish/app/features/place-picker/chosen-place";
+import { updateDraft } from "@dish/app/provider/outbox/drafts";
+import { refetchScreens } from "@dish/app/provider/query/client";
+import { ApiError, hasCode } from "@dish/app/utils/api/api-error";
+import { attemptFor } from "@dish/app/utils/api/attempt";
+import { request } from "@dish/app/utils/api/call";
 import { createReview, editReview } from "@dish/domain/reviews/endpoints";
 import { atom, getDefaultStore } from "jotai";
-import { updateDraft } from "../../provider/outbox/drafts";
-import { refetchScreens } from "../../provider/query/client";
-import { ApiError, hasCode } from "../../utils/api/api-error";
-import { attemptFor } from "../../utils/api/attempt";
-import { request } from "../../utils/api/call";
-import { renderPhoto } from "../photo-picker/device";
-import type { KeptPhoto } from "../photo-picker/kept-photos";
-import { photoFileUri } from "../photo-picker/photo-files";
-import { uploadPhoto } from "../photo-picker/upload";
-import type { ChosenPlace } from "../place-picker/chosen-place";
 import { changeDraft, eraseDraft, type ReviewDraft, reviewDrafts } from "./drafts";
 import { toRequestBody } from "./values";
 

@@ -1,9 +1,9 @@
+import { useOnline } from "@dish/app/provider/network/use-online";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
-import { useOnline } from "../../provider/network/use-online";
 import type { ReviewFormHandle } from "./values";
 
 interface SubmitFooterProps {

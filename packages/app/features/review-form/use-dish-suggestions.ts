@@ -1,12 +1,12 @@
+import { listedIdOf } from "@dish/app/features/place-picker/chosen-place";
+import { call } from "@dish/app/utils/api/call";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { useDebounced } from "@dish/app/utils/use-debounced";
 import { suggestDishes } from "@dish/domain/dishes/endpoints";
 import type { EndpointResponse } from "@dish/domain/http/endpoint";
 import { SECOND_MS } from "@dish/domain/time/durations";
 import { onlineManager } from "@tanstack/react-query";
 import { useWatch } from "react-hook-form";
-import { call } from "../../utils/api/call";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { useDebounced } from "../../utils/use-debounced";
-import { listedIdOf } from "../place-picker/chosen-place";
 import type { ReviewFormHandle } from "./values";
 
 export type SuggestedDish = EndpointResponse<typeof suggestDishes>["items"][number];

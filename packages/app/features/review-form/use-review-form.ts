@@ -1,10 +1,10 @@
+import { deletePhotoFile } from "@dish/app/features/photo-picker/photo-files";
+import { useOnline } from "@dish/app/provider/network/use-online";
+import { readDraft, removeDraft, saveDraft } from "@dish/app/provider/outbox/drafts";
+import { useSchemaForm } from "@dish/app/utils/forms/use-schema-form";
+import { haptics } from "@dish/app/utils/haptics";
 import { useLingui } from "@lingui/react/macro";
 import { useEffect, useRef } from "react";
-import { useOnline } from "../../provider/network/use-online";
-import { readDraft, removeDraft, saveDraft } from "../../provider/outbox/drafts";
-import { useSchemaForm } from "../../utils/forms/use-schema-form";
-import { haptics } from "../../utils/haptics";
-import { deletePhotoFile } from "../photo-picker/photo-files";
 import type { ReviewDraft } from "./drafts";
 import { sendReview } from "./send";
 import { type DishSuggestions, useDishSuggestions } from "./use-dish-suggestions";

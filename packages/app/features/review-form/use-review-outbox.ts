@@ -1,17 +1,17 @@
+import { recoverPickedPhoto } from "@dish/app/features/photo-picker/device";
+import { erasePhotosOf, keepPhoto } from "@dish/app/features/photo-picker/kept-photos";
+import { showPickFailure } from "@dish/app/features/photo-picker/pick-failure";
+import { reconnections } from "@dish/app/provider/live/events";
+import { useOnline } from "@dish/app/provider/network/use-online";
+import { updateDraft } from "@dish/app/provider/outbox/drafts";
+import { showAsToast } from "@dish/app/provider/push/show-as-toast";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { onSessionEnd } from "@dish/app/provider/session/session";
 import { toast } from "@dish/ui/src/elements/toast";
 import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { getDefaultStore } from "jotai";
 import { useEffect } from "react";
-import { reconnections } from "../../provider/live/events";
-import { useOnline } from "../../provider/network/use-online";
-import { updateDraft } from "../../provider/outbox/drafts";
-import { showAsToast } from "../../provider/push/show-as-toast";
-import { useAccount } from "../../provider/session/hooks";
-import { onSessionEnd } from "../../provider/session/session";
-import { recoverPickedPhoto } from "../photo-picker/device";
-import { erasePhotosOf, keepPhoto } from "../photo-picker/kept-photos";
-import { showPickFailure } from "../photo-picker/pick-failure";
 import { pathOfDraft, pickingForAtom, type ReviewDraft, reviewDrafts } from "./drafts";
 import { sendQueuedReviews } from "./send";
 

@@ -1,3 +1,5 @@
+import { keptPhotoSchema } from "@dish/app/features/photo-picker/kept-photos";
+import { chosenPlaceSchema } from "@dish/app/features/place-picker/chosen-place";
 import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { breaks } from "@dish/domain/http/field-rules";
@@ -7,8 +9,6 @@ import { dishNameSchema, opinionSchema, type ReviewEdit } from "@dish/domain/rev
 import { deviceDay, latestDayOnEarth } from "@dish/domain/time/days";
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import { keptPhotoSchema } from "../photo-picker/kept-photos";
-import { chosenPlaceSchema } from "../place-picker/chosen-place";
 
 const { rating, text, eatenOn } = opinionSchema.shape;
 

@@ -1,3 +1,5 @@
+import { RatingStars } from "@dish/app/components/rating";
+import { formatDate, formatDay } from "@dish/app/utils/format";
 import type { Review } from "@dish/domain/reviews/review";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Card } from "@dish/ui/src/elements/card";
@@ -7,8 +9,6 @@ import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RatingStars } from "../../components/rating";
-import { formatDate, formatDay } from "../../utils/format";
 import { AuthorLink, DishLink } from "./review-links";
 import { ReviewMenu } from "./review-menu";
 import { ReviewPhoto } from "./review-photo";

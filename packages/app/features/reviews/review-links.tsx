@@ -1,11 +1,11 @@
+import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Review } from "@dish/domain/reviews/review";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { PersonAvatar } from "../person/avatar";
 
 export function AuthorLink({ review: { author } }: { review: Review }): ReactNode {
   const { t } = useLingui();

@@ -1,3 +1,6 @@
+import { BlockDialog } from "@dish/app/features/report/block-dialog";
+import { ReportDialog } from "@dish/app/features/report/report-dialog";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Review } from "@dish/domain/reviews/review";
 import { ActionMenu, type MenuAction } from "@dish/ui/src/elements/action-menu";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
@@ -8,9 +11,6 @@ import { Pencil } from "@dish/ui/src/icons/pencil";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useAccount } from "../../provider/session/hooks";
-import { BlockDialog } from "../report/block-dialog";
-import { ReportDialog } from "../report/report-dialog";
 
 export function ReviewMenu({ review }: { review: Review }): ReactNode {
   const { t } = useLingui();

@@ -1,3 +1,8 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { DishRow } from "@dish/app/features/dish/dish-row";
+import { OfflineLabel } from "@dish/app/features/dish/offline-label";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listSavedDishes } from "@dish/domain/dishes/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -6,11 +11,6 @@ import { MapIcon } from "@dish/ui/src/icons/map";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { DishRow } from "../dish/dish-row";
-import { OfflineLabel } from "../dish/offline-label";
 
 export function SavedScreen(): ReactNode {
   const { t } = useLingui();

@@ -1,3 +1,7 @@
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { serverUrl } from "@dish/app/utils/api/server";
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
+import { copyText } from "@dish/app/utils/copy-text";
 import { ListCard } from "@dish/ui/src/elements/card";
 import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
@@ -8,10 +12,6 @@ import { Copy } from "@dish/ui/src/icons/copy";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useAccount } from "../../provider/session/hooks";
-import { serverUrl } from "../../utils/api/server";
-import { useServerInfo } from "../../utils/api/use-server-info";
-import { copyText } from "../../utils/copy-text";
 
 function Fact({ label, value }: { label: string; value: string }) {
   return (

@@ -1,3 +1,8 @@
+import { Page } from "@dish/app/components/page";
+import { PagedList } from "@dish/app/components/paged-list";
+import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listBlockedPeople, unblockPerson } from "@dish/domain/people/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -6,11 +11,6 @@ import { toast } from "@dish/ui/src/elements/toast";
 import { Ban } from "@dish/ui/src/icons/ban";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Page } from "../../components/page";
-import { PagedList } from "../../components/paged-list";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { PersonAvatar } from "../person/avatar";
 
 function BlockedPerson({ id, displayName }: { id: string; displayName: string }) {
   const { t } = useLingui();

@@ -1,3 +1,7 @@
+import { coinsInWords } from "@dish/app/features/shop/words";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { forgetSession } from "@dish/app/provider/session/session";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { closeAccount } from "@dish/domain/account/endpoints";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
@@ -10,10 +14,6 @@ import { Trash2 } from "@dish/ui/src/icons/trash-2";
 import { TriangleAlert } from "@dish/ui/src/icons/triangle-alert";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { useAccount } from "../../provider/session/hooks";
-import { forgetSession } from "../../provider/session/session";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
-import { coinsInWords } from "../shop/words";
 
 const CONFIRMATION = "DELETE";
 

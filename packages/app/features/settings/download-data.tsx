@@ -1,3 +1,6 @@
+import { call } from "@dish/app/utils/api/call";
+import { showFailure } from "@dish/app/utils/api/show-failure";
+import { shareFile } from "@dish/app/utils/share-file";
 import { exportAccount } from "@dish/domain/account/endpoints";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Spinner } from "@dish/ui/src/elements/spinner";
@@ -5,9 +8,6 @@ import { Download } from "@dish/ui/src/icons/download";
 import { useLingui } from "@lingui/react/macro";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { call } from "../../utils/api/call";
-import { showFailure } from "../../utils/api/show-failure";
-import { shareFile } from "../../utils/share-file";
 
 async function downloadData(): Promise<void> {
   const data = await call(exportAccount);

@@ -1,3 +1,8 @@
+import { chosenLanguageAtom, languageNames, languages } from "@dish/app/provider/i18n/language";
+import { notificationsEnabledAtom } from "@dish/app/provider/push/enabled";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { rememberAccount } from "@dish/app/provider/session/session";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { updateAccount } from "@dish/domain/account/endpoints";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { Section } from "@dish/ui/src/elements/section";
@@ -5,11 +10,6 @@ import { Switch } from "@dish/ui/src/elements/toggles";
 import { useLingui } from "@lingui/react/macro";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
-import { chosenLanguageAtom, languageNames, languages } from "../../provider/i18n/language";
-import { notificationsEnabledAtom } from "../../provider/push/enabled";
-import { useAccount } from "../../provider/session/hooks";
-import { rememberAccount } from "../../provider/session/session";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 
 export function NotificationsSwitch(): ReactNode {
   const { t } = useLingui();

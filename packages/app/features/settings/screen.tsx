@@ -1,3 +1,6 @@
+import { Page } from "@dish/app/components/page";
+import { useSignOut } from "@dish/app/features/sign-in/use-sign-out";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import { Card, ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Section } from "@dish/ui/src/elements/section";
@@ -6,9 +9,6 @@ import { LogOut } from "@dish/ui/src/icons/log-out";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Page } from "../../components/page";
-import { useAccount } from "../../provider/session/hooks";
-import { useSignOut } from "../sign-in/use-sign-out";
 import { About } from "./about";
 import { CloseAccount } from "./close-account";
 import { DownloadData } from "./download-data";

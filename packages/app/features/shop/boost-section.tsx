@@ -1,3 +1,9 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
+import { formatDate } from "@dish/app/utils/format";
 import { BOOST_DAYS, coinPrices } from "@dish/domain/coins/prices";
 import { getReview, listPersonReviews } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";
@@ -12,12 +18,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useAccount } from "../../provider/session/hooks";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { usePagedQuery } from "../../utils/api/use-paged-query";
-import { formatDate } from "../../utils/format";
-import { DishPhoto } from "../dish/dish-photo";
 import { SpendDialog } from "./spend-dialog";
 import { coinsInWords } from "./words";
 

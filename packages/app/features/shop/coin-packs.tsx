@@ -1,3 +1,9 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { useCheckout } from "@dish/app/provider/billing/use-checkout";
+import { useProducts } from "@dish/app/provider/billing/use-products";
+import { call } from "@dish/app/utils/api/call";
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
+import { formatPrice } from "@dish/app/utils/format";
 import { purchaseCoins } from "@dish/domain/coins/endpoints";
 import { type CoinPackId, coinPackIds, coinsInPack } from "@dish/domain/coins/products";
 import { Banner } from "@dish/ui/src/elements/banner";
@@ -13,12 +19,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../components/query-view";
-import { useCheckout } from "../../provider/billing/use-checkout";
-import { useProducts } from "../../provider/billing/use-products";
-import { call } from "../../utils/api/call";
-import { useServerInfo } from "../../utils/api/use-server-info";
-import { formatPrice } from "../../utils/format";
 import { coinsInWords } from "./words";
 
 interface PackProps {

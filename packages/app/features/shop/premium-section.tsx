@@ -1,3 +1,4 @@
+import { formatDate } from "@dish/app/utils/format";
 import { extendedPremium } from "@dish/domain/coins/premium";
 import { type PremiumPeriod, premiumOffers, premiumPeriods } from "@dish/domain/coins/prices";
 import { Badge } from "@dish/ui/src/elements/badge";
@@ -10,7 +11,6 @@ import { Crown } from "@dish/ui/src/icons/crown";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { formatDate } from "../../utils/format";
 import { SpendDialog } from "./spend-dialog";
 import { usePremiumEnd } from "./use-premium-end";
 import { coinsInWords, premiumInWords } from "./words";

@@ -1,6 +1,6 @@
+import type { ProblemWords } from "@dish/app/utils/api/words";
 import type { coinProblems } from "@dish/domain/coins/problems";
 import { t } from "@lingui/core/macro";
-import type { ProblemWords } from "../../utils/api/words";
 
 export const coinProblemWords: ProblemWords<typeof coinProblems> = {
   receipt_refused: () => t`This purchase could not be confirmed.`,

@@ -1,3 +1,5 @@
+import { Page } from "@dish/app/components/page";
+import { useAccount } from "@dish/app/provider/session/hooks";
 import { ListCard } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { ListItem } from "@dish/ui/src/elements/list-item";
@@ -5,8 +7,6 @@ import { Coins } from "@dish/ui/src/icons/coins";
 import { useLingui } from "@lingui/react/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { Page } from "../../components/page";
-import { useAccount } from "../../provider/session/hooks";
 import { BoostSection } from "./boost-section";
 import { CoinPacks } from "./coin-packs";
 import { PremiumSection } from "./premium-section";

@@ -1,3 +1,5 @@
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { type Spend, spendCoins } from "@dish/domain/coins/endpoints";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
@@ -6,8 +8,6 @@ import { Coins } from "@dish/ui/src/icons/coins";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useAccount } from "../../provider/session/hooks";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 import { coinsInWords } from "./words";
 
 interface SpendDialogProps {

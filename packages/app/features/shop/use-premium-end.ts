@@ -1,5 +1,5 @@
+import { useAccount } from "@dish/app/provider/session/hooks";
 import { isPremium } from "@dish/domain/coins/premium";
-import { useAccount } from "../../provider/session/hooks";
 
 /** Null unless Premium is running. */
 export function usePremiumEnd(): Date | null {

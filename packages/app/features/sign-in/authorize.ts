@@ -1,7 +1,7 @@
+import { randomKey } from "@dish/app/utils/random-key";
 import { i18n } from "@lingui/core";
 import { AuthRequest, type DiscoveryDocument, exchangeCodeAsync } from "expo-auth-session";
 import { hash as sha256 } from "fast-sha256";
-import { randomKey } from "../../utils/random-key";
 import { redirectUri } from "./redirect-uri";
 
 /** Who the provider says the person is, for our server to check. */

@@ -1,13 +1,13 @@
+import { renewHistoryEntry } from "@dish/app/features/navigation/history-entry";
+import { Scene } from "@dish/app/features/navigation/scene";
+import { useSession } from "@dish/app/provider/session/hooks";
+import { onSessionEnd } from "@dish/app/provider/session/session";
+import { updateRequiredAtom } from "@dish/app/provider/session/state";
 import { router, Stack, usePathname } from "expo-router";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 import { useAtomValue } from "jotai";
 import { type ComponentProps, type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { useSession } from "../../provider/session/hooks";
-import { onSessionEnd } from "../../provider/session/session";
-import { updateRequiredAtom } from "../../provider/session/state";
-import { renewHistoryEntry } from "../navigation/history-entry";
-import { Scene } from "../navigation/scene";
 import { SignInFlow } from "./flow";
 import { Suspended } from "./suspended";
 import { UpdateRequired } from "./update-required";

@@ -1,3 +1,4 @@
+import { Logo } from "@dish/app/components/logo";
 import { Text } from "@dish/ui/src/elements/text";
 import { Star } from "@dish/ui/src/icons/star";
 import { useColors } from "@dish/ui/src/theme/use-colors";
@@ -5,7 +6,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Logo } from "../../components/logo";
 import { Pizza, Ramen, Shakshuka } from "./drawn-dishes";
 
 const AVENUES = "M-10 60 370 120M70-10l50 240M260-10 190 230M-10 190 370 20";

@@ -1,9 +1,9 @@
+import { serverUrl } from "@dish/app/utils/api/server";
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { Text } from "@dish/ui/src/elements/text";
 import { Trans } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { serverUrl } from "../../utils/api/server";
-import { useServerInfo } from "../../utils/api/use-server-info";
 
 export function LegalLinks(): ReactNode {
   // The pages are the server's, so they are offered once it answers.

@@ -1,3 +1,7 @@
+import { FormTextField } from "@dish/app/components/form-text-field";
+import { startSession } from "@dish/app/provider/session/session";
+import { useApiForm } from "@dish/app/utils/forms/use-api-form";
+import { useBackKey } from "@dish/app/utils/use-back-key";
 import { openSession } from "@dish/domain/auth/endpoints";
 import { signUpSchema } from "@dish/domain/auth/sign-up";
 import { deviceDay } from "@dish/domain/time/days";
@@ -13,10 +17,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { View } from "react-native";
-import { FormTextField } from "../../components/form-text-field";
-import { startSession } from "../../provider/session/session";
-import { useApiForm } from "../../utils/forms/use-api-form";
-import { useBackKey } from "../../utils/use-back-key";
 import type { Proof } from "./authorize";
 import { LegalLinks } from "./legal-links";
 import { Notice } from "./notice";

@@ -1,7 +1,7 @@
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import type { ServerInfo } from "@dish/domain/server/endpoints";
 import { useQueries } from "@tanstack/react-query";
 import { fetchDiscoveryAsync } from "expo-auth-session";
-import { useServerInfo } from "../../utils/api/use-server-info";
 import type { Authorization } from "./authorize";
 
 export interface SignInProvider {

@@ -1,3 +1,4 @@
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
@@ -5,7 +6,6 @@ import { Ban } from "@dish/ui/src/icons/ban";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useServerInfo } from "../../utils/api/use-server-info";
 import { Notice } from "./notice";
 import { useSignOut } from "./use-sign-out";
 

@@ -1,10 +1,10 @@
+import { refetchScreens } from "@dish/app/provider/query/client";
+import { updateRequiredAtom } from "@dish/app/provider/session/state";
 import { Button } from "@dish/ui/src/elements/button";
 import { Download } from "@dish/ui/src/icons/download";
 import { useLingui } from "@lingui/react/macro";
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
-import { refetchScreens } from "../../provider/query/client";
-import { updateRequiredAtom } from "../../provider/session/state";
 import { Notice } from "./notice";
 
 export function UpdateRequired(): ReactNode {

@@ -1,8 +1,8 @@
+import { startSession } from "@dish/app/provider/session/session";
+import type { FailureCode } from "@dish/app/utils/api/api-error";
+import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { openSession } from "@dish/domain/auth/endpoints";
 import { useState } from "react";
-import { startSession } from "../../provider/session/session";
-import type { FailureCode } from "../../utils/api/api-error";
-import { useApiMutation } from "../../utils/api/use-api-mutation";
 import { type Authorization, authorize, type Proof } from "./authorize";
 
 interface SignIn {

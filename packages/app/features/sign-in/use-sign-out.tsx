@@ -1,9 +1,9 @@
+import { useReviewDrafts } from "@dish/app/features/review-form/drafts";
+import { signOut } from "@dish/app/provider/session/session";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { signOut } from "../../provider/session/session";
-import { useReviewDrafts } from "../review-form/drafts";
 
 /** Signing out erases unsent reviews, so with any of those it asks first. Render `question`. */
 export function useSignOut(): { signOut: () => void; question: ReactNode } {

@@ -1,3 +1,4 @@
+import { codeWords } from "@dish/app/utils/api/problem-words";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { Screen } from "@dish/ui/src/elements/screen";
@@ -7,7 +8,6 @@ import { WifiOff } from "@dish/ui/src/icons/wifi-off";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { codeWords } from "../../utils/api/problem-words";
 import type { Proof } from "./authorize";
 import { DemoPeople } from "./demo-people";
 import { Hero } from "./hero";

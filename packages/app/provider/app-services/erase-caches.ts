@@ -1,6 +1,6 @@
+import { SHARED_FOLDER } from "@dish/app/utils/share-file";
 import { forgetPictures } from "@dish/ui/src/elements/picture/cache";
 import { Directory, Paths } from "expo-file-system";
-import { SHARED_FOLDER } from "../../utils/share-file";
 
 const FOLDERS = [SHARED_FOLDER, "ImagePicker", "ImageManipulator"];
 

@@ -1,13 +1,13 @@
+import { useMeetReminders } from "@dish/app/features/meets/reminders/use-meet-reminders";
+import { useReviewOutbox } from "@dish/app/features/review-form/use-review-outbox";
+import { useLiveConnection } from "@dish/app/provider/live/use-live-connection";
+import { watchNetwork } from "@dish/app/provider/network/watch-network";
+import { usePushNotifications } from "@dish/app/provider/push/use-push-notifications";
+import { useSession } from "@dish/app/provider/session/hooks";
+import { onSessionEnd } from "@dish/app/provider/session/session";
+import { apiFailures } from "@dish/app/utils/api/call";
 import { router, usePathname } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { useMeetReminders } from "../../features/meets/reminders/use-meet-reminders";
-import { useReviewOutbox } from "../../features/review-form/use-review-outbox";
-import { apiFailures } from "../../utils/api/call";
-import { useLiveConnection } from "../live/use-live-connection";
-import { watchNetwork } from "../network/watch-network";
-import { usePushNotifications } from "../push/use-push-notifications";
-import { useSession } from "../session/hooks";
-import { onSessionEnd } from "../session/session";
 import { eraseCaches } from "./erase-caches";
 
 const PAYMENT_REQUIRED = 402;

@@ -1,5 +1,5 @@
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import type { ServerInfo } from "@dish/domain/server/endpoints";
-import { useServerInfo } from "../../utils/api/use-server-info";
 import type { Billing } from "./billing";
 import { localBilling } from "./local-billing";
 

@@ -1,7 +1,7 @@
+import { hasCode } from "@dish/app/utils/api/api-error";
+import { showFailure } from "@dish/app/utils/api/show-failure";
 import type { ProductId } from "@dish/domain/coins/products";
 import { type UseMutationResult, useMutation } from "@tanstack/react-query";
-import { hasCode } from "../../utils/api/api-error";
-import { showFailure } from "../../utils/api/show-failure";
 import type { Purchase } from "./billing";
 import { useBilling } from "./use-billing";
 

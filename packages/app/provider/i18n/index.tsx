@@ -1,3 +1,5 @@
+import { messages as french } from "@dish/app/locales/compiled/fr";
+import { currentLocale } from "@dish/app/utils/format";
 import { KitLabels } from "@dish/ui/src/elements/labels";
 import { i18n } from "@lingui/core";
 import { type CompiledMessage, compileMessage } from "@lingui/message-utils/compileMessage";
@@ -5,8 +7,6 @@ import { I18nProvider } from "@lingui/react";
 import { useLingui } from "@lingui/react/macro";
 import { getDefaultStore } from "jotai";
 import { type ReactNode, useLayoutEffect, useMemo } from "react";
-import { messages as french } from "../../locales/compiled/fr";
-import { currentLocale } from "../../utils/format";
 import { declareLanguage } from "./device";
 import { languageAtom } from "./language";
 

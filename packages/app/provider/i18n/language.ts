@@ -1,5 +1,5 @@
+import { deviceAtom } from "@dish/app/provider/kv/atoms";
 import { atom } from "jotai";
-import { deviceAtom } from "../kv/atoms";
 import { deviceLanguageTags } from "./device";
 
 export const languages = ["en", "fr"] as const;

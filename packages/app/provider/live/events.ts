@@ -1,5 +1,5 @@
+import { createChannel } from "@dish/app/utils/channel";
 import type { AppEvent, Notification } from "@dish/domain/notifications/events";
-import { createChannel } from "../../utils/channel";
 
 export const liveEvents = createChannel<AppEvent | Notification>();
 

@@ -1,11 +1,11 @@
+import { useOnline } from "@dish/app/provider/network/use-online";
+import { refetchScreens } from "@dish/app/provider/query/client";
+import { useSession } from "@dish/app/provider/session/hooks";
+import { call } from "@dish/app/utils/api/call";
+import { serverUrl } from "@dish/app/utils/api/server";
 import { getAccount } from "@dish/domain/account/endpoints";
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { call } from "../../utils/api/call";
-import { serverUrl } from "../../utils/api/server";
-import { useOnline } from "../network/use-online";
-import { refetchScreens } from "../query/client";
-import { useSession } from "../session/hooks";
 import { liveEvents, reconnections } from "./events";
 import { keepSocketOpen } from "./socket";
 

@@ -1,10 +1,10 @@
+import { apiFailures } from "@dish/app/utils/api/call";
+import { serverUrl } from "@dish/app/utils/api/server";
 import { getHealth } from "@dish/domain/server/endpoints";
 import { MINUTE_MS, SECOND_MS } from "@dish/domain/time/durations";
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { apiFailures } from "../../utils/api/call";
-import { serverUrl } from "../../utils/api/server";
 
 /** Tells TanStack Query when the server is reachable and when the app is in front. */
 export function watchNetwork(): () => void {

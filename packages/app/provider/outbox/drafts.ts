@@ -1,6 +1,6 @@
+import { accountAtom } from "@dish/app/provider/kv/atoms";
+import type { Attempt } from "@dish/app/utils/api/attempt";
 import { getDefaultStore } from "jotai";
-import type { Attempt } from "../../utils/api/attempt";
-import { accountAtom } from "../kv/atoms";
 
 /** A write that the server has not accepted yet. */
 export interface Draft<Values = unknown> {

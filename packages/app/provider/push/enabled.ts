@@ -1,4 +1,4 @@
-import { accountAtom } from "../kv/atoms";
+import { accountAtom } from "@dish/app/provider/kv/atoms";
 
 /** Whether events are shown as they arrive. The notifications list has them either way. */
 export const notificationsEnabledAtom = accountAtom("notifications-enabled", true);

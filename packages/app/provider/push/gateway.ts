@@ -1,5 +1,5 @@
+import { liveEvents } from "@dish/app/provider/live/events";
 import type { Notification } from "@dish/domain/notifications/events";
-import { liveEvents } from "../live/events";
 import { askToShowNotifications } from "./presenter";
 
 /** Where notifications come from. A store release can put a remote service behind it. */

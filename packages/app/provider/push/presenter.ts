@@ -1,6 +1,6 @@
+import type { EventMessage } from "@dish/app/features/notifications/event-message";
 import { t } from "@lingui/core/macro";
 import * as Notifications from "expo-notifications";
-import type { EventMessage } from "../../features/notifications/event-message";
 import { showAsToast } from "./show-as-toast";
 
 export const NOTIFICATION_CHANNEL = "activity";

@@ -1,5 +1,5 @@
+import type { EventMessage } from "@dish/app/features/notifications/event-message";
 import { toast } from "@dish/ui/src/elements/toast";
-import type { EventMessage } from "../../features/notifications/event-message";
 import { showAsToast } from "./show-as-toast";
 
 export async function askToShowNotifications(): Promise<boolean> {

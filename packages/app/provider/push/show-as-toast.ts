@@ -1,7 +1,7 @@
+import type { EventMessage } from "@dish/app/features/notifications/event-message";
 import { toast } from "@dish/ui/src/elements/toast";
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import type { EventMessage } from "../../features/notifications/event-message";
 
 export function showAsToast({ title, body, href }: EventMessage): void {
   toast(title, {

@@ -1,12 +1,12 @@
+import { describeEvent } from "@dish/app/features/notifications/describe-event";
+import { useNotifications } from "@dish/app/features/notifications/queries";
+import { accountAtom } from "@dish/app/provider/kv/atoms";
+import { onSessionEnd } from "@dish/app/provider/session/session";
 import type { Notification } from "@dish/domain/notifications/events";
 import { plural } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { getDefaultStore, useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { describeEvent } from "../../features/notifications/describe-event";
-import { useNotifications } from "../../features/notifications/queries";
-import { accountAtom } from "../kv/atoms";
-import { onSessionEnd } from "../session/session";
 import { notificationsEnabledAtom } from "./enabled";
 import { pushGateway } from "./gateway";
 import { dismissNotifications, onNotificationOpened, showNotification } from "./presenter";

@@ -1,6 +1,6 @@
+import { ApiError, hasCode } from "@dish/app/utils/api/api-error";
 import { SECOND_MS } from "@dish/domain/time/durations";
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
-import { ApiError, hasCode } from "../../utils/api/api-error";
 
 const RETRIES = 2;
 

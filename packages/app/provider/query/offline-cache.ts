@@ -1,3 +1,5 @@
+import { readStored, writeStored } from "@dish/app/provider/kv/storage";
+import { buildName } from "@dish/app/utils/api/server";
 import { DAY_MS, SECOND_MS } from "@dish/domain/time/durations";
 import {
   type DehydratedState,
@@ -6,8 +8,6 @@ import {
   type Query,
   type QueryClient,
 } from "@tanstack/react-query";
-import { buildName } from "../../utils/api/server";
-import { readStored, writeStored } from "../kv/storage";
 
 export const MAX_CACHED_CHARACTERS = 1_000_000;
 const MAX_CACHED_ANSWERS = 200;

@@ -1,10 +1,10 @@
+import { queryClient } from "@dish/app/provider/query/client";
+import { apiFailures } from "@dish/app/utils/api/call";
+import { queryKeyOf } from "@dish/app/utils/api/read-options";
+import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getAccount } from "@dish/domain/account/endpoints";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
-import { apiFailures } from "../../utils/api/call";
-import { queryKeyOf } from "../../utils/api/read-options";
-import { useApiQuery } from "../../utils/api/use-api-query";
-import { queryClient } from "../query/client";
 import { useSession } from "./hooks";
 import { type Client, forgetSession, rememberAccount, restoreSession } from "./session";
 import { updateRequiredAtom } from "./state";

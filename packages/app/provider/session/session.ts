@@ -1,12 +1,12 @@
+import { accountScopeAtom } from "@dish/app/provider/kv/atoms";
+import { readStored, removeStoredUnder, writeStored } from "@dish/app/provider/kv/storage";
+import { queryClient } from "@dish/app/provider/query/client";
+import { openOfflineCache } from "@dish/app/provider/query/offline-cache";
+import { call } from "@dish/app/utils/api/call";
+import { createChannel } from "@dish/app/utils/channel";
 import type { Account } from "@dish/domain/account/account";
 import { endSession } from "@dish/domain/auth/endpoints";
 import { getDefaultStore } from "jotai";
-import { call } from "../../utils/api/call";
-import { createChannel } from "../../utils/channel";
-import { accountScopeAtom } from "../kv/atoms";
-import { readStored, removeStoredUnder, writeStored } from "../kv/storage";
-import { queryClient } from "../query/client";
-import { openOfflineCache } from "../query/offline-cache";
 import { currentSession, type Session, sessionAtom } from "./state";
 import { deleteToken, readToken, writeToken } from "./token-store";
 

@@ -1,4 +1,4 @@
-import { randomKey } from "../random-key";
+import { randomKey } from "@dish/app/utils/random-key";
 
 /** One write, however many times it is sent. */
 export interface Attempt {

@@ -1,9 +1,9 @@
+import { currentSession } from "@dish/app/provider/session/state";
+import { createChannel } from "@dish/app/utils/channel";
 import type { Endpoint, EndpointInput, EndpointResponse } from "@dish/domain/http/endpoint";
 import { APP_VERSION_HEADER } from "@dish/domain/server/endpoints";
 import { SECOND_MS } from "@dish/domain/time/durations";
 import axios, { isAxiosError, isCancel } from "axios";
-import { currentSession } from "../../provider/session/state";
-import { createChannel } from "../channel";
 import { type ApiError, toApiError } from "./api-error";
 import { appVersion, serverUrl } from "./server";
 

@@ -1,9 +1,9 @@
+import { businessProblemWords } from "@dish/app/features/business/problem-words";
+import { dishProblemWords } from "@dish/app/features/dish/problem-words";
+import { meetProblemWords } from "@dish/app/features/meets/problem-words";
+import { peopleProblemWords } from "@dish/app/features/person/problem-words";
+import { coinProblemWords } from "@dish/app/features/shop/problem-words";
 import { type ProblemBody, problemStatuses } from "@dish/domain/http/problems";
-import { businessProblemWords } from "../../features/business/problem-words";
-import { dishProblemWords } from "../../features/dish/problem-words";
-import { meetProblemWords } from "../../features/meets/problem-words";
-import { peopleProblemWords } from "../../features/person/problem-words";
-import { coinProblemWords } from "../../features/shop/problem-words";
 import { ApiError, type FailureCode } from "./api-error";
 import { commonProblemWords } from "./common-problem-words";
 

@@ -1,6 +1,6 @@
+import type { ApiError } from "@dish/app/utils/api/api-error";
+import { problemWords } from "@dish/app/utils/api/problem-words";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
-import type { ApiError } from "../api/api-error";
-import { problemWords } from "../api/problem-words";
 import { notAcceptedWords } from "./issue-words";
 
 /** Puts the server's complaints by their fields, and says whether the form has any of them. */

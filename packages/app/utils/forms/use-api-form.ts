@@ -1,13 +1,13 @@
+import { type Draft, readDraft, removeDraft, saveDraft } from "@dish/app/provider/outbox/drafts";
+import type { ApiError, FailureCode } from "@dish/app/utils/api/api-error";
+import { attemptFor } from "@dish/app/utils/api/attempt";
+import { request } from "@dish/app/utils/api/call";
+import { showFailure } from "@dish/app/utils/api/show-failure";
 import type { Endpoint, EndpointInput, EndpointResponse } from "@dish/domain/http/endpoint";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
-import { type Draft, readDraft, removeDraft, saveDraft } from "../../provider/outbox/drafts";
-import type { ApiError, FailureCode } from "../api/api-error";
-import { attemptFor } from "../api/attempt";
-import { request } from "../api/call";
-import { showFailure } from "../api/show-failure";
 import { showFieldFailures } from "./field-failures";
 import { useSchemaForm } from "./use-schema-form";
 

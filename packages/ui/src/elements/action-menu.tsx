@@ -1,6 +1,6 @@
+import type { Icon } from "@dish/ui/src/utils/create-icon";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Icon } from "../utils/create-icon";
 import { Dialog, type DialogProps } from "./dialog";
 import { ListItem } from "./list-item";
 

@@ -1,6 +1,6 @@
+import { User } from "@dish/ui/src/icons/user";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
-import { User } from "../icons/user";
-import { mergeClasses } from "../utils/class-names";
 import { Photo } from "./photo";
 
 interface AvatarProps {

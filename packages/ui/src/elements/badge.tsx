@@ -1,8 +1,8 @@
+import { type Tone, tones } from "@dish/ui/src/theme/tones";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { type Tone, tones } from "../theme/tones";
-import { mergeClasses } from "../utils/class-names";
-import type { Icon } from "../utils/create-icon";
 import { InheritedTextClass, Text } from "./text";
 
 interface BadgeProps {

@@ -1,10 +1,10 @@
+import { type Tone, tones } from "@dish/ui/src/theme/tones";
+import { useAnnouncement } from "@dish/ui/src/utils/announce";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { type Tone, tones } from "../theme/tones";
-import { useAnnouncement } from "../utils/announce";
-import { mergeClasses } from "../utils/class-names";
-import type { Icon } from "../utils/create-icon";
-import { useIsLargeText } from "../utils/large-text";
 import { Text } from "./text";
 
 interface BannerProps {

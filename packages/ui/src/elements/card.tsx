@@ -1,6 +1,6 @@
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, View, type ViewProps } from "react-native";
-import { mergeClasses } from "../utils/class-names";
 
 const CARD = "gap-2 rounded-xl border border-border bg-card p-3";
 

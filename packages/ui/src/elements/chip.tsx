@@ -1,9 +1,9 @@
+import { type Tone, tones } from "@dish/ui/src/theme/tones";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { pressOnSpace } from "@dish/ui/src/utils/space-key";
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
-import { type Tone, tones } from "../theme/tones";
-import { mergeClasses } from "../utils/class-names";
-import type { Icon } from "../utils/create-icon";
-import { pressOnSpace } from "../utils/space-key";
 import { InheritedTextClass, Text } from "./text";
 
 interface ChipProps {

@@ -1,3 +1,7 @@
+import { X } from "@dish/ui/src/icons/x";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
+import { useModality } from "@dish/ui/src/utils/modality";
 import * as DialogPrimitive from "@rn-primitives/dialog";
 import { type ReactNode, useContext, useId } from "react";
 import {
@@ -8,10 +12,6 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { X } from "../icons/x";
-import { mergeClasses } from "../utils/class-names";
-import { useIsLargeText } from "../utils/large-text";
-import { useModality } from "../utils/modality";
 import { IsCovered } from "./covered";
 import { IconButton } from "./icon-button";
 import { KitLabels } from "./labels";

@@ -1,7 +1,7 @@
+import { useAnnouncement } from "@dish/ui/src/utils/announce";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useAnnouncement } from "../utils/announce";
-import { mergeClasses } from "../utils/class-names";
 import { Text } from "./text";
 
 export interface FieldProps {

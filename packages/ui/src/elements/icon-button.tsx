@@ -1,8 +1,8 @@
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
-import { mergeClasses } from "../utils/class-names";
-import type { Icon } from "../utils/create-icon";
 
 const iconButtonStyles = cva("items-center justify-center active:opacity-70", {
   variants: {

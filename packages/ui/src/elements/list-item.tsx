@@ -1,9 +1,9 @@
+import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { ChevronRight } from "../icons/chevron-right";
-import { mergeClasses } from "../utils/class-names";
-import type { Icon } from "../utils/create-icon";
-import { useIsLargeText } from "../utils/large-text";
 import { InheritedTextClass, Text } from "./text";
 
 interface ListItemProps {

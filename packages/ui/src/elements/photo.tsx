@@ -1,7 +1,7 @@
+import { ImageIcon } from "@dish/ui/src/icons/image";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { type ReactNode, useState } from "react";
 import { View, type ViewProps } from "react-native";
-import { ImageIcon } from "../icons/image";
-import { mergeClasses } from "../utils/class-names";
 import { Picture } from "./picture";
 
 interface PhotoProps extends Pick<ViewProps, "className" | "style"> {

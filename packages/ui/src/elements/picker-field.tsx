@@ -1,7 +1,7 @@
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import type { Icon } from "@dish/ui/src/utils/create-icon";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
-import { mergeClasses } from "../utils/class-names";
-import type { Icon } from "../utils/create-icon";
 import { Field, type FieldProps, fieldBox } from "./field";
 import { Text } from "./text";
 

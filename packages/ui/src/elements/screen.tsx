@@ -1,7 +1,7 @@
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { mergeClasses } from "../utils/class-names";
 import { Heading } from "./text";
 
 export const READABLE_COLUMN = "w-full max-w-2xl self-center";

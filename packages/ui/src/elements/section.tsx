@@ -1,6 +1,6 @@
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { mergeClasses } from "../utils/class-names";
 import { Heading } from "./text";
 
 interface SectionProps {

@@ -1,3 +1,5 @@
+import { useColors } from "@dish/ui/src/theme/use-colors";
+import { NEVER_SCROLLS, onKeyboardFocus } from "@dish/ui/src/utils/keyboard-focus";
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetProps,
@@ -6,8 +8,6 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
-import { useColors } from "../theme/use-colors";
-import { NEVER_SCROLLS, onKeyboardFocus } from "../utils/keyboard-focus";
 
 export type SheetHandle = BottomSheet;
 

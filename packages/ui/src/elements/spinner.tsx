@@ -1,7 +1,7 @@
+import type { ColorName } from "@dish/ui/src/theme/palettes";
+import { useColors } from "@dish/ui/src/theme/use-colors";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import type { ColorName } from "../theme/palettes";
-import { useColors } from "../theme/use-colors";
 
 interface SpinnerProps {
   /** Leave it out where words beside the spinner already say what is going on. */

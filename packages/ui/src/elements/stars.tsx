@@ -1,8 +1,8 @@
+import { Star } from "@dish/ui/src/icons/star";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import { pressOnSpace } from "@dish/ui/src/utils/space-key";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Star } from "../icons/star";
-import { mergeClasses } from "../utils/class-names";
-import { pressOnSpace } from "../utils/space-key";
 
 const STEPS = [1, 2, 3, 4, 5];
 

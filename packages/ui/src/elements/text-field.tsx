@@ -1,7 +1,7 @@
+import { Search } from "@dish/ui/src/icons/search";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
-import { Search } from "../icons/search";
-import { mergeClasses } from "../utils/class-names";
 import { Field, type FieldProps, fieldBox } from "./field";
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };

@@ -1,7 +1,7 @@
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { cva, type VariantProps } from "class-variance-authority";
 import { createContext, type ReactNode, useContext } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { mergeClasses } from "../utils/class-names";
 
 /** Lets a button, a badge or a card colour the text and the icons inside it. */
 export const InheritedTextClass = createContext<string | undefined>(undefined);

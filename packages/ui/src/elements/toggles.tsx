@@ -1,10 +1,10 @@
+import { Check } from "@dish/ui/src/icons/check";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import { pressOnSpace } from "@dish/ui/src/utils/space-key";
 import * as CheckboxPrimitive from "@rn-primitives/checkbox";
 import * as SwitchPrimitive from "@rn-primitives/switch";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Check } from "../icons/check";
-import { mergeClasses } from "../utils/class-names";
-import { pressOnSpace } from "../utils/space-key";
 import { Text } from "./text";
 
 interface ToggleProps {

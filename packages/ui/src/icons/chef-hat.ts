@@ -1,4 +1,4 @@
+import { createIcon } from "@dish/ui/src/utils/create-icon";
 import Glyph from "lucide-react-native/icons/chef-hat";
-import { createIcon } from "../utils/create-icon";
 
 export const ChefHat = createIcon(Glyph);

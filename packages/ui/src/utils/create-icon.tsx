@@ -1,7 +1,7 @@
+import { InheritedTextClass } from "@dish/ui/src/elements/text";
 import type { LucideIcon, LucideProps } from "lucide-react-native";
 import { cssInterop } from "nativewind";
 import { type ComponentType, useContext } from "react";
-import { InheritedTextClass } from "../elements/text";
 import { mergeClasses } from "./class-names";
 
 export interface IconProps {

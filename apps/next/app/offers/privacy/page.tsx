@@ -1,1 +1,1 @@
-export { OfferPrivacyPage as default } from "../../../features/legal/offer-privacy";
+export { OfferPrivacyPage as default } from "@dish/next/features/legal/offer-privacy";

@@ -1,1 +1,1 @@
-export { OfferTermsPage as default } from "../../../features/legal/offer-terms";
+export { OfferTermsPage as default } from "@dish/next/features/legal/offer-terms";

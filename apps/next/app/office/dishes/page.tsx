@@ -1,1 +1,1 @@
-export { DishesPage as default } from "../../../features/office/dishes/page";
+export { DishesPage as default } from "@dish/next/features/office/dishes/page";

@@ -1,1 +1,1 @@
-export { LogPage as default } from "../../../features/office/log/page";
+export { LogPage as default } from "@dish/next/features/office/log/page";

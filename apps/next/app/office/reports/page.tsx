@@ -1,1 +1,1 @@
-export { ReportsPage as default } from "../../../features/office/reports/page";
+export { ReportsPage as default } from "@dish/next/features/office/reports/page";

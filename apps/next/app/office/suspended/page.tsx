@@ -1,1 +1,1 @@
-export { SuspendedPage as default } from "../../../features/office/suspended/page";
+export { SuspendedPage as default } from "@dish/next/features/office/suspended/page";

@@ -4,11 +4,11 @@ import { joinFacts, reviewCountWords } from "@dish/app/features/dish/words";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { restoreDish } from "@dish/domain/dishes/endpoints";
+import { Row } from "@dish/next/features/office/row";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { Row } from "../row";
 import { MergeDialog } from "./merge-dialog";
 import { RenameDialog } from "./rename-dialog";
 

@@ -2,12 +2,12 @@ import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { mergeDish, searchCatalogue } from "@dish/domain/dishes/endpoints";
+import { PagedRows } from "@dish/next/features/office/paged-rows";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { PagedRows } from "../paged-rows";
 
 export function MergeDialog({ dish, onClose }: { dish: Dish; onClose: () => void }): ReactNode {
   const { t } = useLingui();

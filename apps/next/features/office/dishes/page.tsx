@@ -3,6 +3,7 @@
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { useDebounced } from "@dish/app/utils/use-debounced";
 import { searchCatalogue } from "@dish/domain/dishes/endpoints";
+import { PagedRows } from "@dish/next/features/office/paged-rows";
 import { Chip } from "@dish/ui/src/elements/chip";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Heading } from "@dish/ui/src/elements/text";
@@ -11,7 +12,6 @@ import { Utensils } from "@dish/ui/src/icons/utensils";
 import { X } from "@dish/ui/src/icons/x";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { PagedRows } from "../paged-rows";
 import { DishRow } from "./dish-row";
 
 export function DishesPage(): ReactNode {

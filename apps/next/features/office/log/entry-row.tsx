@@ -1,12 +1,12 @@
 import { joinFacts } from "@dish/app/features/dish/words";
 import type { LogEntry } from "@dish/domain/moderation/endpoints";
+import { Row } from "@dish/next/features/office/row";
+import { momentWords, nameWithId, subjectNames } from "@dish/next/features/office/words";
 import { Badge } from "@dish/ui/src/elements/badge";
 import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Row } from "../row";
-import { momentWords, nameWithId, subjectNames } from "../words";
 
 type Names = Record<string, MessageDescriptor>;
 

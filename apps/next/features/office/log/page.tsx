@@ -2,12 +2,12 @@
 
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listModerationLog } from "@dish/domain/moderation/endpoints";
+import { PagedRows } from "@dish/next/features/office/paged-rows";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Heading } from "@dish/ui/src/elements/text";
 import { ListIcon } from "@dish/ui/src/icons/list";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { PagedRows } from "../paged-rows";
 import { EntryRow } from "./entry-row";
 
 export function LogPage(): ReactNode {

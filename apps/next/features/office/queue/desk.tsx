@@ -1,5 +1,8 @@
 import { QueryView } from "@dish/app/components/query-view";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
+import { KeyCap } from "@dish/next/features/office/key-cap";
+import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
+import { rejectionReasons } from "@dish/next/features/office/words";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
@@ -9,9 +12,6 @@ import { X } from "@dish/ui/src/icons/x";
 import { Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useHotkeys } from "react-hotkeys-hook";
-import { KeyCap } from "../key-cap";
-import { ReasonDialog } from "../reason-dialog";
-import { rejectionReasons } from "../words";
 import { EntryCard, photoToJudge } from "./entry-card";
 import { useQueue } from "./use-queue";
 import { WaitingList } from "./waiting-list";

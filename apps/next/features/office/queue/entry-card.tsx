@@ -1,12 +1,12 @@
 import { photoAtSize } from "@dish/domain/media/photos";
 import type { QueueEntry } from "@dish/domain/moderation/endpoints";
+import { ContentDetails } from "@dish/next/features/office/content-details";
+import { flagNames, momentWords, subjectNames } from "@dish/next/features/office/words";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Photo } from "@dish/ui/src/elements/photo";
 import { Flag } from "@dish/ui/src/icons/flag";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { ContentDetails } from "../content-details";
-import { flagNames, momentWords, subjectNames } from "../words";
 
 /** A claim's proof is a document, which has to be read. */
 export function photoToJudge({ photoUrl, kind }: QueueEntry): string | null {

@@ -1,11 +1,11 @@
 "use client";
 
 import { type ContentKind, contentKinds } from "@dish/domain/moderation/kinds";
+import { subjectNames } from "@dish/next/features/office/words";
 import { Chip, ChipRow } from "@dish/ui/src/elements/chip";
 import { Heading } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { subjectNames } from "../words";
 import { Desk } from "./desk";
 
 export function QueuePage(): ReactNode {

@@ -1,8 +1,8 @@
 import type { QueueEntry } from "@dish/domain/moderation/endpoints";
+import { subjectNames } from "@dish/next/features/office/words";
 import { Flag } from "@dish/ui/src/icons/flag";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { subjectNames } from "../words";
 
 interface WaitingListProps {
   entries: QueueEntry[];

@@ -3,14 +3,14 @@ import { formatDate } from "@dish/app/utils/format";
 import { photoAtSize } from "@dish/domain/media/photos";
 import { type ReportGroup, resolveReports } from "@dish/domain/moderation/endpoints";
 import { type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
+import { ContentDetails } from "@dish/next/features/office/content-details";
+import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
+import { actionNames, actionReasons, subjectNames } from "@dish/next/features/office/words";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Button } from "@dish/ui/src/elements/button";
 import { Photo } from "@dish/ui/src/elements/photo";
 import { Plural, Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { ContentDetails } from "../content-details";
-import { ReasonDialog } from "../reason-dialog";
-import { actionNames, actionReasons, subjectNames } from "../words";
 
 function Target({ group: { target, targetType } }: { group: ReportGroup }) {
   const { t } = useLingui();

@@ -4,6 +4,10 @@ import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { formatDate } from "@dish/app/utils/format";
 import { liftSuspension, listSuspensions, type Suspension } from "@dish/domain/people/endpoints";
+import { PagedRows } from "@dish/next/features/office/paged-rows";
+import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
+import { Row } from "@dish/next/features/office/row";
+import { nameWithId } from "@dish/next/features/office/words";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Heading } from "@dish/ui/src/elements/text";
@@ -11,10 +15,6 @@ import { UserX } from "@dish/ui/src/icons/user-x";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { PagedRows } from "../paged-rows";
-import { ReasonDialog } from "../reason-dialog";
-import { Row } from "../row";
-import { nameWithId } from "../words";
 
 const PRESETS = [msg`The appeal was upheld.`, msg`The suspension has lasted long enough.`];
 

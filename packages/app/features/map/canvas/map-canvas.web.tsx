@@ -1,7 +1,7 @@
+import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { useAtomValue } from "jotai";
 import { useColorScheme } from "nativewind";
 import { type ReactElement, useEffect, useRef } from "react";
-import { useServerInfo } from "../../../utils/api/use-server-info";
 import type { MapCanvasProps } from "./contract";
 import { MapCredit } from "./map-credit";
 import { LoadedMapContext, mapFailedAtom, useMaplibre } from "./use-maplibre";

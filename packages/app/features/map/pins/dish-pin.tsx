@@ -1,3 +1,8 @@
+import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { openDish } from "@dish/app/features/dish/open-dish";
+import { reviewCountWords } from "@dish/app/features/dish/words";
+import { MapMarker } from "@dish/app/features/map/canvas/map-marker";
+import { formatRating } from "@dish/app/utils/format";
 import type { Pin } from "@dish/domain/dishes/dish";
 import { Text } from "@dish/ui/src/elements/text";
 import { Star } from "@dish/ui/src/icons/star";
@@ -5,11 +10,6 @@ import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { formatRating } from "../../../utils/format";
-import { DishPhoto } from "../../dish/dish-photo";
-import { openDish } from "../../dish/open-dish";
-import { reviewCountWords } from "../../dish/words";
-import { MapMarker } from "../canvas/map-marker";
 
 const BODY = { width: 84, height: 80 };
 const BADGE = { width: 48, height: 44 };

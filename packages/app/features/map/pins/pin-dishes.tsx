@@ -1,15 +1,15 @@
+import { QueryView } from "@dish/app/components/query-view";
+import { ShowMore } from "@dish/app/components/show-more";
+import { cuisineName } from "@dish/app/features/cuisines/names";
+import { DishRow } from "@dish/app/features/dish/dish-row";
+import { openDish } from "@dish/app/features/dish/open-dish";
+import type { Filters } from "@dish/app/features/map/filters";
+import { useDishList } from "@dish/app/features/map/queries";
 import type { Pin } from "@dish/domain/dishes/dish";
 import { Dialog } from "@dish/ui/src/elements/dialog";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { QueryView } from "../../../components/query-view";
-import { ShowMore } from "../../../components/show-more";
-import { cuisineName } from "../../cuisines/names";
-import { DishRow } from "../../dish/dish-row";
-import { openDish } from "../../dish/open-dish";
-import type { Filters } from "../filters";
-import { useDishList } from "../queries";
 
 interface PinDishesProps {
   pin: Pin;

@@ -1,8 +1,8 @@
+import { usePosition } from "@dish/app/features/location/use-position";
+import { MapMarker } from "@dish/app/features/map/canvas/map-marker";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { usePosition } from "../../location/use-position";
-import { MapMarker } from "../canvas/map-marker";
 
 const SIZE = { width: 40, height: 40 };
 

@@ -1,8 +1,8 @@
+import { dishAtPlaceWords } from "@dish/app/features/meets/words";
+import { formatTime } from "@dish/app/utils/format";
 import { isAnnounced, type Meet } from "@dish/domain/meets/meet";
 import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { t } from "@lingui/core/macro";
-import { formatTime } from "../../../utils/format";
-import { dishAtPlaceWords } from "../words";
 
 export interface Reminder {
   id: string;

@@ -1,5 +1,5 @@
+import { NOTIFICATION_CHANNEL } from "@dish/app/provider/push/presenter";
 import * as Notifications from "expo-notifications";
-import { NOTIFICATION_CHANNEL } from "../../../provider/push/presenter";
 import type { Reminder } from "./reminders";
 
 const PREFIX = "meet-reminder/";

@@ -1,9 +1,9 @@
+import { useComingMeets } from "@dish/app/features/meets/queries";
+import { languageAtom } from "@dish/app/provider/i18n/language";
+import { notificationsEnabledAtom } from "@dish/app/provider/push/enabled";
+import { onSessionEnd } from "@dish/app/provider/session/session";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { languageAtom } from "../../../provider/i18n/language";
-import { notificationsEnabledAtom } from "../../../provider/push/enabled";
-import { onSessionEnd } from "../../../provider/session/session";
-import { useComingMeets } from "../queries";
 import { remindersFor } from "./reminders";
 import { setReminders } from "./scheduler";
 

@@ -1,10 +1,10 @@
+import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
+import { KitLabels } from "@dish/ui/src/elements/labels";
+import { PickerField } from "@dish/ui/src/elements/picker-field";
+import { Calendar } from "@dish/ui/src/icons/calendar";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type ReactNode, useContext, useState } from "react";
 import { Platform } from "react-native";
-import { Calendar } from "../../icons/calendar";
-import { ConfirmDialog } from "../confirm-dialog";
-import { KitLabels } from "../labels";
-import { PickerField } from "../picker-field";
 import type { DateTimeFieldProps, DayFieldProps } from "./types";
 
 interface InstantFieldProps extends Omit<DateTimeFieldProps, "value"> {

@@ -1,6 +1,6 @@
+import { Field, type FieldProps, fieldBox } from "@dish/ui/src/elements/field";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ComponentProps, ReactNode } from "react";
-import { mergeClasses } from "../../utils/class-names";
-import { Field, type FieldProps, fieldBox } from "../field";
 import type { DateTimeFieldProps, DayFieldProps } from "./types";
 import { instantAt, wallClockOf } from "./wall-clock";
 

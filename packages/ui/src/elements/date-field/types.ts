@@ -1,4 +1,4 @@
-import type { FieldProps } from "../field";
+import type { FieldProps } from "@dish/ui/src/elements/field";
 
 /** Days are `YYYY-MM-DD`, the same in every time zone. */
 export interface DayFieldProps extends FieldProps {

@@ -1,8 +1,8 @@
+import { Text } from "@dish/ui/src/elements/text";
+import { toast } from "@dish/ui/src/elements/toast";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
 import { Linking, Pressable } from "react-native";
-import { mergeClasses } from "../../utils/class-names";
-import { Text } from "../text";
-import { toast } from "../toast";
 import { type ExternalLinkProps, LINK_TEXT } from "./shared";
 
 export function ExternalLink({ href, inline, children, className }: ExternalLinkProps): ReactNode {

@@ -1,5 +1,5 @@
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { ReactNode } from "react";
-import { mergeClasses } from "../../utils/class-names";
 import { type ExternalLinkProps, LINK_TEXT } from "./shared";
 
 export function ExternalLink({ href, inline, children, className }: ExternalLinkProps): ReactNode {

@@ -1,7 +1,7 @@
+import { useColors } from "@dish/ui/src/theme/use-colors";
+import { announce } from "@dish/ui/src/utils/announce";
 import type { ReactNode } from "react";
 import { toast as silentToast, Toaster } from "sonner-native";
-import { useColors } from "../../theme/use-colors";
-import { announce } from "../../utils/announce";
 
 type Show = typeof silentToast.info;
 

@@ -1,7 +1,7 @@
+import type { ColorName } from "@dish/ui/src/theme/palettes";
 import { type ReactNode, useEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { Toaster } from "sonner";
-import type { ColorName } from "../../theme/palettes";
 
 export { toast } from "sonner";
 
