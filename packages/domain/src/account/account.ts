@@ -1,8 +1,8 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { daySchema, idSchema, instantSchema } from "@dish/domain/http/fields";
+import { meetTypeSchema } from "@dish/domain/meets/types";
+import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
 import { z } from "zod";
-import { cuisineSchema } from "../dishes/cuisines";
-import { daySchema, idSchema, instantSchema } from "../http/fields";
-import { meetTypeSchema } from "../meets/types";
-import { moderationStatusSchema } from "../moderation/kinds";
 
 export const roles = ["user", "owner", "moderator"] as const;
 

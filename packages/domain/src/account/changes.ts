@@ -1,9 +1,9 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { breaks } from "@dish/domain/http/field-rules";
+import { idSchema, latitudeSchema, longitudeSchema } from "@dish/domain/http/fields";
+import { meetTypeSchema } from "@dish/domain/meets/types";
+import { proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { cuisineSchema } from "../dishes/cuisines";
-import { breaks } from "../http/field-rules";
-import { idSchema, latitudeSchema, longitudeSchema } from "../http/fields";
-import { meetTypeSchema } from "../meets/types";
-import { proseText } from "../text/user-text";
 
 export const BIO_LIMIT = 300;
 export const bioSchema = proseText(0, BIO_LIMIT);

@@ -1,6 +1,6 @@
+import { endpoint } from "@dish/domain/http/endpoint";
+import { instantSchema } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
-import { instantSchema } from "../http/fields";
 import { accountSchema } from "./account";
 import { accountChangesSchema } from "./changes";
 
@@ -9,6 +9,7 @@ export const getAccount = endpoint({
   path: "/account",
   summary: "One's own account",
   access: "account",
+  shows: ["account", "coins"],
   response: accountSchema,
 });
 
@@ -17,6 +18,7 @@ export const updateAccount = endpoint({
   path: "/account",
   summary: "Change one's preferences, or send a bio or a photo to be checked",
   access: "account",
+  changes: ["account", "meets", "moderation", "people"],
   body: accountChangesSchema,
   response: accountSchema,
 });
@@ -26,6 +28,7 @@ export const closeAccount = endpoint({
   path: "/account",
   summary: "Close one's account at once, forfeiting coins and Premium",
   access: "account",
+  changes: [],
   query: z.object({ deleteReviews: z.enum(["true", "false"]).optional() }),
 });
 
@@ -34,5 +37,6 @@ export const exportAccount = endpoint({
   path: "/account/export",
   summary: "Everything that the service holds about oneself, one member per subject",
   access: "account",
+  shows: [],
   response: z.looseObject({ exportedAt: instantSchema, account: accountSchema }),
 });

@@ -1,8 +1,8 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { dishSchema } from "@dish/domain/dishes/dish";
+import { endpoint } from "@dish/domain/http/endpoint";
+import { listOf, pageQuery, positionQuery } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { cuisineSchema } from "../dishes/cuisines";
-import { dishSchema } from "../dishes/dish";
-import { endpoint } from "../http/endpoint";
-import { listOf, pageQuery, positionQuery } from "../http/fields";
 import { achievementCodeSchema, MAX_PUBLIC_BADGES } from "./catalogue";
 import { achievementSchema, evidenceSchema } from "./progress";
 
@@ -13,6 +13,7 @@ export const listAchievements = endpoint({
   path: "/account/achievements",
   summary: "Every achievement, with one's progress",
   access: "account",
+  shows: ["achievements"],
   response: listOf(achievementSchema),
 });
 
@@ -21,6 +22,7 @@ export const listEvidence = endpoint({
   path: "/account/achievements/:code/evidence",
   summary: "What counted toward an achievement, what did not, and why, newest first",
   access: "member",
+  shows: ["achievements"],
   params: codeParams,
   query: pageQuery,
   response: listOf(evidenceSchema),
@@ -31,6 +33,7 @@ export const markCelebrated = endpoint({
   path: "/account/achievements/:code/celebration",
   summary: "Note that the moment of unlocking was shown, so that it is shown once",
   access: "member",
+  changes: ["achievements"],
   params: codeParams,
 });
 
@@ -39,6 +42,7 @@ export const choosePublicBadges = endpoint({
   path: "/account/badges",
   summary: "Choose the earned badges that others see",
   access: "member",
+  changes: ["achievements", "meets", "people"],
   body: z.object({ codes: z.array(achievementCodeSchema).max(MAX_PUBLIC_BADGES) }),
 });
 
@@ -50,6 +54,7 @@ export const getPassport = endpoint({
   path: "/account/passport",
   summary: "Every cuisine, with how many of its dishes one has reviewed",
   access: "member",
+  shows: ["achievements"],
   response: listOf(stampSchema),
 });
 
@@ -58,6 +63,7 @@ export const suggestNextDishes = endpoint({
   path: "/account/next-dishes",
   summary: "Well-rated dishes nearby that would bring an achievement closer",
   access: "member",
+  shows: ["achievements", "dishes"],
   query: positionQuery,
   response: z.object({ unrated: dishSchema.nullable(), inNewCuisine: dishSchema.nullable() }),
 });

@@ -1,7 +1,7 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { daySchema, idSchema, instantSchema } from "@dish/domain/http/fields";
+import { meetTypeSchema } from "@dish/domain/meets/types";
 import { z } from "zod";
-import { cuisineSchema } from "../dishes/cuisines";
-import { daySchema, idSchema, instantSchema } from "../http/fields";
-import { meetTypeSchema } from "../meets/types";
 import { achievementCodeSchema, rewardSchema } from "./catalogue";
 
 export const achievementSchema = z.object({

@@ -1,4 +1,4 @@
-import { isTodaySomewhere, utcDay } from "../time/days";
+import { isTodaySomewhere, utcDay } from "@dish/domain/time/days";
 
 const ADULT_AGE = 18;
 

@@ -1,6 +1,6 @@
+import { accountSchema } from "@dish/domain/account/account";
+import { endpoint } from "@dish/domain/http/endpoint";
 import { z } from "zod";
-import { accountSchema } from "../account/account";
-import { endpoint } from "../http/endpoint";
 import { signUpSchema } from "./sign-up";
 
 export const openSession = endpoint({
@@ -8,6 +8,7 @@ export const openSession = endpoint({
   path: "/auth/session",
   summary: "Exchange an OpenID Connect ID token for a session, signing up if asked",
   access: "public",
+  changes: [],
   body: z.object({
     idToken: z.string().min(1).max(8192),
     nonce: z.string().max(512).optional(),
@@ -22,4 +23,5 @@ export const endSession = endpoint({
   path: "/auth/session",
   summary: "Sign out",
   access: "account",
+  changes: [],
 });

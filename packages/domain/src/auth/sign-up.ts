@@ -1,8 +1,8 @@
+import { breaks } from "@dish/domain/http/field-rules";
+import { daySchema } from "@dish/domain/http/fields";
+import { holdsContactDetails } from "@dish/domain/text/contact-details";
+import { lineOfText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { breaks } from "../http/field-rules";
-import { daySchema } from "../http/fields";
-import { holdsContactDetails } from "../text/contact-details";
-import { lineOfText } from "../text/user-text";
 
 export const displayNameSchema = lineOfText(2, 30).refine(
   (name) => !holdsContactDetails(name),

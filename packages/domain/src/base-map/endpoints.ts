@@ -1,6 +1,6 @@
+import { endpoint } from "@dish/domain/http/endpoint";
+import { listOf } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
-import { listOf } from "../http/fields";
 
 const featureSchema = z.object({
   type: z.literal("Feature"),
@@ -35,6 +35,7 @@ export const getBaseMap = endpoint({
   path: "/base-map/:sheet",
   summary: "GeoJSON for the browser's map: coasts, borders and cities, or a schematic of Paris",
   access: "public",
+  shows: [],
   params: z.object({ sheet: z.enum(["world", "paris"]) }),
   response: z.object({ type: z.literal("FeatureCollection"), features: z.array(featureSchema) }),
 });
@@ -54,6 +55,7 @@ export const searchCities = endpoint({
   path: "/cities",
   summary: "Cities by the start of a word in their name, largest first, or France's without `q`",
   access: "public",
+  shows: [],
   query: z.object({ q: z.string().max(100).optional(), language: z.enum(["en", "fr"]).optional() }),
   response: listOf(citySchema),
 });

@@ -1,8 +1,8 @@
+import { endpoint } from "@dish/domain/http/endpoint";
+import { idParams, idSchema, instantSchema, listOf, pageQuery } from "@dish/domain/http/fields";
+import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
+import { proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
-import { idParams, idSchema, instantSchema, listOf, pageQuery } from "../http/fields";
-import { moderationStatusSchema } from "../moderation/kinds";
-import { proseText } from "../text/user-text";
 
 export const CLAIM_NOTE_LIMIT = 500;
 
@@ -33,6 +33,7 @@ export const createClaim = endpoint({
   path: "/claims",
   summary: "Claim a place that has no owner. It replaces one's earlier claim there",
   access: "member",
+  changes: ["business", "moderation"],
   body: claimSubmissionSchema,
   response: claimSchema,
   creates: true,
@@ -43,6 +44,7 @@ export const listOwnClaims = endpoint({
   path: "/account/claims",
   summary: "One's own claims in every status, newest first",
   access: "member",
+  shows: ["business"],
   query: pageQuery,
   response: listOf(claimSchema),
 });
@@ -52,5 +54,6 @@ export const deleteClaim = endpoint({
   path: "/claims/:id",
   summary: "Withdraw a claim. If it was approved, the place loses its replies and highlights",
   access: "member",
+  changes: ["account", "business", "dishes", "moderation", "reviews"],
   params: idParams,
 });

@@ -1,11 +1,11 @@
+import { receiptSchema, subscriptionProductIds } from "@dish/domain/coins/products";
+import { dishSchema } from "@dish/domain/dishes/dish";
+import { endpoint } from "@dish/domain/http/endpoint";
+import { daySchema, idParams, idSchema, listOf, pageQuery } from "@dish/domain/http/fields";
+import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
+import { reviewSchema } from "@dish/domain/reviews/review";
+import { proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { receiptSchema, subscriptionProductIds } from "../coins/products";
-import { dishSchema } from "../dishes/dish";
-import { endpoint } from "../http/endpoint";
-import { daySchema, idParams, idSchema, listOf, pageQuery } from "../http/fields";
-import { moderationStatusSchema } from "../moderation/kinds";
-import { reviewSchema } from "../reviews/review";
-import { proseText } from "../text/user-text";
 import { planSchema } from "./plans";
 
 const ownedPlaceSchema = z.object({
@@ -26,6 +26,7 @@ export const getBusiness = endpoint({
   path: "/business",
   summary: "The places that one owns, and what one's plan allows",
   access: "member",
+  shows: ["business"],
   response: businessSchema,
 });
 
@@ -52,6 +53,7 @@ export const listBusinessReviews = endpoint({
   path: "/business/places/:id/reviews",
   summary: "The approved reviews at one's place with one's replies, newest first",
   access: "member",
+  shows: ["business", "reviews"],
   params: idParams,
   query: pageQuery,
   response: listOf(answeredReviewSchema),
@@ -62,6 +64,7 @@ export const putReply = endpoint({
   path: "/reviews/:id/reply",
   summary: "Reply to a review at one's place. An approved reply stays while its replacement waits",
   access: "member",
+  changes: ["business", "moderation", "reviews"],
   params: idParams,
   body: replySubmissionSchema,
   response: replySchema,
@@ -72,6 +75,7 @@ export const deleteReply = endpoint({
   path: "/reviews/:id/reply",
   summary: "Delete one's reply, in every version",
   access: "member",
+  changes: ["business", "moderation", "reviews"],
   params: idParams,
 });
 
@@ -80,6 +84,7 @@ export const listBusinessDishes = endpoint({
   path: "/business/places/:id/dishes",
   summary: "The dishes at one's place, the most reviewed first, with any retired highlight",
   access: "member",
+  shows: ["business", "dishes"],
   params: idParams,
   query: pageQuery,
   response: listOf(dishSchema),
@@ -90,6 +95,7 @@ export const putHighlight = endpoint({
   path: "/dishes/:id/highlight",
   summary: "Give or take away the Highlighted badge of a dish at one's place",
   access: "member",
+  changes: ["business", "dishes"],
   params: idParams,
   body: z.object({ highlighted: z.boolean() }),
 });
@@ -112,6 +118,7 @@ export const getDishStatistics = endpoint({
   path: "/business/dishes/:id/statistics",
   summary: "One dish's approved reviews week by week, as far back as one's plan allows",
   access: "member",
+  shows: ["business", "dishes"],
   params: idParams,
   response: statisticsSchema,
 });
@@ -121,6 +128,7 @@ export const subscribe = endpoint({
   path: "/business/subscription",
   summary: "Start or renew an owner's subscription with a store's receipt",
   access: "member",
+  changes: ["business", "dishes"],
   body: z.object({ productId: z.enum(subscriptionProductIds), receipt: receiptSchema }),
   response: planSchema,
   creates: true,
@@ -131,5 +139,6 @@ export const cancelSubscription = endpoint({
   path: "/business/subscription/cancel",
   summary: "Cancel one's subscription, which runs to the end of its paid period",
   access: "member",
+  changes: ["business"],
   response: planSchema,
 });

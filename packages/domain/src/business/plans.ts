@@ -1,6 +1,6 @@
+import { type SubscriptionProductId, subscriptionProductIds } from "@dish/domain/coins/products";
+import { instantSchema } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { type SubscriptionProductId, subscriptionProductIds } from "../coins/products";
-import { instantSchema } from "../http/fields";
 
 export const planMonths: Record<SubscriptionProductId, number> = {
   "owner-monthly": 1,

@@ -1,6 +1,6 @@
+import { endpoint } from "@dish/domain/http/endpoint";
+import { idSchema, listOf, pageQuery } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
-import { idSchema, listOf, pageQuery } from "../http/fields";
 import { coinTransactionSchema } from "./ledger";
 import { premiumPeriods } from "./prices";
 import { coinPackIds, receiptSchema } from "./products";
@@ -12,6 +12,7 @@ export const purchaseCoins = endpoint({
   path: "/coins/purchases",
   summary: "Exchange a store's receipt for a coin pack. A receipt is good once",
   access: "member",
+  changes: ["coins"],
   body: z.object({ productId: z.enum(coinPackIds), receipt: receiptSchema }),
   response: balanceSchema,
   creates: true,
@@ -31,6 +32,7 @@ export const spendCoins = endpoint({
   path: "/coins/spend",
   summary: "Unlock a photo, boost a review, invite someone or redeem Premium",
   access: "member",
+  changes: ["coins", "meets", "people", "reviews"],
   body: spendSchema,
   response: balanceSchema,
 });
@@ -40,6 +42,7 @@ export const listCoinTransactions = endpoint({
   path: "/account/coin-transactions",
   summary: "One's coin history, newest first",
   access: "account",
+  shows: ["coins"],
   query: pageQuery,
   response: listOf(coinTransactionSchema),
 });

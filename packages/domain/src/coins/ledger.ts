@@ -1,5 +1,5 @@
+import { idSchema, instantSchema } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { idSchema, instantSchema } from "../http/fields";
 
 /** `forfeit` zeroes the ledger of a closed account. */
 export const coinKinds = [

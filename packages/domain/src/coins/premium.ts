@@ -1,4 +1,4 @@
-import { addMs, DAY_MS } from "../time/durations";
+import { addMs, DAY_MS } from "@dish/domain/time/durations";
 
 export function isPremium(premiumUntil: Date | string | null, now: Date): boolean {
   return premiumUntil !== null && new Date(premiumUntil) > now;

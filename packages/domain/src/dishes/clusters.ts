@@ -1,6 +1,6 @@
-import type { Box } from "../geo/box";
-import { cellAt, cellKey } from "../geo/mercator";
-import type { Position } from "../geo/position";
+import type { Box } from "@dish/domain/geo/box";
+import { cellAt, cellKey } from "@dish/domain/geo/mercator";
+import type { Position } from "@dish/domain/geo/position";
 
 /** The levels of cells that the server keeps. At the finest, a cell is 100 m wide in Paris. */
 export const COARSEST_LEVEL = 2;

@@ -1,4 +1,4 @@
-import type { Position } from "../geo/position";
+import type { Position } from "@dish/domain/geo/position";
 
 const travelModes = ["walk", "cycle", "drive", "transit"] as const;
 export type TravelMode = (typeof travelModes)[number];

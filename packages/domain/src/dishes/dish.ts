@@ -1,7 +1,7 @@
+import { boxSchema } from "@dish/domain/geo/box";
+import { idSchema } from "@dish/domain/http/fields";
+import { photoFields } from "@dish/domain/media/photos";
 import { z } from "zod";
-import { boxSchema } from "../geo/box";
-import { idSchema } from "../http/fields";
-import { photoFields } from "../media/photos";
 import { cuisineSchema } from "./cuisines";
 
 export const dishSchema = z.object({

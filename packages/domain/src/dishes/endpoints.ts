@@ -1,9 +1,17 @@
+import { boxParam } from "@dish/domain/geo/box";
+import { endpoint } from "@dish/domain/http/endpoint";
+import {
+  idParams,
+  idSchema,
+  listOf,
+  pageQuery,
+  positionQuery,
+  queryNumber,
+} from "@dish/domain/http/fields";
+import { allTopics } from "@dish/domain/http/topics";
+import { dishNameSchema } from "@dish/domain/reviews/submission";
+import { lineOfText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { boxParam } from "../geo/box";
-import { endpoint } from "../http/endpoint";
-import { idParams, idSchema, listOf, pageQuery, positionQuery, queryNumber } from "../http/fields";
-import { dishNameSchema } from "../reviews/submission";
-import { lineOfText } from "../text/user-text";
 import { cuisineSchema } from "./cuisines";
 import {
   dishDetailSchema,
@@ -32,6 +40,7 @@ export const listPins = endpoint({
   path: "/dishes",
   summary: "The pins of a map view, best first. At `zoom` z the world is 256 × 2^z points wide",
   access: "member",
+  shows: ["dishes", "saved"],
   query: viewQuery.extend({ zoom: queryNumber(z.number().min(-4).max(30)).optional() }),
   response: listOf(pinSchema),
 });
@@ -41,6 +50,7 @@ export const listDishes = endpoint({
   path: "/dishes/list",
   summary: "The best 200 dishes of a view. If it has none, those nearest to `lat`, `lng` or to it",
   access: "member",
+  shows: ["dishes", "saved"],
   query: viewQuery.extend({ ...positionQuery.partial().shape, ...pageQuery.shape }),
   response: listOf(dishSchema).extend({
     /** Nothing matched in the view, so these are the nearest matches, nearest first. */
@@ -53,6 +63,7 @@ export const listTrending = endpoint({
   path: "/dishes/trending",
   summary: "The 20 dishes within 5 km that earned the most stars in the last 168 hours",
   access: "member",
+  shows: ["dishes"],
   query: positionQuery,
   response: listOf(trendingDishSchema),
 });
@@ -62,6 +73,7 @@ export const getDish = endpoint({
   path: "/dishes/:id",
   summary: "A dish. One that was merged answers with the dish that it became",
   access: "member",
+  shows: ["dishes", "saved"],
   params: idParams,
   response: dishDetailSchema,
 });
@@ -71,6 +83,7 @@ export const listDishPhotos = endpoint({
   path: "/dishes/:id/photos",
   summary: "A dish's gallery, newest first",
   access: "member",
+  shows: ["dishes"],
   params: idParams,
   query: pageQuery,
   response: listOf(dishPhotoSchema),
@@ -81,6 +94,7 @@ export const getRelatedDishes = endpoint({
   path: "/dishes/:id/related",
   summary: "Other good dishes at the same place, and the same dish elsewhere nearby",
   access: "member",
+  shows: ["dishes"],
   params: idParams,
   response: z.object({ here: z.array(dishSchema), elsewhere: z.array(dishSchema) }),
 });
@@ -90,6 +104,7 @@ export const listPlaceDishes = endpoint({
   path: "/places/:id/dishes",
   summary: "A place's dishes, best first",
   access: "member",
+  shows: ["dishes"],
   params: idParams,
   query: pageQuery,
   response: listOf(dishSchema),
@@ -100,6 +115,7 @@ export const suggestDishes = endpoint({
   path: "/places/:id/dish-suggestions",
   summary: "Dishes listed at a place that `name` may mean, closest first. With no name, its best",
   access: "member",
+  shows: ["dishes"],
   params: idParams,
   query: z.object({ name: searchSchema.optional() }),
   response: listOf(
@@ -115,6 +131,7 @@ export const listSavedDishes = endpoint({
   path: "/account/saved-dishes",
   summary: "The dishes that one wants to try, last saved first",
   access: "member",
+  shows: ["dishes", "saved"],
   query: pageQuery,
   response: listOf(dishSchema),
 });
@@ -124,6 +141,7 @@ export const saveDish = endpoint({
   path: "/account/saved-dishes/:id",
   summary: "Save a dish to try",
   access: "member",
+  changes: ["saved"],
   params: idParams,
 });
 
@@ -132,6 +150,7 @@ export const unsaveDish = endpoint({
   path: "/account/saved-dishes/:id",
   summary: "Forget a saved dish",
   access: "member",
+  changes: ["saved"],
   params: idParams,
 });
 
@@ -140,6 +159,7 @@ export const searchCatalogue = endpoint({
   path: "/moderation/dishes",
   summary: "All the dishes of `placeId`; else those on the map that match `q`; else the newest",
   access: "moderator",
+  shows: ["dishes"],
   query: pageQuery.extend({ q: searchSchema.optional(), placeId: idSchema.optional() }),
   response: listOf(dishSchema.extend({ placeAddress: z.string() })),
 });
@@ -149,6 +169,7 @@ export const renameDish = endpoint({
   path: "/moderation/dishes/:id",
   summary: "Rename a dish, keeping the old name as an alias, or correct its cuisine",
   access: "moderator",
+  changes: ["dishes", "reviews", "meets", "moderation"],
   params: idParams,
   body: z.object({ name: dishNameSchema, cuisine: cuisineSchema.optional() }),
   response: dishDetailSchema,
@@ -159,6 +180,7 @@ export const mergeDish = endpoint({
   path: "/moderation/dishes/:id/merge",
   summary: "Merge a dish into another of the same place, keeping each author's newest review",
   access: "moderator",
+  changes: allTopics,
   params: idParams,
   body: z.object({ intoId: idSchema }),
   response: dishDetailSchema,
@@ -169,6 +191,7 @@ export const restoreDish = endpoint({
   path: "/moderation/dishes/:id/restore",
   summary: "Put a retired dish back on the map",
   access: "moderator",
+  changes: ["dishes", "moderation"],
   params: idParams,
   response: dishDetailSchema,
 });

@@ -1,5 +1,5 @@
-import { type Box, clampBox } from "../geo/box";
-import { type MapPoint, project, projectedSize, unproject } from "../geo/mercator";
+import { type Box, clampBox } from "@dish/domain/geo/box";
+import { type MapPoint, project, projectedSize, unproject } from "@dish/domain/geo/mercator";
 import { bestFirst, type Cluster, COARSEST_LEVEL, joinClusters } from "./clusters";
 
 /** The room that the server leaves for each pin, in points, its badge and label included. */

@@ -1,4 +1,4 @@
-import { nameKey } from "../text/name-key";
+import { nameKey } from "@dish/domain/text/name-key";
 import type { Cuisine } from "./cuisines";
 
 const WORD_OR_SYMBOL = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|[^\s\p{M}]/gu;

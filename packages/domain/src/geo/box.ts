@@ -1,5 +1,5 @@
+import { withoutDust } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { withoutDust } from "../http/fields";
 import { EARTH_RADIUS_METRES, type Position, RADIANS } from "./position";
 
 /** In degrees. `west` is greater than `east` where the box crosses the antimeridian. */

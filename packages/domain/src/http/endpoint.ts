@@ -1,11 +1,24 @@
 import type { z } from "zod";
+import type { Topic } from "./topics";
 
 /** `account` also admits a suspended person, who must still see why, export and leave. */
 export type Access = "public" | "account" | "member" | "moderator";
 
+interface Read {
+  method: "get";
+  shows: readonly Topic[];
+}
+
+interface Write {
+  method: "post" | "put" | "patch" | "delete";
+  /** In what its caller can read. Other people learn of it through events. */
+  changes: readonly Topic[];
+}
+
 /** One route of the HTTP contract. The server, its OpenAPI document and the client all read it. */
-export interface Endpoint {
-  method: "get" | "post" | "put" | "patch" | "delete";
+export type Endpoint = (Read | Write) & Exchange;
+
+interface Exchange {
   /** With `:name` for each key of `params`. */
   path: string;
   summary: string;

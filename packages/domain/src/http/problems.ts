@@ -1,9 +1,9 @@
+import { businessProblems } from "@dish/domain/business/problems";
+import { coinProblems } from "@dish/domain/coins/problems";
+import { dishProblems } from "@dish/domain/dishes/problems";
+import { meetProblems } from "@dish/domain/meets/problems";
+import { peopleProblems } from "@dish/domain/people/problems";
 import { z } from "zod";
-import { businessProblems } from "../business/problems";
-import { coinProblems } from "../coins/problems";
-import { dishProblems } from "../dishes/problems";
-import { meetProblems } from "../meets/problems";
-import { peopleProblems } from "../people/problems";
 
 export const commonProblems = {
   invalid: 400,

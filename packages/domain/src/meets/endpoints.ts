@@ -1,7 +1,7 @@
+import { endpoint } from "@dish/domain/http/endpoint";
+import { idParams, idSchema, listOf, pageQuery, positionQuery } from "@dish/domain/http/fields";
+import { personSchema } from "@dish/domain/people/person";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
-import { idParams, idSchema, listOf, pageQuery, positionQuery } from "../http/fields";
-import { personSchema } from "../people/person";
 import { choicesSchema } from "./choices";
 import { hostingSchema, meetPlanSchema } from "./hosting";
 import { attendances, invitationSchema, meetDetailSchema, meetSchema } from "./meet";
@@ -13,6 +13,7 @@ export const hostMeet = endpoint({
   method: "post",
   path: "/meets",
   summary: "Host a meet, or plan one with a mutual interest",
+  changes: ["achievements", "meets", "moderation"],
   access: "member",
   body: hostingSchema,
   response: meetDetailSchema,
@@ -24,6 +25,7 @@ export const editMeet = endpoint({
   method: "put",
   path: "/meets/:id",
   summary: "Change one's meet. Its type, dish and time are fixed once a guest has joined",
+  changes: ["achievements", "meets", "moderation"],
   body: meetPlanSchema,
 });
 
@@ -31,6 +33,7 @@ export const listOpenMeets = endpoint({
   method: "get",
   path: "/meets",
   summary: "The nearest meets with a free seat, soonest first",
+  shows: ["meets"],
   access: "member",
   query: z.object({
     ...positionQuery.shape,
@@ -46,6 +49,7 @@ export const getMeet = endpoint({
   method: "get",
   path: "/meets/:id",
   summary: "A meet, as this person may see it",
+  shows: ["meets"],
 });
 
 export const joinMeet = endpoint({
@@ -53,6 +57,7 @@ export const joinMeet = endpoint({
   method: "post",
   path: "/meets/:id/join",
   summary: "Take a seat, which accepts any invitation to the meet",
+  changes: ["achievements", "meets"],
 });
 
 export const leaveMeet = endpoint({
@@ -60,6 +65,7 @@ export const leaveMeet = endpoint({
   method: "post",
   path: "/meets/:id/leave",
   summary: "Give up one's seat",
+  changes: ["achievements", "meets"],
 });
 
 export const cancelMeet = endpoint({
@@ -67,6 +73,7 @@ export const cancelMeet = endpoint({
   method: "post",
   path: "/meets/:id/cancel",
   summary: "Cancel one's meet, which refunds its paid invitations",
+  changes: ["achievements", "coins", "meets", "moderation"],
 });
 
 export const removeGuest = endpoint({
@@ -74,6 +81,7 @@ export const removeGuest = endpoint({
   method: "delete",
   path: "/meets/:id/guests/:userId",
   summary: "Take a guest off one's meet, for good",
+  changes: ["meets"],
   params: idParams.extend({ userId: idSchema }),
 });
 
@@ -82,6 +90,7 @@ export const setAttendance = endpoint({
   method: "put",
   path: "/meets/:id/attendance",
   summary: "Tell the table that one is coming, late or there",
+  changes: ["meets"],
   body: z.object({ attendance: z.enum(attendances).nullable() }),
 });
 
@@ -90,6 +99,7 @@ export const getMeetCalendar = endpoint({
   method: "get",
   path: "/meets/:id/calendar",
   summary: "The meet as an iCalendar file, for a member",
+  shows: ["meets"],
   response: z.object({ fileName: z.string(), content: z.string() }),
 });
 
@@ -97,6 +107,7 @@ export const dismissAfterwards = endpoint({
   method: "delete",
   path: "/meets/:id/afterwards",
   summary: "Put away the card that follows a finished meet",
+  changes: ["meets"],
   access: "member",
   params: idParams,
 });
@@ -114,6 +125,7 @@ export const listInvitees = endpoint({
   method: "get",
   path: "/meets/:id/invitees",
   summary: "People to invite: friends, mutual interests and reviewers of the dish",
+  shows: ["meets", "people"],
   response: listOf(inviteeSchema),
 });
 
@@ -121,6 +133,7 @@ export const listOwnMeets = endpoint({
   method: "get",
   path: "/account/meets",
   summary: "One's meets: coming (soonest first), past, or just finished and not yet put away",
+  shows: ["meets"],
   access: "account",
   query: pageQuery.extend({ when: z.enum(["coming", "past", "afterwards"]).default("coming") }),
   response: listOf(meetSchema),
@@ -130,6 +143,7 @@ export const listDishMeets = endpoint({
   method: "get",
   path: "/dishes/:id/meets",
   summary: "A dish's coming meets, soonest first",
+  shows: ["meets"],
   access: "member",
   params: idParams,
   query: pageQuery,
@@ -140,6 +154,7 @@ export const listInvitations = endpoint({
   method: "get",
   path: "/invitations",
   summary: "Invitations that wait for one's answer, newest first",
+  shows: ["meets"],
   access: "member",
   query: pageQuery,
   response: listOf(invitationSchema),
@@ -149,6 +164,7 @@ export const declineInvitation = endpoint({
   method: "post",
   path: "/invitations/:id/decline",
   summary: "Decline an invitation. The host learns only a count",
+  changes: ["meets"],
   access: "member",
   params: idParams,
 });

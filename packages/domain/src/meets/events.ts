@@ -1,5 +1,5 @@
+import { idSchema } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { idSchema } from "../http/fields";
 
 const meetChanges = [
   "joined",

@@ -1,7 +1,7 @@
+import { breaks } from "@dish/domain/http/field-rules";
+import { idSchema, instantSchema } from "@dish/domain/http/fields";
+import { proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { breaks } from "../http/field-rules";
-import { idSchema, instantSchema } from "../http/fields";
-import { proseText } from "../text/user-text";
 import {
   type ChoiceOption,
   type Choices,

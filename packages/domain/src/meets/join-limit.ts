@@ -1,4 +1,4 @@
-import { addMs, HOUR_MS } from "../time/durations";
+import { addMs, HOUR_MS } from "@dish/domain/time/durations";
 
 export const FREE_JOINS = 3;
 export const JOIN_WINDOW_MS = 720 * HOUR_MS;

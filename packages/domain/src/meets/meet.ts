@@ -1,9 +1,9 @@
+import { achievementCodeSchema } from "@dish/domain/achievements/catalogue";
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { idSchema, instantSchema } from "@dish/domain/http/fields";
+import { photoFields } from "@dish/domain/media/photos";
+import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
 import { z } from "zod";
-import { achievementCodeSchema } from "../achievements/catalogue";
-import { cuisineSchema } from "../dishes/cuisines";
-import { idSchema, instantSchema } from "../http/fields";
-import { photoFields } from "../media/photos";
-import { moderationStatusSchema } from "../moderation/kinds";
 import { choicesSchema, payers, tableLanguages } from "./choices";
 import { meetTypeSchema } from "./types";
 

@@ -1,5 +1,5 @@
+import { addMs, MINUTE_MS } from "@dish/domain/time/durations";
 import { expect, test } from "vitest";
-import { addMs, MINUTE_MS } from "../time/durations";
 import { nextBatchTime } from "./schedule";
 
 const now = new Date("2027-01-06T12:00:00Z");

@@ -1,4 +1,4 @@
-import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from "../time/durations";
+import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import type { Choices } from "./choices";
 
 export const MIN_NOTICE_MS = HOUR_MS;

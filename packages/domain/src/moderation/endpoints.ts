@@ -1,8 +1,16 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { endpoint } from "@dish/domain/http/endpoint";
+import {
+  daySchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  listOf,
+  pageQuery,
+} from "@dish/domain/http/fields";
+import { allTopics } from "@dish/domain/http/topics";
+import { proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { cuisineSchema } from "../dishes/cuisines";
-import { endpoint } from "../http/endpoint";
-import { daySchema, idParams, idSchema, instantSchema, listOf, pageQuery } from "../http/fields";
-import { proseText } from "../text/user-text";
 import {
   contentFlags,
   contentKinds,
@@ -62,6 +70,7 @@ export const listQueue = endpoint({
   path: "/moderation/queue",
   summary: "Content that waits for a decision: meets by their start, then the rest, oldest first",
   access: "moderator",
+  shows: ["moderation"],
   query: pageQuery.extend({ kind: z.enum(contentKinds).optional() }),
   response: listOf(queueEntrySchema),
 });
@@ -78,6 +87,7 @@ export const decideQueueEntry = endpoint({
   path: "/moderation/queue/:id/decision",
   summary: "Approve or reject one submitted version",
   access: "moderator",
+  changes: allTopics,
   params: idParams,
   body: decisionSchema,
   response: z.object({ id: idSchema, status: z.enum(["approved", "rejected"]) }),
@@ -90,6 +100,7 @@ export const createReport = endpoint({
   path: "/reports",
   summary: "Report a review, a person, a meet, or a dish that is no longer served",
   access: "member",
+  changes: ["moderation"],
   body: reportTargetSchema.extend({ reason: reasonSchema }),
   response: reportTargetSchema.extend({
     id: idSchema,
@@ -116,6 +127,7 @@ export const listReportGroups = endpoint({
   path: "/moderation/reports",
   summary: "Open reports, grouped by target, oldest first",
   access: "moderator",
+  shows: ["moderation"],
   query: pageQuery,
   response: listOf(reportGroupSchema),
 });
@@ -125,6 +137,7 @@ export const resolveReports = endpoint({
   path: "/moderation/reports/resolution",
   summary: "Dismiss a target's open reports, or act on the target with a reason",
   access: "moderator",
+  changes: allTopics,
   body: z.discriminatedUnion("action", [
     reportTargetSchema.extend({ action: z.literal("dismiss") }),
     reportTargetSchema.extend({
@@ -155,6 +168,7 @@ export const listModerationLog = endpoint({
   path: "/moderation/log",
   summary: "Every decision, with who took it and why, newest first",
   access: "moderator",
+  shows: ["moderation"],
   query: pageQuery,
   response: listOf(logEntrySchema),
 });

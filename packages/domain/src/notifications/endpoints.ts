@@ -1,6 +1,6 @@
+import { endpoint } from "@dish/domain/http/endpoint";
+import { idSchema, listOf, pageQuery } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
-import { idSchema, listOf, pageQuery } from "../http/fields";
 import { notificationSchema } from "./events";
 
 export const listNotifications = endpoint({
@@ -8,6 +8,7 @@ export const listNotifications = endpoint({
   path: "/account/notifications",
   summary: "One's notifications, newest first",
   access: "account",
+  shows: ["notifications"],
   query: pageQuery,
   response: listOf(notificationSchema).extend({ unreadCount: z.int() }),
 });
@@ -17,5 +18,6 @@ export const markNotificationsRead = endpoint({
   path: "/account/notifications/read",
   summary: "Mark a notification and all older ones as read",
   access: "account",
+  changes: ["notifications"],
   body: z.object({ upToId: idSchema }),
 });

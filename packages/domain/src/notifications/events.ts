@@ -1,9 +1,9 @@
+import { achievementCodeSchema } from "@dish/domain/achievements/catalogue";
+import { idSchema, instantSchema } from "@dish/domain/http/fields";
+import { meetEventSchemas } from "@dish/domain/meets/events";
+import { contentKinds, reportTargetTypes } from "@dish/domain/moderation/kinds";
+import { peopleEventSchemas } from "@dish/domain/people/events";
 import { z } from "zod";
-import { achievementCodeSchema } from "../achievements/catalogue";
-import { idSchema, instantSchema } from "../http/fields";
-import { meetEventSchemas } from "../meets/events";
-import { contentKinds, reportTargetTypes } from "../moderation/kinds";
-import { peopleEventSchemas } from "../people/events";
 
 const eventSchema = z.discriminatedUnion("type", [
   z.object({

@@ -1,7 +1,8 @@
+import { endpoint } from "@dish/domain/http/endpoint";
+import { idParams, idSchema, instantSchema, listOf, pageQuery } from "@dish/domain/http/fields";
+import { allTopics } from "@dish/domain/http/topics";
+import { reasonSchema } from "@dish/domain/moderation/endpoints";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
-import { idParams, idSchema, instantSchema, listOf, pageQuery } from "../http/fields";
-import { reasonSchema } from "../moderation/endpoints";
 import { friendLinkSchema, friendshipSchema } from "./friends";
 import { personSchema } from "./person";
 import { profileSchema } from "./profile";
@@ -11,6 +12,7 @@ export const getProfile = endpoint({
   path: "/users/:id",
   summary: "Someone's profile, as the viewer may see it",
   access: "member",
+  shows: ["people"],
   params: idParams,
   response: profileSchema,
 });
@@ -20,6 +22,7 @@ export const markInterest = endpoint({
   path: "/interests",
   summary: "Mark interest in someone. Both are told once it is mutual",
   access: "member",
+  changes: ["people"],
   body: z.object({ toId: idSchema }),
   response: z.object({ fromId: idSchema, toId: idSchema, mutual: z.boolean() }),
   creates: true,
@@ -30,6 +33,7 @@ export const withdrawInterest = endpoint({
   path: "/interests/:id",
   summary: "Withdraw one's interest in the person with this id",
   access: "member",
+  changes: ["meets", "people"],
   params: idParams,
 });
 
@@ -38,6 +42,7 @@ export const listReceivedInterests = endpoint({
   path: "/interests/received",
   summary: "Who is interested in oneself. Without Premium, only how many",
   access: "member",
+  shows: ["people"],
   query: pageQuery,
   response: listOf(personSchema).extend({ count: z.int() }),
 });
@@ -47,6 +52,7 @@ export const listMutualInterests = endpoint({
   path: "/interests/mutual",
   summary: "The people with whom interest is mutual",
   access: "member",
+  shows: ["people"],
   query: pageQuery,
   response: listOf(personSchema),
 });
@@ -56,6 +62,7 @@ export const listFriends = endpoint({
   path: "/friends",
   summary: "One's friends, newest first",
   access: "member",
+  shows: ["people"],
   query: pageQuery,
   response: listOf(personSchema),
 });
@@ -65,6 +72,7 @@ export const removeFriend = endpoint({
   path: "/friends/:id",
   summary: "End a friendship. The other is not told",
   access: "member",
+  changes: ["meets", "people", "reviews"],
   params: idParams,
 });
 
@@ -73,6 +81,7 @@ export const getOwnFriendLink = endpoint({
   path: "/account/friend-link",
   summary: "One's friend link, while it lasts",
   access: "member",
+  shows: ["people"],
   response: z.object({ link: friendLinkSchema.nullable() }),
 });
 
@@ -81,6 +90,7 @@ export const createFriendLink = endpoint({
   path: "/friend-links",
   summary: "Make a friend link that lasts 7 days, ending the earlier one",
   access: "member",
+  changes: ["people"],
   response: friendLinkSchema,
   creates: true,
 });
@@ -93,6 +103,7 @@ export const previewFriendLink = endpoint({
   path: "/friend-links/:token",
   summary: "Whose friend link this is, to confirm before accepting",
   access: "member",
+  shows: ["people"],
   params: tokenParams,
   response: z.object({ owner: personSchema, friend: z.boolean() }),
 });
@@ -102,6 +113,7 @@ export const acceptFriendLink = endpoint({
   path: "/friend-links/:token/accept",
   summary: "Become friends with the link's owner, who is told",
   access: "member",
+  changes: ["meets", "people", "reviews"],
   params: tokenParams,
   response: friendshipSchema,
   creates: true,
@@ -114,6 +126,7 @@ export const blockPerson = endpoint({
   path: "/blocks",
   summary: "Block someone: each is hidden from the other, and their ties end",
   access: "member",
+  changes: allTopics,
   body: z.object({ blockedId: idSchema }),
   response: z.object({ blockerId: idSchema, blockedId: idSchema }),
   creates: true,
@@ -124,6 +137,7 @@ export const listBlockedPeople = endpoint({
   path: "/blocks",
   summary: "The people one has blocked, newest first",
   access: "member",
+  shows: ["people"],
   query: pageQuery,
   response: listOf(namedSchema),
 });
@@ -133,6 +147,7 @@ export const unblockPerson = endpoint({
   path: "/blocks/:id",
   summary: "Lift one's block of the person with this id. Ended ties stay ended",
   access: "member",
+  changes: allTopics,
   params: idParams,
 });
 
@@ -145,6 +160,7 @@ export const listSuspensions = endpoint({
   path: "/moderation/suspensions",
   summary: "Suspended accounts, latest first",
   access: "moderator",
+  shows: ["moderation"],
   query: pageQuery,
   response: listOf(suspensionSchema),
 });
@@ -154,6 +170,7 @@ export const liftSuspension = endpoint({
   path: "/moderation/suspensions/:id/lift",
   summary: "Give a suspended account back to its holder, who is told",
   access: "moderator",
+  changes: allTopics,
   params: idParams,
   body: z.object({ reason: reasonSchema }),
 });

@@ -1,5 +1,5 @@
+import { idSchema } from "@dish/domain/http/fields";
 import { z } from "zod";
-import { idSchema } from "../http/fields";
 
 /** How someone appears beside what they wrote, or in a list of people. */
 export const personSchema = z.object({

@@ -1,5 +1,5 @@
+import { achievementCodeSchema } from "@dish/domain/achievements/catalogue";
 import { z } from "zod";
-import { achievementCodeSchema } from "../achievements/catalogue";
 import { personSchema } from "./person";
 
 export const profileSchema = personSchema.extend({

@@ -1,7 +1,7 @@
-import { endpoint } from "../http/endpoint";
-import { breaks } from "../http/field-rules";
-import { idParams, listOf, positionQuery } from "../http/fields";
-import { lineOfText } from "../text/user-text";
+import { endpoint } from "@dish/domain/http/endpoint";
+import { breaks } from "@dish/domain/http/field-rules";
+import { idParams, listOf, positionQuery } from "@dish/domain/http/fields";
+import { lineOfText } from "@dish/domain/text/user-text";
 import { placeSchema } from "./place";
 
 export const searchPlaces = endpoint({
@@ -9,6 +9,7 @@ export const searchPlaces = endpoint({
   path: "/places",
   summary: "The 20 nearest places with a word that starts with each word of `q`, accents aside",
   access: "member",
+  shows: ["places"],
   query: positionQuery
     .partial()
     .extend({ q: lineOfText(0, 100).optional() })
@@ -22,6 +23,7 @@ export const getPlace = endpoint({
   path: "/places/:id",
   summary: "One place",
   access: "member",
+  shows: ["places", "business"],
   params: idParams,
   response: placeSchema,
 });

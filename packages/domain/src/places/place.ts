@@ -1,6 +1,6 @@
+import { idSchema } from "@dish/domain/http/fields";
+import { moderationStatuses } from "@dish/domain/moderation/kinds";
 import { z } from "zod";
-import { idSchema } from "../http/fields";
-import { moderationStatuses } from "../moderation/kinds";
 
 /** The `source` of places that must be shown with the OpenStreetMap credit. */
 export const OPENSTREETMAP = "openstreetmap";

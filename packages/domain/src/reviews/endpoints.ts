@@ -1,5 +1,5 @@
-import { endpoint } from "../http/endpoint";
-import { idParams, listOf, pageQuery } from "../http/fields";
+import { endpoint } from "@dish/domain/http/endpoint";
+import { idParams, listOf, pageQuery } from "@dish/domain/http/fields";
 import { reviewSchema } from "./review";
 import { reviewEditSchema, reviewSubmissionSchema } from "./submission";
 
@@ -8,6 +8,7 @@ export const createReview = endpoint({
   path: "/reviews",
   summary: "Review a dish. Rating the same dish again is an edit",
   access: "member",
+  changes: ["achievements", "meets", "moderation", "places", "reviews"],
   body: reviewSubmissionSchema,
   response: reviewSchema,
   creates: true,
@@ -18,6 +19,7 @@ export const editReview = endpoint({
   path: "/reviews/:id/versions",
   summary: "Send a new version of one's review, or mend a rejected one",
   access: "member",
+  changes: ["achievements", "moderation", "places", "reviews"],
   params: idParams,
   body: reviewEditSchema,
   response: reviewSchema,
@@ -29,6 +31,7 @@ export const getReview = endpoint({
   path: "/reviews/:id",
   summary: "An approved review, or one's own",
   access: "member",
+  shows: ["reviews"],
   params: idParams,
   response: reviewSchema,
 });
@@ -38,6 +41,16 @@ export const deleteReview = endpoint({
   path: "/reviews/:id",
   summary: "Delete one's review. Deleting an edit that waits leaves the approved version",
   access: "account",
+  changes: [
+    "achievements",
+    "business",
+    "dishes",
+    "meets",
+    "moderation",
+    "people",
+    "places",
+    "reviews",
+  ],
   params: idParams,
 });
 
@@ -46,6 +59,7 @@ export const listOwnReviews = endpoint({
   path: "/account/reviews",
   summary: "One's own reviews in every status, newest first",
   access: "account",
+  shows: ["reviews"],
   query: pageQuery,
   response: listOf(reviewSchema),
 });
@@ -56,6 +70,7 @@ export const listDishReviews = endpoint({
   summary:
     "A dish's reviews, newest first. The first page leads with one's pending and the boosted",
   access: "member",
+  shows: ["reviews"],
   params: idParams,
   query: pageQuery,
   response: listOf(reviewSchema),
@@ -66,6 +81,7 @@ export const listPersonReviews = endpoint({
   path: "/users/:id/reviews",
   summary: "Someone's approved reviews, newest first",
   access: "member",
+  shows: ["reviews"],
   params: idParams,
   query: pageQuery,
   response: listOf(reviewSchema),

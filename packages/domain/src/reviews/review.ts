@@ -1,9 +1,9 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { daySchema, idSchema, instantSchema } from "@dish/domain/http/fields";
+import { photoFields } from "@dish/domain/media/photos";
+import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
+import { personSchema } from "@dish/domain/people/person";
 import { z } from "zod";
-import { cuisineSchema } from "../dishes/cuisines";
-import { daySchema, idSchema, instantSchema } from "../http/fields";
-import { photoFields } from "../media/photos";
-import { moderationStatusSchema } from "../moderation/kinds";
-import { personSchema } from "../people/person";
 
 export const reviewSchema = z.object({
   id: idSchema,

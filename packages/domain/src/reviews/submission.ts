@@ -1,8 +1,8 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { breaks } from "@dish/domain/http/field-rules";
+import { daySchema, idSchema, latitudeSchema, longitudeSchema } from "@dish/domain/http/fields";
+import { lineOfText, proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
-import { cuisineSchema } from "../dishes/cuisines";
-import { breaks } from "../http/field-rules";
-import { daySchema, idSchema, latitudeSchema, longitudeSchema } from "../http/fields";
-import { lineOfText, proseText } from "../text/user-text";
 
 export const REVIEW_TEXT_LIMIT = 1000;
 

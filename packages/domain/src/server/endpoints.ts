@@ -1,5 +1,5 @@
+import { endpoint } from "@dish/domain/http/endpoint";
 import { z } from "zod";
-import { endpoint } from "../http/endpoint";
 
 /** The app sends its version in this header, and gets `update_required` if it is too old. */
 export const APP_VERSION_HEADER = "X-App-Version";
@@ -9,6 +9,7 @@ export const getHealth = endpoint({
   path: "/health",
   summary: "Answers once the database does",
   access: "public",
+  shows: [],
   response: z.object({ status: z.literal("ok") }),
 });
 
@@ -42,5 +43,6 @@ export const getServerInfo = endpoint({
   path: "/server-info",
   summary: "What a client needs to know before signing in",
   access: "public",
+  shows: [],
   response: serverInfoSchema,
 });

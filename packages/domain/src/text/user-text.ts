@@ -1,5 +1,5 @@
+import { breaks } from "@dish/domain/http/field-rules";
 import { z } from "zod";
-import { breaks } from "../http/field-rules";
 
 const INVISIBLE = /[\s\p{Cf}\u115F\u1160\u2800\u3164\uFFA0]|\p{Variation_Selector}/gu;
 // Lone surrogates cannot be stored, and direction overrides would reorder the text around a name.
