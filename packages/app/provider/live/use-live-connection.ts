@@ -1,9 +1,11 @@
 import { useOnline } from "@dish/app/provider/network/use-online";
-import { refetchScreens } from "@dish/app/provider/query/client";
+import { refetchScreens, refetchTopics } from "@dish/app/provider/query/client";
 import { useSession } from "@dish/app/provider/session/hooks";
 import { call } from "@dish/app/utils/api/call";
 import { serverUrl } from "@dish/app/utils/api/server";
 import { getAccount } from "@dish/domain/account/endpoints";
+import type { Topic } from "@dish/domain/http/topics";
+import { topicsChangedBy } from "@dish/domain/notifications/changes";
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { liveEvents, reconnections } from "./events";
@@ -14,6 +16,7 @@ const BURST_MS = 150;
 
 function connect(token: string): () => void {
   let burst: ReturnType<typeof setTimeout> | undefined;
+  const changed = new Set<Topic>();
   const close = keepSocketOpen({
     url: `${serverUrl().replace(/^http/, "ws")}/events`,
     token,
@@ -24,9 +27,11 @@ function connect(token: string): () => void {
     },
     onEvent: (event) => {
       liveEvents.emit(event);
+      for (const topic of topicsChangedBy(event)) changed.add(topic);
       burst ??= setTimeout(() => {
         burst = undefined;
-        refetchScreens();
+        void refetchTopics([...changed]);
+        changed.clear();
       }, BURST_MS);
     },
     // A slow first message closes the socket the same way, so a 401 has the last word.

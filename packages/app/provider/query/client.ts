@@ -1,6 +1,9 @@
 import { ApiError, hasCode } from "@dish/app/utils/api/api-error";
+import { changedTopics } from "@dish/app/utils/api/call";
+import type { ReadMeta } from "@dish/app/utils/api/read-options";
+import { shareTopic, type Topic } from "@dish/domain/http/topics";
 import { SECOND_MS } from "@dish/domain/time/durations";
-import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import { type Query, QueryCache, QueryClient } from "@tanstack/react-query";
 
 const RETRIES = 2;
 
@@ -20,8 +23,17 @@ export const queryClient: QueryClient = new QueryClient({
       if (hasCode(error, "not_found", "forbidden")) query.setState({ data: undefined });
     },
   }),
-  mutationCache: new MutationCache({ onSuccess: () => refetchScreens() }),
 });
+
+/** Refetches what shows these topics on screen. Covered screens do so when they are seen again. */
+export async function refetchTopics(topics: readonly Topic[]): Promise<void> {
+  const predicate = ({ meta }: Query) => shareTopic((meta as ReadMeta)?.shows ?? [], topics);
+  // An answer that is on its way may be older than the change.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+changedTopics.listen((topics) => void refetchTopics(topics));
 
 /** Refetches what is on screen, and marks everything else as stale. */
 export function refetchScreens(): void {

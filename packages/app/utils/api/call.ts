@@ -1,6 +1,7 @@
 import { currentSession } from "@dish/app/provider/session/state";
 import { createChannel } from "@dish/app/utils/channel";
 import type { Endpoint, EndpointInput, EndpointResponse } from "@dish/domain/http/endpoint";
+import type { Topic } from "@dish/domain/http/topics";
 import { APP_VERSION_HEADER } from "@dish/domain/server/endpoints";
 import { SECOND_MS } from "@dish/domain/time/durations";
 import axios, { isAxiosError, isCancel } from "axios";
@@ -32,6 +33,9 @@ export interface RequestParts {
 
 /** Every failure of the current session, for the parts of the app that react to one status. */
 export const apiFailures = createChannel<ApiError>();
+
+/** What a write may have changed. A failed one counts too: its answer may be all that was lost. */
+export const changedTopics = createChannel<readonly Topic[]>();
 
 export function call<E extends Endpoint>(
   endpoint: E,
@@ -71,5 +75,7 @@ export async function request<E extends Endpoint>(
     // A late 401 for the last person's token must not sign out the next one.
     if (token === currentSession()?.token) apiFailures.emit(failure);
     throw failure;
+  } finally {
+    if (endpoint.method !== "get") changedTopics.emit(endpoint.changes);
   }
 }

@@ -1,5 +1,8 @@
 import type { Endpoint } from "@dish/domain/http/endpoint";
+import type { Topic } from "@dish/domain/http/topics";
+import { IsCovered } from "@dish/ui/src/elements/covered";
 import { keepPreviousData, type QueryKey } from "@tanstack/react-query";
+import { useContext } from "react";
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -17,11 +20,24 @@ export function queryKeyOf(endpoint: Endpoint, ...rest: unknown[]): QueryKey {
   return [endpoint.path, ...rest];
 }
 
-export function toQueryOptions({ keepOffline, keepPrevious, ...rest }: ReadOptions = {}) {
+export type ReadMeta = { keepOffline?: boolean; shows: readonly Topic[] } | undefined;
+
+export function toQueryOptions(
+  { keepOffline, keepPrevious, ...rest }: ReadOptions = {},
+  shows: readonly Topic[] = [],
+) {
   return {
     ...rest,
+    meta: { keepOffline, shows } satisfies ReadMeta,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     // The offline cache evicts these by size instead of by age.
-    ...(keepOffline && { meta: { keepOffline }, gcTime: Number.POSITIVE_INFINITY }),
+    ...(keepOffline && { gcTime: Number.POSITIVE_INFINITY }),
   };
+}
+
+/** A screen that another has covered asks for nothing until it is seen again. */
+export function useReadOptions(endpoint: Endpoint, options: ReadOptions = {}) {
+  const isCovered = useContext(IsCovered);
+  const enabled = !isCovered && (options.enabled ?? true);
+  return toQueryOptions({ ...options, enabled }, endpoint.method === "get" ? endpoint.shows : []);
 }

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointResponse } from "@dish/domain/http/endpoint";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import type { ApiError } from "./api-error";
 import { type InputThen, request } from "./call";
-import { queryKeyOf, type ReadOptions, toQueryOptions } from "./read-options";
+import { queryKeyOf, type ReadOptions, useReadOptions } from "./read-options";
 
 export type ApiQuery<E extends Endpoint> = UseQueryResult<EndpointResponse<E>, ApiError>;
 
@@ -13,6 +13,6 @@ export function useApiQuery<E extends Endpoint>(
   return useQuery<unknown, ApiError, EndpointResponse<E>>({
     queryKey: queryKeyOf(endpoint, input ?? {}),
     queryFn: ({ signal }) => request(endpoint, input, { signal }),
-    ...toQueryOptions(options),
+    ...useReadOptions(endpoint, options),
   });
 }

@@ -9,7 +9,7 @@ import { useMemo } from "react";
 import type { z } from "zod";
 import type { ApiError } from "./api-error";
 import { type RequestParts, request } from "./call";
-import { queryKeyOf, type ReadOptions, toQueryOptions } from "./read-options";
+import { queryKeyOf, type ReadOptions, useReadOptions } from "./read-options";
 
 type ListEndpoint = Endpoint & { response: z.ZodType<List<unknown>> };
 type Page<E extends ListEndpoint> = z.output<E["response"]>;
@@ -40,7 +40,7 @@ export function usePagedQuery<E extends ListEndpoint>(
       request<ListEndpoint>(endpoint, { ...parts, query: { ...parts.query, cursor } }, { signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    ...toQueryOptions(options),
+    ...useReadOptions(endpoint, options),
   });
   const pages = result.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
