@@ -1,6 +1,6 @@
-// npm run translations [-- NAME…] brings the French catalogs up to date with the code. NAME is a
-// feature, a shared folder or `next`. With --check it writes nothing. It fails if a message has no
-// translation, or two different ones, since the catalogs are merged when they are compiled.
+// npm run translations [-- NAME…] brings the French catalogs up to date with the code. NAME picks
+// every folder of that name that has a catalog. With --check it writes nothing. It fails if a message
+// has no translation, or two different ones, since the catalogs are merged when they are compiled.
 import { parseArgs } from "node:util";
 import { getCatalogs } from "@lingui/cli/api";
 import { getConfig } from "@lingui/conf";

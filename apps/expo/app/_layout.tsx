@@ -1,6 +1,6 @@
 import "../global.css";
 import "@dish/ui/src/theme/browser.css";
-import { GuardedStack } from "@dish/app/features/sign-in/guarded-stack";
+import { GuardedStack } from "@dish/app/features/navigation/guarded-stack";
 import { Provider } from "@dish/app/provider";
 
 export { CrashScreen as ErrorBoundary } from "@dish/app/features/navigation/crash-screen";

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from "@dish/app/features/sign-in/screen";
+export { AfterSignInScreen as default } from "@dish/app/features/sign-in/screen";

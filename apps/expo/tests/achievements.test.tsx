@@ -1,4 +1,4 @@
-import { AchievementsScreen } from "@dish/app/features/achievements/screen";
+import { AchievementsScreen } from "@dish/app/features/achievement-list/screen";
 import { achievementCodes, achievementRules } from "@dish/domain/achievements/catalogue";
 import { listAchievements, markCelebrated } from "@dish/domain/achievements/endpoints";
 import type { Achievement } from "@dish/domain/achievements/progress";

@@ -25,10 +25,10 @@ const place = {
 };
 const mockProofId = "00000000-0000-4000-8000-0000000000f1";
 
-jest.mock("@dish/app/features/photo-picker/device", () => ({
+jest.mock("@dish/app/components/photos/device", () => ({
   pickPhoto: async () => ({ uri: "file:///proof.jpg" }),
 }));
-jest.mock("@dish/app/features/photo-picker/upload", () => ({
+jest.mock("@dish/app/components/photos/upload", () => ({
   uploadPhoto: async () => ({ id: mockProofId, url: "https://photos.example/proof" }),
 }));
 

@@ -1,9 +1,4 @@
-import {
-  fullCrop,
-  inWholePixels,
-  moved,
-  zoomed,
-} from "@dish/app/features/photo-picker/crop-geometry";
+import { fullCrop, inWholePixels, moved, zoomed } from "@dish/app/components/photos/crop-geometry";
 import fc from "fast-check";
 
 const side = fc.integer({ min: 16, max: 2048 });

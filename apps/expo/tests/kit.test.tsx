@@ -1,10 +1,10 @@
-import { Page } from "@dish/app/components/page";
-import { QueryView } from "@dish/app/components/query-view";
+import { Page } from "@dish/app/components/page/page";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import {
   formatDay,
   formatDistance,
-  formatPrice,
+  formatMoney,
   formatRating,
   formatTime,
 } from "@dish/app/utils/format";
@@ -84,7 +84,7 @@ describe("formats, with the Intl that Hermes has", () => {
       formatDistance(447),
       formatDistance(998),
       formatDistance(1234),
-      formatPrice(4.99, "EUR"),
+      formatMoney(4.99, "EUR"),
       formatDay("2020-01-03"),
       formatTime("2027-01-12T19:00:00Z", "Europe/Paris"),
     ]).toEqual(expected);

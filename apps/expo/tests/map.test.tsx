@@ -1,4 +1,4 @@
-import { DirectionsButton } from "@dish/app/features/directions/directions-button";
+import { DirectionsButton } from "@dish/app/components/places/directions-button";
 import { MapScreen } from "@dish/app/features/map/screen";
 import type { Pin } from "@dish/domain/dishes/dish";
 import { listDishes, listPins, listTrending } from "@dish/domain/dishes/endpoints";

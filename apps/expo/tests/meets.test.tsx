@@ -1,5 +1,5 @@
 import { tomorrowEvening } from "@dish/app/features/host-meet/form";
-import { MeetsScreen } from "@dish/app/features/meets/screen";
+import { MeetsScreen } from "@dish/app/features/meet-list/screen";
 import { signOut } from "@dish/app/provider/session/session";
 import { getDish } from "@dish/domain/dishes/endpoints";
 import { getMeet, hostMeet, listOwnMeets } from "@dish/domain/meets/endpoints";

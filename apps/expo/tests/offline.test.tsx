@@ -1,4 +1,4 @@
-import { FormTextField } from "@dish/app/components/form-text-field";
+import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { localBilling } from "@dish/app/provider/billing/local-billing";
 import { useCheckout } from "@dish/app/provider/billing/use-checkout";
 import { keepSocketOpen } from "@dish/app/provider/live/socket";

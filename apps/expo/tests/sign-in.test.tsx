@@ -1,8 +1,12 @@
 import { createHash } from "node:crypto";
-import { SignInFlow } from "@dish/app/features/sign-in/flow";
+import { SignInFlow } from "@dish/app/components/sign-in/flow";
 import { readStored, removeStoredUnder } from "@dish/app/provider/kv/storage";
 import { restoreSession } from "@dish/app/provider/session/session";
-import { currentSession, sessionAtom, updateRequiredAtom } from "@dish/app/provider/session/state";
+import {
+  currentSession,
+  currentSessionAtom,
+  updateRequiredAtom,
+} from "@dish/app/provider/session/state";
 import { call } from "@dish/app/utils/api/call";
 import * as server from "@dish/app/utils/api/server";
 import { getAccount } from "@dish/domain/account/endpoints";
@@ -41,7 +45,7 @@ afterEach(() => store.set(updateRequiredAtom, false));
 
 function restart() {
   screen.unmount();
-  store.set(sessionAtom, undefined);
+  store.set(currentSessionAtom, undefined);
   restoreSession("app");
 }
 

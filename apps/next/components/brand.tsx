@@ -1,4 +1,4 @@
-import { Logo } from "@dish/app/components/logo";
+import { Logo } from "@dish/app/components/page/logo";
 import type { ReactNode } from "react";
 
 export const APP_PATH = "/app/";

@@ -1,5 +1,5 @@
-import { WindowTitle } from "@dish/app/components/window-title";
-import { useSession } from "@dish/app/provider/session/hooks";
+import { WindowTitle } from "@dish/app/components/page/window-title";
+import { useCurrentSession } from "@dish/app/provider/session/hooks";
 import { Button } from "@dish/ui/src/elements/button";
 import { ChevronLeft } from "@dish/ui/src/icons/chevron-left";
 import { Trans } from "@lingui/react/macro";
@@ -17,7 +17,7 @@ interface MemberPageProps {
 }
 
 export function MemberPage({ title, intro, children }: MemberPageProps): ReactNode {
-  const session = useSession();
+  const session = useCurrentSession();
   const [signingIn, setSigningIn] = useState(false);
   useEffect(() => {
     if (session) setSigningIn(false);

@@ -2,6 +2,6 @@ import dynamic from "next/dynamic";
 
 /** Loaded on demand: most visitors never sign in, and it only runs in a browser. */
 export const SignIn = dynamic(
-  () => import("@dish/app/features/sign-in/flow").then((flow) => flow.SignInFlow),
+  () => import("@dish/app/components/sign-in/flow").then((flow) => flow.SignInFlow),
   { ssr: false },
 );

@@ -1,4 +1,4 @@
-import { WindowTitle } from "@dish/app/components/window-title";
+import { WindowTitle } from "@dish/app/components/page/window-title";
 import { Trans } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { APP_PATH, Brand } from "./brand";

@@ -1,4 +1,4 @@
-import { Celebrations } from "@dish/app/features/achievements/celebrations";
+import { Celebrations } from "@dish/app/components/achievements/celebrations";
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
 import { pressLinksOnEnter } from "@dish/ui/src/utils/link-key";
 import { useIsBehindDialog } from "@dish/ui/src/utils/modality";

@@ -21,27 +21,27 @@ function cached<Options, Format>(Formatter: new (locale: string, options: Option
 const numberFormat = cached<Intl.NumberFormatOptions, Intl.NumberFormat>(Intl.NumberFormat);
 const dateFormat = cached<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>(Intl.DateTimeFormat);
 
-export function formatNumber(value: number, options: Intl.NumberFormatOptions = {}): string {
+export function formatFigure(value: number, options: Intl.NumberFormatOptions = {}): string {
   return numberFormat(options).format(value);
 }
 
 /** One decimal, half up. The nudge undoes binary error: 87 / 20 is stored just under 4.35. */
 export function formatRating(mean: number): string {
   const tenths = Math.round(mean * 10 + 1e-9);
-  return formatNumber(tenths / 10, { minimumFractionDigits: 1 });
+  return formatFigure(tenths / 10, { minimumFractionDigits: 1 });
 }
 
 /** "450 m", "1.2 km", "38 km". */
 export function formatDistance(metres: number): string {
   const rounded = Math.max(10, Math.round(metres / 10) * 10);
-  if (rounded < 1000) return `${formatNumber(rounded)}\u00A0m`;
+  if (rounded < 1000) return `${formatFigure(rounded)}\u00A0m`;
   const maximumFractionDigits = rounded < 10_000 ? 1 : 0;
-  return `${formatNumber(metres / 1000, { maximumFractionDigits })}\u00A0km`;
+  return `${formatFigure(metres / 1000, { maximumFractionDigits })}\u00A0km`;
 }
 
 /** `amount` is in whole units: 4.99 for €4.99. */
-export function formatPrice(amount: number, currency: string): string {
-  return formatNumber(amount, { style: "currency", currency });
+export function formatMoney(amount: number, currency: string): string {
+  return formatFigure(amount, { style: "currency", currency });
 }
 
 /** On the device's clocks, unless the options name a `timeZone`. */

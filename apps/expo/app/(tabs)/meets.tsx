@@ -1,1 +1,1 @@
-export { MeetsScreen as default } from "@dish/app/features/meets/screen";
+export { MeetsScreen as default } from "@dish/app/features/meet-list/screen";

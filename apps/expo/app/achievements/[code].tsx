@@ -1,1 +1,1 @@
-export { AchievementScreen as default } from "@dish/app/features/achievement/screen";
+export { AchievementScreen as default } from "@dish/app/features/achievement-detail/screen";

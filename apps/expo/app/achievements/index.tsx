@@ -1,1 +1,1 @@
-export { AchievementsScreen as default } from "@dish/app/features/achievements/screen";
+export { AchievementsScreen as default } from "@dish/app/features/achievement-list/screen";

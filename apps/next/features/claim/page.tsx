@@ -1,8 +1,8 @@
 "use client";
 
-import { ClaimButton, ClaimsPanel } from "@dish/app/features/claim/claims-panel";
-import { useClaims } from "@dish/app/features/claim/use-claims";
-import { claimWords } from "@dish/app/features/claim/words";
+import { ClaimButton, ClaimsPanel } from "@dish/app/components/claims/claims-panel";
+import { useClaims } from "@dish/app/components/claims/use-claims";
+import { claimWords } from "@dish/app/components/claims/words";
 import { LinkButton } from "@dish/next/components/link-button";
 import { MemberPage } from "@dish/next/components/member-page";
 import { Button } from "@dish/ui/src/elements/button";

@@ -1,8 +1,8 @@
 "use client";
 
-import { CloseAccount } from "@dish/app/features/settings/close-account";
+import { CloseAccount } from "@dish/app/components/account/close-account";
+import { Points } from "@dish/next/components/legal-parts";
 import { MemberPage } from "@dish/next/components/member-page";
-import { Points } from "@dish/next/features/legal/parts";
 import { Card } from "@dish/ui/src/elements/card";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";

@@ -1,4 +1,4 @@
-import { typeLooks } from "@dish/app/features/meets/type-looks";
+import { typeLooks } from "@dish/app/components/meets/type-looks";
 import { Camera } from "@dish/ui/src/icons/camera";
 import { ChefHat } from "@dish/ui/src/icons/chef-hat";
 import { Globe } from "@dish/ui/src/icons/globe";

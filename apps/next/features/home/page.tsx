@@ -2,9 +2,9 @@
 
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { APP_PATH } from "@dish/next/components/brand";
+import { InlineLink } from "@dish/next/components/legal-parts";
 import { LinkButton } from "@dish/next/components/link-button";
 import { SiteFrame } from "@dish/next/components/site-frame";
-import { TextLink } from "@dish/next/features/legal/parts";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Bands } from "./bands";
@@ -17,7 +17,7 @@ function DemoNote() {
       {isDemo && (
         <Trans>
           This is a demo, with made-up people and places. Approve your own reviews in the{" "}
-          <TextLink href="/office">back office</TextLink>.
+          <InlineLink href="/office">back office</InlineLink>.
         </Trans>
       )}
     </p>

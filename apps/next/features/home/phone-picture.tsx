@@ -1,4 +1,4 @@
-import { Pizza, Ramen, Shakshuka } from "@dish/app/features/sign-in/drawn-dishes";
+import { Pizza, Ramen, Shakshuka } from "@dish/app/components/sign-in/drawn-dishes";
 import { formatDistance, formatRating } from "@dish/app/utils/format";
 import { Flame } from "@dish/ui/src/icons/flame";
 import { Search } from "@dish/ui/src/icons/search";

@@ -1,9 +1,9 @@
 "use client";
 
+import { Operator, Part } from "@dish/next/components/legal-parts";
 import { SitePage } from "@dish/next/components/site-frame";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Operator, Part } from "./parts";
 
 export function ContactPage(): ReactNode {
   const { t } = useLingui();

@@ -2,10 +2,10 @@
 
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { BOOST_DAYS } from "@dish/domain/coins/prices";
+import { InlineLink, Part, Points } from "@dish/next/components/legal-parts";
 import { SitePage } from "@dish/next/components/site-frame";
 import { Plural, Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Part, Points, TextLink } from "./parts";
 
 function TimeToPublish() {
   const { t } = useLingui();
@@ -36,8 +36,8 @@ export function HowReviewsWorkPage(): ReactNode {
         <p>
           <Trans>
             A review is refused if its photo does not show the dish, if the dish or the place is
-            wrongly named, or if it breaks the <TextLink href="/terms">terms of use</TextLink>. The
-            author is told why, and can mend it.
+            wrongly named, or if it breaks the <InlineLink href="/terms">terms of use</InlineLink>.
+            The author is told why, and can mend it.
           </Trans>
         </p>
       </Part>

@@ -1,9 +1,9 @@
 "use client";
 
+import { InlineLink, Operator, Part, Points } from "@dish/next/components/legal-parts";
 import { SitePage } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Operator, Part, Points, TextLink } from "./parts";
 
 export function OfferPrivacyPage(): ReactNode {
   const { t } = useLingui();
@@ -12,7 +12,7 @@ export function OfferPrivacyPage(): ReactNode {
       <p>
         <Trans>
           This page is for restaurant owners, and adds to the{" "}
-          <TextLink href="/privacy">privacy policy</TextLink>.
+          <InlineLink href="/privacy">privacy policy</InlineLink>.
         </Trans>
       </p>
       <Operator />

@@ -1,10 +1,10 @@
 "use client";
 
 import { allowances } from "@dish/domain/business/plans";
+import { InlineLink, Operator, Part, Points } from "@dish/next/components/legal-parts";
 import { SitePage } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Operator, Part, Points, TextLink } from "./parts";
 
 const { highlights: freeHighlights, statisticsDays: freeDays } = allowances.free;
 const { highlights: paidHighlights, statisticsDays: paidDays } = allowances.subscribed;
@@ -16,7 +16,7 @@ export function OfferTermsPage(): ReactNode {
       <p>
         <Trans>
           These terms cover the monthly and yearly offers for restaurant owners, and add to the{" "}
-          <TextLink href="/terms">terms of use</TextLink>.
+          <InlineLink href="/terms">terms of use</InlineLink>.
         </Trans>
       </p>
       <Operator />

@@ -1,9 +1,9 @@
 "use client";
 
+import { InlineLink, Operator, Part, Points } from "@dish/next/components/legal-parts";
 import { SitePage } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Operator, Part, Points, TextLink } from "./parts";
 
 export function PrivacyPage(): ReactNode {
   const { t } = useLingui();
@@ -45,8 +45,8 @@ export function PrivacyPage(): ReactNode {
         <p>
           <Trans>
             In Settings you can download your data. You can edit or delete what you posted, and{" "}
-            <TextLink href="/close-account">close your account</TextLink>. For anything else, write
-            to the operator. You can also complain to your data protection authority, which in
+            <InlineLink href="/close-account">close your account</InlineLink>. For anything else,
+            write to the operator. You can also complain to your data protection authority, which in
             France is the CNIL.
           </Trans>
         </p>

@@ -1,10 +1,10 @@
 "use client";
 
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
+import { InlineLink, Operator, Part, Points } from "@dish/next/components/legal-parts";
 import { SitePage } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { Operator, Part, Points, TextLink } from "./parts";
 
 function GoverningLaw() {
   const { t } = useLingui();
@@ -30,8 +30,8 @@ export function TermsPage(): ReactNode {
         <p>{t`You must be 18 or older. Give your true date of birth: it cannot be changed later. An account is for one person.`}</p>
         <p>
           <Trans>
-            You can <TextLink href="/close-account">close your account</TextLink> at any time. It
-            closes at once, and your coins and remaining Premium are lost.
+            You can <InlineLink href="/close-account">close your account</InlineLink> at any time.
+            It closes at once, and your coins and remaining Premium are lost.
           </Trans>
         </p>
       </Part>
@@ -63,9 +63,9 @@ export function TermsPage(): ReactNode {
         <p>
           <Trans>
             Places come from members, from the operator and from{" "}
-            <TextLink href="https://www.openstreetmap.org/copyright">
+            <InlineLink href="https://www.openstreetmap.org/copyright">
               © OpenStreetMap contributors
-            </TextLink>
+            </InlineLink>
             . They may be out of date. Reviews are opinions: ask the restaurant about ingredients
             and allergens.
           </Trans>

@@ -1,5 +1,5 @@
-import { RatingStars } from "@dish/app/components/rating";
-import { cuisineName } from "@dish/app/features/cuisines/names";
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import { RatingStars } from "@dish/app/components/dishes/rating";
 import { formatDay } from "@dish/app/utils/format";
 import type { ContentCard } from "@dish/domain/moderation/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";

@@ -1,7 +1,7 @@
 "use client";
 
-import { WindowTitle } from "@dish/app/components/window-title";
-import { useSession } from "@dish/app/provider/session/hooks";
+import { WindowTitle } from "@dish/app/components/page/window-title";
+import { useCurrentSession } from "@dish/app/provider/session/hooks";
 import { Brand } from "@dish/next/components/brand";
 import { LanguageSwitch } from "@dish/next/components/language-switch";
 import { SignIn } from "@dish/next/components/sign-in";
@@ -25,7 +25,7 @@ function NotAModerator({ id }: { id: string }) {
 
 export function OfficeFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLingui();
-  const session = useSession();
+  const session = useCurrentSession();
   const isModerator = session?.account.role === "moderator";
   return (
     <div className="flex min-h-screen flex-col">

@@ -1,4 +1,4 @@
-import { type QueryState, QueryView } from "@dish/app/components/query-view";
+import { type QueryState, QueryView } from "@dish/app/components/page/query-view";
 import { Button } from "@dish/ui/src/elements/button";
 import { Trans } from "@lingui/react/macro";
 import type { ReactNode } from "react";

@@ -1,4 +1,4 @@
-import { FormTextField } from "@dish/app/components/form-text-field";
+import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { useSchemaForm } from "@dish/app/utils/forms/use-schema-form";
 import { reasonSchema } from "@dish/domain/moderation/endpoints";
 import { Button } from "@dish/ui/src/elements/button";

@@ -1,11 +1,11 @@
 "use client";
 
-import { PRODUCT_NAME } from "@dish/app/components/logo";
+import { PRODUCT_NAME } from "@dish/app/components/page/logo";
 import dynamic from "next/dynamic";
 import type { ReactNode } from "react";
 
 const SignInReturn = dynamic(
-  () => import("@dish/app/features/sign-in/return").then((page) => page.SignInReturn),
+  () => import("@dish/app/components/sign-in/return").then((page) => page.SignInReturn),
   { ssr: false },
 );
 

@@ -1,6 +1,6 @@
-import { PagedList } from "@dish/app/components/paged-list";
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
-import { joinFacts, reviewCountWords } from "@dish/app/features/dish/words";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { joinFacts, reviewCountWords } from "@dish/app/components/dishes/words";
+import { PagedList } from "@dish/app/components/page/paged-list";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { formatRating } from "@dish/app/utils/format";

@@ -1,5 +1,5 @@
 import { serverUrl } from "@dish/app/utils/api/server";
-import { formatPrice } from "@dish/app/utils/format";
+import { formatMoney } from "@dish/app/utils/format";
 import { allowances } from "@dish/domain/business/plans";
 import type { Product, SubscriptionProductId } from "@dish/domain/coins/products";
 import { Button } from "@dish/ui/src/elements/button";
@@ -22,7 +22,7 @@ interface OfferCardProps {
 
 export function OfferCard({ plan, product, isPaying, disabled, onPay }: OfferCardProps): ReactNode {
   const { t } = useLingui();
-  const price = formatPrice(product.price, product.currency);
+  const price = formatMoney(product.price, product.currency);
   const isMonthly = plan === "owner-monthly";
   const [free, most] = [allowances.free.highlights, allowances.subscribed.highlights];
   const benefits = [

@@ -1,4 +1,4 @@
-import { QueryView } from "@dish/app/components/query-view";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useCheckout } from "@dish/app/provider/billing/use-checkout";
 import { useProducts } from "@dish/app/provider/billing/use-products";
 import { call } from "@dish/app/utils/api/call";

@@ -1,4 +1,4 @@
-import { FormTextField } from "@dish/app/components/form-text-field";
+import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import {
   type AnsweredReview,

@@ -1,5 +1,5 @@
-import { PagedList } from "@dish/app/components/paged-list";
-import { ReviewCard } from "@dish/app/features/reviews/review-card";
+import { PagedList } from "@dish/app/components/page/paged-list";
+import { ReviewCard } from "@dish/app/components/reviews/review-card";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import {

@@ -1,5 +1,5 @@
-import { Page } from "@dish/app/components/page";
-import { QueryView } from "@dish/app/components/query-view";
+import { Page } from "@dish/app/components/page/page";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getBusiness } from "@dish/domain/business/endpoints";
 import { Button } from "@dish/ui/src/elements/button";

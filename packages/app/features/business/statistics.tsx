@@ -1,4 +1,4 @@
-import { QueryView } from "@dish/app/components/query-view";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { getDishStatistics, listBusinessDishes } from "@dish/domain/business/endpoints";

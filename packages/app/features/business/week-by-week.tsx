@@ -1,5 +1,5 @@
-import { MeanRating } from "@dish/app/components/rating";
-import { reviewCountWords } from "@dish/app/features/dish/words";
+import { MeanRating } from "@dish/app/components/dishes/rating";
+import { reviewCountWords } from "@dish/app/components/dishes/words";
 import { formatDay } from "@dish/app/utils/format";
 import type { DishStatistics } from "@dish/domain/business/endpoints";
 import { Card } from "@dish/ui/src/elements/card";

@@ -1,4 +1,4 @@
-import { formatDay, formatNumber } from "@dish/app/utils/format";
+import { formatDay, formatFigure } from "@dish/app/utils/format";
 import type { StatisticsWeek } from "@dish/domain/business/endpoints";
 import { Text } from "@dish/ui/src/elements/text";
 import { useColors } from "@dish/ui/src/theme/use-colors";
@@ -32,7 +32,7 @@ function Plot({ title, low, high, children }: PlotProps) {
         <View className="w-8 justify-between">
           {ticks.map((tick) => (
             <Text key={tick} variant="caption">
-              {formatNumber(tick)}
+              {formatFigure(tick)}
             </Text>
           ))}
         </View>

@@ -1,14 +1,14 @@
-import { Page } from "@dish/app/components/page";
-import { useOrigin } from "@dish/app/features/location/use-origin";
+import { ClaimButton, ClaimsPanel } from "@dish/app/components/claims/claims-panel";
+import { useClaims } from "@dish/app/components/claims/use-claims";
+import { claimWords } from "@dish/app/components/claims/words";
+import { useOrigin } from "@dish/app/components/location/use-origin";
+import { Page } from "@dish/app/components/page/page";
 import { idSchema } from "@dish/domain/http/fields";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ClaimButton, ClaimsPanel } from "./claims-panel";
-import { useClaims } from "./use-claims";
-import { claimWords } from "./words";
 
 export function ClaimScreen(): ReactNode {
   const { t } = useLingui();

@@ -1,4 +1,4 @@
-import { formatDate, formatNumber } from "@dish/app/utils/format";
+import { formatDate, formatFigure } from "@dish/app/utils/format";
 import type { CoinKind, CoinTransaction } from "@dish/domain/coins/ledger";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { ListItem } from "@dish/ui/src/elements/list-item";
@@ -31,7 +31,7 @@ const icons: Record<CoinKind, Icon> = {
 export function EntryRow({ entry }: { entry: CoinTransaction }): ReactNode {
   const { t } = useLingui();
   const { kind, delta, createdAt } = entry;
-  const balance = formatNumber(entry.balanceAfter);
+  const balance = formatFigure(entry.balanceAfter);
   return (
     <ListItem
       leading={<IconDisc icon={icons[kind]} tone={delta < 0 ? "neutral" : "gold"} />}
@@ -41,7 +41,7 @@ export function EntryRow({ entry }: { entry: CoinTransaction }): ReactNode {
         <View className="ml-auto items-end">
           {delta !== 0 && (
             <Text variant="strong" className={delta > 0 ? "text-green" : undefined}>
-              {`${delta > 0 ? "+" : "−"}${formatNumber(Math.abs(delta))}`}
+              {`${delta > 0 ? "+" : "−"}${formatFigure(Math.abs(delta))}`}
             </Text>
           )}
           <Text variant="caption">{t`Balance ${balance}`}</Text>

@@ -1,5 +1,5 @@
-import { achievementTitle, rewardWords } from "@dish/app/features/achievements/words";
-import { premiumInWords } from "@dish/app/features/shop/words";
+import { achievementTitle, rewardWords } from "@dish/app/components/achievements/words";
+import { premiumInWords } from "@dish/app/components/coins/words";
 import { achievementCodeSchema, achievementRules } from "@dish/domain/achievements/catalogue";
 import type { CoinTransaction } from "@dish/domain/coins/ledger";
 import { premiumPeriods } from "@dish/domain/coins/prices";

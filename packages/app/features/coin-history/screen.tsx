@@ -1,7 +1,7 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
-import { Medal } from "@dish/app/features/achievements/medal";
-import { coinsInWords } from "@dish/app/features/shop/words";
+import { Medal } from "@dish/app/components/achievements/medal";
+import { coinsInWords } from "@dish/app/components/coins/words";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listCoinTransactions } from "@dish/domain/coins/endpoints";

@@ -1,5 +1,5 @@
-import { DirectionsButton } from "@dish/app/features/directions/directions-button";
-import { ReportDialog } from "@dish/app/features/report/report-dialog";
+import { DirectionsButton } from "@dish/app/components/places/directions-button";
+import { ReportDialog } from "@dish/app/components/safety/report-dialog";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";

@@ -1,6 +1,6 @@
-import { QueryView } from "@dish/app/components/query-view";
-import { ShowMore } from "@dish/app/components/show-more";
-import { ReviewCard } from "@dish/app/features/reviews/review-card";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { ShowMore } from "@dish/app/components/page/show-more";
+import { ReviewCard } from "@dish/app/components/reviews/review-card";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";

@@ -1,4 +1,5 @@
-import type { Size } from "@dish/app/features/map/canvas/camera";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import type { Size } from "@dish/app/components/map/camera";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Text } from "@dish/ui/src/elements/text";
@@ -7,7 +8,6 @@ import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
-import { DishPhoto } from "./dish-photo";
 import { useDishPhotos } from "./queries";
 
 /** Wider than any phone, where there may be a mouse and nothing to swipe with. */

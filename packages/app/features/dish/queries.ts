@@ -1,4 +1,5 @@
-import type { QueryState } from "@dish/app/components/query-view";
+import { tappedDish } from "@dish/app/components/dishes/open-dish";
+import type { QueryState } from "@dish/app/components/page/query-view";
 import { hasCode } from "@dish/app/utils/api/api-error";
 import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { type PagedQuery, usePagedQuery } from "@dish/app/utils/api/use-paged-query";
@@ -6,7 +7,6 @@ import type { Dish, DishDetail } from "@dish/domain/dishes/dish";
 import { getDish, getRelatedDishes, listDishPhotos } from "@dish/domain/dishes/endpoints";
 import { listDishMeets } from "@dish/domain/meets/endpoints";
 import { listDishReviews } from "@dish/domain/reviews/endpoints";
-import { tappedDish } from "./open-dish";
 
 /** Its details are missing until the server has answered. */
 export type ShownDish = Dish & Partial<DishDetail>;

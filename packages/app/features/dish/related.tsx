@@ -1,5 +1,8 @@
-import { MeanRating } from "@dish/app/components/rating";
-import { formatNumber } from "@dish/app/utils/format";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { openDish } from "@dish/app/components/dishes/open-dish";
+import { MeanRating } from "@dish/app/components/dishes/rating";
+import { formatFigure } from "@dish/app/utils/format";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { Position } from "@dish/domain/geo/position";
 import { Section } from "@dish/ui/src/elements/section";
@@ -9,9 +12,6 @@ import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
-import { DishPhoto } from "./dish-photo";
-import { DishRow } from "./dish-row";
-import { openDish } from "./open-dish";
 import { useRelatedDishes } from "./queries";
 
 function DishTile({ dish }: { dish: Dish }) {
@@ -28,7 +28,7 @@ function DishTile({ dish }: { dish: Dish }) {
       <DishPhoto of={dish} className="aspect-[4/3] w-full" />
       <View className="flex-row items-center gap-1">
         <MeanRating mean={dish.avgRating} />
-        <Text variant="caption">{`(${formatNumber(dish.reviewCount)})`}</Text>
+        <Text variant="caption">{`(${formatFigure(dish.reviewCount)})`}</Text>
       </View>
       <Text numberOfLines={2} className="-mt-1 font-medium text-sm">
         {dish.name}

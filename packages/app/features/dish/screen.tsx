@@ -1,6 +1,7 @@
-import { QueryView } from "@dish/app/components/query-view";
-import { WindowTitle } from "@dish/app/components/window-title";
-import { DishMeets } from "@dish/app/features/meets/dish-meets";
+import { DishMeets } from "@dish/app/components/meets/dish-meets";
+import { OfflineLabel } from "@dish/app/components/page/offline-label";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { WindowTitle } from "@dish/app/components/page/window-title";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Skeleton, SkeletonRows } from "@dish/ui/src/elements/skeleton";
@@ -11,7 +12,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Actions, ReportGone } from "./actions";
 import { DishReviews } from "./dish-reviews";
 import { Gallery } from "./gallery";
-import { OfflineLabel } from "./offline-label";
 import { AskAhead, useDish } from "./queries";
 import { Related } from "./related";
 import { Summary } from "./summary";

@@ -1,5 +1,11 @@
-import { cuisineName } from "@dish/app/features/cuisines/names";
-import { usePosition } from "@dish/app/features/location/use-position";
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import {
+  distanceWords,
+  joinFacts,
+  reviewCountWords,
+  starWords,
+} from "@dish/app/components/dishes/words";
+import { usePosition } from "@dish/app/components/location/use-position";
 import { formatRating } from "@dish/app/utils/format";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -10,7 +16,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import type { ShownDish } from "./queries";
-import { distanceWords, joinFacts, reviewCountWords, starWords } from "./words";
 
 const STARS_DOWNWARD = [5, 4, 3, 2, 1];
 

@@ -1,4 +1,4 @@
-import { BackButton } from "@dish/app/components/back-button";
+import { BackButton } from "@dish/app/components/page/back-button";
 import { serverUrl } from "@dish/app/utils/api/server";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";

@@ -1,6 +1,6 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
-import { PersonRow } from "@dish/app/features/person/row";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
+import { PersonRow } from "@dish/app/components/people/row";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listMutualInterests, listReceivedInterests } from "@dish/domain/people/endpoints";
 import { Button } from "@dish/ui/src/elements/button";

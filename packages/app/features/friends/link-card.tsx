@@ -1,3 +1,4 @@
+import { useFriendLink } from "@dish/app/components/people/use-friend-link";
 import { formatDate } from "@dish/app/utils/format";
 import { FRIEND_LINK_DAYS } from "@dish/domain/people/friends";
 import { Button } from "@dish/ui/src/elements/button";
@@ -7,7 +8,6 @@ import { Heading, Text } from "@dish/ui/src/elements/text";
 import { Copy } from "@dish/ui/src/icons/copy";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { useFriendLink } from "./use-friend-link";
 
 export function FriendLinkCard(): ReactNode {
   const { t } = useLingui();

@@ -1,7 +1,7 @@
-import { goBack } from "@dish/app/components/back-button";
-import { Page } from "@dish/app/components/page";
-import { QueryView } from "@dish/app/components/query-view";
-import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { goBack } from "@dish/app/components/page/back-button";
+import { Page } from "@dish/app/components/page/page";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { PersonAvatar } from "@dish/app/components/people/avatar";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { hasCode } from "@dish/app/utils/api/api-error";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";

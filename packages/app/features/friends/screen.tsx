@@ -1,6 +1,6 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
-import { PersonRow } from "@dish/app/features/person/row";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
+import { PersonRow } from "@dish/app/components/people/row";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listFriends, removeFriend } from "@dish/domain/people/endpoints";

@@ -1,4 +1,4 @@
-import { QueryView } from "@dish/app/components/query-view";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listFriends } from "@dish/domain/people/endpoints";
 import { Chip } from "@dish/ui/src/elements/chip";

@@ -1,5 +1,5 @@
-import { FormTextField } from "@dish/app/components/form-text-field";
-import { payerNames, tableLanguageNames } from "@dish/app/features/meets/choice-words";
+import { FormTextField } from "@dish/app/components/forms/form-text-field";
+import { payerNames, tableLanguageNames } from "@dish/app/components/meets/choice-words";
 import { payers, tableLanguages } from "@dish/domain/meets/choices";
 import { DESCRIPTION_LIMIT } from "@dish/domain/meets/hosting";
 import { meetTypeRules } from "@dish/domain/meets/types";

@@ -1,6 +1,6 @@
-import { QueryView } from "@dish/app/components/query-view";
-import { DishRow } from "@dish/app/features/dish/dish-row";
-import { useOrigin } from "@dish/app/features/location/use-origin";
+import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { useOrigin } from "@dish/app/components/location/use-origin";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { useDebounced } from "@dish/app/utils/use-debounced";
 import { listDishes, SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";

@@ -1,7 +1,7 @@
-import { goBack } from "@dish/app/components/back-button";
-import { Page } from "@dish/app/components/page";
-import { QueryView } from "@dish/app/components/query-view";
-import { useMeetOfRoute } from "@dish/app/features/meet/queries";
+import { useMeetOfRoute } from "@dish/app/components/meets/use-meet";
+import { goBack } from "@dish/app/components/page/back-button";
+import { Page } from "@dish/app/components/page/page";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { editMeet } from "@dish/domain/meets/endpoints";
 import type { MeetDetail } from "@dish/domain/meets/meet";

@@ -1,6 +1,6 @@
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
-import { joinFacts } from "@dish/app/features/dish/words";
-import { zoneWords } from "@dish/app/features/meets/when";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { joinFacts } from "@dish/app/components/dishes/words";
+import { zoneWords } from "@dish/app/components/meets/when";
 import { problemWords } from "@dish/app/utils/api/problem-words";
 import { MIN_NOTICE_MS } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";

@@ -1,5 +1,5 @@
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
-import { fullWhenWords } from "@dish/app/features/meets/when";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { fullWhenWords } from "@dish/app/components/meets/when";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";

@@ -1,4 +1,4 @@
-import { usePremiumEnd } from "@dish/app/features/shop/use-premium-end";
+import { usePremiumEnd } from "@dish/app/components/coins/use-premium-end";
 import { MAX_FREE_SEATS, MAX_SEATS, MIN_SEATS, seatsFixedBy } from "@dish/domain/meets/hosting";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Chip } from "@dish/ui/src/elements/chip";

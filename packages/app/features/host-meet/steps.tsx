@@ -1,5 +1,5 @@
-import { Page } from "@dish/app/components/page";
-import { SafetySheet } from "@dish/app/features/meets/safety-sheet";
+import { SafetySheet } from "@dish/app/components/meets/safety-sheet";
+import { Page } from "@dish/app/components/page/page";
 import type { ApiForm } from "@dish/app/utils/forms/use-api-form";
 import type { Hosting } from "@dish/domain/meets/hosting";
 import { meetTypeRules } from "@dish/domain/meets/types";

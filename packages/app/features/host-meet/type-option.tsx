@@ -1,4 +1,4 @@
-import { typeLooks } from "@dish/app/features/meets/type-looks";
+import { typeLooks } from "@dish/app/components/meets/type-looks";
 import type { MeetType } from "@dish/domain/meets/types";
 import { Card } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";

@@ -1,4 +1,4 @@
-import { choiceNames, optionNames } from "@dish/app/features/meets/choice-words";
+import { choiceNames, optionNames } from "@dish/app/components/meets/choice-words";
 import { type Choices, optionsOf } from "@dish/domain/meets/choices";
 import { MAX_FREE_SEATS, seatsFixedBy } from "@dish/domain/meets/hosting";
 import { choicesOfType, type MeetType, meetTypeRules, meetTypes } from "@dish/domain/meets/types";

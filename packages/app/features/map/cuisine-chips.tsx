@@ -1,4 +1,4 @@
-import { cuisineName } from "@dish/app/features/cuisines/names";
+import { cuisineName } from "@dish/app/components/cuisines/names";
 import { cuisines } from "@dish/domain/dishes/cuisines";
 import { Chip, ChipGroup, ChipRow } from "@dish/ui/src/elements/chip";
 import { IconButton } from "@dish/ui/src/elements/icon-button";

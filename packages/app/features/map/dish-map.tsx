@@ -1,3 +1,5 @@
+import { cameraAround, DISTRICT_ZOOM } from "@dish/app/components/map/camera";
+import { MapCanvas } from "@dish/app/components/map/map-canvas";
 import type { Pin } from "@dish/domain/dishes/dish";
 import { MAX_ZOOM, PIN_SIZE } from "@dish/domain/dishes/pin-layout";
 import { Chip } from "@dish/ui/src/elements/chip";
@@ -7,8 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import { useColorScheme } from "nativewind";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { cameraAround, DISTRICT_ZOOM } from "./canvas/camera";
-import { MapCanvas } from "./canvas/map-canvas";
 import type { Filters } from "./filters";
 import { DishPin } from "./pins/dish-pin";
 import { PinDishes } from "./pins/pin-dishes";

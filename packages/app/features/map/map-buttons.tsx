@@ -1,4 +1,5 @@
-import { useLocate } from "@dish/app/features/location/use-locate";
+import { useLocate } from "@dish/app/components/location/use-locate";
+import { DISTRICT_ZOOM } from "@dish/app/components/map/camera";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Camera } from "@dish/ui/src/icons/camera";
@@ -8,7 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DISTRICT_ZOOM } from "./canvas/camera";
 import type { MapView } from "./use-view";
 
 function LocateButton({ view }: { view: MapView }) {

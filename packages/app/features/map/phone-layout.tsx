@@ -1,3 +1,7 @@
+import type { Size } from "@dish/app/components/map/camera";
+import { COVERED_EDGE } from "@dish/app/components/map/contract";
+import { useHasMap } from "@dish/app/components/map/map-canvas";
+import { useSize } from "@dish/app/components/map/use-size";
 import { useBackKey } from "@dish/app/utils/use-back-key";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
@@ -13,10 +17,6 @@ import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { Size } from "./canvas/camera";
-import { COVERED_EDGE } from "./canvas/contract";
-import { useHasMap } from "./canvas/map-canvas";
-import { useSize } from "./canvas/use-size";
 import { DishMap } from "./dish-map";
 import { type FilterControls, isFiltered } from "./filters";
 import { MapButtons } from "./map-buttons";

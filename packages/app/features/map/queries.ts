@@ -1,4 +1,4 @@
-import { useOrigin } from "@dish/app/features/location/use-origin";
+import { useOrigin } from "@dish/app/components/location/use-origin";
 import { useOnline } from "@dish/app/provider/network/use-online";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { type PagedQuery, usePagedQuery } from "@dish/app/utils/api/use-paged-query";

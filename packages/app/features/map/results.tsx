@@ -1,9 +1,9 @@
-import { PagedList } from "@dish/app/components/paged-list";
-import { QueryView } from "@dish/app/components/query-view";
-import { ShowMore } from "@dish/app/components/show-more";
-import { DishRow } from "@dish/app/features/dish/dish-row";
-import { ChangeCityButton } from "@dish/app/features/location/change-city-button";
-import { useOrigin } from "@dish/app/features/location/use-origin";
+import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { ChangeCityButton } from "@dish/app/components/location/change-city-button";
+import { useOrigin } from "@dish/app/components/location/use-origin";
+import { PagedList } from "@dish/app/components/page/paged-list";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { ShowMore } from "@dish/app/components/page/show-more";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";

@@ -1,9 +1,9 @@
+import { useHasMap } from "@dish/app/components/map/map-canvas";
+import { useSize } from "@dish/app/components/map/use-size";
 import { Heading } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { useHasMap } from "./canvas/map-canvas";
-import { useSize } from "./canvas/use-size";
 import { useFilters } from "./filters";
 import { PhoneLayout } from "./phone-layout";
 import { useIsViewKnown } from "./use-view";

@@ -1,5 +1,5 @@
-import { OfflineLabel } from "@dish/app/features/dish/offline-label";
-import { LocationBanner } from "@dish/app/features/location/location-banner";
+import { LocationBanner } from "@dish/app/components/location/location-banner";
+import { OfflineLabel } from "@dish/app/components/page/offline-label";
 import { SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { SearchField } from "@dish/ui/src/elements/text-field";

@@ -1,7 +1,7 @@
-import { QueryView } from "@dish/app/components/query-view";
-import { DishRow } from "@dish/app/features/dish/dish-row";
-import { ChangeCityButton } from "@dish/app/features/location/change-city-button";
-import { useOrigin } from "@dish/app/features/location/use-origin";
+import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { ChangeCityButton } from "@dish/app/components/location/change-city-button";
+import { useOrigin } from "@dish/app/components/location/use-origin";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { listTrending } from "@dish/domain/dishes/endpoints";
 import { MINUTE_MS } from "@dish/domain/time/durations";

@@ -1,10 +1,10 @@
-import { lastViewAtom, PARIS } from "@dish/app/features/location/last-view";
-import { usePosition } from "@dish/app/features/location/use-position";
+import { lastViewAtom, PARIS } from "@dish/app/components/location/last-view";
+import { usePosition } from "@dish/app/components/location/use-position";
+import { boxInView, type Camera, DISTRICT_ZOOM, type Size } from "@dish/app/components/map/camera";
 import { PIN_SIZE } from "@dish/domain/dishes/pin-layout";
 import type { Box } from "@dish/domain/geo/box";
 import { atom, useAtom, useAtomValue } from "jotai";
 import { useMemo } from "react";
-import { boxInView, type Camera, DISTRICT_ZOOM, type Size } from "./canvas/camera";
 
 export interface MapView {
   camera: Camera;

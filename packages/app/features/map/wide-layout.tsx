@@ -1,3 +1,4 @@
+import { MIN_ZOOM, type Size } from "@dish/app/components/map/camera";
 import { MAX_ZOOM } from "@dish/domain/dishes/pin-layout";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Flame } from "@dish/ui/src/icons/flame";
@@ -8,7 +9,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MIN_ZOOM, type Size } from "./canvas/camera";
 import { DishMap } from "./dish-map";
 import { type FilterControls, isFiltered } from "./filters";
 import { MapButtons } from "./map-buttons";

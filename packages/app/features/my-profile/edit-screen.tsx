@@ -1,6 +1,6 @@
-import { goBack } from "@dish/app/components/back-button";
-import { FormTextField } from "@dish/app/components/form-text-field";
-import { Page } from "@dish/app/components/page";
+import { FormTextField } from "@dish/app/components/forms/form-text-field";
+import { goBack } from "@dish/app/components/page/back-button";
+import { Page } from "@dish/app/components/page/page";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { rememberAccount } from "@dish/app/provider/session/session";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";

@@ -1,6 +1,6 @@
-import { usePremiumEnd } from "@dish/app/features/shop/use-premium-end";
+import { usePremiumEnd } from "@dish/app/components/coins/use-premium-end";
 import { useAccount } from "@dish/app/provider/session/hooks";
-import { formatDate, formatNumber } from "@dish/app/utils/format";
+import { formatDate, formatFigure } from "@dish/app/utils/format";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { Coins } from "@dish/ui/src/icons/coins";
@@ -47,13 +47,13 @@ export function Figures(): ReactNode {
     <View className="-m-1 flex-row flex-wrap">
       <Figure
         icon={<Utensils className="text-teal" />}
-        value={formatNumber(participations)}
+        value={formatFigure(participations)}
         caption={plural(participations, { one: "participation", other: "participations" })}
         href="/meets"
       />
       <Figure
         icon={<Coins className="text-gold" />}
-        value={formatNumber(coins)}
+        value={formatFigure(coins)}
         caption={plural(coins, { one: "coin", other: "coins" })}
         href="/shop"
       />

@@ -1,4 +1,4 @@
-import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { PersonAvatar } from "@dish/app/components/people/avatar";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";

@@ -1,7 +1,7 @@
-import { useFriendLink } from "@dish/app/features/friends/use-friend-link";
-import { usePremiumEnd } from "@dish/app/features/shop/use-premium-end";
+import { usePremiumEnd } from "@dish/app/components/coins/use-premium-end";
+import { useFriendLink } from "@dish/app/components/people/use-friend-link";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
-import { formatNumber } from "@dish/app/utils/format";
+import { formatFigure } from "@dish/app/utils/format";
 import { listReceivedInterests } from "@dish/domain/people/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { ListCard } from "@dish/ui/src/elements/card";
@@ -46,7 +46,7 @@ function WhoIsInterested() {
     <Badge
       tone="rose"
       icon={locked ? Lock : undefined}
-      label={formatNumber(count ?? 0)}
+      label={formatFigure(count ?? 0)}
       className="self-center"
     />
   );

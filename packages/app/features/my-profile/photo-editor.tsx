@@ -1,6 +1,6 @@
-import { PersonAvatar } from "@dish/app/features/person/avatar";
-import { PhotoSourceMenu } from "@dish/app/features/photo-picker/source-menu";
-import { usePhotoUpload } from "@dish/app/features/photo-picker/use-photo-upload";
+import { PersonAvatar } from "@dish/app/components/people/avatar";
+import { PhotoSourceMenu } from "@dish/app/components/photos/source-menu";
+import { usePhotoUpload } from "@dish/app/components/photos/use-photo-upload";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { rememberAccount } from "@dish/app/provider/session/session";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";

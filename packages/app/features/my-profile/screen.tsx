@@ -1,5 +1,5 @@
-import { MeetPreferencesCard } from "@dish/app/features/meets/preferences-card";
-import { NotificationsBell } from "@dish/app/features/notifications/bell";
+import { MeetPreferencesCard } from "@dish/app/components/meets/preferences-card";
+import { NotificationsBell } from "@dish/app/components/notifications/bell";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Screen } from "@dish/ui/src/elements/screen";

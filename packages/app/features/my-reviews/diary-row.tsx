@@ -1,5 +1,5 @@
-import { RatingStars } from "@dish/app/components/rating";
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { RatingStars } from "@dish/app/components/dishes/rating";
 import { formatDay, formatInstant } from "@dish/app/utils/format";
 import type { Review } from "@dish/domain/reviews/review";
 import { Badge } from "@dish/ui/src/elements/badge";

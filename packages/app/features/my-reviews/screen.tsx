@@ -1,6 +1,6 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
-import { useReviewDrafts } from "@dish/app/features/review-form/drafts";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
+import { useReviewDrafts } from "@dish/app/components/review-drafts/drafts";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listOwnReviews } from "@dish/domain/reviews/endpoints";
 import type { Review } from "@dish/domain/reviews/review";

@@ -1,14 +1,14 @@
-import { KeptPhotoView } from "@dish/app/features/photo-picker/kept-photo-view";
-import { DiscardDialog } from "@dish/app/features/review-form/discard-dialog";
-import { DraftNextStep } from "@dish/app/features/review-form/draft-next-step";
-import { stateOf } from "@dish/app/features/review-form/draft-state";
+import { KeptPhotoView } from "@dish/app/components/photos/kept-photo-view";
+import { DiscardDialog } from "@dish/app/components/review-drafts/discard-dialog";
+import { DraftNextStep } from "@dish/app/components/review-drafts/draft-next-step";
+import { stateOf } from "@dish/app/components/review-drafts/draft-state";
 import {
   eraseDraft,
   pathOfDraft,
   type ReviewDraft,
   reopenDraft,
-} from "@dish/app/features/review-form/drafts";
-import { progressAtom } from "@dish/app/features/review-form/send";
+} from "@dish/app/components/review-drafts/drafts";
+import { progressAtom } from "@dish/app/components/review-drafts/send";
 import { ActionMenu } from "@dish/ui/src/elements/action-menu";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Card } from "@dish/ui/src/elements/card";

@@ -1,4 +1,4 @@
-import { Page } from "@dish/app/components/page";
+import { Page } from "@dish/app/components/page/page";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Compass } from "@dish/ui/src/icons/compass";

@@ -1,3 +1,4 @@
+import type { EventMessage } from "@dish/app/utils/event-message";
 import { formatDate, formatTime } from "@dish/app/utils/format";
 import type { Notification } from "@dish/domain/notifications/events";
 import { deviceDay } from "@dish/domain/time/days";
@@ -19,7 +20,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { EventMessage } from "./event-message";
 
 interface Look {
   icon: Icon;

@@ -1,5 +1,7 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
+import { describeEvent } from "@dish/app/components/notifications/describe-event";
+import { useNotifications } from "@dish/app/components/notifications/queries";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
 import { useOnline } from "@dish/app/provider/network/use-online";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { markNotificationsRead } from "@dish/domain/notifications/endpoints";
@@ -8,9 +10,7 @@ import { Bell } from "@dish/ui/src/icons/bell";
 import { useLingui } from "@lingui/react/macro";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
-import { describeEvent } from "./describe-event";
 import { NotificationRow } from "./notification-row";
-import { useNotifications } from "./queries";
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useLingui();

@@ -1,5 +1,5 @@
-import { Medal } from "@dish/app/features/achievements/medal";
-import { cuisineName } from "@dish/app/features/cuisines/names";
+import { Medal } from "@dish/app/components/achievements/medal";
+import { cuisineName } from "@dish/app/components/cuisines/names";
 import type { Stamp } from "@dish/domain/achievements/endpoints";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";

@@ -1,5 +1,5 @@
-import { InviteToMeet } from "@dish/app/features/meet/invite-to-meet";
-import { coinsInWords } from "@dish/app/features/shop/words";
+import { coinsInWords } from "@dish/app/components/coins/words";
+import { InviteToMeet } from "@dish/app/components/meets/invite-to-meet";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { spendCoins } from "@dish/domain/coins/endpoints";
 import { coinPrices } from "@dish/domain/coins/prices";

@@ -1,4 +1,5 @@
-import { BadgeRow } from "@dish/app/features/achievements/badge-row";
+import { BadgeRow } from "@dish/app/components/achievements/badge-row";
+import { PersonAvatar } from "@dish/app/components/people/avatar";
 import type { Profile } from "@dish/domain/people/profile";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -8,7 +9,6 @@ import { Plural, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ProfileActions } from "./actions";
-import { PersonAvatar } from "./avatar";
 
 function Portrait({ person }: { person: Profile }) {
   const { t } = useLingui();

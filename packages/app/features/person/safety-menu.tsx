@@ -1,6 +1,6 @@
-import { goBack } from "@dish/app/components/back-button";
-import { BlockDialog } from "@dish/app/features/report/block-dialog";
-import { ReportDialog } from "@dish/app/features/report/report-dialog";
+import { goBack } from "@dish/app/components/page/back-button";
+import { BlockDialog } from "@dish/app/components/safety/block-dialog";
+import { ReportDialog } from "@dish/app/components/safety/report-dialog";
 import type { Person } from "@dish/domain/people/person";
 import { ActionMenu } from "@dish/ui/src/elements/action-menu";
 import { IconButton } from "@dish/ui/src/elements/icon-button";

@@ -1,7 +1,7 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
-import { QueryView } from "@dish/app/components/query-view";
-import { ReviewCard } from "@dish/app/features/reviews/review-card";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { ReviewCard } from "@dish/app/components/reviews/review-card";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";

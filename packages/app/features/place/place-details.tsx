@@ -1,7 +1,7 @@
-import { DirectionsButton } from "@dish/app/features/directions/directions-button";
-import { OfflineLabel } from "@dish/app/features/dish/offline-label";
-import { distanceWords, joinFacts } from "@dish/app/features/dish/words";
-import { usePosition } from "@dish/app/features/location/use-position";
+import { distanceWords, joinFacts } from "@dish/app/components/dishes/words";
+import { usePosition } from "@dish/app/components/location/use-position";
+import { OfflineLabel } from "@dish/app/components/page/offline-label";
+import { DirectionsButton } from "@dish/app/components/places/directions-button";
 import { OPENSTREETMAP, OPENSTREETMAP_COPYRIGHT_URL, type Place } from "@dish/domain/places/place";
 import { Button } from "@dish/ui/src/elements/button";
 import { ListCard } from "@dish/ui/src/elements/card";

@@ -1,8 +1,8 @@
-import { Page } from "@dish/app/components/page";
-import { QueryView } from "@dish/app/components/query-view";
-import { ShowMore } from "@dish/app/components/show-more";
-import { cuisineName } from "@dish/app/features/cuisines/names";
-import { DishRow } from "@dish/app/features/dish/dish-row";
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { Page } from "@dish/app/components/page/page";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { ShowMore } from "@dish/app/components/page/show-more";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listPlaceDishes } from "@dish/domain/dishes/endpoints";

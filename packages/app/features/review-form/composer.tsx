@@ -1,9 +1,15 @@
+import {
+  eraseDraft,
+  newDraft,
+  type ReviewDraft,
+  reopenDraft,
+  reviewDrafts,
+} from "@dish/app/components/review-drafts/drafts";
+import { blankValues, type ReviewValues } from "@dish/app/components/review-drafts/values";
 import type { Review } from "@dish/domain/reviews/review";
 import { type ReactNode, useState } from "react";
-import { eraseDraft, newDraft, type ReviewDraft, reopenDraft, reviewDrafts } from "./drafts";
 import { ReviewForm } from "./form";
 import { Outcome } from "./outcome";
-import { blankValues, type ReviewValues } from "./values";
 
 interface ComposerProps {
   origin: string;

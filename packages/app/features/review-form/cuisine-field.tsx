@@ -1,4 +1,5 @@
-import { cuisineName } from "@dish/app/features/cuisines/names";
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { cuisines } from "@dish/domain/dishes/cuisines";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { Field } from "@dish/ui/src/elements/field";
@@ -6,7 +7,6 @@ import { ChevronDown } from "@dish/ui/src/icons/chevron-down";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
-import type { ReviewFormHandle } from "./values";
 
 const COMMONEST = 6;
 

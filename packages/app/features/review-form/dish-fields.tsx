@@ -1,5 +1,6 @@
-import { MeanRating } from "@dish/app/components/rating";
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { MeanRating } from "@dish/app/components/dishes/rating";
+import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { TextField } from "@dish/ui/src/elements/text-field";
@@ -11,7 +12,6 @@ import { Keyboard, Pressable, View } from "react-native";
 import { CuisineField } from "./cuisine-field";
 import type { SuggestedDish } from "./use-dish-suggestions";
 import type { Reveal } from "./use-reveal";
-import type { ReviewFormHandle } from "./values";
 
 const ROW =
   "min-h-11 flex-row items-center gap-3 rounded-lg web:hover:opacity-90 active:opacity-60";

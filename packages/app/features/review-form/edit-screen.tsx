@@ -1,5 +1,6 @@
-import { Page } from "@dish/app/components/page";
-import { QueryView } from "@dish/app/components/query-view";
+import { Page } from "@dish/app/components/page/page";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { valuesOfReview } from "@dish/app/components/review-drafts/values";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getReview } from "@dish/domain/reviews/endpoints";
@@ -9,7 +10,6 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { Composer } from "./composer";
 import { FormSkeleton } from "./form-skeleton";
-import { valuesOfReview } from "./values";
 
 function Loading({ id, onLoaded }: { id: string; onLoaded: (review: Review) => void }) {
   const { t } = useLingui();

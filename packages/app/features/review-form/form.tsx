@@ -1,5 +1,6 @@
-import { FormTextField } from "@dish/app/components/form-text-field";
-import { Page } from "@dish/app/components/page";
+import { FormTextField } from "@dish/app/components/forms/form-text-field";
+import { Page } from "@dish/app/components/page/page";
+import type { ReviewDraft } from "@dish/app/components/review-drafts/drafts";
 import type { Review } from "@dish/domain/reviews/review";
 import { REVIEW_TEXT_LIMIT } from "@dish/domain/reviews/submission";
 import { deviceDay } from "@dish/domain/time/days";
@@ -11,7 +12,6 @@ import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { ScrollView, View } from "react-native";
 import { DishFields } from "./dish-fields";
-import type { ReviewDraft } from "./drafts";
 import { PhotoField } from "./photo-field";
 import { PlaceField } from "./place-field";
 import { RatingField } from "./rating-field";

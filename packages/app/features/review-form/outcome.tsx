@@ -1,9 +1,14 @@
-import { goBack } from "@dish/app/components/back-button";
-import { Page } from "@dish/app/components/page";
-import { RatingStars } from "@dish/app/components/rating";
-import { CloserLine } from "@dish/app/features/achievements/closer-line";
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
-import { KeptPhotoView } from "@dish/app/features/photo-picker/kept-photo-view";
+import { CloserLine } from "@dish/app/components/achievements/closer-line";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { RatingStars } from "@dish/app/components/dishes/rating";
+import { goBack } from "@dish/app/components/page/back-button";
+import { Page } from "@dish/app/components/page/page";
+import { KeptPhotoView } from "@dish/app/components/photos/kept-photo-view";
+import { DraftNextStep } from "@dish/app/components/review-drafts/draft-next-step";
+import { type DraftState, stateOf } from "@dish/app/components/review-drafts/draft-state";
+import { type ReviewDraft, useReviewDrafts } from "@dish/app/components/review-drafts/drafts";
+import { progressAtom } from "@dish/app/components/review-drafts/send";
+import type { ReviewValues } from "@dish/app/components/review-drafts/values";
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";
 import { Card } from "@dish/ui/src/elements/card";
@@ -16,11 +21,6 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DraftNextStep } from "./draft-next-step";
-import { type DraftState, stateOf } from "./draft-state";
-import { type ReviewDraft, useReviewDrafts } from "./drafts";
-import { progressAtom } from "./send";
-import type { ReviewValues } from "./values";
 
 function Summary({ values, edited }: { values: ReviewValues; edited: Review | undefined }) {
   const { photo, dishName, place, rating } = values;

@@ -1,11 +1,13 @@
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
-import { CropDialog } from "@dish/app/features/photo-picker/crop-dialog";
-import { pickPhoto } from "@dish/app/features/photo-picker/device";
-import { KeptPhotoView } from "@dish/app/features/photo-picker/kept-photo-view";
-import { keepPhoto } from "@dish/app/features/photo-picker/kept-photos";
-import type { PhotoSource } from "@dish/app/features/photo-picker/local-photo";
-import { showPickFailure } from "@dish/app/features/photo-picker/pick-failure";
-import { PhotoSourceMenu } from "@dish/app/features/photo-picker/source-menu";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { CropDialog } from "@dish/app/components/photos/crop-dialog";
+import { pickPhoto } from "@dish/app/components/photos/device";
+import { KeptPhotoView } from "@dish/app/components/photos/kept-photo-view";
+import { keepPhoto } from "@dish/app/components/photos/kept-photos";
+import type { PhotoSource } from "@dish/app/components/photos/local-photo";
+import { showPickFailure } from "@dish/app/components/photos/pick-failure";
+import { PhotoSourceMenu } from "@dish/app/components/photos/source-menu";
+import { pickingForAtom } from "@dish/app/components/review-drafts/drafts";
+import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";
@@ -20,8 +22,6 @@ import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { Pressable, View } from "react-native";
-import { pickingForAtom } from "./drafts";
-import type { ReviewFormHandle } from "./values";
 
 function PhotoAction({
   icon: ActionIcon,

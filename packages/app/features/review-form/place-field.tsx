@@ -1,11 +1,8 @@
-import { distanceWords } from "@dish/app/features/dish/words";
-import { usePosition } from "@dish/app/features/location/use-position";
-import {
-  type ChosenPlace,
-  listedIdOf,
-  positionOf,
-} from "@dish/app/features/place-picker/chosen-place";
-import { PlaceDialog } from "@dish/app/features/place-picker/place-dialog";
+import { distanceWords } from "@dish/app/components/dishes/words";
+import { usePosition } from "@dish/app/components/location/use-position";
+import { type ChosenPlace, listedIdOf, positionOf } from "@dish/app/components/places/chosen-place";
+import { PlaceDialog } from "@dish/app/components/places/place-dialog";
+import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { useOnline } from "@dish/app/provider/network/use-online";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { codeWords } from "@dish/app/utils/api/problem-words";
@@ -18,7 +15,6 @@ import { MapPin } from "@dish/ui/src/icons/map-pin";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
-import type { ReviewFormHandle } from "./values";
 
 function PlaceNote({ place }: { place: ChosenPlace }) {
   const { t } = useLingui();

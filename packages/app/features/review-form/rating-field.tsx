@@ -1,4 +1,5 @@
-import { starWords } from "@dish/app/features/dish/words";
+import { starWords } from "@dish/app/components/dishes/words";
+import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { haptics } from "@dish/app/utils/haptics";
 import { FieldError } from "@dish/ui/src/elements/field";
 import { StarsInput } from "@dish/ui/src/elements/stars";
@@ -7,7 +8,6 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import type { Reveal } from "./use-reveal";
-import type { ReviewFormHandle } from "./values";
 
 export function RatingField({
   form,

@@ -1,8 +1,8 @@
+import { DiscardDialog } from "@dish/app/components/review-drafts/discard-dialog";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { DiscardDialog } from "./discard-dialog";
 
 export function ResumedNote({ onStartOver }: { onStartOver: () => void }): ReactNode {
   const { t } = useLingui();

@@ -1,6 +1,7 @@
-import { Page } from "@dish/app/components/page";
-import { tappedDish } from "@dish/app/features/dish/open-dish";
-import { chooseListed } from "@dish/app/features/place-picker/chosen-place";
+import { tappedDish } from "@dish/app/components/dishes/open-dish";
+import { Page } from "@dish/app/components/page/page";
+import { chooseListed } from "@dish/app/components/places/chosen-place";
+import { blankValues, valuesOfDish } from "@dish/app/components/review-drafts/values";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getDish } from "@dish/domain/dishes/endpoints";
 import { getPlace } from "@dish/domain/places/endpoints";
@@ -9,7 +10,6 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Composer } from "./composer";
 import { FormSkeleton } from "./form-skeleton";
-import { blankValues, valuesOfDish } from "./values";
 
 export function NewReviewScreen(): ReactNode {
   const { t } = useLingui();

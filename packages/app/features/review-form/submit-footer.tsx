@@ -1,10 +1,10 @@
+import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { useOnline } from "@dish/app/provider/network/use-online";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
-import type { ReviewFormHandle } from "./values";
 
 interface SubmitFooterProps {
   form: ReviewFormHandle;

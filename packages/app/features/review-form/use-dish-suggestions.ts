@@ -1,4 +1,5 @@
-import { listedIdOf } from "@dish/app/features/place-picker/chosen-place";
+import { listedIdOf } from "@dish/app/components/places/chosen-place";
+import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { call } from "@dish/app/utils/api/call";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { useDebounced } from "@dish/app/utils/use-debounced";
@@ -7,7 +8,6 @@ import type { EndpointResponse } from "@dish/domain/http/endpoint";
 import { SECOND_MS } from "@dish/domain/time/durations";
 import { onlineManager } from "@tanstack/react-query";
 import { useWatch } from "react-hook-form";
-import type { ReviewFormHandle } from "./values";
 
 export type SuggestedDish = EndpointResponse<typeof suggestDishes>["items"][number];
 

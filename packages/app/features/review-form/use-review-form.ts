@@ -1,14 +1,19 @@
-import { deletePhotoFile } from "@dish/app/features/photo-picker/photo-files";
+import { deletePhotoFile } from "@dish/app/components/photos/photo-files";
+import type { ReviewDraft } from "@dish/app/components/review-drafts/drafts";
+import { sendReview } from "@dish/app/components/review-drafts/send";
+import {
+  isStarted,
+  type ReviewFormHandle,
+  type ReviewValues,
+  reviewSchemas,
+} from "@dish/app/components/review-drafts/values";
 import { useOnline } from "@dish/app/provider/network/use-online";
 import { readDraft, removeDraft, saveDraft } from "@dish/app/provider/outbox/drafts";
 import { useSchemaForm } from "@dish/app/utils/forms/use-schema-form";
 import { haptics } from "@dish/app/utils/haptics";
 import { useLingui } from "@lingui/react/macro";
 import { useEffect, useRef } from "react";
-import type { ReviewDraft } from "./drafts";
-import { sendReview } from "./send";
 import { type DishSuggestions, useDishSuggestions } from "./use-dish-suggestions";
-import { isStarted, type ReviewFormHandle, type ReviewValues, reviewSchemas } from "./values";
 
 interface ReviewFormState {
   form: ReviewFormHandle;

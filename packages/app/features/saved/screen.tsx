@@ -1,7 +1,7 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
-import { DishRow } from "@dish/app/features/dish/dish-row";
-import { OfflineLabel } from "@dish/app/features/dish/offline-label";
+import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { OfflineLabel } from "@dish/app/components/page/offline-label";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listSavedDishes } from "@dish/domain/dishes/endpoints";
 import { Button } from "@dish/ui/src/elements/button";

@@ -1,6 +1,6 @@
-import { Page } from "@dish/app/components/page";
-import { PagedList } from "@dish/app/components/paged-list";
-import { PersonAvatar } from "@dish/app/features/person/avatar";
+import { Page } from "@dish/app/components/page/page";
+import { PagedList } from "@dish/app/components/page/paged-list";
+import { PersonAvatar } from "@dish/app/components/people/avatar";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listBlockedPeople, unblockPerson } from "@dish/domain/people/endpoints";

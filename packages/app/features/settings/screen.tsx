@@ -1,5 +1,6 @@
-import { Page } from "@dish/app/components/page";
-import { useSignOut } from "@dish/app/features/sign-in/use-sign-out";
+import { CloseAccount } from "@dish/app/components/account/close-account";
+import { useSignOut } from "@dish/app/components/account/use-sign-out";
+import { Page } from "@dish/app/components/page/page";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { Card, ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
@@ -10,7 +11,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { About } from "./about";
-import { CloseAccount } from "./close-account";
 import { DownloadData } from "./download-data";
 import { LanguageChoice, NotificationsSwitch, UsageStatsSwitch } from "./preferences";
 

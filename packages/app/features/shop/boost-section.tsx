@@ -1,5 +1,6 @@
-import { QueryView } from "@dish/app/components/query-view";
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
+import { coinsInWords } from "@dish/app/components/coins/words";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
@@ -19,7 +20,6 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { SpendDialog } from "./spend-dialog";
-import { coinsInWords } from "./words";
 
 function ReviewChoice({ review, onPress }: { review: Review; onPress: () => void }) {
   const { t } = useLingui();

@@ -1,9 +1,10 @@
-import { QueryView } from "@dish/app/components/query-view";
+import { coinsInWords } from "@dish/app/components/coins/words";
+import { QueryView } from "@dish/app/components/page/query-view";
 import { useCheckout } from "@dish/app/provider/billing/use-checkout";
 import { useProducts } from "@dish/app/provider/billing/use-products";
 import { call } from "@dish/app/utils/api/call";
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
-import { formatPrice } from "@dish/app/utils/format";
+import { formatMoney } from "@dish/app/utils/format";
 import { purchaseCoins } from "@dish/domain/coins/endpoints";
 import { type CoinPackId, coinPackIds, coinsInPack } from "@dish/domain/coins/products";
 import { Banner } from "@dish/ui/src/elements/banner";
@@ -19,7 +20,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { coinsInWords } from "./words";
 
 interface PackProps {
   id: CoinPackId;
@@ -98,7 +98,7 @@ export function CoinPacks(): ReactNode {
                   <Pack
                     key={id}
                     id={id}
-                    price={formatPrice(product.price, product.currency)}
+                    price={formatMoney(product.price, product.currency)}
                     disabled={buy.isPending}
                     onPress={() => buy.mutate(id)}
                   />

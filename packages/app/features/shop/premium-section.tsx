@@ -1,3 +1,5 @@
+import { usePremiumEnd } from "@dish/app/components/coins/use-premium-end";
+import { coinsInWords, premiumInWords } from "@dish/app/components/coins/words";
 import { formatDate } from "@dish/app/utils/format";
 import { extendedPremium } from "@dish/domain/coins/premium";
 import { type PremiumPeriod, premiumOffers, premiumPeriods } from "@dish/domain/coins/prices";
@@ -12,8 +14,6 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { SpendDialog } from "./spend-dialog";
-import { usePremiumEnd } from "./use-premium-end";
-import { coinsInWords, premiumInWords } from "./words";
 
 function Perks() {
   const { t } = useLingui();

@@ -1,4 +1,5 @@
-import { Page } from "@dish/app/components/page";
+import { coinsInWords } from "@dish/app/components/coins/words";
+import { Page } from "@dish/app/components/page/page";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { ListCard } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
@@ -10,7 +11,6 @@ import type { ReactNode } from "react";
 import { BoostSection } from "./boost-section";
 import { CoinPacks } from "./coin-packs";
 import { PremiumSection } from "./premium-section";
-import { coinsInWords } from "./words";
 
 const SECTIONS = [
   { name: "coins", Content: CoinPacks },

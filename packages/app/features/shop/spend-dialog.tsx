@@ -1,3 +1,4 @@
+import { coinsInWords } from "@dish/app/components/coins/words";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { type Spend, spendCoins } from "@dish/domain/coins/endpoints";
@@ -8,7 +9,6 @@ import { Coins } from "@dish/ui/src/icons/coins";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { coinsInWords } from "./words";
 
 interface SpendDialogProps {
   order: Spend;

@@ -1,9 +1,9 @@
-import { useMeetReminders } from "@dish/app/features/meets/reminders/use-meet-reminders";
-import { useReviewOutbox } from "@dish/app/features/review-form/use-review-outbox";
+import { useMeetReminders } from "@dish/app/components/meets/reminders/use-meet-reminders";
+import { usePushNotifications } from "@dish/app/components/notifications/use-push-notifications";
+import { useReviewOutbox } from "@dish/app/components/review-drafts/use-review-outbox";
 import { useLiveConnection } from "@dish/app/provider/live/use-live-connection";
 import { watchNetwork } from "@dish/app/provider/network/watch-network";
-import { usePushNotifications } from "@dish/app/provider/push/use-push-notifications";
-import { useSession } from "@dish/app/provider/session/hooks";
+import { useCurrentSession } from "@dish/app/provider/session/hooks";
 import { onSessionEnd } from "@dish/app/provider/session/session";
 import { apiFailures } from "@dish/app/utils/api/call";
 import { router, usePathname } from "expo-router";
@@ -35,7 +35,7 @@ function MemberServices(): ReactNode {
 
 /** What runs behind the phone app's screens. */
 export function AppServices(): ReactNode {
-  const session = useSession();
+  const session = useCurrentSession();
   useEffect(watchNetwork, []);
   return session && <MemberServices key={session.token} />;
 }

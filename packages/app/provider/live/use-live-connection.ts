@@ -1,6 +1,6 @@
 import { useOnline } from "@dish/app/provider/network/use-online";
 import { refetchScreens, refetchTopics } from "@dish/app/provider/query/client";
-import { useSession } from "@dish/app/provider/session/hooks";
+import { useCurrentSession } from "@dish/app/provider/session/hooks";
 import { call } from "@dish/app/utils/api/call";
 import { serverUrl } from "@dish/app/utils/api/server";
 import { getAccount } from "@dish/domain/account/endpoints";
@@ -44,7 +44,7 @@ function connect(token: string): () => void {
 }
 
 export function useLiveConnection(): void {
-  const token = useSession()?.token;
+  const token = useCurrentSession()?.token;
   const online = useOnline();
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import type { EventMessage } from "@dish/app/features/notifications/event-message";
+import type { EventMessage } from "@dish/app/utils/event-message";
 import { t } from "@lingui/core/macro";
 import * as Notifications from "expo-notifications";
 import { showAsToast } from "./show-as-toast";

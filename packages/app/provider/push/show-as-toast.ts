@@ -1,4 +1,4 @@
-import type { EventMessage } from "@dish/app/features/notifications/event-message";
+import type { EventMessage } from "@dish/app/utils/event-message";
 import { toast } from "@dish/ui/src/elements/toast";
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";

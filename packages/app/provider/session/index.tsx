@@ -5,7 +5,7 @@ import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { getAccount } from "@dish/domain/account/endpoints";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
-import { useSession } from "./hooks";
+import { useCurrentSession } from "./hooks";
 import { type Client, forgetSession, rememberAccount, restoreSession } from "./session";
 import { updateRequiredAtom } from "./state";
 
@@ -16,7 +16,7 @@ function AccountRefresher(): null {
 }
 
 export function SessionProvider(props: { client: Client; children: ReactNode }): ReactNode {
-  const session = useSession();
+  const session = useCurrentSession();
   const setUpdateRequired = useSetAtom(updateRequiredAtom);
 
   useEffect(() => restoreSession(props.client), [props.client]);

@@ -7,7 +7,7 @@ import { createChannel } from "@dish/app/utils/channel";
 import type { Account } from "@dish/domain/account/account";
 import { endSession } from "@dish/domain/auth/endpoints";
 import { getDefaultStore } from "jotai";
-import { currentSession, type Session, sessionAtom } from "./state";
+import { currentSession, currentSessionAtom, type Session } from "./state";
 import { deleteToken, readToken, writeToken } from "./token-store";
 
 /** Each keeps its own session, so one browser can be diner and moderator at once. */
@@ -34,17 +34,17 @@ function enter(session: Session): void {
   const prefix = prefixOf(session.account);
   store.set(accountScopeAtom, { prefix });
   eraseOfflineCache = openOfflineCache(queryClient, `${prefix}cache`);
-  store.set(sessionAtom, session);
+  store.set(currentSessionAtom, session);
 }
 
 export function restoreSession(as: Client): void {
-  if (store.get(sessionAtom) !== undefined) return;
+  if (store.get(currentSessionAtom) !== undefined) return;
   client = as;
   const account = readStored<Account>(accountKey());
   // A token can outlive a reinstall in the iOS keychain. The stored account cannot.
   const token = account && readToken(tokenKey());
   if (account && token) enter({ token, account });
-  else store.set(sessionAtom, null);
+  else store.set(currentSessionAtom, null);
 }
 
 export function startSession(session: Session): void {
@@ -58,7 +58,7 @@ export function rememberAccount(account: Account): void {
   const session = currentSession();
   if (session?.account.id !== account.id) return;
   writeStored(accountKey(), account);
-  store.set(sessionAtom, { ...session, account });
+  store.set(currentSessionAtom, { ...session, account });
 }
 
 /**
@@ -69,7 +69,7 @@ export function forgetSession(reason: Reason): void {
   const account = reason === "signed_out" ? lastAccount : currentSession()?.account;
   if (!account) return;
   sessionEnds.emit({ reason, accountId: account.id });
-  store.set(sessionAtom, null);
+  store.set(currentSessionAtom, null);
   store.set(accountScopeAtom, null);
   eraseOfflineCache?.();
   queryClient.clear();

@@ -7,11 +7,11 @@ export interface Session {
 }
 
 /** Undefined until the stored session has been read. */
-export const sessionAtom = atom<Session | null | undefined>(undefined);
+export const currentSessionAtom = atom<Session | null | undefined>(undefined);
 
 /** Set once the server refuses this version of the app. */
 export const updateRequiredAtom = atom(false);
 
 export function currentSession(): Session | null {
-  return getDefaultStore().get(sessionAtom) ?? null;
+  return getDefaultStore().get(currentSessionAtom) ?? null;
 }

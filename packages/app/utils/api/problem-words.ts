@@ -1,11 +1,11 @@
-import { businessProblemWords } from "@dish/app/features/business/problem-words";
-import { dishProblemWords } from "@dish/app/features/dish/problem-words";
-import { meetProblemWords } from "@dish/app/features/meets/problem-words";
-import { peopleProblemWords } from "@dish/app/features/person/problem-words";
-import { coinProblemWords } from "@dish/app/features/shop/problem-words";
 import { type ProblemBody, problemStatuses } from "@dish/domain/http/problems";
 import { ApiError, type FailureCode } from "./api-error";
 import { commonProblemWords } from "./common-problem-words";
+import { businessProblemWords } from "./problems/business/words";
+import { coinProblemWords } from "./problems/coins/words";
+import { dishProblemWords } from "./problems/dishes/words";
+import { meetProblemWords } from "./problems/meets/words";
+import { peopleProblemWords } from "./problems/people/words";
 
 const words = {
   ...commonProblemWords,

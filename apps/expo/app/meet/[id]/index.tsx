@@ -1,1 +1,1 @@
-export { MeetScreen as default } from "@dish/app/features/meet/screen";
+export { MeetScreen as default } from "@dish/app/features/meet-detail/screen";

@@ -1,6 +1,6 @@
-import { cuisineName } from "@dish/app/features/cuisines/names";
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
-import { joinFacts, reviewCountWords } from "@dish/app/features/dish/words";
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { joinFacts, reviewCountWords } from "@dish/app/components/dishes/words";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { restoreDish } from "@dish/domain/dishes/endpoints";

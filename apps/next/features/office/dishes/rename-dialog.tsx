@@ -1,5 +1,5 @@
-import { FormTextField } from "@dish/app/components/form-text-field";
-import { cuisineName } from "@dish/app/features/cuisines/names";
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { cuisines } from "@dish/domain/dishes/cuisines";
 import type { Dish } from "@dish/domain/dishes/dish";

@@ -1,4 +1,4 @@
-import { joinFacts } from "@dish/app/features/dish/words";
+import { joinFacts } from "@dish/app/components/dishes/words";
 import type { LogEntry } from "@dish/domain/moderation/endpoints";
 import { Row } from "@dish/next/features/office/row";
 import { momentWords, nameWithId, subjectNames } from "@dish/next/features/office/words";

@@ -1,4 +1,4 @@
-import { QueryView } from "@dish/app/components/query-view";
+import { QueryView } from "@dish/app/components/page/query-view";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { KeyCap } from "@dish/next/features/office/key-cap";
 import { ReasonDialog } from "@dish/next/features/office/reason-dialog";

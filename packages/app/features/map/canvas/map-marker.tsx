@@ -1,7 +1,7 @@
+import type { MapMarkerProps } from "@dish/app/components/map/contract";
 import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { Marker } from "react-native-maps";
-import type { MapMarkerProps } from "./contract";
 
 /** A picture is painted a few frames after it reports having loaded. */
 const LAST_PAINT_MS = 400;

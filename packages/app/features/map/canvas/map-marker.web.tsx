@@ -1,7 +1,7 @@
+import type { MapMarkerProps } from "@dish/app/components/map/contract";
+import { LoadedMapContext } from "@dish/app/components/map/use-maplibre";
 import { type ReactElement, use, useEffect, useState } from "react";
 import { createPortal } from "react-dom";
-import type { MapMarkerProps } from "./contract";
-import { LoadedMapContext } from "./use-maplibre";
 
 export function MapMarker({
   position: { lat, lng },

@@ -1,6 +1,6 @@
-import { DishPhoto } from "@dish/app/features/dish/dish-photo";
-import { openDish } from "@dish/app/features/dish/open-dish";
-import { reviewCountWords } from "@dish/app/features/dish/words";
+import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
+import { openDish } from "@dish/app/components/dishes/open-dish";
+import { reviewCountWords } from "@dish/app/components/dishes/words";
 import { MapMarker } from "@dish/app/features/map/canvas/map-marker";
 import { formatRating } from "@dish/app/utils/format";
 import type { Pin } from "@dish/domain/dishes/dish";

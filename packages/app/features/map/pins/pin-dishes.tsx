@@ -1,8 +1,8 @@
-import { QueryView } from "@dish/app/components/query-view";
-import { ShowMore } from "@dish/app/components/show-more";
-import { cuisineName } from "@dish/app/features/cuisines/names";
-import { DishRow } from "@dish/app/features/dish/dish-row";
-import { openDish } from "@dish/app/features/dish/open-dish";
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { openDish } from "@dish/app/components/dishes/open-dish";
+import { QueryView } from "@dish/app/components/page/query-view";
+import { ShowMore } from "@dish/app/components/page/show-more";
 import type { Filters } from "@dish/app/features/map/filters";
 import { useDishList } from "@dish/app/features/map/queries";
 import type { Pin } from "@dish/domain/dishes/dish";

@@ -1,4 +1,4 @@
-import { usePosition } from "@dish/app/features/location/use-position";
+import { usePosition } from "@dish/app/components/location/use-position";
 import { MapMarker } from "@dish/app/features/map/canvas/map-marker";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";

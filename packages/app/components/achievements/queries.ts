@@ -1,0 +1,12 @@
+import { useOrigin } from "@dish/app/components/location/use-origin";
+import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
+import { listAchievements, suggestNextDishes } from "@dish/domain/achievements/endpoints";
+
+export function useAchievements(): ApiQuery<typeof listAchievements> {
+  return useApiQuery(listAchievements, undefined, { keepOffline: true });
+}
+
+export function useNextDishes(): ApiQuery<typeof suggestNextDishes> {
+  const { position, isSettled } = useOrigin();
+  return useApiQuery(suggestNextDishes, { query: position }, { enabled: isSettled });
+}

@@ -1,0 +1,50 @@
+import type { EventWords } from "@dish/app/utils/event-message";
+import type { ContentKind } from "@dish/domain/moderation/kinds";
+import type { AppEvent } from "@dish/domain/notifications/events";
+import { t } from "@lingui/core/macro";
+
+type ModerationResult = Extract<AppEvent, { type: "moderation.result" }>;
+
+function titles(): Record<ContentKind, { approved: string; rejected: string }> {
+  return {
+    review: { approved: t`Your review is published`, rejected: t`Your review was not published` },
+    bio: { approved: t`Your bio is published`, rejected: t`Your bio was not published` },
+    profile_photo: {
+      approved: t`Your profile photo is approved`,
+      rejected: t`Your profile photo was not approved`,
+    },
+    meet: {
+      approved: t`Your meet’s description is published`,
+      rejected: t`Your meet’s description was not published`,
+    },
+    reply: { approved: t`Your reply is published`, rejected: t`Your reply was not published` },
+    claim: { approved: t`Your claim is approved`, rejected: t`Your claim was not approved` },
+  };
+}
+
+function screenOf({ kind, status, dishId, targetId }: ModerationResult): string {
+  const approved = status === "approved";
+  return {
+    review: approved && dishId ? `/dish/${dishId}` : "/my-reviews",
+    bio: "/profile",
+    profile_photo: "/profile",
+    meet: `/meet/${targetId}`,
+    reply: "/business",
+    claim: approved ? "/business" : "/claim",
+  }[kind];
+}
+
+export const moderationEventWords: EventWords<"moderation.result" | "report.resolved"> = {
+  "moderation.result": (event) => ({
+    title: titles()[event.kind][event.status],
+    body: [event.subject, event.reason].filter(Boolean).join(" · ") || undefined,
+    href: screenOf(event),
+  }),
+  "report.resolved": ({ outcome }) => ({
+    title: t`Your report was reviewed`,
+    body:
+      outcome === "actioned"
+        ? t`A moderator acted on it. Thank you.`
+        : t`A moderator found nothing against the rules.`,
+  }),
+};

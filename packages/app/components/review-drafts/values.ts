@@ -1,0 +1,102 @@
+import { keptPhotoSchema } from "@dish/app/components/photos/kept-photos";
+import { chosenPlaceSchema } from "@dish/app/components/places/chosen-place";
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import type { Dish } from "@dish/domain/dishes/dish";
+import { breaks } from "@dish/domain/http/field-rules";
+import { idSchema } from "@dish/domain/http/fields";
+import type { Review } from "@dish/domain/reviews/review";
+import { dishNameSchema, opinionSchema, type ReviewEdit } from "@dish/domain/reviews/submission";
+import { deviceDay, latestDayOnEarth } from "@dish/domain/time/days";
+import type { UseFormReturn } from "react-hook-form";
+import { z } from "zod";
+
+const { rating, text, eatenOn } = opinionSchema.shape;
+
+const valuesSchema = z.object({
+  /** Null in an edit that keeps its photo. */
+  photo: keptPhotoSchema.nullable(),
+  rating: rating.nullable().refine((stars) => Boolean(stars), breaks("required")),
+  text,
+  eatenOn: eatenOn
+    .unwrap()
+    .refine((day) => day <= latestDayOnEarth(new Date()), breaks("impossible_date")),
+  place: chosenPlaceSchema.nullable(),
+  /** Set while the name is that of a listed dish. */
+  dishId: idSchema.nullable(),
+  dishName: dishNameSchema,
+  /** They have seen what is listed here, and this is none of it. */
+  isNewDish: z.boolean(),
+  cuisine: cuisineSchema.nullable().refine((code) => Boolean(code), breaks("required")),
+});
+
+export type ReviewValues = z.output<typeof valuesSchema>;
+export type ReviewFormHandle = UseFormReturn<ReviewValues, unknown, ReviewValues>;
+
+/** Places cannot be searched offline, so there the place may wait. */
+export const reviewSchemas = {
+  offline: valuesSchema,
+  online: valuesSchema.extend({
+    place: valuesSchema.shape.place.refine((place) => Boolean(place), breaks("required")),
+  }),
+};
+
+export function blankValues(known: Partial<ReviewValues> = {}): ReviewValues {
+  return {
+    photo: null,
+    rating: null,
+    text: "",
+    eatenOn: deviceDay(new Date()),
+    place: null,
+    dishId: null,
+    dishName: "",
+    isNewDish: false,
+    cuisine: null,
+    ...known,
+  };
+}
+
+export function valuesOfDish({
+  id,
+  name,
+  cuisine,
+  placeId,
+  placeName,
+  lat,
+  lng,
+}: Dish): ReviewValues {
+  const place = { id: placeId, name: placeName, position: { lat, lng } };
+  return blankValues({ dishId: id, dishName: name, cuisine, place });
+}
+
+export function valuesOfReview(review: Review): ReviewValues {
+  const { rating, text, eatenOn, dishId, dishName, cuisine } = review;
+  const place = { id: review.placeId, name: review.placeName };
+  return blankValues({
+    rating,
+    text,
+    eatenOn,
+    dishId,
+    dishName,
+    cuisine,
+    place,
+    isNewDish: !dishId,
+  });
+}
+
+/** Whether there is anything that the person would mind losing. */
+export function isStarted({ photo, rating, text, dishName, dishId }: ReviewValues): boolean {
+  return Boolean(photo || rating || text || (dishName && !dishId));
+}
+
+export function toRequestBody(values: ReviewValues, mediaId: string | undefined): ReviewEdit {
+  const { dishId, dishName, cuisine, place } = values;
+  const opinion = {
+    mediaId,
+    rating: values.rating ?? 0,
+    text: values.text,
+    eatenOn: values.eatenOn,
+  };
+  if (dishId) return { ...opinion, dishId };
+  const where = place && ("id" in place ? { placeId: place.id } : { place });
+  return { ...opinion, dishName, cuisine: cuisine ?? undefined, ...where };
+}

@@ -1,0 +1,38 @@
+import { cuisineName } from "@dish/app/components/cuisines/names";
+import { typeLooks } from "@dish/app/components/meets/type-looks";
+import type { MeetDetail } from "@dish/domain/meets/meet";
+import { Badge } from "@dish/ui/src/elements/badge";
+import { Heading, Text } from "@dish/ui/src/elements/text";
+import { Hourglass } from "@dish/ui/src/icons/hourglass";
+import { tones } from "@dish/ui/src/theme/tones";
+import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+export function WhatToExpect({ meet }: { meet: MeetDetail }): ReactNode {
+  const { t } = useLingui();
+  const { icon: TypeIcon, tone, expect } = typeLooks[meet.type];
+  const shared = meet.sharedCuisines.map((cuisine) => cuisineName(cuisine)).join(", ");
+  return (
+    <View className={mergeClasses("gap-2 rounded-xl p-3", tones[tone].soft)}>
+      <View className="flex-row items-center gap-2">
+        <TypeIcon size={18} className={tones[tone].text} />
+        <Heading level={3} className={mergeClasses("shrink", tones[tone].text)}>
+          {t`What to expect`}
+        </Heading>
+      </View>
+      <Text className="text-sm">{t(expect)}</Text>
+      {shared ? <Text variant="label">{t`Tastes you share with the host: ${shared}`}</Text> : null}
+      {meet.description ? (
+        <View className="gap-1 rounded-lg bg-card p-3">
+          <Text variant="caption">{t`From the host`}</Text>
+          <Text>{meet.description}</Text>
+          {meet.descStatus === "pending" && (
+            <Badge tone="gold" icon={Hourglass} label={t`Visible once checked`} />
+          )}
+        </View>
+      ) : null}
+    </View>
+  );
+}

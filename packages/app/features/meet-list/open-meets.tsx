@@ -1,0 +1,64 @@
+import { CityPicker } from "@dish/app/components/location/city-picker";
+import { useOrigin } from "@dish/app/components/location/use-origin";
+import { CardList } from "@dish/app/components/meets/card-list";
+import { MeetCard } from "@dish/app/components/meets/meet-card";
+import { useInvitations } from "@dish/app/components/meets/queries";
+import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
+import { listOpenMeets } from "@dish/domain/meets/endpoints";
+import { Button } from "@dish/ui/src/elements/button";
+import { Section } from "@dish/ui/src/elements/section";
+import { Text } from "@dish/ui/src/elements/text";
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { type MeetFilter, MeetFilters } from "./meet-filters";
+
+function MapCentreNote() {
+  const { t } = useLingui();
+  const [isPicking, setPicking] = useState(false);
+  return (
+    <View className="-my-3 flex-row flex-wrap items-center justify-between gap-x-2">
+      <Text variant="muted" className="shrink">{t`Around the centre of the map`}</Text>
+      <Button variant="link" size="sm" className="-mx-3" onPress={() => setPicking(true)}>
+        {t`Pick a city`}
+      </Button>
+      <CityPicker open={isPicking} onClose={() => setPicking(false)} />
+    </View>
+  );
+}
+
+export function OpenMeets(): ReactNode {
+  const { t } = useLingui();
+  const [filter, setFilter] = useState<MeetFilter>({});
+  const { position, source, isSettled } = useOrigin();
+  const meets = usePagedQuery(
+    listOpenMeets,
+    { query: { ...position, ...filter } },
+    { enabled: isSettled },
+  );
+  const invitedTo = useInvitations().items.map(({ meetId }) => meetId);
+  // Unfiltered, the list leaves out what the other two sections already show.
+  const items = meets.items.filter(
+    ({ id, myRole }) => filter.type || !(myRole || invitedTo.includes(id)),
+  );
+  return (
+    <Section title={t`Open meets nearby`}>
+      {isSettled && source === "map" && <MapCentreNote />}
+      <MeetFilters filter={filter} onChange={setFilter} />
+      <CardList
+        key={JSON.stringify(filter)}
+        query={meets}
+        items={items}
+        empty={
+          <Text variant="muted">
+            {filter.type
+              ? t`None of this kind nearby. Try another, or host the first.`
+              : t`No other table has a free seat nearby.`}
+          </Text>
+        }
+      >
+        {(meet) => <MeetCard meet={meet} />}
+      </CardList>
+    </Section>
+  );
+}
