@@ -14,7 +14,7 @@ const checks = [
 ];
 
 await install();
-let succeeded = await build([]);
+let succeeded = await build(["routes"]);
 
 async function takeTurns() {
   for (let check = checks.shift(); check; check = checks.shift()) {

@@ -20,6 +20,12 @@ const targets = {
     sources: ["packages/app", "apps/next", "lingui.config.mjs"],
     output: "packages/app/locales/compiled",
   },
+  routes: {
+    label: "the types of the app's routes",
+    command: "node apps/expo/scripts/type-routes.mjs",
+    sources: ["apps/expo/app", "apps/expo/scripts"],
+    output: "apps/expo/.expo/types/router.d.ts",
+  },
   app: {
     label: "the app, for the browser",
     // On two cores, Metro would otherwise use one.

@@ -1,4 +1,4 @@
-import "../global.css";
+import "@dish/expo/global.css";
 import "@dish/ui/src/theme/browser.css";
 import { GuardedStack } from "@dish/app/features/navigation/guarded-stack";
 import { Provider } from "@dish/app/provider";

@@ -1,10 +1,11 @@
 import type { AppEvent } from "@dish/domain/notifications/events";
+import type { Href } from "expo-router";
 
 export interface EventMessage {
   title: string;
   body?: string;
   /** The screen that a tap opens. */
-  href?: string;
+  href?: Href;
 }
 
 /** What each of an area's events says, in a notification and in the list. Null says nothing. */

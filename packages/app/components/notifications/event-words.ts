@@ -2,6 +2,7 @@ import type { EventWords } from "@dish/app/utils/event-message";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import type { AppEvent } from "@dish/domain/notifications/events";
 import { t } from "@lingui/core/macro";
+import type { Href } from "expo-router";
 
 type ModerationResult = Extract<AppEvent, { type: "moderation.result" }>;
 
@@ -22,16 +23,17 @@ function titles(): Record<ContentKind, { approved: string; rejected: string }> {
   };
 }
 
-function screenOf({ kind, status, dishId, targetId }: ModerationResult): string {
+function screenOf({ kind, status, dishId, targetId }: ModerationResult): Href {
   const approved = status === "approved";
-  return {
+  const screens: Record<ContentKind, Href> = {
     review: approved && dishId ? `/dish/${dishId}` : "/my-reviews",
     bio: "/profile",
     profile_photo: "/profile",
     meet: `/meet/${targetId}`,
     reply: "/business",
     claim: approved ? "/business" : "/claim",
-  }[kind];
+  };
+  return screens[kind];
 }
 
 export const moderationEventWords: EventWords<"moderation.result" | "report.resolved"> = {

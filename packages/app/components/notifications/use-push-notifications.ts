@@ -7,6 +7,7 @@ import {
   showNotification,
 } from "@dish/app/provider/push/presenter";
 import { onSessionEnd } from "@dish/app/provider/session/session";
+import type { EventMessage } from "@dish/app/utils/event-message";
 import type { Notification } from "@dish/domain/notifications/events";
 import { plural } from "@lingui/core/macro";
 import { router } from "expo-router";
@@ -35,7 +36,7 @@ function announce(notifications: Notification[], { silently = false } = {}): voi
     .filter(({ type }) => type !== "achievement.unlocked")
     .flatMap((notification) => describeEvent(notification) ?? []);
   const count = messages.length;
-  const summary = {
+  const summary: EventMessage = {
     title: plural(count, { one: "# new notification", other: "# new notifications" }),
     href: "/notifications",
   };

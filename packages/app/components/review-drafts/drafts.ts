@@ -9,6 +9,7 @@ import {
 } from "@dish/app/provider/outbox/drafts";
 import type { FailureCode } from "@dish/app/utils/api/api-error";
 import { randomKey } from "@dish/app/utils/random-key";
+import type { Href } from "expo-router";
 import { atom, getDefaultStore, useAtomValue } from "jotai";
 import { isStarted, type ReviewValues } from "./values";
 
@@ -68,6 +69,6 @@ export function reopenDraft(key: string): ReviewDraft | undefined {
   return changeDraft(key, { stage: "writing", failure: undefined });
 }
 
-export function pathOfDraft({ key, editedId }: ReviewDraft): string {
+export function pathOfDraft({ key, editedId }: ReviewDraft): Href {
   return editedId ? `/review/${editedId}/edit` : `/review/new?draft=${encodeURIComponent(key)}`;
 }

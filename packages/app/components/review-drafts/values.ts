@@ -10,13 +10,20 @@ import { deviceDay, latestDayOnEarth } from "@dish/domain/time/days";
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 
-const { rating, text, eatenOn } = opinionSchema.shape;
+const { rating, eatenOn } = opinionSchema.shape;
+
+/** Taken from the contract, so that a field added there is kept, edited and sent. */
+const opinionFields = opinionSchema.keyof().options;
+
+function pick<Source, Key extends keyof Source>(source: Source, keys: Key[]): Pick<Source, Key> {
+  return Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<Source, Key>;
+}
 
 const valuesSchema = z.object({
   /** Null in an edit that keeps its photo. */
   photo: keptPhotoSchema.nullable(),
+  ...opinionSchema.shape,
   rating: rating.nullable().refine((stars) => Boolean(stars), breaks("required")),
-  text,
   eatenOn: eatenOn
     .unwrap()
     .refine((day) => day <= latestDayOnEarth(new Date()), breaks("impossible_date")),
@@ -69,12 +76,10 @@ export function valuesOfDish({
 }
 
 export function valuesOfReview(review: Review): ReviewValues {
-  const { rating, text, eatenOn, dishId, dishName, cuisine } = review;
+  const { dishId, dishName, cuisine } = review;
   const place = { id: review.placeId, name: review.placeName };
   return blankValues({
-    rating,
-    text,
-    eatenOn,
+    ...pick(review, opinionFields),
     dishId,
     dishName,
     cuisine,
@@ -84,18 +89,16 @@ export function valuesOfReview(review: Review): ReviewValues {
 }
 
 /** Whether there is anything that the person would mind losing. */
-export function isStarted({ photo, rating, text, dishName, dishId }: ReviewValues): boolean {
-  return Boolean(photo || rating || text || (dishName && !dishId));
+export function isStarted(values: ReviewValues): boolean {
+  const { photo, dishName, dishId } = values;
+  // The day is filled in for them.
+  const hasOpinion = opinionFields.some((field) => field !== "eatenOn" && values[field]);
+  return Boolean(photo || hasOpinion || (dishName && !dishId));
 }
 
 export function toRequestBody(values: ReviewValues, mediaId: string | undefined): ReviewEdit {
   const { dishId, dishName, cuisine, place } = values;
-  const opinion = {
-    mediaId,
-    rating: values.rating ?? 0,
-    text: values.text,
-    eatenOn: values.eatenOn,
-  };
+  const opinion = { mediaId, ...pick(values, opinionFields), rating: values.rating ?? 0 };
   if (dishId) return { ...opinion, dishId };
   const where = place && ("id" in place ? { placeId: place.id } : { place });
   return { ...opinion, dishName, cuisine: cuisine ?? undefined, ...where };

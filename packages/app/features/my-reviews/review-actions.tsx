@@ -15,7 +15,7 @@ import { Rocket } from "@dish/ui/src/icons/rocket";
 import { Trash2 } from "@dish/ui/src/icons/trash-2";
 import { Utensils } from "@dish/ui/src/icons/utensils";
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -54,7 +54,7 @@ export function ReviewActions({ review, onClose }: ReviewActionsProps): ReactNod
   const { t } = useLingui();
   const [isDeleting, setDeleting] = useState(false);
   const { id, dishId, status, rejectionReason } = review;
-  const goTo = (path: string) => () => {
+  const goTo = (path: Href) => () => {
     onClose();
     router.push(path);
   };

@@ -1,6 +1,7 @@
 import type { EventMessage } from "@dish/app/utils/event-message";
 import { t } from "@lingui/core/macro";
 import * as Notifications from "expo-notifications";
+import type { Href } from "expo-router";
 import { showAsToast } from "./show-as-toast";
 
 export const NOTIFICATION_CHANNEL = "activity";
@@ -35,12 +36,12 @@ export async function showNotification(message: EventMessage): Promise<void> {
 }
 
 /** Hears taps on any notification with a `data.href`, the one that started the app included. */
-export function onNotificationOpened(open: (href: string) => void): () => void {
+export function onNotificationOpened(open: (href: Href) => void): () => void {
   function follow(response: Notifications.NotificationResponse | null) {
     const href = response?.notification.request.content.data?.href;
     if (typeof href !== "string") return;
     Notifications.clearLastNotificationResponse();
-    open(href);
+    open(href as Href);
   }
   follow(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(follow);

@@ -3,13 +3,14 @@ import { formatTime } from "@dish/app/utils/format";
 import { isAnnounced, type Meet } from "@dish/domain/meets/meet";
 import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { t } from "@lingui/core/macro";
+import type { Href } from "expo-router";
 
 export interface Reminder {
   id: string;
   at: Date;
   title: string;
   body: string;
-  href: string;
+  href: Href;
 }
 
 /** iOS keeps 64 waiting notifications, and each meet takes two. */
@@ -31,7 +32,7 @@ export function remindersFor(meets: Meet[], now: Date): Reminder[] {
         at: addMs(new Date(meet.startsAt), -before),
         title,
         body: t`${meal}. Open to check it’s still on.`,
-        href: `/meet/${meet.id}`,
+        href: `/meet/${meet.id}` as const,
       }));
     })
     .filter(({ at }) => at > now);
