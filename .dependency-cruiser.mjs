@@ -8,14 +8,61 @@ const MAY_IMPORT = {
   "packages/domain": [],
 };
 
-/** Inside the server, the folders that each may not import. */
-const SERVER_LAYERS = {
-  routes: ["cli", "server", "demo", "backup"],
-  services: ["cli", "server", "demo", "backup", "routes", "http"],
-  "(db|platform)": ["cli", "server", "demo", "backup", "routes", "http", "services"],
-};
+/** What `packages/api/src` holds, from the ground up. Each imports only those before it. */
+const SERVER_LAYERS = [
+  "problem",
+  "repeat",
+  "db",
+  "platform",
+  "services",
+  "http",
+  "routes",
+  "app",
+  "backup",
+  "demo",
+  "server",
+  "cli",
+];
 
-const inServer = (folders) => `^packages/api/src/(${folders.join("|")})/`;
+/** The folders of `packages/api/src/services`, from the ground up. */
+const SERVICE_FLOORS = [
+  "core",
+  "search",
+  "base-map",
+  "media",
+  "queue",
+  "notifications",
+  "places",
+  "dishes",
+  "reviews",
+  "people",
+  "taste",
+  "meets",
+  "achievements",
+  "business",
+  "shop",
+  "catalogue",
+  "safety",
+  "moderation",
+  "account",
+  "auth",
+  "upkeep",
+];
+
+/** Holds the files and folders of `root` to an order, in which each of them must have a place. */
+function floors(name, root, order) {
+  const anyOf = (names) => `^${root}/(${names.join("|")})(/|\\.ts$)`;
+  const unlisted = { path: `^${root}/`, pathNot: anyOf(order) };
+  return [
+    ...order.map((floor, level) => ({
+      name: `${name}-import-downwards`,
+      from: { path: anyOf([floor]) },
+      to: { path: `^${root}/`, pathNot: anyOf(order.slice(0, level + 1)) },
+    })),
+    { name: `${name}-are-listed`, from: unlisted, to: {} },
+    { name: `${name}-are-listed`, from: {}, to: unlisted },
+  ];
+}
 
 const rules = [
   { name: "no-cycles", from: {}, to: { circular: true } },
@@ -24,11 +71,24 @@ const rules = [
     from: { path: `^${part}/` },
     to: { path: "^(apps|packages)/", pathNot: `^(${[part, ...allowed].join("|")})/` },
   })),
-  ...Object.entries(SERVER_LAYERS).map(([layer, above]) => ({
-    name: "server-layers",
-    from: { path: inServer([layer]) },
-    to: { path: inServer(above) },
+  ...floors("server-layers", "packages/api/src", SERVER_LAYERS),
+  ...floors("service-floors", "packages/api/src/services", SERVICE_FLOORS),
+  ...["packages/app", "apps/next"].map((part) => ({
+    name: "features-stand-alone",
+    from: { path: `^${part}/features/([^/]+)/` },
+    to: { path: `^${part}/features/`, pathNot: `^${part}/features/$1/` },
   })),
+  {
+    name: "shared-code-imports-no-feature",
+    from: { path: "^packages/app/(components|provider|utils)/" },
+    to: { path: "^packages/app/features/" },
+  },
+  {
+    name: "no-cycles-between-topics",
+    scope: "folder",
+    from: { path: "^packages/app/components/[^/]+$" },
+    to: { path: "^packages/app/components/", circular: true },
+  },
   {
     name: "domain-does-no-io",
     from: { path: "^packages/domain/" },

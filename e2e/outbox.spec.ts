@@ -1,8 +1,8 @@
+import { sessions } from "@dish/api/db/schema/sessions";
 import { listOwnReviews } from "@dish/domain/reviews/endpoints";
 import { DAY_MS } from "@dish/domain/time/durations";
 import type { Page } from "@playwright/test";
 import { eq } from "drizzle-orm";
-import { sessions } from "../packages/api/src/db/schema/sessions";
 import { choosePlace, fillReview, submitButton } from "./support/review-form";
 import { signInAs, signUp } from "./support/steps";
 import { expect, expectAccessible, test } from "./support/test";

@@ -1,7 +1,7 @@
+import { sessions } from "@dish/api/db/schema/sessions";
+import { users } from "@dish/api/db/schema/users";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { count, eq } from "drizzle-orm";
-import { sessions } from "../packages/api/src/db/schema/sessions";
-import { users } from "../packages/api/src/db/schema/users";
 import { signInAs, signUp } from "./support/steps";
 import { expect, expectAccessible, test } from "./support/test";
 

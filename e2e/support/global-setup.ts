@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { openEmbeddedDatabase } from "../../packages/api/src/db/embedded";
+import { openEmbeddedDatabase } from "@dish/api/db/embedded";
 
 /** Migrates once. Each file's server starts from a copy, which is five times faster. */
 export default async function globalSetup() {

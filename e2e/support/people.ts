@@ -1,13 +1,13 @@
+import { users } from "@dish/api/db/schema/users";
+import type { Platform } from "@dish/api/platform/platform";
+import { contextOf } from "@dish/api/services/core/context";
+import { addPremiumDays, moveCoins } from "@dish/api/services/core/ledger";
+import { demoIdToken } from "@dish/api/tests/support/demo-sign-in";
+import { picture } from "@dish/api/tests/support/pictures";
 import { getAccount } from "@dish/domain/account/endpoints";
 import { openSession } from "@dish/domain/auth/endpoints";
 import { uploadMedia } from "@dish/domain/media/endpoints";
 import { eq } from "drizzle-orm";
-import { users } from "../../packages/api/src/db/schema/users";
-import type { Platform } from "../../packages/api/src/platform/platform";
-import { addPremiumDays, moveCoins } from "../../packages/api/src/services/coins/ledger";
-import { contextOf } from "../../packages/api/src/services/context";
-import { demoIdToken } from "../../packages/api/tests/support/demo-sign-in";
-import { picture } from "../../packages/api/tests/support/pictures";
 import { type Call, caller } from "./api";
 
 export interface Person {

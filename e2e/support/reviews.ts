@@ -1,10 +1,10 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { places } from "@dish/api/db/schema/places";
+import type { Platform } from "@dish/api/platform/platform";
 import { type Decision, decideQueueEntry, listQueue } from "@dish/domain/moderation/endpoints";
 import { createReview, getReview } from "@dish/domain/reviews/endpoints";
 import type { ReviewSubmission } from "@dish/domain/reviews/submission";
 import { nameKey } from "@dish/domain/text/name-key";
-import { onlyRow } from "../../packages/api/src/db/rows";
-import { places } from "../../packages/api/src/db/schema/places";
-import type { Platform } from "../../packages/api/src/platform/platform";
 import type { Person } from "./people";
 
 export const PARIS = { lat: 48.857, lng: 2.352 };

@@ -1,12 +1,12 @@
 import { readFile } from "node:fs/promises";
+import { openEmbeddedDatabase } from "@dish/api/db/embedded";
+import { earnedAchievements } from "@dish/api/db/schema/achievements";
+import { createLogger } from "@dish/api/platform/logger";
+import { memoryPhotoStore } from "@dish/api/platform/memory-photo-store";
+import { asDemo } from "@dish/api/server/as-demo";
+import { startServer } from "@dish/api/server/start-server";
+import { sweep } from "@dish/api/services/upkeep/sweep";
 import { eq } from "drizzle-orm";
-import { openEmbeddedDatabase } from "../../packages/api/src/db/embedded";
-import { earnedAchievements } from "../../packages/api/src/db/schema/achievements";
-import { createLogger } from "../../packages/api/src/platform/logger";
-import { memoryPhotoStore } from "../../packages/api/src/platform/memory-photo-store";
-import { asDemo } from "../../packages/api/src/server/as-demo";
-import { startServer } from "../../packages/api/src/server/start-server";
-import { sweep } from "../../packages/api/src/services/sweep";
 import { peopleOf } from "./people";
 import { reviewsOf } from "./reviews";
 

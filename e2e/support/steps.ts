@@ -1,5 +1,5 @@
+import { picture } from "@dish/api/tests/support/pictures";
 import type { Locator, Page } from "@playwright/test";
-import { picture } from "../../packages/api/tests/support/pictures";
 
 /** From the sign-in screen, through the demo provider's own page. */
 export async function signInAs(page: Page, username: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { execFileSync } from "node:child_process";
 import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { rowsOf } from "@dish/api/db/rows";
+import { tableNames } from "@dish/api/db/tables";
 import { sql } from "drizzle-orm";
 import { beforeAll, describe, expect, it } from "vitest";
-import { rowsOf } from "../../packages/api/src/db/rows";
-import { tableNames } from "../../packages/api/src/db/tables";
 import { auditAfter } from "../support/audit";
 import { PARIS_VIEW, publishReview } from "../support/content";
 import {

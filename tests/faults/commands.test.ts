@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { get } from "node:http";
+import { freePort } from "@dish/api/tests/support/free-port";
+import { picture } from "@dish/api/tests/support/pictures";
 import { describe, expect, it } from "vitest";
-import { freePort } from "../../packages/api/tests/support/free-port";
-import { picture } from "../../packages/api/tests/support/pictures";
 import { runCommand } from "../support/command";
 import { createSite, databaseKinds, listenOnLoopback, signUp, tempPath } from "../support/site";
 

@@ -1,12 +1,12 @@
 import { once } from "node:events";
 import { request } from "node:http";
+import { rowsOf } from "@dish/api/db/rows";
+import { contextOf } from "@dish/api/services/core/context";
+import { nudge } from "@dish/api/services/core/notify";
+import { picture } from "@dish/api/tests/support/pictures";
 import { sql } from "drizzle-orm";
 import { expect, it, vi } from "vitest";
 import { WebSocket } from "ws";
-import { rowsOf } from "../../packages/api/src/db/rows";
-import { contextOf } from "../../packages/api/src/services/context";
-import { nudge } from "../../packages/api/src/services/notifications/notify";
-import { picture } from "../../packages/api/tests/support/pictures";
 import { createSite, hasPostgres, type Person, signUp } from "../support/site";
 
 /** Sends the first half of an upload once the server is reading it. */

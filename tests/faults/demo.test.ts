@@ -1,9 +1,9 @@
+import { seedDemo } from "@dish/api/demo/seed";
+import { approveAtOnce } from "@dish/api/platform/receipts";
+import { sweep } from "@dish/api/services/upkeep/sweep";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { sql } from "drizzle-orm";
 import { expect, it, vi } from "vitest";
-import { seedDemo } from "../../packages/api/src/demo/seed";
-import { approveAtOnce } from "../../packages/api/src/platform/receipts";
-import { sweep } from "../../packages/api/src/services/sweep";
 import { createSite } from "../support/site";
 
 const SLOW_MS = 600_000;

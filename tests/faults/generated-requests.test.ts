@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { users } from "@dish/api/db/schema/users";
+import type { Platform } from "@dish/api/platform/platform";
+import { approveAtOnce } from "@dish/api/platform/receipts";
+import { startServer } from "@dish/api/server/start-server";
+import { createClient } from "@dish/api/tests/support/client";
 import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { users } from "../../packages/api/src/db/schema/users";
-import type { Platform } from "../../packages/api/src/platform/platform";
-import { approveAtOnce } from "../../packages/api/src/platform/receipts";
-import { startServer } from "../../packages/api/src/server/start-server";
-import { createClient } from "../../packages/api/tests/support/client";
 import { meetAt, publishReview, reviewOfNewDish } from "../support/content";
 import { type Hints, type JsonSchema, spoiled, validValuesOf } from "../support/json-schema";
 import { createSite, databaseKinds, signUp } from "../support/site";

@@ -1,7 +1,7 @@
 import { readFileSync, truncateSync, writeFileSync } from "node:fs";
+import { picture } from "@dish/api/tests/support/pictures";
 import sharp from "sharp";
 import { beforeAll, expect, it } from "vitest";
-import { picture } from "../../packages/api/tests/support/pictures";
 import type { ServerProcess } from "../support/command";
 import { HEIC_PHOTO } from "../support/content";
 import { createSite, openSite, type Person, signUp, tempPath } from "../support/site";

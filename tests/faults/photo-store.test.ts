@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { buffer } from "node:stream/consumers";
+import { picture } from "@dish/api/tests/support/pictures";
 import { beforeAll, expect, it } from "vitest";
-import { picture } from "../../packages/api/tests/support/pictures";
 import type { ServerProcess } from "../support/command";
 import { PARIS_VIEW, reviewOfNewDish } from "../support/content";
 import { createSite, listenOnLoopback, signUp } from "../support/site";

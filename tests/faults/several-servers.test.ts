@@ -1,6 +1,6 @@
+import { createClient } from "@dish/api/tests/support/client";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
-import { createClient } from "../../packages/api/tests/support/client";
 import { runCommand, type ServerProcess } from "../support/command";
 import { meetAt, publishReview, reviewOfNewDish } from "../support/content";
 import { hasSeaweed, startSeaweed } from "../support/seaweed";

@@ -1,7 +1,7 @@
+import { rowsOf } from "@dish/api/db/rows";
+import { storedPhotoFiles } from "@dish/api/services/media/files";
 import { sql } from "drizzle-orm";
 import { expect } from "vitest";
-import { rowsOf } from "../../packages/api/src/db/rows";
-import { storedPhotoFiles } from "../../packages/api/src/services/media/files";
 import type { Site } from "./site";
 import type { Traffic } from "./traffic";
 

@@ -2,8 +2,8 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
-import { SETTING_NAMES } from "../../packages/api/src/platform/settings";
-import { freePort } from "../../packages/api/tests/support/free-port";
+import { SETTING_NAMES } from "@dish/api/platform/settings";
+import { freePort } from "@dish/api/tests/support/free-port";
 
 /** A first start of the full demo draws all of its photos. */
 const START_WITHIN_MS = 300_000;

@@ -1,9 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync } from "node:fs";
+import { freePort } from "@dish/api/tests/support/free-port";
 import { AwsClient } from "aws4fetch";
 import { vi } from "vitest";
-import { freePort } from "../../packages/api/tests/support/free-port";
 import { canRun, findSeaweed } from "../../scripts/programs.mjs";
 
 export const hasSeaweed = canRun("The tests on an S3 store", "SeaweedFS (weed)", findSeaweed());

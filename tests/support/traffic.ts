@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
+import { picture } from "@dish/api/tests/support/pictures";
 import { vi } from "vitest";
-import { picture } from "../../packages/api/tests/support/pictures";
 import { meetAt, publishReview, reviewOfNewDish } from "./content";
 import { type Person, signUp } from "./site";
 

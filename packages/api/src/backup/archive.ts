@@ -4,9 +4,9 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
+import { CommandError, reasonOf } from "@dish/api/platform/command-error";
+import { writeDurably } from "@dish/api/platform/durable-files";
 import * as tar from "tar";
-import { CommandError, reasonOf } from "../platform/command-error";
-import { writeDurably } from "../platform/durable-files";
 import { ENTRIES, type Manifest, manifestSchema } from "./manifest";
 
 /** A folder that only its owner can read, removed afterwards. `TMPDIR` says where. */

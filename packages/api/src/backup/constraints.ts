@@ -1,6 +1,6 @@
+import type { Db } from "@dish/api/db/database";
+import { rowsOf } from "@dish/api/db/rows";
 import { sql } from "drizzle-orm";
-import type { Db } from "../db/database";
-import { rowsOf } from "../db/rows";
 
 /** Lets `load` fill the tables in any order. Putting the keys back checks every row against them. */
 export async function withoutForeignKeys(db: Db, load: () => Promise<void>): Promise<void> {

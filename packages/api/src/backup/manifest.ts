@@ -1,5 +1,5 @@
+import { keyedHashOf } from "@dish/api/services/core/secrets";
 import { z } from "zod";
-import { keyedHashOf } from "../services/secrets";
 
 /** What a backup holds. `secret` is there only if the server made it. */
 export const ENTRIES = {

@@ -1,10 +1,10 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { tableNames } from "../db/tables";
-import type { PhotoStore } from "../platform/photo-store";
-import type { Platform } from "../platform/platform";
-import { VERSION } from "../platform/version";
-import { forEachFile, storedPhotoFiles } from "../services/media/files";
+import { tableNames } from "@dish/api/db/tables";
+import type { PhotoStore } from "@dish/api/platform/photo-store";
+import type { Platform } from "@dish/api/platform/platform";
+import { VERSION } from "@dish/api/platform/version";
+import { forEachFile, storedPhotoFiles } from "@dish/api/services/media/files";
 import { readSequences } from "./constraints";
 import { ENTRIES, type Manifest, secretCheckOf } from "./manifest";
 import { currentSchema } from "./schema";

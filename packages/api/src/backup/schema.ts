@@ -1,7 +1,7 @@
+import { type Db, MIGRATIONS } from "@dish/api/db/database";
+import { dropEveryTable } from "@dish/api/db/tables";
 import { sql } from "drizzle-orm";
 import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator";
-import { type Db, MIGRATIONS } from "../db/database";
-import { dropEveryTable } from "../db/tables";
 
 /** A schema is named by the instant at which its last migration was written. */
 export type Migration = Pick<MigrationMeta, "sql" | "folderMillis">;

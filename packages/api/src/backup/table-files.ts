@@ -2,9 +2,9 @@ import { createReadStream } from "node:fs";
 import { appendFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createInterface } from "node:readline";
+import type { Db } from "@dish/api/db/database";
+import { rowsOf } from "@dish/api/db/rows";
 import { sql } from "drizzle-orm";
-import type { Db } from "../db/database";
-import { rowsOf } from "../db/rows";
 
 // A table's file has one line a row: PostgreSQL's own text for the whole row, as a JSON string.
 // Both kinds of database read that text back exactly, whatever the columns' types.

@@ -1,12 +1,12 @@
 import { existsSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
+import { pack, withScratchFolder } from "@dish/api/backup/archive";
+import { describeContents, ENTRIES } from "@dish/api/backup/manifest";
+import { saveInto } from "@dish/api/backup/save";
+import { blame, CommandError } from "@dish/api/platform/command-error";
+import { readSettings } from "@dish/api/platform/settings";
 import { Command } from "commander";
-import { pack, withScratchFolder } from "../backup/archive";
-import { describeContents, ENTRIES } from "../backup/manifest";
-import { saveInto } from "../backup/save";
-import { blame, CommandError } from "../platform/command-error";
-import { readSettings } from "../platform/settings";
 import { withPlatform } from "./with-platform";
 
 async function backUp(file: string, { demo }: { demo?: boolean }): Promise<void> {

@@ -1,12 +1,12 @@
 import path from "node:path";
+import { CommandError } from "@dish/api/platform/command-error";
+import { savePlaces } from "@dish/api/services/catalogue/save-places";
+import { contextOf } from "@dish/api/services/core/context";
+import { nameableParts } from "@dish/api/services/places/import/columns";
+import type { Skip } from "@dish/api/services/places/import/entry";
+import { textOf } from "@dish/api/services/places/import/file-text";
+import { readPlaceFile } from "@dish/api/services/places/import/read";
 import { Command } from "commander";
-import { CommandError } from "../platform/command-error";
-import { contextOf } from "../services/context";
-import { nameableParts } from "../services/places/import/columns";
-import type { Skip } from "../services/places/import/entry";
-import { textOf } from "../services/places/import/file-text";
-import { readPlaceFile } from "../services/places/import/read";
-import { savePlaces } from "../services/places/import/save";
 import { withPlatform } from "./with-platform";
 
 type Nameable = (typeof nameableParts)[number];

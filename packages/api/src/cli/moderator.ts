@@ -1,10 +1,10 @@
+import { users } from "@dish/api/db/schema/users";
+import { CommandError } from "@dish/api/platform/command-error";
+import { contextOf } from "@dish/api/services/core/context";
+import { nudge } from "@dish/api/services/core/notify";
 import { idSchema } from "@dish/domain/http/fields";
 import { Command } from "commander";
 import { and, eq, isNull } from "drizzle-orm";
-import { users } from "../db/schema/users";
-import { CommandError } from "../platform/command-error";
-import { contextOf } from "../services/context";
-import { nudge } from "../services/notifications/notify";
 import { withPlatform } from "./with-platform";
 
 async function setModerator(userId: string, moderator: boolean, demo?: boolean): Promise<void> {

@@ -1,6 +1,6 @@
+import { CommandError } from "@dish/api/platform/command-error";
+import { VERSION } from "@dish/api/platform/version";
 import { Command } from "commander";
-import { CommandError } from "../platform/command-error";
-import { VERSION } from "../platform/version";
 import { backupCommand } from "./backup";
 import { demoCommand } from "./demo";
 import { importPlacesCommand } from "./import-places";

@@ -1,6 +1,6 @@
-import type { Db } from "../db/database";
-import { installation, type Purpose } from "../db/schema/installation";
-import { CommandError } from "../platform/command-error";
+import type { Db } from "@dish/api/db/database";
+import { installation, type Purpose } from "@dish/api/db/schema/installation";
+import { CommandError } from "@dish/api/platform/command-error";
 
 const REFUSALS: Record<Purpose, string> = {
   demo: "This database belongs to the real service (`serve`), so the demo leaves it alone.",

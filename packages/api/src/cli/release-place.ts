@@ -1,9 +1,9 @@
+import { CommandError } from "@dish/api/platform/command-error";
+import { unseatOwner } from "@dish/api/services/business/release";
+import { contextOf } from "@dish/api/services/core/context";
+import { inTransaction } from "@dish/api/services/core/transaction";
 import { idSchema } from "@dish/domain/http/fields";
 import { Command } from "commander";
-import { CommandError } from "../platform/command-error";
-import { unseatOwner } from "../services/business/release";
-import { contextOf } from "../services/context";
-import { inTransaction } from "../services/transaction";
 import { withPlatform } from "./with-platform";
 
 async function releasePlace(given: string, { demo }: { demo?: boolean }): Promise<void> {

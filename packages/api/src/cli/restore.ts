@@ -1,14 +1,14 @@
 import path from "node:path";
+import { unpack, withScratchFolder } from "@dish/api/backup/archive";
+import { loadFrom } from "@dish/api/backup/load";
+import { describeContents, ENTRIES, secretCheckOf } from "@dish/api/backup/manifest";
+import { isKnownSchema } from "@dish/api/backup/schema";
+import { blame, CommandError } from "@dish/api/platform/command-error";
+import { keepSecret } from "@dish/api/platform/data-folder";
+import { readIfPresent } from "@dish/api/platform/durable-files";
+import { dataFolderOf } from "@dish/api/platform/open-platform";
+import { readSettings } from "@dish/api/platform/settings";
 import { Command } from "commander";
-import { unpack, withScratchFolder } from "../backup/archive";
-import { loadFrom } from "../backup/load";
-import { describeContents, ENTRIES, secretCheckOf } from "../backup/manifest";
-import { isKnownSchema } from "../backup/schema";
-import { blame, CommandError } from "../platform/command-error";
-import { keepSecret } from "../platform/data-folder";
-import { readIfPresent } from "../platform/durable-files";
-import { dataFolderOf } from "../platform/open-platform";
-import { readSettings } from "../platform/settings";
 import { withPlatform } from "./with-platform";
 
 async function restore(file: string, { demo = false }: { demo?: boolean }): Promise<void> {

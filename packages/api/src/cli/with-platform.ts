@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
-import { CommandError } from "../platform/command-error";
-import { dataFolderOf, openPlatform } from "../platform/open-platform";
-import type { Platform } from "../platform/platform";
-import { readSettings, type Settings } from "../platform/settings";
+import { CommandError } from "@dish/api/platform/command-error";
+import { dataFolderOf, openPlatform } from "@dish/api/platform/open-platform";
+import type { Platform } from "@dish/api/platform/platform";
+import { readSettings, type Settings } from "@dish/api/platform/settings";
 import { checkPurpose } from "./purpose";
 
 export interface Target {

@@ -1,8 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { readPlaceFile } from "@dish/api/services/places/import/read";
 import { cuisines } from "@dish/domain/dishes/cuisines";
 import { nameKey } from "@dish/domain/text/name-key";
 import { expect, test } from "vitest";
-import { readPlaceFile } from "../services/places/import/read";
 import { playerOf } from "./people";
 import { demoPlaces } from "./places";
 import { firstVisits, keyOf, laterVisits } from "./visits";

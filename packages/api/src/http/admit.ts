@@ -1,7 +1,7 @@
+import { Problem } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
+import { findSession, type Session } from "@dish/api/services/core/sessions";
 import type { Access } from "@dish/domain/http/endpoint";
-import { Problem } from "../problem";
-import { findSession, type Session } from "../services/auth/sessions";
-import type { Context } from "../services/context";
 
 export async function admit(
   context: Context,

@@ -1,7 +1,7 @@
+import { isDatabaseDown, isDeadlock, isLostRace } from "@dish/api/db/errors";
+import { Problem } from "@dish/api/problem";
 import type { ErrorHandler } from "hono";
 import type { Logger } from "pino";
-import { isDatabaseDown, isDeadlock, isLostRace } from "../db/errors";
-import { Problem } from "../problem";
 
 export function problemResponse({ body, retryAfterSeconds }: Problem): Response {
   const headers = new Headers({

@@ -1,10 +1,10 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { idempotentRequests } from "@dish/api/db/schema/requests";
+import { Problem } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
+import { hashOf } from "@dish/api/services/core/secrets";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, eq } from "drizzle-orm";
-import { onlyRow } from "../db/rows";
-import { idempotentRequests } from "../db/schema/requests";
-import { Problem } from "../problem";
-import type { Context } from "../services/context";
-import { hashOf } from "../services/secrets";
 import type { CheckedRequest } from "./read-request";
 
 const KEPT_MS = 30 * DAY_MS;

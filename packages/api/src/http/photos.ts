@@ -1,7 +1,7 @@
+import type { Platform } from "@dish/api/platform/platform";
+import { contextOf } from "@dish/api/services/core/context";
+import { readPhoto } from "@dish/api/services/media/read";
 import type { Handler } from "hono";
-import type { Platform } from "../platform/platform";
-import { contextOf } from "../services/context";
-import { readPhoto } from "../services/media/read";
 
 export function servePhotos(platform: Platform): Handler {
   return async (http) => {

@@ -1,12 +1,12 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { rateWindows } from "@dish/api/db/schema/requests";
+import { Problem } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
 import type { Endpoint } from "@dish/domain/http/endpoint";
 import { addMs, HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import type { HttpBindings } from "@hono/node-server";
 import { sql } from "drizzle-orm";
 import type { Context as HonoContext } from "hono";
-import { onlyRow } from "../db/rows";
-import { rateWindows } from "../db/schema/requests";
-import { Problem } from "../problem";
-import type { Context } from "../services/context";
 
 const limits = {
   uploads: { allowed: 200, windowMs: HOUR_MS },

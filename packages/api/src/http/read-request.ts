@@ -1,10 +1,10 @@
+import { fieldProblem, Problem } from "@dish/api/problem";
 import type { Endpoint } from "@dish/domain/http/endpoint";
 import { brokenRule, fieldRules } from "@dish/domain/http/field-rules";
 import { MAX_PHOTO_BYTES } from "@dish/domain/media/photos";
 import type { Context as HonoContext, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import type { z } from "zod";
-import { fieldProblem, Problem } from "../problem";
 
 const MAX_JSON_BYTES = 64 * 1024;
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;

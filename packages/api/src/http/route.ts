@@ -1,6 +1,6 @@
+import type { Context } from "@dish/api/services/core/context";
+import type { SessionContext } from "@dish/api/services/core/sessions";
 import type { Endpoint, EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
-import type { SessionContext } from "../services/auth/sessions";
-import type { Context } from "../services/context";
 
 type ContextFor<E extends Endpoint> = E["access"] extends "public" ? Context : SessionContext;
 

@@ -1,8 +1,8 @@
+import type { Platform } from "@dish/api/platform/platform";
+import { contextOf } from "@dish/api/services/core/context";
+import { inTransaction } from "@dish/api/services/core/transaction";
 import { APP_VERSION_HEADER } from "@dish/domain/server/endpoints";
 import type { Handler } from "hono";
-import type { Platform } from "../platform/platform";
-import { contextOf } from "../services/context";
-import { inTransaction } from "../services/transaction";
 import { admit, refuseOutdatedApp } from "./admit";
 import { oncePerKey } from "./idempotency";
 import { enforceRateLimit } from "./rate-limits";

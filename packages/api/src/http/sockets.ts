@@ -1,3 +1,7 @@
+import type { Platform } from "@dish/api/platform/platform";
+import { contextOf } from "@dish/api/services/core/context";
+import { BROADCAST_CHANNEL, type Broadcast } from "@dish/api/services/core/notify";
+import { findSession, liveSessionsAmong } from "@dish/api/services/core/sessions";
 import {
   HEARTBEAT_INTERVAL_MS,
   SOCKET_UNAUTHENTICATED,
@@ -7,10 +11,6 @@ import { upgradeWebSocket } from "@hono/node-server";
 import type { MiddlewareHandler } from "hono";
 import type { WebSocket } from "ws";
 import { z } from "zod";
-import type { Platform } from "../platform/platform";
-import { findSession, liveSessionsAmong } from "../services/auth/sessions";
-import { contextOf } from "../services/context";
-import { BROADCAST_CHANNEL, type Broadcast } from "../services/notifications/notify";
 
 const GREETING_TIMEOUT_MS = 5000;
 const MAX_UNREAD_BYTES = 256 * 1024;

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, open, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { errorCodeOf } from "../db/errors";
+import { errorCodeOf } from "@dish/api/db/errors";
 
 async function syncFolder(folder: string): Promise<void> {
   // Windows cannot sync a folder, and has no need to.

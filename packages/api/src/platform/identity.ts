@@ -1,6 +1,6 @@
+import { Problem } from "@dish/api/problem";
 import { createRemoteJWKSet, decodeJwt, errors, type JWTVerifyGetKey, jwtVerify } from "jose";
 import { z } from "zod";
-import { Problem } from "../problem";
 
 export interface IdentityProvider {
   name: string;

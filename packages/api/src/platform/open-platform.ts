@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
-import type { Database, OnBackgroundError } from "../db/database";
+import type { Database, OnBackgroundError } from "@dish/api/db/database";
 import { systemClock } from "./clock";
 import { blame } from "./command-error";
 import { generatedSecret, lockDataFolder } from "./data-folder";
@@ -13,14 +13,14 @@ import { s3PhotoStore } from "./s3-photo-store";
 import type { Settings } from "./settings";
 
 async function openPostgres(url: string, onError: OnBackgroundError): Promise<Database> {
-  const { openPostgresDatabase } = await import("../db/postgres");
+  const { openPostgresDatabase } = await import("@dish/api/db/postgres");
   return openPostgresDatabase(url, onError);
 }
 
 async function openEmbedded(dataFolder: string, onError: OnBackgroundError): Promise<Database> {
   const unlock = lockDataFolder(dataFolder);
   try {
-    const { openEmbeddedDatabase } = await import("../db/embedded");
+    const { openEmbeddedDatabase } = await import("@dish/api/db/embedded");
     const folder = path.join(dataFolder, "database");
     const database = await openEmbeddedDatabase({ folder, onError });
     return { ...database, close: () => database.close().finally(unlock) };

@@ -1,6 +1,6 @@
+import type { Database } from "@dish/api/db/database";
 import type { ServerInfo } from "@dish/domain/server/endpoints";
 import type { Logger } from "pino";
-import type { Database } from "../db/database";
 import type { Clock } from "./clock";
 import type { Identity } from "./identity";
 import type { PhotoStore } from "./photo-store";

@@ -1,4 +1,4 @@
-import type { Route } from "../http/route";
+import type { Route } from "@dish/api/http/route";
 import { accountRoutes } from "./account";
 import { achievementRoutes } from "./achievements";
 import { authRoutes } from "./auth";

@@ -1,5 +1,5 @@
+import type { Settings } from "@dish/api/platform/settings";
 import { Hono } from "hono";
-import type { Settings } from "../platform/settings";
 
 /** `/dish/<id>` and the like: the app opens them if it is installed, and the website otherwise. */
 export const SHARED_LINK_PAGES = ["dish", "meet", "friend"];

@@ -1,9 +1,9 @@
+import type { DemoProvider } from "@dish/api/demo/provider/index";
+import { problemResponse } from "@dish/api/http/errors";
+import { Problem } from "@dish/api/problem";
 import type { HttpBindings } from "@hono/node-server";
 import { RESPONSE_ALREADY_SENT } from "@hono/node-server/utils/response";
 import type { Hono } from "hono";
-import type { DemoProvider } from "../demo/provider";
-import { problemResponse } from "../http/errors";
-import { Problem } from "../problem";
 import { DEMO_REFUSALS, type DemoReach, isWithinReach } from "./demo-guard";
 
 export interface DemoOptions {

@@ -1,11 +1,11 @@
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
+import type { Platform } from "@dish/api/platform/platform";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { type Context, Hono, type MiddlewareHandler } from "hono";
 import { except } from "hono/combine";
 import { etag } from "hono/etag";
-import type { Platform } from "../platform/platform";
 import { type AppLinkSettings, appLinks, SHARED_LINK_PAGES } from "./app-links";
 import { contentPolicy } from "./content-policy";
 

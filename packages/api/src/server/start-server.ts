@@ -1,13 +1,13 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
 import { type AddressInfo, isIPv6 } from "node:net";
+import { createApi } from "@dish/api/app";
+import { blame } from "@dish/api/platform/command-error";
+import type { Platform } from "@dish/api/platform/platform";
+import { repeat } from "@dish/api/repeat";
+import { sweep } from "@dish/api/services/upkeep/sweep";
 import { createAdaptorServer, type HttpBindings } from "@hono/node-server";
 import { WebSocketServer } from "ws";
-import { createApi } from "../app";
-import { blame } from "../platform/command-error";
-import type { Platform } from "../platform/platform";
-import { repeat } from "../platform/repeat";
-import { sweep } from "../services/sweep";
 import { type DemoOptions, dispatcher } from "./dispatch";
 import { type PageOptions, pages } from "./pages";
 

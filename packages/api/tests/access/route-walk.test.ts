@@ -1,5 +1,5 @@
+import { startSession } from "@dish/api/services/core/sessions";
 import { describe, expect, test } from "vitest";
-import { startSession } from "../../src/services/auth/sessions";
 import { peopleOn } from "../people/support";
 import { createClient } from "../support/client";
 import { picture } from "../support/pictures";
@@ -53,7 +53,9 @@ test("the walk knows every route of the OpenAPI document, and who may call it", 
     ),
   );
   const walked = new Set(stops.map(({ route, access }) => `${route} ${access}`));
-  expect([...walked].sort(), "add a new route to stops.ts").toEqual(documented.sort());
+  expect([...walked].sort(), "add a new route to its area's file in stops/").toEqual(
+    documented.sort(),
+  );
 });
 
 test("the secrets are ones that the search would find, as Ana's own answers show", async () => {

@@ -1,6 +1,6 @@
+import { media } from "@dish/api/db/schema/media";
+import { users } from "@dish/api/db/schema/users";
 import { eq } from "drizzle-orm";
-import { media } from "../../src/db/schema/media";
-import { users } from "../../src/db/schema/users";
 import { peopleOn } from "../people/support";
 
 /** In every text that no moderator has approved. */

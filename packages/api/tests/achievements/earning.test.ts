@@ -1,8 +1,8 @@
+import { earnedAchievements } from "@dish/api/db/schema/achievements";
 import { cuisines } from "@dish/domain/dishes/cuisines";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { earnedAchievements } from "../../src/db/schema/achievements";
 import { picture } from "../support/pictures";
 import { PARIS, startTestServer } from "../support/server";
 import { achievementsOf, holdMeals, rewardsOf, signUpPremium, verdictsOf } from "./helpers";

@@ -1,6 +1,6 @@
+import { users } from "@dish/api/db/schema/users";
 import { DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { eq } from "drizzle-orm";
-import { users } from "../../src/db/schema/users";
 
 export async function achievementsOf(person) {
   const items = await person.items("/account/achievements");

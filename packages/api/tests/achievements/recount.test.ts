@@ -1,9 +1,9 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
 import { achievementCodes, achievementRules } from "@dish/domain/achievements/catalogue";
 import { cuisines } from "@dish/domain/dishes/cuisines";
 import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { dishes } from "../../src/db/schema/catalogue";
 import { picture } from "../support/pictures";
 import { startTestServer } from "../support/server";
 import { achievementsOf, holdMeals, signUpPremium } from "./helpers";

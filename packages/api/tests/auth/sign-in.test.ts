@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
+import { sessions } from "@dish/api/db/schema/sessions";
+import { users } from "@dish/api/db/schema/users";
+import { openIdIdentity } from "@dish/api/platform/identity";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { sessions } from "../../src/db/schema/sessions";
-import { users } from "../../src/db/schema/users";
-import { openIdIdentity } from "../../src/platform/identity";
 import { createClient } from "../support/client";
 import { createIssuer } from "../support/issuer";
 import { startTestServer } from "../support/server";

@@ -1,5 +1,5 @@
+import { unseatOwner } from "@dish/api/services/business/release";
 import { describe, expect, test } from "vitest";
-import { unseatOwner } from "../../src/services/business/release";
 import { PARIS, startTestServer } from "../support/server";
 import { ownersOn } from "./owners";
 

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { subscriptions } from "@dish/api/db/schema/business";
+import { approveAtOnce } from "@dish/api/platform/receipts";
+import { retireDish } from "@dish/api/services/catalogue/retire";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { eq } from "drizzle-orm";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { subscriptions } from "../../src/db/schema/business";
-import { approveAtOnce } from "../../src/platform/receipts";
-import { retireDish } from "../../src/services/dishes/curation/retire";
 import { startTestServer } from "../support/server";
 import { ownersOn } from "./owners";
 

@@ -1,8 +1,8 @@
+import { openPostgresDatabase } from "@dish/api/db/postgres";
+import { rowsOf } from "@dish/api/db/rows";
+import { rateWindows } from "@dish/api/db/schema/requests";
 import { count, sql } from "drizzle-orm";
 import { afterAll, describe, expect, it, vi } from "vitest";
-import { openPostgresDatabase } from "../../src/db/postgres";
-import { rowsOf } from "../../src/db/rows";
-import { rateWindows } from "../../src/db/schema/requests";
 import { createPostgresDatabase, onPostgres, openTestDatabase } from "../support/database";
 
 const database = await openTestDatabase();

@@ -1,10 +1,10 @@
+import { withScratchFolder } from "@dish/api/backup/archive";
+import { loadFrom } from "@dish/api/backup/load";
+import { saveInto } from "@dish/api/backup/save";
+import { currentSchema, ownMigrations } from "@dish/api/backup/schema";
+import { rowsOf } from "@dish/api/db/rows";
 import { sql } from "drizzle-orm";
 import { expect, onTestFinished, test } from "vitest";
-import { withScratchFolder } from "../../src/backup/archive";
-import { loadFrom } from "../../src/backup/load";
-import { saveInto } from "../../src/backup/save";
-import { currentSchema, ownMigrations } from "../../src/backup/schema";
-import { rowsOf } from "../../src/db/rows";
 import { openTestDatabase } from "../support/database";
 import { startTestServer } from "../support/server";
 

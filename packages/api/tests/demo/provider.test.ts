@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { createDemoProvider } from "@dish/api/demo/provider/index";
+import { demoAuthSubject } from "@dish/api/demo/provider/subject";
 import { afterAll, expect, test } from "vitest";
-import { createDemoProvider } from "../../src/demo/provider";
-import { demoAuthSubject } from "../../src/demo/provider/subject";
 import { authorizationUrl, demoIdToken, pkcePair, visitProvider } from "../support/demo-sign-in";
 
 const provider = createDemoProvider();

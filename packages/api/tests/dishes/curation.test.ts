@@ -1,9 +1,9 @@
+import { places } from "@dish/api/db/schema/places";
+import { inTransaction } from "@dish/api/services/core/transaction";
+import { refreshPlaceListings } from "@dish/api/services/dishes/totals";
 import { addMs, DAY_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { places } from "../../src/db/schema/places";
-import { refreshPlaceListings } from "../../src/services/dishes/totals";
-import { inTransaction } from "../../src/services/transaction";
 import { startTestServer } from "../support/server";
 import { namesOf, phoneView, viewPath } from "./views";
 

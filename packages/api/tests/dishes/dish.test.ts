@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { blocks } from "@dish/api/db/schema/people";
 import { dishDetailSchema } from "@dish/domain/dishes/dish";
 import { expect, test } from "vitest";
-import { blocks } from "../../src/db/schema/people";
 import { PARIS, startTestServer } from "../support/server";
 import { namesOf, phoneView, viewPath } from "./views";
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
 import type { Position } from "@dish/domain/geo/position";
 import { nameKey } from "@dish/domain/text/name-key";
-import { dishes } from "../../src/db/schema/catalogue";
-import { places } from "../../src/db/schema/places";
 import { rebuildDiscovery } from "./rebuild";
 
 export interface PlantedDish extends Position {

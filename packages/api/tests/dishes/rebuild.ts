@@ -1,13 +1,13 @@
+import type { Db } from "@dish/api/db/database";
+import { rowsOf } from "@dish/api/db/rows";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { listings, searchWords, trends } from "@dish/api/db/schema/discovery";
+import { selectListable } from "@dish/api/services/dishes/indexing/listing";
+import { trendsAt } from "@dish/api/services/dishes/indexing/trends";
+import { listingWords } from "@dish/api/services/dishes/search/lexemes";
 import { COARSEST_LEVEL, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import { spellingKeys } from "@dish/domain/dishes/spelling";
 import { gt, sql } from "drizzle-orm";
-import type { Db } from "../../src/db/database";
-import { rowsOf } from "../../src/db/rows";
-import { dishes } from "../../src/db/schema/catalogue";
-import { listings, searchWords, trends } from "../../src/db/schema/discovery";
-import { selectListable } from "../../src/services/dishes/indexing/listing";
-import { trendsAt } from "../../src/services/dishes/indexing/trends";
-import { listingWords } from "../../src/services/dishes/search/lexemes";
 
 const BATCH = 5000;
 

@@ -1,13 +1,13 @@
+import { rowsOf } from "@dish/api/db/rows";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { savePlaces } from "@dish/api/services/catalogue/save-places";
+import { readPlaceFile } from "@dish/api/services/places/import/read";
 import { metresBetween } from "@dish/domain/geo/position";
 import { HOUR_MS } from "@dish/domain/time/durations";
 import { eq, sql } from "drizzle-orm";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { rowsOf } from "../../src/db/rows";
-import { dishes } from "../../src/db/schema/catalogue";
-import { reviews } from "../../src/db/schema/reviews";
-import { readPlaceFile } from "../../src/services/places/import/read";
-import { savePlaces } from "../../src/services/places/import/save";
 import { onPostgres } from "../support/database";
 import { PARIS, startTestServer } from "../support/server";
 import { rebuildDiscovery } from "./rebuild";

@@ -1,7 +1,7 @@
+import { trends } from "@dish/api/db/schema/discovery";
 import { EARTH_RADIUS_METRES } from "@dish/domain/geo/position";
 import { HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import { expect, test } from "vitest";
-import { trends } from "../../src/db/schema/discovery";
 import { startTestServer } from "../support/server";
 import { namesOf } from "./views";
 

@@ -1,8 +1,8 @@
 import { once } from "node:events";
+import { notify } from "@dish/api/services/core/notify";
 import { MINUTE_MS } from "@dish/domain/time/durations";
 import { expect, test } from "vitest";
 import { WebSocket } from "ws";
-import { notify } from "../../src/services/notifications/notify";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();

@@ -1,10 +1,10 @@
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
+import { media } from "@dish/api/db/schema/media";
 import { photoAtSize } from "@dish/domain/media/photos";
 import { HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
-import { media } from "../../src/db/schema/media";
 import { picture } from "../support/pictures";
 import { startTestServer } from "../support/server";
 

@@ -1,6 +1,6 @@
+import { inTransaction } from "@dish/api/services/core/transaction";
+import { joinMeet } from "@dish/api/services/meets/join";
 import { describe, expect, test } from "vitest";
-import { takeSeat } from "../../src/services/meets/join";
-import { inTransaction } from "../../src/services/transaction";
 import { peopleOn } from "../people/support";
 import { codesOf, idsOf, NEARBY, startMeetScene } from "./scene";
 
@@ -122,6 +122,6 @@ test("a suspension cancels what one hosts, frees one's seats, and stops a join o
   expect((await guest.see(joined)).seatsLeft).toBe(3);
   const viewer = { id: suspended.id, moderator: false, premium: false };
   await expect(
-    inTransaction({ ...server.context(), viewer }, (context) => takeSeat(context, joined.id)),
+    inTransaction({ ...server.context(), viewer }, (context) => joinMeet(context, joined.id)),
   ).rejects.toThrow("cannot join");
 });

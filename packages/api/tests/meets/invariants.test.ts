@@ -1,8 +1,8 @@
+import { coinTransactions } from "@dish/api/db/schema/coins";
+import { invitations, meetMembers, meets } from "@dish/api/db/schema/meets";
 import { and, eq, inArray } from "drizzle-orm";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { coinTransactions } from "../../src/db/schema/coins";
-import { invitations, meetMembers, meets } from "../../src/db/schema/meets";
 import { idsOf, startMeetScene } from "./scene";
 
 const { server, people, meet, inHours, dishId, befriend, passHours } = await startMeetScene();

@@ -1,6 +1,6 @@
+import { invitations } from "@dish/api/db/schema/meets";
 import { and, eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { invitations } from "../../src/db/schema/meets";
 import { codesOf, idsOf, NEARBY, startMeetScene } from "./scene";
 
 const { server, person, people, meet, plan, inHours, dishAt, befriend, passHours } =

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { users } from "@dish/api/db/schema/users";
+import { startSession } from "@dish/api/services/core/sessions";
 import { HOUR_MS } from "@dish/domain/time/durations";
-import { users } from "../../src/db/schema/users";
-import { startSession } from "../../src/services/auth/sessions";
 import { createClient } from "../support/client";
 import { PARIS, startTestServer } from "../support/server";
 

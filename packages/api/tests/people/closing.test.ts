@@ -1,7 +1,7 @@
+import { rowsOf } from "@dish/api/db/rows";
 import { SOCKET_UNAUTHENTICATED } from "@dish/domain/notifications/events";
 import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { rowsOf } from "../../src/db/rows";
 import { startTestServer } from "../support/server";
 import { peopleOn, statusOf } from "./support";
 

@@ -1,10 +1,10 @@
+import { withPlatform } from "@dish/api/cli/with-platform";
+import { readSettings } from "@dish/api/platform/settings";
+import { startServer } from "@dish/api/server/start-server";
+import { createAccount } from "@dish/api/services/auth/sign-in";
+import { contextOf } from "@dish/api/services/core/context";
+import { startSession } from "@dish/api/services/core/sessions";
 import { expect, test } from "vitest";
-import { withPlatform } from "../../src/cli/with-platform";
-import { readSettings } from "../../src/platform/settings";
-import { startServer } from "../../src/server/start-server";
-import { startSession } from "../../src/services/auth/sessions";
-import { createAccount } from "../../src/services/auth/sign-in";
-import { contextOf } from "../../src/services/context";
 import { createClient } from "../support/client";
 import { createPostgresDatabase, onPostgres } from "../support/database";
 import { tempPaths } from "../support/temp-folder";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { moveCoins } from "../../src/services/coins/ledger";
-import { inTransaction } from "../../src/services/transaction";
+import { moveCoins } from "@dish/api/services/core/ledger";
+import { inTransaction } from "@dish/api/services/core/transaction";
 
 export const statusOf = async (url: string) => (await fetch(url)).status;
 

@@ -1,9 +1,9 @@
 import { existsSync, readFileSync } from "node:fs";
+import { places } from "@dish/api/db/schema/places";
+import { savePlaces } from "@dish/api/services/catalogue/save-places";
+import { readPlaceFile } from "@dish/api/services/places/import/read";
 import { eq, like } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { places } from "../../src/db/schema/places";
-import { readPlaceFile } from "../../src/services/places/import/read";
-import { savePlaces } from "../../src/services/places/import/save";
 import { PARIS, startTestServer } from "../support/server";
 
 const server = await startTestServer();

@@ -1,10 +1,10 @@
+import { notifications } from "@dish/api/db/schema/notifications";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { inTransaction } from "@dish/api/services/core/transaction";
+import { editReview } from "@dish/api/services/reviews/submit";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { eq } from "drizzle-orm";
 import { describe, expect, test, vi } from "vitest";
-import { notifications } from "../../src/db/schema/notifications";
-import { reviews } from "../../src/db/schema/reviews";
-import { submitEdit } from "../../src/services/reviews/submit";
-import { inTransaction } from "../../src/services/transaction";
 import { peopleOn, statusOf } from "../people/support";
 import { PARIS, startTestServer } from "../support/server";
 
@@ -61,7 +61,7 @@ describe("a new version", () => {
       viewer: { id: ana.id, moderator: false, premium: false },
     };
     await expect(
-      inTransaction(admitted, (context) => submitEdit(context, live.id, { rating: 1 })),
+      inTransaction(admitted, (context) => editReview(context, live.id, { rating: 1 })),
     ).rejects.toThrow("closed");
   });
 });

@@ -1,9 +1,9 @@
 import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { startServer } from "@dish/api/server/start-server";
 import { afterAll, expect, it } from "vitest";
 import { precompress } from "../../../../scripts/precompress.mjs";
-import { startServer } from "../../src/server/start-server";
 import { startTestServer } from "../support/server";
 import { tempPaths } from "../support/temp-folder";
 

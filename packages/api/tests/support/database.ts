@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
+import type { Database } from "@dish/api/db/database";
+import { openEmbeddedDatabase } from "@dish/api/db/embedded";
+import { openPostgresDatabase } from "@dish/api/db/postgres";
 import { inject } from "vitest";
-import type { Database } from "../../src/db/database";
-import { openEmbeddedDatabase } from "../../src/db/embedded";
-import { openPostgresDatabase } from "../../src/db/postgres";
 import { runSql } from "./postgres-cluster";
 
 declare module "vitest" {

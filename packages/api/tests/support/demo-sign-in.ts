@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from "node:crypto";
-import { DEMO_CLIENT_ID, demoIssuerAt } from "../../src/demo/provider/client";
+import { DEMO_CLIENT_ID, demoIssuerAt } from "@dish/api/demo/provider/client";
 
 /** Follows the provider's redirects as a browser would, and returns its last answer. */
 export async function visitProvider(

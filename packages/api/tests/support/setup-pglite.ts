@@ -1,8 +1,8 @@
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { openEmbeddedDatabase } from "@dish/api/db/embedded";
 import type { TestProject } from "vitest/node";
-import { openEmbeddedDatabase } from "../../src/db/embedded";
 
 export default async function setup(project: TestProject) {
   const folder = await mkdtemp(path.join(tmpdir(), "dish-pglite-"));

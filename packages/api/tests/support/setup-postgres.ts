@@ -1,5 +1,5 @@
+import { openPostgresDatabase } from "@dish/api/db/postgres";
 import type { TestProject } from "vitest/node";
-import { openPostgresDatabase } from "../../src/db/postgres";
 import { startCluster } from "./postgres-cluster";
 
 export default async function setup(project: TestProject) {

@@ -1,6 +1,6 @@
+import { instant } from "@dish/api/db/columns";
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
 import { boolean, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { instant } from "../columns";
 import { users } from "./users";
 
 /** Only what was earned is stored. Progress is counted from the records themselves. */

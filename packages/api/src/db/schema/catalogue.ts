@@ -1,3 +1,4 @@
+import { instant, primaryId, sequence } from "@dish/api/db/columns";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { sql } from "drizzle-orm";
 import {
@@ -11,7 +12,6 @@ import {
   unique,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant, primaryId, sequence } from "../columns";
 import { places } from "./places";
 import { users } from "./users";
 

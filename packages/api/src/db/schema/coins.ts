@@ -1,6 +1,6 @@
+import { instant, primaryId, sequence } from "@dish/api/db/columns";
 import type { CoinKind } from "@dish/domain/coins/ledger";
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sequence } from "../columns";
 import { users } from "./users";
 
 export const coinTransactions = pgTable(

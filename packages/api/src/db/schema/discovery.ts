@@ -1,3 +1,7 @@
+import { instant } from "@dish/api/db/columns";
+import { pointOf } from "@dish/api/db/geo";
+import { onPlane } from "@dish/api/db/nearest";
+import { wordList } from "@dish/api/db/words";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import {
@@ -11,10 +15,6 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant } from "../columns";
-import { pointOf } from "../geo";
-import { onPlane } from "../nearest";
-import { wordList } from "../words";
 import { dishes } from "./catalogue";
 
 // Every table here is derived from dishes, places and reviews, by services/dishes/totals.ts.

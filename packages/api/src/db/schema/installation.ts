@@ -1,5 +1,5 @@
+import { isOneOf } from "@dish/api/db/columns";
 import { boolean, check, pgTable, text } from "drizzle-orm/pg-core";
-import { isOneOf } from "../columns";
 
 export const purposes = ["demo", "serve"] as const;
 export type Purpose = (typeof purposes)[number];

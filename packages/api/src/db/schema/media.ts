@@ -1,6 +1,6 @@
+import { instant, primaryId } from "@dish/api/db/columns";
 import { sql } from "drizzle-orm";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId } from "../columns";
 
 export type MediaAccess =
   /** Uploaded and not yet attached. Served by signed address. */

@@ -1,3 +1,5 @@
+import { instant, isOneOf, primaryId, sequence } from "@dish/api/db/columns";
+import { onPlane } from "@dish/api/db/nearest";
 import type { Choices, Payer, TableLanguage } from "@dish/domain/meets/choices";
 import {
   type Attendance,
@@ -27,8 +29,6 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant, isOneOf, primaryId, sequence } from "../columns";
-import { onPlane } from "../nearest";
 import { dishes } from "./catalogue";
 import { users } from "./users";
 
@@ -117,7 +117,7 @@ export const meetJoins = pgTable(
     meetId: meetId(),
     userId: userId().notNull(),
     /** Only `counted` uses up a join. `barred` is a guest whom the host removed. */
-    standing: text().$type<"counted" | "given_back" | "barred">().notNull(),
+    state: text("standing").$type<"counted" | "given_back" | "barred">().notNull(),
     joinedAt: instant().notNull(),
   },
   (table) => [

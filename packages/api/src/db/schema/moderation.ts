@@ -1,3 +1,4 @@
+import { instant, primaryId, sequence } from "@dish/api/db/columns";
 import type {
   ContentFlag,
   ContentKind,
@@ -6,7 +7,6 @@ import type {
 } from "@dish/domain/moderation/kinds";
 import { sql } from "drizzle-orm";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sequence } from "../columns";
 import { users } from "./users";
 
 /** One row per submitted version. */

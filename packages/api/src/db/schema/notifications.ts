@@ -1,7 +1,7 @@
+import { instant, primaryId, sequence } from "@dish/api/db/columns";
 import type { AppEvent } from "@dish/domain/notifications/events";
 import { sql } from "drizzle-orm";
 import { boolean, index, jsonb, pgTable, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sequence } from "../columns";
 import { users } from "./users";
 
 export const notifications = pgTable(

@@ -1,6 +1,6 @@
+import { instant, sequence } from "@dish/api/db/columns";
 import { sql } from "drizzle-orm";
 import { check, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { instant, sequence } from "../columns";
 import { users } from "./users";
 
 const person = () =>

@@ -1,8 +1,8 @@
+import { primaryId } from "@dish/api/db/columns";
+import { onPlane } from "@dish/api/db/nearest";
+import { wordList, wordsOf } from "@dish/api/db/words";
 import { sql } from "drizzle-orm";
 import { doublePrecision, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { primaryId } from "../columns";
-import { onPlane } from "../nearest";
-import { wordList, wordsOf } from "../words";
 import { users } from "./users";
 
 export const places = pgTable(

@@ -1,5 +1,5 @@
+import { instant } from "@dish/api/db/columns";
 import { index, integer, json, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { instant } from "../columns";
 import { users } from "./users";
 
 export const idempotentRequests = pgTable(

@@ -1,3 +1,4 @@
+import { instant, isOneOf, primaryId, sequence } from "@dish/api/db/columns";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { type ModerationStatus, moderationStatuses } from "@dish/domain/moderation/kinds";
 import { sql } from "drizzle-orm";
@@ -11,7 +12,6 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant, isOneOf, primaryId, sequence } from "../columns";
 import { dishes } from "./catalogue";
 import { media } from "./media";
 import { places } from "./places";

@@ -1,5 +1,5 @@
+import { instant } from "@dish/api/db/columns";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant } from "../columns";
 import { users } from "./users";
 
 export const sessions = pgTable(

@@ -1,3 +1,5 @@
+import { instant, primaryId } from "@dish/api/db/columns";
+import { onPlane } from "@dish/api/db/nearest";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import type { MeetType } from "@dish/domain/meets/types";
 import { sql } from "drizzle-orm";
@@ -12,8 +14,6 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant, primaryId } from "../columns";
-import { onPlane } from "../nearest";
 import { media } from "./media";
 
 /** A closed account keeps its row, emptied, so that what it leaves behind has an author. */

@@ -1,23 +1,18 @@
-import {
-  closeAccount,
-  exportAccount,
-  getAccount,
-  updateAccount,
-} from "@dish/domain/account/endpoints";
-import { type Route, route, stagedRoute } from "../../http/route";
-import { closeOwnAccount } from "../../services/account/close";
-import { exportOwnData } from "../../services/account/export";
-import { readAccount } from "../../services/account/read";
-import { changeAccount } from "../../services/account/update";
-import { purgeExpiredMedia } from "../../services/media/purge";
+import { type Route, route, stagedRoute } from "@dish/api/http/route";
+import { closeAccount } from "@dish/api/services/account/close";
+import { exportAccount } from "@dish/api/services/account/export";
+import { getAccount } from "@dish/api/services/account/read";
+import { updateAccount } from "@dish/api/services/account/update";
+import { purgeExpiredMedia } from "@dish/api/services/media/purge";
+import * as endpoints from "@dish/domain/account/endpoints";
 
 export const accountRoutes: Route[] = [
-  route(getAccount, (context) => readAccount(context, context.viewer.id)),
-  route(updateAccount, (context, { body }) => changeAccount(context, body)),
-  route(exportAccount, exportOwnData),
-  stagedRoute(closeAccount, async (context, { query }, commit) => {
+  route(endpoints.getAccount, (context) => getAccount(context, context.viewer.id)),
+  route(endpoints.updateAccount, (context, { body }) => updateAccount(context, body)),
+  route(endpoints.exportAccount, exportAccount),
+  stagedRoute(endpoints.closeAccount, async (context, { query }, commit) => {
     const deleteReviews = query.deleteReviews === "true";
-    await commit((transaction) => closeOwnAccount(transaction, { deleteReviews }));
+    await commit((transaction) => closeAccount(transaction, { deleteReviews }));
     await purgeExpiredMedia(context);
   }),
 ];

@@ -1,27 +1,22 @@
-import {
-  choosePublicBadges,
-  getPassport,
-  listAchievements,
-  listEvidence,
-  markCelebrated,
-  suggestNextDishes,
-} from "@dish/domain/achievements/endpoints";
-import { type Route, route } from "../../http/route";
-import { noteCelebrated, showBadges } from "../../services/achievements/badges";
-import { evidencePage } from "../../services/achievements/evidence";
-import { nextDishes } from "../../services/achievements/next-dishes";
-import { passportOf } from "../../services/achievements/passport";
-import { achievementsOf } from "../../services/achievements/progress";
+import { type Route, route } from "@dish/api/http/route";
+import { choosePublicBadges, markCelebrated } from "@dish/api/services/achievements/badges";
+import { listEvidence } from "@dish/api/services/achievements/evidence";
+import { suggestNextDishes } from "@dish/api/services/achievements/next-dishes";
+import { getPassport } from "@dish/api/services/achievements/passport";
+import { listAchievements } from "@dish/api/services/achievements/progress";
+import * as endpoints from "@dish/domain/achievements/endpoints";
 
 export const achievementRoutes: Route[] = [
-  route(listAchievements, async (context) => ({
-    items: await achievementsOf(context, context.viewer.id),
+  route(endpoints.listAchievements, async (context) => ({
+    items: await listAchievements(context, context.viewer.id),
   })),
-  route(listEvidence, (context, { params, query }) =>
-    evidencePage(context, params.code, query.cursor),
+  route(endpoints.listEvidence, (context, { params, query }) =>
+    listEvidence(context, params.code, query.cursor),
   ),
-  route(markCelebrated, (context, { params }) => noteCelebrated(context, params.code)),
-  route(choosePublicBadges, (context, { body }) => showBadges(context, body.codes)),
-  route(getPassport, async (context) => ({ items: await passportOf(context) })),
-  route(suggestNextDishes, (context, { query }) => nextDishes(context, query)),
+  route(endpoints.markCelebrated, (context, { params }) => markCelebrated(context, params.code)),
+  route(endpoints.choosePublicBadges, (context, { body }) =>
+    choosePublicBadges(context, body.codes),
+  ),
+  route(endpoints.getPassport, async (context) => ({ items: await getPassport(context) })),
+  route(endpoints.suggestNextDishes, (context, { query }) => suggestNextDishes(context, query)),
 ];

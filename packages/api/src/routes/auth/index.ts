@@ -1,12 +1,14 @@
-import { endSession, openSession } from "@dish/domain/auth/endpoints";
-import { type Route, route, stagedRoute } from "../../http/route";
-import { endSessions } from "../../services/auth/sessions";
-import { signIn } from "../../services/auth/sign-in";
+import { type Route, route, stagedRoute } from "@dish/api/http/route";
+import { openSession } from "@dish/api/services/auth/sign-in";
+import { endSessions } from "@dish/api/services/core/sessions";
+import * as endpoints from "@dish/domain/auth/endpoints";
 
 export const authRoutes: Route[] = [
-  stagedRoute(openSession, async ({ platform }, { body }, commit) => {
+  stagedRoute(endpoints.openSession, async ({ platform }, { body }, commit) => {
     const identity = await platform.identity.verify(body.idToken);
-    return commit((context) => signIn(context, identity, body));
+    return commit((context) => openSession(context, identity, body));
   }),
-  route(endSession, (context) => endSessions(context, context.viewer.id, context.sessionHash)),
+  route(endpoints.endSession, (context) =>
+    endSessions(context, context.viewer.id, context.sessionHash),
+  ),
 ];

@@ -1,9 +1,9 @@
-import { getBaseMap, searchCities } from "@dish/domain/base-map/endpoints";
-import { type Route, route } from "../../http/route";
-import { findCities } from "../../services/base-map/cities";
-import { readSheet } from "../../services/base-map/sheets";
+import { type Route, route } from "@dish/api/http/route";
+import { searchCities } from "@dish/api/services/base-map/cities";
+import { getBaseMap } from "@dish/api/services/base-map/sheets";
+import * as endpoints from "@dish/domain/base-map/endpoints";
 
 export const baseMapRoutes: Route[] = [
-  route(getBaseMap, (_, { params }) => readSheet(params.sheet)),
-  route(searchCities, (_, { query }) => findCities(query.q, query.language)),
+  route(endpoints.getBaseMap, (_, { params }) => getBaseMap(params.sheet)),
+  route(endpoints.searchCities, (_, { query }) => searchCities(query.q, query.language)),
 ];

@@ -1,40 +1,32 @@
-import { createClaim, deleteClaim, listOwnClaims } from "@dish/domain/business/claims";
-import {
-  cancelSubscription,
-  deleteReply,
-  getBusiness,
-  getDishStatistics,
-  listBusinessDishes,
-  listBusinessReviews,
-  putHighlight,
-  putReply,
-  subscribe,
-} from "@dish/domain/business/endpoints";
-import { type Route, route } from "../../http/route";
-import { claimsOfViewer, submitClaim, withdrawClaim } from "../../services/business/claims";
-import { dishesOfOwnPlace, setHighlight } from "../../services/business/highlights";
-import { businessOfViewer } from "../../services/business/overview";
-import { reviewsToAnswer, submitReply, withdrawReply } from "../../services/business/replies";
-import { statisticsOfDish } from "../../services/business/statistics";
-import { paySubscription, stopSubscription } from "../../services/business/subscription";
+import { type Route, route } from "@dish/api/http/route";
+import { createClaim, deleteClaim, listOwnClaims } from "@dish/api/services/business/claims";
+import { listBusinessDishes, putHighlight } from "@dish/api/services/business/highlights";
+import { getBusiness } from "@dish/api/services/business/overview";
+import { deleteReply, listBusinessReviews, putReply } from "@dish/api/services/business/replies";
+import { getDishStatistics } from "@dish/api/services/business/statistics";
+import { cancelSubscription, subscribe } from "@dish/api/services/business/subscription";
+import * as claimEndpoints from "@dish/domain/business/claims";
+import * as endpoints from "@dish/domain/business/endpoints";
 
 export const businessRoutes: Route[] = [
-  route(createClaim, (context, { body }) => submitClaim(context, body)),
-  route(listOwnClaims, (context, { query }) => claimsOfViewer(context, query.cursor)),
-  route(deleteClaim, (context, { params }) => withdrawClaim(context, params.id)),
-  route(getBusiness, businessOfViewer),
-  route(listBusinessReviews, (context, { params, query }) =>
-    reviewsToAnswer(context, params.id, query.cursor),
+  route(claimEndpoints.createClaim, (context, { body }) => createClaim(context, body)),
+  route(claimEndpoints.listOwnClaims, (context, { query }) => listOwnClaims(context, query.cursor)),
+  route(claimEndpoints.deleteClaim, (context, { params }) => deleteClaim(context, params.id)),
+  route(endpoints.getBusiness, getBusiness),
+  route(endpoints.listBusinessReviews, (context, { params, query }) =>
+    listBusinessReviews(context, params.id, query.cursor),
   ),
-  route(putReply, (context, { params, body }) => submitReply(context, params.id, body.text)),
-  route(deleteReply, (context, { params }) => withdrawReply(context, params.id)),
-  route(listBusinessDishes, (context, { params, query }) =>
-    dishesOfOwnPlace(context, params.id, query.cursor),
+  route(endpoints.putReply, (context, { params, body }) => putReply(context, params.id, body.text)),
+  route(endpoints.deleteReply, (context, { params }) => deleteReply(context, params.id)),
+  route(endpoints.listBusinessDishes, (context, { params, query }) =>
+    listBusinessDishes(context, params.id, query.cursor),
   ),
-  route(putHighlight, (context, { params, body }) =>
-    setHighlight(context, params.id, body.highlighted),
+  route(endpoints.putHighlight, (context, { params, body }) =>
+    putHighlight(context, params.id, body.highlighted),
   ),
-  route(getDishStatistics, (context, { params }) => statisticsOfDish(context, params.id)),
-  route(subscribe, (context, { body }) => paySubscription(context, body)),
-  route(cancelSubscription, stopSubscription),
+  route(endpoints.getDishStatistics, (context, { params }) =>
+    getDishStatistics(context, params.id),
+  ),
+  route(endpoints.subscribe, (context, { body }) => subscribe(context, body)),
+  route(endpoints.cancelSubscription, cancelSubscription),
 ];

@@ -1,11 +1,13 @@
-import { listCoinTransactions, purchaseCoins, spendCoins } from "@dish/domain/coins/endpoints";
-import { type Route, route } from "../../http/route";
-import { coinHistoryPage } from "../../services/coins/history";
-import { buyCoinPack } from "../../services/coins/purchase";
-import { spend } from "../../services/coins/spend";
+import { type Route, route } from "@dish/api/http/route";
+import { listCoinTransactions } from "@dish/api/services/shop/history";
+import { purchaseCoins } from "@dish/api/services/shop/purchase";
+import { spendCoins } from "@dish/api/services/shop/spend";
+import * as endpoints from "@dish/domain/coins/endpoints";
 
 export const coinRoutes: Route[] = [
-  route(purchaseCoins, (context, { body }) => buyCoinPack(context, body)),
-  route(spendCoins, (context, { body }) => spend(context, body)),
-  route(listCoinTransactions, (context, { query }) => coinHistoryPage(context, query.cursor)),
+  route(endpoints.purchaseCoins, (context, { body }) => purchaseCoins(context, body)),
+  route(endpoints.spendCoins, (context, { body }) => spendCoins(context, body)),
+  route(endpoints.listCoinTransactions, (context, { query }) =>
+    listCoinTransactions(context, query.cursor),
+  ),
 ];

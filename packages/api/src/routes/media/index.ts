@@ -1,10 +1,10 @@
-import { uploadMedia } from "@dish/domain/media/endpoints";
-import { type Route, stagedRoute } from "../../http/route";
-import { acceptUpload, storePicture } from "../../services/media/upload";
+import { type Route, stagedRoute } from "@dish/api/http/route";
+import { storePicture, uploadMedia } from "@dish/api/services/media/upload";
+import * as endpoints from "@dish/domain/media/endpoints";
 
 export const mediaRoutes: Route[] = [
-  stagedRoute(uploadMedia, async (context, { file }, commit) => {
+  stagedRoute(endpoints.uploadMedia, async (context, { file }, commit) => {
     const stored = await storePicture(context, file);
-    return commit((transaction) => acceptUpload(transaction, stored));
+    return commit((transaction) => uploadMedia(transaction, stored));
   }),
 ];

@@ -1,71 +1,58 @@
-import {
-  cancelMeet,
-  declineInvitation,
-  dismissAfterwards,
-  editMeet,
-  getMeet,
-  getMeetCalendar,
-  hostMeet,
-  joinMeet,
-  leaveMeet,
-  listDishMeets,
-  listInvitations,
-  listInvitees,
-  listOpenMeets,
-  listOwnMeets,
-  removeGuest,
-  setAttendance,
-} from "@dish/domain/meets/endpoints";
-import { type Route, route } from "../../http/route";
-import { putAwayAfterwards, tellAttendance } from "../../services/meets/attendance";
-import { calendarFile } from "../../services/meets/calendar";
-import { cancelOwnMeet } from "../../services/meets/cancel";
-import { meetAfterWrite, visibleMeet } from "../../services/meets/detail";
-import { changeMeet } from "../../services/meets/edit";
-import { createMeet } from "../../services/meets/host";
-import { decline, invitationsPage } from "../../services/meets/invitations";
-import { suggestInvitees } from "../../services/meets/invitees";
-import { takeSeat } from "../../services/meets/join";
-import { barGuest, leaveTable } from "../../services/meets/leave";
-import { meetsOfDish, openMeetsNear, ownMeets } from "../../services/meets/lists";
+import { type Route, route } from "@dish/api/http/route";
+import { dismissAfterwards, setAttendance } from "@dish/api/services/meets/attendance";
+import { getMeetCalendar } from "@dish/api/services/meets/calendar";
+import { cancelMeet } from "@dish/api/services/meets/cancel";
+import { getMeet, meetAfterWrite } from "@dish/api/services/meets/detail";
+import { editMeet } from "@dish/api/services/meets/edit";
+import { hostMeet } from "@dish/api/services/meets/host";
+import { declineInvitation, listInvitations } from "@dish/api/services/meets/invitations";
+import { listInvitees } from "@dish/api/services/meets/invitees";
+import { joinMeet } from "@dish/api/services/meets/join";
+import { leaveMeet, removeGuest } from "@dish/api/services/meets/leave";
+import { listDishMeets, listOpenMeets, listOwnMeets } from "@dish/api/services/meets/lists";
+import * as endpoints from "@dish/domain/meets/endpoints";
 
 export const meetRoutes: Route[] = [
-  route(hostMeet, async (context, { body }) =>
-    meetAfterWrite(context, await createMeet(context, body)),
+  route(endpoints.hostMeet, async (context, { body }) =>
+    meetAfterWrite(context, await hostMeet(context, body)),
   ),
-  route(editMeet, async (context, { params, body }) => {
-    await changeMeet(context, params.id, body);
+  route(endpoints.editMeet, async (context, { params, body }) => {
+    await editMeet(context, params.id, body);
     return meetAfterWrite(context, params.id);
   }),
-  route(joinMeet, async (context, { params }) => {
-    await takeSeat(context, params.id);
+  route(endpoints.joinMeet, async (context, { params }) => {
+    await joinMeet(context, params.id);
     return meetAfterWrite(context, params.id);
   }),
-  route(leaveMeet, async (context, { params }) => {
-    await leaveTable(context, params.id);
+  route(endpoints.leaveMeet, async (context, { params }) => {
+    await leaveMeet(context, params.id);
     return meetAfterWrite(context, params.id);
   }),
-  route(cancelMeet, async (context, { params }) => {
-    await cancelOwnMeet(context, params.id);
+  route(endpoints.cancelMeet, async (context, { params }) => {
+    await cancelMeet(context, params.id);
     return meetAfterWrite(context, params.id);
   }),
-  route(removeGuest, async (context, { params }) => {
-    await barGuest(context, params.id, params.userId);
+  route(endpoints.removeGuest, async (context, { params }) => {
+    await removeGuest(context, params.id, params.userId);
     return meetAfterWrite(context, params.id);
   }),
-  route(setAttendance, async (context, { params, body }) => {
-    await tellAttendance(context, params.id, body.attendance);
+  route(endpoints.setAttendance, async (context, { params, body }) => {
+    await setAttendance(context, params.id, body.attendance);
     return meetAfterWrite(context, params.id);
   }),
-  route(dismissAfterwards, (context, { params }) => putAwayAfterwards(context, params.id)),
-  route(getMeet, (context, { params }) => visibleMeet(context, params.id)),
-  route(getMeetCalendar, (context, { params }) => calendarFile(context, params.id)),
-  route(listInvitees, (context, { params }) => suggestInvitees(context, params.id)),
-  route(listOpenMeets, (context, { query }) => openMeetsNear(context, query)),
-  route(listOwnMeets, (context, { query }) => ownMeets(context, query)),
-  route(listDishMeets, (context, { params, query }) =>
-    meetsOfDish(context, params.id, query.cursor),
+  route(endpoints.dismissAfterwards, (context, { params }) =>
+    dismissAfterwards(context, params.id),
   ),
-  route(listInvitations, (context, { query }) => invitationsPage(context, query.cursor)),
-  route(declineInvitation, (context, { params }) => decline(context, params.id)),
+  route(endpoints.getMeet, (context, { params }) => getMeet(context, params.id)),
+  route(endpoints.getMeetCalendar, (context, { params }) => getMeetCalendar(context, params.id)),
+  route(endpoints.listInvitees, (context, { params }) => listInvitees(context, params.id)),
+  route(endpoints.listOpenMeets, (context, { query }) => listOpenMeets(context, query)),
+  route(endpoints.listOwnMeets, (context, { query }) => listOwnMeets(context, query)),
+  route(endpoints.listDishMeets, (context, { params, query }) =>
+    listDishMeets(context, params.id, query.cursor),
+  ),
+  route(endpoints.listInvitations, (context, { query }) => listInvitations(context, query.cursor)),
+  route(endpoints.declineInvitation, (context, { params }) =>
+    declineInvitation(context, params.id),
+  ),
 ];

@@ -1,27 +1,28 @@
+import { type Route, route, stagedRoute } from "@dish/api/http/route";
+import { purgeExpiredMedia } from "@dish/api/services/media/purge";
+import { decideQueueEntry } from "@dish/api/services/moderation/decide";
+import { listModerationLog } from "@dish/api/services/moderation/log";
+import { listQueue } from "@dish/api/services/moderation/queue";
 import {
   createReport,
-  decideQueueEntry,
-  listModerationLog,
-  listQueue,
   listReportGroups,
   resolveReports,
-} from "@dish/domain/moderation/endpoints";
-import { type Route, route, stagedRoute } from "../../http/route";
-import { purgeExpiredMedia } from "../../services/media/purge";
-import { decide } from "../../services/moderation/decide";
-import { logPage } from "../../services/moderation/log";
-import { queuePage } from "../../services/moderation/queue";
-import { fileReport, reportGroupsPage, resolveReportsOn } from "../../services/moderation/reports";
+} from "@dish/api/services/moderation/reports";
+import * as endpoints from "@dish/domain/moderation/endpoints";
 
 export const moderationRoutes: Route[] = [
-  route(listQueue, (context, { query }) => queuePage(context, query)),
-  stagedRoute(decideQueueEntry, async (context, { params, body }, commit) => {
-    const answer = await commit((transaction) => decide(transaction, params.id, body));
+  route(endpoints.listQueue, (context, { query }) => listQueue(context, query)),
+  stagedRoute(endpoints.decideQueueEntry, async (context, { params, body }, commit) => {
+    const answer = await commit((transaction) => decideQueueEntry(transaction, params.id, body));
     await purgeExpiredMedia(context);
     return answer;
   }),
-  route(createReport, (context, { body }) => fileReport(context, body)),
-  route(listReportGroups, (context, { query }) => reportGroupsPage(context, query.cursor)),
-  route(resolveReports, (context, { body }) => resolveReportsOn(context, body)),
-  route(listModerationLog, (context, { query }) => logPage(context, query.cursor)),
+  route(endpoints.createReport, (context, { body }) => createReport(context, body)),
+  route(endpoints.listReportGroups, (context, { query }) =>
+    listReportGroups(context, query.cursor),
+  ),
+  route(endpoints.resolveReports, (context, { body }) => resolveReports(context, body)),
+  route(endpoints.listModerationLog, (context, { query }) =>
+    listModerationLog(context, query.cursor),
+  ),
 ];

@@ -1,8 +1,12 @@
-import { listNotifications, markNotificationsRead } from "@dish/domain/notifications/endpoints";
-import { type Route, route } from "../../http/route";
-import { markReadUpTo, notificationsPage } from "../../services/notifications/list";
+import { type Route, route } from "@dish/api/http/route";
+import { listNotifications, markNotificationsRead } from "@dish/api/services/notifications/list";
+import * as endpoints from "@dish/domain/notifications/endpoints";
 
 export const notificationRoutes: Route[] = [
-  route(listNotifications, (context, { query }) => notificationsPage(context, query.cursor)),
-  route(markNotificationsRead, (context, { body }) => markReadUpTo(context, body.upToId)),
+  route(endpoints.listNotifications, (context, { query }) =>
+    listNotifications(context, query.cursor),
+  ),
+  route(endpoints.markNotificationsRead, (context, { body }) =>
+    markNotificationsRead(context, body.upToId),
+  ),
 ];

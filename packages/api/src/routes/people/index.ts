@@ -1,55 +1,52 @@
+import { type Route, route } from "@dish/api/http/route";
+import { createFriendLink, getOwnFriendLink } from "@dish/api/services/people/friend-links";
 import {
   acceptFriendLink,
-  blockPerson,
-  createFriendLink,
-  getOwnFriendLink,
-  getProfile,
-  liftSuspension,
-  listBlockedPeople,
+  previewFriendLink,
+  removeFriend,
+} from "@dish/api/services/people/friends";
+import { markInterest, withdrawInterest } from "@dish/api/services/people/interests";
+import {
   listFriends,
   listMutualInterests,
   listReceivedInterests,
-  listSuspensions,
-  markInterest,
-  previewFriendLink,
-  removeFriend,
-  unblockPerson,
-  withdrawInterest,
-} from "@dish/domain/people/endpoints";
-import { type Route, route } from "../../http/route";
-import { block, blockedPeoplePage, unblock } from "../../services/people/blocks";
-import { ownFriendLink, renewFriendLink } from "../../services/people/friend-links";
-import { befriendByLink, offerOfFriendLink, unfriend } from "../../services/people/friends";
-import { markInterestIn, withdrawInterestIn } from "../../services/people/interests";
-import {
-  friendsPage,
-  mutualInterestsPage,
-  receivedInterestsPage,
-} from "../../services/people/lists";
-import { readProfile } from "../../services/people/profile";
-import { reinstate, suspensionsPage } from "../../services/people/suspensions";
+} from "@dish/api/services/people/lists";
+import { getProfile } from "@dish/api/services/people/profile";
+import { blockPerson, listBlockedPeople, unblockPerson } from "@dish/api/services/safety/blocks";
+import { liftSuspension, listSuspensions } from "@dish/api/services/safety/suspensions";
+import * as endpoints from "@dish/domain/people/endpoints";
 
 export const peopleRoutes: Route[] = [
-  route(getProfile, (context, { params }) => readProfile(context, params.id)),
+  route(endpoints.getProfile, (context, { params }) => getProfile(context, params.id)),
 
-  route(markInterest, (context, { body }) => markInterestIn(context, body.toId)),
-  route(withdrawInterest, (context, { params }) => withdrawInterestIn(context, params.id)),
-  route(listReceivedInterests, (context, { query }) =>
-    receivedInterestsPage(context, query.cursor),
+  route(endpoints.markInterest, (context, { body }) => markInterest(context, body.toId)),
+  route(endpoints.withdrawInterest, (context, { params }) => withdrawInterest(context, params.id)),
+  route(endpoints.listReceivedInterests, (context, { query }) =>
+    listReceivedInterests(context, query.cursor),
   ),
-  route(listMutualInterests, (context, { query }) => mutualInterestsPage(context, query.cursor)),
+  route(endpoints.listMutualInterests, (context, { query }) =>
+    listMutualInterests(context, query.cursor),
+  ),
 
-  route(listFriends, (context, { query }) => friendsPage(context, query.cursor)),
-  route(removeFriend, (context, { params }) => unfriend(context, params.id)),
-  route(getOwnFriendLink, async (context) => ({ link: await ownFriendLink(context) })),
-  route(createFriendLink, renewFriendLink),
-  route(previewFriendLink, (context, { params }) => offerOfFriendLink(context, params.token)),
-  route(acceptFriendLink, (context, { params }) => befriendByLink(context, params.token)),
+  route(endpoints.listFriends, (context, { query }) => listFriends(context, query.cursor)),
+  route(endpoints.removeFriend, (context, { params }) => removeFriend(context, params.id)),
+  route(endpoints.getOwnFriendLink, async (context) => ({ link: await getOwnFriendLink(context) })),
+  route(endpoints.createFriendLink, createFriendLink),
+  route(endpoints.previewFriendLink, (context, { params }) =>
+    previewFriendLink(context, params.token),
+  ),
+  route(endpoints.acceptFriendLink, (context, { params }) =>
+    acceptFriendLink(context, params.token),
+  ),
 
-  route(blockPerson, (context, { body }) => block(context, body.blockedId)),
-  route(listBlockedPeople, (context, { query }) => blockedPeoplePage(context, query.cursor)),
-  route(unblockPerson, (context, { params }) => unblock(context, params.id)),
+  route(endpoints.blockPerson, (context, { body }) => blockPerson(context, body.blockedId)),
+  route(endpoints.listBlockedPeople, (context, { query }) =>
+    listBlockedPeople(context, query.cursor),
+  ),
+  route(endpoints.unblockPerson, (context, { params }) => unblockPerson(context, params.id)),
 
-  route(listSuspensions, (context, { query }) => suspensionsPage(context, query.cursor)),
-  route(liftSuspension, (context, { params, body }) => reinstate(context, params.id, body.reason)),
+  route(endpoints.listSuspensions, (context, { query }) => listSuspensions(context, query.cursor)),
+  route(endpoints.liftSuspension, (context, { params, body }) =>
+    liftSuspension(context, params.id, body.reason),
+  ),
 ];

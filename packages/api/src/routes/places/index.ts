@@ -1,9 +1,11 @@
-import { getPlace, searchPlaces } from "@dish/domain/places/endpoints";
-import { type Route, route } from "../../http/route";
-import { readPlace } from "../../services/places/read";
-import { findPlaces } from "../../services/places/search";
+import { type Route, route } from "@dish/api/http/route";
+import { getPlace } from "@dish/api/services/places/read";
+import { searchPlaces } from "@dish/api/services/places/search";
+import * as endpoints from "@dish/domain/places/endpoints";
 
 export const placeRoutes: Route[] = [
-  route(searchPlaces, async (context, { query }) => ({ items: await findPlaces(context, query) })),
-  route(getPlace, (context, { params }) => readPlace(context, params.id)),
+  route(endpoints.searchPlaces, async (context, { query }) => ({
+    items: await searchPlaces(context, query),
+  })),
+  route(endpoints.getPlace, (context, { params }) => getPlace(context, params.id)),
 ];

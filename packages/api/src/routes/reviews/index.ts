@@ -1,28 +1,20 @@
-import {
-  createReview,
-  deleteReview,
-  editReview,
-  getReview,
-  listDishReviews,
-  listOwnReviews,
-  listPersonReviews,
-} from "@dish/domain/reviews/endpoints";
-import { type Route, route } from "../../http/route";
-import { reviewsOfDish } from "../../services/reviews/of-dish";
-import { readReview, reviewsByPerson, reviewsOfViewer } from "../../services/reviews/read";
-import { deleteOwnReview } from "../../services/reviews/remove";
-import { submitEdit, submitReview } from "../../services/reviews/submit";
+import { type Route, route } from "@dish/api/http/route";
+import { listDishReviews } from "@dish/api/services/reviews/of-dish";
+import { getReview, listOwnReviews, listPersonReviews } from "@dish/api/services/reviews/read";
+import { deleteReview } from "@dish/api/services/reviews/remove";
+import { createReview, editReview } from "@dish/api/services/reviews/submit";
+import * as endpoints from "@dish/domain/reviews/endpoints";
 
 export const reviewRoutes: Route[] = [
-  route(createReview, (context, { body }) => submitReview(context, body)),
-  route(editReview, (context, { params, body }) => submitEdit(context, params.id, body)),
-  route(getReview, (context, { params }) => readReview(context, params.id)),
-  route(deleteReview, (context, { params }) => deleteOwnReview(context, params.id)),
-  route(listOwnReviews, (context, { query }) => reviewsOfViewer(context, query.cursor)),
-  route(listDishReviews, (context, { params, query }) =>
-    reviewsOfDish(context, params.id, query.cursor),
+  route(endpoints.createReview, (context, { body }) => createReview(context, body)),
+  route(endpoints.editReview, (context, { params, body }) => editReview(context, params.id, body)),
+  route(endpoints.getReview, (context, { params }) => getReview(context, params.id)),
+  route(endpoints.deleteReview, (context, { params }) => deleteReview(context, params.id)),
+  route(endpoints.listOwnReviews, (context, { query }) => listOwnReviews(context, query.cursor)),
+  route(endpoints.listDishReviews, (context, { params, query }) =>
+    listDishReviews(context, params.id, query.cursor),
   ),
-  route(listPersonReviews, (context, { params, query }) =>
-    reviewsByPerson(context, params.id, query.cursor),
+  route(endpoints.listPersonReviews, (context, { params, query }) =>
+    listPersonReviews(context, params.id, query.cursor),
   ),
 ];

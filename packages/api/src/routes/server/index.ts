@@ -1,17 +1,20 @@
-import { getHealth, getServerInfo } from "@dish/domain/server/endpoints";
+import { type Route, route } from "@dish/api/http/route";
+import * as endpoints from "@dish/domain/server/endpoints";
 import { sql } from "drizzle-orm";
-import { type Route, route } from "../../http/route";
 
 export const serverRoutes: Route[] = [
-  route(getHealth, async ({ db }) => {
+  route(endpoints.getHealth, async ({ db }) => {
     await db.execute(sql`select 1`);
     return { status: "ok" as const };
   }),
-  route(getServerInfo, async ({ origin, platform: { identity, receiptVerifier, site } }) => ({
-    providers: identity.providers(origin),
-    operator: site.operator,
-    mapStyleUrl: site.mapStyleUrl,
-    billing: receiptVerifier?.kind ?? ("none" as const),
-    demo: site.demo,
-  })),
+  route(
+    endpoints.getServerInfo,
+    async ({ origin, platform: { identity, receiptVerifier, site } }) => ({
+      providers: identity.providers(origin),
+      operator: site.operator,
+      mapStyleUrl: site.mapStyleUrl,
+      billing: receiptVerifier?.kind ?? ("none" as const),
+      demo: site.demo,
+    }),
+  ),
 ];

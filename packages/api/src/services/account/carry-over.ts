@@ -1,9 +1,9 @@
+import { blocks, carriedBlocks, carriedSuspensions } from "@dish/api/db/schema/people";
+import { users } from "@dish/api/db/schema/users";
+import type { Context } from "@dish/api/services/core/context";
+import { keyedHashOf } from "@dish/api/services/core/secrets";
+import type { UserRow } from "@dish/api/services/core/users";
 import { eq, sql } from "drizzle-orm";
-import { blocks, carriedBlocks, carriedSuspensions } from "../../db/schema/people";
-import { users } from "../../db/schema/users";
-import type { UserRow } from "../coins/ledger";
-import type { Context } from "../context";
-import { keyedHashOf } from "../secrets";
 
 function subjectHashOf({ platform }: Context, authSubject: string): string {
   return keyedHashOf(platform.secret, "closed-account", authSubject);

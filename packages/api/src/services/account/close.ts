@@ -1,16 +1,16 @@
+import { reviews } from "@dish/api/db/schema/reviews";
+import { releasePlaces } from "@dish/api/services/business/release";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { moveCoins } from "@dish/api/services/core/ledger";
+import { endSessions } from "@dish/api/services/core/sessions";
+import { lockOwnAccount, lockUser } from "@dish/api/services/core/users";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { lockCatalogue } from "@dish/api/services/dishes/totals";
+import { leaveAllMeets } from "@dish/api/services/meets/leave-all";
+import { removeReviews } from "@dish/api/services/reviews/remove";
 import { and, eq, not } from "drizzle-orm";
-import { reviews } from "../../db/schema/reviews";
-import { endSessions } from "../auth/sessions";
-import { releasePlaces } from "../business/release";
-import { lockUser, moveCoins } from "../coins/ledger";
-import type { Context, ViewerContext } from "../context";
-import { lockCatalogue } from "../dishes/totals";
-import { leaveAllMeets } from "../meets/leave-all";
-import { removeReviews } from "../reviews/remove";
-import { reviewIsApproved } from "../visibility";
 import { keepForNextAccount } from "./carry-over";
 import { eraseAnswersNaming, erasePerson } from "./erase";
-import { lockOwnAccount } from "./lock-own";
 
 async function forfeitCoins(context: Context, userId: string): Promise<void> {
   const { coins } = await lockUser(context, userId);
@@ -23,7 +23,7 @@ async function forfeitCoins(context: Context, userId: string): Promise<void> {
   });
 }
 
-export async function closeOwnAccount(
+export async function closeAccount(
   context: ViewerContext,
   { deleteReviews }: { deleteReviews: boolean },
 ): Promise<void> {

@@ -1,67 +1,34 @@
-import { and, eq, inArray, isNull, or, type SQL, sql } from "drizzle-orm";
-import type { PgTable } from "drizzle-orm/pg-core";
-import { earnedAchievements } from "../../db/schema/achievements";
-import { dishes, savedDishes } from "../../db/schema/catalogue";
-import { media } from "../../db/schema/media";
-import { invitations, meetJoins, meets } from "../../db/schema/meets";
-import { queueEntries, reports } from "../../db/schema/moderation";
-import { notifications } from "../../db/schema/notifications";
-import {
-  blocks,
-  carriedBlocks,
-  friendLinks,
-  friendships,
-  interests,
-  photoUnlocks,
-} from "../../db/schema/people";
-import { idempotentRequests, rateWindows } from "../../db/schema/requests";
-import type { Context } from "../context";
-import { discardMedia } from "../media/attach";
-import { saveUser } from "./save-user";
+import { idempotentRequests, rateWindows } from "@dish/api/db/schema/requests";
+import { eraseAchievements } from "@dish/api/services/achievements/personal-data";
+import type { Context } from "@dish/api/services/core/context";
+import { saveUser } from "@dish/api/services/core/users";
+import { eraseFromDishes } from "@dish/api/services/dishes/personal-data";
+import { eraseMedia } from "@dish/api/services/media/personal-data";
+import { eraseFromMeets } from "@dish/api/services/meets/personal-data";
+import { eraseFromModeration } from "@dish/api/services/moderation/personal-data";
+import { eraseNotifications } from "@dish/api/services/notifications/personal-data";
+import { eraseTies } from "@dish/api/services/people/personal-data";
+import { eq, inArray, sql } from "drizzle-orm";
 
-function rowsOfPerson(id: string): [PgTable, SQL | undefined][] {
-  return [
-    [blocks, or(eq(blocks.blockerId, id), eq(blocks.blockedId, id))],
-    [carriedBlocks, eq(carriedBlocks.blockerId, id)],
-    [friendships, or(eq(friendships.userA, id), eq(friendships.userB, id))],
-    [friendLinks, eq(friendLinks.ownerId, id)],
-    [interests, or(eq(interests.fromId, id), eq(interests.toId, id))],
-    [photoUnlocks, or(eq(photoUnlocks.viewerId, id), eq(photoUnlocks.targetId, id))],
-    [savedDishes, eq(savedDishes.userId, id)],
-    [earnedAchievements, eq(earnedAchievements.userId, id)],
-    [meetJoins, eq(meetJoins.userId, id)],
-    // Automatic invitations tell where someone lives. A paid one stays, for its sender's refund.
-    [invitations, and(eq(invitations.toUserId, id), isNull(invitations.fromUserId))],
-    [notifications, or(eq(notifications.userId, id), eq(notifications.aboutUserId, id))],
-    [queueEntries, eq(queueEntries.authorId, id)],
-    [reports, eq(reports.reporterId, id)],
-    [reports, and(eq(reports.targetType, "user"), eq(reports.targetId, id))],
-    [idempotentRequests, eq(idempotentRequests.userId, id)],
-    [rateWindows, inArray(rateWindows.key, [`writes ${id}`, `uploads ${id}`])],
-  ];
+async function eraseRequests({ db }: Context, id: string): Promise<void> {
+  await db.delete(idempotentRequests).where(eq(idempotentRequests.userId, id));
+  await db.delete(rateWindows).where(inArray(rateWindows.key, [`writes ${id}`, `uploads ${id}`]));
 }
 
-/** Only the photos of the reviews that stay are public, and those lose their owner. */
-async function eraseMedia(context: Context, id: string): Promise<void> {
-  const owned = await context.db
-    .update(media)
-    .set({ ownerId: null })
-    .where(eq(media.ownerId, id))
-    .returning({ id: media.id, access: media.access });
-  const personal = owned.filter(({ access }) => access !== "public");
-  await discardMedia(context, ...personal.map((photo) => photo.id));
-}
+const erasers = [
+  eraseTies,
+  eraseFromDishes,
+  eraseAchievements,
+  eraseFromMeets,
+  eraseNotifications,
+  eraseFromModeration,
+  eraseRequests,
+  eraseMedia,
+];
 
 /** Leaves an empty row, as the author of the reviews, meals and ledger entries that stay. */
 export async function erasePerson(context: Context, id: string): Promise<void> {
-  const { db, now } = context;
-  for (const [table, where] of rowsOfPerson(id)) await db.delete(table).where(where);
-  await eraseMedia(context, id);
-  await db.update(dishes).set({ createdBy: null }).where(eq(dishes.createdBy, id));
-  await db
-    .update(meets)
-    .set({ description: null, descStatus: null, descRejectionReason: null })
-    .where(eq(meets.hostId, id));
+  for (const erase of erasers) await erase(context, id);
   await saveUser(context, id, {
     authSubject: null,
     displayName: "",
@@ -82,7 +49,7 @@ export async function erasePerson(context: Context, id: string): Promise<void> {
     meetTypes: [],
     suspensionReason: null,
     suspendedAt: null,
-    closedAt: now,
+    closedAt: context.now,
   });
 }
 

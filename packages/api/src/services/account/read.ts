@@ -1,12 +1,12 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { media } from "@dish/api/db/schema/media";
+import { places } from "@dish/api/db/schema/places";
+import { users } from "@dish/api/db/schema/users";
+import type { Context } from "@dish/api/services/core/context";
+import { signedPhotoUrl } from "@dish/api/services/core/photo-addresses";
 import type { Account } from "@dish/domain/account/account";
 import type { ModerationStatus } from "@dish/domain/moderation/kinds";
 import { eq, exists, sql } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { media } from "../../db/schema/media";
-import { places } from "../../db/schema/places";
-import { users } from "../../db/schema/users";
-import type { Context } from "../context";
-import { signedPhotoUrl } from "../media/addresses";
 
 function statusOf(
   approved: string | null,
@@ -18,7 +18,7 @@ function statusOf(
   return approved ? "approved" : null;
 }
 
-export async function readAccount(context: Context, userId: string): Promise<Account> {
+export async function getAccount(context: Context, userId: string): Promise<Account> {
   const owned = context.db.select({ id: places.id }).from(places).where(eq(places.ownerId, userId));
   const { user, photoKey, ownsPlace } = onlyRow(
     await context.db

@@ -1,13 +1,12 @@
+import { Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import type { UserRow } from "@dish/api/services/core/users";
+import { lockOwnAccount, saveUser } from "@dish/api/services/core/users";
+import { attachMedia, discardMedia } from "@dish/api/services/media/attach";
+import { enqueue, withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import type { Account } from "@dish/domain/account/account";
 import type { AccountChanges } from "@dish/domain/account/changes";
-import { Problem } from "../../problem";
-import type { UserRow } from "../coins/ledger";
-import type { ViewerContext } from "../context";
-import { attachMedia, discardMedia } from "../media/attach";
-import { enqueue, withdrawFromQueue } from "../moderation/enqueue";
-import { lockOwnAccount } from "./lock-own";
-import { readAccount } from "./read";
-import { saveUser } from "./save-user";
+import { getAccount } from "./read";
 
 async function changeBio(context: ViewerContext, user: UserRow, bio: string | null) {
   // Removing the bio, or going back to the approved one, shows nobody anything new.
@@ -34,7 +33,7 @@ async function changePhoto(context: ViewerContext, user: UserRow, mediaId: strin
   await enqueue(context, { kind: "profile_photo", targetId: user.id, mediaId });
 }
 
-export async function changeAccount(
+export async function updateAccount(
   context: ViewerContext,
   { bio, mediaId, ...preferences }: AccountChanges,
 ): Promise<Account> {
@@ -45,5 +44,5 @@ export async function changeAccount(
   await saveUser(context, user.id, preferences);
   if (bio !== undefined) await changeBio(context, user, bio || null);
   if (mediaId !== undefined) await changePhoto(context, user, mediaId);
-  return readAccount(context, user.id);
+  return getAccount(context, user.id);
 }

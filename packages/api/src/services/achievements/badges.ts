@@ -1,23 +1,14 @@
+import { earnedAchievements } from "@dish/api/db/schema/achievements";
+import { fieldProblem, orNotFound } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
-import { earnedAchievements } from "../../db/schema/achievements";
-import { fieldProblem, orNotFound } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { ViewerContext } from "../context";
-import type { UserRef } from "../visibility";
+import { and, eq, inArray } from "drizzle-orm";
 
-/** The badges that someone chose to show, as a column of any select. */
-export function badgesOf(userId: UserRef): SQL<AchievementCode[]> {
-  const shown = sql`array(
-    select ${earnedAchievements.code} from ${earnedAchievements}
-    where ${earnedAchievements.userId} = ${userId} and ${earnedAchievements.shownInPublic}
-    order by ${earnedAchievements.unlockedAt}
-  )`;
-  // Nested, or Drizzle would drop the table names above in a select from one table.
-  return sql`${shown}`;
-}
-
-export async function showBadges(context: ViewerContext, codes: AchievementCode[]): Promise<void> {
+export async function choosePublicBadges(
+  context: ViewerContext,
+  codes: AchievementCode[],
+): Promise<void> {
   await lockOwnAccount(context);
   const earned = await context.db
     .update(earnedAchievements)
@@ -29,7 +20,7 @@ export async function showBadges(context: ViewerContext, codes: AchievementCode[
   }
 }
 
-export async function noteCelebrated(
+export async function markCelebrated(
   { db, viewer }: ViewerContext,
   code: AchievementCode,
 ): Promise<void> {

@@ -1,13 +1,13 @@
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import { rowsOf } from "@dish/api/db/rows";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import { type AchievementCode, achievementRules } from "@dish/domain/achievements/catalogue";
 import type { Evidence } from "@dish/domain/achievements/progress";
 import type { List } from "@dish/domain/http/fields";
 import { sql } from "drizzle-orm";
-import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
-import { rowsOf } from "../../db/rows";
-import type { ViewerContext } from "../context";
 import { counterSources } from "./records";
 
-export async function evidencePage(
+export async function listEvidence(
   { db, viewer }: ViewerContext,
   code: AchievementCode,
   cursor: string | undefined,
@@ -17,13 +17,13 @@ export async function evidencePage(
     db,
     sql`
       select source, id, "dishName", "dishId", cuisine, "meetType", day,
-        case when standing not in ('eligible', 'being_checked', 'upcoming') then standing
-          when count(*) filter (where standing = 'eligible') over earlier > 0 then ${repeated}
-          when standing = 'eligible' then 'counted'
-          else standing end as verdict
+        case when eligibility not in ('eligible', 'being_checked', 'upcoming') then eligibility
+          when count(*) filter (where eligibility = 'eligible') over earlier > 0 then ${repeated}
+          when eligibility = 'eligible' then 'counted'
+          else eligibility end as verdict
       from (${records(viewer.id)}) records
       window earlier as (
-        partition by key order by standing = 'eligible' desc, position, id
+        partition by key order by eligibility = 'eligible' desc, position, id
         rows between unbounded preceding and 1 preceding
       )
       order by position desc, id

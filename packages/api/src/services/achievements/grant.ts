@@ -1,3 +1,9 @@
+import { onlyRow, rowsOf } from "@dish/api/db/rows";
+import { earnedAchievements } from "@dish/api/db/schema/achievements";
+import type { Context } from "@dish/api/services/core/context";
+import { addPremiumDays, moveCoins } from "@dish/api/services/core/ledger";
+import { notify } from "@dish/api/services/core/notify";
+import { lockUser } from "@dish/api/services/core/users";
 import {
   type AchievementCode,
   achievementCodes,
@@ -5,11 +11,6 @@ import {
   type Counter,
 } from "@dish/domain/achievements/catalogue";
 import { eq, sql } from "drizzle-orm";
-import { onlyRow, rowsOf } from "../../db/rows";
-import { earnedAchievements } from "../../db/schema/achievements";
-import { addPremiumDays, lockUser, moveCoins } from "../coins/ledger";
-import type { Context } from "../context";
-import { notify } from "../notifications/notify";
 import { counterSources } from "./records";
 
 /** Each count stops at the highest target that needs it. */
@@ -26,7 +27,7 @@ async function countsToward(
     ([counter, target]) => sql`(
       select count(*) from (
         select distinct key from (${counterSources[counter].records(userId)}) records
-        where standing = 'eligible' limit ${target}
+        where eligibility = 'eligible' limit ${target}
       ) counted
     ) as ${sql.identifier(counter)}`,
   );

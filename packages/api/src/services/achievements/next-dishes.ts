@@ -1,25 +1,25 @@
-import type { suggestNextDishes } from "@dish/domain/achievements/endpoints";
+import { withinMetres } from "@dish/api/db/geo";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { highestFirst, listings } from "@dish/api/db/schema/discovery";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { dishesByIds } from "@dish/api/services/dishes/cards";
+import { meanRating } from "@dish/api/services/dishes/ranking";
+import type * as endpoints from "@dish/domain/achievements/endpoints";
 import type { Position } from "@dish/domain/geo/position";
 import type { EndpointResponse } from "@dish/domain/http/endpoint";
 import { and, eq, gte, notExists, sql } from "drizzle-orm";
-import { withinMetres } from "../../db/geo";
-import { dishes } from "../../db/schema/catalogue";
-import { highestFirst, listings } from "../../db/schema/discovery";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import type { ViewerContext } from "../context";
-import { dishesByIds } from "../dishes/cards";
-import { meanRating } from "../dishes/ranking";
-import { passportOf } from "./passport";
+import { getPassport } from "./passport";
 
 const NEARBY_METRES = 3000;
 const CANDIDATES = 200;
 const WELL_RATED = 4;
 
-export async function nextDishes(
+export async function suggestNextDishes(
   context: ViewerContext,
   origin: Position,
-): Promise<EndpointResponse<typeof suggestNextDishes>> {
+): Promise<EndpointResponse<typeof endpoints.suggestNextDishes>> {
   const { db, viewer } = context;
   const best = db
     .select({ dishId: listings.dishId, standing: listings.standing })
@@ -46,7 +46,7 @@ export async function nextDishes(
         ),
       )
       .orderBy(sql`${best.standing} desc`),
-    passportOf(context),
+    getPassport(context),
   ]);
   const untried = passport
     .filter(({ cuisine, dishCount, pending }) => cuisine !== "other" && dishCount + pending === 0)

@@ -1,3 +1,7 @@
+import { rowsOf } from "@dish/api/db/rows";
+import { earnedAchievements } from "@dish/api/db/schema/achievements";
+import type { Context } from "@dish/api/services/core/context";
+import { inTransaction } from "@dish/api/services/core/transaction";
 import {
   achievementCodes,
   achievementRules,
@@ -6,10 +10,6 @@ import {
 } from "@dish/domain/achievements/catalogue";
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { eq, sql } from "drizzle-orm";
-import { rowsOf } from "../../db/rows";
-import { earnedAchievements } from "../../db/schema/achievements";
-import type { Context } from "../context";
-import { inTransaction } from "../transaction";
 import { grantEarnedAchievements } from "./grant";
 import { counterSources } from "./records";
 
@@ -24,10 +24,10 @@ function talliesOf({ db }: Context, userId: string): Promise<Tally[]> {
   const tallies = counters.map(
     (counter) => sql`
       select ${counter}::text as counter,
-        count(distinct key) filter (where standing = 'eligible') as counted,
+        count(distinct key) filter (where eligibility = 'eligible') as counted,
         count(distinct key) as "hopedFor"
       from (${counterSources[counter].records(userId)}) records
-      where standing in ('eligible', 'being_checked', 'upcoming')`,
+      where eligibility in ('eligible', 'being_checked', 'upcoming')`,
   );
   return rowsOf(db, sql.join(tallies, sql` union all `));
 }
@@ -56,7 +56,7 @@ export async function readAchievements(context: Context, userId: string): Promis
 }
 
 /** An achievement that was added after someone had done its work is granted when they next look. */
-export async function achievementsOf(context: Context, userId: string): Promise<Achievement[]> {
+export async function listAchievements(context: Context, userId: string): Promise<Achievement[]> {
   const achievements = await readAchievements(context, userId);
   const owed = achievements.some(
     ({ progress, target, unlockedAt }) => progress >= target && !unlockedAt,

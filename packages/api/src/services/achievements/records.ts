@@ -1,12 +1,12 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { media } from "@dish/api/db/schema/media";
+import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { users } from "@dish/api/db/schema/users";
 import { type Counter, typesOfEveryHost } from "@dish/domain/achievements/catalogue";
 import type { Verdict } from "@dish/domain/achievements/progress";
 import { countedMeetTypes } from "@dish/domain/meets/types";
 import { inArray, type SQL, sql } from "drizzle-orm";
-import { dishes } from "../../db/schema/catalogue";
-import { media } from "../../db/schema/media";
-import { meetMembers, meets } from "../../db/schema/meets";
-import { reviews } from "../../db/schema/reviews";
-import { users } from "../../db/schema/users";
 
 /**
  * A counter is the number of distinct keys among a person's eligible records. Progress, what is on
@@ -14,7 +14,7 @@ import { users } from "../../db/schema/users";
  */
 interface CounterSource {
   /**
-   * Rows of `key`, `standing` (`eligible`, or a verdict), `position` (their order), and the fields
+   * Rows of `key`, `eligibility` (`eligible`, or a verdict), `position` (their order), and the fields
    * of an `Evidence`.
    */
   records(userId: string): SQL;
@@ -30,7 +30,7 @@ function reviewRecords(userId: string, key: SQL, alreadyListed: SQL = sql`false`
       case when ${reviews.status} = 'rejected' then 'rejected'
         when ${alreadyListed} then 'already_listed'
         when ${reviews.status} = 'pending' then 'being_checked'
-        else 'eligible' end as standing,
+        else 'eligible' end as eligibility,
       ${reviews.seq} as position, 'review' as source, ${reviews.id} as id,
       coalesce(${dishes.name}, ${reviews.dishName}) as "dishName", ${reviews.dishId} as "dishId",
       ${cuisineOfReview} as cuisine, null as "meetType", ${reviews.eatenOn}::text as day
@@ -60,7 +60,7 @@ function meetRecords(userId: string, key: SQL, roles: SQL): SQL {
         when not ${inArray(meets.type, countedMeetTypes)} then 'uncounted_type'
         when ${meets.state} <> 'done' then 'upcoming'
         when not ${hadGuest} then 'no_guest'
-        else 'eligible' end as standing,
+        else 'eligible' end as eligibility,
       ${meets.startsAt} as position, 'meet' as source, ${meets.id} as id,
       ${dishes.name} as "dishName", ${meets.dishId} as "dishId",
       ${dishes.cuisine} as cuisine, ${meets.type} as "meetType", ${meets.localDay}::text as day
@@ -79,9 +79,9 @@ function hostedTypeRecords(userId: string): SQL {
   return sql`
     select "meetType" as key,
       case when not ${inArray(sql`"meetType"`, typesOfEveryHost)} then 'uncounted_type'
-        when standing = 'eligible'
-          and row_number() over (partition by key, standing order by position, id) > 1 then 'same_day'
-        else standing end as standing,
+        when eligibility = 'eligible'
+          and row_number() over (partition by key, eligibility order by position, id) > 1 then 'same_day'
+        else eligibility end as eligibility,
       position, source, id, "dishName", "dishId", cuisine, "meetType", day
     from (${hostedRecords(userId)}) hosted`;
 }

@@ -1,18 +1,18 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { spentIdTokens } from "@dish/api/db/schema/sessions";
+import { users } from "@dish/api/db/schema/users";
+import type { VerifiedIdentity } from "@dish/api/platform/identity";
+import { Problem } from "@dish/api/problem";
+import { carryOverToNewAccount } from "@dish/api/services/account/carry-over";
+import { getAccount } from "@dish/api/services/account/read";
+import type { Context } from "@dish/api/services/core/context";
+import { hashOf } from "@dish/api/services/core/secrets";
+import { startSession } from "@dish/api/services/core/sessions";
 import { dayForAgeCheck, isAdultOn } from "@dish/domain/auth/age";
-import type { openSession } from "@dish/domain/auth/endpoints";
+import type * as endpoints from "@dish/domain/auth/endpoints";
 import type { SignUp } from "@dish/domain/auth/sign-up";
 import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
 import { eq } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { spentIdTokens } from "../../db/schema/sessions";
-import { users } from "../../db/schema/users";
-import type { VerifiedIdentity } from "../../platform/identity";
-import { Problem } from "../../problem";
-import { carryOverToNewAccount } from "../account/carry-over";
-import { readAccount } from "../account/read";
-import type { Context } from "../context";
-import { hashOf } from "../secrets";
-import { startSession } from "./sessions";
 
 export async function createAccount(
   context: Context,
@@ -44,11 +44,11 @@ async function spendIdToken({ db }: Context, idToken: string, expiresAt: Date): 
 }
 
 /** A refusal rolls back, so the same token can come again with the sign-up form. */
-export async function signIn(
+export async function openSession(
   context: Context,
   { subject, nonce, expiresAt }: VerifiedIdentity,
-  request: EndpointRequest<typeof openSession>["body"],
-): Promise<EndpointResponse<typeof openSession>> {
+  request: EndpointRequest<typeof endpoints.openSession>["body"],
+): Promise<EndpointResponse<typeof endpoints.openSession>> {
   if (nonce !== undefined && nonce !== request.nonce) {
     throw new Problem("invalid_token", "The nonce does not match the ID token's.");
   }
@@ -60,5 +60,5 @@ export async function signIn(
   const userId =
     known?.id ?? (request.signUp && (await createAccount(context, subject, request.signUp)));
   if (!userId) throw new Problem("no_account", "No account yet. Send `signUp` to make one.");
-  return { token: await startSession(context, userId), user: await readAccount(context, userId) };
+  return { token: await startSession(context, userId), user: await getAccount(context, userId) };
 }

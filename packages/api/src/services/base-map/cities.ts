@@ -37,7 +37,7 @@ export function loadCities(): Promise<KnownCity[]> {
   return cities;
 }
 
-export async function findCities(text = "", language = "en"): Promise<List<City>> {
+export async function searchCities(text = "", language = "en"): Promise<List<City>> {
   const typed = wordsOf(text);
   const countries = new Intl.DisplayNames(language, { type: "region" });
   const items = (await loadCities())

@@ -8,7 +8,7 @@ type Sheet = keyof typeof painters;
 const drawn: Partial<Record<Sheet, Promise<BaseMapFeature[]>>> = {};
 
 /** Each sheet is drawn when first asked for, and kept. */
-export async function readSheet(
+export async function getBaseMap(
   sheet: Sheet,
 ): Promise<{ type: "FeatureCollection"; features: BaseMapFeature[] }> {
   drawn[sheet] ??= painters[sheet]();

@@ -1,17 +1,17 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { claims } from "@dish/api/db/schema/business";
+import { media } from "@dish/api/db/schema/media";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { Problem } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
+import { photoUrlOf } from "@dish/api/services/core/photo-addresses";
+import { lockCatalogue } from "@dish/api/services/dishes/totals";
+import { discardMedia } from "@dish/api/services/media/attach";
+import { placeOnCard } from "@dish/api/services/queue/cards";
+import type { ContentHandler } from "@dish/api/services/queue/handlers";
+import { removeReviews } from "@dish/api/services/reviews/remove";
 import { and, eq, inArray, isNull } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { claims } from "../../db/schema/business";
-import { media } from "../../db/schema/media";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { Problem } from "../../problem";
-import type { Context } from "../context";
-import { lockCatalogue } from "../dishes/totals";
-import { photoUrlOf } from "../media/addresses";
-import { discardMedia } from "../media/attach";
-import { placeOnCard } from "../moderation/cards";
-import type { ContentHandler } from "../moderation/handlers";
-import { removeReviews } from "../reviews/remove";
 
 function selectWithPlace({ db }: Context, ids: string[]) {
   return db

@@ -1,15 +1,15 @@
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { onlyRow } from "@dish/api/db/rows";
+import { claims } from "@dish/api/db/schema/business";
+import { places } from "@dish/api/db/schema/places";
+import { fieldProblem, orNotFound } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
+import { attachMedia } from "@dish/api/services/media/attach";
+import { enqueue } from "@dish/api/services/queue/enqueue";
 import type { Claim, ClaimSubmission } from "@dish/domain/business/claims";
 import type { List } from "@dish/domain/http/fields";
 import { and, desc, eq, isNull, type SQL } from "drizzle-orm";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { onlyRow } from "../../db/rows";
-import { claims } from "../../db/schema/business";
-import { places } from "../../db/schema/places";
-import { fieldProblem, orNotFound } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { Context, ViewerContext } from "../context";
-import { attachMedia } from "../media/attach";
-import { enqueue } from "../moderation/enqueue";
 import { removeClaims } from "./release";
 
 export function selectClaims({ db }: Context, claimantId: string, where?: SQL) {
@@ -44,7 +44,7 @@ export function presentClaim({
   };
 }
 
-export async function claimsOfViewer(
+export async function listOwnClaims(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Claim>> {
@@ -56,7 +56,7 @@ export async function claimsOfViewer(
   return pageOf(rows, presentClaim);
 }
 
-export async function submitClaim(
+export async function createClaim(
   context: ViewerContext,
   { placeId, mediaId, note }: ClaimSubmission,
 ): Promise<Claim> {
@@ -90,7 +90,7 @@ export async function submitClaim(
   return presentClaim(onlyRow(await selectClaims(context, viewer.id, eq(claims.id, id))));
 }
 
-export async function withdrawClaim(context: ViewerContext, id: string): Promise<void> {
+export async function deleteClaim(context: ViewerContext, id: string): Promise<void> {
   await lockOwnAccount(context);
   const [removed] = await removeClaims(context, context.viewer.id, eq(claims.id, id));
   orNotFound(removed, "claim");

@@ -1,21 +1,21 @@
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
+import { Problem } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
+import { withDishes } from "@dish/api/services/dishes/cards";
+import { isListed } from "@dish/api/services/dishes/ranking";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { List } from "@dish/domain/http/fields";
 import { and, desc, eq, inArray, ne, or, sql } from "drizzle-orm";
-import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
-import { dishes } from "../../db/schema/catalogue";
-import { places } from "../../db/schema/places";
-import { Problem } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { Context, ViewerContext } from "../context";
-import { withDishes } from "../dishes/cards";
-import { isListed } from "../dishes/ranking";
 import { ownDish, requireOwnPlace } from "./ownership";
 import { planOf } from "./subscription";
 
 const isHighlighted = eq(dishes.highlighted, true);
 const mostReviewedFirst = sql`${desc(dishes.reviewCount)}, ${dishes.seq}`;
 
-export async function dishesOfOwnPlace(
+export async function listBusinessDishes(
   context: ViewerContext,
   placeId: string,
   cursor: string | undefined,
@@ -32,7 +32,7 @@ export async function dishesOfOwnPlace(
   return { ...page, items: await withDishes(context, page.items) };
 }
 
-export async function setHighlight(
+export async function putHighlight(
   context: ViewerContext,
   dishId: string,
   highlighted: boolean,

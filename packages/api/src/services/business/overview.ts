@@ -1,11 +1,11 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import type { Business } from "@dish/domain/business/endpoints";
 import { and, count, eq } from "drizzle-orm";
-import { dishes } from "../../db/schema/catalogue";
-import { places } from "../../db/schema/places";
-import type { ViewerContext } from "../context";
 import { planOf } from "./subscription";
 
-export async function businessOfViewer(context: ViewerContext): Promise<Business> {
+export async function getBusiness(context: ViewerContext): Promise<Business> {
   const { db, viewer } = context;
   const owned = await db
     .select({

@@ -1,9 +1,9 @@
+import { places } from "@dish/api/db/schema/places";
+import { orNotFound, Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { placeVisibleTo } from "@dish/api/services/core/visibility";
+import { type DishRecord, requireDish } from "@dish/api/services/dishes/identity";
 import { and, eq } from "drizzle-orm";
-import { places } from "../../db/schema/places";
-import { orNotFound, Problem } from "../../problem";
-import type { ViewerContext } from "../context";
-import { type DishRecord, requireDish } from "../dishes/identity";
-import { placeVisibleTo } from "../visibility";
 
 /** Before a write, hold `lockOwnAccount`, which giving a place up takes too. */
 export async function requireOwnPlace(

@@ -1,13 +1,13 @@
+import { claims, replies, subscriptions } from "@dish/api/db/schema/business";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { Context } from "@dish/api/services/core/context";
+import { nudge } from "@dish/api/services/core/notify";
+import { lockUser } from "@dish/api/services/core/users";
+import { discardMedia } from "@dish/api/services/media/attach";
+import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
-import { claims, replies, subscriptions } from "../../db/schema/business";
-import { dishes } from "../../db/schema/catalogue";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { lockUser } from "../coins/ledger";
-import type { Context } from "../context";
-import { discardMedia } from "../media/attach";
-import { withdrawFromQueue } from "../moderation/enqueue";
-import { nudge } from "../notifications/notify";
 
 /** Takes them off their reviews too. */
 export async function removeReplies(context: Context, where: SQL): Promise<void> {

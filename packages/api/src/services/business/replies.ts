@@ -1,15 +1,15 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { replies } from "@dish/api/db/schema/business";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { orNotFound } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
+import { reviewPublishedTo } from "@dish/api/services/core/visibility";
+import { enqueue } from "@dish/api/services/queue/enqueue";
+import { reviewsPage } from "@dish/api/services/reviews/read";
 import type { AnsweredReview, Reply } from "@dish/domain/business/endpoints";
 import type { List } from "@dish/domain/http/fields";
 import { and, eq, inArray } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { replies } from "../../db/schema/business";
-import { reviews } from "../../db/schema/reviews";
-import { orNotFound } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { ViewerContext } from "../context";
-import { enqueue } from "../moderation/enqueue";
-import { reviewsPage } from "../reviews/read";
-import { reviewPublishedTo } from "../visibility";
 import { requireOwnPlace } from "./ownership";
 import { removeReplies } from "./release";
 
@@ -20,7 +20,7 @@ export const replyFields = {
   rejectionReason: replies.rejectionReason,
 };
 
-export async function reviewsToAnswer(
+export async function listBusinessReviews(
   context: ViewerContext,
   placeId: string,
   cursor: string | undefined,
@@ -57,7 +57,7 @@ async function requireAnswerable(context: ViewerContext, reviewId: string): Prom
   await requireOwnPlace(context, orNotFound(review, "review").placeId);
 }
 
-export async function submitReply(
+export async function putReply(
   context: ViewerContext,
   reviewId: string,
   text: string,
@@ -80,7 +80,7 @@ export async function submitReply(
   return reply;
 }
 
-export async function withdrawReply(context: ViewerContext, reviewId: string): Promise<void> {
+export async function deleteReply(context: ViewerContext, reviewId: string): Promise<void> {
   await requireAnswerable(context, reviewId);
   await removeReplies(context, eq(replies.reviewId, reviewId));
 }

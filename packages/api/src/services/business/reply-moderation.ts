@@ -1,14 +1,14 @@
+import { replies } from "@dish/api/db/schema/business";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { Problem } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { lockCatalogue } from "@dish/api/services/dishes/totals";
+import { dishOnCard, placeOnCard } from "@dish/api/services/queue/cards";
+import type { ContentHandler } from "@dish/api/services/queue/handlers";
 import { and, eq, inArray } from "drizzle-orm";
-import { replies } from "../../db/schema/business";
-import { dishes } from "../../db/schema/catalogue";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { Problem } from "../../problem";
-import type { Context } from "../context";
-import { lockCatalogue } from "../dishes/totals";
-import { dishOnCard, placeOnCard } from "../moderation/cards";
-import type { ContentHandler } from "../moderation/handlers";
-import { reviewIsApproved } from "../visibility";
 
 function selectWithReview({ db }: Context, ids: string[]) {
   return db

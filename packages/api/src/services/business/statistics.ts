@@ -1,10 +1,10 @@
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import type { DishStatistics, StatisticsWeek } from "@dish/domain/business/endpoints";
 import { utcDay } from "@dish/domain/time/days";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, count, eq, gte, sql, sum } from "drizzle-orm";
-import { reviews } from "../../db/schema/reviews";
-import type { ViewerContext } from "../context";
-import { reviewIsApproved } from "../visibility";
 import { ownDish } from "./ownership";
 import { planOf } from "./subscription";
 
@@ -23,7 +23,7 @@ function summaryOf(startsOn: string, days: DayTotals[]): StatisticsWeek {
 }
 
 /** By the day that each review was first sent, in UTC, as its card shows it. */
-export async function statisticsOfDish(
+export async function getDishStatistics(
   context: ViewerContext,
   dishId: string,
 ): Promise<DishStatistics> {

@@ -1,13 +1,13 @@
+import { subscriptions } from "@dish/api/db/schema/business";
+import { places } from "@dish/api/db/schema/places";
+import { orNotFound, Problem } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { redeemReceipt } from "@dish/api/services/core/redeem-receipt";
+import { lockOwnAccount } from "@dish/api/services/core/users";
 import { allowances, type Plan, planMonths } from "@dish/domain/business/plans";
 import type { SubscriptionProductId } from "@dish/domain/coins/products";
 import { eq } from "drizzle-orm";
 import { Temporal } from "temporal-polyfill";
-import { subscriptions } from "../../db/schema/business";
-import { places } from "../../db/schema/places";
-import { orNotFound, Problem } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import { redeemReceipt } from "../coins/redeem-receipt";
-import type { Context, ViewerContext } from "../context";
 
 export async function planOf({ db, now }: Context, ownerId: string): Promise<Plan> {
   const [row] = await db.select().from(subscriptions).where(eq(subscriptions.ownerId, ownerId));
@@ -26,7 +26,7 @@ function monthsAfter(instant: Date, months: number): Date {
 }
 
 /** The store's own expiry counts where it gives one. Time already paid for is never lost. */
-export async function paySubscription(
+export async function subscribe(
   context: ViewerContext,
   purchase: { productId: SubscriptionProductId; receipt: string },
 ): Promise<Plan> {
@@ -52,7 +52,7 @@ export async function paySubscription(
   return planOf(context, viewer.id);
 }
 
-export async function stopSubscription(context: ViewerContext): Promise<Plan> {
+export async function cancelSubscription(context: ViewerContext): Promise<Plan> {
   const { db, viewer } = context;
   const [cancelled] = await db
     .update(subscriptions)

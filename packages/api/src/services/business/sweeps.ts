@@ -1,12 +1,12 @@
+import { replies, subscriptions } from "@dish/api/db/schema/business";
+import { queueEntries } from "@dish/api/db/schema/moderation";
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { Context } from "@dish/api/services/core/context";
+import { inTransaction } from "@dish/api/services/core/transaction";
+import { lockUser } from "@dish/api/services/core/users";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { allowances } from "@dish/domain/business/plans";
 import { and, eq, lte, not, notExists } from "drizzle-orm";
-import { replies, subscriptions } from "../../db/schema/business";
-import { queueEntries } from "../../db/schema/moderation";
-import { reviews } from "../../db/schema/reviews";
-import { lockUser } from "../coins/ledger";
-import type { Context } from "../context";
-import { inTransaction } from "../transaction";
-import { reviewIsApproved } from "../visibility";
 import { trimHighlights } from "./highlights";
 
 async function lapseSubscriptions(outer: Context): Promise<void> {

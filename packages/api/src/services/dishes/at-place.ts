@@ -1,19 +1,19 @@
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { getPlace } from "@dish/api/services/places/read";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { likeness } from "@dish/domain/dishes/likeness";
 import type { List } from "@dish/domain/http/fields";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, desc, eq, sql } from "drizzle-orm";
-import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
-import { dishes } from "../../db/schema/catalogue";
-import type { ViewerContext } from "../context";
-import { readPlace } from "../places/read";
 import { presentCard, selectCards, withDishes } from "./cards";
 import { allNameKeys } from "./identity";
 import { isListed, standing } from "./ranking";
 
 const MOST_SUGGESTIONS = 6;
 
-export async function placeDishesPage(
+export async function listPlaceDishes(
   context: ViewerContext,
   placeId: string,
   cursor: string | undefined,
@@ -23,7 +23,7 @@ export async function placeDishesPage(
     .orderBy(desc(standing))
     .limit(PAGE_LIMIT)
     .offset(offsetOf(cursor));
-  if (rows.length === 0) await readPlace(context, placeId);
+  if (rows.length === 0) await getPlace(context, placeId);
   return offsetPageOf(
     rows.map((row) => presentCard(context, row)),
     cursor,
@@ -31,7 +31,7 @@ export async function placeDishesPage(
 }
 
 /** Retired dishes are among them, since a review under their name would go to them. */
-export async function suggestListedDishes(
+export async function suggestDishes(
   context: ViewerContext,
   placeId: string,
   typed = "",
@@ -42,7 +42,7 @@ export async function suggestListedDishes(
     .from(dishes)
     .where(and(eq(dishes.placeId, placeId), key ? sql`${dishes.reviewCount} > 0` : isListed))
     .orderBy(desc(standing));
-  if (menu.length === 0) await readPlace(context, placeId);
+  if (menu.length === 0) await getPlace(context, placeId);
   const closest = menu
     .map(({ dishId, keys }) => ({
       dishId,

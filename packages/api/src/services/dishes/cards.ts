@@ -1,12 +1,12 @@
+import type { Db } from "@dish/api/db/database";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import type { UserRef } from "@dish/api/services/core/visibility";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { PhotoSize } from "@dish/domain/media/photos";
 import { eq, sql } from "drizzle-orm";
-import type { Db } from "../../db/database";
-import { oncePerDatabase } from "../../db/prepared";
-import { dishes } from "../../db/schema/catalogue";
-import { places } from "../../db/schema/places";
-import type { Context, ViewerContext } from "../context";
-import type { UserRef } from "../visibility";
 import { coverPhoto, presentPhoto } from "./photos";
 import { meanRating } from "./ranking";
 

@@ -1,11 +1,11 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { dishAliases, dishes, mergedDishes } from "@dish/api/db/schema/catalogue";
+import { orNotFound } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, eq, inArray, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
-import { onlyRow } from "../../db/rows";
-import { dishAliases, dishes, mergedDishes } from "../../db/schema/catalogue";
-import { orNotFound } from "../../problem";
-import type { Context } from "../context";
 
 export type NamedDish = Pick<typeof dishes.$inferSelect, "id" | "name" | "nameKey" | "cuisine">;
 

@@ -1,14 +1,14 @@
+import type { Db } from "@dish/api/db/database";
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { media } from "@dish/api/db/schema/media";
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { publicPhotoUrl } from "@dish/api/services/core/photo-addresses";
+import { reviewPublishedTo, type UserRef } from "@dish/api/services/core/visibility";
 import type { DishPhoto } from "@dish/domain/dishes/dish";
 import type { List } from "@dish/domain/http/fields";
 import type { PhotoSize } from "@dish/domain/media/photos";
 import { and, desc, eq, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { Db } from "../../db/database";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { media } from "../../db/schema/media";
-import { reviews } from "../../db/schema/reviews";
-import type { Context, ViewerContext } from "../context";
-import { publicPhotoUrl } from "../media/addresses";
-import { reviewPublishedTo, type UserRef } from "../visibility";
 import { currentDishId } from "./identity";
 
 function photosOf(db: Db, viewerId: UserRef, dishId: SQLWrapper, also?: SQL) {
@@ -36,7 +36,7 @@ export function presentPhoto(
   };
 }
 
-export async function galleryPage(
+export async function listDishPhotos(
   context: ViewerContext,
   dishId: string,
   cursor: string | undefined,

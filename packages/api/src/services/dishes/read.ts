@@ -1,10 +1,10 @@
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { dishes, savedDishes } from "@dish/api/db/schema/catalogue";
+import { orNotFound } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { timeZoneAt } from "@dish/api/services/places/time-zone";
 import type { DishDetail } from "@dish/domain/dishes/dish";
 import { and, eq, sql } from "drizzle-orm";
-import { oncePerDatabase } from "../../db/prepared";
-import { dishes, savedDishes } from "../../db/schema/catalogue";
-import { orNotFound } from "../../problem";
-import type { ViewerContext } from "../context";
-import { timeZoneAt } from "../places/time-zone";
 import { presentCard, selectCards } from "./cards";
 import { currentDishId } from "./identity";
 
@@ -23,7 +23,7 @@ const savedById = oncePerDatabase((db) =>
     .prepare("dish_saved"),
 );
 
-export async function readDish(context: ViewerContext, id: string): Promise<DishDetail> {
+export async function getDish(context: ViewerContext, id: string): Promise<DishDetail> {
   const values = { id, viewerId: context.viewer.id };
   const [[found], saved] = await Promise.all([
     cardById(context.db).execute(values),

@@ -1,16 +1,16 @@
+import { withinBox } from "@dish/api/db/geo";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { highestFirst, listings, ofName } from "@dish/api/db/schema/discovery";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { boxAround } from "@dish/domain/geo/box";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, desc, eq, gte, ne, sql } from "drizzle-orm";
-import { withinBox } from "../../db/geo";
-import { oncePerDatabase } from "../../db/prepared";
-import { dishes } from "../../db/schema/catalogue";
-import { highestFirst, listings, ofName } from "../../db/schema/discovery";
-import type { ViewerContext } from "../context";
 import { presentCard, selectCards, withDishes } from "./cards";
 import { isListed, meanRating, standing } from "./ranking";
-import { readDish } from "./read";
+import { getDish } from "./read";
 import { searchByWords } from "./search/by-words";
 import { scanListings } from "./search/scans";
 import { exactTerms } from "./search/terms";
@@ -52,11 +52,11 @@ async function sameNearby(context: ViewerContext, dish: Dish): Promise<Dish[]> {
   return withDishes(context, [...namesakes, ...variants]);
 }
 
-export async function relatedDishes(
+export async function getRelatedDishes(
   context: ViewerContext,
   id: string,
 ): Promise<{ here: Dish[]; elsewhere: Dish[] }> {
-  const dish = await readDish(context, id);
+  const dish = await getDish(context, id);
   const [here, elsewhere] = await Promise.all([goodHere(context, dish), sameNearby(context, dish)]);
   return { here, elsewhere };
 }

@@ -1,13 +1,13 @@
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { savedDishes } from "@dish/api/db/schema/catalogue";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { List } from "@dish/domain/http/fields";
 import { and, desc, eq } from "drizzle-orm";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { savedDishes } from "../../db/schema/catalogue";
-import type { ViewerContext } from "../context";
 import { withDishes } from "./cards";
 import { currentDishId, requireDish } from "./identity";
 
-export async function savedDishesPage(
+export async function listSavedDishes(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Dish>> {
@@ -21,7 +21,7 @@ export async function savedDishesPage(
   return { items: await withDishes(context, items), nextCursor };
 }
 
-export async function addToSaved(context: ViewerContext, id: string): Promise<void> {
+export async function saveDish(context: ViewerContext, id: string): Promise<void> {
   const dish = await requireDish(context, id);
   await context.db
     .insert(savedDishes)
@@ -29,7 +29,7 @@ export async function addToSaved(context: ViewerContext, id: string): Promise<vo
     .onConflictDoNothing();
 }
 
-export async function removeFromSaved({ db, viewer }: ViewerContext, id: string): Promise<void> {
+export async function unsaveDish({ db, viewer }: ViewerContext, id: string): Promise<void> {
   await db
     .delete(savedDishes)
     .where(and(eq(savedDishes.userId, viewer.id), eq(savedDishes.dishId, currentDishId(id))));

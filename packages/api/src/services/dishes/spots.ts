@@ -1,4 +1,4 @@
-import { listings, mapCells } from "../../db/schema/discovery";
+import { listings, mapCells } from "@dish/api/db/schema/discovery";
 
 export const placedSpotFields = {
   dishId: listings.dishId,

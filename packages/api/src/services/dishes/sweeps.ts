@@ -1,7 +1,7 @@
+import { trends } from "@dish/api/db/schema/discovery";
+import type { Context } from "@dish/api/services/core/context";
+import { inTransaction } from "@dish/api/services/core/transaction";
 import { lte } from "drizzle-orm";
-import { trends } from "../../db/schema/discovery";
-import type { Context } from "../context";
-import { inTransaction } from "../transaction";
 import { refreshTrends } from "./indexing/trends";
 import { lockCatalogue } from "./totals";
 

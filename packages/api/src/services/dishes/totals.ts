@@ -1,10 +1,10 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { listings } from "@dish/api/db/schema/discovery";
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { Context } from "@dish/api/services/core/context";
+import { takeLock } from "@dish/api/services/core/transaction";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { eq, inArray, sql } from "drizzle-orm";
-import { dishes } from "../../db/schema/catalogue";
-import { listings } from "../../db/schema/discovery";
-import { reviews } from "../../db/schema/reviews";
-import type { Context } from "../context";
-import { takeLock } from "../transaction";
-import { reviewIsApproved } from "../visibility";
 import { refreshListings } from "./indexing/listing";
 import { refreshTrends } from "./indexing/trends";
 

@@ -1,12 +1,12 @@
+import { metresApart, pointOf } from "@dish/api/db/geo";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { highestFirst, listings, trends } from "@dish/api/db/schema/discovery";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import type { TrendingDish } from "@dish/domain/dishes/dish";
 import { type Box, boxAround, splitBox } from "@dish/domain/geo/box";
 import type { Position } from "@dish/domain/geo/position";
 import type { List } from "@dish/domain/http/fields";
 import { sql } from "drizzle-orm";
-import { metresApart, pointOf } from "../../db/geo";
-import { oncePerDatabase } from "../../db/prepared";
-import { highestFirst, listings, trends } from "../../db/schema/discovery";
-import type { ViewerContext } from "../context";
 import { withDishes } from "./cards";
 import { trendsAt } from "./indexing/trends";
 import { firstRows } from "./search/scans";
@@ -65,7 +65,7 @@ export async function presentTrends(
   return { items };
 }
 
-export async function listTrendingDishes(
+export async function listTrending(
   context: ViewerContext,
   origin: Position,
 ): Promise<List<TrendingDish>> {

@@ -1,8 +1,8 @@
+import { media } from "@dish/api/db/schema/media";
+import { fieldProblem } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { and, eq, gt, inArray, ne } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { media } from "../../db/schema/media";
-import { fieldProblem } from "../../problem";
-import type { Context, ViewerContext } from "../context";
 
 /** An upload is attached once, by the person who sent it. It is then served by signed address. */
 export async function attachMedia(

@@ -1,9 +1,9 @@
 import { Readable } from "node:stream";
+import type { Db } from "@dish/api/db/database";
+import { media } from "@dish/api/db/schema/media";
+import { type PhotoVariant, photoFileName } from "@dish/api/services/core/photo-addresses";
 import { photoSizes } from "@dish/domain/media/photos";
 import { ne } from "drizzle-orm";
-import type { Db } from "../../db/database";
-import { media } from "../../db/schema/media";
-import { type PhotoVariant, photoFileName } from "./addresses";
 
 const FILES_AT_ONCE = 16;
 const VARIANTS = [...Object.keys(photoSizes), "blur"] as PhotoVariant[];

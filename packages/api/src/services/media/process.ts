@@ -1,9 +1,9 @@
+import { Problem } from "@dish/api/problem";
+import type { PhotoVariant } from "@dish/api/services/core/photo-addresses";
 import { photoSizes } from "@dish/domain/media/photos";
 import pLimit from "p-limit";
 import sharp, { type Sharp } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
-import { Problem } from "../../problem";
-import type { PhotoVariant } from "./addresses";
 import { FINGERPRINT_SIDE } from "./fingerprint";
 import { heicToJpeg } from "./heic";
 

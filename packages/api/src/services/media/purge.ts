@@ -1,6 +1,6 @@
+import { media } from "@dish/api/db/schema/media";
+import type { Context } from "@dish/api/services/core/context";
 import { lte, sql } from "drizzle-orm";
-import { media } from "../../db/schema/media";
-import type { Context } from "../context";
 import { filesOf, forEachFile } from "./files";
 
 /** Call outside a transaction. Rows go only after their files, so a failure is tried again later. */

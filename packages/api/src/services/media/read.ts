@@ -1,11 +1,15 @@
 import { timingSafeEqual } from "node:crypto";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { media } from "@dish/api/db/schema/media";
+import { orNotFound } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
+import {
+  type PhotoVariant,
+  photoFileName,
+  photoSignature,
+} from "@dish/api/services/core/photo-addresses";
 import { photoSizes } from "@dish/domain/media/photos";
 import { eq, sql } from "drizzle-orm";
-import { oncePerDatabase } from "../../db/prepared";
-import { media } from "../../db/schema/media";
-import { orNotFound } from "../../problem";
-import type { Context } from "../context";
-import { type PhotoVariant, photoFileName, photoSignature } from "./addresses";
 import { storeFailed } from "./store-failure";
 
 const DAY_SECONDS = 24 * 60 * 60;

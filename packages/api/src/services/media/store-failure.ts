@@ -1,4 +1,4 @@
-import { Problem } from "../../problem";
+import { Problem } from "@dish/api/problem";
 
 export function storeFailed(cause: unknown): never {
   throw new Problem("storage_unavailable", "The photo store is down or full. Try again later.", {

@@ -1,12 +1,16 @@
 import { randomUUID } from "node:crypto";
+import { onlyRow } from "@dish/api/db/rows";
+import { media } from "@dish/api/db/schema/media";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import {
+  type PhotoVariant,
+  photoFileName,
+  signedPhotoUrl,
+} from "@dish/api/services/core/photo-addresses";
+import { randomToken } from "@dish/api/services/core/secrets";
+import { lockOwnAccount } from "@dish/api/services/core/users";
 import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { and, eq, ne } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { media } from "../../db/schema/media";
-import { lockOwnAccount } from "../account/lock-own";
-import type { Context, ViewerContext } from "../context";
-import { randomToken } from "../secrets";
-import { type PhotoVariant, photoFileName, signedPhotoUrl } from "./addresses";
 import { matcherOf } from "./fingerprint";
 import { processPicture } from "./process";
 import { storeFailed } from "./store-failure";
@@ -43,7 +47,7 @@ export async function storePicture(context: Context, bytes: Uint8Array): Promise
   return stored;
 }
 
-export async function acceptUpload(
+export async function uploadMedia(
   context: ViewerContext,
   { id, key, fingerprint, pictureId }: StoredPicture,
 ): Promise<{ id: string; url: string }> {

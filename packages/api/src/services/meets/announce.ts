@@ -1,10 +1,10 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { invitations, meetMembers } from "@dish/api/db/schema/meets";
+import type { Context } from "@dish/api/services/core/context";
+import { notify, nudge } from "@dish/api/services/core/notify";
 import type { MeetChange } from "@dish/domain/meets/events";
 import { and, eq } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { dishes } from "../../db/schema/catalogue";
-import { invitations, meetMembers } from "../../db/schema/meets";
-import type { Context } from "../context";
-import { notify, nudge } from "../notifications/notify";
 import { invitationWaits } from "./conditions";
 import type { MeetRow } from "./lock";
 

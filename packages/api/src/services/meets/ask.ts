@@ -1,10 +1,10 @@
+import { invitations } from "@dish/api/db/schema/meets";
+import { users } from "@dish/api/db/schema/users";
+import { fieldProblem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { areFriends, personVisibleTo } from "@dish/api/services/core/visibility";
+import { interestIsMutual } from "@dish/api/services/people/ties";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
-import { invitations } from "../../db/schema/meets";
-import { users } from "../../db/schema/users";
-import { fieldProblem } from "../../problem";
-import type { ViewerContext } from "../context";
-import { interestIsMutual } from "../people/ties";
-import { areFriends, personVisibleTo } from "../visibility";
 import { isInvitable } from "./conditions";
 import type { MeetRow } from "./lock";
 

@@ -1,7 +1,7 @@
+import { meetMembers } from "@dish/api/db/schema/meets";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import type { Attendance } from "@dish/domain/meets/meet";
 import { and, eq, type SQL } from "drizzle-orm";
-import { meetMembers } from "../../db/schema/meets";
-import type { ViewerContext } from "../context";
 import { announceChange } from "./announce";
 import { lockMeetAsMember, refuseIfOver } from "./lock";
 
@@ -9,7 +9,7 @@ function ownSeat({ viewer }: ViewerContext, meetId: string): SQL | undefined {
   return and(eq(meetMembers.meetId, meetId), eq(meetMembers.userId, viewer.id));
 }
 
-export async function tellAttendance(
+export async function setAttendance(
   context: ViewerContext,
   meetId: string,
   attendance: Attendance | null,
@@ -20,7 +20,7 @@ export async function tellAttendance(
   await announceChange(context, meet);
 }
 
-export async function putAwayAfterwards(context: ViewerContext, meetId: string): Promise<void> {
+export async function dismissAfterwards(context: ViewerContext, meetId: string): Promise<void> {
   await lockMeetAsMember(context, meetId);
   await context.db
     .update(meetMembers)

@@ -1,17 +1,17 @@
+import { Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import { addMs, HOUR_MS } from "@dish/domain/time/durations";
 import createCalendar, { ICalEventStatus } from "ical-generator";
-import { Problem } from "../../problem";
-import type { ViewerContext } from "../context";
-import { visibleMeet } from "./detail";
+import { getMeet } from "./detail";
 
 const USUAL_LENGTH_MS = 2 * HOUR_MS;
 
 /** Calendars get shared, so the file names neither the type nor the people. */
-export async function calendarFile(
+export async function getMeetCalendar(
   context: ViewerContext,
   meetId: string,
 ): Promise<{ fileName: string; content: string }> {
-  const { id, myRole, dish, place, startsAt, endsAt, state } = await visibleMeet(context, meetId);
+  const { id, myRole, dish, place, startsAt, endsAt, state } = await getMeet(context, meetId);
   if (!myRole) throw new Problem("forbidden", "Only someone with a seat can do this.");
   const start = new Date(startsAt);
   const calendar = createCalendar({ prodId: { company: "Dish Rating Social", product: "Meets" } });

@@ -1,7 +1,7 @@
+import { invitations, meetJoins } from "@dish/api/db/schema/meets";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { and, eq } from "drizzle-orm";
-import { invitations, meetJoins } from "../../db/schema/meets";
-import type { Context, ViewerContext } from "../context";
-import { withdrawFromQueue } from "../moderation/enqueue";
 import { announceChange, memberIdsOf } from "./announce";
 import { expireInvitations, refundInvitations } from "./expire";
 import { lockMeetAsHost, type MeetRow, refuseIfStarted } from "./lock";
@@ -21,8 +21,8 @@ export async function callOff(
   await updateMeet(context, meet, { state: "cancelled", cancelReason: reason, nextBatchAt: null });
   await context.db
     .update(meetJoins)
-    .set({ standing: "given_back" })
-    .where(and(eq(meetJoins.meetId, meet.id), eq(meetJoins.standing, "counted")));
+    .set({ state: "given_back" })
+    .where(and(eq(meetJoins.meetId, meet.id), eq(meetJoins.state, "counted")));
   const members = await memberIdsOf(context, meet.id);
   const to = members.filter((id) => !(byHost && id === meet.hostId));
   await announceChange(context, meet, { change: "cancelled", to, reason });
@@ -32,7 +32,7 @@ export async function callOff(
 }
 
 /** Not after the start, or a meal that took place would give back its joins and coins. */
-export async function cancelOwnMeet(context: ViewerContext, meetId: string): Promise<void> {
+export async function cancelMeet(context: ViewerContext, meetId: string): Promise<void> {
   const meet = await lockMeetAsHost(context, meetId);
   if (meet.state === "cancelled") return;
   refuseIfStarted(meet, context.now);

@@ -1,10 +1,10 @@
+import { invitations, meetJoins, meetMembers, meets } from "@dish/api/db/schema/meets";
+import { users } from "@dish/api/db/schema/users";
+import { areFriends, noBlockBetween, type UserRef } from "@dish/api/services/core/visibility";
 import { DONE_AFTER_MS } from "@dish/domain/meets/schedule";
 import { type MeetType, meetTypeRules } from "@dish/domain/meets/types";
 import { addMs } from "@dish/domain/time/durations";
 import { gt, type SQL, sql } from "drizzle-orm";
-import { invitations, meetJoins, meetMembers, meets } from "../../db/schema/meets";
-import { users } from "../../db/schema/users";
-import { areFriends, noBlockBetween, type UserRef } from "../visibility";
 
 // States are written as literals, so that the partial indexes serve prepared statements too.
 export const meetIsOpen: SQL = sql`${meets.state} = 'open'`;
@@ -63,8 +63,8 @@ export function isInvitable(meet: { id: string; type: MeetType }): SQL {
     and not ${isSeated(users.id, meet.id)}
     and ${noBlockAtTable(users.id, meet.id)}
     and not exists (
-      select from ${meetJoins} as earlier
-      where earlier.meet_id = ${meet.id} and earlier.user_id = ${users.id}
-        and earlier.standing = 'barred'
+      select from ${meetJoins}
+      where ${meetJoins.meetId} = ${meet.id} and ${meetJoins.userId} = ${users.id}
+        and ${meetJoins.state} = 'barred'
     ))`;
 }

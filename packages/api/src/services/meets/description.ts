@@ -1,5 +1,5 @@
-import type { ViewerContext } from "../context";
-import { enqueue, withdrawFromQueue } from "../moderation/enqueue";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { enqueue, withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import type { MeetRow } from "./lock";
 
 export function descriptionColumns(

@@ -1,14 +1,14 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { invitations, meets } from "@dish/api/db/schema/meets";
+import { blocks } from "@dish/api/db/schema/people";
+import { users } from "@dish/api/db/schema/users";
+import { orNotFound } from "@dish/api/problem";
+import { badgesOf } from "@dish/api/services/core/badges";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import { isAnnounced, type MeetDetail } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { and, count, eq, ne } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { onlyRow } from "../../db/rows";
-import { invitations, meets } from "../../db/schema/meets";
-import { blocks } from "../../db/schema/people";
-import { users } from "../../db/schema/users";
-import { orNotFound } from "../../problem";
-import { badgesOf } from "../achievements/badges";
-import type { ViewerContext } from "../context";
 import { invitationIsUnanswered, isSeated } from "./conditions";
 import { presentInvitation, waitingInvitations } from "./invitations";
 import { type MeetRow, readVisibleMeet } from "./lock";
@@ -87,7 +87,7 @@ async function detailOf(context: ViewerContext, found: MeetRow): Promise<MeetDet
   };
 }
 
-export async function visibleMeet(context: ViewerContext, id: string): Promise<MeetDetail> {
+export async function getMeet(context: ViewerContext, id: string): Promise<MeetDetail> {
   return detailOf(context, await readVisibleMeet(context, id));
 }
 

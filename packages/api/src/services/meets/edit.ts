@@ -1,10 +1,10 @@
+import { invitations } from "@dish/api/db/schema/meets";
+import { users } from "@dish/api/db/schema/users";
+import { fieldProblem } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { type MeetPlan, MIN_SEATS } from "@dish/domain/meets/hosting";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { and, eq, ne, or, sql } from "drizzle-orm";
-import { invitations } from "../../db/schema/meets";
-import { users } from "../../db/schema/users";
-import { fieldProblem } from "../../problem";
-import type { Context, ViewerContext } from "../context";
 import { announceChange, hostIdsOf } from "./announce";
 import { askCoHost } from "./ask";
 import { consentsTo, invitationIsUnanswered } from "./conditions";
@@ -54,11 +54,7 @@ async function changeAskedCoHost(
   if (coHostId) await askCoHost(context, meet, coHostId);
 }
 
-export async function changeMeet(
-  context: ViewerContext,
-  id: string,
-  plan: MeetPlan,
-): Promise<void> {
+export async function editMeet(context: ViewerContext, id: string, plan: MeetPlan): Promise<void> {
   const before = await lockMeetAsHost(context, id);
   refuseIfStarted(before, context.now);
   const seats = before.audience === "unlisted" ? MIN_SEATS : (plan.seats ?? before.seats);

@@ -1,9 +1,9 @@
+import { invitations } from "@dish/api/db/schema/meets";
+import type { Context } from "@dish/api/services/core/context";
+import { moveCoins } from "@dish/api/services/core/ledger";
+import { nudge } from "@dish/api/services/core/notify";
 import { coinPrices } from "@dish/domain/coins/prices";
 import { and, eq, type SQL } from "drizzle-orm";
-import { invitations } from "../../db/schema/meets";
-import { moveCoins } from "../coins/ledger";
-import type { Context } from "../context";
-import { nudge } from "../notifications/notify";
 import { invitationIsUnanswered } from "./conditions";
 
 export async function expireInvitations(context: Context, where: SQL | undefined): Promise<void> {

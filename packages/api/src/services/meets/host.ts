@@ -1,11 +1,11 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import { Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
 import { type Hosting, MIN_SEATS } from "@dish/domain/meets/hosting";
 import type { Audience } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
-import { onlyRow } from "../../db/rows";
-import { meetMembers, meets } from "../../db/schema/meets";
-import { Problem } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { ViewerContext } from "../context";
 import { askCoHost, askPartner } from "./ask";
 import { descriptionColumns, queueDescription } from "./description";
 import { inviteAudience } from "./open";
@@ -18,7 +18,7 @@ function audienceOf(hosting: Hosting): Audience {
 }
 
 /** Returns the new meet's id. */
-export async function createMeet(context: ViewerContext, hosting: Hosting): Promise<string> {
+export async function hostMeet(context: ViewerContext, hosting: Hosting): Promise<string> {
   const { db, now } = context;
   const { withUserId, coHostId } = hosting;
   const host = await lockOwnAccount(context);

@@ -1,12 +1,12 @@
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { invitations, meets } from "@dish/api/db/schema/meets";
+import { users } from "@dish/api/db/schema/users";
+import { orNotFound } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { nudge } from "@dish/api/services/core/notify";
 import type { List } from "@dish/domain/http/fields";
 import type { Invitation } from "@dish/domain/meets/meet";
 import { and, desc, eq, gt, type SQL } from "drizzle-orm";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { invitations, meets } from "../../db/schema/meets";
-import { users } from "../../db/schema/users";
-import { orNotFound } from "../../problem";
-import type { ViewerContext } from "../context";
-import { nudge } from "../notifications/notify";
 import { hostIdsOf } from "./announce";
 import { sendBatch } from "./batches";
 import { invitationWaits, meetIsAnnounced, meetVisibleTo } from "./conditions";
@@ -54,7 +54,7 @@ export function presentInvitation(waiting: WaitingInvitation): Omit<Invitation, 
   return { id, meetId, toUserId, reason, paid, state: "sent", fromName: waiting.fromName };
 }
 
-export async function invitationsPage(
+export async function listInvitations(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Invitation>> {
@@ -72,7 +72,7 @@ export async function invitationsPage(
   };
 }
 
-export async function decline(context: ViewerContext, id: string): Promise<void> {
+export async function declineInvitation(context: ViewerContext, id: string): Promise<void> {
   const { db, viewer } = context;
   const mine = and(eq(invitations.id, id), eq(invitations.toUserId, viewer.id));
   const [found] = await db.select({ meetId: invitations.meetId }).from(invitations).where(mine);

@@ -1,13 +1,18 @@
+import { invitations } from "@dish/api/db/schema/meets";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { users } from "@dish/api/db/schema/users";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import {
+  avatarOfUser,
+  avatars,
+  personColumns,
+  presentPerson,
+} from "@dish/api/services/core/person";
+import { areFriends, personVisibleTo, reviewIsApproved } from "@dish/api/services/core/visibility";
+import { friendIdsOf, interestIsMutual, mutualInterestIdsOf } from "@dish/api/services/people/ties";
 import type { List } from "@dish/domain/http/fields";
 import type { Invitee } from "@dish/domain/meets/endpoints";
 import { and, desc, eq, inArray, not, sql } from "drizzle-orm";
-import { invitations } from "../../db/schema/meets";
-import { reviews } from "../../db/schema/reviews";
-import { users } from "../../db/schema/users";
-import type { ViewerContext } from "../context";
-import { avatarOfUser, avatars, personColumns, presentPerson } from "../people/person";
-import { friendIdsOf, interestIsMutual, mutualInterestIdsOf } from "../people/ties";
-import { areFriends, personVisibleTo, reviewIsApproved } from "../visibility";
 import { isSeated } from "./conditions";
 import { readVisibleMeet, requireSeat } from "./lock";
 
@@ -15,10 +20,7 @@ const LATEST_REVIEWERS = 20;
 const MOST_SUGGESTED = 100;
 
 /** Not filtered by anyone's preferences, which a list of names would give away. */
-export async function suggestInvitees(
-  context: ViewerContext,
-  meetId: string,
-): Promise<List<Invitee>> {
+export async function listInvitees(context: ViewerContext, meetId: string): Promise<List<Invitee>> {
   const { db, viewer } = context;
   const meet = await requireSeat(context, await readVisibleMeet(context, meetId));
   const reviewers = db

@@ -1,11 +1,11 @@
+import { invitations, meetJoins, meets } from "@dish/api/db/schema/meets";
+import { Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import type { UserRow } from "@dish/api/services/core/users";
+import { lockOwnAccount } from "@dish/api/services/core/users";
 import { isPremium } from "@dish/domain/coins/premium";
 import { FREE_JOINS, nextFreeJoinTime } from "@dish/domain/meets/join-limit";
 import { and, desc, eq } from "drizzle-orm";
-import { invitations, meetJoins, meets } from "../../db/schema/meets";
-import { Problem } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { UserRow } from "../coins/ledger";
-import type { ViewerContext } from "../context";
 import { announceChange, hostIdsOf } from "./announce";
 import { invitationWaits, noBlockAtTable } from "./conditions";
 import { lockVisibleMeet, refuseUnlessSeatIsFree, roleIn } from "./lock";
@@ -21,7 +21,7 @@ async function refuseOverLimit({ db, now }: ViewerContext, guest: UserRow): Prom
   const latest = await db
     .select({ joinedAt: meetJoins.joinedAt })
     .from(meetJoins)
-    .where(and(eq(meetJoins.userId, guest.id), eq(meetJoins.standing, "counted")))
+    .where(and(eq(meetJoins.userId, guest.id), eq(meetJoins.state, "counted")))
     .orderBy(desc(meetJoins.joinedAt))
     .limit(FREE_JOINS);
   const nextFreeJoinAt = nextFreeJoinTime(
@@ -37,20 +37,20 @@ async function refuseOverLimit({ db, now }: ViewerContext, guest: UserRow): Prom
 /** Coming back to a meet that one left uses no second join. */
 async function countJoin(context: ViewerContext, meetId: string, guest: UserRow): Promise<void> {
   const [earlier] = await context.db
-    .select({ standing: meetJoins.standing })
+    .select({ state: meetJoins.state })
     .from(meetJoins)
     .where(and(eq(meetJoins.meetId, meetId), eq(meetJoins.userId, guest.id)));
-  if (earlier?.standing === "barred") throw refusal();
-  if (earlier?.standing === "counted") return;
+  if (earlier?.state === "barred") throw refusal();
+  if (earlier?.state === "counted") return;
   await refuseOverLimit(context, guest);
-  const counted = { standing: "counted", joinedAt: context.now } as const;
+  const counted = { state: "counted", joinedAt: context.now } as const;
   await context.db
     .insert(meetJoins)
     .values({ meetId, userId: guest.id, ...counted })
     .onConflictDoUpdate({ target: [meetJoins.meetId, meetJoins.userId], set: counted });
 }
 
-export async function takeSeat(context: ViewerContext, meetId: string): Promise<void> {
+export async function joinMeet(context: ViewerContext, meetId: string): Promise<void> {
   const { db, viewer } = context;
   // Held by a block and a closing too, and it makes one person's joins count one after another.
   const joiner = await lockOwnAccount(context);

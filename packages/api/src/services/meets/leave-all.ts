@@ -1,6 +1,6 @@
+import { invitations, meetMembers, meets } from "@dish/api/db/schema/meets";
+import type { Context } from "@dish/api/services/core/context";
 import { and, eq, inArray } from "drizzle-orm";
-import { invitations, meetMembers, meets } from "../../db/schema/meets";
-import type { Context } from "../context";
 import { callOff } from "./cancel";
 import { meetIsStillOn } from "./conditions";
 import { expireInvitations } from "./expire";

@@ -1,6 +1,6 @@
-import { orNotFound, Problem } from "../../problem";
-import type { Context, ViewerContext } from "../context";
-import { nudge } from "../notifications/notify";
+import { orNotFound, Problem } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { nudge } from "@dish/api/services/core/notify";
 import { announceChange, hostIdsOf } from "./announce";
 import {
   lockMeetAsHost,
@@ -19,7 +19,7 @@ export async function giveUpSeat(context: Context, meet: MeetRow, userId: string
 }
 
 /** Allowed during the meal too: nobody should have to stay on the list of a table they fled. */
-export async function leaveTable(context: ViewerContext, meetId: string): Promise<void> {
+export async function leaveMeet(context: ViewerContext, meetId: string): Promise<void> {
   const meet = await lockVisibleMeet(context, meetId);
   const role = await roleIn(context, meetId, context.viewer.id);
   if (!role) return;
@@ -28,7 +28,7 @@ export async function leaveTable(context: ViewerContext, meetId: string): Promis
   await giveUpSeat(context, meet, context.viewer.id);
 }
 
-export async function barGuest(
+export async function removeGuest(
   context: ViewerContext,
   meetId: string,
   guestId: string,

@@ -1,3 +1,9 @@
+import { metresApart } from "@dish/api/db/geo";
+import { nearestFirst, withinReach } from "@dish/api/db/nearest";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { currentDishId } from "@dish/api/services/dishes/identity";
 import type { Position } from "@dish/domain/geo/position";
 import type { List } from "@dish/domain/http/fields";
 import { type Choices, choicesSchema } from "@dish/domain/meets/choices";
@@ -5,12 +11,6 @@ import type { Meet } from "@dish/domain/meets/meet";
 import type { MeetType } from "@dish/domain/meets/types";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, asc, desc, eq, getTableColumns, gt, ne, not, sql } from "drizzle-orm";
-import { metresApart } from "../../db/geo";
-import { nearestFirst, withinReach } from "../../db/nearest";
-import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
-import { meetMembers, meets } from "../../db/schema/meets";
-import type { ViewerContext } from "../context";
-import { currentDishId } from "../dishes/identity";
 import { meetIsAnnounced, meetIsOpen, meetIsStillOn, meetVisibleTo } from "./conditions";
 import type { MeetRow } from "./lock";
 import { presentMeets } from "./present";
@@ -29,7 +29,7 @@ async function pageFrom(context: ViewerContext, rows: MeetRow[], cursor: Cursor)
 type NearbyQuery = Position & Choices & { type?: MeetType; cursor?: string };
 
 /** Taking a fixed number of the nearest keeps the cost flat, and narrows "nearby" in a busy city. */
-export async function openMeetsNear(
+export async function listOpenMeets(
   context: ViewerContext,
   query: NearbyQuery,
 ): Promise<List<Meet>> {
@@ -62,7 +62,7 @@ export async function openMeetsNear(
   return pageFrom(context, nearest.slice(offsetOf(query.cursor)), query.cursor);
 }
 
-export async function meetsOfDish(
+export async function listDishMeets(
   context: ViewerContext,
   dishId: string,
   cursor: Cursor,
@@ -85,7 +85,7 @@ export async function meetsOfDish(
   return pageFrom(context, rows, cursor);
 }
 
-export async function ownMeets(
+export async function listOwnMeets(
   context: ViewerContext,
   { when, cursor }: { when: "coming" | "past" | "afterwards"; cursor?: string },
 ): Promise<List<Meet>> {

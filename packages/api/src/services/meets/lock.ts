@@ -1,12 +1,12 @@
+import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import { orNotFound, Problem } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
 import type { MemberRole } from "@dish/domain/meets/meet";
 import { isOver } from "@dish/domain/meets/meet";
 import { DONE_AFTER_MS } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";
 import { and, eq, type SQL } from "drizzle-orm";
-import { meetMembers, meets } from "../../db/schema/meets";
-import { orNotFound, Problem } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { Context, ViewerContext } from "../context";
 import { meetVisibleTo } from "./conditions";
 
 export type MeetRow = typeof meets.$inferSelect;

@@ -1,17 +1,17 @@
-import { and, eq, inArray } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { dishes } from "../../db/schema/catalogue";
-import { meets } from "../../db/schema/meets";
-import { places } from "../../db/schema/places";
-import { users } from "../../db/schema/users";
-import type { Context } from "../context";
-import { authorOnCard, dishOnCard, placeOnCard } from "../moderation/cards";
+import { onlyRow } from "@dish/api/db/rows";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { meets } from "@dish/api/db/schema/meets";
+import { places } from "@dish/api/db/schema/places";
+import { users } from "@dish/api/db/schema/users";
+import type { Context } from "@dish/api/services/core/context";
+import { authorOnCard, dishOnCard, placeOnCard } from "@dish/api/services/queue/cards";
 import type {
   ContentHandler,
   ReportedTarget,
   ReportHandler,
   ResultSubject,
-} from "../moderation/handlers";
+} from "@dish/api/services/queue/handlers";
+import { and, eq, inArray } from "drizzle-orm";
 import { announceChange, dishNameOf } from "./announce";
 import { callOff } from "./cancel";
 import { meetIsStillOn } from "./conditions";

@@ -1,8 +1,8 @@
+import { invitations } from "@dish/api/db/schema/meets";
+import { users } from "@dish/api/db/schema/users";
+import type { Context } from "@dish/api/services/core/context";
+import { friendIdsOf } from "@dish/api/services/people/ties";
 import { and, eq, inArray } from "drizzle-orm";
-import { invitations } from "../../db/schema/meets";
-import { users } from "../../db/schema/users";
-import type { Context } from "../context";
-import { friendIdsOf } from "../people/ties";
 import { announceInvitations } from "./announce";
 import { sendBatch } from "./batches";
 import { isInvitable } from "./conditions";

@@ -1,3 +1,11 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
+import { fieldProblem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { currentDishId } from "@dish/api/services/dishes/identity";
+import { isListed } from "@dish/api/services/dishes/ranking";
+import { dayAt } from "@dish/api/services/places/local-day";
+import { timeZoneAt } from "@dish/api/services/places/time-zone";
 import {
   MAX_FREE_SEATS,
   type MeetPlan,
@@ -7,14 +15,6 @@ import {
 import { startFault } from "@dish/domain/meets/schedule";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { and, eq } from "drizzle-orm";
-import { dishes } from "../../db/schema/catalogue";
-import { places } from "../../db/schema/places";
-import { fieldProblem } from "../../problem";
-import type { ViewerContext } from "../context";
-import { currentDishId } from "../dishes/identity";
-import { isListed } from "../dishes/ranking";
-import { dayAt } from "../places/local-day";
-import { timeZoneAt } from "../places/time-zone";
 import type { MeetRow } from "./lock";
 
 type Venue = Pick<MeetRow, "dishId" | "lat" | "lng" | "timeZone">;

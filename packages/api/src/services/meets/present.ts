@@ -1,14 +1,14 @@
+import { media } from "@dish/api/db/schema/media";
+import { meetMembers } from "@dish/api/db/schema/meets";
+import { users } from "@dish/api/db/schema/users";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { blurredPhotoUrl } from "@dish/api/services/core/photo-addresses";
+import { noBlockBetween } from "@dish/api/services/core/visibility";
+import { withDishes } from "@dish/api/services/dishes/cards";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { Meet, MeetMember } from "@dish/domain/meets/meet";
 import { plannedEnd } from "@dish/domain/meets/schedule";
 import { desc, eq, inArray, ne, not } from "drizzle-orm";
-import { media } from "../../db/schema/media";
-import { meetMembers } from "../../db/schema/meets";
-import { users } from "../../db/schema/users";
-import type { ViewerContext } from "../context";
-import { withDishes } from "../dishes/cards";
-import { blurredPhotoUrl } from "../media/addresses";
-import { noBlockBetween } from "../visibility";
 import type { MeetRow } from "./lock";
 
 function seatsAt({ db, viewer }: ViewerContext, meetIds: string[]) {

@@ -1,8 +1,8 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { meetJoins, meetMembers, meets } from "@dish/api/db/schema/meets";
+import type { Context } from "@dish/api/services/core/context";
 import type { MemberRole } from "@dish/domain/meets/meet";
 import { and, eq } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { meetJoins, meetMembers, meets } from "../../db/schema/meets";
-import type { Context } from "../context";
 import type { MeetRow } from "./lock";
 
 export async function updateMeet(
@@ -34,12 +34,12 @@ export async function seat(
   });
 }
 
-/** Frees a guest's or the co-host's seat. `standing` says what becomes of a guest's join. */
+/** Frees a guest's or the co-host's seat. `joinState` says what becomes of a guest's join. */
 export async function unseat(
   context: Context,
   meet: MeetRow,
   userId: string,
-  standing?: "given_back" | "barred",
+  joinState?: "given_back" | "barred",
 ): Promise<MeetRow> {
   const { db } = context;
   const freed = await db
@@ -47,10 +47,10 @@ export async function unseat(
     .where(and(eq(meetMembers.meetId, meet.id), eq(meetMembers.userId, userId)))
     .returning();
   if (freed.length === 0) return meet;
-  if (standing) {
+  if (joinState) {
     await db
       .update(meetJoins)
-      .set({ standing })
+      .set({ state: joinState })
       .where(and(eq(meetJoins.meetId, meet.id), eq(meetJoins.userId, userId)));
   }
   return updateMeet(context, meet, {

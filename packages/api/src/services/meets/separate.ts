@@ -1,6 +1,6 @@
+import { invitations } from "@dish/api/db/schema/meets";
+import type { Context } from "@dish/api/services/core/context";
 import { and, eq, inArray, or } from "drizzle-orm";
-import { invitations } from "../../db/schema/meets";
-import type { Context } from "../context";
 import { announceChange, hostIdsOf, memberIdsOf, tell } from "./announce";
 import { expireInvitations } from "./expire";
 import { lockCurrentMeetsOf } from "./leave-all";
@@ -20,8 +20,8 @@ async function separateAtTable(
   if (!stays) return tell(context, meet, { change: "blocked_guest", to: [blockerId] });
 
   const goes = stays === blockerId ? blockedId : blockerId;
-  const standing = meet.startsAt > context.now ? "given_back" : undefined;
-  const without = await unseat(context, meet, goes, standing);
+  const joinState = meet.startsAt > context.now ? "given_back" : undefined;
+  const without = await unseat(context, meet, goes, joinState);
   // The same words as for a removal, so that they learn not to come and nothing of the block.
   await announceChange(context, without, {
     change: "seat_lost",

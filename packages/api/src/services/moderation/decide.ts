@@ -1,14 +1,15 @@
+import { queueEntries } from "@dish/api/db/schema/moderation";
+import { orNotFound, Problem } from "@dish/api/problem";
+import { grantEarnedAchievements } from "@dish/api/services/achievements/grant";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { notify } from "@dish/api/services/core/notify";
+import { lockUser } from "@dish/api/services/core/users";
+import { logDecision } from "@dish/api/services/queue/log";
 import type { Decision } from "@dish/domain/moderation/endpoints";
 import { eq } from "drizzle-orm";
-import { queueEntries } from "../../db/schema/moderation";
-import { orNotFound, Problem } from "../../problem";
-import { lockUser } from "../coins/ledger";
-import type { ViewerContext } from "../context";
-import { notify } from "../notifications/notify";
-import { logDecision } from "./log";
 import { contentHandlers } from "./registry";
 
-export async function decide(
+export async function decideQueueEntry(
   context: ViewerContext,
   id: string,
   decision: Decision,
@@ -35,6 +36,9 @@ export async function decide(
       ? await handler.approve(context, entry)
       : await handler.reject(context, entry, decision.reason);
   const { status, ...why } = decision;
+  if (status === "approved" && handler.raises) {
+    await grantEarnedAchievements(context, authorId, handler.raises);
+  }
   await logDecision(context, {
     action: status,
     targetType: kind,

@@ -1,30 +1,16 @@
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { moderationLog } from "@dish/api/db/schema/moderation";
+import { users } from "@dish/api/db/schema/users";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { authorOnCard } from "@dish/api/services/queue/cards";
 import type { List } from "@dish/domain/http/fields";
 import type { LogEntry } from "@dish/domain/moderation/endpoints";
 import { and, desc, eq, isNull } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { moderationLog } from "../../db/schema/moderation";
-import { users } from "../../db/schema/users";
-import type { ViewerContext } from "../context";
-import { authorOnCard } from "./cards";
-
-type LoggedDecision = Omit<typeof moderationLog.$inferInsert, "moderatorId" | "createdAt">;
-
-/** A log entry's `subject`, for a dish. */
-export function dishAtPlace(dishName: string, placeName: string): string {
-  return `${dishName}, ${placeName}`;
-}
-
-export async function logDecision(
-  { db, now, viewer }: ViewerContext,
-  decision: LoggedDecision,
-): Promise<void> {
-  await db.insert(moderationLog).values({ ...decision, moderatorId: viewer.id, createdAt: now });
-}
 
 const concerned = alias(users, "concerned");
 
-export async function logPage(
+export async function listModerationLog(
   { db }: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<LogEntry>> {

@@ -1,15 +1,15 @@
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import { queueEntries } from "@dish/api/db/schema/moderation";
+import { users } from "@dish/api/db/schema/users";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { authorOnCard, loadCards } from "@dish/api/services/queue/cards";
 import type { List } from "@dish/domain/http/fields";
 import type { QueueEntry } from "@dish/domain/moderation/endpoints";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { and, eq, ne, or } from "drizzle-orm";
-import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
-import { queueEntries } from "../../db/schema/moderation";
-import { users } from "../../db/schema/users";
-import type { ViewerContext } from "../context";
-import { authorOnCard, loadCards } from "./cards";
 import { contentHandlers } from "./registry";
 
-export async function queuePage(
+export async function listQueue(
   context: ViewerContext,
   { kind, cursor }: { kind?: ContentKind; cursor?: string },
 ): Promise<List<QueueEntry>> {

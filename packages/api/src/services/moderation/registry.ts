@@ -1,11 +1,12 @@
+import { claimContent } from "@dish/api/services/business/claim-moderation";
+import { replyContent } from "@dish/api/services/business/reply-moderation";
+import { dishReports } from "@dish/api/services/catalogue/moderation";
+import { meetContent, meetReports } from "@dish/api/services/meets/moderation";
+import { bioContent, profilePhotoContent } from "@dish/api/services/people/moderation";
+import type { ContentHandler, ReportHandler } from "@dish/api/services/queue/handlers";
+import { reviewContent, reviewReports } from "@dish/api/services/reviews/moderation";
+import { personReports } from "@dish/api/services/safety/person-reports";
 import type { ContentKind, ReportTargetType } from "@dish/domain/moderation/kinds";
-import { claimContent } from "../business/claim-moderation";
-import { replyContent } from "../business/reply-moderation";
-import { dishReports } from "../dishes/moderation";
-import { meetContent, meetReports } from "../meets/moderation";
-import { bioContent, personReports, profilePhotoContent } from "../people/moderation";
-import { reviewContent, reviewReports } from "../reviews/moderation";
-import type { ContentHandler, ReportHandler } from "./handlers";
 
 export const contentHandlers: Record<ContentKind, ContentHandler> = {
   review: reviewContent,

@@ -1,25 +1,26 @@
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import { onlyRow } from "@dish/api/db/rows";
+import { reports } from "@dish/api/db/schema/moderation";
+import { fieldProblem, Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { notify } from "@dish/api/services/core/notify";
+import { loadCards } from "@dish/api/services/queue/cards";
+import { dishAtPlace, logDecision } from "@dish/api/services/queue/log";
 import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
 import type { List } from "@dish/domain/http/fields";
-import type { createReport, ReportGroup, resolveReports } from "@dish/domain/moderation/endpoints";
+import type * as endpoints from "@dish/domain/moderation/endpoints";
+import type { ReportGroup } from "@dish/domain/moderation/endpoints";
 import { type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
 import { and, count, eq, sql } from "drizzle-orm";
-import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../db/paging";
-import { onlyRow } from "../../db/rows";
-import { reports } from "../../db/schema/moderation";
-import { fieldProblem, Problem } from "../../problem";
-import type { ViewerContext } from "../context";
-import { notify } from "../notifications/notify";
-import { loadCards } from "./cards";
-import { dishAtPlace, logDecision } from "./log";
 import { reportHandlers } from "./registry";
 
 const isOpen = sql`${reports.state} = 'open'`;
 
 /** Reporting the same thing again replaces one's reason, so nobody can pile reports up. */
-export async function fileReport(
+export async function createReport(
   context: ViewerContext,
-  sent: EndpointRequest<typeof createReport>["body"],
-): Promise<EndpointResponse<typeof createReport>> {
+  sent: EndpointRequest<typeof endpoints.createReport>["body"],
+): Promise<EndpointResponse<typeof endpoints.createReport>> {
   const target = await reportHandlers[sent.targetType].requireVisible(context, sent.targetId);
   const report = { ...sent, targetId: target.id };
   const reporterId = context.viewer.id;
@@ -37,7 +38,7 @@ export async function fileReport(
   return { ...report, id, reporterId, state };
 }
 
-export async function reportGroupsPage(
+export async function listReportGroups(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<ReportGroup>> {
@@ -73,9 +74,9 @@ export async function reportGroupsPage(
   };
 }
 
-export async function resolveReportsOn(
+export async function resolveReports(
   context: ViewerContext,
-  resolution: EndpointRequest<typeof resolveReports>["body"],
+  resolution: EndpointRequest<typeof endpoints.resolveReports>["body"],
 ): Promise<void> {
   const { targetType, targetId } = resolution;
   const handler = reportHandlers[targetType];

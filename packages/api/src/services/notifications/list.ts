@@ -1,13 +1,13 @@
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { notifications } from "@dish/api/db/schema/notifications";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { presentNotification } from "@dish/api/services/core/notify";
+import { noBlockBetween } from "@dish/api/services/core/visibility";
 import type { List } from "@dish/domain/http/fields";
 import type { Notification } from "@dish/domain/notifications/events";
 import { and, desc, eq, isNull, lte, not, or } from "drizzle-orm";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { notifications } from "../../db/schema/notifications";
-import type { ViewerContext } from "../context";
-import { noBlockBetween } from "../visibility";
-import { presentNotification } from "./notify";
 
-export async function notificationsPage(
+export async function listNotifications(
   { db, viewer }: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Notification> & { unreadCount: number }> {
@@ -27,7 +27,10 @@ export async function notificationsPage(
   return { ...pageOf(rows, presentNotification), unreadCount };
 }
 
-export async function markReadUpTo({ db, viewer }: ViewerContext, upToId: string): Promise<void> {
+export async function markNotificationsRead(
+  { db, viewer }: ViewerContext,
+  upToId: string,
+): Promise<void> {
   const newest = db
     .select({ seq: notifications.seq })
     .from(notifications)

@@ -1,9 +1,9 @@
+import { media } from "@dish/api/db/schema/media";
+import { users } from "@dish/api/db/schema/users";
+import type { Context } from "@dish/api/services/core/context";
+import { signedPhotoUrl } from "@dish/api/services/core/photo-addresses";
+import type { UserRow } from "@dish/api/services/core/users";
 import { eq, inArray } from "drizzle-orm";
-import { media } from "../../db/schema/media";
-import { users } from "../../db/schema/users";
-import type { UserRow } from "../coins/ledger";
-import type { Context } from "../context";
-import { signedPhotoUrl } from "../media/addresses";
 
 /** What a moderator sees of many people, by id. A closed account is left out. */
 export async function cardsOfPeople<Card>(

@@ -1,10 +1,10 @@
+import { friendLinks } from "@dish/api/db/schema/people";
+import { orNotFound } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { randomToken } from "@dish/api/services/core/secrets";
 import { FRIEND_LINK_DAYS, type FriendLink } from "@dish/domain/people/friends";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, eq, gt, lte } from "drizzle-orm";
-import { friendLinks } from "../../db/schema/people";
-import { orNotFound } from "../../problem";
-import type { Context, ViewerContext } from "../context";
-import { randomToken } from "../secrets";
 
 const TOKEN_FORMAT = /^[0-9a-f]{32}$/;
 
@@ -13,7 +13,7 @@ function present({ origin }: Context, link: { token: string; expiresAt: Date }):
   return { token, url: `${origin}/friend/${token}`, expiresAt: expiresAt.toISOString() };
 }
 
-export async function renewFriendLink(context: ViewerContext): Promise<FriendLink> {
+export async function createFriendLink(context: ViewerContext): Promise<FriendLink> {
   const link = { token: randomToken(), expiresAt: addMs(context.now, FRIEND_LINK_DAYS * DAY_MS) };
   await context.db
     .insert(friendLinks)
@@ -22,7 +22,7 @@ export async function renewFriendLink(context: ViewerContext): Promise<FriendLin
   return present(context, link);
 }
 
-export async function ownFriendLink(context: ViewerContext): Promise<FriendLink | null> {
+export async function getOwnFriendLink(context: ViewerContext): Promise<FriendLink | null> {
   const [link] = await context.db
     .select()
     .from(friendLinks)

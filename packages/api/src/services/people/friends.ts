@@ -1,20 +1,20 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { friendships } from "@dish/api/db/schema/people";
+import { Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { notify, nudge } from "@dish/api/services/core/notify";
+import { readPerson } from "@dish/api/services/core/person";
 import type { Friendship } from "@dish/domain/people/friends";
 import type { Person } from "@dish/domain/people/person";
-import { onlyRow } from "../../db/rows";
-import { friendships } from "../../db/schema/people";
-import { Problem } from "../../problem";
-import type { ViewerContext } from "../context";
-import { notify, nudge } from "../notifications/notify";
 import { ownerOfFriendLink } from "./friend-links";
 import { lockVisiblePair } from "./lock-pair";
-import { readPerson } from "./person";
 import { eitherWay } from "./ties";
 
 function friendshipOf(one: string, other: string) {
   return eitherWay([friendships.userA, friendships.userB], one, other);
 }
 
-export async function offerOfFriendLink(
+export async function previewFriendLink(
   context: ViewerContext,
   token: string,
 ): Promise<{ owner: Person; friend: boolean }> {
@@ -26,7 +26,7 @@ export async function offerOfFriendLink(
   return { owner, friend: ties > 0 };
 }
 
-export async function befriendByLink(context: ViewerContext, token: string): Promise<Friendship> {
+export async function acceptFriendLink(context: ViewerContext, token: string): Promise<Friendship> {
   const { db, now, viewer } = context;
   const ownerId = await ownerOfFriendLink(context, token);
   if (ownerId === viewer.id) throw new Problem("own_link", "This is your own friend link.");
@@ -49,7 +49,7 @@ export async function befriendByLink(context: ViewerContext, token: string): Pro
   return { userA, userB, createdAt: createdAt.toISOString() };
 }
 
-export async function unfriend(context: ViewerContext, friendId: string): Promise<void> {
+export async function removeFriend(context: ViewerContext, friendId: string): Promise<void> {
   const [ended] = await context.db
     .delete(friendships)
     .where(friendshipOf(context.viewer.id, friendId))

@@ -1,10 +1,10 @@
+import { notifications } from "@dish/api/db/schema/notifications";
+import { interests } from "@dish/api/db/schema/people";
+import { fieldProblem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { type Notice, notify, nudge } from "@dish/api/services/core/notify";
+import type { UserRow } from "@dish/api/services/core/users";
 import { and, eq, sql } from "drizzle-orm";
-import { notifications } from "../../db/schema/notifications";
-import { interests } from "../../db/schema/people";
-import { fieldProblem } from "../../problem";
-import type { UserRow } from "../coins/ledger";
-import type { ViewerContext } from "../context";
-import { type Notice, notify, nudge } from "../notifications/notify";
 import { lockVisiblePair } from "./lock-pair";
 import { eitherWay } from "./ties";
 
@@ -20,7 +20,7 @@ function mutualNotice(to: UserRow, about: UserRow): Notice {
   };
 }
 
-export async function markInterestIn(
+export async function markInterest(
   context: ViewerContext,
   toId: string,
 ): Promise<{ fromId: string; toId: string; mutual: boolean }> {
@@ -37,7 +37,7 @@ export async function markInterestIn(
   return { fromId: viewer.id, toId, mutual };
 }
 
-export async function withdrawInterestIn(context: ViewerContext, toId: string): Promise<void> {
+export async function withdrawInterest(context: ViewerContext, toId: string): Promise<void> {
   const { db, viewer } = context;
   await lockVisiblePair(context, toId);
   await db.delete(interests).where(markFrom(viewer.id, toId));

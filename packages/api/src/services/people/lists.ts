@@ -1,12 +1,17 @@
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { friendships, interests } from "@dish/api/db/schema/people";
+import { users } from "@dish/api/db/schema/users";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import {
+  avatarOfUser,
+  avatars,
+  personColumns,
+  presentPerson,
+} from "@dish/api/services/core/person";
+import { personVisibleTo } from "@dish/api/services/core/visibility";
 import type { List } from "@dish/domain/http/fields";
 import type { Person } from "@dish/domain/people/person";
 import { and, desc, eq, or, type SQL, type SQLWrapper, sql } from "drizzle-orm";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { friendships, interests } from "../../db/schema/people";
-import { users } from "../../db/schema/users";
-import type { ViewerContext } from "../context";
-import { personVisibleTo } from "../visibility";
-import { avatarOfUser, avatars, personColumns, presentPerson } from "./person";
 import { isInterestedIn } from "./ties";
 
 /** Rows of a table that tie the viewer to other people. */
@@ -46,7 +51,7 @@ async function peoplePage(
   return pageOf(rows, ({ person }) => presentPerson(context, person));
 }
 
-export function friendsPage(
+export function listFriends(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Person>> {
@@ -57,7 +62,7 @@ export function friendsPage(
   return peoplePage(context, { table: friendships, where, personId }, cursor);
 }
 
-export function mutualInterestsPage(
+export function listMutualInterests(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Person>> {
@@ -66,7 +71,7 @@ export function mutualInterestsPage(
   return peoplePage(context, { table: interests, where, personId: interests.toId }, cursor);
 }
 
-export async function receivedInterestsPage(
+export async function listReceivedInterests(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Person> & { count: number }> {

@@ -1,9 +1,9 @@
+import { users } from "@dish/api/db/schema/users";
+import { orNotFound, Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { readPerson } from "@dish/api/services/core/person";
+import type { UserRow } from "@dish/api/services/core/users";
 import { inArray } from "drizzle-orm";
-import { users } from "../../db/schema/users";
-import { orNotFound, Problem } from "../../problem";
-import type { UserRow } from "../coins/ledger";
-import type { ViewerContext } from "../context";
-import { readPerson } from "./person";
 
 interface Pair {
   self: UserRow;

@@ -1,11 +1,7 @@
-import { saveUser } from "../account/save-user";
-import { grantEarnedAchievements } from "../achievements/grant";
-import { lockUser } from "../coins/ledger";
-import { discardMedia } from "../media/attach";
-import type { ContentHandler, ReportHandler } from "../moderation/handlers";
+import { lockUser, saveUser } from "@dish/api/services/core/users";
+import { discardMedia } from "@dish/api/services/media/attach";
+import type { ContentHandler } from "@dish/api/services/queue/handlers";
 import { cardsOfPeople } from "./cards";
-import { readPerson } from "./person";
-import { sanctions } from "./sanctions";
 
 export const bioContent: ContentHandler = {
   cards: (context, ids) =>
@@ -27,6 +23,7 @@ export const bioContent: ContentHandler = {
 };
 
 export const profilePhotoContent: ContentHandler = {
+  raises: ["photos"],
   cards: (context, ids) =>
     cardsOfPeople(context, ids, "submittedPhotoId", (_user, photoUrl) => ({
       text: null,
@@ -36,7 +33,6 @@ export const profilePhotoContent: ContentHandler = {
     const { photoId, submittedPhotoId } = await lockUser(context, authorId);
     await discardMedia(context, photoId);
     await saveUser(context, authorId, { photoId: submittedPhotoId, submittedPhotoId: null });
-    await grantEarnedAchievements(context, authorId, ["photos"]);
     return {};
   },
   async reject(context, { authorId }, reason) {
@@ -44,19 +40,5 @@ export const profilePhotoContent: ContentHandler = {
     await discardMedia(context, submittedPhotoId);
     await saveUser(context, authorId, { submittedPhotoId: null, photoRejection: reason });
     return {};
-  },
-};
-
-export const personReports: ReportHandler<"user"> = {
-  requireVisible: readPerson,
-  cards: (context, ids) =>
-    cardsOfPeople(context, ids, "photoId", ({ id, displayName, bio: text }, photoUrl) => ({
-      text,
-      photoUrl,
-      author: { id, displayName },
-    })),
-  async act(context, userId, action, reason) {
-    const reported = await lockUser(context, userId);
-    if (!reported.closedAt) await sanctions[action](context, reported, reason);
   },
 };

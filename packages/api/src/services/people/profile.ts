@@ -1,14 +1,19 @@
+import { users } from "@dish/api/db/schema/users";
+import { orNotFound } from "@dish/api/problem";
+import { badgesOf } from "@dish/api/services/core/badges";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import {
+  avatarOfUser,
+  avatars,
+  personColumns,
+  presentPerson,
+} from "@dish/api/services/core/person";
+import { areFriends, personVisibleTo } from "@dish/api/services/core/visibility";
 import type { Profile } from "@dish/domain/people/profile";
 import { and, eq } from "drizzle-orm";
-import { users } from "../../db/schema/users";
-import { orNotFound } from "../../problem";
-import { badgesOf } from "../achievements/badges";
-import type { ViewerContext } from "../context";
-import { areFriends, personVisibleTo } from "../visibility";
-import { avatarOfUser, avatars, personColumns, presentPerson } from "./person";
 import { interestIsMutual, isInterestedIn } from "./ties";
 
-export async function readProfile(context: ViewerContext, id: string): Promise<Profile> {
+export async function getProfile(context: ViewerContext, id: string): Promise<Profile> {
   const { db, viewer } = context;
   const [row] = await db
     .select({

@@ -1,7 +1,7 @@
+import { friendships, interests } from "@dish/api/db/schema/people";
+import type { UserRef } from "@dish/api/services/core/visibility";
 import { type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import { friendships, interests } from "../../db/schema/people";
-import type { UserRef } from "../visibility";
 
 export function isInterestedIn(fromId: UserRef, toId: UserRef): SQL<boolean> {
   return sql`exists (

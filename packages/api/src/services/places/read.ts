@@ -1,10 +1,10 @@
+import { claims } from "@dish/api/db/schema/business";
+import { places } from "@dish/api/db/schema/places";
+import { orNotFound } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { placeVisibleTo } from "@dish/api/services/core/visibility";
 import type { Place } from "@dish/domain/places/place";
 import { and, eq, type SQL } from "drizzle-orm";
-import { claims } from "../../db/schema/business";
-import { places } from "../../db/schema/places";
-import { orNotFound } from "../../problem";
-import type { ViewerContext } from "../context";
-import { placeVisibleTo } from "../visibility";
 import { timeZoneAt } from "./time-zone";
 
 export async function readPlaces(
@@ -33,7 +33,7 @@ export async function readPlaces(
   }));
 }
 
-export async function readPlace(context: ViewerContext, id: string): Promise<Place> {
+export async function getPlace(context: ViewerContext, id: string): Promise<Place> {
   const [place] = await readPlaces(context, eq(places.id, id));
   return orNotFound(place, "place");
 }

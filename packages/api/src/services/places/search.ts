@@ -1,20 +1,20 @@
+import { metresApart } from "@dish/api/db/geo";
+import { nearestFirst } from "@dish/api/db/nearest";
+import { places } from "@dish/api/db/schema/places";
+import { wordQuery } from "@dish/api/db/words";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { placeVisibleTo } from "@dish/api/services/core/visibility";
 import type { Position } from "@dish/domain/geo/position";
 import { PAGE_SIZE } from "@dish/domain/http/fields";
 import type { Place } from "@dish/domain/places/place";
 import { nameKey } from "@dish/domain/text/name-key";
 import { type SQL, sql } from "drizzle-orm";
-import { metresApart } from "../../db/geo";
-import { nearestFirst } from "../../db/nearest";
-import { places } from "../../db/schema/places";
-import { wordQuery } from "../../db/words";
-import type { ViewerContext } from "../context";
-import { placeVisibleTo } from "../visibility";
 import { readPlaces } from "./read";
 
 /** How many of the nearest places are tried before turning to the index of words. */
 const NEIGHBOURHOOD = 2000;
 
-export async function findPlaces(
+export async function searchPlaces(
   context: ViewerContext,
   { q = "", lat, lng }: { q?: string } & Partial<Position>,
 ): Promise<Place[]> {

@@ -1,17 +1,16 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { reports } from "@dish/api/db/schema/moderation";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { Problem } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
+import { refileBoosts } from "@dish/api/services/core/ledger";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { findOrCreateDish } from "@dish/api/services/dishes/identity";
+import { refreshDishTotals } from "@dish/api/services/dishes/totals";
+import type { ResultSubject } from "@dish/api/services/queue/handlers";
 import { utcDay } from "@dish/domain/time/days";
 import { and, eq, isNotNull, isNull } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { reports } from "../../db/schema/moderation";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { Problem } from "../../problem";
-import { grantEarnedAchievements } from "../achievements/grant";
-import { refileBoosts } from "../coins/ledger";
-import type { Context } from "../context";
-import { findOrCreateDish } from "../dishes/identity";
-import { refreshDishTotals } from "../dishes/totals";
-import type { ResultSubject } from "../moderation/handlers";
-import { reviewIsApproved } from "../visibility";
 import { settlePhotoAccess } from "./photo-access";
 import type { ReviewRecord } from "./remove";
 
@@ -70,12 +69,6 @@ export async function approveReview(context: Context, id: string): Promise<Resul
 
   await settlePhotoAccess(context, review.mediaId);
   await refreshDishTotals(context, [dishId]);
-  await grantEarnedAchievements(context, authorId, [
-    "reviews",
-    "photos",
-    "discoveries",
-    "cuisines",
-  ]);
   return { subject: dishName, dishId };
 }
 

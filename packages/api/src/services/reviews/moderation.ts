@@ -1,20 +1,24 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { media } from "@dish/api/db/schema/media";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { users } from "@dish/api/db/schema/users";
+import type { Context } from "@dish/api/services/core/context";
+import { notify } from "@dish/api/services/core/notify";
+import { photoUrlOf } from "@dish/api/services/core/photo-addresses";
+import { lockUser } from "@dish/api/services/core/users";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { lockCatalogue, refreshDishTotals } from "@dish/api/services/dishes/totals";
+import { authorOnCard, dishOnCard, placeOnCard } from "@dish/api/services/queue/cards";
+import type {
+  ContentHandler,
+  ReportedTarget,
+  ReportHandler,
+} from "@dish/api/services/queue/handlers";
 import { and, eq, inArray, ne } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { dishes } from "../../db/schema/catalogue";
-import { media } from "../../db/schema/media";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { users } from "../../db/schema/users";
-import { lockUser } from "../coins/ledger";
-import type { Context } from "../context";
-import { lockCatalogue, refreshDishTotals } from "../dishes/totals";
-import { photoUrlOf } from "../media/addresses";
-import { authorOnCard, dishOnCard, placeOnCard } from "../moderation/cards";
-import type { ContentHandler, ReportedTarget, ReportHandler } from "../moderation/handlers";
-import { notify } from "../notifications/notify";
-import { reviewIsApproved } from "../visibility";
 import { approveReview, rejectReview } from "./approve";
-import { readReview } from "./read";
+import { getReview } from "./read";
 import { editOf, removeReviews } from "./remove";
 
 const live = alias(reviews, "live");
@@ -63,6 +67,7 @@ async function reviewCards(context: Context, ids: string[]): Promise<Map<string,
 
 export const reviewContent: ContentHandler = {
   lockFirst: lockCatalogue,
+  raises: ["reviews", "photos", "discoveries", "cuisines"],
   cards: reviewCards,
   approve: (context, { targetId }) => approveReview(context, targetId),
   async reject(context, { targetId }, reason) {
@@ -71,7 +76,7 @@ export const reviewContent: ContentHandler = {
 };
 
 export const reviewReports: ReportHandler<"review"> = {
-  requireVisible: readReview,
+  requireVisible: getReview,
   cards: reviewCards,
   /** A removed review becomes a rejected one, so that its author sees why and can mend it. */
   async act(context, targetId, _action, reason) {

@@ -1,12 +1,12 @@
+import { PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { reviewPublishedTo } from "@dish/api/services/core/visibility";
+import { currentDishId, requireDish } from "@dish/api/services/dishes/identity";
 import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
 import { and, eq, gt, isNull, lt, lte, or, sql } from "drizzle-orm";
-import { PAGE_LIMIT, pageOf } from "../../db/paging";
-import { oncePerDatabase } from "../../db/prepared";
-import { reviews } from "../../db/schema/reviews";
-import type { ViewerContext } from "../context";
-import { currentDishId, requireDish } from "../dishes/identity";
-import { reviewPublishedTo } from "../visibility";
 import { presentReview, selectReviews } from "./read";
 
 const given = sql.placeholder;
@@ -28,7 +28,7 @@ const readPage = oncePerDatabase((db) =>
     .prepare("dish_reviews"),
 );
 
-export async function reviewsOfDish(
+export async function listDishReviews(
   context: ViewerContext,
   dishId: string,
   cursor: string | undefined,

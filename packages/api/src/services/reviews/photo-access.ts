@@ -1,11 +1,11 @@
+import { media } from "@dish/api/db/schema/media";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { fieldProblem } from "@dish/api/problem";
+import type { Context } from "@dish/api/services/core/context";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { discardMedia } from "@dish/api/services/media/attach";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, eq, inArray, ne } from "drizzle-orm";
-import { media } from "../../db/schema/media";
-import { reviews } from "../../db/schema/reviews";
-import { fieldProblem } from "../../problem";
-import type { Context } from "../context";
-import { discardMedia } from "../media/attach";
-import { reviewIsApproved } from "../visibility";
 
 const KEPT_FOR_MENDING_MS = 30 * DAY_MS;
 

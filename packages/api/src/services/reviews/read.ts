@@ -1,19 +1,30 @@
+import type { Db } from "@dish/api/db/database";
+import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { media } from "@dish/api/db/schema/media";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { users } from "@dish/api/db/schema/users";
+import { orNotFound } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import {
+  avatarOfUser,
+  avatars,
+  personColumns,
+  presentPerson,
+  readPerson,
+} from "@dish/api/services/core/person";
+import { photoUrlOf } from "@dish/api/services/core/photo-addresses";
+import {
+  personVisibleTo,
+  reviewIsApproved,
+  reviewVisibleTo,
+  type ViewerRef,
+} from "@dish/api/services/core/visibility";
 import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
 import { utcDay } from "@dish/domain/time/days";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
-import type { Db } from "../../db/database";
-import { beforeCursor, PAGE_LIMIT, pageOf } from "../../db/paging";
-import { dishes } from "../../db/schema/catalogue";
-import { media } from "../../db/schema/media";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { users } from "../../db/schema/users";
-import { orNotFound } from "../../problem";
-import type { ViewerContext } from "../context";
-import { photoUrlOf } from "../media/addresses";
-import { avatarOfUser, avatars, personColumns, presentPerson, readPerson } from "../people/person";
-import { personVisibleTo, reviewIsApproved, reviewVisibleTo, type ViewerRef } from "../visibility";
 
 export function selectReviews(
   { db, viewer }: { db: Db; viewer: ViewerRef },
@@ -88,7 +99,7 @@ async function allReviews(context: ViewerContext, where: SQL | undefined): Promi
   return (await selectReviews(context, where)).map((row) => presentReview(context, row));
 }
 
-export async function readReview(context: ViewerContext, id: string): Promise<Review> {
+export async function getReview(context: ViewerContext, id: string): Promise<Review> {
   const [review] = await allReviews(
     context,
     and(eq(reviews.id, id), reviewVisibleTo(context.viewer.id)),
@@ -96,7 +107,7 @@ export async function readReview(context: ViewerContext, id: string): Promise<Re
   return orNotFound(review, "review");
 }
 
-export function reviewsOfViewer(
+export function listOwnReviews(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Review>> {
@@ -107,7 +118,7 @@ export function exportReviews(context: ViewerContext): Promise<Review[]> {
   return allReviews(context, eq(reviews.authorId, context.viewer.id));
 }
 
-export async function reviewsByPerson(
+export async function listPersonReviews(
   context: ViewerContext,
   personId: string,
   cursor: string | undefined,

@@ -1,12 +1,12 @@
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { orNotFound } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { lockCatalogue, refreshDishTotals } from "@dish/api/services/dishes/totals";
+import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { and, eq, inArray, isNotNull, not, notExists, type SQL } from "drizzle-orm";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { orNotFound } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { Context, ViewerContext } from "../context";
-import { lockCatalogue, refreshDishTotals } from "../dishes/totals";
-import { withdrawFromQueue } from "../moderation/enqueue";
-import { reviewIsApproved } from "../visibility";
 import { settlePhotoAccess } from "./photo-access";
 
 export type ReviewRecord = typeof reviews.$inferSelect;
@@ -65,7 +65,7 @@ export async function ownReview({ db, viewer }: ViewerContext, id: string): Prom
   return orNotFound(review, "review");
 }
 
-export async function deleteOwnReview(context: ViewerContext, id: string): Promise<void> {
+export async function deleteReview(context: ViewerContext, id: string): Promise<void> {
   await lockCatalogue(context);
   await lockOwnAccount(context);
   const review = await ownReview(context, id);

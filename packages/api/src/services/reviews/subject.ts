@@ -1,17 +1,17 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { fieldProblem, Problem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { placeVisibleTo } from "@dish/api/services/core/visibility";
+import { currentDishId, findDishByName } from "@dish/api/services/dishes/identity";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { fieldRules } from "@dish/domain/http/field-rules";
 import type { DishChoice, NewPlace } from "@dish/domain/reviews/submission";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, eq, isNull, ne, or } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { dishes } from "../../db/schema/catalogue";
-import { places } from "../../db/schema/places";
-import { reviews } from "../../db/schema/reviews";
-import { fieldProblem, Problem } from "../../problem";
-import type { ViewerContext } from "../context";
-import { currentDishId, findDishByName } from "../dishes/identity";
-import { placeVisibleTo } from "../visibility";
 
 const SAME_PIN_METRES = 10;
 

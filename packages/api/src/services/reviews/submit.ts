@@ -1,18 +1,18 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { reviews } from "@dish/api/db/schema/reviews";
+import { fieldProblem } from "@dish/api/problem";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount } from "@dish/api/services/core/users";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { attachMedia } from "@dish/api/services/media/attach";
+import { dayAt } from "@dish/api/services/places/local-day";
+import { enqueue } from "@dish/api/services/queue/enqueue";
 import type { Review } from "@dish/domain/reviews/review";
 import type { DishChoice, ReviewEdit, ReviewSubmission } from "@dish/domain/reviews/submission";
 import { latestDayOnEarth } from "@dish/domain/time/days";
 import { and, eq, not, or } from "drizzle-orm";
-import { onlyRow } from "../../db/rows";
-import { reviews } from "../../db/schema/reviews";
-import { fieldProblem } from "../../problem";
-import { lockOwnAccount } from "../account/lock-own";
-import type { ViewerContext } from "../context";
-import { attachMedia } from "../media/attach";
-import { enqueue } from "../moderation/enqueue";
-import { dayAt } from "../places/local-day";
-import { reviewIsApproved } from "../visibility";
 import { requireKeepablePhoto } from "./photo-access";
-import { readReview } from "./read";
+import { getReview } from "./read";
 import { ownReview, type ReviewRecord, tidyUpAfter } from "./remove";
 import { resolveSubject } from "./subject";
 
@@ -62,12 +62,12 @@ async function saveVersion(
   // Only now, since the new version may have taken over their photo or their proposed place.
   await tidyUpAfter(context, replaced);
 
-  const words = [subject.dishName, choice.place?.name, choice.place?.address, text].join("\n");
-  await enqueue(context, { kind: "review", targetId: id, text: words, mediaId });
-  return readReview(context, id);
+  const written = [subject.dishName, choice.place?.name, choice.place?.address, text].join("\n");
+  await enqueue(context, { kind: "review", targetId: id, text: written, mediaId });
+  return getReview(context, id);
 }
 
-export async function submitReview(
+export async function createReview(
   context: ViewerContext,
   submission: ReviewSubmission,
 ): Promise<Review> {
@@ -88,7 +88,7 @@ function dishAfterEdit(earlier: ReviewRecord, edit: DishChoice): DishChoice {
   };
 }
 
-export async function submitEdit(
+export async function editReview(
   context: ViewerContext,
   id: string,
   edit: ReviewEdit,

@@ -1,5 +1,5 @@
+import { feature } from "@dish/api/services/base-map/feature";
 import type { BaseMapFeature, BaseMapKind } from "@dish/domain/base-map/endpoints";
-import { feature } from "../feature";
 import { boulevards, motorways } from "./boulevards";
 import {
   beside,

@@ -1,4 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
+import { withinBox } from "@dish/api/db/geo";
+import { ALL_CUISINES, listings, mapCells } from "@dish/api/db/schema/discovery";
+import type { Context } from "@dish/api/services/core/context";
+import { clusterFields, placedSpotFields } from "@dish/api/services/dishes/spots";
 import {
   type Cluster,
   COARSEST_LEVEL,
@@ -10,10 +14,6 @@ import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { boxAroundCell, type CellAddress, cellAt, cellKey } from "@dish/domain/geo/mercator";
 import type { Position } from "@dish/domain/geo/position";
 import { or, type SQL, sql } from "drizzle-orm";
-import { withinBox } from "../../../db/geo";
-import { ALL_CUISINES, listings, mapCells } from "../../../db/schema/discovery";
-import type { Context } from "../../context";
-import { clusterFields, placedSpotFields } from "../spots";
 
 type Layer = typeof mapCells.$inferSelect.cuisine;
 type CellId = CellAddress & { cuisine: Layer };

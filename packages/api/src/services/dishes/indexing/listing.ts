@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
+import type { Db } from "@dish/api/db/database";
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { listings } from "@dish/api/db/schema/discovery";
+import { places } from "@dish/api/db/schema/places";
+import type { Context } from "@dish/api/services/core/context";
+import { allNameKeys } from "@dish/api/services/dishes/identity";
+import { isListed, standing } from "@dish/api/services/dishes/ranking";
+import { listingWords } from "@dish/api/services/dishes/search/lexemes";
+import { placedSpotFields } from "@dish/api/services/dishes/spots";
 import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
-import type { Db } from "../../../db/database";
-import { dishes } from "../../../db/schema/catalogue";
-import { listings } from "../../../db/schema/discovery";
-import { places } from "../../../db/schema/places";
-import type { Context } from "../../context";
-import { allNameKeys } from "../identity";
-import { isListed, standing } from "../ranking";
-import { listingWords } from "../search/lexemes";
-import { placedSpotFields } from "../spots";
 import { refreshCells } from "./cells";
 import { updateVocabulary } from "./vocabulary";
 

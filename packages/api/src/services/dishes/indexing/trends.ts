@@ -1,10 +1,10 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
+import { listings, trends } from "@dish/api/db/schema/discovery";
+import { reviews } from "@dish/api/db/schema/reviews";
+import type { Context } from "@dish/api/services/core/context";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { meanRating } from "@dish/api/services/dishes/ranking";
 import { inArray, type SQL, type SQLWrapper, sql } from "drizzle-orm";
-import { dishes } from "../../../db/schema/catalogue";
-import { listings, trends } from "../../../db/schema/discovery";
-import { reviews } from "../../../db/schema/reviews";
-import type { Context } from "../../context";
-import { reviewIsApproved } from "../../visibility";
-import { meanRating } from "../ranking";
 
 const WINDOW = sql`interval '168 hours'`;
 

@@ -1,7 +1,7 @@
+import { searchWords } from "@dish/api/db/schema/discovery";
+import type { Context } from "@dish/api/services/core/context";
 import { spellingKeys } from "@dish/domain/dishes/spelling";
 import { inArray, sql } from "drizzle-orm";
-import { searchWords } from "../../../db/schema/discovery";
-import type { Context } from "../../context";
 
 interface Worded {
   words: string[];

@@ -1,17 +1,17 @@
-import type { listDishes } from "@dish/domain/dishes/endpoints";
+import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { withDishes } from "@dish/api/services/dishes/cards";
+import { findNearest } from "@dish/api/services/dishes/search/find";
+import { bestMatches, filterOf, MOST_MATCHES } from "@dish/api/services/dishes/search/in-view";
+import type * as endpoints from "@dish/domain/dishes/endpoints";
 import { centreOf } from "@dish/domain/geo/box";
 import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
 import { PAGE_SIZE } from "@dish/domain/http/fields";
-import { offsetOf, offsetPageOf, PAGE_LIMIT } from "../../../db/paging";
-import type { ViewerContext } from "../../context";
-import { withDishes } from "../cards";
-import { findNearest } from "../search/find";
-import { bestMatches, filterOf, MOST_MATCHES } from "../search/in-view";
 
-export async function listDishesInView(
+export async function listDishes(
   context: ViewerContext,
-  query: EndpointRequest<typeof listDishes>["query"],
-): Promise<EndpointResponse<typeof listDishes>> {
+  query: EndpointRequest<typeof endpoints.listDishes>["query"],
+): Promise<EndpointResponse<typeof endpoints.listDishes>> {
   const { bbox, cursor, lat, lng } = query;
   const filter = await filterOf(context, query);
   const offset = offsetOf(cursor);

@@ -1,3 +1,10 @@
+import { withinBox } from "@dish/api/db/geo";
+import { listings } from "@dish/api/db/schema/discovery";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { withDishes } from "@dish/api/services/dishes/cards";
+import { cellsInView } from "@dish/api/services/dishes/cells-in-view";
+import { bestMatches, filterOf, MOST_MATCHES } from "@dish/api/services/dishes/search/in-view";
+import { placedSpotFields } from "@dish/api/services/dishes/spots";
 import { type Cluster, clusterByPosition, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import type { Pin } from "@dish/domain/dishes/dish";
 import type { ViewQuery } from "@dish/domain/dishes/endpoints";
@@ -11,13 +18,6 @@ import {
 import { boxHolds, splitBox } from "@dish/domain/geo/box";
 import type { List } from "@dish/domain/http/fields";
 import { and, eq } from "drizzle-orm";
-import { withinBox } from "../../../db/geo";
-import { listings } from "../../../db/schema/discovery";
-import type { ViewerContext } from "../../context";
-import { withDishes } from "../cards";
-import { bestMatches, filterOf, MOST_MATCHES } from "../search/in-view";
-import { placedSpotFields } from "../spots";
-import { cellsInView } from "./cells-in-view";
 
 const MOST_SAVED_PINS = 2000;
 
@@ -62,7 +62,7 @@ export async function presentPins(context: ViewerContext, clusters: Cluster[]): 
   return { items };
 }
 
-export async function listPinsInView(
+export async function listPins(
   context: ViewerContext,
   query: ViewQuery & { zoom?: number },
 ): Promise<List<Pin>> {

@@ -1,8 +1,8 @@
+import type { Db } from "@dish/api/db/database";
+import { withinBox } from "@dish/api/db/geo";
+import { listings } from "@dish/api/db/schema/discovery";
 import { type Box, WHOLE_WORLD } from "@dish/domain/geo/box";
 import { type SQL, sql } from "drizzle-orm";
-import type { Db } from "../../../db/database";
-import { withinBox } from "../../../db/geo";
-import { listings } from "../../../db/schema/discovery";
 import { countListingsAround } from "./density";
 import { areaQuery } from "./lexemes";
 import {

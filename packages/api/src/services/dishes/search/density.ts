@@ -1,12 +1,12 @@
+import type { Db } from "@dish/api/db/database";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { ALL_CUISINES, mapCells } from "@dish/api/db/schema/discovery";
+import { inCellRange } from "@dish/api/services/dishes/cells-in-view";
 import { FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import { levelAtZoom, zoomOfView } from "@dish/domain/dishes/pin-layout";
 import { type Box, splitBox } from "@dish/domain/geo/box";
 import { cellsOver } from "@dish/domain/geo/mercator";
 import { sql } from "drizzle-orm";
-import type { Db } from "../../../db/database";
-import { oncePerDatabase } from "../../../db/prepared";
-import { ALL_CUISINES, mapCells } from "../../../db/schema/discovery";
-import { inCellRange } from "../map/cells-in-view";
 
 const countInCells = oncePerDatabase((db) =>
   db

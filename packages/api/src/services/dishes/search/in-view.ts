@@ -1,7 +1,7 @@
+import type { Db } from "@dish/api/db/database";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import type { ViewQuery } from "@dish/domain/dishes/endpoints";
 import type { Box } from "@dish/domain/geo/box";
-import type { Db } from "../../../db/database";
-import type { ViewerContext } from "../../context";
 import { type Filter, findBest, namedFirst } from "./find";
 import type { Match } from "./scans";
 import { termsOfSearch } from "./terms";

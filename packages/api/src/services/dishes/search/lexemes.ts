@@ -1,9 +1,9 @@
+import { lexeme } from "@dish/api/db/words";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { cuisineTag, cuisineWords, indexedWordsOf } from "@dish/domain/dishes/search-words";
 import { type Box, splitBox } from "@dish/domain/geo/box";
 import { type CellAddress, cellAt, cellKey, cellsOver } from "@dish/domain/geo/mercator";
 import type { Position } from "@dish/domain/geo/position";
-import { lexeme } from "../../../db/words";
 
 /** A listing's cells at these levels are words too, so one index finds "pizza" and "here" at once. */
 const AREA_LEVELS = [6, 8, 10, 12, 14, 16];

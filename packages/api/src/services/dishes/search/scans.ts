@@ -1,9 +1,9 @@
+import type { Db } from "@dish/api/db/database";
+import { rowsOf } from "@dish/api/db/rows";
+import { listings } from "@dish/api/db/schema/discovery";
 import type { PlacedSpot } from "@dish/domain/dishes/clusters";
 import { type Box, splitBox } from "@dish/domain/geo/box";
 import { type SQL, sql } from "drizzle-orm";
-import type { Db } from "../../../db/database";
-import { rowsOf } from "../../../db/rows";
-import { listings } from "../../../db/schema/discovery";
 import { allOf, type Term } from "./terms";
 
 export interface Match extends PlacedSpot {

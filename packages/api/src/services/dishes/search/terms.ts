@@ -1,11 +1,11 @@
+import type { Db } from "@dish/api/db/database";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { searchWords } from "@dish/api/db/schema/discovery";
+import { lexeme } from "@dish/api/db/words";
 import { otherWordsFor } from "@dish/domain/dishes/glossary";
 import { tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { correctionsOf, type KnownWord, lookupKeys } from "@dish/domain/dishes/spelling";
 import { sql } from "drizzle-orm";
-import type { Db } from "../../../db/database";
-import { oncePerDatabase } from "../../../db/prepared";
-import { searchWords } from "../../../db/schema/discovery";
-import { lexeme } from "../../../db/words";
 
 /** One thing that a listing must have among its words. */
 export interface Term {

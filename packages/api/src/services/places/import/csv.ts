@@ -1,5 +1,5 @@
+import { CommandError } from "@dish/api/platform/command-error";
 import { CsvError, type Options, parse } from "csv-parse/sync";
-import { CommandError } from "../../../platform/command-error";
 import { fieldReader, headerKey, type NamedColumns } from "./columns";
 import type { FileRecord } from "./entry";
 import { isOnEarth, pairIn, positionIn } from "./positions";

@@ -1,8 +1,8 @@
+import { CommandError } from "@dish/api/platform/command-error";
 import type { Position } from "@dish/domain/geo/position";
 import { OPENSTREETMAP } from "@dish/domain/places/place";
 import { nameKey } from "@dish/domain/text/name-key";
 import { lineOfText } from "@dish/domain/text/user-text";
-import { CommandError } from "../../../platform/command-error";
 import type { Fields } from "./columns";
 import { isOnEarth } from "./positions";
 

@@ -1,7 +1,7 @@
 import { openAsBlob } from "node:fs";
 import { stat } from "node:fs/promises";
 import { text } from "node:stream/consumers";
-import { CommandError, reasonOf } from "../../../platform/command-error";
+import { CommandError, reasonOf } from "@dish/api/platform/command-error";
 
 const MAX_MEGABYTES = 200;
 

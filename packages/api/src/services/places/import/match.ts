@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
+import { CommandError } from "@dish/api/platform/command-error";
 import { metresBetween } from "@dish/domain/geo/position";
 import { OPENSTREETMAP } from "@dish/domain/places/place";
 import { nameKey } from "@dish/domain/text/name-key";
-import { CommandError } from "../../../platform/command-error";
 import type { Entry, Skip } from "./entry";
 import { Namesakes } from "./namesakes";
 

@@ -1,6 +1,6 @@
+import { CommandError } from "@dish/api/platform/command-error";
 import type { Position } from "@dish/domain/geo/position";
 import { z } from "zod";
-import { CommandError } from "../../../platform/command-error";
 import { fieldReader } from "./columns";
 import type { FileRecord } from "./entry";
 import { middleOf } from "./positions";

@@ -1,5 +1,5 @@
+import { CommandError, reasonOf } from "@dish/api/platform/command-error";
 import type { z } from "zod";
-import { CommandError, reasonOf } from "../../../platform/command-error";
 import type { NamedColumns } from "./columns";
 import { csvRecords } from "./csv";
 import { type Entry, entriesOf, type FileRecord, type Skip } from "./entry";

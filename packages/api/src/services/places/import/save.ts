@@ -1,9 +1,8 @@
+import { places } from "@dish/api/db/schema/places";
+import type { Context } from "@dish/api/services/core/context";
+import { takeLock } from "@dish/api/services/core/transaction";
 import { MADE_UP } from "@dish/domain/places/place";
 import { and, isNull, ne, or, type SQL, sql } from "drizzle-orm";
-import { places } from "../../../db/schema/places";
-import type { Context } from "../../context";
-import { refreshPlaceListings } from "../../dishes/totals";
-import { inTransaction, takeLock } from "../../transaction";
 import type { Entry } from "./entry";
 import { type Changes, changesFor, type KnownPlace } from "./match";
 
@@ -44,44 +43,43 @@ function asTable(rows: (Entry | KnownPlace)[]): SQL {
 const COLUMNS = sql`source, provider_id, name, name_key, lat, lng, address`;
 const VALUES = sql`batch.source, "providerId", batch.name, "nameKey", batch.lat, batch.lng, batch.address`;
 
-/** All or nothing. `onProgress` hears how many of the changes are written. */
-export function savePlaces(
-  outer: Context,
+/** Hears how many of the changes are written. */
+export type ImportProgress = (done: number, total: number) => void;
+
+/** Call it in a transaction. `staleIds` are the places that were moved or renamed. */
+export async function writePlaces(
+  context: Context,
   entries: Entry[],
-  onProgress: (done: number, total: number) => void = () => {},
-): Promise<Changes> {
-  return inTransaction(outer, async (context) => {
-    await takeLock(context, "import-places");
-    const known = await placesLike(context, entries);
-    const changes = changesFor(entries, known);
-    const { added, updated } = changes;
-    let done = 0;
+  onProgress: ImportProgress,
+): Promise<{ changes: Changes; staleIds: string[] }> {
+  await takeLock(context, "import-places");
+  const known = await placesLike(context, entries);
+  const changes = changesFor(entries, known);
+  const { added, updated } = changes;
+  let done = 0;
 
-    async function write(rows: (Entry | KnownPlace)[], statement: (batch: SQL) => SQL) {
-      for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-        const batch = rows.slice(start, start + BATCH_SIZE);
-        await context.db.execute(statement(asTable(batch)));
-        done += batch.length;
-        onProgress(done, added.length + updated.length);
-      }
+  async function write(rows: (Entry | KnownPlace)[], statement: (batch: SQL) => SQL) {
+    for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+      const batch = rows.slice(start, start + BATCH_SIZE);
+      await context.db.execute(statement(asTable(batch)));
+      done += batch.length;
+      onProgress(done, added.length + updated.length);
     }
+  }
 
-    await write(
-      added,
-      (batch) => sql`insert into ${places} (${COLUMNS}) select ${VALUES} from ${batch}`,
-    );
-    await write(
-      updated,
-      (batch) =>
-        sql`update ${places} set (${COLUMNS}) = (${VALUES}) from ${batch} where ${places.id} = batch.id`,
-    );
-    if (done > 0) {
-      // Until these run, searches read the new words from an unsorted list, on stale statistics.
-      await context.db.execute(sql`select gin_clean_pending_list('places_words')`);
-      await context.db.execute(sql`analyze ${places}`);
-    }
-    // Last, since approvals wait from here until the import ends.
-    await refreshPlaceListings(context, movedOrRenamed(known, updated));
-    return changes;
-  });
+  await write(
+    added,
+    (batch) => sql`insert into ${places} (${COLUMNS}) select ${VALUES} from ${batch}`,
+  );
+  await write(
+    updated,
+    (batch) =>
+      sql`update ${places} set (${COLUMNS}) = (${VALUES}) from ${batch} where ${places.id} = batch.id`,
+  );
+  if (done > 0) {
+    // Until these run, searches read the new words from an unsorted list, on stale statistics.
+    await context.db.execute(sql`select gin_clean_pending_list('places_words')`);
+    await context.db.execute(sql`analyze ${places}`);
+  }
+  return { changes, staleIds: movedOrRenamed(known, updated) };
 }

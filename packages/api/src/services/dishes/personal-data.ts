@@ -1,0 +1,19 @@
+import { dishes, savedDishes } from "@dish/api/db/schema/catalogue";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { eq } from "drizzle-orm";
+
+export function exportSavedDishes({
+  db,
+  viewer,
+}: ViewerContext): Promise<{ dishId: string; name: string }[]> {
+  return db
+    .select({ dishId: dishes.id, name: dishes.name })
+    .from(savedDishes)
+    .innerJoin(dishes, eq(dishes.id, savedDishes.dishId))
+    .where(eq(savedDishes.userId, viewer.id));
+}
+
+export async function eraseFromDishes({ db }: Context, id: string): Promise<void> {
+  await db.delete(savedDishes).where(eq(savedDishes.userId, id));
+  await db.update(dishes).set({ createdBy: null }).where(eq(dishes.createdBy, id));
+}

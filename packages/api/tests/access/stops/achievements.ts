@@ -1,0 +1,14 @@
+import { near, stop } from "./stop";
+
+export function achievementStops() {
+  return {
+    member: [
+      stop("GET /account/achievements/{code}/evidence", 200, { code: "reviews-1" }),
+      stop("POST /account/achievements/{code}/celebration", 404, { code: "reviews-1" }),
+      stop("PUT /account/badges", 400, { body: { codes: ["reviews-1"] } }),
+      stop("GET /account/passport", 200),
+      stop("GET /account/next-dishes", 200, { query: near }),
+    ],
+    account: [stop("GET /account/achievements", 200)],
+  };
+}

@@ -1,0 +1,7 @@
+import { stop } from "./stop";
+
+export function mediaStops() {
+  return {
+    member: [stop("POST /media", 201)],
+  };
+}

@@ -1,0 +1,14 @@
+import { stop } from "./stop";
+
+export function moderationStops({ entry }) {
+  return {
+    moderator: [
+      stop("GET /moderation/queue", 403),
+      stop("POST /moderation/queue/{id}/decision", 403, {
+        id: entry.id,
+        body: { status: "approved" },
+      }),
+      stop("GET /moderation/log", 403),
+    ],
+  };
+}
