@@ -1,5 +1,6 @@
 import { DirectionsButton } from "@dish/app/components/places/directions-button";
 import { MapScreen } from "@dish/app/features/map/screen";
+import { rememberDishes } from "@dish/app/features/map/seen-dishes";
 import type { Pin } from "@dish/domain/dishes/dish";
 import { listDishes, listPins, listTrending } from "@dish/domain/dishes/endpoints";
 import { boxHolds, boxParam } from "@dish/domain/geo/box";
@@ -170,6 +171,20 @@ test("offline, pins that were seen are laid out again for a new view or a search
   act(() => onlineManager.setOnline(false));
   fireEvent(map(), "regionChangeComplete", { ...around, longitude: 2.351 });
   expect(screen.queryByLabelText(RAMEN_PIN) === null).toBe(true);
+});
+
+test("offline, a well-reviewed dish leads its pin, ahead of one with a single five", async () => {
+  await openMap();
+  await screen.findByLabelText(RAMEN_PIN);
+  fireEvent(map(), "mapReady");
+  const gyoza = { id: "00000000-0000-4000-8000-0000000000d0", name: "Gyoza" };
+  act(() => rememberDishes([{ ...ramen, ...gyoza, avgRating: 5, reviewCount: 1 }]));
+  act(() => onlineManager.setOnline(false));
+
+  const view = { latitude: 48.86, longitude: 2.353, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+  fireEvent(map(), "regionChangeComplete", view);
+  expect(await screen.findByText("+1")).toBeTruthy();
+  expect(screen.getByLabelText(RAMEN_PIN)).toBeTruthy();
 });
 
 test("the map opens where the device is, unless it was moved within the hour", async () => {

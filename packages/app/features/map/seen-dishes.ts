@@ -5,6 +5,7 @@ import { clusterByCell } from "@dish/domain/dishes/clusters";
 import type { Dish, Pin } from "@dish/domain/dishes/dish";
 import { listSavedDishes } from "@dish/domain/dishes/endpoints";
 import { layOutPins, levelAtZoom } from "@dish/domain/dishes/pin-layout";
+import { confidentMean } from "@dish/domain/dishes/ranking";
 import { cuisineWords, indexedWordsOf, tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { type Box, boxHolds } from "@dish/domain/geo/box";
 import { skipToken, useQuery } from "@tanstack/react-query";
@@ -36,7 +37,11 @@ function matchesText(dish: Dish, text: string): boolean {
   return tellingWordsOf(text).every((typed) => known.some((word) => word.startsWith(typed)));
 }
 
-/** The remembered dishes of a view, best mean first, or null while the server is answering. */
+function scoreOf({ avgRating, reviewCount }: Dish): number {
+  return confidentMean({ ratingSum: avgRating * reviewCount, reviewCount });
+}
+
+/** The remembered dishes of a view, best first, or null while the server is answering. */
 export function useSeenDishes(box: Box, filters: Filters, isNeeded: boolean): Dish[] | null {
   const { q, cuisine, saved } = filters;
   const { data: seen = [] } = useQuery<Dish[]>({
@@ -49,7 +54,7 @@ export function useSeenDishes(box: Box, filters: Filters, isNeeded: boolean): Di
   return (saved ? savedDishes.items : seen)
     .filter((dish) => boxHolds(box, dish) && (!cuisine || dish.cuisine === cuisine))
     .filter((dish) => !q || matchesText(dish, q))
-    .sort((one, other) => other.avgRating - one.avgRating || one.id.localeCompare(other.id));
+    .sort((one, other) => scoreOf(other) - scoreOf(one) || one.id.localeCompare(other.id));
 }
 
 /** Lays dishes out as the server would have. They come best first. */
