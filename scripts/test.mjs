@@ -36,6 +36,7 @@ const suites = {
     countsOf: playwrightCounts,
     isPossible: () => canRun("The browser tests", "Chromium", findChromium()),
   },
+  upgrade: vitest("--config tests/upgrade/vitest.config.ts"),
   faults: vitest("--config tests/vitest.config.ts faults/", ["server"]),
   install: vitest("--config tests/vitest.config.ts install/"),
   "native-builds": { command: "npm run test:native-builds -w @dish/expo" },

@@ -1,0 +1,3 @@
+import { testRecordedReads } from "../support/compare";
+
+testRecordedReads("people");
