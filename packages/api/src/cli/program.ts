@@ -5,6 +5,7 @@ import { backupCommand } from "./backup";
 import { demoCommand } from "./demo";
 import { importPlacesCommand } from "./import-places";
 import { moderatorCommand } from "./moderator";
+import { reindexCommand } from "./reindex";
 import { releasePlaceCommand } from "./release-place";
 import { restoreCommand } from "./restore";
 import { serveCommand } from "./serve";
@@ -19,6 +20,7 @@ export async function runCommandLine(args: string[], pagesBuilt?: Promise<void>)
     .addCommand(importPlacesCommand())
     .addCommand(releasePlaceCommand())
     .addCommand(moderatorCommand())
+    .addCommand(reindexCommand())
     .addCommand(backupCommand())
     .addCommand(restoreCommand())
     .addHelpText("after", "\nSettings come from the environment; docs/operations.md lists them.");

@@ -1,6 +1,7 @@
 import type { Db } from "@dish/api/db/database";
 import { installation, type Purpose } from "@dish/api/db/schema/installation";
 import { CommandError } from "@dish/api/platform/command-error";
+import { DISCOVERY_VERSION } from "@dish/api/services/dishes/indexing/version";
 
 const REFUSALS: Record<Purpose, string> = {
   demo: "This database belongs to the real service (`serve`), so the demo leaves it alone.",
@@ -19,6 +20,9 @@ export async function checkPurpose(db: Db, wanted: Purpose): Promise<Purpose | u
 
 /** A database belongs for good to whichever of `demo` and `serve` runs on it first. */
 export async function claimDatabase(db: Db, purpose: Purpose): Promise<void> {
-  await db.insert(installation).values({ purpose }).onConflictDoNothing();
+  await db
+    .insert(installation)
+    .values({ purpose, discoveryVersion: DISCOVERY_VERSION })
+    .onConflictDoNothing();
   await checkPurpose(db, purpose);
 }

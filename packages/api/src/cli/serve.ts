@@ -2,6 +2,8 @@ import { setFlagsFromString } from "node:v8";
 import { CommandError } from "@dish/api/platform/command-error";
 import { readSettings } from "@dish/api/platform/settings";
 import { VERSION } from "@dish/api/platform/version";
+import { contextOf } from "@dish/api/services/core/context";
+import { reindexIfOutdated } from "@dish/api/services/upkeep/reindex";
 import { Command } from "commander";
 import { claimDatabase } from "./purpose";
 import { stopSignal } from "./stop-signal";
@@ -21,6 +23,7 @@ async function serve(): Promise<void> {
   await withPlatform({ settings }, async (platform) => {
     const { database, logger } = platform;
     await claimDatabase(database.db, "serve");
+    await reindexIfOutdated(contextOf(platform));
     const server = await startServer(platform, {
       host: settings.HOST,
       port: settings.PORT,

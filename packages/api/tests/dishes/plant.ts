@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { places } from "@dish/api/db/schema/places";
+import { rebuildDiscovery } from "@dish/api/services/dishes/indexing/rebuild";
 import type { Position } from "@dish/domain/geo/position";
 import { nameKey } from "@dish/domain/text/name-key";
-import { rebuildDiscovery } from "./rebuild";
 
 export interface PlantedDish extends Position {
   name?: string;

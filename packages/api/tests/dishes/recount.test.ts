@@ -2,6 +2,7 @@ import { rowsOf } from "@dish/api/db/rows";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { savePlaces } from "@dish/api/services/catalogue/save-places";
+import { rebuildDiscovery } from "@dish/api/services/dishes/indexing/rebuild";
 import { readPlaceFile } from "@dish/api/services/places/import/read";
 import { metresBetween } from "@dish/domain/geo/position";
 import { HOUR_MS } from "@dish/domain/time/durations";
@@ -10,7 +11,6 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { onPostgres } from "../support/database";
 import { PARIS, startTestServer } from "../support/server";
-import { rebuildDiscovery } from "./rebuild";
 
 const server = await startTestServer();
 const { db, moderator } = server;

@@ -11,17 +11,18 @@ import { refreshDishTotals } from "@dish/api/services/dishes/totals";
 import type { ResultSubject } from "@dish/api/services/queue/handlers";
 import { utcDay } from "@dish/domain/time/days";
 import { and, eq, isNotNull, isNull } from "drizzle-orm";
+import { opinionOf } from "./opinion";
 import { settlePhotoAccess } from "./photo-access";
 import type { ReviewRecord } from "./remove";
 
 /** The review keeps its first date, so editing it cannot push a dish up Trending. */
 async function copyOver(context: Context, live: ReviewRecord, edit: ReviewRecord): Promise<void> {
   const { db } = context;
-  const { id, rating, text, mediaId, eatenOn } = edit;
+  const { id, mediaId } = edit;
   await db.delete(reviews).where(eq(reviews.id, id));
   await db
     .update(reviews)
-    .set({ id, rating, text, mediaId, eatenOn, editedOn: utcDay(edit.createdAt) })
+    .set({ ...opinionOf(edit), id, mediaId, editedOn: utcDay(edit.createdAt) })
     .where(eq(reviews.id, live.id));
   await db
     .update(reports)

@@ -25,6 +25,7 @@ import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
 import { utcDay } from "@dish/domain/time/days";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { type OpinionField, opinionOf } from "./opinion";
 
 export function selectReviews(
   { db, viewer }: { db: Db; viewer: ViewerRef },
@@ -68,13 +69,11 @@ export function presentReview(context: ViewerContext, row: ReviewRow): Review {
     placeName: row.placeName,
     authorId: author?.id ?? null,
     author,
-    rating: review.rating,
-    text: review.text,
+    ...(opinionOf(review) satisfies Pick<Review, OpinionField>),
     photoUrl: photoUrlOf(context, photo, "large"),
     thumbhash: photo?.thumbhash ?? null,
     status: review.status,
     rejectionReason: review.rejectionReason,
-    eatenOn: review.eatenOn,
     boostedUntil:
       review.boostedUntil && review.boostedUntil > context.now ? shown(review.boostedUntil) : null,
     ownerReply: review.ownerReply,

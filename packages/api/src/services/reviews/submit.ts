@@ -11,6 +11,7 @@ import type { Review } from "@dish/domain/reviews/review";
 import type { DishChoice, ReviewEdit, ReviewSubmission } from "@dish/domain/reviews/submission";
 import { latestDayOnEarth } from "@dish/domain/time/days";
 import { and, eq, not, or } from "drizzle-orm";
+import { opinionOf } from "./opinion";
 import { requireKeepablePhoto } from "./photo-access";
 import { getReview } from "./read";
 import { ownReview, type ReviewRecord, tidyUpAfter } from "./remove";
@@ -19,14 +20,15 @@ import { resolveSubject } from "./subject";
 /** Saves a pending version, in place of any unpublished one of the same dish, and of `earlier`. */
 async function saveVersion(
   context: ViewerContext,
-  { mediaId: uploadId, rating, text, eatenOn, ...choice }: ReviewEdit,
+  version: ReviewEdit,
   earlier?: ReviewRecord,
 ): Promise<Review> {
   const { db, now, viewer } = context;
+  const { mediaId: uploadId, text, eatenOn, place } = version;
   if (eatenOn && eatenOn > latestDayOnEarth(now)) {
     throw fieldProblem("eatenOn", "The day of the meal cannot be in the future.");
   }
-  const { position, ...subject } = await resolveSubject(context, choice);
+  const { position, ...subject } = await resolveSubject(context, version);
   const mediaId =
     uploadId ?? (await requireKeepablePhoto(context, earlier?.mediaId ?? null, subject.dishId));
   const sameDish = and(eq(reviews.placeId, subject.placeId), eq(reviews.nameKey, subject.nameKey));
@@ -51,7 +53,7 @@ async function saveVersion(
         ...subject,
         authorId: viewer.id,
         mediaId,
-        rating,
+        ...opinionOf(version),
         text: text || null,
         eatenOn: eatenOn ?? dayAt(position, now),
         status: "pending",
@@ -62,7 +64,7 @@ async function saveVersion(
   // Only now, since the new version may have taken over their photo or their proposed place.
   await tidyUpAfter(context, replaced);
 
-  const written = [subject.dishName, choice.place?.name, choice.place?.address, text].join("\n");
+  const written = [subject.dishName, place?.name, place?.address, text].join("\n");
   await enqueue(context, { kind: "review", targetId: id, text: written, mediaId });
   return getReview(context, id);
 }
@@ -96,10 +98,10 @@ export async function editReview(
   await lockOwnAccount(context);
   const earlier = await ownReview(context, id);
   if (edit.mediaId) await attachMedia(context, edit.mediaId);
-  const { mediaId, rating, text, eatenOn = earlier.eatenOn } = edit;
+  const { mediaId, eatenOn = earlier.eatenOn } = edit;
   return saveVersion(
     context,
-    { mediaId, rating, text, eatenOn, ...dishAfterEdit(earlier, edit) },
+    { ...opinionOf(edit), eatenOn, mediaId, ...dishAfterEdit(earlier, edit) },
     earlier,
   );
 }

@@ -6,14 +6,14 @@ import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { meanRating } from "@dish/api/services/dishes/ranking";
 import { inArray, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
-const WINDOW = sql`interval '168 hours'`;
+export const TRENDING_WINDOW: SQL = sql`interval '168 hours'`;
 
 /** The rows of `trends`, in the order of its columns, as they are at `now` for these dishes. */
 export function trendsAt(now: Date | SQLWrapper, whichDishes: SQL): SQL {
   return sql`
     select ${listings.dishId}, ${listings.lat}, ${listings.lng}, recent.stars, recent.review_count,
       recent.stars * 1e9::float8 + round(${meanRating} * 1e8) as weight,
-      recent.newest_at, recent.oldest_at + ${WINDOW} as stale_at
+      recent.newest_at, recent.oldest_at + ${TRENDING_WINDOW} as stale_at
     from ${listings}
     join ${dishes} on ${dishes.id} = ${listings.dishId}
     cross join lateral (
@@ -21,7 +21,7 @@ export function trendsAt(now: Date | SQLWrapper, whichDishes: SQL): SQL {
         max(${reviews.createdAt}) as newest_at, min(${reviews.createdAt}) as oldest_at
       from ${reviews}
       where ${reviews.dishId} = ${listings.dishId} and ${reviewIsApproved}
-        and ${reviews.createdAt} > ${now}::timestamptz - ${WINDOW}
+        and ${reviews.createdAt} > ${now}::timestamptz - ${TRENDING_WINDOW}
     ) recent
     where ${whichDishes} and recent.review_count > 0`;
 }

@@ -1,17 +1,17 @@
 import type { Db } from "@dish/api/db/database";
 import { rowsOf } from "@dish/api/db/rows";
 import { dishes } from "@dish/api/db/schema/catalogue";
-import { listings, searchWords, trends } from "@dish/api/db/schema/discovery";
-import { selectListable } from "@dish/api/services/dishes/indexing/listing";
-import { trendsAt } from "@dish/api/services/dishes/indexing/trends";
+import { listings, mapCells, searchWords, trends } from "@dish/api/db/schema/discovery";
 import { listingWords } from "@dish/api/services/dishes/search/lexemes";
 import { COARSEST_LEVEL, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import { spellingKeys } from "@dish/domain/dishes/spelling";
-import { gt, sql } from "drizzle-orm";
+import { gt, type SQL, sql } from "drizzle-orm";
+import { selectListable } from "./listing";
+import { TRENDING_WINDOW, trendsAt } from "./trends";
 
 const BATCH = 5000;
 
-async function fillListings(db: Db) {
+async function fillListings(db: Db): Promise<void> {
   for (let after = 0; ; ) {
     const rows = await selectListable(db, gt(dishes.seq, after)).orderBy(dishes.seq).limit(BATCH);
     const last = rows.at(-1);
@@ -32,14 +32,14 @@ async function fillListings(db: Db) {
 }
 
 /** The column and row of a position among the cells of a level, in SQL. */
-export function cellOfPosition(level: number) {
+export function cellOfPosition(level: number): SQL {
   const index = (fraction: string) =>
     `greatest(0, least(${2 ** level - 1}, floor((${fraction}) * ${2 ** level})))::int`;
   const y = index("0.5 - asinh(tan(radians(lat))) / (2 * pi())");
   return sql.raw(`${index("(lng + 180) / 360")} as x, ${y} as y`);
 }
 
-async function fillCells(db: Db) {
+async function fillCells(db: Db): Promise<void> {
   const best = sql.raw(
     ["dish_id", "lat", "lng"]
       .map((name) => `(array_agg(${name} order by standing desc))[1]`)
@@ -60,7 +60,7 @@ async function fillCells(db: Db) {
   }
 }
 
-async function fillVocabulary(db: Db) {
+async function fillVocabulary(db: Db): Promise<void> {
   const words = await rowsOf<{ word: string; listingCount: number; foodCount: number }>(
     db,
     sql`select lexeme as word, count(*)::int as "listingCount",
@@ -76,16 +76,17 @@ async function fillVocabulary(db: Db) {
 }
 
 /**
- * Makes the derived tables from nothing and in bulk, where the server keeps them up one dish at a
- * time. It loads large fixtures, and is the recount that the server's upkeep must agree with.
+ * Makes the derived tables from nothing and in bulk, where `refreshDishTotals` keeps them up one
+ * dish at a time. The two must agree.
  */
-export async function rebuildDiscovery(db: Db, now: Date) {
-  await db.execute(sql`truncate listings, map_cells, trends, search_words`);
+export async function rebuildDiscovery(db: Db, now: Date): Promise<void> {
+  // Not `truncate`, which would stop other servers from reading the old rows meanwhile.
+  for (const table of [listings, mapCells, trends, searchWords]) await db.delete(table);
   await fillListings(db);
   await fillCells(db);
   await fillVocabulary(db);
   const reviewedLately = sql`${listings.dishId} in (
-    select dish_id from reviews where created_at > ${now}::timestamptz - interval '168 hours'
+    select dish_id from reviews where created_at > ${now}::timestamptz - ${TRENDING_WINDOW}
   )`;
   await db.insert(trends).select(trendsAt(now, reviewedLately));
 }
