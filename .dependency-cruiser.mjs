@@ -61,6 +61,7 @@ function floors(name, root, order) {
     })),
     { name: `${name}-are-listed`, from: unlisted, to: {} },
     { name: `${name}-are-listed`, from: {}, to: unlisted },
+    { name: `${name}-are-listed`, from: { ...unlisted, orphan: true }, to: {} },
   ];
 }
 

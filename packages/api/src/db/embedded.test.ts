@@ -1,7 +1,7 @@
 import fs from "node:fs";
+import { tempPaths } from "@dish/api/tests/support/temp-folder";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
-import { tempPaths } from "../../tests/support/temp-folder";
 import type { Database } from "./database";
 import { openEmbeddedDatabase } from "./embedded";
 import { onlyRow, rowsOf } from "./rows";

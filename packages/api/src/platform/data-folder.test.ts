@@ -1,6 +1,6 @@
 import { statSync } from "node:fs";
+import { tempPaths } from "@dish/api/tests/support/temp-folder";
 import { expect, it } from "vitest";
-import { tempPaths } from "../../tests/support/temp-folder";
 import { generatedSecret, lockDataFolder } from "./data-folder";
 
 const tempPath = tempPaths();

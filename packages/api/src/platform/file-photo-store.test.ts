@@ -1,5 +1,5 @@
+import { tempPaths } from "@dish/api/tests/support/temp-folder";
 import { expect, it } from "vitest";
-import { tempPaths } from "../../tests/support/temp-folder";
 import { filePhotoStore } from "./file-photo-store";
 
 const store = filePhotoStore(tempPaths()("photos"));
