@@ -1,10 +1,9 @@
 import { startSession } from "@dish/api/services/core/sessions";
 import { describe, expect, test } from "vitest";
 import { peopleOn } from "../people/support";
-import { createClient } from "../support/client";
-import { picture } from "../support/pictures";
 import { startTestServer } from "../support/server";
 import { stopsIn } from "./stops";
+import { visit } from "./visit";
 import { buildWorld } from "./world";
 
 const server = await startTestServer();
@@ -31,18 +30,6 @@ async function enter(part) {
   }
   if (part === "suspended") await sanction(walker, "suspend");
   return walker;
-}
-
-async function visit(walker, { route, params = {}, query, body }) {
-  const [method, template] = route.split(" ");
-  const path = template.replace(/{(\w+)}/g, (_, name) => params[name]);
-  // A session for each stop, since one of them signs out.
-  const client = createClient(
-    server.url,
-    walker && (await startSession(server.context(), walker.id)),
-  );
-  if (route === "POST /media") return client.sendFile(await picture());
-  return client.send(method, query ? `${path}?${new URLSearchParams(query)}` : path, body);
 }
 
 test("the walk knows every route of the OpenAPI document, and who may call it", async () => {
@@ -76,7 +63,9 @@ describe.each(Object.keys(expectedStatus))("as %s", (part) => {
     const faults = [];
 
     for (const stop of stops) {
-      const { status, body } = await visit(walker, stop);
+      // A session for each stop, since one of them signs out.
+      const token = walker && (await startSession(server.context(), walker.id));
+      const { status, body } = await visit(server, token, stop);
       const sent = JSON.stringify([stop.params, stop.query, stop.body]);
       const answer = JSON.stringify(body);
       // An answer may repeat what the request itself said.

@@ -54,6 +54,6 @@ export const deleteClaim = endpoint({
   path: "/claims/:id",
   summary: "Withdraw a claim. If it was approved, the place loses its replies and highlights",
   access: "member",
-  changes: ["account", "business", "dishes", "moderation", "reviews"],
+  changes: ["account", "business", "dishes", "moderation", "places", "reviews"],
   params: idParams,
 });
