@@ -1,5 +1,6 @@
 // What stands in for native modules in every test. A test file's own `jest.mock` replaces any of it.
 import "react-native-gesture-handler/jestSetup";
+import "./fake-mmkv";
 
 // expo-router's test helpers swap Reanimated for its mock, which the bottom sheet cannot run on.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
