@@ -155,7 +155,7 @@ test("an unfinished report is in its form", async () => {
 
 test("an unfinished reply is in its form", async () => {
   const id = draftSaying("An unfinished reply")?.key.replace("reply/", "") ?? "";
-  const list = await call(listBusinessReviews, { params });
+  const list = await call(listBusinessReviews, { params, query: {} });
   const items = list.items.slice(0, 1).map((review) => ({ ...review, id }));
   api.answer(listBusinessReviews, { ...list, items });
   await open("/business");
