@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 import { brotliDecompressSync } from "node:zlib";
 
 /** The release whose data is opened. */
-export const RELEASE = process.env.UPGRADE_FROM ?? "0.1.0";
+const RELEASE = process.env.UPGRADE_FROM ?? "0.1.0";
 
 /** Neither is ever called: one only begins addresses, and the other is served on loopback. */
 export const PUBLIC_URL = "https://dishes.example";
