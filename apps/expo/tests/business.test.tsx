@@ -112,10 +112,18 @@ test("a claim that got no answer keeps its place, proof and note for Retry", asy
     source: "diner",
     timeZone: "Europe/Paris",
     claimable: true,
+    currency: "EUR",
+    openingHours: null,
+    opening: null,
+    phone: null,
+    website: null,
+    cuisine: null,
+    wheelchair: null,
+    closed: false,
     ownedByViewer: false,
     claimStatus: "none",
   } as const;
-  api.answer(searchPlaces, { items: [{ ...place, ...listing }] });
+  api.answer(searchPlaces, { items: [{ ...place, ...listing, diets: [], otherNames: [] }] });
   api.loseConnection(createClaim);
   await renderPart(<ClaimScreen />);
 

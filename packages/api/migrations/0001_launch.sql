@@ -18,6 +18,18 @@ CREATE TABLE "review_versions" (
 	CONSTRAINT "review_versions_status" CHECK ("review_versions"."status" in ('pending', 'approved', 'rejected'))
 );--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "discovery_version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "opening_hours" text;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "phone" text;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "website" text;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "cuisine" text;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "serves" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "diets" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "wheelchair" text;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "other_names" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "overruled" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "pending_website" text;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "closed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "merged_into" uuid;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "price" numeric(10, 2);--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "tags" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "leading_version_id" uuid;--> statement-breakpoint
@@ -29,4 +41,6 @@ CREATE UNIQUE INDEX "review_versions_of_visit" ON "review_versions" USING btree 
 CREATE INDEX "review_versions_of_review" ON "review_versions" USING btree ("review_id");--> statement-breakpoint
 CREATE INDEX "review_versions_diary" ON "review_versions" USING btree ("author_id","eaten_on","seq");--> statement-breakpoint
 CREATE INDEX "review_versions_unpublished" ON "review_versions" USING btree ("author_id") WHERE "review_versions"."status" <> 'approved';--> statement-breakpoint
-CREATE INDEX "review_versions_media" ON "review_versions" USING btree ("media_id");
+CREATE INDEX "review_versions_media" ON "review_versions" USING btree ("media_id");--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_merged_into_places_id_fk" FOREIGN KEY ("merged_into") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;

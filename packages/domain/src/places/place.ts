@@ -1,6 +1,9 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { idSchema } from "@dish/domain/http/fields";
 import { moderationStatuses } from "@dish/domain/moderation/kinds";
 import { z } from "zod";
+import { dietSchema, wheelchairSchema } from "./details";
+import { openingSchema } from "./opening";
 
 /** The `source` of places that must be shown with the OpenStreetMap credit. */
 export const OPENSTREETMAP = "openstreetmap";
@@ -20,6 +23,23 @@ export const placeSchema = z.object({
   /** Empty where unknown. */
   address: z.string(),
   timeZone: z.string(),
+  /** ISO 4217. Null at sea. */
+  currency: z.string().nullable(),
+  /** In OpenStreetMap's `opening_hours` syntax. */
+  openingHours: z.string().nullable(),
+  /** At the time of the answer. Null where the hours are unknown or unreadable. */
+  opening: openingSchema.nullable(),
+  /** In international form, such as `+33 1 99 00 12 34`. */
+  phone: z.string().nullable(),
+  /** Always http or https. */
+  website: z.string().nullable(),
+  cuisine: cuisineSchema.nullable(),
+  /** The diets that it has options for. */
+  diets: z.array(dietSchema),
+  wheelchair: wheelchairSchema.nullable(),
+  otherNames: z.array(z.string()),
+  /** For good. It is then in no list, and keeps its page. */
+  closed: z.boolean(),
   /** Listed, and without an owner. */
   claimable: z.boolean(),
   ownedByViewer: z.boolean(),

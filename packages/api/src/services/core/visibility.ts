@@ -51,6 +51,11 @@ export function reviewVisibleTo(viewerId: UserRef): SQL {
   return sql`(${reviews.authorId} = ${viewerId} or ${reviewPublishedTo(viewerId)})`;
 }
 
-export function placeVisibleTo(viewerId: UserRef): SQL {
+/** Closed places too, which keep their page. */
+export function placeKnownTo(viewerId: UserRef): SQL {
   return sql`(${places.proposedBy} is null or ${places.proposedBy} = ${viewerId})`;
+}
+
+export function placeVisibleTo(viewerId: UserRef): SQL {
+  return sql`(${places.closedAt} is null and ${placeKnownTo(viewerId)})`;
 }

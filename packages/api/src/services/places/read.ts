@@ -2,13 +2,16 @@ import { claims } from "@dish/api/db/schema/business";
 import { places } from "@dish/api/db/schema/places";
 import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { placeVisibleTo } from "@dish/api/services/core/visibility";
+import { placeKnownTo } from "@dish/api/services/core/visibility";
 import type { Place } from "@dish/domain/places/place";
 import { and, eq, type SQL } from "drizzle-orm";
+import { currencyAt } from "./country";
+import { currentPlaceId } from "./identity";
+import { openingAt } from "./opening";
 import { timeZoneAt } from "./time-zone";
 
 export async function readPlaces(
-  { db, viewer }: ViewerContext,
+  { db, viewer, now }: ViewerContext,
   condition: SQL,
   ...order: SQL[]
 ): Promise<Place[]> {
@@ -16,7 +19,7 @@ export async function readPlaces(
     .select({ place: places, claimStatus: claims.status })
     .from(places)
     .leftJoin(claims, and(eq(claims.placeId, places.id), eq(claims.claimantId, viewer.id)))
-    .where(and(condition, placeVisibleTo(viewer.id)))
+    .where(and(condition, placeKnownTo(viewer.id)))
     .orderBy(...order);
   return rows.map(({ place, claimStatus }) => ({
     id: place.id,
@@ -27,13 +30,23 @@ export async function readPlaces(
     lng: place.lng,
     address: place.address,
     timeZone: timeZoneAt(place),
-    claimable: place.ownerId === null && place.proposedBy === null,
+    currency: currencyAt(place),
+    openingHours: place.openingHours,
+    opening: place.closedAt ? null : openingAt(place, now),
+    phone: place.phone,
+    website: place.website,
+    cuisine: place.cuisine,
+    diets: place.diets,
+    wheelchair: place.wheelchair,
+    otherNames: place.otherNames,
+    closed: place.closedAt !== null,
+    claimable: place.ownerId === null && place.proposedBy === null && place.closedAt === null,
     ownedByViewer: place.ownerId === viewer.id,
     claimStatus: claimStatus ?? "none",
   }));
 }
 
 export async function getPlace(context: ViewerContext, id: string): Promise<Place> {
-  const [place] = await readPlaces(context, eq(places.id, id));
+  const [place] = await readPlaces(context, eq(places.id, currentPlaceId(id)));
   return orNotFound(place, "place");
 }
