@@ -8,6 +8,7 @@ const changeWords: Record<MeetChange, () => string> = {
   left: () => t`Someone gave up their seat`,
   co_host_joined: () => t`Your friend will host with you`,
   cancelled: () => t`A meet was cancelled`,
+  place_moved: () => t`The address of your meet has changed`,
   seat_lost: () => t`You no longer have a seat at a meet`,
   blocked_guest: () => t`Someone you blocked has a seat at your meet. You can leave it.`,
 };

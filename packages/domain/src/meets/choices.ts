@@ -1,11 +1,17 @@
 import { z } from "zod";
 
+export const workFields = ["tech", "design", "business", "health", "science", "arts"] as const;
+export type WorkField = (typeof workFields)[number];
+
+export const workAims = ["hiring", "looking", "mentoring", "swapping_notes"] as const;
+export type WorkAim = (typeof workAims)[number];
+
 /** What a host can pick, besides the type. Each type lists the choices that apply to it. */
 export const choicesSchema = z
   .object({
     mood: z.enum(["relaxed", "lively", "new_in_town"]),
     format: z.enum(["date", "singles"]),
-    field: z.enum(["any_field", "tech", "design", "business", "health", "science", "arts"]),
+    field: z.enum(["any_field", ...workFields]),
     length: z.enum(["45", "60", "90"]),
     activity: z.enum(["walk", "museum", "cinema", "music", "games", "sport"]),
   })

@@ -139,15 +139,25 @@ export const listOwnMeets = endpoint({
   response: listOf(meetSchema),
 });
 
-export const listDishMeets = endpoint({
+const comingMeets = {
   method: "get",
-  path: "/dishes/:id/meets",
-  summary: "A dish's coming meets, soonest first",
   shows: ["meets"],
   access: "member",
   params: idParams,
   query: pageQuery,
   response: listOf(meetSchema),
+} as const;
+
+export const listDishMeets = endpoint({
+  ...comingMeets,
+  path: "/dishes/:id/meets",
+  summary: "A dish's coming meets, soonest first",
+});
+
+export const listPlaceMeets = endpoint({
+  ...comingMeets,
+  path: "/places/:id/meets",
+  summary: "A place's coming meets, soonest first",
 });
 
 export const listInvitations = endpoint({

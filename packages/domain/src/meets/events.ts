@@ -8,6 +8,7 @@ const meetChanges = [
   "cancelled",
   "seat_lost",
   "blocked_guest",
+  "place_moved",
 ] as const;
 
 export type MeetChange = (typeof meetChanges)[number];

@@ -26,6 +26,14 @@ export type Audience = (typeof audiences)[number];
 export const memberRoles = ["host", "co_host", "guest"] as const;
 export type MemberRole = (typeof memberRoles)[number];
 
+/** Why a meet was called off, where neither its host nor a moderator chose it. */
+export const cancelCauses = ["dish_retired", "place_closed", "plan_declined"] as const;
+export type CancelCause = (typeof cancelCauses)[number];
+
+/** What people agree to by joining. */
+export const meetTerms = ["type", "dishId", "startsAt", "payer", "language", "outing"] as const;
+export type MeetTerm = (typeof meetTerms)[number];
+
 export const attendances = ["confirmed", "late", "arrived"] as const;
 export type Attendance = (typeof attendances)[number];
 

@@ -4,6 +4,7 @@ import type { Choices } from "./choices";
 export const MIN_NOTICE_MS = HOUR_MS;
 export const MAX_NOTICE_MS = 730 * DAY_MS;
 export const DONE_AFTER_MS = 3 * HOUR_MS;
+export const INVITATION_REACH_METRES = 10_000;
 
 export function startFault(startsAt: Date, now: Date): "too_soon" | "too_far" | undefined {
   const notice = startsAt.getTime() - now.getTime();

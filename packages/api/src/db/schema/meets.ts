@@ -1,13 +1,16 @@
 import { instant, isOneOf, primaryId, sequence } from "@dish/api/db/columns";
 import { onPlane } from "@dish/api/db/nearest";
-import type { Choices, Payer, TableLanguage } from "@dish/domain/meets/choices";
+import type { Choices, Payer, TableLanguage, WorkAim, WorkField } from "@dish/domain/meets/choices";
+import type { AgeStep, Gender } from "@dish/domain/meets/dating";
 import {
   type Attendance,
   type Audience,
   audiences,
+  type CancelCause,
   type InvitationReason,
   type invitationStates,
   type MeetState,
+  type MeetTerm,
   type MemberRole,
   meetStates,
 } from "@dish/domain/meets/meet";
@@ -20,6 +23,7 @@ import {
   date,
   doublePrecision,
   index,
+  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -58,13 +62,23 @@ export const meets = pgTable(
     seats: smallint().notNull(),
     /** The number of its `meet_members`, kept here so that a check can refuse overbooking. */
     seatsTaken: smallint().notNull(),
+    /** What the meet is, or what follows it. It is moderated with the description. */
+    title: text(),
+    /** From the start to what follows the meal. */
+    outingMinutes: smallint(),
     description: text(),
     descStatus: text().$type<ModerationStatus>(),
     descRejectionReason: text(),
     audience: text().$type<Audience>().notNull(),
     state: text().$type<MeetState>().notNull(),
     cancelReason: text(),
+    cancelCause: text().$type<CancelCause>(),
     tableWord: text().notNull(),
+    booked: boolean().notNull().default(false),
+    askedToBook: boolean().notNull().default(false),
+    askedToConfirm: boolean().notNull().default(false),
+    /** Rises with each change, so that a calendar replaces its older copy. */
+    revision: integer().notNull().default(0),
     /** When more automatic invitations are due. Null where none will be. */
     nextBatchAt: instant(),
     createdAt: instant().notNull(),
@@ -77,7 +91,9 @@ export const meets = pgTable(
     index("meets_host").on(table.hostId),
     index("meets_co_host").on(table.coHostId).where(sql`${table.coHostId} is not null`),
     index("meets_of_dish").on(table.dishId, table.startsAt),
-    index("meets_open_nearby").using("gist", onPlane(table)).where(sql`${table.state} = 'open'`),
+    index("meets_nearby")
+      .using("gist", onPlane(table))
+      .where(sql`${table.state} in ('open', 'full')`),
     index("meets_unfinished")
       .on(table.startsAt)
       .where(sql`${table.state} in ('draft', 'open', 'full')`),
@@ -98,6 +114,16 @@ export const meetMembers = pgTable(
     userId: userId().notNull(),
     role: text().$type<MemberRole>().notNull(),
     attendance: text().$type<Attendance>(),
+    /** What the host changed since this person last agreed. Leaving then gives the join back. */
+    changedTerms: text().array().$type<MeetTerm[]>().notNull().default([]),
+    field: text().$type<WorkField>(),
+    aim: text().$type<WorkAim>(),
+    staysOn: boolean(),
+    /** This person's private answer to "Who came?". Null until it is given. */
+    absentIds: uuid().array(),
+    /** By the table's answers, this person did not come, or ate alone. */
+    missedMeal: boolean().notNull().default(false),
+    staysInTouchWith: uuid().array().notNull().default([]),
     afterwardsDismissed: boolean().notNull().default(false),
     joinedAt: instant().notNull(),
   },
@@ -110,21 +136,70 @@ export const meetMembers = pgTable(
   ],
 );
 
-/** Every seat taken as a guest, kept after leaving, for the join limit. */
+const joinColumns = () => ({
+  /** Only `counted` uses up a join. `barred` is a guest whom the host removed. */
+  state: text("standing").$type<"counted" | "given_back" | "barred">().notNull(),
+  /** The host turned down their request, so the meet looks full to them. */
+  declined: boolean().notNull().default(false),
+  joinedAt: instant().notNull(),
+});
+
+/** Every seat taken or refused as a guest, kept after leaving, for the join limit. */
 export const meetJoins = pgTable(
   "meet_joins",
   {
     meetId: meetId(),
     userId: userId().notNull(),
-    /** Only `counted` uses up a join. `barred` is a guest whom the host removed. */
-    state: text("standing").$type<"counted" | "given_back" | "barred">().notNull(),
-    joinedAt: instant().notNull(),
+    ...joinColumns(),
   },
   (table) => [
     primaryKey({ columns: [table.meetId, table.userId] }),
     index("meet_joins_of_user").on(table.userId, table.joinedAt),
   ],
 );
+
+/** A closed account's bars and used joins, until they lapse or the person signs up again. */
+export const carriedJoins = pgTable(
+  "carried_joins",
+  {
+    subjectHash: text().notNull(),
+    meetId: meetId(),
+    ...joinColumns(),
+    lapsesAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.subjectHash, table.meetId] }),
+    index("carried_joins_lapsing").on(table.lapsesAt),
+  ],
+);
+
+/** Who wants a seat: in line for one, offered one for a while, or asking the host of a date. */
+export const seatWishes = pgTable(
+  "seat_wishes",
+  {
+    meetId: meetId(),
+    userId: userId().notNull(),
+    seq: sequence(),
+    state: text().$type<"waiting" | "held" | "asking">().notNull(),
+    heldUntil: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.meetId, table.userId] }),
+    check("seat_wishes_held", sql`(${table.state} = 'held') = (${table.heldUntil} is not null)`),
+    index("seat_wishes_of_user").on(table.userId),
+    index("seat_wishes_lapsing").on(table.heldUntil).where(sql`${table.heldUntil} is not null`),
+  ],
+);
+
+/** Kept only while the person is open to romantic meets. */
+export const datingAnswers = pgTable("dating_answers", {
+  userId: userId().primaryKey(),
+  gender: text().$type<Gender>(),
+  seeks: text().array().$type<Gender[]>().notNull(),
+  fromAge: smallint().$type<AgeStep>(),
+  underAge: smallint().$type<AgeStep>(),
+  showsDecade: boolean().notNull(),
+});
 
 export const invitations = pgTable(
   "invitations",
@@ -136,13 +211,14 @@ export const invitations = pgTable(
     /** Null for an automatic invitation. Whoever sends a `personal` one has paid for it. */
     fromUserId: userId(),
     reason: text().$type<InvitationReason>().notNull(),
-    /** `held` waits for a draft to open, unseen. */
-    state: text().$type<(typeof invitationStates)[number] | "held">().notNull(),
+    /** `held` waits for a draft to open, and `withdrawn` for the meet to suit the person again. */
+    state: text().$type<(typeof invitationStates)[number] | "held" | "withdrawn">().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [
     unique("invitations_one_each").on(table.meetId, table.toUserId),
     check("invitations_sender", sql`(${table.reason} = 'nearby') = (${table.fromUserId} is null)`),
+    index("invitations_co_host").on(table.meetId).where(sql`${table.reason} = 'co_host'`),
     index("invitations_received").on(table.toUserId, table.createdAt),
     index("invitations_waiting").on(table.toUserId, table.seq).where(sql`${table.state} = 'sent'`),
     index("invitations_sent_by").on(table.fromUserId).where(sql`${table.fromUserId} is not null`),

@@ -9,7 +9,12 @@ import { declineInvitation, listInvitations } from "@dish/api/services/meets/inv
 import { listInvitees } from "@dish/api/services/meets/invitees";
 import { joinMeet } from "@dish/api/services/meets/join";
 import { leaveMeet, removeGuest } from "@dish/api/services/meets/leave";
-import { listDishMeets, listOpenMeets, listOwnMeets } from "@dish/api/services/meets/lists";
+import {
+  listDishMeets,
+  listOpenMeets,
+  listOwnMeets,
+  listPlaceMeets,
+} from "@dish/api/services/meets/lists";
 import * as endpoints from "@dish/domain/meets/endpoints";
 
 export const meetRoutes: Route[] = [
@@ -50,6 +55,9 @@ export const meetRoutes: Route[] = [
   route(endpoints.listOwnMeets, (context, { query }) => listOwnMeets(context, query)),
   route(endpoints.listDishMeets, (context, { params, query }) =>
     listDishMeets(context, params.id, query.cursor),
+  ),
+  route(endpoints.listPlaceMeets, (context, { params, query }) =>
+    listPlaceMeets(context, params.id, query.cursor),
   ),
   route(endpoints.listInvitations, (context, { query }) => listInvitations(context, query.cursor)),
   route(endpoints.declineInvitation, (context, { params }) =>

@@ -1,6 +1,7 @@
 import { invitations, meetJoins } from "@dish/api/db/schema/meets";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
+import type { CancelCause } from "@dish/domain/meets/meet";
 import { and, eq } from "drizzle-orm";
 import { announceChange, memberIdsOf } from "./announce";
 import { expireInvitations, refundInvitations } from "./expire";
@@ -11,14 +12,20 @@ interface Cancellation {
   /** Left out where the host did not choose it, and so is told too. */
   byHost?: true;
   reason?: string;
+  cause?: CancelCause;
 }
 
 export async function callOff(
   context: Context,
   meet: MeetRow,
-  { byHost, reason }: Cancellation,
+  { byHost, reason, cause }: Cancellation,
 ): Promise<void> {
-  await updateMeet(context, meet, { state: "cancelled", cancelReason: reason, nextBatchAt: null });
+  await updateMeet(context, meet, {
+    state: "cancelled",
+    cancelReason: reason,
+    cancelCause: cause,
+    nextBatchAt: null,
+  });
   await context.db
     .update(meetJoins)
     .set({ state: "given_back" })

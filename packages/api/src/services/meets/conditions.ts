@@ -4,7 +4,7 @@ import { areFriends, noBlockBetween, type UserRef } from "@dish/api/services/cor
 import { DONE_AFTER_MS } from "@dish/domain/meets/schedule";
 import { type MeetType, meetTypeRules } from "@dish/domain/meets/types";
 import { addMs } from "@dish/domain/time/durations";
-import { gt, type SQL, sql } from "drizzle-orm";
+import { gt, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 // States are written as literals, so that the partial indexes serve prepared statements too.
 export const meetIsOpen: SQL = sql`${meets.state} = 'open'`;
@@ -67,4 +67,10 @@ export function isInvitable(meet: { id: string; type: MeetType }): SQL {
       where ${meetJoins.meetId} = ${meet.id} and ${meetJoins.userId} = ${users.id}
         and ${meetJoins.state} = 'barred'
     ))`;
+}
+
+/** On `meets`: one that a dish, a place or a pin shows to this person, whether or not it is full. */
+export function meetIsComingFor(userId: UserRef, now: Date | SQLWrapper): SQL {
+  return sql`(${meetIsAnnounced} and ${gt(meets.startsAt, now)} and ${meets.audience} <> 'unlisted'
+    and ${meetVisibleTo(userId)})`;
 }

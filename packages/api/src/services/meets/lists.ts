@@ -10,8 +10,9 @@ import { type Choices, choicesSchema } from "@dish/domain/meets/choices";
 import type { Meet } from "@dish/domain/meets/meet";
 import type { MeetType } from "@dish/domain/meets/types";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { and, asc, desc, eq, getTableColumns, gt, ne, not, sql } from "drizzle-orm";
-import { meetIsAnnounced, meetIsOpen, meetIsStillOn, meetVisibleTo } from "./conditions";
+import { and, asc, desc, eq, getTableColumns, gt, ne, not, type SQL, sql } from "drizzle-orm";
+import { meetIsComingFor, meetIsOpen, meetIsStillOn, meetVisibleTo } from "./conditions";
+import { meetIsAtPlace } from "./follow-place";
 import type { MeetRow } from "./lock";
 import { presentMeets } from "./present";
 
@@ -62,27 +63,31 @@ export async function listOpenMeets(
   return pageFrom(context, nearest.slice(offsetOf(query.cursor)), query.cursor);
 }
 
-export async function listDishMeets(
-  context: ViewerContext,
-  dishId: string,
-  cursor: Cursor,
-): Promise<List<Meet>> {
+async function listComing(context: ViewerContext, where: SQL, cursor: Cursor) {
   const rows = await context.db
     .select()
     .from(meets)
-    .where(
-      and(
-        eq(meets.dishId, currentDishId(dishId)),
-        gt(meets.startsAt, context.now),
-        meetIsAnnounced,
-        ne(meets.audience, "unlisted"),
-        meetVisibleTo(context.viewer.id),
-      ),
-    )
+    .where(and(where, meetIsComingFor(context.viewer.id, context.now)))
     .orderBy(meets.startsAt, meets.id)
     .offset(offsetOf(cursor))
     .limit(PAGE_LIMIT);
   return pageFrom(context, rows, cursor);
+}
+
+export function listDishMeets(
+  context: ViewerContext,
+  dishId: string,
+  cursor: Cursor,
+): Promise<List<Meet>> {
+  return listComing(context, eq(meets.dishId, currentDishId(dishId)), cursor);
+}
+
+export function listPlaceMeets(
+  context: ViewerContext,
+  placeId: string,
+  cursor: Cursor,
+): Promise<List<Meet>> {
+  return listComing(context, meetIsAtPlace(context, placeId), cursor);
 }
 
 export async function listOwnMeets(

@@ -6,6 +6,7 @@ import { currentDishId } from "@dish/api/services/dishes/identity";
 import { isListed } from "@dish/api/services/dishes/ranking";
 import { dayAt } from "@dish/api/services/places/local-day";
 import { timeZoneAt } from "@dish/api/services/places/time-zone";
+import type { Position } from "@dish/domain/geo/position";
 import {
   MAX_FREE_SEATS,
   type MeetPlan,
@@ -17,7 +18,13 @@ import { meetTypeRules } from "@dish/domain/meets/types";
 import { and, eq } from "drizzle-orm";
 import type { MeetRow } from "./lock";
 
-type Venue = Pick<MeetRow, "dishId" | "lat" | "lng" | "timeZone">;
+type Venue = Pick<MeetRow, "dishId" | "lat" | "lng">;
+type WhereAndWhen = Pick<MeetRow, "lat" | "lng" | "timeZone" | "startsAt" | "localDay">;
+
+export function whereAndWhen({ lat, lng }: Position, startsAt: Date): WhereAndWhen {
+  const spot = { lat, lng };
+  return { ...spot, timeZone: timeZoneAt(spot), startsAt, localDay: dayAt(spot, startsAt) };
+}
 
 const START_FAULTS = {
   too_soon: "A meet starts at least an hour from now.",
@@ -31,7 +38,7 @@ async function venueOf({ db }: ViewerContext, dishId: string): Promise<Venue> {
     .innerJoin(places, eq(places.id, dishes.placeId))
     .where(and(eq(dishes.id, currentDishId(dishId)), isListed));
   if (!found) throw fieldProblem("dishId", "This dish is no longer listed.", "not_found");
-  return { ...found, timeZone: timeZoneAt(found) };
+  return found;
 }
 
 function checkedSeats({ viewer }: ViewerContext, plan: MeetPlan, before?: MeetRow): number {
@@ -48,8 +55,8 @@ function checkedSeats({ viewer }: ViewerContext, plan: MeetPlan, before?: MeetRo
   return seats;
 }
 
-type PlanColumns = Venue &
-  Pick<MeetRow, "startsAt" | "localDay" | "type" | "seats" | "choices" | "payer" | "language">;
+type PlanColumns = WhereAndWhen &
+  Pick<MeetRow, "dishId" | "type" | "seats" | "choices" | "payer" | "language">;
 
 /** Checks a plan and fills in its defaults. On an edit, what stays as it was is not checked again. */
 export async function columnsOfPlan(
@@ -64,9 +71,8 @@ export async function columnsOfPlan(
     throw fieldProblem("startsAt", START_FAULTS[fault]);
   }
   const seats = checkedSeats(context, plan, before);
-  const { dishId, lat, lng, timeZone } =
+  const { dishId, ...spot } =
     before?.dishId === plan.dishId ? before : await venueOf(context, plan.dishId);
-  const localDay = dayAt({ lat, lng }, startsAt);
   const choices = withDefaultChoices(type, plan.choices, seats);
-  return { dishId, lat, lng, timeZone, startsAt, localDay, type, seats, choices, payer, language };
+  return { ...whereAndWhen(spot, startsAt), dishId, type, seats, choices, payer, language };
 }
