@@ -8,7 +8,7 @@ import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { cuisineTag } from "@dish/domain/dishes/search-words";
 import { type Box, splitBox, WHOLE_WORLD } from "@dish/domain/geo/box";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
-import { eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { searchByWords } from "./by-words";
 import { betweenEdges, byStanding, hasTerms, type Match, scanListings } from "./scans";
 import { exactTerms, type Term } from "./terms";
@@ -17,6 +17,10 @@ export interface Filter {
   terms: Term[];
   cuisine?: Cuisine;
   savedBy?: string;
+  /** A subquery for the `dish_id`s of a small set, such as one person's saved dishes. */
+  among?: SQL;
+  /** A further condition on the columns of `listings`. */
+  also?: SQL;
 }
 
 /** The dishes of one place are equally near, so more than the nearest few are read and then sorted. */
@@ -27,23 +31,33 @@ export function namedFirst(one: Match, other: Match): number {
   return Number(other.byName) - Number(one.byName);
 }
 
-/** One person's saved dishes are few, so they are all read. */
-function scanSaved({ terms, cuisine }: Filter, userId: string, where: SQL) {
-  const saved = sql`(
-    select ${listings}.* from ${savedDishes} join ${listings} using (dish_id)
-    where ${savedDishes.userId} = ${userId} offset 0
-  )`;
-  const cuisineFits = cuisine ? eq(listings.cuisine, cuisine) : sql`true`;
-  return { from: saved, where: sql`${where} and ${hasTerms(terms)} and ${cuisineFits}` };
+function conditionOf({ cuisine, also }: Filter): SQL {
+  return and(cuisine && eq(listings.cuisine, cuisine), also) ?? sql`true`;
 }
 
-async function wordsOf(db: Db, { terms, cuisine }: Filter) {
-  return { typed: terms, tags: cuisine ? await exactTerms(db, [cuisineTag(cuisine)], "B") : [] };
+function smallSetOf({ among, savedBy }: Filter): SQL | undefined {
+  if (!savedBy) return among;
+  return sql`select dish_id from ${savedDishes} where ${savedDishes.userId} = ${savedBy}`;
+}
+
+/** A small set is read whole. */
+function scanAmong(filter: Filter, among: SQL, where: SQL) {
+  const from = sql`(select * from ${listings} where dish_id in (${among}) offset 0)`;
+  return { from, where: sql`${where} and ${hasTerms(filter.terms)} and ${conditionOf(filter)}` };
+}
+
+async function wordsOf(db: Db, { terms, cuisine, also }: Filter) {
+  return {
+    also,
+    typed: terms,
+    tags: cuisine ? await exactTerms(db, [cuisineTag(cuisine)], "B") : [],
+  };
 }
 
 export async function findBest(db: Db, filter: Filter, box: Box, limit: number): Promise<Match[]> {
-  if (filter.savedBy) {
-    const saved = scanSaved(filter, filter.savedBy, betweenEdges(box));
+  const among = smallSetOf(filter);
+  if (among) {
+    const saved = scanAmong(filter, among, betweenEdges(box));
     return scanListings(db, { ...saved, order: byStanding, limit }, filter.terms);
   }
   if (filter.terms.length > 0) {
@@ -51,7 +65,7 @@ export async function findBest(db: Db, filter: Filter, box: Box, limit: number):
   }
   const cuisineFits = filter.cuisine ? ofCuisine(filter.cuisine) : sql`true`;
   const halves = splitBox(box).map((half) => {
-    const where = sql`${withinBox(listings, half)} and ${cuisineFits}`;
+    const where = sql`${withinBox(listings, half)} and ${cuisineFits} and ${filter.also ?? sql`true`}`;
     return scanListings(db, { where, order: highestFirst(listings.standing), limit });
   });
   return (await Promise.all(halves)).flat().sort(bestFirst).slice(0, limit);
@@ -65,8 +79,9 @@ async function scanNearest(
 ): Promise<Match[]> {
   const sortOrder = metresApart(listings, origin);
   const walkOrder = nearestFirst(listings, origin);
-  if (filter.savedBy) {
-    const saved = scanSaved(filter, filter.savedBy, sql`true`);
+  const among = smallSetOf(filter);
+  if (among) {
+    const saved = scanAmong(filter, among, sql`true`);
     return scanListings(db, { ...saved, order: sortOrder, limit }, filter.terms);
   }
   const words = await wordsOf(db, filter);
