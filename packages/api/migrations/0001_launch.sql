@@ -44,6 +44,8 @@ CREATE TABLE "review_versions" (
 	CONSTRAINT "review_versions_status" CHECK ("review_versions"."status" in ('pending', 'approved', 'rejected'))
 );--> statement-breakpoint
 DROP INDEX "meets_open_nearby";--> statement-breakpoint
+DROP INDEX "queue_entries_author";--> statement-breakpoint
+ALTER TABLE "replies" ADD COLUMN "published_text" text;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "discovery_version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "meet_joins" ADD COLUMN "declined" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "meet_members" ADD COLUMN "changed_terms" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
@@ -60,6 +62,8 @@ ALTER TABLE "meets" ADD COLUMN "booked" boolean DEFAULT false NOT NULL;--> state
 ALTER TABLE "meets" ADD COLUMN "asked_to_book" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "meets" ADD COLUMN "asked_to_confirm" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "meets" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "queue_entries" ADD COLUMN "approved_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "reports" ADD COLUMN "person_id" uuid;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "opening_hours" text;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "phone" text;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "website" text;--> statement-breakpoint
@@ -76,6 +80,15 @@ ALTER TABLE "reviews" ADD COLUMN "price" numeric(10, 2);--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "tags" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "leading_version_id" uuid;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "revisited_at" timestamp (3) with time zone;--> statement-breakpoint
+UPDATE "queue_entries" SET "due_at" = least("due_at", "created_at" + interval '24 hours') WHERE "state" = 'waiting';
+--> statement-breakpoint
+UPDATE "reports" SET "person_id" = CASE "target_type"
+  WHEN 'user' THEN (SELECT "id" FROM "users" WHERE "id" = "target_id")
+  WHEN 'review' THEN (SELECT "author_id" FROM "reviews" WHERE "id" = "target_id")
+  WHEN 'meet' THEN (SELECT "host_id" FROM "meets" WHERE "id" = "target_id")
+END;
+--> statement-breakpoint
+UPDATE "replies" SET "published_text" = (SELECT "owner_reply" FROM "reviews" WHERE "id" = "review_id");--> statement-breakpoint
 ALTER TABLE "carried_joins" ADD CONSTRAINT "carried_joins_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dating_answers" ADD CONSTRAINT "dating_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_wishes" ADD CONSTRAINT "seat_wishes_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -91,7 +104,10 @@ CREATE INDEX "review_versions_of_review" ON "review_versions" USING btree ("revi
 CREATE INDEX "review_versions_diary" ON "review_versions" USING btree ("author_id","eaten_on","seq");--> statement-breakpoint
 CREATE INDEX "review_versions_unpublished" ON "review_versions" USING btree ("author_id") WHERE "review_versions"."status" <> 'approved';--> statement-breakpoint
 CREATE INDEX "review_versions_media" ON "review_versions" USING btree ("media_id");--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_merged_into_places_id_fk" FOREIGN KEY ("merged_into") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invitations_co_host" ON "invitations" USING btree ("meet_id") WHERE "invitations"."reason" = 'co_host';--> statement-breakpoint
 CREATE INDEX "meets_nearby" ON "meets" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng"))) WHERE "meets"."state" in ('open', 'full');--> statement-breakpoint
-CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;
+CREATE INDEX "reports_person" ON "reports" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;--> statement-breakpoint
+CREATE INDEX "queue_entries_author" ON "queue_entries" USING btree ("author_id","state");

@@ -33,12 +33,11 @@ export function ReasonDialog({
 }: ReasonDialogProps): ReactNode {
   const { t } = useLingui();
   const form = useSchemaForm(formSchema, { defaultValues: { reason: "" }, mode: "onSubmit" });
-  const reasons = presets.map((preset) => t(preset));
   const send = (reason: string | undefined) => reason && !sending && onReason(reason);
   const sendTyped = form.handleSubmit(({ reason }) => send(reason));
 
-  const digits = reasons.map((_, index) => String(index + 1));
-  useHotkeys(digits, (_, { hotkey }) => send(reasons[digits.indexOf(hotkey)]), {
+  const digits = presets.map((_, index) => String(index + 1));
+  useHotkeys(digits, (_, { hotkey }) => send(presets[digits.indexOf(hotkey)]?.message), {
     // French keyboards need Shift for a digit.
     ignoreModifiers: true,
     ignoreEventWhen: (event) => event.ctrlKey || event.metaKey || event.altKey,
@@ -47,14 +46,14 @@ export function ReasonDialog({
 
   return (
     <Dialog open {...dialog}>
-      {reasons.map((reason, index) => (
+      {presets.map((preset, index) => (
         <PressableCard
-          key={reason}
+          key={preset.id}
           className="flex-row items-center gap-3 py-2.5"
-          onPress={() => send(reason)}
+          onPress={() => send(preset.message)}
         >
           <KeyCap>{digits[index]}</KeyCap>
-          <Text className="flex-1 text-sm">{reason}</Text>
+          <Text className="flex-1 text-sm">{t(preset)}</Text>
         </PressableCard>
       ))}
       <FormTextField

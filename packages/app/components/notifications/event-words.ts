@@ -1,3 +1,5 @@
+import { reasonWords } from "@dish/app/components/moderation/reasons";
+import { sitePage } from "@dish/app/utils/api/site-page";
 import type { EventWords } from "@dish/app/utils/event-message";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import type { AppEvent } from "@dish/domain/notifications/events";
@@ -23,24 +25,34 @@ function titles(): Record<ContentKind, { approved: string; rejected: string }> {
   };
 }
 
-function screenOf({ kind, status, dishId, targetId }: ModerationResult): Href {
+function screenOf({ kind, status, dishId, placeId, targetId }: ModerationResult): Href {
   const approved = status === "approved";
+  const business: Href = placeId ? `/business?placeId=${placeId}` : "/business";
   const screens: Record<ContentKind, Href> = {
     review: approved && dishId ? `/dish/${dishId}` : "/my-reviews",
     bio: "/profile",
     profile_photo: "/profile",
     meet: `/meet/${targetId}`,
-    reply: "/business",
-    claim: approved ? "/business" : "/claim",
+    reply: business,
+    claim: approved ? business : "/claim",
   };
   return screens[kind];
 }
 
-export const moderationEventWords: EventWords<"moderation.result" | "report.resolved"> = {
+export const moderationEventWords: EventWords<
+  "moderation.result" | "office.waiting" | "report.resolved"
+> = {
   "moderation.result": (event) => ({
     title: titles()[event.kind][event.status],
-    body: [event.subject, event.reason].filter(Boolean).join(" · ") || undefined,
+    body:
+      [event.subject, event.reason && reasonWords(event.reason)].filter(Boolean).join(" · ") ||
+      undefined,
     href: screenOf(event),
+  }),
+  "office.waiting": () => ({
+    title: t`Something waits for a moderator`,
+    body: t`Open the back office to decide it.`,
+    href: sitePage("/office") as Href,
   }),
   "report.resolved": ({ outcome }) => ({
     title: t`Your report was reviewed`,

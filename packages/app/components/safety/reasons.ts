@@ -25,6 +25,10 @@ export const reportWords: Record<ReportTargetType, ReportWords> = {
     title: msg`Report this meet`,
     reasons: [msg`Seems unsafe`, msg`Misleading`, abusive, spam, illegal],
   },
+  reply: {
+    title: msg`Report the owner’s reply`,
+    reasons: [abusive, msg`Names or exposes someone`, spam, illegal],
+  },
   dish: {
     title: msg`No longer served?`,
     reasons: [msg`Taken off the menu`, msg`The place has closed`],

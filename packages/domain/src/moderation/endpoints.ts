@@ -68,7 +68,8 @@ export type QueueEntry = z.output<typeof queueEntrySchema>;
 export const listQueue = endpoint({
   method: "get",
   path: "/moderation/queue",
-  summary: "Content that waits for a decision: meets by their start, then the rest, oldest first",
+  summary:
+    "Content that waits for a decision: the first due first, after a day or at a meet’s start",
   access: "moderator",
   shows: ["moderation"],
   query: pageQuery.extend({ kind: z.enum(contentKinds).optional() }),
@@ -93,12 +94,23 @@ export const decideQueueEntry = endpoint({
   response: z.object({ id: idSchema, status: z.enum(["approved", "rejected"]) }),
 });
 
+export const takeDownQueueEntry = endpoint({
+  method: "post",
+  path: "/moderation/queue/:id/take-down",
+  summary: "Take down what an approval published, with a reason for its author",
+  access: "moderator",
+  changes: allTopics,
+  params: idParams,
+  body: z.object({ reason: reasonSchema }),
+});
+
 const reportTargetSchema = z.object({ targetType: z.enum(reportTargetTypes), targetId: idSchema });
 
 export const createReport = endpoint({
   method: "post",
   path: "/reports",
-  summary: "Report a review, a person, a meet, or a dish that is no longer served",
+  summary:
+    "Report a review, an owner’s reply to it, a person, a meet, or a dish that is no longer served",
   access: "member",
   changes: ["moderation"],
   body: reportTargetSchema.extend({ reason: reasonSchema }),
@@ -125,7 +137,7 @@ export type ReportGroup = z.output<typeof reportGroupSchema>;
 export const listReportGroups = endpoint({
   method: "get",
   path: "/moderation/reports",
-  summary: "Open reports, grouped by target, oldest first",
+  summary: "Open reports, grouped by target, with each reporter’s oldest first",
   access: "moderator",
   shows: ["moderation"],
   query: pageQuery,

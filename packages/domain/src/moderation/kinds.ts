@@ -11,17 +11,19 @@ export type ContentKind = (typeof contentKinds)[number];
 export const contentFlags = ["strong_language", "contact_details", "reused_photo"] as const;
 export type ContentFlag = (typeof contentFlags)[number];
 
-export const reportTargetTypes = ["review", "user", "meet", "dish"] as const;
+/** An owner's reply is named by the id of the review that it answers. */
+export const reportTargetTypes = ["review", "user", "meet", "dish", "reply"] as const;
 export type ReportTargetType = (typeof reportTargetTypes)[number];
 
 export const reportStates = ["open", "actioned", "dismissed"] as const;
 
 /** What a moderator can do about a reported target, besides dismissing its reports. */
 export const reportActions = {
-  review: ["remove"],
-  user: ["suspend", "reset_name", "remove_bio", "remove_photo"],
+  review: ["remove", "suspend_and_remove_reviews"],
+  user: ["suspend", "suspend_and_remove_reviews", "reset_name", "remove_bio", "remove_photo"],
   meet: ["cancel"],
   dish: ["retire"],
+  reply: ["remove_reply"],
 } as const satisfies Record<ReportTargetType, readonly string[]>;
 
 export type ReportAction<Type extends ReportTargetType = ReportTargetType> =

@@ -4,6 +4,7 @@ import type { AppEvent, Notification } from "./events";
 const changedBy: Record<AppEvent["type"], readonly Topic[]> = {
   refresh: allTopics,
   "moderation.result": allTopics,
+  "office.waiting": ["moderation"],
   "report.resolved": allTopics,
   "achievement.unlocked": ["achievements", "coins", "meets", "people", "reviews"],
   "invitation.sent": ["meets"],

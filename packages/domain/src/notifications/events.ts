@@ -15,7 +15,10 @@ const eventSchema = z.discriminatedUnion("type", [
     /** The dish or place that the content was about. */
     subject: z.string().optional(),
     dishId: idSchema.optional(),
+    placeId: idSchema.optional(),
   }),
+  /** For moderators: content or reports wait in the back office. */
+  z.object({ type: z.literal("office.waiting") }),
   z.object({
     type: z.literal("report.resolved"),
     targetType: z.enum(reportTargetTypes),

@@ -1,4 +1,5 @@
 import { joinFacts } from "@dish/app/components/dishes/words";
+import { reasonWords } from "@dish/app/components/moderation/reasons";
 import type { LogEntry } from "@dish/domain/moderation/endpoints";
 import { Row } from "@dish/next/features/office/row";
 import { momentWords, nameWithId, subjectNames } from "@dish/next/features/office/words";
@@ -16,6 +17,9 @@ const outcomeNames: Names = {
   dismiss: msg({ context: "log", message: "Reports dismissed" }),
   remove: msg({ context: "log", message: "Removed" }),
   suspend: msg({ context: "log", message: "Suspended" }),
+  suspend_and_remove_reviews: msg({ context: "log", message: "Suspended, and reviews removed" }),
+  take_down: msg({ context: "log", message: "Taken down after approval" }),
+  remove_reply: msg({ context: "log", message: "Removed" }),
   reinstate: msg({ context: "log", message: "Suspension lifted" }),
   reset_name: msg({ context: "log", message: "Name reset" }),
   remove_bio: msg({ context: "log", message: "Bio removed" }),
@@ -41,7 +45,7 @@ export function EntryRow({ entry }: { entry: LogEntry }): ReactNode {
         </>
       }
       lead={joinFacts(subject, person && nameWithId(person))}
-      lines={reason ? [reason] : []}
+      lines={reason ? [reasonWords(reason)] : []}
     >
       <span className="text-muted-foreground text-sm">
         {joinFacts(t`By ${moderator}`, momentWords(createdAt))}

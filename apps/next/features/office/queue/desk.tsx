@@ -1,8 +1,8 @@
+import { rejectionReasons } from "@dish/app/components/moderation/reasons";
 import { QueryView } from "@dish/app/components/page/query-view";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { KeyCap } from "@dish/next/features/office/key-cap";
 import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
-import { rejectionReasons } from "@dish/next/features/office/words";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";

@@ -1,3 +1,4 @@
+import { actionReasons } from "@dish/app/components/moderation/reasons";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { formatDate } from "@dish/app/utils/format";
 import { photoAtSize } from "@dish/domain/media/photos";
@@ -5,7 +6,7 @@ import { type ReportGroup, resolveReports } from "@dish/domain/moderation/endpoi
 import { type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
 import { ContentDetails } from "@dish/next/features/office/content-details";
 import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
-import { actionNames, actionReasons, subjectNames } from "@dish/next/features/office/words";
+import { actionNames, subjectNames } from "@dish/next/features/office/words";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Button } from "@dish/ui/src/elements/button";
 import { Photo } from "@dish/ui/src/elements/photo";

@@ -1,5 +1,6 @@
 "use client";
 
+import { liftReasons, reasonWords } from "@dish/app/components/moderation/reasons";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { formatDate } from "@dish/app/utils/format";
@@ -12,11 +13,8 @@ import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Heading } from "@dish/ui/src/elements/text";
 import { UserX } from "@dish/ui/src/icons/user-x";
-import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-
-const PRESETS = [msg`The appeal was upheld.`, msg`The suspension has lasted long enough.`];
 
 function SuspensionRow({ id, displayName, reason, suspendedAt }: Suspension) {
   const { t } = useLingui();
@@ -24,7 +22,10 @@ function SuspensionRow({ id, displayName, reason, suspendedAt }: Suspension) {
   const lift = useApiMutation(liftSuspension, { onSuccess: () => setLifting(false) });
   const since = formatDate(suspendedAt);
   return (
-    <Row title={nameWithId({ id, displayName })} lines={[reason, t`Suspended since ${since}`]}>
+    <Row
+      title={nameWithId({ id, displayName })}
+      lines={[reasonWords(reason), t`Suspended since ${since}`]}
+    >
       <Button
         variant="outline"
         size="sm"
@@ -34,7 +35,7 @@ function SuspensionRow({ id, displayName, reason, suspendedAt }: Suspension) {
         <ReasonDialog
           title={t`Lift the suspension`}
           description={t`${displayName} gets the account back at once. The reason is logged.`}
-          presets={PRESETS}
+          presets={liftReasons}
           sending={lift.isPending}
           onClose={() => setLifting(false)}
           onReason={(why) => lift.mutate({ params: { id }, body: { reason: why } })}

@@ -45,7 +45,7 @@ export const claims = pgTable(
   ],
 );
 
-/** The latest reply sent to a review. Approval copies its text to the review. */
+/** The latest reply sent to a review. */
 export const replies = pgTable(
   "replies",
   {
@@ -58,6 +58,8 @@ export const replies = pgTable(
       .notNull()
       .references(() => users.id),
     text: text().notNull(),
+    /** The approved version, which the review shows unless its author is suspended. */
+    publishedText: text(),
     status: text().$type<ModerationStatus>().notNull(),
     rejectionReason: text(),
     createdAt: instant().notNull(),

@@ -22,8 +22,10 @@ export const queueEntries = pgTable(
       .references(() => users.id),
     state: text().$type<"waiting" | "decided" | "superseded">().notNull(),
     flags: text().array().$type<ContentFlag[]>().notNull(),
-    /** When a decision would come too late. Such entries go first. */
+    /** When a decision would come too late, which orders the queue. */
     dueAt: instant(),
+    /** Set while what this version published can be taken down. */
+    approvedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -31,7 +33,7 @@ export const queueEntries = pgTable(
       .on(table.kind, table.targetId)
       .where(sql`${table.state} = 'waiting'`),
     index("queue_entries_order").on(table.dueAt, table.seq).where(sql`${table.state} = 'waiting'`),
-    index("queue_entries_author").on(table.authorId),
+    index("queue_entries_author").on(table.authorId, table.state),
   ],
 );
 
@@ -44,6 +46,8 @@ export const reports = pgTable(
       .references(() => users.id),
     targetType: text().$type<ReportTargetType>().notNull(),
     targetId: uuid().notNull(),
+    /** Whoever is behind the target, if anyone. */
+    personId: uuid().references(() => users.id),
     reason: text().notNull(),
     state: text().$type<(typeof reportStates)[number]>().notNull(),
     createdAt: instant().notNull(),
@@ -53,6 +57,7 @@ export const reports = pgTable(
       .on(table.targetType, table.targetId, table.reporterId)
       .where(sql`${table.state} = 'open'`),
     index("reports_reporter").on(table.reporterId),
+    index("reports_person").on(table.personId),
   ],
 );
 

@@ -2,6 +2,7 @@ import { type Route, route, stagedRoute } from "@dish/api/http/route";
 import { purgeExpiredMedia } from "@dish/api/services/media/purge";
 import { decideQueueEntry } from "@dish/api/services/moderation/decide";
 import { listModerationLog } from "@dish/api/services/moderation/log";
+import { getActivity, getBacklog } from "@dish/api/services/moderation/overview";
 import { listQueue } from "@dish/api/services/moderation/queue";
 import {
   createReport,
@@ -9,6 +10,7 @@ import {
   resolveReports,
 } from "@dish/api/services/moderation/reports";
 import * as endpoints from "@dish/domain/moderation/endpoints";
+import * as overviewEndpoints from "@dish/domain/moderation/overview";
 
 export const moderationRoutes: Route[] = [
   route(endpoints.listQueue, (context, { query }) => listQueue(context, query)),
@@ -17,6 +19,8 @@ export const moderationRoutes: Route[] = [
     await purgeExpiredMedia(context);
     return answer;
   }),
+  route(overviewEndpoints.getBacklog, (context) => getBacklog(context, context.viewer.id)),
+  route(overviewEndpoints.getActivity, getActivity),
   route(endpoints.createReport, (context, { body }) => createReport(context, body)),
   route(endpoints.listReportGroups, (context, { query }) =>
     listReportGroups(context, query.cursor),

@@ -65,7 +65,7 @@ export const claimContent: ContentHandler = {
       context,
       and(eq(reviews.authorId, authorId), eq(reviews.placeId, place.id)),
     );
-    return { subject: place.name };
+    return { subject: place.name, placeId: place.id };
   },
 
   async reject(context, { targetId }, reason) {

@@ -20,17 +20,22 @@ export async function decideQueueEntry(
   const handler = contentHandlers[kind];
   // In the order that the author's own writes take them, so that the two cannot deadlock.
   await handler.lockFirst?.(context);
-  await lockUser(context, authorId);
+  const author = await lockUser(context, authorId);
   const entry = orNotFound((await readEntry().for("update"))[0], "queue entry");
   const { state } = entry;
   if (state === "decided") throw new Problem("already_decided", "This was already decided.");
   if (state === "superseded")
     throw new Problem("superseded", "This version was replaced or withdrawn.");
+  if (author.suspendedAt) throw new Problem("superseded", "Its author is suspended.");
   if (kind === "claim" && authorId === viewer.id) {
     throw new Problem("conflict_of_interest", "Another moderator must decide your claim.");
   }
 
-  await db.update(queueEntries).set({ state: "decided" }).where(eq(queueEntries.id, id));
+  const approvedAt = decision.status === "approved" ? context.now : null;
+  await db
+    .update(queueEntries)
+    .set({ state: "decided", approvedAt })
+    .where(eq(queueEntries.id, id));
   const about =
     decision.status === "approved"
       ? await handler.approve(context, entry)

@@ -6,8 +6,9 @@ import { authorOnCard, loadCards } from "@dish/api/services/queue/cards";
 import type { List } from "@dish/domain/http/fields";
 import type { QueueEntry } from "@dish/domain/moderation/endpoints";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
-import { and, eq, ne, or } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { contentHandlers } from "./registry";
+import { entryWaitsFor } from "./waiting";
 
 export async function listQueue(
   context: ViewerContext,
@@ -24,13 +25,7 @@ export async function listQueue(
     })
     .from(queueEntries)
     .innerJoin(users, eq(users.id, queueEntries.authorId))
-    .where(
-      and(
-        eq(queueEntries.state, "waiting"),
-        kind && eq(queueEntries.kind, kind),
-        or(ne(queueEntries.kind, "claim"), ne(queueEntries.authorId, context.viewer.id)),
-      ),
-    )
+    .where(and(entryWaitsFor(context.viewer.id), kind && eq(queueEntries.kind, kind)))
     .orderBy(queueEntries.dueAt, queueEntries.seq)
     .limit(PAGE_LIMIT)
     .offset(offsetOf(cursor));

@@ -1,5 +1,5 @@
 import { claimContent } from "@dish/api/services/business/claim-moderation";
-import { replyContent } from "@dish/api/services/business/reply-moderation";
+import { replyContent, replyReports } from "@dish/api/services/business/reply-moderation";
 import { dishReports } from "@dish/api/services/catalogue/moderation";
 import { meetContent, meetReports } from "@dish/api/services/meets/moderation";
 import { bioContent, profilePhotoContent } from "@dish/api/services/people/moderation";
@@ -22,4 +22,5 @@ export const reportHandlers: Record<ReportTargetType, ReportHandler> = {
   user: personReports,
   meet: meetReports,
   dish: dishReports,
+  reply: replyReports,
 };

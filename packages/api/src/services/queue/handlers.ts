@@ -12,6 +12,7 @@ export interface Submission {
 export interface ResultSubject {
   subject?: string;
   dishId?: string;
+  placeId?: string;
 }
 
 /** What one kind of content adds to the queue. The author's row is locked during a decision. */

@@ -54,6 +54,7 @@ const removePhoto: Sanction = async (context, { id, photoId, submittedPhotoId },
 /** Each leaves a replacement that waits in the queue to be decided by itself. */
 export const sanctions: Record<ReportAction<"user">, Sanction> = {
   suspend,
+  suspend_and_remove_reviews: suspend,
   reset_name: resetName,
   remove_bio: removeBio,
   remove_photo: removePhoto,

@@ -9,6 +9,8 @@ export function moderationStops({ entry }) {
         body: { status: "approved" },
       }),
       stop("GET /moderation/log", 403),
+      stop("GET /moderation/backlog", 403),
+      stop("GET /moderation/activity", 403),
     ],
   };
 }

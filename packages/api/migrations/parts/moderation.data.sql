@@ -1,0 +1,9 @@
+UPDATE "queue_entries" SET "due_at" = least("due_at", "created_at" + interval '24 hours') WHERE "state" = 'waiting';
+--> statement-breakpoint
+UPDATE "reports" SET "person_id" = CASE "target_type"
+  WHEN 'user' THEN (SELECT "id" FROM "users" WHERE "id" = "target_id")
+  WHEN 'review' THEN (SELECT "author_id" FROM "reviews" WHERE "id" = "target_id")
+  WHEN 'meet' THEN (SELECT "host_id" FROM "meets" WHERE "id" = "target_id")
+END;
+--> statement-breakpoint
+UPDATE "replies" SET "published_text" = (SELECT "owner_reply" FROM "reviews" WHERE "id" = "review_id");

@@ -1,0 +1,19 @@
+import { queueEntries, reports } from "@dish/api/db/schema/moderation";
+import { users } from "@dish/api/db/schema/users";
+import { type SQL, sql } from "drizzle-orm";
+
+export const reportIsOpen: SQL = sql`${reports.state} = 'open'`;
+
+/** What a suspended person sent is held back, and returns if the suspension is lifted. */
+export function entryWaitsFor(moderatorId: string): SQL {
+  return sql`(${queueEntries.state} = 'waiting'
+    and (${queueEntries.kind} <> 'claim' or ${queueEntries.authorId} <> ${moderatorId})
+    and ${queueEntries.authorId} not in (
+      select ${users.id} from ${users} where ${users.suspendedAt} is not null
+    ))`;
+}
+
+/** Reports about oneself are for another moderator, who alone should know of them. */
+export function reportWaitsFor(moderatorId: string): SQL {
+  return sql`(${reportIsOpen} and ${reports.personId} is distinct from ${moderatorId})`;
+}
