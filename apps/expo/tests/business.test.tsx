@@ -59,6 +59,10 @@ test("the statistics chart draws a bar for each week, and a point for each with 
     reviewCount: 3,
     highlighted: false,
     retired: false,
+    usualPrice: null,
+    tags: [],
+    ownRating: null,
+    friendRatings: [],
   } as const;
   api.answer(listBusinessDishes, {
     items: [

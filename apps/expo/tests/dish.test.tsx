@@ -19,6 +19,10 @@ const dish: DishDetail = {
   reviewCount: 20,
   highlighted: true,
   retired: false,
+  usualPrice: null,
+  tags: [],
+  ownRating: null,
+  friendRatings: [],
   placeId: idOf(1),
   placeName: "Nuvola",
   placeAddress: "",
@@ -28,6 +32,7 @@ const dish: DishDetail = {
   photoUrl: null,
   thumbhash: null,
   spread: [0, 0, 0, 13, 7],
+  opening: null,
   saved: false,
 };
 

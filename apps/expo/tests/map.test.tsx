@@ -44,6 +44,10 @@ const ramen: Pin = {
   reviewCount: 20,
   highlighted: false,
   retired: false,
+  usualPrice: null,
+  tags: [],
+  ownRating: null,
+  friendRatings: [],
   placeId: "00000000-0000-4000-8000-0000000000a1",
   placeName: "Kiwa",
   lat: 48.86,
@@ -53,6 +57,7 @@ const ramen: Pin = {
   more: 3,
   bounds: { west: 2.35, south: 48.859, east: 2.354, north: 48.861 },
   onePlace: false,
+  meetComing: false,
 };
 
 const RAMEN_PIN = "Ramen at Kiwa, rated 4.4 from 20 reviews";

@@ -1,3 +1,4 @@
+import { cuisineName } from "@dish/app/components/cuisines/names";
 import { usePosition } from "@dish/app/components/location/use-position";
 import type { Dish } from "@dish/domain/dishes/dish";
 import type { Position } from "@dish/domain/geo/position";
@@ -9,6 +10,7 @@ import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { DishPhoto } from "./dish-photo";
+import { dishFacts } from "./facts";
 import { openDish } from "./open-dish";
 import { PlaceLine } from "./place-line";
 import { MeanRating } from "./rating";
@@ -18,6 +20,8 @@ interface DishRowProps {
   dish: Dish;
   /** Where the distance is measured from. The device's position, unless told. */
   from?: Position;
+  /** Among the dishes of one place: its price and what is said of it stand in for the place. */
+  atPlace?: boolean;
   /** In place of the place and its distance. */
   subtitle?: string;
   /** Why it is listed: a line of its own, in place of the number of reviews. */
@@ -30,6 +34,7 @@ interface DishRowProps {
 export const DishRow = memo(function DishRow({
   dish,
   from,
+  atPlace,
   subtitle,
   reason,
   onPress,
@@ -37,7 +42,10 @@ export const DishRow = memo(function DishRow({
 }: DishRowProps): ReactNode {
   const { t } = useLingui();
   const { position } = usePosition();
-  const distance = subtitle === undefined ? distanceWords(from ?? position, dish) : null;
+  const facts = dishFacts(dish);
+  const inPlaceOfPlace = atPlace ? facts || cuisineName(dish.cuisine) : subtitle;
+  const distance = inPlaceOfPlace === undefined ? distanceWords(from ?? position, dish) : null;
+  const showsFacts = !atPlace && !reason && facts !== "";
   const isLarge = useIsLargeText();
   const rating = dish.reviewCount > 0 && <MeanRating mean={dish.avgRating} />;
   return (
@@ -51,7 +59,7 @@ export const DishRow = memo(function DishRow({
       )}
     >
       <DishPhoto of={dish} className="h-14 w-14" />
-      <View className={mergeClasses("flex-1", !reason && "gap-0.5")}>
+      <View className={mergeClasses("flex-1", !reason && !showsFacts && "gap-0.5")}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1 flex-row items-center gap-1">
             <Text variant="strong" numberOfLines={isLarge ? 3 : 2} className="shrink leading-5">
@@ -67,7 +75,7 @@ export const DishRow = memo(function DishRow({
         </View>
         <View className="flex-row flex-wrap items-center gap-x-3">
           <PlaceLine
-            name={subtitle ?? dish.placeName}
+            name={inPlaceOfPlace ?? dish.placeName}
             distance={distance}
             className={isLarge ? "w-full" : "shrink grow basis-40"}
           />
@@ -83,6 +91,11 @@ export const DishRow = memo(function DishRow({
             {reason}
           </Text>
         ) : null}
+        {showsFacts && (
+          <Text variant="caption" numberOfLines={isLarge ? 3 : 1}>
+            {facts}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

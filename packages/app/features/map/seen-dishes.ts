@@ -64,6 +64,8 @@ export function pinsOf(dishes: Dish[], zoom: number): Pin[] {
   return clusters.flatMap(({ dishId, dishCount, placeCount, west, south, east, north }) => {
     const dish = dishes.find(({ id }) => id === dishId);
     const bounds = { west, south, east, north };
-    return dish ? [{ ...dish, bounds, more: dishCount - 1, onePlace: placeCount === 1 }] : [];
+    return dish
+      ? [{ ...dish, bounds, more: dishCount - 1, onePlace: placeCount === 1, meetComing: false }]
+      : [];
   });
 }

@@ -9,6 +9,7 @@ import {
   queryNumber,
 } from "@dish/domain/http/fields";
 import { allTopics } from "@dish/domain/http/topics";
+import { dietSchema } from "@dish/domain/places/details";
 import { dishNameSchema } from "@dish/domain/reviews/submission";
 import { lineOfText } from "@dish/domain/text/user-text";
 import { z } from "zod";
@@ -20,27 +21,45 @@ import {
   pinSchema,
   trendingDishSchema,
 } from "./dish";
+import { dotSchema, nearbyPlaceSchema, waitingPinSchema } from "./surroundings";
 
 export const SEARCH_LIMIT = 100;
 
 const searchSchema = lineOfText(0, SEARCH_LIMIT);
 
-const viewQuery = z.object({
+const switchParam = z.enum(["true", "false"]);
+
+/** What narrows places as well as dishes. */
+const placeViewQuery = z.object({
   bbox: boxParam,
-  q: searchSchema.optional(),
   cuisine: cuisineSchema.optional(),
+  diet: dietSchema.optional(),
+  /** `true` drops what is known to be closed now. */
+  open: switchParam.optional(),
+});
+
+export type PlaceViewQuery = z.output<typeof placeViewQuery>;
+
+export const viewQuery = placeViewQuery.extend({
+  q: searchSchema.optional(),
   /** `true` keeps only the dishes that the viewer has saved. */
-  saved: z.enum(["true", "false"]).optional(),
+  saved: switchParam.optional(),
+  /** What the viewer has rated, or what their friends gave 4 or 5. */
+  by: z.enum(["me", "friends"]).optional(),
+  /** The highest usual price, in the currency of each place. It drops dishes with no price. */
+  maxPrice: queryNumber(z.number().positive().max(1e8)).optional(),
 });
 
 export type ViewQuery = z.output<typeof viewQuery>;
+
+export const sortSchema = z.enum(["best", "nearest"]);
 
 export const listPins = endpoint({
   method: "get",
   path: "/dishes",
   summary: "The pins of a map view, best first. At `zoom` z the world is 256 × 2^z points wide",
   access: "member",
-  shows: ["dishes", "saved"],
+  shows: ["dishes", "saved", "meets", "places"],
   query: viewQuery.extend({ zoom: queryNumber(z.number().min(-4).max(30)).optional() }),
   response: listOf(pinSchema),
 });
@@ -50,8 +69,13 @@ export const listDishes = endpoint({
   path: "/dishes/list",
   summary: "The best 200 dishes of a view. If it has none, those nearest to `lat`, `lng` or to it",
   access: "member",
-  shows: ["dishes", "saved"],
-  query: viewQuery.extend({ ...positionQuery.partial().shape, ...pageQuery.shape }),
+  shows: ["dishes", "saved", "places"],
+  query: viewQuery.extend({
+    ...positionQuery.partial().shape,
+    ...pageQuery.shape,
+    /** `nearest` goes outward from `lat`, `lng` or the view's centre, past the view if need be. */
+    sort: sortSchema.optional(),
+  }),
   response: listOf(dishSchema).extend({
     /** Nothing matched in the view, so these are the nearest matches, nearest first. */
     outsideView: z.boolean(),
@@ -68,12 +92,47 @@ export const listTrending = endpoint({
   response: listOf(trendingDishSchema),
 });
 
+export const listDots = endpoint({
+  method: "get",
+  path: "/map/dots",
+  summary: "The places of a view that have no dish: 120 at most, nearest to its centre first",
+  access: "member",
+  shows: ["dishes", "places"],
+  query: placeViewQuery,
+  response: listOf(dotSchema),
+});
+
+export const getSurroundings = endpoint({
+  method: "get",
+  path: "/map/surroundings",
+  summary: "The place at a position, and the best dishes and the unrated places within 5 km",
+  access: "member",
+  shows: ["dishes", "places"],
+  query: positionQuery,
+  response: z.object({
+    /** The nearest place, if it is within 40 m. */
+    here: nearbyPlaceSchema.nullable(),
+    best: z.array(dishSchema),
+    /** Nearest first. */
+    unrated: z.array(nearbyPlaceSchema),
+  }),
+});
+
+export const listWaitingPins = endpoint({
+  method: "get",
+  path: "/map/waiting",
+  summary: "One's own reviews that wait for a check, of dishes that are not on the map yet",
+  access: "member",
+  shows: ["reviews"],
+  response: listOf(waitingPinSchema),
+});
+
 export const getDish = endpoint({
   method: "get",
   path: "/dishes/:id",
   summary: "A dish. One that was merged answers with the dish that it became",
   access: "member",
-  shows: ["dishes", "saved"],
+  shows: ["dishes", "saved", "places"],
   params: idParams,
   response: dishDetailSchema,
 });

@@ -1,9 +1,11 @@
 import { instant, primaryId, sequence } from "@dish/api/db/columns";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import type { ReviewTag } from "@dish/domain/reviews/tags";
 import { sql } from "drizzle-orm";
 import {
   boolean,
   check,
+  doublePrecision,
   index,
   integer,
   pgTable,
@@ -30,6 +32,9 @@ export const dishes = pgTable(
     reviewCount: integer().notNull().default(0),
     /** How many reviews gave one star, two stars, and so on to five. */
     spread: integer().array().notNull().default([0, 0, 0, 0, 0]),
+    usualPrice: doublePrecision(),
+    /** What its diners agree on. */
+    tags: text().array().$type<ReviewTag[]>().notNull().default([]),
     highlighted: boolean().notNull().default(false),
     /** When a moderator confirmed that it is no longer served. */
     retiredAt: instant(),

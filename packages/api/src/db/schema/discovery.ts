@@ -3,6 +3,7 @@ import { pointOf } from "@dish/api/db/geo";
 import { onPlane } from "@dish/api/db/nearest";
 import { wordList } from "@dish/api/db/words";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
+import { type Diet, diets } from "@dish/domain/places/details";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import {
   customType,
@@ -41,6 +42,19 @@ function textPoint(words: SQLWrapper | string): SQL {
   return sql`point(hashtext(${words}), hashtext(${words}))`;
 }
 
+/**
+ * True of every row. As an index's condition, it keeps that index from the queries that do not name
+ * its first column, which PostgreSQL would take it for as readily, and then read nearly whole.
+ */
+function askedBy(column: SQLWrapper): SQL {
+  return sql`length(${column}) >= 0`;
+}
+
+/** Written as a literal, so that the diet's own index serves it. */
+export function suitsDiet(diet: Diet): SQL {
+  return sql.raw(`'${diet}' = any(diets)`);
+}
+
 /** The dishes that are on the map: those with an approved review, unless retired. */
 export const listings = pgTable(
   "listings",
@@ -53,23 +67,28 @@ export const listings = pgTable(
     standing: doublePrecision().notNull(),
     cuisine: text().$type<Cuisine>().notNull(),
     nameKey: text().notNull(),
+    diets: text().array().$type<Diet[]>().notNull().default([]),
+    usualPrice: doublePrecision(),
     /** Weight A for the dish's names, B for its cuisine's, C for its areas, D for its place's. */
     words: wordList().notNull(),
   },
   (table) => [
     index("listings_best").using("gist", pointOf(table), scorePoint(table.standing)),
-    index("listings_best_of_cuisine").using(
-      "gist",
-      textPoint(table.cuisine),
-      pointOf(table),
-      scorePoint(table.standing),
+    index("listings_best_of_cuisine")
+      .using("gist", textPoint(table.cuisine), pointOf(table), scorePoint(table.standing))
+      .where(askedBy(table.cuisine)),
+    index("listings_best_of_name")
+      .using("gist", textPoint(table.nameKey), pointOf(table), scorePoint(table.standing))
+      .where(askedBy(table.nameKey)),
+    index("listings_of_place").on(table.placeId, table.standing),
+    ...diets.map((diet) =>
+      index(`listings_ranked_${diet}`)
+        .on(table.standing, table.lat, table.lng)
+        .where(suitsDiet(diet)),
     ),
-    index("listings_best_of_name").using(
-      "gist",
-      textPoint(table.nameKey),
-      pointOf(table),
-      scorePoint(table.standing),
-    ),
+    index("listings_ranked_priced")
+      .on(table.standing, table.lat, table.lng, table.usualPrice)
+      .where(sql`${table.usualPrice} is not null`),
     index("listings_nearest").using("gist", onPlane(table)),
     index("listings_ranked").on(table.standing, table.lat, table.lng),
     index("listings_words").using("gin", table.words).with({ fastupdate: false }),
@@ -77,12 +96,13 @@ export const listings = pgTable(
 );
 
 export function ofCuisine(cuisine: SQLWrapper | Cuisine): SQL {
-  return sql`${textPoint(listings.cuisine)} ~= ${textPoint(cuisine)}`;
+  return sql`(${textPoint(listings.cuisine)} ~= ${textPoint(cuisine)} and ${askedBy(listings.cuisine)})`;
 }
 
 /** Names are many, so two can share a hash. */
 export function ofName(key: string): SQL {
-  return sql`(${textPoint(listings.nameKey)} ~= ${textPoint(key)} and ${listings.nameKey} = ${key})`;
+  return sql`(${textPoint(listings.nameKey)} ~= ${textPoint(key)} and ${askedBy(listings.nameKey)}
+    and ${listings.nameKey} = ${key})`;
 }
 
 export const ALL_CUISINES = "";

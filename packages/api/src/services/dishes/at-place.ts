@@ -1,5 +1,8 @@
+import type { Db } from "@dish/api/db/database";
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
+import { oncePerDatabase } from "@dish/api/db/prepared";
 import { dishes } from "@dish/api/db/schema/catalogue";
+import { listings } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { getPlace } from "@dish/api/services/places/read";
 import type { Dish } from "@dish/domain/dishes/dish";
@@ -7,27 +10,45 @@ import { likeness } from "@dish/domain/dishes/likeness";
 import type { List } from "@dish/domain/http/fields";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, desc, eq, sql } from "drizzle-orm";
-import { presentCard, selectCards, withDishes } from "./cards";
+import { withDishes } from "./cards";
 import { allNameKeys } from "./identity";
-import { isListed, standing } from "./ranking";
+import { standing } from "./ranking";
 
 const MOST_SUGGESTIONS = 6;
+
+const rankedAtPlace = oncePerDatabase((db) =>
+  db
+    .select({ dishId: sql<string>`dish_id`, standing: sql<number>`standing` })
+    // A limit that PostgreSQL cannot read makes it take the index in order, however long the menu.
+    .from(sql`(
+      select dish_id, standing from ${listings} where place_id = ${sql.placeholder("placeId")}
+      order by standing desc
+      limit (select ${sql.placeholder("limit")}::int) offset ${sql.placeholder("offset")}
+    ) ranked`)
+    .prepare("ranked_at_place"),
+);
+
+export function bestAtPlace(
+  db: Db,
+  placeId: string,
+  limit: number,
+  offset = 0,
+): Promise<{ dishId: string; standing: number }[]> {
+  return rankedAtPlace(db).execute({ placeId, limit, offset });
+}
 
 export async function listPlaceDishes(
   context: ViewerContext,
   placeId: string,
   cursor: string | undefined,
 ): Promise<List<Dish>> {
-  const rows = await selectCards(context.db, context.viewer.id)
-    .where(and(eq(dishes.placeId, placeId), isListed))
-    .orderBy(desc(standing))
-    .limit(PAGE_LIMIT)
-    .offset(offsetOf(cursor));
-  if (rows.length === 0) await getPlace(context, placeId);
-  return offsetPageOf(
-    rows.map((row) => presentCard(context, row)),
-    cursor,
-  );
+  const rows = await bestAtPlace(context.db, placeId, PAGE_LIMIT, offsetOf(cursor));
+  if (rows.length === 0) {
+    const place = await getPlace(context, placeId);
+    if (place.id !== placeId) return listPlaceDishes(context, place.id, cursor);
+  }
+  const { items, nextCursor } = offsetPageOf(rows, cursor);
+  return { items: await withDishes(context, items), nextCursor };
 }
 
 /** Retired dishes are among them, since a review under their name would go to them. */
@@ -37,17 +58,21 @@ export async function suggestDishes(
   typed = "",
 ): Promise<List<Dish & { exact: boolean }>> {
   const key = nameKey(typed);
+  if (!key) {
+    const { items } = await listPlaceDishes(context, placeId, undefined);
+    return { items: items.slice(0, MOST_SUGGESTIONS).map((dish) => ({ ...dish, exact: false })) };
+  }
   const menu = await context.db
     .select({ dishId: dishes.id, keys: sql<string[]>`${allNameKeys}` })
     .from(dishes)
-    .where(and(eq(dishes.placeId, placeId), key ? sql`${dishes.reviewCount} > 0` : isListed))
+    .where(and(eq(dishes.placeId, placeId), sql`${dishes.reviewCount} > 0`))
     .orderBy(desc(standing));
   if (menu.length === 0) await getPlace(context, placeId);
   const closest = menu
     .map(({ dishId, keys }) => ({
       dishId,
       exact: keys.includes(key),
-      score: key ? Math.max(...keys.map((listed) => likeness(key, listed))) : 1,
+      score: Math.max(...keys.map((listed) => likeness(key, listed))),
     }))
     .filter(({ exact, score }) => exact || score > 0)
     .sort((one, other) => Number(other.exact) - Number(one.exact) || other.score - one.score)

@@ -2,11 +2,12 @@ import type { Db } from "@dish/api/db/database";
 import { oncePerDatabase } from "@dish/api/db/prepared";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { places } from "@dish/api/db/schema/places";
-import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import type { ViewerContext } from "@dish/api/services/core/context";
 import type { UserRef } from "@dish/api/services/core/visibility";
+import { currencyAt } from "@dish/api/services/places/country";
 import type { Dish } from "@dish/domain/dishes/dish";
-import type { PhotoSize } from "@dish/domain/media/photos";
 import { eq, sql } from "drizzle-orm";
+import { circleOf, circleRatings, presentCircle } from "./circle";
 import { coverPhoto, presentPhoto } from "./photos";
 import { meanRating } from "./ranking";
 
@@ -22,27 +23,37 @@ const cardFields = {
   placeName: places.name,
   lat: places.lat,
   lng: places.lng,
+  tags: dishes.tags,
 };
 
 /** Dishes with their place and this viewer's photo. Add the condition and the order. */
-export function selectCards(db: Db, viewerId: UserRef) {
+function selectCards(db: Db, viewerId: UserRef) {
   const cover = coverPhoto(db, viewerId, dishes.id);
   return db
     .select({
       card: cardFields,
       photo: { key: cover.key, thumbhash: cover.thumbhash },
       placeAddress: places.address,
-      spread: dishes.spread,
+      usualPrice: dishes.usualPrice,
+      ratings: circleRatings,
     })
     .from(dishes)
+    .crossJoin(circleOf(viewerId))
     .innerJoin(places, eq(places.id, dishes.placeId))
     .leftJoinLateral(cover, sql`true`);
 }
 
-export type CardRow = Awaited<ReturnType<typeof selectCards>>[number];
+type CardRow = Awaited<ReturnType<typeof selectCards>>[number];
 
-export function presentCard(context: Context, row: CardRow, size: PhotoSize = "small"): Dish {
-  return { ...row.card, ...presentPhoto(context, row.photo, size) };
+function presentCard(context: ViewerContext, row: CardRow): Dish {
+  const { card, usualPrice: amount } = row;
+  const currency = amount && currencyAt(card);
+  return {
+    ...card,
+    usualPrice: amount && currency ? { amount, currency } : null,
+    ...presentCircle(context.viewer.id, row.ratings),
+    ...presentPhoto(context, row.photo, "small"),
+  };
 }
 
 const cardsByIds = oncePerDatabase((db) =>

@@ -1,40 +1,44 @@
 import { oncePerDatabase } from "@dish/api/db/prepared";
 import { dishes, savedDishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
 import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
+import { openingAt } from "@dish/api/services/places/opening";
 import { timeZoneAt } from "@dish/api/services/places/time-zone";
 import type { DishDetail } from "@dish/domain/dishes/dish";
+import { photoAtSize } from "@dish/domain/media/photos";
 import { and, eq, sql } from "drizzle-orm";
-import { presentCard, selectCards } from "./cards";
+import { withDishes } from "./cards";
 import { currentDishId } from "./identity";
 
-const viewerId = sql.placeholder("viewerId");
-const dishId = currentDishId(sql.placeholder("id"));
-
-const cardById = oncePerDatabase((db) =>
-  selectCards(db, viewerId).where(eq(dishes.id, dishId)).prepare("dish_card"),
-);
-
-const savedById = oncePerDatabase((db) =>
+const detailsById = oncePerDatabase((db) =>
   db
-    .select({ seq: savedDishes.seq })
-    .from(savedDishes)
-    .where(and(eq(savedDishes.dishId, dishId), eq(savedDishes.userId, viewerId)))
-    .prepare("dish_saved"),
+    .select({
+      dishId: dishes.id,
+      spread: dishes.spread,
+      savedBy: savedDishes.userId,
+      openingHours: places.openingHours,
+      closedAt: places.closedAt,
+    })
+    .from(dishes)
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .leftJoin(
+      savedDishes,
+      and(eq(savedDishes.dishId, dishes.id), eq(savedDishes.userId, sql.placeholder("viewerId"))),
+    )
+    .where(eq(dishes.id, currentDishId(sql.placeholder("id"))))
+    .prepare("dish_details"),
 );
 
 export async function getDish(context: ViewerContext, id: string): Promise<DishDetail> {
-  const values = { id, viewerId: context.viewer.id };
-  const [[found], saved] = await Promise.all([
-    cardById(context.db).execute(values),
-    savedById(context.db).execute(values),
-  ]);
-  const row = orNotFound(found, "dish");
-  return {
-    ...presentCard(context, row, "medium"),
-    placeAddress: row.placeAddress,
-    timeZone: timeZoneAt(row.card),
-    spread: row.spread,
-    saved: saved.length > 0,
-  };
+  const rows = await detailsById(context.db).execute({ id, viewerId: context.viewer.id });
+  const [found] = await withDishes(context, rows, (details, { card, placeAddress }) => ({
+    placeAddress,
+    timeZone: timeZoneAt(card),
+    opening: details.closedAt ? null : openingAt({ ...card, ...details }, context.now),
+    spread: details.spread,
+    saved: details.savedBy !== null,
+  }));
+  const dish = orNotFound(found, "dish");
+  return { ...dish, photoUrl: dish.photoUrl && photoAtSize(dish.photoUrl, "medium") };
 }

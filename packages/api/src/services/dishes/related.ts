@@ -1,15 +1,13 @@
 import { withinBox } from "@dish/api/db/geo";
-import { oncePerDatabase } from "@dish/api/db/prepared";
-import { dishes } from "@dish/api/db/schema/catalogue";
 import { highestFirst, listings, ofName } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { boxAround } from "@dish/domain/geo/box";
 import { nameKey } from "@dish/domain/text/name-key";
-import { and, desc, eq, gte, ne, sql } from "drizzle-orm";
-import { presentCard, selectCards, withDishes } from "./cards";
-import { isListed, meanRating, standing } from "./ranking";
+import { and, ne, sql } from "drizzle-orm";
+import { bestAtPlace } from "./at-place";
+import { withDishes } from "./cards";
 import { getDish } from "./read";
 import { searchByWords } from "./search/by-words";
 import { scanListings } from "./search/scans";
@@ -19,20 +17,11 @@ const MOST_RELATED = 6;
 const GOOD_FROM = 3.5;
 const NEARBY_METRES = 3000;
 
-const given = sql.placeholder;
-const otherDishHere = and(eq(dishes.placeId, given("placeId")), ne(dishes.id, given("id")));
-
-const goodCards = oncePerDatabase((db) =>
-  selectCards(db, given("viewerId"))
-    .where(and(otherDishHere, isListed, gte(meanRating, GOOD_FROM)))
-    .orderBy(desc(standing))
-    .limit(MOST_RELATED)
-    .prepare("good_cards"),
-);
-
+/** The prior is as good as `GOOD_FROM`, so the good dishes of a place are its first. */
 async function goodHere(context: ViewerContext, { id, placeId }: Dish): Promise<Dish[]> {
-  const rows = await goodCards(context.db).execute({ id, placeId, viewerId: context.viewer.id });
-  return rows.map((row) => presentCard(context, row));
+  const best = await bestAtPlace(context.db, placeId, MOST_RELATED + 1);
+  const others = best.filter(({ dishId }) => dishId !== id).slice(0, MOST_RELATED);
+  return (await withDishes(context, others)).filter(({ avgRating }) => avgRating >= GOOD_FROM);
 }
 
 /** The best of the very same name, which an index yields at once, then those that hold its words. */

@@ -5,6 +5,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { takeLock } from "@dish/api/services/core/transaction";
 import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { eq, inArray, sql } from "drizzle-orm";
+import { agreedTags, usualPriceOfDish } from "./diners-say";
 import { refreshListings } from "./indexing/listing";
 import { refreshTrends } from "./indexing/trends";
 
@@ -28,8 +29,10 @@ async function recountReviews({ db }: Context, dishIds: string[]): Promise<void>
   const servedAgain = sql`bool_or(${reviews.eatenOn} > ${retiredOn}
     and (${reviews.createdAt} > ${dishes.retiredAt} or ${reviews.editedOn} > ${retiredOn}))`;
   await db.execute(sql`
-    update ${dishes} set (rating_sum, review_count, spread, retired_at) = (
+    update ${dishes} set usual_price = ${usualPriceOfDish},
+      (rating_sum, review_count, spread, tags, retired_at) = (
       select coalesce(sum(${reviews.rating}), 0), count(*), array[${sql.join(votes, sql`, `)}],
+        ${agreedTags},
         case when ${servedAgain} then null else ${dishes.retiredAt} end
       from ${reviews} where ${reviews.dishId} = ${dishes.id} and ${reviewIsApproved}
     ) where ${inArray(dishes.id, dishIds)}`);

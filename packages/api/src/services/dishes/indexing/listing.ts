@@ -4,6 +4,7 @@ import { dishes } from "@dish/api/db/schema/catalogue";
 import { listings } from "@dish/api/db/schema/discovery";
 import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
+import { dietsOfDish } from "@dish/api/services/dishes/diners-say";
 import { allNameKeys } from "@dish/api/services/dishes/identity";
 import { isListed, standing } from "@dish/api/services/dishes/ranking";
 import { listingWords } from "@dish/api/services/dishes/search/lexemes";
@@ -32,6 +33,8 @@ export function selectListable(db: Db, which: SQL) {
         lat: places.lat,
         lng: places.lng,
         standing,
+        diets: dietsOfDish,
+        usualPrice: dishes.usualPrice,
       },
       names: allNameKeys,
       placeName: places.name,

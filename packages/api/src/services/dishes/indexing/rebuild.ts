@@ -23,6 +23,7 @@ async function fillListings(db: Db): Promise<void> {
         dish_id: listing.dishId,
         place_id: listing.placeId,
         name_key: listing.nameKey,
+        usual_price: listing.usualPrice,
         words: listingWords(listing, names, placeName),
       })),
     );

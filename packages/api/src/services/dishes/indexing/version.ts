@@ -2,4 +2,4 @@
  * The rules by which the derived tables are filled. Raise it with any change to ranks, search words,
  * map cells or Trending, and each installation rebuilds the tables when it next starts.
  */
-export const DISCOVERY_VERSION = 1;
+export const DISCOVERY_VERSION = 2;

@@ -57,6 +57,7 @@ export async function presentPins(context: ViewerContext, clusters: Cluster[]): 
       more: dishCount - 1,
       bounds: { west, south, east, north },
       onePlace: placeCount === 1,
+      meetComing: false,
     };
   });
   return { items };
