@@ -60,14 +60,14 @@ test("the statistics chart draws a bar for each week, and a point for each with 
     highlighted: false,
     retired: false,
     usualPrice: null,
-    tags: [],
     ownRating: null,
-    friendRatings: [],
   } as const;
   api.answer(listBusinessDishes, {
     items: [
       {
         ...dish,
+        tags: [],
+        friendRatings: [],
         placeId: place.id,
         placeName: place.name,
         lat,

@@ -90,6 +90,7 @@ it("hosts with the phone's date picker, and goes back to a field that is refused
     ...{ id: dishId, placeId: id, placeName: place.name, placeAddress: "", lat: 0, lng: 0 },
     ...{ avgRating: 4, reviewCount: 1, spread: [0, 0, 0, 1, 0], timeZone: "Europe/Paris" },
     ...{ highlighted: false, retired: false, saved: false },
+    ...{ usualPrice: null, tags: [], ownRating: null, friendRatings: [], opening: null },
   });
   api.answer(getMeet, meet);
   api.refuse(hostMeet, "not_found", { fields: { dishId: "Gone" } });

@@ -44,8 +44,14 @@ CREATE TABLE "review_versions" (
 	CONSTRAINT "review_versions_status" CHECK ("review_versions"."status" in ('pending', 'approved', 'rejected'))
 );--> statement-breakpoint
 DROP INDEX "meets_open_nearby";--> statement-breakpoint
+DROP INDEX "listings_best_of_cuisine";--> statement-breakpoint
+DROP INDEX "listings_best_of_name";--> statement-breakpoint
 DROP INDEX "queue_entries_author";--> statement-breakpoint
 ALTER TABLE "replies" ADD COLUMN "published_text" text;--> statement-breakpoint
+ALTER TABLE "dishes" ADD COLUMN "usual_price" double precision;--> statement-breakpoint
+ALTER TABLE "dishes" ADD COLUMN "tags" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "listings" ADD COLUMN "diets" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "listings" ADD COLUMN "usual_price" double precision;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "discovery_version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "meet_joins" ADD COLUMN "declined" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "meet_members" ADD COLUMN "changed_terms" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
@@ -106,8 +112,17 @@ CREATE INDEX "review_versions_unpublished" ON "review_versions" USING btree ("au
 CREATE INDEX "review_versions_media" ON "review_versions" USING btree ("media_id");--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_merged_into_places_id_fk" FOREIGN KEY ("merged_into") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "listings_of_place" ON "listings" USING btree ("place_id","standing");--> statement-breakpoint
+CREATE INDEX "listings_ranked_vegetarian" ON "listings" USING btree ("standing","lat","lng") WHERE 'vegetarian' = any(diets);--> statement-breakpoint
+CREATE INDEX "listings_ranked_vegan" ON "listings" USING btree ("standing","lat","lng") WHERE 'vegan' = any(diets);--> statement-breakpoint
+CREATE INDEX "listings_ranked_halal" ON "listings" USING btree ("standing","lat","lng") WHERE 'halal' = any(diets);--> statement-breakpoint
+CREATE INDEX "listings_ranked_kosher" ON "listings" USING btree ("standing","lat","lng") WHERE 'kosher' = any(diets);--> statement-breakpoint
+CREATE INDEX "listings_ranked_gluten_free" ON "listings" USING btree ("standing","lat","lng") WHERE 'gluten_free' = any(diets);--> statement-breakpoint
+CREATE INDEX "listings_ranked_priced" ON "listings" USING btree ("standing","lat","lng","usual_price") WHERE "listings"."usual_price" is not null;--> statement-breakpoint
 CREATE INDEX "invitations_co_host" ON "invitations" USING btree ("meet_id") WHERE "invitations"."reason" = 'co_host';--> statement-breakpoint
 CREATE INDEX "meets_nearby" ON "meets" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng"))) WHERE "meets"."state" in ('open', 'full');--> statement-breakpoint
 CREATE INDEX "reports_person" ON "reports" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;--> statement-breakpoint
+CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."cuisine") >= 0;--> statement-breakpoint
+CREATE INDEX "listings_best_of_name" ON "listings" USING gist (point(hashtext("name_key"), hashtext("name_key")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."name_key") >= 0;--> statement-breakpoint
 CREATE INDEX "queue_entries_author" ON "queue_entries" USING btree ("author_id","state");
