@@ -22,7 +22,13 @@ const COLUMN_HELP: Record<Nameable, string> = {
   position: 'both, as "48.86,2.35"',
   address: "the address",
   id: "the source's own id",
+  hours: "the opening hours, in OpenStreetMap's syntax",
+  phone: "the phone number",
+  website: "the website",
+  cuisine: "the cuisine",
 };
+
+const MOST_COLUMNS_NAMED = 25;
 
 const count = (number: number) => number.toLocaleString("en");
 
@@ -33,10 +39,25 @@ function describeSkips(skips: Skip[]): string[] {
   });
 }
 
+function describeUnused(headers: string[]): string[] {
+  if (headers.length === 0) return [];
+  const named = headers
+    .slice(0, MOST_COLUMNS_NAMED)
+    .map((header) => JSON.stringify(header.slice(0, 40)));
+  const rest = headers.length - named.length;
+  return [
+    `Columns not used: ${named.join(", ")}${rest > 0 ? `, and ${count(rest)} rarer ones` : ""}.`,
+  ];
+}
+
 async function importPlaces(file: string, options: Options): Promise<void> {
   const columns = Object.fromEntries(nameableParts.map((part) => [part, options[`${part}Column`]]));
   const source = options.source ?? path.basename(file);
-  const { entries, skips } = readPlaceFile(await textOf(file, options.encoding), source, columns);
+  const { entries, skips, unusedColumns } = readPlaceFile(
+    await textOf(file, options.encoding),
+    source,
+    columns,
+  );
   if (entries.length === 0) {
     throw new CommandError(["The file holds no usable place.", ...describeSkips(skips)].join("\n"));
   }
@@ -49,7 +70,7 @@ async function importPlaces(file: string, options: Options): Promise<void> {
   );
   const skipped = [...skips, ...changes.skips];
   const summary = `Added ${count(changes.added.length)}, updated ${count(changes.updated.length)}, unchanged ${count(changes.unchanged)}, skipped ${count(skipped.length)}.`;
-  console.log([summary, ...describeSkips(skipped)].join("\n"));
+  console.log([summary, ...describeSkips(skipped), ...describeUnused(unusedColumns)].join("\n"));
 }
 
 export function importPlacesCommand(): Command {

@@ -32,15 +32,16 @@ test("follows a source id through a new name and address, and keeps what hangs o
 
   expect(await run(`${header}1,Alpha,10,10,,`)).toEqual({ added: 0, updated: 0, unchanged: 1 });
   expect(await run(`${header}1,Alpha,10,10,Rue Haute,`)).toMatchObject({ unchanged: 1 });
-  expect(await run(`${header}1,Alpha II,11,11,,`)).toMatchObject({ added: 0, updated: 1 });
+  expect(await run(`${header}1,Alpha,10.1,10.1,,`)).toMatchObject({ added: 0, updated: 1 });
+  expect(await run(`${header}1,Alpha II,10.1,10.1,,`)).toMatchObject({ added: 0, updated: 1 });
   expect(await named("Alpha")).toMatchObject([
     { id, name: "Alpha II", address: "Rue Haute, 75001", ownerId: server.moderator.id },
   ]);
-  expect(await diner.items("/dishes?bbox=10.9,10.9,11.1,11.1")).toMatchObject([
+  expect(await diner.items("/dishes?bbox=10.05,10.05,10.2,10.2")).toMatchObject([
     { id: review.dishId, placeName: "Alpha II" },
   ]);
-  await run(`${header}1,Alpha Omega,11,11,,`);
-  expect(await diner.items("/dishes?bbox=10.9,10.9,11.1,11.1&q=omega")).toHaveLength(1);
+  await run(`${header}1,Alpha Omega,10.1,10.1,,`);
+  expect(await diner.items("/dishes?bbox=10.05,10.05,10.2,10.2&q=omega")).toHaveLength(1);
 });
 
 test("keeps namesakes 20 m apart, with ids or without, and changes nothing when run again", async () => {
@@ -49,7 +50,7 @@ test("keeps namesakes 20 m apart, with ids or without, and changes nothing when 
   await run("name,lat,lng\nGamma,20,20");
   const [first] = await named("Gamma");
   expect(await run(withIds)).toMatchObject({ added: 2 });
-  expect(await run("osmid,name,lat,lng\n4,Beta,20.00001,20")).toMatchObject({ added: 1 });
+  expect(await run("osmid,name,lat,lng\n4,Beta,19.99982,20")).toMatchObject({ added: 1 });
   expect(await run(without)).toEqual({ added: 1, updated: 0, unchanged: 1 });
   expect((await named("Gamma"))[0]).toEqual(first);
   for (const text of [withIds, without])
@@ -75,12 +76,64 @@ test("never takes over a made-up place, or one that waits for a moderator", asyn
   expect(await run("osmid,name,lat,lng\n6,Epsilon,35,35")).toMatchObject({ added: 1, updated: 0 });
 });
 
-test("changes nothing when another file reuses a source's ids", async () => {
-  await run("id,name,lat,lng\n1,Zeta,40,40", "export.csv");
-  await expect(
-    run("id,name,lat,lng\n2,Zeta new,41,41\n1,Zeta other,42,42", "export.csv"),
-  ).rejects.toThrow("--source");
-  expect(await named("Zeta")).toMatchObject([{ name: "Zeta", lat: 40 }]);
+describe("an import never turns a place into a different one", () => {
+  const spots = async (name) => (await named(name)).map(({ id, name, lat }) => ({ id, name, lat }));
+
+  test.each([
+    ["Zeta", "id,amenity", "one", "other"],
+    ["Theta", "id,amenity", "export.csv", "export.csv"],
+    ["Iota", "osmid,amenity", "osm", "osm"],
+  ])("%s: two files that give one id to different places", async (name, header, first, second) => {
+    const file = (suffix, lat) =>
+      `${header},name,lat,lng\n901,restaurant,${name}${suffix},${lat},40`;
+    await run(file("", 40), first);
+    const before = await spots(name);
+    expect(await run(file(" other", 42), second)).toMatchObject({ added: 1, updated: 0 });
+    expect(await spots(name)).toMatchObject([...before, { name: `${name} other`, lat: 42 }]);
+  });
+
+  test("an edition whose row numbers have shifted", async () => {
+    const rows = ["Kappa A,43", "Kappa B,43.0001", "Kappa,43.01", "Kappa,43.02", "Kappa C,43.03"];
+    const edition = (kept) =>
+      `id,amenity,name,lat,lng\n${kept.map((row, at) => `${at + 1},restaurant,${row},43`).join("\n")}`;
+    await run(edition(rows), "rows");
+    const before = await spots("Kappa");
+    const next = edition(["Kappa new,43.00001", ...rows.slice(2)]);
+    expect(await run(next, "rows")).toMatchObject({ added: 1 });
+    expect((await spots("Kappa")).filter(({ name }) => name !== "Kappa new")).toEqual(before);
+    expect(await run(next, "rows")).toEqual({ added: 0, updated: 0, unchanged: 4 });
+  });
+});
+
+test("a node that is redrawn as a way stays one place, unless the node is still in the file", async () => {
+  const header = "id,name,lat,lng\n";
+  await run(`${header}node/70,Lambda,44,44\nnode/71,Mu,45,45`);
+  const [{ id }] = await named("Lambda");
+  const next = `${header}way/70,Lambda,44.0002,44\nway/71,Mu,45.0002,45\nnode/71,Mu,45,45`;
+  expect(await run(next)).toEqual({ added: 1, updated: 1, unchanged: 1 });
+  expect(await named("Lambda")).toMatchObject([{ id, providerId: "way/70" }]);
+});
+
+test("fills in the details of a place that was imported without them, and drops what is no address", async () => {
+  await run("osmid,name,lat,lng\n80,Nu,48.8,2.3\n81,Xi,48.81,2.3");
+  const text = [
+    "osmid,name,lat,lng,opening_hours,contact:phone,website,cuisine,diet:vegan,wheelchair,name:en,alt_name,lieu",
+    "80,Nu,48.8,2.3,Mo-Fr 12:00-14:00,01 99 00 12 34;01 45 39 31 31,nu.example.org,Ramen;noodle,only,limited,New,Nú;Noo,Rue Haute",
+    "81,Xi,48.81,2.3,,call us,javascript:alert(1),,no,,,,",
+  ].join("\n");
+  expect(readPlaceFile(text, "city").unusedColumns).toEqual(["lieu"]);
+  expect(await run(text)).toEqual({ added: 0, updated: 1, unchanged: 1 });
+  expect(await diner.ok("GET", `/places/${(await named("Nu"))[0].id}`)).toMatchObject({
+    openingHours: "Mo-Fr 12:00-14:00",
+    phone: expect.stringMatching(/^\+33 1 /),
+    website: "https://nu.example.org/",
+    cuisine: "japanese",
+    diets: ["vegan"],
+    wheelchair: "limited",
+    otherNames: ["New", "Noo"],
+    currency: "EUR",
+  });
+  expect(await named("Xi")).toMatchObject([{ phone: null, website: null, diets: [] }]);
 });
 
 describe.skipIf(!existsSync(samples))("the real Paris files", () => {

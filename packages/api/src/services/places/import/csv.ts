@@ -1,7 +1,7 @@
 import { CommandError } from "@dish/api/platform/command-error";
 import { CsvError, type Options, parse } from "csv-parse/sync";
 import { fieldReader, headerKey, type NamedColumns } from "./columns";
-import type { FileRecord } from "./entry";
+import type { FileRecords } from "./entry";
 import { isOnEarth, pairIn, positionIn } from "./positions";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -88,7 +88,7 @@ function bodyOf(
   }
 }
 
-export function csvRecords(text: string, named: NamedColumns): FileRecord[] {
+export function csvRecords(text: string, named: NamedColumns): FileRecords {
   const header = findHeader(text, named);
   if (!header) throw new CommandError("The file is empty.");
   const headers = header.cells;
@@ -96,7 +96,7 @@ export function csvRecords(text: string, named: NamedColumns): FileRecord[] {
   if (rows.length === 0) throw new CommandError("The file has no rows under its first.");
   const read = fieldReader(checkedColumns(headers, rows, named));
 
-  return rows.map(({ line, cells }) => {
+  const records = rows.map(({ line, cells }) => {
     // Its values would be read from the wrong columns.
     if (cells.slice(headers.length).some(Boolean)) {
       throw new CommandError(
@@ -106,4 +106,5 @@ export function csvRecords(text: string, named: NamedColumns): FileRecord[] {
     const fields = read(headers.map((name, column) => [name, cells[column]]));
     return { where: `line ${line}`, fields, position: positionIn(fields) };
   });
+  return { records, unusedColumns: read.unused() };
 }

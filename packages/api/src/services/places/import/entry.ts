@@ -1,9 +1,11 @@
 import { CommandError } from "@dish/api/platform/command-error";
 import type { Position } from "@dish/domain/geo/position";
+import type { PlaceDetails } from "@dish/domain/places/details";
 import { OPENSTREETMAP } from "@dish/domain/places/place";
 import { nameKey } from "@dish/domain/text/name-key";
 import { lineOfText } from "@dish/domain/text/user-text";
 import type { Fields } from "./columns";
+import { detailsOf } from "./details";
 import { isOnEarth } from "./positions";
 
 /** One record of a file, in any format. */
@@ -14,7 +16,12 @@ export interface FileRecord {
   position: Position | undefined;
 }
 
-export interface Entry extends Position {
+export interface FileRecords {
+  records: FileRecord[];
+  unusedColumns: string[];
+}
+
+export interface Entry extends Position, Partial<PlaceDetails> {
   where: string;
   source: string;
   providerId: string | null;
@@ -36,8 +43,10 @@ const ROUNDED_BY_SPREADSHEET = /^\d[.,]\d+E\+\d+$/i;
 const nameSchema = lineOfText(1, 100);
 const addressSchema = lineOfText(0, 200);
 
-function isFromOpenStreetMap({ fields }: FileRecord, tagged: boolean): boolean {
-  return tagged || Boolean(fields.osmId) || /^(node|way|relation)\//i.test(fields.id ?? "");
+/** Its tags prove nothing: any file may have an `amenity` column, beside ids that are row numbers. */
+function isFromOpenStreetMap({ osmId, osmType = "", id = "" }: Fields, source: string): boolean {
+  const typed = /^(node|way|relation)\//i.test(id) || /^(node|way|relation)/i.test(osmType);
+  return Boolean(osmId) || typed || source.toLowerCase() === OPENSTREETMAP;
 }
 
 function openStreetMapId({ where, fields }: FileRecord): string | null {
@@ -45,11 +54,7 @@ function openStreetMapId({ where, fields }: FileRecord): string | null {
   if (!id) return null;
   const [, type = fields.osmType ?? "", number] = OSM_ID.exec(id) ?? [];
   if (!number) throw new CommandError(`The id "${id}" (${where}) is not an OpenStreetMap id.`);
-  const kind = /^w(ays?)?$/i.test(type)
-    ? "way"
-    : /^r(elations?)?$/i.test(type)
-      ? "relation"
-      : "node";
+  const kind = /^w/i.test(type) ? "way" : /^r/i.test(type) ? "relation" : "node";
   return `${kind}/${BigInt(number)}`;
 }
 
@@ -78,7 +83,7 @@ function entryOf(record: FileRecord, source: string, tagged: boolean): Entry | S
       `A spreadsheet has rounded the id "${id}" (${where}). Export the file again, with that column as text.`,
     );
   }
-  const identity = isFromOpenStreetMap(record, tagged)
+  const identity = isFromOpenStreetMap(fields, source)
     ? { source: OPENSTREETMAP, providerId: openStreetMapId(record) }
     : { source, providerId: fields.id ? `${source}/${fields.id}` : null };
   if (identity.providerId && !addressSchema.safeParse(identity.providerId).success) {
@@ -91,6 +96,7 @@ function entryOf(record: FileRecord, source: string, tagged: boolean): Entry | S
     name,
     nameKey: nameKey(name),
     address: addressOf(fields),
+    ...detailsOf(fields, name, position),
   };
 }
 

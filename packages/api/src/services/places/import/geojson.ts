@@ -1,7 +1,7 @@
 import type { Position } from "@dish/domain/geo/position";
 import { z } from "zod";
 import { fieldReader, type NamedColumns } from "./columns";
-import type { FileRecord } from "./entry";
+import type { FileRecords } from "./entry";
 import { degrees, middleOf } from "./positions";
 
 export const geoJsonSchema = z.object({
@@ -26,9 +26,9 @@ function pointsIn(coordinates: unknown, depth = 3): Position[] {
 export function geoJsonRecords(
   { features }: z.output<typeof geoJsonSchema>,
   named: NamedColumns,
-): FileRecord[] {
+): FileRecords {
   const read = fieldReader(named);
-  return features.map(({ id, properties, geometry }, index) => {
+  const records = features.map(({ id, properties, geometry }, index) => {
     // osmtogeojson nests the tags, unless told to flatten them.
     const tags = Object.entries(properties?.tags instanceof Object ? properties.tags : {});
     return {
@@ -37,4 +37,5 @@ export function geoJsonRecords(
       position: middleOf(pointsIn(geometry?.coordinates)),
     };
   });
+  return { records, unusedColumns: read.unused().filter((header) => header !== "tags") };
 }

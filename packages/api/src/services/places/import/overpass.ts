@@ -2,7 +2,7 @@ import { CommandError } from "@dish/api/platform/command-error";
 import type { Position } from "@dish/domain/geo/position";
 import { z } from "zod";
 import { fieldReader } from "./columns";
-import type { FileRecord } from "./entry";
+import type { FileRecords } from "./entry";
 import { middleOf } from "./positions";
 
 const pointSchema = z.object({ lat: z.number(), lon: z.number() });
@@ -39,7 +39,7 @@ function ownPoints({ lat, lon, center, bounds }: Element): Position[] {
 export function overpassRecords({
   elements,
   remark,
-}: z.output<typeof overpassSchema>): FileRecord[] {
+}: z.output<typeof overpassSchema>): FileRecords {
   // A query that times out still answers 200, with part of its result.
   if (remark?.includes("error")) throw new CommandError(`Overpass did not finish: ${remark}`);
   const byId = new Map(elements.map((element) => [`${element.type}/${element.id}`, element]));
@@ -57,11 +57,12 @@ export function overpassRecords({
   }
 
   const read = fieldReader();
-  return elements.flatMap((element) => {
+  const records = elements.flatMap((element) => {
     // An element without tags is only a corner of some building.
     if (!element.tags) return [];
     const osmId = `${element.type}/${element.id}`;
     const fields = { ...read(Object.entries(element.tags)), osmId };
     return { where: osmId, fields, position: middleOf(outlineOf(element)) };
   });
+  return { records, unusedColumns: read.unused() };
 }

@@ -2,13 +2,14 @@ import { CommandError, reasonOf } from "@dish/api/platform/command-error";
 import type { z } from "zod";
 import type { NamedColumns } from "./columns";
 import { csvRecords } from "./csv";
-import { type Entry, entriesOf, type FileRecord, type Skip } from "./entry";
+import { type Entry, entriesOf, type FileRecords, type Skip } from "./entry";
 import { geoJsonRecords, geoJsonSchema } from "./geojson";
 import { overpassRecords, overpassSchema } from "./overpass";
 
 export interface PlaceFile {
   entries: Entry[];
   skips: Skip[];
+  unusedColumns: string[];
 }
 
 function parsedJson(text: string): unknown {
@@ -28,7 +29,7 @@ function shaped<Shape>(schema: z.ZodType<Shape>, json: unknown): Shape {
   );
 }
 
-function recordsIn(text: string, columns: NamedColumns): FileRecord[] {
+function recordsIn(text: string, columns: NamedColumns): FileRecords {
   if (/^\s*</.test(text)) {
     throw new CommandError(
       "The file is XML or HTML. Ask Overpass for [out:json], or export GeoJSON or CSV.",
@@ -43,8 +44,10 @@ function recordsIn(text: string, columns: NamedColumns): FileRecord[] {
 
 /** Reads Overpass JSON, GeoJSON or CSV, told apart by content. */
 export function readPlaceFile(text: string, source: string, columns: NamedColumns = {}): PlaceFile {
-  const read = entriesOf(recordsIn(text, columns), source);
+  const { records, unusedColumns } = recordsIn(text, columns);
+  const read = entriesOf(records, source);
   return {
+    unusedColumns,
     entries: read.filter((item) => "name" in item),
     skips: read.filter((item) => "reason" in item),
   };

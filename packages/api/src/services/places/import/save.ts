@@ -1,64 +1,83 @@
 import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
 import { takeLock } from "@dish/api/services/core/transaction";
+import { FACTS, NO_DETAILS, type PlaceRow, placeRowColumns } from "@dish/api/services/places/facts";
 import { MADE_UP } from "@dish/domain/places/place";
 import { and, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Entry } from "./entry";
-import { type Changes, changesFor, type KnownPlace } from "./match";
+import { type Changes, changesFor } from "./match";
 
 const BATCH_SIZE = 5000;
 
+/** An import and a person's correction each rewrite a place from what they read, so they take turns. */
+export function lockPlaces(context: Context): Promise<void> {
+  return takeLock(context, "import-places");
+}
+
 /** A real restaurant must never take over a made-up place's reviews, nor an unapproved place's name. */
-function placesLike({ db }: Context, entries: Entry[]): Promise<KnownPlace[]> {
-  const { id, source, providerId, name, nameKey, lat, lng, address } = places;
-  const ids = entries.flatMap((entry) => entry.providerId ?? []);
-  const keys = [...new Set(entries.map((entry) => entry.nameKey))];
+function placesLike({ db }: Context, entries: Entry[]): Promise<PlaceRow[]> {
+  const ids = sql.param(entries.flatMap((entry) => entry.providerId ?? []));
+  const keys = sql.param([...new Set(entries.map((entry) => entry.nameKey))]);
   return db
-    .select({ id, source, providerId, name, nameKey, lat, lng, address })
+    .select(placeRowColumns)
     .from(places)
     .where(
       and(
         or(
-          sql`${providerId} = any(${sql.param(ids)}::text[])`,
-          sql`${nameKey} = any(${sql.param(keys)}::text[])`,
+          sql`${places.providerId} = any(${ids}::text[])`,
+          sql`${places.nameKey} = any(${keys}::text[])`,
+          sql`${places.overruled} ->> 'nameKey' = any(${keys}::text[])`,
         ),
         isNull(places.proposedBy),
-        ne(source, MADE_UP),
+        ne(places.source, MADE_UP),
       ),
     );
 }
 
-function movedOrRenamed(known: KnownPlace[], updated: KnownPlace[]): string[] {
-  const onMap = ({ id, name, lat, lng }: KnownPlace) => [id, name, lat, lng].join();
-  const before = new Set(known.map(onMap));
-  return updated.filter((place) => !before.has(onMap(place))).map(({ id }) => id);
+const WRITTEN = ["source", "providerId", "overruled", ...FACTS] as const;
+const snakeCase = (key: string) => key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+const COLUMNS = sql.raw(WRITTEN.map(snakeCase).join(", "));
+const VALUES = sql.raw(WRITTEN.map((key) => `batch."${key}"`).join(", "));
+const TYPES = sql.raw(WRITTEN.map((key) => `"${key}" ${places[key].getSQLType()}`).join(", "));
+
+function asTable(rows: object[]): SQL {
+  return sql`json_to_recordset(${JSON.stringify(rows)}::text::json) as batch(id uuid, ${TYPES})`;
 }
 
-function asTable(rows: (Entry | KnownPlace)[]): SQL {
-  return sql`json_to_recordset(${JSON.stringify(rows)}::text::json) as batch(
-    id uuid, source text, "providerId" text, name text, "nameKey" text, lat float8, lng float8, address text
-  )`;
+/** An id that passes to another place is first taken from the one that had it. */
+async function freeIds(
+  { db }: Context,
+  known: PlaceRow[],
+  { added, updated }: Changes,
+): Promise<void> {
+  const holders = new Map(known.map(({ providerId, id }) => [providerId, id]));
+  const losers = [...added, ...updated].flatMap((row) => {
+    const holder = row.providerId && holders.get(row.providerId);
+    return holder && !("id" in row && row.id === holder) ? [holder] : [];
+  });
+  if (losers.length === 0) return;
+  await db
+    .update(places)
+    .set({ providerId: null })
+    .where(sql`${places.id} = any(${sql.param(losers)}::uuid[])`);
 }
-
-const COLUMNS = sql`source, provider_id, name, name_key, lat, lng, address`;
-const VALUES = sql`batch.source, "providerId", batch.name, "nameKey", batch.lat, batch.lng, batch.address`;
 
 /** Hears how many of the changes are written. */
 export type ImportProgress = (done: number, total: number) => void;
 
-/** Call it in a transaction. `staleIds` are the places that were moved or renamed. */
+/** Call it in a transaction. `before` has the places that it may have changed, as they were. */
 export async function writePlaces(
   context: Context,
   entries: Entry[],
   onProgress: ImportProgress,
-): Promise<{ changes: Changes; staleIds: string[] }> {
-  await takeLock(context, "import-places");
-  const known = await placesLike(context, entries);
-  const changes = changesFor(entries, known);
+): Promise<{ changes: Changes; before: PlaceRow[] }> {
+  await lockPlaces(context);
+  const before = await placesLike(context, entries);
+  const changes = changesFor(entries, before);
   const { added, updated } = changes;
   let done = 0;
 
-  async function write(rows: (Entry | KnownPlace)[], statement: (batch: SQL) => SQL) {
+  async function write(rows: object[], statement: (batch: SQL) => SQL) {
     for (let start = 0; start < rows.length; start += BATCH_SIZE) {
       const batch = rows.slice(start, start + BATCH_SIZE);
       await context.db.execute(statement(asTable(batch)));
@@ -67,19 +86,20 @@ export async function writePlaces(
     }
   }
 
-  await write(
-    added,
-    (batch) => sql`insert into ${places} (${COLUMNS}) select ${VALUES} from ${batch}`,
-  );
+  await freeIds(context, before, changes);
   await write(
     updated,
     (batch) =>
       sql`update ${places} set (${COLUMNS}) = (${VALUES}) from ${batch} where ${places.id} = batch.id`,
+  );
+  await write(
+    added.map((entry) => ({ ...NO_DETAILS, overruled: {}, ...entry })),
+    (batch) => sql`insert into ${places} (${COLUMNS}) select ${VALUES} from ${batch}`,
   );
   if (done > 0) {
     // Until these run, searches read the new words from an unsorted list, on stale statistics.
     await context.db.execute(sql`select gin_clean_pending_list('places_words')`);
     await context.db.execute(sql`analyze ${places}`);
   }
-  return { changes, staleIds: movedOrRenamed(known, updated) };
+  return { changes, before };
 }
