@@ -6,12 +6,12 @@ import { queryClient, refetchScreens, wipeCache } from "@dish/app/provider/query
 import { MAX_CACHED_CHARACTERS, openOfflineCache } from "@dish/app/provider/query/offline-cache";
 import { startSession } from "@dish/app/provider/session/session";
 import { currentSession } from "@dish/app/provider/session/state";
-import { ApiError } from "@dish/app/utils/api/api-error";
 import { call } from "@dish/app/utils/api/call";
 import * as server from "@dish/app/utils/api/server";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
+import { purchaseCoins } from "@dish/domain/coins/endpoints";
 import type { Endpoint } from "@dish/domain/http/endpoint";
 import { createReport } from "@dish/domain/moderation/endpoints";
 import { markNotificationsRead } from "@dish/domain/notifications/endpoints";
@@ -97,14 +97,14 @@ test("a write keeps its key until it is answered, and checks the network when it
 
 test("a purchase is finished when only the answer to its delivery was lost", async () => {
   function Restore() {
-    const deliver = () => Promise.reject(new ApiError("receipt_used", 409));
-    const { restore } = useCheckout({ productIds: ["coins-100"], deliver });
+    const { restore } = useCheckout(() => undefined);
     return <Button onPress={() => restore.mutate()}>Restore</Button>;
   }
   api.answer(getServerInfo, { billing: "local" } as never);
   await renderPart(<Restore />);
-  await localBilling.purchase("coins-100");
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await localBilling.purchase("coins-100", "buyer");
+  api.refuse(purchaseCoins, "receipt_used");
   await press("Restore");
   await waitFor(async () => expect(await localBilling.restore()).toEqual([]));
 });

@@ -43,7 +43,7 @@ describe("the Shop", () => {
     await press(/A week of Premium/);
     expect(await screen.findByText("You are 50 coins short.")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Spend 200 coins" })).toBeNull();
-    expect(screen.getByRole("button", { name: "Get coins" })).toBeEnabled();
+    expect(screen.getAllByRole("button", { name: "See how to earn coins" }).at(-1)).toBeEnabled();
   });
 
   it("restores a purchase whose receipt never reached the server", async () => {
@@ -55,7 +55,7 @@ describe("the Shop", () => {
 
     api.answer(purchaseCoins, { coins: 100 });
     await press("Restore purchases");
-    await screen.findByText("Added to your balance: 100 coins");
+    await screen.findByText("Your purchase has arrived.");
     const [lost, restored] = api.callsTo(purchaseCoins);
     expect(restored?.body).toEqual(lost?.body);
   });

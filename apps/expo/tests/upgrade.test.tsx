@@ -135,10 +135,10 @@ test("an unfinished review is taken up whole, and can be sent", async () => {
 
 test.each([
   ["An unfinished edit", `/review/${SAMPLE_ID}/edit`, []],
-  ["An unfinished bio", "/edit-profile", []],
+  ["An unfinished bio", "/edit-profile", ["Restore"]],
   ["An unfinished claim", "/claim", []],
   ["An unfinished meet", `/meet/new?dishId=${SAMPLE_ID}`, ["Continue", "Continue"]],
-  ["An unfinished change of plan", `/meet/${SAMPLE_ID}/edit`, ["Continue", "Continue"]],
+  ["An unfinished change of plan", `/meet/${SAMPLE_ID}/edit`, ["Restore", "Continue", "Continue"]],
 ])("“%s” is in its form", async (text, url, buttons) => {
   api.answer(listOwnClaims, { items: [] });
   await open(url);
@@ -160,11 +160,13 @@ test("an unfinished reply is in its form", async () => {
   api.answer(listBusinessReviews, { ...list, items });
   await open("/business");
   await press("Edit reply");
+  await press("Restore");
   expect(await screen.findByDisplayValue("An unfinished reply")).toBeTruthy();
 });
 
 test("unsaved invitation preferences are in their form", async () => {
   await open("/profile");
   await press(/^Invitation preferences/);
+  await press("Restore");
   expect(await screen.findByRole("checkbox", { name: "Thai" })).toBeChecked();
 });

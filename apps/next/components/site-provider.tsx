@@ -4,6 +4,7 @@ import { DataProvider } from "@dish/app/provider/data";
 import { LanguageProvider } from "@dish/app/provider/i18n";
 import { messages as french } from "@dish/next/locales/compiled/fr";
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
+import { tapListeners } from "@dish/ui/src/utils/double-tap";
 import { i18n } from "@lingui/core";
 import { useServerInsertedHTML } from "next/navigation";
 import type { ReactNode } from "react";
@@ -30,8 +31,10 @@ export function SiteProvider({ children }: { children: ReactNode }): ReactNode {
     <SafeAreaInsetsContext value={NO_INSETS}>
       <LanguageProvider>
         <DataProvider client="website">
-          {children}
-          <OverlayHost />
+          <div className="contents" {...tapListeners}>
+            {children}
+            <OverlayHost />
+          </div>
         </DataProvider>
       </LanguageProvider>
     </SafeAreaInsetsContext>

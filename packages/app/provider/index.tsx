@@ -1,5 +1,6 @@
 import { Celebrations } from "@dish/app/components/achievements/celebrations";
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
+import { tapListeners } from "@dish/ui/src/utils/double-tap";
 import { pressLinksOnEnter } from "@dish/ui/src/utils/link-key";
 import { useIsBehindDialog } from "@dish/ui/src/utils/modality";
 import { type ReactNode, useEffect } from "react";
@@ -23,7 +24,7 @@ function Screens({ children }: { children: ReactNode }) {
 /** Everything that the phone app's screens stand on. expo-router provides the safe areas. */
 export function Provider({ children }: { children: ReactNode }): ReactNode {
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureHandlerRootView style={{ flex: 1 }} {...tapListeners}>
       <LanguageProvider>
         <ThemeProvider>
           <DataProvider client="app">

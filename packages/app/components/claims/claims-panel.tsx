@@ -1,3 +1,4 @@
+import { DraftNote } from "@dish/app/components/forms/draft-note";
 import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { QueryView } from "@dish/app/components/page/query-view";
 import { ShowMore } from "@dish/app/components/page/show-more";
@@ -31,6 +32,7 @@ export function ClaimsPanel({
   if (isWriting) {
     return (
       <>
+        <DraftNote draft={draft.draft} />
         <PlaceField control={control} near={near} />
         <ProofField control={control} />
         <FormTextField

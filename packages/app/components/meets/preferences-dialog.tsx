@@ -1,4 +1,5 @@
 import { cuisineName } from "@dish/app/components/cuisines/names";
+import { DraftNote } from "@dish/app/components/forms/draft-note";
 import { PositionPicker } from "@dish/app/components/location/position-picker";
 import { useOrigin } from "@dish/app/components/location/use-origin";
 import { useAccount } from "@dish/app/provider/session/hooks";
@@ -35,7 +36,7 @@ export function PreferencesDialog({ onClose }: { onClose: () => void }): ReactNo
   const { position } = useOrigin();
   const { homeLat: lat, homeLng: lng, cuisineLikes, meetTypes: ticked } = useAccount();
   const firstHome = cuisineLikes.length === 0 ? position : null;
-  const { form, submit, isSending, needsRetry } = useApiForm({
+  const { form, submit, isSending, needsRetry, draft } = useApiForm({
     endpoint: updateAccount,
     schema,
     defaultValues: {
@@ -68,6 +69,7 @@ export function PreferencesDialog({ onClose }: { onClose: () => void }): ReactNo
         </Button>
       }
     >
+      <DraftNote draft={draft} />
       <Field label={t`Cuisines you like`}>
         <ChipGroup label={t`Cuisines you like`}>
           {cuisines.map((cuisine) => (

@@ -1,3 +1,4 @@
+import { DraftNote } from "@dish/app/components/forms/draft-note";
 import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { createReport, reasonSchema } from "@dish/domain/moderation/endpoints";
@@ -30,7 +31,7 @@ function ReportForm({ open, onClose, targetType, targetId, person, onBlocked }: 
   const { t } = useLingui();
   const [alsoBlock, setAlsoBlock] = useState(false);
   const { block } = useBlock(person, onBlocked);
-  const { form, submit, isSending, needsRetry } = useApiForm({
+  const { form, submit, isSending, needsRetry, draft } = useApiForm({
     endpoint: createReport,
     schema,
     defaultValues: { reason: "" },
@@ -69,6 +70,7 @@ function ReportForm({ open, onClose, targetType, targetId, person, onBlocked }: 
         </Button>
       }
     >
+      <DraftNote draft={draft} />
       <ChipGroup label={t`Common reasons`}>
         {choices.map((choice) => (
           <Chip

@@ -1,9 +1,7 @@
 import { QueryView } from "@dish/app/components/page/query-view";
 import { useCheckout } from "@dish/app/provider/billing/use-checkout";
 import { useProducts } from "@dish/app/provider/billing/use-products";
-import { call } from "@dish/app/utils/api/call";
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
-import { subscribe } from "@dish/domain/business/endpoints";
 import type { Plan } from "@dish/domain/business/plans";
 import { subscriptionProductIds } from "@dish/domain/coins/products";
 import { Banner } from "@dish/ui/src/elements/banner";
@@ -20,20 +18,10 @@ export function Offers({ subscription }: Pick<Plan, "subscription">): ReactNode 
   const { t } = useLingui();
   const products = useProducts();
   const isDemo = useServerInfo().data?.billing === "local";
-  const { buy, restore } = useCheckout({
-    productIds: subscriptionProductIds,
-    deliver: (body) => call(subscribe, { body }),
-  });
+  const { buy, restore } = useCheckout(() => toast.success(t`You are subscribed.`));
   const notHeld = subscriptionProductIds.filter(
     (id) => subscription?.status !== "active" || id !== subscription.plan,
   );
-
-  function restorePurchases() {
-    restore.mutate(undefined, {
-      onSuccess: (count) =>
-        toast.success(count > 0 ? t`Your purchase is restored.` : t`There was nothing to restore.`),
-    });
-  }
 
   return (
     <ScrollView contentContainerClassName="gap-3 px-4 pt-1 pb-6">
@@ -60,16 +48,17 @@ export function Offers({ subscription }: Pick<Plan, "subscription">): ReactNode 
                     product={product}
                     isPaying={buy.isPending && buy.variables === id}
                     disabled={buy.isPending}
-                    onPay={() =>
-                      buy.mutate(id, {
-                        onSuccess: (paid) => paid && toast.success(t`You are subscribed.`),
-                      })
-                    }
+                    onPay={() => buy.mutate(id)}
                   />
                 )
               );
             })}
-            <Button variant="link" size="sm" loading={restore.isPending} onPress={restorePurchases}>
+            <Button
+              variant="link"
+              size="sm"
+              loading={restore.isPending}
+              onPress={() => restore.mutate()}
+            >
               {t`Restore purchases`}
             </Button>
           </>

@@ -1,3 +1,4 @@
+import { DraftNote } from "@dish/app/components/forms/draft-note";
 import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import {
@@ -19,7 +20,7 @@ export function ReplyDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useLingui();
-  const { form, submit, isSending, needsRetry } = useApiForm({
+  const { form, submit, isSending, needsRetry, draft } = useApiForm({
     endpoint: putReply,
     schema: replySubmissionSchema,
     defaultValues: { text: review.reply?.text ?? "" },
@@ -43,6 +44,7 @@ export function ReplyDialog({
       description={review.text ?? undefined}
       footer={footer}
     >
+      <DraftNote draft={draft} />
       <FormTextField
         control={form.control}
         name="text"

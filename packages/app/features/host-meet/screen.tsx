@@ -26,6 +26,7 @@ export function HostMeetScreen(): ReactNode {
     schema,
     defaultValues: newMeetValues(preset),
     draftKey: `meet/new/${dishId ?? ""}/${withUserId ?? ""}`,
+    chosen: { dishId },
     toInput: (body) => ({ body }),
     onSuccess: ({ id }) => {
       haptics.success();

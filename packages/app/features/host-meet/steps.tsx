@@ -1,3 +1,4 @@
+import { DraftNote } from "@dish/app/components/forms/draft-note";
 import { SafetySheet } from "@dish/app/components/meets/safety-sheet";
 import { Page } from "@dish/app/components/page/page";
 import type { ApiForm } from "@dish/app/utils/forms/use-api-form";
@@ -59,6 +60,7 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
       actions={<Text variant="muted">{`${step + 1} / ${STEP_COUNT}`}</Text>}
       footer={footer}
     >
+      {step === 0 && <DraftNote draft={props.draft} />}
       {(step > 0 || limits.isLocked) && (
         <PlanSummary form={form} onChange={limits.isLocked ? undefined : () => goTo(0)} />
       )}

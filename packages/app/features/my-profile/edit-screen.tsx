@@ -1,3 +1,4 @@
+import { DraftNote } from "@dish/app/components/forms/draft-note";
 import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { goBack } from "@dish/app/components/page/back-button";
 import { Page } from "@dish/app/components/page/page";
@@ -17,7 +18,7 @@ const schema = z.object({ bio: bioSchema });
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useLingui();
-  const { form, submit, isSending, needsRetry } = useApiForm({
+  const { form, submit, isSending, needsRetry, draft } = useApiForm({
     endpoint: updateAccount,
     schema,
     defaultValues: { bio: useAccount().bio ?? "" },
@@ -40,6 +41,7 @@ export function EditProfileScreen(): ReactNode {
       }
     >
       <PhotoEditor />
+      <DraftNote draft={draft} />
       <FormTextField
         control={form.control}
         name="bio"

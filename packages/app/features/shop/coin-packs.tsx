@@ -2,10 +2,8 @@ import { coinsInWords } from "@dish/app/components/coins/words";
 import { QueryView } from "@dish/app/components/page/query-view";
 import { useCheckout } from "@dish/app/provider/billing/use-checkout";
 import { useProducts } from "@dish/app/provider/billing/use-products";
-import { call } from "@dish/app/utils/api/call";
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { formatMoney } from "@dish/app/utils/format";
-import { purchaseCoins } from "@dish/domain/coins/endpoints";
 import { type CoinPackId, coinPackIds, coinsInPack } from "@dish/domain/coins/products";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
@@ -53,7 +51,7 @@ function NothingForSale() {
       <Banner
         icon={Info}
         title={t`Coins are not for sale here`}
-        message={t`You can still earn them by reviewing dishes and hosting meals, and spend them below.`}
+        message={t`You can still earn them by reviewing dishes and hosting meals.`}
       />
       <Button variant="outline" onPress={() => router.push("/achievements")}>
         {t`See how to earn coins`}
@@ -66,21 +64,10 @@ export function CoinPacks(): ReactNode {
   const { t } = useLingui();
   const server = useServerInfo();
   const products = useProducts();
-  const { buy, restore } = useCheckout({
-    productIds: coinPackIds,
-    async deliver(purchase) {
-      await call(purchaseCoins, { body: purchase });
-      const coins = coinsInWords(coinsInPack[purchase.productId]);
-      toast.success(t`Added to your balance: ${coins}`);
-    },
+  const { buy, restore } = useCheckout((id: CoinPackId) => {
+    const coins = coinsInWords(coinsInPack[id]);
+    toast.success(t`Added to your balance: ${coins}`);
   });
-
-  function restorePurchases() {
-    restore.mutate(undefined, {
-      onSuccess: (completed) =>
-        completed === 0 && toast.info(t`Every purchase is already credited`),
-    });
-  }
 
   return (
     <Section title={t`Coin packs`}>
@@ -116,7 +103,7 @@ export function CoinPacks(): ReactNode {
                 size="sm"
                 className="-mx-3"
                 loading={restore.isPending}
-                onPress={restorePurchases}
+                onPress={() => restore.mutate()}
               >
                 {t`Restore purchases`}
               </Button>

@@ -1,6 +1,8 @@
+import { usePremiumEnd } from "@dish/app/components/coins/use-premium-end";
 import { useMeetReminders } from "@dish/app/components/meets/reminders/use-meet-reminders";
 import { usePushNotifications } from "@dish/app/components/notifications/use-push-notifications";
 import { useReviewOutbox } from "@dish/app/components/review-drafts/use-review-outbox";
+import { useInterruptedPurchases } from "@dish/app/provider/billing/use-checkout";
 import { useLiveConnection } from "@dish/app/provider/live/use-live-connection";
 import { watchNetwork } from "@dish/app/provider/network/watch-network";
 import { useCurrentSession } from "@dish/app/provider/session/hooks";
@@ -29,6 +31,8 @@ function MemberServices(): ReactNode {
   useLiveConnection();
   usePushNotifications();
   useReviewOutbox();
+  usePremiumEnd();
+  useInterruptedPurchases();
   useMeetReminders();
   return <ShopOpener />;
 }

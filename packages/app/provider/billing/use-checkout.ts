@@ -1,54 +1,67 @@
-import { hasCode } from "@dish/app/utils/api/api-error";
+import { reconnections } from "@dish/app/provider/live/events";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { ApiError } from "@dish/app/utils/api/api-error";
 import { showFailure } from "@dish/app/utils/api/show-failure";
+import { useSingleMutation } from "@dish/app/utils/api/use-single-mutation";
 import type { ProductId } from "@dish/domain/coins/products";
-import { type UseMutationResult, useMutation } from "@tanstack/react-query";
-import type { Purchase } from "./billing";
+import { toast } from "@dish/ui/src/elements/toast";
+import { t } from "@lingui/core/macro";
+import type { UseMutationResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { completeInterrupted, completePurchase } from "./complete-purchase";
 import { useBilling } from "./use-billing";
 
-interface CheckoutOptions<Id extends ProductId> {
-  productIds: readonly Id[];
-  /** Sends the receipt to the server. */
-  deliver: (purchase: Purchase & { productId: Id }) => Promise<unknown>;
-}
-
 interface Checkout<Id extends ProductId> {
-  /** Resolves to whether the buyer went through with it. */
   buy: UseMutationResult<boolean, unknown, Id>;
-  /** Resolves to how many interrupted purchases it completed. */
   restore: UseMutationResult<number, unknown, void>;
 }
 
-/** A purchase stays with the store until the server has delivered it, so none is lost on the way. */
-export function useCheckout<Id extends ProductId>({
-  productIds,
-  deliver,
-}: CheckoutOptions<Id>): Checkout<Id> {
-  const billing = useBilling();
+const announceArrival = () => toast.success(t`Your purchase has arrived.`);
 
-  async function complete(purchase: Purchase): Promise<boolean> {
-    const productId = productIds.find((id) => id === purchase.productId);
-    if (!productId) return false;
-    await deliver({ ...purchase, productId }).catch((error: unknown) => {
-      // An earlier try got through, and only its answer was lost.
-      if (!hasCode(error, "receipt_used")) throw error;
-    });
-    await billing?.finish(purchase);
-    return true;
+function explainFailure(error: unknown): void {
+  if (error instanceof ApiError && error.isTemporary) {
+    toast.error(
+      t`Your payment is safe, but the server did not answer. Trying again costs nothing.`,
+    );
+  } else {
+    showFailure(error);
   }
+}
 
-  const buy = useMutation({
-    mutationFn: async (productId: Id) => {
-      const purchase = await billing?.purchase(productId);
-      return purchase ? complete(purchase) : false;
+export function useCheckout<Id extends ProductId>(onBought: (id: Id) => void): Checkout<Id> {
+  const billing = useBilling();
+  const buyerId = useAccount().id;
+  const buy = useSingleMutation<boolean, unknown, Id>({
+    mutationFn: async (productId) => {
+      if (!billing) return false;
+      const paid = (await billing.restore()).find((earlier) => earlier.productId === productId);
+      const purchase = paid ?? (await billing.purchase(productId, buyerId));
+      if (purchase) await completePurchase(billing, purchase);
+      return purchase !== null;
     },
-    onError: showFailure,
+    onSuccess: (isBought, productId) => isBought && onBought(productId),
+    onError: explainFailure,
   });
-  const restore = useMutation({
-    mutationFn: async () => {
-      const completed = await Promise.all(((await billing?.restore()) ?? []).map(complete));
-      return completed.filter(Boolean).length;
-    },
-    onError: showFailure,
+  const restore = useSingleMutation<number, unknown, void>({
+    mutationFn: async () => (billing ? completeInterrupted(billing) : 0),
+    onSuccess: (count) =>
+      count > 0 ? announceArrival() : toast.info(t`There was nothing to restore.`),
+    onError: explainFailure,
   });
   return { buy, restore };
+}
+
+/** Delivers what was paid for and interrupted, whenever the server is reached again. */
+export function useInterruptedPurchases(): void {
+  const billing = useBilling();
+  useEffect(() => {
+    if (!billing) return;
+    const complete = () =>
+      void completeInterrupted(billing).then(
+        (count) => count > 0 && announceArrival(),
+        () => undefined,
+      );
+    complete();
+    return reconnections.listen(complete);
+  }, [billing]);
 }

@@ -7,6 +7,7 @@ import { SECOND_MS } from "@dish/domain/time/durations";
 import axios, { isAxiosError, isCancel } from "axios";
 import { type ApiError, toApiError } from "./api-error";
 import { appVersion, serverUrl } from "./server";
+import { sendOnce } from "./unanswered";
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 120 * SECOND_MS;
@@ -45,10 +46,23 @@ export function call<E extends Endpoint>(
 }
 
 /** `call` for code that is generic over endpoints, where the input's type cannot be resolved. */
-export async function request<E extends Endpoint>(
+export function request<E extends Endpoint>(
   endpoint: E,
   input: object | undefined,
-  { signal, timeoutMs, idempotencyKey, form, onProgress }: CallOptions = {},
+  options: CallOptions = {},
+): Promise<EndpointResponse<E>> {
+  if (endpoint.method === "get" || options.form || options.idempotencyKey) {
+    return send(endpoint, input, options);
+  }
+  return sendOnce(endpoint, input, (idempotencyKey) =>
+    send(endpoint, input, { ...options, idempotencyKey }),
+  );
+}
+
+async function send<E extends Endpoint>(
+  endpoint: E,
+  input: object | undefined,
+  { signal, timeoutMs, idempotencyKey, form, onProgress }: CallOptions,
 ): Promise<EndpointResponse<E>> {
   const { params, query, body }: RequestParts = input ?? {};
   const token = currentSession()?.token;

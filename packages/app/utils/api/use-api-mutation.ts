@@ -1,10 +1,9 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from "@dish/domain/http/endpoint";
-import { type UseMutationResult, useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import type { UseMutationResult } from "@tanstack/react-query";
 import type { ApiError, FailureCode } from "./api-error";
-import { type Attempt, attemptFor } from "./attempt";
 import { request } from "./call";
 import { showFailure } from "./show-failure";
+import { useSingleMutation } from "./use-single-mutation";
 
 type Variables<E extends Endpoint> = keyof EndpointInput<E> extends never
   ? // biome-ignore lint/suspicious/noConfusingVoidType: lets `mutate()` take no argument
@@ -28,16 +27,8 @@ export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   { onSuccess, onError, handles = [] }: WriteOptions<E> = {},
 ): ApiMutation<E> {
-  const unanswered = useRef<Attempt>(undefined);
-
-  return useMutation({
-    mutationFn: async (input: Variables<E>) => {
-      unanswered.current = attemptFor(input, unanswered.current);
-      const { idempotencyKey } = unanswered.current;
-      const answer = await request(endpoint, input ?? undefined, { idempotencyKey });
-      unanswered.current = undefined;
-      return answer;
-    },
+  return useSingleMutation({
+    mutationFn: (input: Variables<E>) => request(endpoint, input ?? undefined),
     onSuccess,
     onError: (error, input) => {
       if (!handles.includes(error.code)) showFailure(error);

@@ -4,19 +4,19 @@ import type { Topic } from "./topics";
 /** `account` also admits a suspended person, who must still see why, export and leave. */
 export type Access = "public" | "account" | "member" | "moderator";
 
-interface Read {
+interface Read extends Exchange {
   method: "get";
   shows: readonly Topic[];
 }
 
-interface Write {
+export interface Write extends Exchange {
   method: "post" | "put" | "patch" | "delete";
   /** In what its caller can read. Other people learn of it through events. */
   changes: readonly Topic[];
 }
 
 /** One route of the HTTP contract. The server, its OpenAPI document and the client all read it. */
-export type Endpoint = (Read | Write) & Exchange;
+export type Endpoint = Read | Write;
 
 interface Exchange {
   /** With `:name` for each key of `params`. */

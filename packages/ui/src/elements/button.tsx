@@ -1,5 +1,6 @@
 import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { useDoubleTapGuard } from "@dish/ui/src/utils/double-tap";
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
@@ -51,14 +52,20 @@ export function Button({
   variant,
   size,
   className,
+  onPress,
   ...props
 }: ButtonProps): ReactNode {
+  const guard = useDoubleTapGuard(typeof children === "string" ? children : undefined);
   const ink = buttonInk[variant ?? "primary"];
   return (
     <Pressable
       role="button"
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || guard.isResting}
+      onPress={(event) => {
+        guard.afterPress();
+        onPress?.(event);
+      }}
       className={mergeClasses(buttonStyles({ variant, size }), disabled && "opacity-40", className)}
       {...props}
     >

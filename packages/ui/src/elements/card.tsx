@@ -1,4 +1,5 @@
 import { mergeClasses } from "@dish/ui/src/utils/class-names";
+import { useDoubleTapGuard } from "@dish/ui/src/utils/double-tap";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, View, type ViewProps } from "react-native";
 
@@ -14,10 +15,21 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Must hold no other control: screen readers cannot reach a button inside a button. */
-export function PressableCard({ className, ...props }: PressableProps): ReactNode {
+export function PressableCard({
+  className,
+  disabled,
+  onPress,
+  ...props
+}: PressableProps): ReactNode {
+  const guard = useDoubleTapGuard();
   return (
     <Pressable
       role="button"
+      disabled={disabled || guard.isResting}
+      onPress={(event) => {
+        guard.afterPress();
+        onPress?.(event);
+      }}
       className={mergeClasses(CARD, "active:opacity-70 web:hover:border-input", className)}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { ImageIcon } from "@dish/ui/src/icons/image";
 import { mergeClasses } from "@dish/ui/src/utils/class-names";
-import { type ReactNode, useState } from "react";
+import { createContext, type ReactNode, useContext, useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { Picture } from "./picture";
 
@@ -15,6 +15,9 @@ interface PhotoProps extends Pick<ViewProps, "className" | "style"> {
   onLoad?: () => void;
 }
 
+/** Told of each address that could not be loaded, in case it only needs renewing. */
+export const OnPhotoFailure = createContext<(url: string) => void>(() => undefined);
+
 /** Has no size of its own: give it one, such as `h-14 w-14` or `aspect-[4/3] w-full`. */
 export function Photo({
   url,
@@ -25,6 +28,13 @@ export function Photo({
   ...picture
 }: PhotoProps): ReactNode {
   const [failedUrl, setFailedUrl] = useState<string>();
+  const onFailure = useContext(OnPhotoFailure);
+
+  function fail(address: string) {
+    setFailedUrl(address);
+    onFailure(address);
+  }
+
   return (
     <View
       className={mergeClasses(
@@ -34,7 +44,7 @@ export function Photo({
       style={style}
     >
       {url && url !== failedUrl ? (
-        <Picture url={url} fit={fit} onError={() => setFailedUrl(url)} {...picture} />
+        <Picture url={url} fit={fit} onError={() => fail(url)} {...picture} />
       ) : (
         fallback
       )}

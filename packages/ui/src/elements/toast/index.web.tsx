@@ -8,6 +8,8 @@ export { toast } from "sonner";
 const fontSize = "0.875rem";
 const color = (name: ColorName) => `rgb(var(--${name}))`;
 
+const CLEAR_OF_THE_NOTCH = { top: "calc(env(safe-area-inset-top) + 16px)" };
+
 const LOOK = {
   style: {
     fontSize,
@@ -32,6 +34,8 @@ export function ToastHost(): ReactNode {
   const toaster = (
     <Toaster
       position="top-center"
+      offset={CLEAR_OF_THE_NOTCH}
+      mobileOffset={CLEAR_OF_THE_NOTCH}
       theme="system"
       style={{ fontFamily: "inherit" }}
       toastOptions={LOOK}

@@ -1,0 +1,44 @@
+import { useEffect, useState } from "react";
+
+const DOUBLE_TAP_MS = 400;
+
+/** Ended by a timer and not by the clock, so that it outlasts a slow render that taps queue behind. */
+let lastTap: { endsAt: number; timer: ReturnType<typeof setTimeout> } | undefined;
+
+function noteTap(): void {
+  clearTimeout(lastTap?.timer);
+  const timer = setTimeout(() => {
+    lastTap = undefined;
+  }, DOUBLE_TAP_MS);
+  lastTap = { endsAt: Date.now() + DOUBLE_TAP_MS, timer };
+}
+
+/** For the view around everything. A phone sends the touch events, and a mouse only the last. */
+export const tapListeners = { onTouchStart: noteTap, onTouchEnd: noteTap, onPointerUp: noteTap };
+
+interface DoubleTapGuard {
+  /** The control must take no press meanwhile. */
+  isResting: boolean;
+  afterPress: () => void;
+}
+
+/**
+ * Keeps the second half of a double tap from a control that took the first half, or that appeared
+ * or changed its `meaning` between the two.
+ */
+export function useDoubleTapGuard(meaning?: unknown): DoubleTapGuard {
+  const [restsFor, rest] = useState(lastTap);
+  const [known, setKnown] = useState(meaning);
+  if (known !== meaning) {
+    setKnown(meaning);
+    rest(lastTap);
+  }
+
+  useEffect(() => {
+    if (!restsFor) return;
+    const timer = setTimeout(() => rest(undefined), restsFor.endsAt - Date.now());
+    return () => clearTimeout(timer);
+  }, [restsFor]);
+
+  return { isResting: restsFor !== undefined, afterPress: () => rest(lastTap) };
+}
