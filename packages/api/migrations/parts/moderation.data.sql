@@ -7,3 +7,8 @@ UPDATE "reports" SET "person_id" = CASE "target_type"
 END;
 --> statement-breakpoint
 UPDATE "replies" SET "published_text" = (SELECT "owner_reply" FROM "reviews" WHERE "id" = "review_id");
+--> statement-breakpoint
+-- What was carried with no time limit gets one. The accounts that it came from are not known.
+INSERT INTO "closed_accounts" ("account_hash", "subject_hash", "expires_at")
+SELECT "subject_hash", "subject_hash", now() + interval '730 days'
+FROM (SELECT "subject_hash" FROM "carried_suspensions" UNION SELECT "subject_hash" FROM "carried_blocks") AS "carried";

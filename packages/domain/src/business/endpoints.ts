@@ -25,7 +25,7 @@ export const getBusiness = endpoint({
   method: "get",
   path: "/business",
   summary: "The places that one owns, and what one's plan allows",
-  access: "member",
+  access: "account",
   shows: ["business"],
   response: businessSchema,
 });
@@ -62,7 +62,8 @@ export const listBusinessReviews = endpoint({
 export const putReply = endpoint({
   method: "put",
   path: "/reviews/:id/reply",
-  summary: "Reply to a review at one's place. An approved reply stays while its replacement waits",
+  summary:
+    "Reply to a review at one's place. An approved reply stays while its replacement waits, and sending its words again drops the replacement",
   access: "member",
   changes: ["business", "moderation", "reviews"],
   params: idParams,
@@ -138,7 +139,7 @@ export const cancelSubscription = endpoint({
   method: "post",
   path: "/business/subscription/cancel",
   summary: "Cancel one's subscription, which runs to the end of its paid period",
-  access: "member",
+  access: "account",
   changes: ["business"],
   response: planSchema,
 });

@@ -28,3 +28,10 @@ export const reportActions = {
 
 export type ReportAction<Type extends ReportTargetType = ReportTargetType> =
   (typeof reportActions)[Type][number];
+
+/** These fall on whoever is behind the target, and follow them to their next account. */
+export function isSuspension(
+  action: ReportAction,
+): action is "suspend" | "suspend_and_remove_reviews" {
+  return action === "suspend" || action === "suspend_and_remove_reviews";
+}

@@ -4,6 +4,7 @@ import { exportAccount } from "@dish/api/services/account/export";
 import { getAccount } from "@dish/api/services/account/read";
 import { updateAccount } from "@dish/api/services/account/update";
 import { purgeExpiredMedia } from "@dish/api/services/media/purge";
+import { continueRemovingReviews } from "@dish/api/services/safety/review-removals";
 import * as endpoints from "@dish/domain/account/endpoints";
 
 export const accountRoutes: Route[] = [
@@ -13,6 +14,7 @@ export const accountRoutes: Route[] = [
   stagedRoute(endpoints.closeAccount, async (context, { query }, commit) => {
     const deleteReviews = query.deleteReviews === "true";
     await commit((transaction) => closeAccount(transaction, { deleteReviews }));
+    await continueRemovingReviews(context, context.viewer.id);
     await purgeExpiredMedia(context);
   }),
 ];

@@ -8,9 +8,11 @@ import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { lockCatalogue } from "@dish/api/services/dishes/totals";
 import { leaveAllMeets } from "@dish/api/services/meets/leave-all";
 import { removeReviews } from "@dish/api/services/reviews/remove";
+import { rememberVoices } from "@dish/api/services/safety/former-voices";
+import { startRemovingReviews } from "@dish/api/services/safety/review-removals";
 import { and, eq, not } from "drizzle-orm";
 import { keepForNextAccount } from "./carry-over";
-import { eraseAnswersNaming, erasePerson } from "./erase";
+import { erasePerson } from "./erase";
 
 async function forfeitCoins(context: Context, userId: string): Promise<void> {
   const { coins } = await lockUser(context, userId);
@@ -28,14 +30,12 @@ export async function closeAccount(
   { deleteReviews }: { deleteReviews: boolean },
 ): Promise<void> {
   const { id } = context.viewer;
-  await eraseAnswersNaming(context, id);
   await lockCatalogue(context);
-  await keepForNextAccount(context, await lockOwnAccount(context));
+  const user = await lockOwnAccount(context);
+  await keepForNextAccount(context, user);
   await releasePlaces(context, id);
-  await removeReviews(
-    context,
-    and(eq(reviews.authorId, id), deleteReviews ? undefined : not(reviewIsApproved)),
-  );
+  await removeReviews(context, and(eq(reviews.authorId, id), not(reviewIsApproved)));
+  await (deleteReviews ? startRemovingReviews(context, id) : rememberVoices(context, user));
   await leaveAllMeets(context, id);
   // After the meets, whose cancellation may refund this very person.
   await forfeitCoins(context, id);

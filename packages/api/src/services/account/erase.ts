@@ -8,7 +8,7 @@ import { eraseFromMeets } from "@dish/api/services/meets/personal-data";
 import { eraseFromModeration } from "@dish/api/services/moderation/personal-data";
 import { eraseNotifications } from "@dish/api/services/notifications/personal-data";
 import { eraseTies } from "@dish/api/services/people/personal-data";
-import { eq, inArray, sql } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 async function eraseRequests({ db }: Context, id: string): Promise<void> {
   await db.delete(idempotentRequests).where(eq(idempotentRequests.userId, id));
@@ -26,7 +26,7 @@ const erasers = [
   eraseMedia,
 ];
 
-/** Leaves an empty row, as the author of the reviews, meals and ledger entries that stay. */
+/** Leaves an empty row, as the author of what stays. A suspension stays on it, so that it can be lifted. */
 export async function erasePerson(context: Context, id: string): Promise<void> {
   for (const erase of erasers) await erase(context, id);
   await saveUser(context, id, {
@@ -47,15 +47,6 @@ export async function erasePerson(context: Context, id: string): Promise<void> {
     homeLng: null,
     cuisineLikes: [],
     meetTypes: [],
-    suspensionReason: null,
-    suspendedAt: null,
     closedAt: context.now,
   });
-}
-
-/** Other people's stored answers may quote the person. No index finds them, so hold no lock here. */
-export async function eraseAnswersNaming({ db }: Context, id: string): Promise<void> {
-  await db
-    .delete(idempotentRequests)
-    .where(sql`strpos(${idempotentRequests.answer}::text, ${id}) > 0`);
 }

@@ -12,6 +12,7 @@ import { placeOnCard } from "@dish/api/services/queue/cards";
 import type { ContentHandler } from "@dish/api/services/queue/handlers";
 import { removeReviews } from "@dish/api/services/reviews/remove";
 import { and, eq, inArray, isNull } from "drizzle-orm";
+import { vacate } from "./release";
 
 function selectWithPlace({ db }: Context, ids: string[]) {
   return db
@@ -69,7 +70,10 @@ export const claimContent: ContentHandler = {
   },
 
   async reject(context, { targetId }, reason) {
-    const { claim, place } = onlyRow(await selectWithPlace(context, [targetId]));
+    const [found] = await selectWithPlace(context, [targetId]);
+    if (!found) throw new Problem("superseded", "This claim was withdrawn.");
+    const { claim, place } = found;
+    if (claim.status === "approved") await vacate(context, place.id);
     await settle(context, claim, reason);
     return { subject: place.name };
   },

@@ -23,7 +23,7 @@ export async function removeReplies(context: Context, where: SQL): Promise<void>
 }
 
 /** The next owner starts afresh, and is not taken to have written the last one's words. */
-async function vacate(context: Context, placeId: string): Promise<void> {
+export async function vacate(context: Context, placeId: string): Promise<void> {
   const { db } = context;
   await db.update(places).set({ ownerId: null }).where(eq(places.id, placeId));
   await db

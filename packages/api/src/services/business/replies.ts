@@ -2,14 +2,14 @@ import { onlyRow } from "@dish/api/db/rows";
 import { replies } from "@dish/api/db/schema/business";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { orNotFound } from "@dish/api/problem";
-import type { ViewerContext } from "@dish/api/services/core/context";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
-import { reviewPublishedTo } from "@dish/api/services/core/visibility";
-import { enqueue } from "@dish/api/services/queue/enqueue";
+import { reviewIsApproved, reviewPublishedTo } from "@dish/api/services/core/visibility";
+import { enqueue, withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { reviewsPage } from "@dish/api/services/reviews/read";
 import type { AnsweredReview, Reply } from "@dish/domain/business/endpoints";
 import type { List } from "@dish/domain/http/fields";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import { requireOwnPlace } from "./ownership";
 import { removeReplies } from "./release";
 
@@ -63,9 +63,12 @@ export async function putReply(
   text: string,
 ): Promise<Reply> {
   await requireAnswerable(context, reviewId);
+  const [last] = await context.db.select().from(replies).where(eq(replies.reviewId, reviewId));
+  // Going back to the published words shows nobody anything new, and drops the edit.
+  const isPublished = text === last?.publishedText;
   const version = {
     text,
-    status: "pending",
+    status: isPublished ? "approved" : "pending",
     rejectionReason: null,
     createdAt: context.now,
   } as const;
@@ -76,11 +79,33 @@ export async function putReply(
       .onConflictDoUpdate({ target: replies.reviewId, set: version })
       .returning(replyFields),
   );
-  await enqueue(context, { kind: "reply", targetId: reply.id, text });
+  if (isPublished) await withdrawFromQueue(context, "reply", reply.id);
+  else await enqueue(context, { kind: "reply", targetId: reply.id, text });
   return reply;
 }
 
 export async function deleteReply(context: ViewerContext, reviewId: string): Promise<void> {
   await requireAnswerable(context, reviewId);
   await removeReplies(context, eq(replies.reviewId, reviewId));
+}
+
+async function showOnReviews(
+  { db }: Context,
+  authorId: string,
+  ownerReply: SQL | null,
+): Promise<void> {
+  await db
+    .update(reviews)
+    .set({ ownerReply })
+    .from(replies)
+    .where(and(eq(replies.reviewId, reviews.id), eq(replies.authorId, authorId), reviewIsApproved));
+}
+
+/** For as long as their author is suspended. */
+export function hideReplies(context: Context, authorId: string): Promise<void> {
+  return showOnReviews(context, authorId, null);
+}
+
+export function showReplies(context: Context, authorId: string): Promise<void> {
+  return showOnReviews(context, authorId, sql`${replies.publishedText}`);
 }

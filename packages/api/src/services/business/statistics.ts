@@ -1,6 +1,10 @@
+import { onlyRow } from "@dish/api/db/rows";
+import { places } from "@dish/api/db/schema/places";
 import { reviews } from "@dish/api/db/schema/reviews";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { reviewIsApproved } from "@dish/api/services/core/visibility";
+import { dayAt } from "@dish/api/services/places/local-day";
+import { timeZoneAt } from "@dish/api/services/places/time-zone";
 import type { DishStatistics, StatisticsWeek } from "@dish/domain/business/endpoints";
 import { utcDay } from "@dish/domain/time/days";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
@@ -22,7 +26,7 @@ function summaryOf(startsOn: string, days: DayTotals[]): StatisticsWeek {
   return { startsOn, reviewCount, avgRating: reviewCount > 0 ? ratingSum / reviewCount : null };
 }
 
-/** By the day that each review was first sent, in UTC, as its card shows it. */
+/** By the day that each review was first sent, on the place's clocks, as its card shows it. */
 export async function getDishStatistics(
   context: ViewerContext,
   dishId: string,
@@ -30,19 +34,19 @@ export async function getDishStatistics(
   const { db, now, viewer } = context;
   const dish = await ownDish(context, dishId);
   const { statisticsDays } = (await planOf(context, viewer.id)).allowance;
-  const firstDay = utcDay(addMs(now, (1 - statisticsDays) * DAY_MS));
-  const day = sql<string>`(${reviews.createdAt} at time zone 'UTC')::date::text`;
+  const place = onlyRow(
+    await db
+      .select({ lat: places.lat, lng: places.lng })
+      .from(places)
+      .where(eq(places.id, dish.placeId)),
+  );
+  const firstDay = utcDay(addMs(new Date(dayAt(place, now)), (1 - statisticsDays) * DAY_MS));
+  const day = sql<string>`(${reviews.createdAt} at time zone ${timeZoneAt(place)})::date::text`;
   const totals = await db
     .select({ day, reviewCount: count(), ratingSum: sum(reviews.rating).mapWith(Number) })
     .from(reviews)
-    .where(
-      and(
-        eq(reviews.dishId, dish.id),
-        reviewIsApproved,
-        gte(reviews.createdAt, new Date(firstDay)),
-      ),
-    )
-    .groupBy(day);
+    .where(and(eq(reviews.dishId, dish.id), reviewIsApproved, gte(day, firstDay)))
+    .groupBy(sql`1`);
 
   const starts = Array.from({ length: statisticsDays }, (_, index) =>
     addMs(new Date(firstDay), index * DAY_MS),

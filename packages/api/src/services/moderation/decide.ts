@@ -1,13 +1,23 @@
+import { dishes } from "@dish/api/db/schema/catalogue";
 import { queueEntries } from "@dish/api/db/schema/moderation";
 import { orNotFound, Problem } from "@dish/api/problem";
 import { grantEarnedAchievements } from "@dish/api/services/achievements/grant";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { notify } from "@dish/api/services/core/notify";
 import { lockUser } from "@dish/api/services/core/users";
+import type { ResultSubject } from "@dish/api/services/queue/handlers";
 import { logDecision } from "@dish/api/services/queue/log";
+import { removeFormerVoices } from "@dish/api/services/safety/former-voices";
 import type { Decision } from "@dish/domain/moderation/endpoints";
-import { eq } from "drizzle-orm";
+import type { ContentKind } from "@dish/domain/moderation/kinds";
+import { eq, type SQL } from "drizzle-orm";
 import { contentHandlers } from "./registry";
+
+/** One sign-in has one voice on a dish, and an owner has none at their place. */
+function dishesVoiced(kind: ContentKind, { dishId, placeId }: ResultSubject): SQL | undefined {
+  if (kind === "review" && dishId) return eq(dishes.id, dishId);
+  if (kind === "claim" && placeId) return eq(dishes.placeId, placeId);
+}
 
 export async function decideQueueEntry(
   context: ViewerContext,
@@ -41,6 +51,8 @@ export async function decideQueueEntry(
       ? await handler.approve(context, entry)
       : await handler.reject(context, entry, decision.reason);
   const { status, ...why } = decision;
+  const voiced = status === "approved" && dishesVoiced(kind, about);
+  if (voiced) await removeFormerVoices(context, author, voiced);
   if (status === "approved" && handler.raises) {
     await grantEarnedAchievements(context, authorId, handler.raises);
   }

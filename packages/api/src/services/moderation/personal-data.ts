@@ -1,16 +1,17 @@
 import { queueEntries, reports } from "@dish/api/db/schema/moderation";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
-import { and, eq } from "drizzle-orm";
+import { and, eq, getTableColumns, not, or } from "drizzle-orm";
+import { reportIsOpen } from "./waiting";
 
-export function exportReports({
-  db,
-  viewer,
-}: ViewerContext): Promise<(typeof reports.$inferSelect)[]> {
-  return db.select().from(reports).where(eq(reports.reporterId, viewer.id));
+export function exportReports({ db, viewer }: ViewerContext): Promise<Record<string, unknown>[]> {
+  // Who owns a place, or wrote a former member's review, is not the reporter's to know.
+  const { personId: _hidden, ...columns } = getTableColumns(reports);
+  return db.select(columns).from(reports).where(eq(reports.reporterId, viewer.id));
 }
 
+/** Open reports by or about the person stay until they are decided. */
 export async function eraseFromModeration({ db }: Context, id: string): Promise<void> {
   await db.delete(queueEntries).where(eq(queueEntries.authorId, id));
-  await db.delete(reports).where(eq(reports.reporterId, id));
-  await db.delete(reports).where(and(eq(reports.targetType, "user"), eq(reports.targetId, id)));
+  const about = and(eq(reports.targetType, "user"), eq(reports.personId, id));
+  await db.delete(reports).where(and(or(eq(reports.reporterId, id), about), not(reportIsOpen)));
 }

@@ -6,9 +6,10 @@ import { notify } from "@dish/api/services/core/notify";
 import type { UserRow } from "@dish/api/services/core/users";
 import { saveUser } from "@dish/api/services/core/users";
 import { discardMedia } from "@dish/api/services/media/attach";
-import { leaveAllMeets } from "@dish/api/services/meets/leave-all";
 import type { ReportAction } from "@dish/domain/moderation/kinds";
 import { eq } from "drizzle-orm";
+import { startRemovingReviews } from "./review-removals";
+import { suspend } from "./suspensions";
 
 type Sanction = (context: Context, user: UserRow, reason: string) => Promise<void>;
 
@@ -22,10 +23,9 @@ function tellOfRemoval(
   return notify(context, { userId, event: { ...event, reason } });
 }
 
-const suspend: Sanction = async (context, { id }, reason) => {
-  await saveUser(context, id, { suspensionReason: reason, suspendedAt: context.now });
-  await leaveAllMeets(context, id);
-  await notify(context, { userId: id, event: { type: "account.suspended", reason } });
+const suspendAndRemoveReviews: Sanction = async (context, { id }, reason) => {
+  await suspend(context, id, reason);
+  await startRemovingReviews(context, id);
 };
 
 const resetName: Sanction = async (context, { id }, reason) => {
@@ -53,8 +53,8 @@ const removePhoto: Sanction = async (context, { id, photoId, submittedPhotoId },
 
 /** Each leaves a replacement that waits in the queue to be decided by itself. */
 export const sanctions: Record<ReportAction<"user">, Sanction> = {
-  suspend,
-  suspend_and_remove_reviews: suspend,
+  suspend: (context, { id }, reason) => suspend(context, id, reason),
+  suspend_and_remove_reviews: suspendAndRemoveReviews,
   reset_name: resetName,
   remove_bio: removeBio,
   remove_photo: removePhoto,

@@ -8,6 +8,10 @@ export function moderationStops({ entry }) {
         id: entry.id,
         body: { status: "approved" },
       }),
+      stop("POST /moderation/queue/{id}/take-down", 403, {
+        id: entry.id,
+        body: { reason: "Mine" },
+      }),
       stop("GET /moderation/log", 403),
       stop("GET /moderation/backlog", 403),
       stop("GET /moderation/activity", 403),
