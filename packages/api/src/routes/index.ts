@@ -14,6 +14,7 @@ import { peopleRoutes } from "./people";
 import { placeRoutes } from "./places";
 import { reviewRoutes } from "./reviews";
 import { serverRoutes } from "./server";
+import { tasteRoutes } from "./taste";
 
 export const routes: Route[] = [
   ...serverRoutes,
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...reviewRoutes,
   ...meetRoutes,
   ...peopleRoutes,
+  ...tasteRoutes,
   ...coinRoutes,
   ...achievementRoutes,
   ...businessRoutes,

@@ -2,6 +2,7 @@ import { endpoint } from "@dish/domain/http/endpoint";
 import { idParams, idSchema, instantSchema, listOf, pageQuery } from "@dish/domain/http/fields";
 import { allTopics } from "@dish/domain/http/topics";
 import { reasonSchema } from "@dish/domain/moderation/endpoints";
+import { reviewSchema } from "@dish/domain/reviews/review";
 import { z } from "zod";
 import { friendLinkSchema, friendshipSchema } from "./friends";
 import { personSchema } from "./person";
@@ -12,7 +13,7 @@ export const getProfile = endpoint({
   path: "/users/:id",
   summary: "Someone's profile, as the viewer may see it",
   access: "member",
-  shows: ["people"],
+  shows: ["dishes", "people", "reviews", "saved"],
   params: idParams,
   response: profileSchema,
 });
@@ -67,10 +68,20 @@ export const listFriends = endpoint({
   response: listOf(personSchema),
 });
 
+export const listFriendsMeals = endpoint({
+  method: "get",
+  path: "/friends/meals",
+  summary: "Friends' published reviews, newest first",
+  access: "member",
+  shows: ["people", "reviews"],
+  query: pageQuery,
+  response: listOf(reviewSchema),
+});
+
 export const removeFriend = endpoint({
   method: "delete",
   path: "/friends/:id",
-  summary: "End a friendship. The other is not told",
+  summary: "End a friendship. The other is not told, and one's running link stops working for them",
   access: "member",
   changes: ["meets", "people", "reviews"],
   params: idParams,

@@ -58,6 +58,21 @@ export const friendLinks = pgTable(
   (table) => [index("friend_links_expiry").on(table.expiresAt)],
 );
 
+/** Former friends of a link's owner, for whom that link no longer works. */
+export const friendLinkBars = pgTable(
+  "friend_link_bars",
+  {
+    ownerId: uuid()
+      .notNull()
+      .references(() => friendLinks.ownerId, { onDelete: "cascade" }),
+    barredId: person(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.barredId] }),
+    index("friend_link_bars_barred").on(table.barredId),
+  ],
+);
+
 /** A closed account's suspension, under a keyed hash of its sign-in subject. */
 export const carriedSuspensions = pgTable("carried_suspensions", {
   subjectHash: text().primaryKey(),

@@ -23,6 +23,9 @@ export const users = pgTable(
     id: primaryId(),
     authSubject: text().unique(),
     displayName: text().notNull(),
+    /** A new name, which waits for a moderator. A refused one leaves only the reason. */
+    submittedName: text(),
+    nameRejection: text(),
     birthDate: date(),
     /** The approved bio and photo. */
     bio: text(),
@@ -35,6 +38,8 @@ export const users = pgTable(
     coins: integer().notNull().default(0),
     premiumUntil: instant(),
     usageStats: boolean().notNull().default(false),
+    /** Whether they are listed among people with someone's taste. Null until they have answered. */
+    discoverable: boolean(),
     participations: integer().notNull().default(0),
     moderator: boolean().notNull().default(false),
     homeLat: doublePrecision(),

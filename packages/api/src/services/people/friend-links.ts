@@ -1,10 +1,10 @@
-import { friendLinks } from "@dish/api/db/schema/people";
+import { friendLinkBars, friendLinks } from "@dish/api/db/schema/people";
 import { orNotFound } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { randomToken } from "@dish/api/services/core/secrets";
 import { FRIEND_LINK_DAYS, type FriendLink } from "@dish/domain/people/friends";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { and, eq, gt, lte } from "drizzle-orm";
+import { and, eq, gt, lte, notExists, sql } from "drizzle-orm";
 
 const TOKEN_FORMAT = /^[0-9a-f]{32}$/;
 
@@ -19,6 +19,7 @@ export async function createFriendLink(context: ViewerContext): Promise<FriendLi
     .insert(friendLinks)
     .values({ ownerId: context.viewer.id, ...link })
     .onConflictDoUpdate({ target: friendLinks.ownerId, set: link });
+  await context.db.delete(friendLinkBars).where(eq(friendLinkBars.ownerId, context.viewer.id));
   return present(context, link);
 }
 
@@ -30,14 +31,38 @@ export async function getOwnFriendLink(context: ViewerContext): Promise<FriendLi
   return link ? present(context, link) : null;
 }
 
-export async function ownerOfFriendLink({ db, now }: Context, token: string): Promise<string> {
+/** To someone who is barred from it, a link answers as an expired one does. */
+export async function ownerOfFriendLink(context: ViewerContext, token: string): Promise<string> {
+  const { db, now, viewer } = context;
+  const bar = db
+    .select()
+    .from(friendLinkBars)
+    .where(
+      and(eq(friendLinkBars.ownerId, friendLinks.ownerId), eq(friendLinkBars.barredId, viewer.id)),
+    );
   const [link] = TOKEN_FORMAT.test(token)
     ? await db
         .select()
         .from(friendLinks)
-        .where(and(eq(friendLinks.token, token), gt(friendLinks.expiresAt, now)))
+        .where(and(eq(friendLinks.token, token), gt(friendLinks.expiresAt, now), notExists(bar)))
     : [];
   return orNotFound(link, "friend link").ownerId;
+}
+
+/** The viewer's running link stops working for this person, and still works for everyone else. */
+export async function barFromFriendLink(
+  { db, viewer }: ViewerContext,
+  personId: string,
+): Promise<void> {
+  await db
+    .insert(friendLinkBars)
+    .select(
+      db
+        .select({ ownerId: friendLinks.ownerId, barredId: sql`${personId}::uuid`.as("barred_id") })
+        .from(friendLinks)
+        .where(eq(friendLinks.ownerId, viewer.id)),
+    )
+    .onConflictDoNothing();
 }
 
 export async function expireFriendLinks({ db, now }: Context): Promise<void> {

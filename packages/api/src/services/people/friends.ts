@@ -4,14 +4,19 @@ import { Problem } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { notify, nudge } from "@dish/api/services/core/notify";
 import { readPerson } from "@dish/api/services/core/person";
+import { lockOwnAccount } from "@dish/api/services/core/users";
 import type { Friendship } from "@dish/domain/people/friends";
 import type { Person } from "@dish/domain/people/person";
-import { ownerOfFriendLink } from "./friend-links";
+import { barFromFriendLink, ownerOfFriendLink } from "./friend-links";
 import { lockVisiblePair } from "./lock-pair";
 import { eitherWay } from "./ties";
 
 function friendshipOf(one: string, other: string) {
   return eitherWay([friendships.userA, friendships.userB], one, other);
+}
+
+function friendshipWith(id: string) {
+  return { aboutUserId: id, repeatKey: `friend:${id}` };
 }
 
 export async function previewFriendLink(
@@ -26,12 +31,11 @@ export async function previewFriendLink(
   return { owner, friend: ties > 0 };
 }
 
-export async function acceptFriendLink(context: ViewerContext, token: string): Promise<Friendship> {
-  const { db, now, viewer } = context;
-  const ownerId = await ownerOfFriendLink(context, token);
-  if (ownerId === viewer.id) throw new Problem("own_link", "This is your own friend link.");
-  const { self } = await lockVisiblePair(context, ownerId);
-  const [userA, userB] = viewer.id < ownerId ? [viewer.id, ownerId] : [ownerId, viewer.id];
+/** Makes the viewer and another friends, and tells the other. It answers 404 across a block. */
+export async function befriend(context: ViewerContext, otherId: string): Promise<Friendship> {
+  const { db, now } = context;
+  const { self } = await lockVisiblePair(context, otherId);
+  const [userA, userB] = self.id < otherId ? [self.id, otherId] : [otherId, self.id];
   const [isNew] = await db
     .insert(friendships)
     .values({ userA, userB, createdAt: now })
@@ -39,8 +43,8 @@ export async function acceptFriendLink(context: ViewerContext, token: string): P
     .returning();
   if (isNew) {
     await notify(context, {
-      userId: ownerId,
-      aboutUserId: self.id,
+      userId: otherId,
+      ...friendshipWith(self.id),
       event: { type: "friend.added", userId: self.id, displayName: self.displayName },
     });
   }
@@ -49,10 +53,20 @@ export async function acceptFriendLink(context: ViewerContext, token: string): P
   return { userA, userB, createdAt: createdAt.toISOString() };
 }
 
+export async function acceptFriendLink(context: ViewerContext, token: string): Promise<Friendship> {
+  const ownerId = await ownerOfFriendLink(context, token);
+  if (ownerId === context.viewer.id) throw new Problem("own_link", "This is your own friend link.");
+  const friendship = await befriend(context, ownerId);
+  // Again under the pair's lock, since the owner may have removed the viewer meanwhile.
+  await ownerOfFriendLink(context, token);
+  return friendship;
+}
+
 export async function removeFriend(context: ViewerContext, friendId: string): Promise<void> {
-  const [ended] = await context.db
-    .delete(friendships)
-    .where(friendshipOf(context.viewer.id, friendId))
-    .returning();
-  if (ended) await nudge(context, [friendId]);
+  const { db, viewer } = context;
+  await lockOwnAccount(context);
+  const [ended] = await db.delete(friendships).where(friendshipOf(viewer.id, friendId)).returning();
+  if (!ended) return;
+  await barFromFriendLink(context, friendId);
+  await nudge(context, [friendId], { type: "refresh" }, friendshipWith(viewer.id));
 }

@@ -12,10 +12,14 @@ function markFrom(fromId: string, toId: string) {
   return and(eq(interests.fromId, fromId), eq(interests.toId, toId));
 }
 
+function interestOf(id: string) {
+  return { aboutUserId: id, repeatKey: `interest:${id}` };
+}
+
 function mutualNotice(to: UserRow, about: UserRow): Notice {
   return {
     userId: to.id,
-    aboutUserId: about.id,
+    ...interestOf(about.id),
     event: { type: "interest.mutual", userId: about.id, displayName: about.displayName },
   };
 }
@@ -50,5 +54,5 @@ export async function withdrawInterest(context: ViewerContext, toId: string): Pr
       ),
     )
     .returning({ id: notifications.id });
-  if (outdated.length > 0) await nudge(context, [toId]);
+  if (outdated.length > 0) await nudge(context, [toId], { type: "refresh" }, interestOf(viewer.id));
 }

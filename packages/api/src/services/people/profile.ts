@@ -1,3 +1,4 @@
+import { photoUnlocks } from "@dish/api/db/schema/people";
 import { users } from "@dish/api/db/schema/users";
 import { orNotFound } from "@dish/api/problem";
 import { badgesOf } from "@dish/api/services/core/badges";
@@ -10,17 +11,26 @@ import {
 } from "@dish/api/services/core/person";
 import { areFriends, personVisibleTo } from "@dish/api/services/core/visibility";
 import type { Profile } from "@dish/domain/people/profile";
-import { and, eq } from "drizzle-orm";
+import type { PersonRecord } from "@dish/domain/people/record";
+import { and, eq, exists } from "drizzle-orm";
 import { interestIsMutual, isInterestedIn } from "./ties";
 
-export async function getProfile(context: ViewerContext, id: string): Promise<Profile> {
+export async function getProfile(
+  context: ViewerContext,
+  id: string,
+): Promise<Omit<Profile, "taste" | keyof PersonRecord>> {
   const { db, viewer } = context;
+  const unlock = db
+    .select()
+    .from(photoUnlocks)
+    .where(and(eq(photoUnlocks.viewerId, viewer.id), eq(photoUnlocks.targetId, id)));
   const [row] = await db
     .select({
       person: personColumns(viewer),
       bio: users.bio,
       participations: users.participations,
       badges: badgesOf(users.id),
+      photoUnlocked: exists(unlock).mapWith(Boolean),
       friend: areFriends(viewer.id, id).mapWith(Boolean),
       interested: isInterestedIn(viewer.id, id),
       mutualInterest: interestIsMutual(viewer.id, id),

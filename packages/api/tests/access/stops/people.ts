@@ -5,6 +5,9 @@ export function peopleStops({ ana: { id }, link: { token } }) {
   return {
     member: [
       stop("GET /users/{id}", 200, { id, blocked }),
+      stop("GET /users/{id}/dish-ideas", 200, { id, blocked }),
+      stop("GET /account/taste-matches", 200),
+      stop("GET /friends/meals", 200),
       stop("POST /interests", 201, { body: { toId: id }, blocked }),
       stop("GET /interests/received", 200),
       stop("GET /interests/mutual", 200),
