@@ -99,7 +99,18 @@ it("offers Plan a meet on a profile where interest is mutual", async () => {
   const id = "00000000-0000-4000-8000-000000000002";
   api.answer(getProfile, {
     ...{ id, displayName: "Hugo", photoUrl: null, photoBlurred: true, bio: null, badges: [] },
-    ...{ participations: 1, friend: false, interested: true, mutualInterest: true },
+    ...{
+      participations: 1,
+      friend: false,
+      interested: true,
+      mutualInterest: true,
+      memberSince: "2026-03-01",
+      newcomer: false,
+      reviewCount: 0,
+      meals: 0,
+      taste: null,
+      photoUnlocked: false,
+    },
   });
   await renderApp(`/person/${id}`);
   expect(await screen.findByRole("button", { name: "Plan a meet" })).toBeEnabled();

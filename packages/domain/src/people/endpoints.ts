@@ -83,7 +83,7 @@ export const removeFriend = endpoint({
   path: "/friends/:id",
   summary: "End a friendship. The other is not told, and one's running link stops working for them",
   access: "member",
-  changes: ["meets", "people", "reviews"],
+  changes: ["dishes", "meets", "people", "reviews"],
   params: idParams,
 });
 
@@ -124,7 +124,7 @@ export const acceptFriendLink = endpoint({
   path: "/friend-links/:token/accept",
   summary: "Become friends with the link's owner, who is told",
   access: "member",
-  changes: ["meets", "people", "reviews"],
+  changes: ["dishes", "meets", "people", "reviews"],
   params: tokenParams,
   response: friendshipSchema,
   creates: true,
