@@ -1,12 +1,15 @@
 import { endpoint } from "@dish/domain/http/endpoint";
-import { idParams, listOf, pageQuery } from "@dish/domain/http/fields";
+import { idParams, idSchema, listOf, pageQuery } from "@dish/domain/http/fields";
+import type { Topic } from "@dish/domain/http/topics";
+import { z } from "zod";
 import { reviewSchema } from "./review";
 import { reviewEditSchema, reviewSubmissionSchema } from "./submission";
+import { diaryQuery, diarySummarySchema, visitSchema } from "./visit";
 
 export const createReview = endpoint({
   method: "post",
   path: "/reviews",
-  summary: "Review a dish. Rating the same dish again is an edit",
+  summary: "Review a dish. Rating the same dish again adds a visit",
   access: "member",
   changes: ["achievements", "meets", "moderation", "places", "reviews"],
   body: reviewSubmissionSchema,
@@ -17,7 +20,7 @@ export const createReview = endpoint({
 export const editReview = endpoint({
   method: "post",
   path: "/reviews/:id/versions",
-  summary: "Send a new version of one's review, or mend a rejected one",
+  summary: "Correct a visit, named by its own id, a version's or its review's",
   access: "member",
   changes: ["achievements", "moderation", "places", "reviews"],
   params: idParams,
@@ -36,21 +39,23 @@ export const getReview = endpoint({
   response: reviewSchema,
 });
 
+const afterDeleting: Topic[] = [
+  "achievements",
+  "business",
+  "dishes",
+  "meets",
+  "moderation",
+  "people",
+  "places",
+  "reviews",
+];
+
 export const deleteReview = endpoint({
   method: "delete",
   path: "/reviews/:id",
-  summary: "Delete one's review. Deleting an edit that waits leaves the approved version",
+  summary: "Delete one's review with all its visits. An unpublished version's id deletes only that",
   access: "account",
-  changes: [
-    "achievements",
-    "business",
-    "dishes",
-    "meets",
-    "moderation",
-    "people",
-    "places",
-    "reviews",
-  ],
+  changes: afterDeleting,
   params: idParams,
 });
 
@@ -68,7 +73,7 @@ export const listDishReviews = endpoint({
   method: "get",
   path: "/dishes/:id/reviews",
   summary:
-    "A dish's reviews, newest first. The first page leads with one's pending and the boosted",
+    "A dish's reviews, newest first. The first page leads with one's pending, then the boosted, latest first",
   access: "member",
   shows: ["reviews"],
   params: idParams,
@@ -85,4 +90,61 @@ export const listPersonReviews = endpoint({
   params: idParams,
   query: pageQuery,
   response: listOf(reviewSchema),
+});
+
+export const listVisits = endpoint({
+  method: "get",
+  path: "/account/visits",
+  summary: "The diary: every visit of one's own, latest meal first",
+  access: "account",
+  shows: ["reviews"],
+  query: diaryQuery,
+  response: listOf(visitSchema),
+});
+
+export const getDiarySummary = endpoint({
+  method: "get",
+  path: "/account/diary",
+  summary: "How many visits each month of the diary holds, and its cuisines",
+  access: "account",
+  shows: ["reviews"],
+  response: diarySummarySchema,
+});
+
+export const getVisit = endpoint({
+  method: "get",
+  path: "/account/visits/:id",
+  summary: "One's own visit, by its id, a version's or its review's",
+  access: "account",
+  shows: ["reviews"],
+  params: idParams,
+  response: visitSchema,
+});
+
+export const deleteVisit = endpoint({
+  method: "delete",
+  path: "/account/visits/:id",
+  summary: "Delete one visit. The latest approved one that is left becomes the public review",
+  access: "account",
+  changes: afterDeleting,
+  params: idParams,
+});
+
+export const withdrawCorrection = endpoint({
+  method: "delete",
+  path: "/account/visits/:id/correction",
+  summary: "Withdraw a visit's waiting or rejected correction",
+  access: "account",
+  changes: ["achievements", "moderation", "places", "reviews"],
+  params: idParams,
+});
+
+export const fileReview = endpoint({
+  method: "put",
+  path: "/moderation/reviews/:id/dish",
+  summary: "File a waiting review of a new dish under one that its place already lists",
+  access: "moderator",
+  changes: ["achievements", "moderation", "reviews"],
+  params: idParams,
+  body: z.object({ dishId: idSchema }),
 });

@@ -4,8 +4,10 @@ import { photoFields } from "@dish/domain/media/photos";
 import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
 import { personSchema } from "@dish/domain/people/person";
 import { z } from "zod";
+import { reviewTagSchema } from "./tags";
 
 export const reviewSchema = z.object({
+  /** A published review keeps its id for life. What waits beside it, or came before, has its own. */
   id: idSchema,
   /** Null until the first review of a new dish is approved. */
   dishId: idSchema.nullable(),
@@ -13,19 +15,24 @@ export const reviewSchema = z.object({
   cuisine: cuisineSchema,
   placeId: idSchema,
   placeName: z.string(),
-  /** Both null for a closed or suspended account. */
+  /** Both null for a closed account. */
   authorId: idSchema.nullable(),
   author: personSchema.nullable(),
   rating: z.int(),
   text: z.string().nullable(),
+  /** In the place's currency. */
+  price: z.number().nullable(),
+  tags: z.array(reviewTagSchema),
   ...photoFields,
   status: moderationStatusSchema,
   rejectionReason: z.string().nullable(),
   eatenOn: daySchema,
-  /** Set only while the boost runs. Like `createdAt`, others get it cut to midnight UTC. */
+  /** Set only while the boost runs. Like `createdAt`, others get only the place's day, at midnight UTC. */
   boostedUntil: instantSchema.nullable(),
   ownerReply: z.string().nullable(),
   createdAt: instantSchema,
+  /** The place's day on which this visit was sent. */
+  publishedOn: daySchema,
   editedOn: daySchema.nullable(),
 });
 

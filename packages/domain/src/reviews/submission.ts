@@ -3,8 +3,12 @@ import { breaks } from "@dish/domain/http/field-rules";
 import { daySchema, idSchema, latitudeSchema, longitudeSchema } from "@dish/domain/http/fields";
 import { lineOfText, proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
+import { reviewTagSchema, reviewTags } from "./tags";
 
 export const REVIEW_TEXT_LIMIT = 1000;
+
+/** Enough for a banquet in rupiah. */
+export const PRICE_LIMIT = 99_999_999;
 
 export const dishNameSchema = lineOfText(2, 60);
 
@@ -21,6 +25,13 @@ export const opinionSchema = z.object({
   rating: z.int().min(1).max(5),
   text: proseText(0, REVIEW_TEXT_LIMIT).nullish(),
   eatenOn: daySchema.refine((day) => day >= "2000-01-01", breaks("impossible_date")).optional(),
+  /** What the dish cost, in the place's currency. */
+  price: z.number().min(0.01).max(PRICE_LIMIT).nullish(),
+  tags: z
+    .array(reviewTagSchema)
+    .max(reviewTags.length)
+    .overwrite((given) => reviewTags.filter((tag) => given.includes(tag)))
+    .optional(),
 });
 
 /** A listed dish, or a name and a cuisine at a listed or a new place. */
@@ -35,7 +46,13 @@ export const dishChoiceSchema = z.object({
 export type DishChoice = z.output<typeof dishChoiceSchema>;
 
 export const reviewSubmissionSchema = z
-  .object({ mediaId: idSchema, ...opinionSchema.shape, ...dishChoiceSchema.shape })
+  .object({
+    /** Chosen by the sender. Sending it again corrects that visit, where it would add another. */
+    visitId: idSchema.optional(),
+    mediaId: idSchema,
+    ...opinionSchema.shape,
+    ...dishChoiceSchema.shape,
+  })
   .refine(({ dishId, dishName }) => dishId ?? dishName, breaks("required", "dishName"))
   .refine(({ dishId, cuisine }) => dishId ?? cuisine, breaks("required", "cuisine"))
   .refine(
@@ -45,7 +62,7 @@ export const reviewSubmissionSchema = z
 
 export type ReviewSubmission = z.output<typeof reviewSubmissionSchema>;
 
-/** The photo and the dish stay as they were unless given. An approved review keeps its dish. */
+/** The photo, the dish, the day, the price and the tags stay as they were unless given. */
 export const reviewEditSchema = z.object({
   mediaId: idSchema.optional(),
   ...opinionSchema.shape,

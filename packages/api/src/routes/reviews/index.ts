@@ -1,7 +1,10 @@
 import { type Route, route } from "@dish/api/http/route";
+import { getDiarySummary, getVisit, listVisits } from "@dish/api/services/reviews/diary";
+import { fileReview } from "@dish/api/services/reviews/file-under";
 import { listDishReviews } from "@dish/api/services/reviews/of-dish";
-import { getReview, listOwnReviews, listPersonReviews } from "@dish/api/services/reviews/read";
-import { deleteReview } from "@dish/api/services/reviews/remove";
+import { getReview, listOwnReviews } from "@dish/api/services/reviews/own";
+import { listPersonReviews } from "@dish/api/services/reviews/read";
+import { deleteReview, deleteVisit, withdrawCorrection } from "@dish/api/services/reviews/remove";
 import { createReview, editReview } from "@dish/api/services/reviews/submit";
 import * as endpoints from "@dish/domain/reviews/endpoints";
 
@@ -16,5 +19,15 @@ export const reviewRoutes: Route[] = [
   ),
   route(endpoints.listPersonReviews, (context, { params, query }) =>
     listPersonReviews(context, params.id, query.cursor),
+  ),
+  route(endpoints.listVisits, (context, { query }) => listVisits(context, query)),
+  route(endpoints.getDiarySummary, (context) => getDiarySummary(context)),
+  route(endpoints.getVisit, (context, { params }) => getVisit(context, params.id)),
+  route(endpoints.deleteVisit, (context, { params }) => deleteVisit(context, params.id)),
+  route(endpoints.withdrawCorrection, (context, { params }) =>
+    withdrawCorrection(context, params.id),
+  ),
+  route(endpoints.fileReview, (context, { params, body }) =>
+    fileReview(context, params.id, body.dishId),
   ),
 ];

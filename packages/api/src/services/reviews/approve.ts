@@ -1,41 +1,26 @@
 import { onlyRow } from "@dish/api/db/rows";
-import { reports } from "@dish/api/db/schema/moderation";
 import { places } from "@dish/api/db/schema/places";
-import { reviews } from "@dish/api/db/schema/reviews";
+import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import { Problem } from "@dish/api/problem";
 import type { Context } from "@dish/api/services/core/context";
-import { refileBoosts } from "@dish/api/services/core/ledger";
-import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { findOrCreateDish } from "@dish/api/services/dishes/identity";
 import { refreshDishTotals } from "@dish/api/services/dishes/totals";
+import { dayAt } from "@dish/api/services/places/local-day";
 import type { ResultSubject } from "@dish/api/services/queue/handlers";
-import { utcDay } from "@dish/domain/time/days";
 import { and, eq, isNotNull, isNull } from "drizzle-orm";
-import { opinionOf } from "./opinion";
 import { settlePhotoAccess } from "./photo-access";
-import type { ReviewRecord } from "./remove";
+import { foldReview, settleReview } from "./settle";
+import {
+  type ReviewRecord,
+  type VersionOfReview,
+  versionIsApproved,
+  versionsWhere,
+} from "./versions";
 
-/** The review keeps its first date, so editing it cannot push a dish up Trending. */
-async function copyOver(context: Context, live: ReviewRecord, edit: ReviewRecord): Promise<void> {
-  const { db } = context;
-  const { id, mediaId } = edit;
-  await db.delete(reviews).where(eq(reviews.id, id));
-  await db
-    .update(reviews)
-    .set({ ...opinionOf(edit), id, mediaId, editedOn: utcDay(edit.createdAt) })
-    .where(eq(reviews.id, live.id));
-  await db
-    .update(reports)
-    .set({ targetId: id })
-    .where(
-      and(
-        eq(reports.targetType, "review"),
-        eq(reports.targetId, live.id),
-        eq(reports.state, "open"),
-      ),
-    );
-  await refileBoosts(context, live, id);
-  await settlePhotoAccess(context, live.mediaId);
+export async function requireVersion(context: Context, id: string): Promise<VersionOfReview> {
+  const [found] = await versionsWhere(context, eq(reviewVersions.id, id));
+  if (!found) throw new Problem("superseded", "This version was replaced or withdrawn.");
+  return found;
 }
 
 /** Finds or lists the dish that a review names, and gives it every review that waits under that name. */
@@ -49,42 +34,77 @@ async function listDishOf(context: Context, review: ReviewRecord): Promise<strin
   return dishId;
 }
 
+/** A correction takes over its visit's date and its place in the diary. */
+async function replaceVersion(
+  { db }: Context,
+  { version: former }: VersionOfReview,
+  { version, review }: VersionOfReview,
+): Promise<void> {
+  const { lat, lng } = places;
+  const place = onlyRow(
+    await db.select({ lat, lng }).from(places).where(eq(places.id, review.placeId)),
+  );
+  await db.delete(reviewVersions).where(eq(reviewVersions.id, former.id));
+  await db
+    .update(reviewVersions)
+    .set({
+      seq: former.seq,
+      createdAt: former.createdAt,
+      editedOn: dayAt(place, version.createdAt),
+    })
+    .where(eq(reviewVersions.id, version.id));
+}
+
+/** After a correction that names another dish. Where it can, the whole review moves, with its id. */
+async function moveVisit(context: Context, from: ReviewRecord, to: ReviewRecord): Promise<void> {
+  const hasOtherVisits = await settleReview(context, from.id);
+  if (!hasOtherVisits && to.status !== "approved" && to.placeId === from.placeId) {
+    const { dishId, dishName, nameKey, cuisine } = to;
+    await context.db
+      .update(reviews)
+      .set({ dishId, dishName, nameKey, cuisine })
+      .where(eq(reviews.id, from.id));
+    await foldReview(context, to, from.id);
+  } else if (hasOtherVisits) await settleReview(context, to.id);
+  else await foldReview(context, from, to.id);
+  if (from.dishId) await refreshDishTotals(context, [from.dishId]);
+}
+
 /** Call it under `lockCatalogue`. */
-export async function approveReview(context: Context, id: string): Promise<ResultSubject> {
+export async function approveVersion(context: Context, id: string): Promise<ResultSubject> {
   const { db } = context;
-  const [review] = await db.select().from(reviews).where(eq(reviews.id, id));
-  if (!review) throw new Problem("superseded", "This version was replaced or withdrawn.");
-  const { authorId, placeId, dishName } = review;
+  const waiting = await requireVersion(context, id);
+  const { version, review } = waiting;
   await db
     .update(places)
     .set({ proposedBy: null })
-    .where(and(eq(places.id, placeId), isNotNull(places.proposedBy)));
+    .where(and(eq(places.id, review.placeId), isNotNull(places.proposedBy)));
   const dishId = review.dishId ?? (await listDishOf(context, review));
 
-  const [live] = await db
-    .select()
-    .from(reviews)
-    .where(and(eq(reviews.authorId, authorId), eq(reviews.dishId, dishId), reviewIsApproved));
-  if (live) await copyOver(context, live, review);
-  else await db.update(reviews).set({ status: "approved" }).where(eq(reviews.id, id));
+  const [former] = await versionsWhere(
+    context,
+    and(eq(reviewVersions.visitId, version.visitId), versionIsApproved),
+  );
+  if (former) await replaceVersion(context, former, waiting);
+  await db.update(reviewVersions).set({ status: "approved" }).where(eq(reviewVersions.id, id));
+  if (former && former.review.id !== review.id) {
+    await moveVisit(context, former.review, { ...review, dishId });
+  } else await settleReview(context, review.id);
 
-  await settlePhotoAccess(context, review.mediaId);
+  if (former) await settlePhotoAccess(context, former.version.mediaId);
   await refreshDishTotals(context, [dishId]);
-  return { subject: dishName, dishId };
+  return { subject: review.dishName, dishId };
 }
 
-export async function rejectReview(
+export async function rejectVersion(
   context: Context,
-  id: string,
+  { version, review }: VersionOfReview,
   reason: string,
-): Promise<ReviewRecord> {
-  const review = onlyRow(
-    await context.db
-      .update(reviews)
-      .set({ status: "rejected", rejectionReason: reason, boostedUntil: null, ownerReply: null })
-      .where(eq(reviews.id, id))
-      .returning(),
-  );
-  await settlePhotoAccess(context, review.mediaId);
-  return review;
+): Promise<void> {
+  await context.db
+    .update(reviewVersions)
+    .set({ status: "rejected", rejectionReason: reason })
+    .where(eq(reviewVersions.id, version.id));
+  await settleReview(context, review.id);
+  await settlePhotoAccess(context, version.mediaId);
 }

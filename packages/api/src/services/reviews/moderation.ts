@@ -1,99 +1,70 @@
-import { dishes } from "@dish/api/db/schema/catalogue";
-import { media } from "@dish/api/db/schema/media";
-import { places } from "@dish/api/db/schema/places";
-import { reviews } from "@dish/api/db/schema/reviews";
-import { users } from "@dish/api/db/schema/users";
+import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import type { Context } from "@dish/api/services/core/context";
 import { notify } from "@dish/api/services/core/notify";
-import { photoUrlOf } from "@dish/api/services/core/photo-addresses";
 import { lockUser } from "@dish/api/services/core/users";
 import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { lockCatalogue, refreshDishTotals } from "@dish/api/services/dishes/totals";
-import { authorOnCard, dishOnCard, placeOnCard } from "@dish/api/services/queue/cards";
-import type {
-  ContentHandler,
-  ReportedTarget,
-  ReportHandler,
-} from "@dish/api/services/queue/handlers";
-import { and, eq, inArray, ne } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
-import { approveReview, rejectReview } from "./approve";
-import { getReview } from "./read";
-import { editOf, removeReviews } from "./remove";
-
-const live = alias(reviews, "live");
-
-async function reviewCards(context: Context, ids: string[]): Promise<Map<string, ReportedTarget>> {
-  const rows = await context.db
-    .select({
-      review: reviews,
-      author: authorOnCard,
-      photo: { key: media.key, access: media.access },
-      dish: dishOnCard,
-      place: placeOnCard,
-      earlierText: live.text,
-    })
-    .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.authorId))
-    .innerJoin(places, eq(places.id, reviews.placeId))
-    .leftJoin(media, eq(media.id, reviews.mediaId))
-    .leftJoin(dishes, eq(dishes.id, reviews.dishId))
-    .leftJoin(
-      live,
-      and(
-        eq(live.authorId, reviews.authorId),
-        eq(live.dishId, reviews.dishId),
-        eq(live.status, "approved"),
-        ne(live.id, reviews.id),
-      ),
-    )
-    .where(inArray(reviews.id, ids));
-  return new Map(
-    rows.map(({ review, author, photo, dish, place, earlierText }) => [
-      review.id,
-      {
-        author,
-        text: review.text,
-        photoUrl: photoUrlOf(context, photo, "medium"),
-        rating: review.rating,
-        eatenOn: review.eatenOn,
-        dish: { id: null, name: review.dishName, cuisine: review.cuisine, ...dish, isNew: !dish },
-        place,
-        earlierText: earlierText ?? undefined,
-      },
-    ]),
-  );
-}
+import type { ContentHandler, ReportHandler } from "@dish/api/services/queue/handlers";
+import { and, eq } from "drizzle-orm";
+import { approveVersion, rejectVersion, requireVersion } from "./approve";
+import { reviewCards } from "./cards";
+import { getReview } from "./own";
+import { removeReviews, removeVersion } from "./remove";
+import { type ReviewRecord, versionIsUnpublished, versionsWhere } from "./versions";
 
 export const reviewContent: ContentHandler = {
   lockFirst: lockCatalogue,
   raises: ["reviews", "photos", "discoveries", "cuisines"],
-  cards: reviewCards,
-  approve: (context, { targetId }) => approveReview(context, targetId),
+  cards: (context, ids) => reviewCards(context, "version", ids),
+  approve: (context, { targetId }) => approveVersion(context, targetId),
   async reject(context, { targetId }, reason) {
-    return { subject: (await rejectReview(context, targetId, reason)).dishName };
+    const waiting = await requireVersion(context, targetId);
+    await rejectVersion(context, waiting, reason);
+    return { subject: waiting.review.dishName };
   },
 };
 
+/**
+ * The public visit becomes a rejected one, so that its author sees why and can mend it. Answers the
+ * review, unless there is nobody to tell.
+ */
+export async function takeDownReview(
+  context: Context,
+  reviewId: string,
+  reason: string,
+): Promise<ReviewRecord | undefined> {
+  await lockCatalogue(context);
+  const [shown] = await versionsWhere(
+    context,
+    and(
+      eq(reviews.id, reviewId),
+      reviewIsApproved,
+      eq(reviews.leadingVersionId, reviewVersions.id),
+    ),
+  );
+  if (!shown?.review.dishId) return undefined;
+  const { review, version } = shown;
+  const author = await lockUser(context, review.authorId);
+  if (author.closedAt) {
+    await removeReviews(context, eq(reviews.id, reviewId));
+    return undefined;
+  }
+  const [correction] = await versionsWhere(
+    context,
+    and(eq(reviewVersions.visitId, version.visitId), versionIsUnpublished),
+  );
+  if (correction) await removeVersion(context, correction);
+  await rejectVersion(context, shown, reason);
+  await refreshDishTotals(context, [shown.review.dishId]);
+  return review;
+}
+
 export const reviewReports: ReportHandler<"review"> = {
   requireVisible: getReview,
-  cards: reviewCards,
-  /** A removed review becomes a rejected one, so that its author sees why and can mend it. */
+  cards: (context, ids) => reviewCards(context, "review", ids),
   async act(context, targetId, _action, reason) {
-    await lockCatalogue(context);
-    const [review] = await context.db
-      .select()
-      .from(reviews)
-      .where(and(eq(reviews.id, targetId), reviewIsApproved));
-    if (!review?.dishId) return;
-    const author = await lockUser(context, review.authorId);
-    if (author.closedAt) {
-      await removeReviews(context, eq(reviews.id, targetId));
-      return;
-    }
-    await removeReviews(context, editOf(review));
-    await rejectReview(context, targetId, reason);
-    await refreshDishTotals(context, [review.dishId]);
+    const review = await takeDownReview(context, targetId, reason);
+    if (!review) return;
     await notify(context, {
       userId: review.authorId,
       event: {

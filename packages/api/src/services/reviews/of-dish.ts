@@ -1,45 +1,68 @@
 import { PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
 import { oncePerDatabase } from "@dish/api/db/prepared";
-import { reviews } from "@dish/api/db/schema/reviews";
+import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { reviewPublishedTo } from "@dish/api/services/core/visibility";
 import { currentDishId, requireDish } from "@dish/api/services/dishes/identity";
+import { latestReviewsOf } from "@dish/api/services/dishes/latest-reviews";
 import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
-import { and, eq, gt, isNull, lt, lte, or, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, lt, lte, or, sql } from "drizzle-orm";
+import { presentVersion, selectVersions } from "./own";
 import { presentReview, selectReviews } from "./read";
+import { versionIsUnpublished } from "./versions";
 
 const given = sql.placeholder;
 const viewer = { id: given("id"), premium: given("premium") };
 
-const ofDish = eq(reviews.dishId, currentDishId(given("dishId")));
+const dishId = currentDishId(given("dishId"));
 const published = reviewPublishedTo(viewer.id);
-const ownWaiting = and(eq(reviews.authorId, viewer.id), eq(reviews.status, "pending"));
-const boosted = and(published, gt(reviews.boostedUntil, given("now")));
 const unboosted = or(isNull(reviews.boostedUntil), lte(reviews.boostedUntil, given("now")));
 
-const readPinned = oncePerDatabase((db) =>
-  selectReviews({ db, viewer }, and(ofDish, or(ownWaiting, boosted))).prepare("pinned_reviews"),
+const readWaiting = oncePerDatabase((db) =>
+  selectVersions(
+    { db, viewer },
+    and(versionIsUnpublished, eq(reviewVersions.status, "pending"), eq(reviews.dishId, dishId)),
+  )
+    .orderBy(desc(reviewVersions.seq))
+    .prepare("own_waiting_reviews"),
 );
 
-const readPage = oncePerDatabase((db) =>
-  selectReviews({ db, viewer }, and(ofDish, published, unboosted, lt(reviews.seq, given("before"))))
-    .limit(PAGE_LIMIT)
-    .prepare("dish_reviews"),
+const readBoosted = oncePerDatabase((db) =>
+  selectReviews(
+    { db, viewer },
+    and(eq(reviews.dishId, dishId), published, gt(reviews.boostedUntil, given("now"))),
+  ).prepare("boosted_reviews"),
 );
+
+const readPage = oncePerDatabase((db) => {
+  const older = and(published, unboosted, lt(reviews.seq, given("before")));
+  const page = latestReviewsOf(db, dishId, older, PAGE_LIMIT);
+  return selectReviews({ db, viewer }, inArray(reviews.id, page)).prepare("dish_reviews");
+});
 
 export async function listDishReviews(
   context: ViewerContext,
-  dishId: string,
+  id: string,
   cursor: string | undefined,
 ): Promise<List<Review>> {
   const { db, now } = context;
-  const values = { ...context.viewer, dishId, now: now.toISOString() };
-  const [pinned, rows] = await Promise.all([
-    cursor ? [] : readPinned(db).execute(values),
+  const values = { ...context.viewer, dishId: id, now: now.toISOString() };
+  const [waiting, boosted, rows] = await Promise.all([
+    cursor ? [] : readWaiting(db).execute(values),
+    cursor ? [] : readBoosted(db).execute(values),
     readPage(db).execute({ ...values, before: Number(cursor ?? Number.MAX_SAFE_INTEGER) }),
   ]);
-  if (rows.length === 0) await requireDish(context, dishId);
+  if (rows.length === 0) await requireDish(context, id);
+  // Boosts are of one length, so the latest ends last.
+  boosted.sort((one, other) => Number(other.review.boostedUntil) - Number(one.review.boostedUntil));
   const page = pageOf(rows, (row) => presentReview(context, row));
-  return { ...page, items: [...pinned.map((row) => presentReview(context, row)), ...page.items] };
+  return {
+    ...page,
+    items: [
+      ...waiting.map((row) => presentVersion(context, row)),
+      ...boosted.map((row) => presentReview(context, row)),
+      ...page.items,
+    ],
+  };
 }

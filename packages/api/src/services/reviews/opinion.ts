@@ -1,5 +1,5 @@
 import { opinionSchema } from "@dish/domain/reviews/submission";
-import type { ReviewRecord } from "./remove";
+import type { ReviewRecord } from "./versions";
 
 export type OpinionField = keyof typeof opinionSchema.shape;
 

@@ -1,5 +1,5 @@
 import { media } from "@dish/api/db/schema/media";
-import { reviews } from "@dish/api/db/schema/reviews";
+import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import { fieldProblem } from "@dish/api/problem";
 import type { Context } from "@dish/api/services/core/context";
 import { reviewIsApproved } from "@dish/api/services/core/visibility";
@@ -9,13 +9,7 @@ import { and, eq, inArray, ne } from "drizzle-orm";
 
 const KEPT_FOR_MENDING_MS = 30 * DAY_MS;
 
-const ACCESS_BY_STATUS = [
-  ["approved", "public"],
-  ["pending", "private"],
-  ["rejected", "withheld"],
-] as const;
-
-/** An edit can share its photo with the approved version, so access follows the best of them. */
+/** A correction can share its photo with the approved version, so access follows the best of them. */
 export async function settlePhotoAccess(
   context: Context,
   ...mediaIds: (string | null)[]
@@ -23,47 +17,48 @@ export async function settlePhotoAccess(
   const { db, now } = context;
   const ids = mediaIds.filter((id) => id !== null);
   if (ids.length === 0) return;
-  const uses = await db
-    .select({ mediaId: reviews.mediaId, status: reviews.status })
+  const published = await db
+    .select({ mediaId: reviews.mediaId })
     .from(reviews)
-    .where(inArray(reviews.mediaId, ids));
+    .where(and(inArray(reviews.mediaId, ids), reviewIsApproved));
+  const versions = await db
+    .select({ mediaId: reviewVersions.mediaId, status: reviewVersions.status })
+    .from(reviewVersions)
+    .where(inArray(reviewVersions.mediaId, ids));
+  const bestFirst = [
+    ["public", published],
+    ["private", versions.filter(({ status }) => status !== "rejected")],
+    ["withheld", versions],
+  ] as const;
   const unsettled = new Set(ids);
-  for (const [status, access] of ACCESS_BY_STATUS) {
-    const photos = [...unsettled].filter((id) =>
-      uses.some((use) => use.mediaId === id && use.status === status),
+  for (const [access, uses] of bestFirst) {
+    const photos = uses.flatMap(({ mediaId }) =>
+      mediaId && unsettled.delete(mediaId) ? mediaId : [],
     );
     if (photos.length === 0) continue;
     const expiresAt = access === "withheld" ? addMs(now, KEPT_FOR_MENDING_MS) : null;
-    await db.update(media).set({ access, expiresAt }).where(inArray(media.id, photos));
-    for (const id of photos) unsettled.delete(id);
+    await db
+      .update(media)
+      .set({ access, expiresAt })
+      .where(
+        and(inArray(media.id, photos), ne(media.access, access), ne(media.access, "discarded")),
+      );
   }
   await discardMedia(context, ...unsettled);
 }
 
-/**
- * For a version that takes over an earlier one's photo. An edit shares it with the published review,
- * so moving that edit to another dish would use one upload twice.
- */
+/** For a version that takes over an earlier one's photo. */
 export async function requireKeepablePhoto(
   { db }: Context,
   mediaId: string | null,
-  dishId: string | null,
 ): Promise<string> {
   const [kept] = mediaId
     ? await db
-        .select({ id: media.id, publishedFor: reviews.dishId })
+        .select({ id: media.id })
         .from(media)
-        .leftJoin(reviews, and(eq(reviews.mediaId, media.id), reviewIsApproved))
         .where(and(eq(media.id, mediaId), ne(media.access, "discarded")))
-        .for("no key update", { of: media })
+        .for("no key update")
     : [];
   if (!kept) throw fieldProblem("mediaId", "The earlier photo is gone. Add one.", "media_expired");
-  if (kept.publishedFor && kept.publishedFor !== dishId) {
-    throw fieldProblem(
-      "mediaId",
-      "The earlier photo shows another dish. Add one.",
-      "media_expired",
-    );
-  }
   return kept.id;
 }

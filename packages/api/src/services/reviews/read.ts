@@ -5,7 +5,6 @@ import { media } from "@dish/api/db/schema/media";
 import { places } from "@dish/api/db/schema/places";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { users } from "@dish/api/db/schema/users";
-import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import {
   avatarOfUser,
@@ -16,31 +15,33 @@ import {
 } from "@dish/api/services/core/person";
 import { photoUrlOf } from "@dish/api/services/core/photo-addresses";
 import {
-  personVisibleTo,
   reviewIsApproved,
-  reviewVisibleTo,
+  reviewPublishedTo,
   type ViewerRef,
 } from "@dish/api/services/core/visibility";
+import { dayAt } from "@dish/api/services/places/local-day";
 import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
-import { utcDay } from "@dish/domain/time/days";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import { type OpinionField, opinionOf } from "./opinion";
+
+export function reviewColumns(viewer: ViewerRef) {
+  return {
+    review: reviews,
+    dish: { name: dishes.name, cuisine: dishes.cuisine },
+    place: { name: places.name, lat: places.lat, lng: places.lng },
+    photo: { key: media.key, access: media.access, thumbhash: media.thumbhash },
+    author: personColumns(viewer),
+    authorIsShown: sql<boolean>`${users.closedAt} is null`,
+  };
+}
 
 export function selectReviews(
   { db, viewer }: { db: Db; viewer: ViewerRef },
   where: SQL | undefined,
 ) {
   return db
-    .select({
-      seq: reviews.seq,
-      review: reviews,
-      dish: { name: dishes.name, cuisine: dishes.cuisine },
-      placeName: places.name,
-      photo: { key: media.key, access: media.access, thumbhash: media.thumbhash },
-      author: personColumns(viewer),
-      authorIsShown: sql<boolean>`${users.id} = ${viewer.id} or ${personVisibleTo(viewer.id)}`,
-    })
+    .select({ seq: reviews.seq, ...reviewColumns(viewer) })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.authorId))
     .innerJoin(places, eq(places.id, reviews.placeId))
@@ -54,11 +55,11 @@ export function selectReviews(
 type ReviewRow = Awaited<ReturnType<typeof selectReviews>>[number];
 
 export function presentReview(context: ViewerContext, row: ReviewRow): Review {
-  const { review, dish, photo } = row;
+  const { review, dish, place, photo } = row;
   const own = review.authorId === context.viewer.id;
   // A time would tell others when someone was at a place.
   const shown = (instant: Date) =>
-    own ? instant.toISOString() : `${utcDay(instant)}T00:00:00.000Z`;
+    own ? instant.toISOString() : `${dayAt(place, instant)}T00:00:00.000Z`;
   const author = row.authorIsShown ? presentPerson(context, row.author) : null;
   return {
     id: review.id,
@@ -66,7 +67,7 @@ export function presentReview(context: ViewerContext, row: ReviewRow): Review {
     dishName: dish?.name ?? review.dishName,
     cuisine: dish?.cuisine ?? review.cuisine,
     placeId: review.placeId,
-    placeName: row.placeName,
+    placeName: place.name,
     authorId: author?.id ?? null,
     author,
     ...(opinionOf(review) satisfies Pick<Review, OpinionField>),
@@ -78,6 +79,7 @@ export function presentReview(context: ViewerContext, row: ReviewRow): Review {
       review.boostedUntil && review.boostedUntil > context.now ? shown(review.boostedUntil) : null,
     ownerReply: review.ownerReply,
     createdAt: shown(review.createdAt),
+    publishedOn: dayAt(place, review.revisitedAt ?? review.createdAt),
     editedOn: review.editedOn,
   };
 }
@@ -94,27 +96,15 @@ export async function reviewsPage(
   return pageOf(rows, (row) => presentReview(context, row));
 }
 
-async function allReviews(context: ViewerContext, where: SQL | undefined): Promise<Review[]> {
-  return (await selectReviews(context, where)).map((row) => presentReview(context, row));
-}
-
-export async function getReview(context: ViewerContext, id: string): Promise<Review> {
-  const [review] = await allReviews(
-    context,
-    and(eq(reviews.id, id), reviewVisibleTo(context.viewer.id)),
-  );
-  return orNotFound(review, "review");
-}
-
-export function listOwnReviews(
+export async function findPublishedReview(
   context: ViewerContext,
-  cursor: string | undefined,
-): Promise<List<Review>> {
-  return reviewsPage(context, eq(reviews.authorId, context.viewer.id), cursor);
-}
-
-export function exportReviews(context: ViewerContext): Promise<Review[]> {
-  return allReviews(context, eq(reviews.authorId, context.viewer.id));
+  id: string,
+): Promise<Review | undefined> {
+  const [row] = await selectReviews(
+    context,
+    and(eq(reviews.id, id), reviewPublishedTo(context.viewer.id)),
+  );
+  return row && presentReview(context, row);
 }
 
 export async function listPersonReviews(

@@ -1,19 +1,17 @@
-import { onlyRow } from "@dish/api/db/rows";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { places } from "@dish/api/db/schema/places";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { fieldProblem, Problem } from "@dish/api/problem";
-import type { ViewerContext } from "@dish/api/services/core/context";
-import { placeVisibleTo } from "@dish/api/services/core/visibility";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { placeVisibleTo, reviewIsApproved } from "@dish/api/services/core/visibility";
 import { currentDishId, findDishByName } from "@dish/api/services/dishes/identity";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
-import { metresBetween, type Position } from "@dish/domain/geo/position";
+import type { Position } from "@dish/domain/geo/position";
 import { fieldRules } from "@dish/domain/http/field-rules";
-import type { DishChoice, NewPlace } from "@dish/domain/reviews/submission";
+import type { DishChoice } from "@dish/domain/reviews/submission";
 import { nameKey } from "@dish/domain/text/name-key";
-import { and, eq, isNull, ne, or } from "drizzle-orm";
-
-const SAME_PIN_METRES = 10;
+import { and, desc, eq, or, sql } from "drizzle-orm";
+import { proposePlace } from "./proposed-place";
 
 /** What a review is of: a listed dish, or one that its approval will list. */
 export interface ReviewSubject {
@@ -22,29 +20,9 @@ export interface ReviewSubject {
   dishName: string;
   nameKey: string;
   cuisine: Cuisine;
-  position: Position;
 }
 
-/** Several dishes of one dinner each bring the same new place, which must be made once. */
-async function proposePlace({ db, viewer }: ViewerContext, place: NewPlace): Promise<string> {
-  const key = nameKey(place.name);
-  const namesakes = await db
-    .select({ id: places.id, lat: places.lat, lng: places.lng })
-    .from(reviews)
-    .innerJoin(places, eq(places.id, reviews.placeId))
-    .where(
-      and(
-        eq(reviews.authorId, viewer.id),
-        eq(places.nameKey, key),
-        // A proposal may be what its review was rejected for.
-        or(isNull(places.proposedBy), ne(reviews.status, "rejected")),
-      ),
-    );
-  const same = namesakes.find((namesake) => metresBetween(namesake, place) < SAME_PIN_METRES);
-  if (same) return same.id;
-  const proposal = { ...place, nameKey: key, source: "diner", proposedBy: viewer.id };
-  return onlyRow(await db.insert(places).values(proposal).returning({ id: places.id })).id;
-}
+type LocatedSubject = ReviewSubject & { position: Position };
 
 async function requireRateable({ db, viewer }: ViewerContext, placeId: string): Promise<Position> {
   const [place] = await db
@@ -57,7 +35,7 @@ async function requireRateable({ db, viewer }: ViewerContext, placeId: string): 
   return place;
 }
 
-async function listedDish(context: ViewerContext, dishId: string): Promise<ReviewSubject> {
+async function listedDish(context: ViewerContext, dishId: string): Promise<LocatedSubject> {
   const [dish] = await context.db
     .select({
       dishId: dishes.id,
@@ -75,7 +53,7 @@ async function listedDish(context: ViewerContext, dishId: string): Promise<Revie
 export async function resolveSubject(
   context: ViewerContext,
   choice: DishChoice,
-): Promise<ReviewSubject> {
+): Promise<LocatedSubject> {
   if (choice.dishId) return listedDish(context, choice.dishId);
   const { dishName, cuisine } = choice;
   const placeId = choice.placeId ?? (choice.place && (await proposePlace(context, choice.place)));
@@ -87,4 +65,25 @@ export async function resolveSubject(
   if (listed) return listedDish(context, listed.id);
   const position = await requireRateable(context, placeId);
   return { dishId: null, placeId, dishName, nameKey: key, cuisine, position };
+}
+
+/** Someone's review of it, locked so that a merge cannot fold it away meanwhile. */
+export async function findOwnReview(
+  { db }: Context,
+  authorId: string,
+  { dishId, placeId, nameKey }: ReviewSubject,
+): Promise<{ id: string } | undefined> {
+  const sameName = and(
+    eq(reviews.placeId, placeId),
+    eq(reviews.nameKey, nameKey),
+    sql`${reviews.status} <> 'approved'`,
+  );
+  const published = dishId ? and(eq(reviews.dishId, dishId), reviewIsApproved) : undefined;
+  const [review] = await db
+    .select({ id: reviews.id })
+    .from(reviews)
+    .where(and(eq(reviews.authorId, authorId), or(published, sameName)))
+    .orderBy(desc(reviewIsApproved))
+    .for("no key update");
+  return review;
 }

@@ -1,87 +1,105 @@
-import { onlyRow } from "@dish/api/db/rows";
-import { reviews } from "@dish/api/db/schema/reviews";
-import { fieldProblem } from "@dish/api/problem";
+import { randomUUID } from "node:crypto";
+import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
+import { fieldProblem, orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
-import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { attachMedia } from "@dish/api/services/media/attach";
 import { dayAt } from "@dish/api/services/places/local-day";
-import { enqueue } from "@dish/api/services/queue/enqueue";
 import type { Review } from "@dish/domain/reviews/review";
 import type { DishChoice, ReviewEdit, ReviewSubmission } from "@dish/domain/reviews/submission";
-import { latestDayOnEarth } from "@dish/domain/time/days";
-import { and, eq, not, or } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { opinionOf } from "./opinion";
-import { requireKeepablePhoto } from "./photo-access";
-import { getReview } from "./read";
-import { ownReview, type ReviewRecord, tidyUpAfter } from "./remove";
-import { resolveSubject } from "./subject";
+import { readVersion } from "./own";
+import { requireKeepablePhoto, settlePhotoAccess } from "./photo-access";
+import { followCorrectedPlace } from "./proposed-place";
+import { queueVersions } from "./queue-versions";
+import { dropUnusedProposals, removeVersion } from "./remove";
+import { settleReview } from "./settle";
+import { findOwnReview, type ReviewSubject, resolveSubject } from "./subject";
+import { findVisit, type ReviewRecord, type VersionOfReview, type VisitRecord } from "./versions";
 
-/** Saves a pending version, in place of any unpublished one of the same dish, and of `earlier`. */
-async function saveVersion(
-  context: ViewerContext,
-  version: ReviewEdit,
-  earlier?: ReviewRecord,
-): Promise<Review> {
-  const { db, now, viewer } = context;
-  const { mediaId: uploadId, text, eatenOn, place } = version;
-  if (eatenOn && eatenOn > latestDayOnEarth(now)) {
-    throw fieldProblem("eatenOn", "The day of the meal cannot be in the future.");
-  }
-  const { position, ...subject } = await resolveSubject(context, version);
-  const mediaId =
-    uploadId ?? (await requireKeepablePhoto(context, earlier?.mediaId ?? null, subject.dishId));
-  const sameDish = and(eq(reviews.placeId, subject.placeId), eq(reviews.nameKey, subject.nameKey));
-  const replaced = await db
-    .delete(reviews)
-    .where(
-      and(
-        eq(reviews.authorId, viewer.id),
-        not(reviewIsApproved),
-        or(
-          sameDish,
-          subject.dishId ? eq(reviews.dishId, subject.dishId) : undefined,
-          earlier && eq(reviews.id, earlier.id),
-        ),
-      ),
-    )
-    .returning();
-  const { id } = onlyRow(
-    await db
-      .insert(reviews)
-      .values({
-        ...subject,
-        authorId: viewer.id,
-        mediaId,
-        ...opinionOf(version),
-        text: text || null,
-        eatenOn: eatenOn ?? dayAt(position, now),
-        status: "pending",
-        createdAt: now,
-      })
-      .returning({ id: reviews.id }),
-  );
-  // Only now, since the new version may have taken over their photo or their proposed place.
-  await tidyUpAfter(context, replaced);
+type NewVersion = Omit<typeof reviewVersions.$inferInsert, "id" | "reviewId">;
 
-  const written = [subject.dishName, place?.name, place?.address, text].join("\n");
-  await enqueue(context, { kind: "review", targetId: id, text: written, mediaId });
-  return getReview(context, id);
+/** Whether the review holds nothing but this version, and so can take another name with it. */
+async function isWholeReview({ db }: ViewerContext, { review }: VersionOfReview): Promise<boolean> {
+  return (await db.$count(reviewVersions, eq(reviewVersions.reviewId, review.id))) === 1;
 }
 
-export async function createReview(
+/** Saves it under the viewer's review of the subject, in place of `waiting`. Answers its id. */
+async function file(
   context: ViewerContext,
-  submission: ReviewSubmission,
+  subject: ReviewSubject,
+  version: NewVersion,
+  waiting: VersionOfReview | undefined,
+): Promise<string> {
+  const { db } = context;
+  let reviewId = (await findOwnReview(context, version.authorId, subject))?.id;
+  if (waiting && (reviewId ?? waiting.review.id) === waiting.review.id) {
+    const isWhole = await isWholeReview(context, waiting);
+    if (isWhole) await db.update(reviews).set(subject).where(eq(reviews.id, waiting.review.id));
+    if (isWhole || reviewId) {
+      await db.update(reviewVersions).set(version).where(eq(reviewVersions.id, waiting.version.id));
+      await settleReview(context, waiting.review.id);
+      return waiting.version.id;
+    }
+  }
+  const id = randomUUID();
+  if (!reviewId) {
+    reviewId = id;
+    await db.insert(reviews).values({ ...version, ...subject, id, leadingVersionId: id });
+  }
+  // Under a passing name, since a visit has one unpublished version and that one's photo must stay.
+  await db
+    .insert(reviewVersions)
+    .values({ ...version, id, reviewId, ...(waiting && { visitId: id }) });
+  if (waiting) {
+    await removeVersion(context, waiting);
+    await db
+      .update(reviewVersions)
+      .set({ visitId: version.visitId })
+      .where(eq(reviewVersions.id, id));
+  }
+  if (reviewId !== id) await settleReview(context, reviewId);
+  return id;
+}
+
+async function saveVersion(
+  context: ViewerContext,
+  visitId: string,
+  sent: ReviewEdit & { mediaId: string },
+  waiting?: VersionOfReview,
 ): Promise<Review> {
-  await lockOwnAccount(context);
-  await attachMedia(context, submission.mediaId);
-  return saveVersion(context, submission);
+  const { now, viewer } = context;
+  const { position, ...subject } = await resolveSubject(context, sent);
+  const today = dayAt(position, now);
+  const { mediaId, eatenOn = today } = sent;
+  if (eatenOn > today) {
+    throw fieldProblem("eatenOn", "The day of the meal cannot be in the future.");
+  }
+  const version = {
+    ...opinionOf(sent),
+    text: sent.text || null,
+    authorId: viewer.id,
+    status: "pending",
+    rejectionReason: null,
+    createdAt: now,
+    visitId,
+    mediaId,
+    eatenOn,
+  } as const;
+  const id = await file(context, subject, version, waiting);
+  if (waiting) {
+    await settlePhotoAccess(context, waiting.version.mediaId, mediaId);
+    if (sent.place) await followCorrectedPlace(context, waiting.review.placeId, subject.placeId);
+    await dropUnusedProposals(context, [waiting.review.placeId]);
+  }
+  await queueVersions(context, eq(reviewVersions.id, id));
+  return readVersion(context, id);
 }
 
 function dishAfterEdit(earlier: ReviewRecord, edit: DishChoice): DishChoice {
   const changesDish = edit.dishId ?? edit.dishName ?? edit.cuisine ?? edit.placeId ?? edit.place;
-  if (earlier.dishId && (earlier.status === "approved" || !changesDish))
-    return { dishId: earlier.dishId };
+  if (earlier.dishId && !changesDish) return { dishId: earlier.dishId };
   return {
     dishId: edit.dishId,
     dishName: edit.dishName ?? earlier.dishName,
@@ -90,18 +108,51 @@ function dishAfterEdit(earlier: ReviewRecord, edit: DishChoice): DishChoice {
   };
 }
 
+/** What is not given stays as it was last sent, even if that still waits. */
+async function correctVisit(
+  context: ViewerContext,
+  { named, unpublished }: VisitRecord,
+  edit: ReviewEdit,
+): Promise<Review> {
+  const { version, review } = unpublished ?? named;
+  const { eatenOn = version.eatenOn, price = version.price, tags = version.tags } = edit;
+  const upload = edit.mediaId === version.mediaId ? undefined : edit.mediaId;
+  if (upload) await attachMedia(context, upload);
+  // A rejected correction's photo is removed in time, and the approved one is then the one shown.
+  const kept = version.mediaId ?? named.version.mediaId;
+  const mediaId = upload ?? (await requireKeepablePhoto(context, kept));
+  const sent = {
+    ...opinionOf(edit),
+    eatenOn,
+    price,
+    tags,
+    mediaId,
+    ...dishAfterEdit(review, edit),
+  };
+  return saveVersion(context, version.visitId, sent, unpublished);
+}
+
+export async function createReview(
+  context: ViewerContext,
+  { visitId, ...submission }: ReviewSubmission,
+): Promise<Review> {
+  await lockOwnAccount(context);
+  if (visitId) {
+    const sentBefore = await findVisit(context, visitId);
+    if (sentBefore) return correctVisit(context, sentBefore, submission);
+    if (await context.db.$count(reviewVersions, eq(reviewVersions.visitId, visitId))) {
+      throw fieldProblem("visitId", "This id is taken. Choose a random one.");
+    }
+  }
+  await attachMedia(context, submission.mediaId);
+  return saveVersion(context, visitId ?? randomUUID(), submission);
+}
+
 export async function editReview(
   context: ViewerContext,
   id: string,
   edit: ReviewEdit,
 ): Promise<Review> {
   await lockOwnAccount(context);
-  const earlier = await ownReview(context, id);
-  if (edit.mediaId) await attachMedia(context, edit.mediaId);
-  const { mediaId, eatenOn = earlier.eatenOn } = edit;
-  return saveVersion(
-    context,
-    { ...opinionOf(edit), eatenOn, mediaId, ...dishAfterEdit(earlier, edit) },
-    earlier,
-  );
+  return correctVisit(context, orNotFound(await findVisit(context, id), "review"), edit);
 }

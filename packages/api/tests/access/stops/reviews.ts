@@ -16,6 +16,17 @@ export function reviewStops({ ana, review, edit, atHerPlace, unattachedId }) {
     account: [
       stop("GET /account/reviews", 200),
       stop("DELETE /reviews/{id}", 404, { id: review.id }),
+      stop("GET /account/visits", 200),
+      stop("GET /account/diary", 200),
+      stop("GET /account/visits/{id}", 404, { id: review.id }),
+      stop("DELETE /account/visits/{id}", 404, { id: review.id }),
+      stop("DELETE /account/visits/{id}/correction", 404, { id: review.id }),
+    ],
+    moderator: [
+      stop("PUT /moderation/reviews/{id}/dish", 204, {
+        id: edit.id,
+        body: { dishId: review.dishId },
+      }),
     ],
   };
 }
