@@ -128,12 +128,13 @@ describe("a new review", () => {
   });
 });
 
-describe("rating again", () => {
+describe("a correction", () => {
   test("replaces the old version only when approved, and keeps its date", async () => {
     const author = await server.signUp();
     const first = await server.publishReview(author, { rating: 2 });
     server.advance(48 * 3_600_000);
-    const edit = await server.postReview(author, { dishId: first.dishId, rating: 5 });
+    const version = { rating: 5, mediaId: await author.upload() };
+    const edit = await author.ok("POST", `/reviews/${first.id}/versions`, version);
     const ratingsFor = async (person) =>
       (await person.items(`/dishes/${first.dishId}/reviews`)).map(({ rating }) => rating);
     expect(await ratingsFor(stranger)).toEqual([2]);
@@ -142,7 +143,7 @@ describe("rating again", () => {
     await server.approve(edit.id);
     expect(await ratingsFor(stranger)).toEqual([5]);
     expect(await author.items("/account/reviews")).toMatchObject([
-      { id: edit.id, createdAt: first.createdAt, editedOn: expect.any(String) },
+      { id: first.id, createdAt: first.createdAt, editedOn: expect.any(String) },
     ]);
     expect(await statusOf(first.photoUrl)).toBe(404);
   });

@@ -9,6 +9,7 @@ import {
   pageQuery,
 } from "@dish/domain/http/fields";
 import { allTopics } from "@dish/domain/http/topics";
+import { reviewTagSchema } from "@dish/domain/reviews/tags";
 import { proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
 import {
@@ -47,6 +48,14 @@ const contentCardSchema = z.object({
     .optional(),
   /** The review that a reply answers, or the approved text that an edit would replace. */
   earlierText: z.string().optional(),
+  price: z.number().optional(),
+  tags: z.array(reviewTagSchema).optional(),
+  /** For a new dish, the listed ones that its name may mean. */
+  similarDishes: z.array(z.object({ id: idSchema, name: z.string() })).optional(),
+  /** Where its author used the same picture before. No dish means a profile photo or a proof. */
+  earlierPicture: z
+    .object({ photoUrl: z.string().nullable(), dishName: z.string().nullable() })
+    .optional(),
   startsAt: instantSchema.optional(),
 });
 

@@ -20,8 +20,9 @@ export const reviewSchema = z.object({
   author: personSchema.nullable(),
   rating: z.int(),
   text: z.string().nullable(),
-  /** In the place's currency. */
   price: z.number().nullable(),
+  /** The place's, as an ISO 4217 code. Null without a price, or at sea. */
+  currency: z.string().nullable(),
   tags: z.array(reviewTagSchema),
   ...photoFields,
   status: moderationStatusSchema,

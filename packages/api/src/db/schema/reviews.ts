@@ -76,6 +76,9 @@ export const reviews = pgTable(
       .where(sql`${table.status} <> 'approved'`),
     index("reviews_of_dish").on(table.dishId, table.seq),
     index("reviews_of_author").on(table.authorId, table.seq),
+    index("reviews_ratings")
+      .on(table.authorId, table.dishId, table.rating)
+      .where(sql`${table.status} = 'approved'`),
     index("reviews_at_place").on(table.placeId, table.seq),
     index("reviews_media").on(table.mediaId),
     index("reviews_boosted").on(table.dishId).where(sql`${table.boostedUntil} is not null`),

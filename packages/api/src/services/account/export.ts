@@ -8,7 +8,7 @@ import { exportMeets } from "@dish/api/services/meets/personal-data";
 import { exportReports } from "@dish/api/services/moderation/personal-data";
 import { exportNotifications } from "@dish/api/services/notifications/personal-data";
 import { exportTies } from "@dish/api/services/people/personal-data";
-import { exportReviews } from "@dish/api/services/reviews/read";
+import { exportReviews } from "@dish/api/services/reviews/own";
 import { exportCoinTransactions } from "@dish/api/services/shop/personal-data";
 import type * as endpoints from "@dish/domain/account/endpoints";
 import type { EndpointResponse } from "@dish/domain/http/endpoint";

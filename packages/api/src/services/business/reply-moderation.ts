@@ -14,7 +14,7 @@ import type {
   ReportHandler,
   ResultSubject,
 } from "@dish/api/services/queue/handlers";
-import { getReview } from "@dish/api/services/reviews/read";
+import { getReview } from "@dish/api/services/reviews/own";
 import type { ContentCard } from "@dish/domain/moderation/endpoints";
 import { and, eq, inArray, isNotNull, type SQL } from "drizzle-orm";
 

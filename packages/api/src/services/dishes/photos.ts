@@ -8,21 +8,23 @@ import { reviewPublishedTo, type UserRef } from "@dish/api/services/core/visibil
 import type { DishPhoto } from "@dish/domain/dishes/dish";
 import type { List } from "@dish/domain/http/fields";
 import type { PhotoSize } from "@dish/domain/media/photos";
-import { and, desc, eq, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, desc, eq, inArray, type SQL, type SQLWrapper } from "drizzle-orm";
 import { currentDishId } from "./identity";
+import { latestReviewsOf } from "./latest-reviews";
 
-function photosOf(db: Db, viewerId: UserRef, dishId: SQLWrapper, also?: SQL) {
+function photosOf(db: Db, viewerId: UserRef, dishId: SQLWrapper, most: number, also?: SQL) {
+  const latest = latestReviewsOf(db, dishId, and(reviewPublishedTo(viewerId), also), most);
   return db
     .select({ reviewId: reviews.id, seq: reviews.seq, key: media.key, thumbhash: media.thumbhash })
     .from(reviews)
     .innerJoin(media, eq(media.id, reviews.mediaId))
-    .where(and(eq(reviews.dishId, dishId), reviewPublishedTo(viewerId), also))
+    .where(inArray(reviews.id, latest))
     .orderBy(desc(reviews.seq));
 }
 
 /** The newest photo of a dish that this viewer may see, for `leftJoinLateral`. */
 export function coverPhoto(db: Db, viewerId: UserRef, dishId: SQLWrapper) {
-  return photosOf(db, viewerId, dishId).limit(1).as("cover");
+  return photosOf(db, viewerId, dishId, 1).as("cover");
 }
 
 export function presentPhoto(
@@ -42,8 +44,8 @@ export async function listDishPhotos(
   cursor: string | undefined,
 ): Promise<List<DishPhoto>> {
   const older = beforeCursor(reviews.seq, cursor);
-  const photos = photosOf(context.db, context.viewer.id, currentDishId(dishId), older);
-  return pageOf(await photos.limit(PAGE_LIMIT), (photo) => ({
+  const photos = photosOf(context.db, context.viewer.id, currentDishId(dishId), PAGE_LIMIT, older);
+  return pageOf(await photos, (photo) => ({
     reviewId: photo.reviewId,
     ...presentPhoto(context, photo, "medium"),
   }));

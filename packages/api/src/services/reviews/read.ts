@@ -19,6 +19,7 @@ import {
   reviewPublishedTo,
   type ViewerRef,
 } from "@dish/api/services/core/visibility";
+import { currencyAt } from "@dish/api/services/places/country";
 import { dayAt } from "@dish/api/services/places/local-day";
 import type { List } from "@dish/domain/http/fields";
 import type { Review } from "@dish/domain/reviews/review";
@@ -71,6 +72,7 @@ export function presentReview(context: ViewerContext, row: ReviewRow): Review {
     authorId: author?.id ?? null,
     author,
     ...(opinionOf(review) satisfies Pick<Review, OpinionField>),
+    currency: review.price === null ? null : currencyAt(place),
     photoUrl: photoUrlOf(context, photo, "large"),
     thumbhash: photo?.thumbhash ?? null,
     status: review.status,
