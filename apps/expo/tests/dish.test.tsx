@@ -57,6 +57,10 @@ function review(number: number, differences: Partial<Review>): Review {
     ownerReply: null,
     eatenOn: "2025-01-03",
     createdAt: "2025-01-04T00:00:00.000Z",
+    price: null,
+    currency: null,
+    tags: [],
+    publishedOn: "2025-01-04",
     editedOn: null,
     ...differences,
   };

@@ -123,6 +123,22 @@ UPDATE "replies" SET "published_text" = (SELECT "owner_reply" FROM "reviews" WHE
 INSERT INTO "closed_accounts" ("account_hash", "subject_hash", "expires_at")
 SELECT "subject_hash", "subject_hash", now() + interval '730 days'
 FROM (SELECT "subject_hash" FROM "carried_suspensions" UNION SELECT "subject_hash" FROM "carried_blocks") AS "carried";--> statement-breakpoint
+-- Each stored review becomes a version, under the same id. One that waited beside a published
+-- review corrects that visit, unless it has both another photo and another day.
+INSERT INTO "review_versions" ("id", "seq", "author_id", "rating", "text", "media_id", "status", "rejection_reason", "eaten_on", "created_at", "edited_on", "review_id", "visit_id")
+SELECT stored."id", stored."seq", stored."author_id", stored."rating", stored."text", stored."media_id", stored."status", stored."rejection_reason", stored."eaten_on", stored."created_at", stored."edited_on",
+	CASE WHEN other."status" = 'approved' THEN other."id" ELSE stored."id" END,
+	CASE WHEN other."id" IS NULL THEN gen_random_uuid()
+		WHEN other."status" = 'approved' THEN stored."id"
+		WHEN other."media_id" = stored."media_id" OR other."eaten_on" = stored."eaten_on" THEN other."id"
+		ELSE gen_random_uuid() END
+FROM "reviews" stored
+LEFT JOIN (SELECT DISTINCT ON ("author_id", "dish_id", "status" = 'approved') * FROM "reviews" ORDER BY "author_id", "dish_id", "status" = 'approved', "seq" DESC) other
+	ON other."author_id" = stored."author_id" AND other."dish_id" = stored."dish_id"
+	AND (other."status" = 'approved') <> (stored."status" = 'approved');--> statement-breakpoint
+SELECT setval(pg_get_serial_sequence('review_versions', 'seq'), max("seq")) FROM "review_versions";--> statement-breakpoint
+DELETE FROM "reviews" WHERE "id" IN (SELECT "id" FROM "review_versions" WHERE "id" <> "review_id");--> statement-breakpoint
+UPDATE "reviews" SET "leading_version_id" = "id";--> statement-breakpoint
 ALTER TABLE "carried_joins" ADD CONSTRAINT "carried_joins_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dating_answers" ADD CONSTRAINT "dating_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_wishes" ADD CONSTRAINT "seat_wishes_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -162,6 +178,7 @@ CREATE INDEX "meets_nearby" ON "meets" USING gist (point(tan(radians(45 - "lat":
 CREATE INDEX "reports_person" ON "reports" USING btree ("person_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_one_of_repeats" ON "notifications" USING btree ("user_id","repeat_key") WHERE "notifications"."repeat_key" is not null;--> statement-breakpoint
 CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_ratings" ON "reviews" USING btree ("author_id","dish_id","rating") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."cuisine") >= 0;--> statement-breakpoint
 CREATE INDEX "listings_best_of_name" ON "listings" USING gist (point(hashtext("name_key"), hashtext("name_key")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."name_key") >= 0;--> statement-breakpoint
 CREATE INDEX "queue_entries_author" ON "queue_entries" USING btree ("author_id","state");

@@ -69,8 +69,9 @@ test("a report under a dish's former id is about the dish that it became", async
 
 test("a review from before a dish was retired does not bring it back, whatever its day", async () => {
   const ana = await signUp();
-  const tomorrow = new Date(+server.now() + DAY_MS).toISOString().slice(0, 10);
-  const { dishId } = await server.publishReview(ana, { eatenOn: tomorrow });
+  // It is already tomorrow there.
+  const { id: placeId } = await server.addPlace({ lat: -36.85, lng: 174.76 });
+  const { dishId } = await server.publishReview(ana, { placeId });
   await report(ana, dishId);
   await resolve(dishId, "retire");
 

@@ -1,16 +1,13 @@
-import { reviews } from "@dish/api/db/schema/reviews";
 import { releasePlaces } from "@dish/api/services/business/release";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { moveCoins } from "@dish/api/services/core/ledger";
 import { endSessions } from "@dish/api/services/core/sessions";
 import { lockOwnAccount, lockUser } from "@dish/api/services/core/users";
-import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { lockCatalogue } from "@dish/api/services/dishes/totals";
 import { leaveAllMeets } from "@dish/api/services/meets/leave-all";
-import { removeReviews } from "@dish/api/services/reviews/remove";
+import { forgetDiary } from "@dish/api/services/reviews/remove";
 import { rememberVoices } from "@dish/api/services/safety/former-voices";
 import { startRemovingReviews } from "@dish/api/services/safety/review-removals";
-import { and, eq, not } from "drizzle-orm";
 import { keepForNextAccount } from "./carry-over";
 import { erasePerson } from "./erase";
 
@@ -34,7 +31,7 @@ export async function closeAccount(
   const user = await lockOwnAccount(context);
   await keepForNextAccount(context, user);
   await releasePlaces(context, id);
-  await removeReviews(context, and(eq(reviews.authorId, id), not(reviewIsApproved)));
+  await forgetDiary(context, id);
   await (deleteReviews ? startRemovingReviews(context, id) : rememberVoices(context, user));
   await leaveAllMeets(context, id);
   // After the meets, whose cancellation may refund this very person.

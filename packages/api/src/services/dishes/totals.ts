@@ -27,7 +27,8 @@ async function recountReviews({ db }: Context, dishIds: string[]): Promise<void>
   // Someone who has eaten it since it was retired shows that it is served again.
   const retiredOn = sql`(${dishes.retiredAt} at time zone 'UTC')::date`;
   const servedAgain = sql`bool_or(${reviews.eatenOn} > ${retiredOn}
-    and (${reviews.createdAt} > ${dishes.retiredAt} or ${reviews.editedOn} > ${retiredOn}))`;
+    and (greatest(${reviews.createdAt}, ${reviews.revisitedAt}) > ${dishes.retiredAt}
+      or ${reviews.editedOn} > ${retiredOn}))`;
   await db.execute(sql`
     update ${dishes} set usual_price = ${usualPriceOfDish},
       (rating_sum, review_count, spread, tags, retired_at) = (
