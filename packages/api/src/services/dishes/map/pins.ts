@@ -3,7 +3,7 @@ import { listings } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { withDishes } from "@dish/api/services/dishes/cards";
 import { cellsInView } from "@dish/api/services/dishes/cells-in-view";
-import { bestMatches, filterOf, MOST_MATCHES } from "@dish/api/services/dishes/search/in-view";
+import { MOST_MATCHES } from "@dish/api/services/dishes/search/in-view";
 import { placedSpotFields } from "@dish/api/services/dishes/spots";
 import { type Cluster, clusterByPosition, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
 import type { Pin } from "@dish/domain/dishes/dish";
@@ -16,10 +16,11 @@ import {
   zoomOfView,
 } from "@dish/domain/dishes/pin-layout";
 import { boxHolds, splitBox } from "@dish/domain/geo/box";
-import type { List } from "@dish/domain/http/fields";
 import { and, eq } from "drizzle-orm";
+import { cellsCanAnswer, viewFilterOf } from "./filter";
+import { bestInView } from "./matches";
 
-const MOST_SAVED_PINS = 2000;
+const MOST_PERSONAL_PINS = 2000;
 
 async function candidatesOf(
   context: ViewerContext,
@@ -28,10 +29,10 @@ async function candidatesOf(
 ): Promise<Candidate[]> {
   const { db } = context;
   const { bbox, cuisine } = query;
-  const filter = await filterOf(context, query);
-  if (filter.savedBy || filter.terms.length > 0) {
-    const limit = filter.savedBy ? MOST_SAVED_PINS : MOST_MATCHES;
-    const matches = await bestMatches(db, filter, bbox, limit);
+  const filter = await viewFilterOf(context, query);
+  if (!cellsCanAnswer(filter)) {
+    const limit = filter.among ? MOST_PERSONAL_PINS : MOST_MATCHES;
+    const matches = await bestInView(context, filter, bbox, limit);
     const inOrder = matches.map((match, place) => ({ ...match, standing: -place }));
     return clusterByPosition(inOrder);
   }
@@ -50,23 +51,24 @@ async function candidatesOf(
   );
 }
 
-export async function presentPins(context: ViewerContext, clusters: Cluster[]): Promise<List<Pin>> {
-  const items = await withDishes(context, clusters, (cluster) => {
+/** Meets are a floor above, and add their mark. */
+export type BarePin = Omit<Pin, "meetComing">;
+
+export function presentPins(context: ViewerContext, clusters: Cluster[]): Promise<BarePin[]> {
+  return withDishes(context, clusters, (cluster) => {
     const { west, south, east, north, dishCount, placeCount } = cluster;
     return {
       more: dishCount - 1,
       bounds: { west, south, east, north },
       onePlace: placeCount === 1,
-      meetComing: false,
     };
   });
-  return { items };
 }
 
 export async function listPins(
   context: ViewerContext,
   query: ViewQuery & { zoom?: number },
-): Promise<List<Pin>> {
+): Promise<BarePin[]> {
   const zoom = zoomOfView(query.bbox, query.zoom);
   const candidates = await candidatesOf(context, query, zoom);
   return presentPins(context, layOutPins(candidates, zoom));
