@@ -12,6 +12,7 @@ const MAY_IMPORT = {
 const SERVER_LAYERS = [
   "problem",
   "repeat",
+  "turns",
   "db",
   "platform",
   "services",

@@ -6,12 +6,13 @@ export interface Rhythm {
 
 /** Runs `work` on a timer, never twice at once. Returns its stop, which waits for a run under way. */
 export function repeat(
-  work: () => Promise<unknown>,
+  work: (stopping: AbortSignal) => Promise<unknown>,
   { everyMs, startNow, onError }: Rhythm,
 ): () => Promise<void> {
+  const stop = new AbortController();
   let running: Promise<unknown> | undefined;
   function run(): void {
-    running ??= work()
+    running ??= work(stop.signal)
       .catch((error: unknown) => onError?.(error))
       .finally(() => {
         running = undefined;
@@ -22,6 +23,7 @@ export function repeat(
   if (startNow) run();
   return async () => {
     clearInterval(timer);
+    stop.abort();
     await running;
   };
 }

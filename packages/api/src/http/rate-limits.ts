@@ -2,29 +2,35 @@ import { onlyRow } from "@dish/api/db/rows";
 import { rateWindows } from "@dish/api/db/schema/requests";
 import { Problem } from "@dish/api/problem";
 import type { Context } from "@dish/api/services/core/context";
-import type { Endpoint } from "@dish/domain/http/endpoint";
-import { addMs, HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
+import type { Endpoint, RateLimit } from "@dish/domain/http/endpoint";
+import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
 import type { HttpBindings } from "@hono/node-server";
 import { sql } from "drizzle-orm";
 import type { Context as HonoContext } from "hono";
 
-const limits = {
-  uploads: { allowed: 200, windowMs: HOUR_MS },
-  writes: { allowed: 120, windowMs: MINUTE_MS },
-  signIns: { allowed: 300, windowMs: MINUTE_MS },
+const WINDOW_MS: Record<RateLimit["per"], number> = {
+  minute: MINUTE_MS,
+  hour: HOUR_MS,
+  day: DAY_MS,
 };
+
+const sharedLimits = {
+  uploads: { allowed: 200, per: "hour" },
+  writes: { allowed: 120, per: "minute" },
+  signIns: { allowed: 300, per: "minute" },
+  costlyReads: { allowed: 60, per: "minute" },
+} satisfies Record<string, RateLimit>;
 
 async function consume(
   { db, now }: Context,
-  limit: keyof typeof limits,
-  who: string,
+  key: string,
+  { allowed, per }: RateLimit,
 ): Promise<void> {
-  const { allowed, windowMs } = limits[limit];
   const ended = sql`${rateWindows.endsAt} <= ${now.toISOString()}`;
   const { used, endsAt } = onlyRow(
     await db
       .insert(rateWindows)
-      .values({ key: `${limit} ${who}`, used: 1, endsAt: addMs(now, windowMs) })
+      .values({ key, used: 1, endsAt: addMs(now, WINDOW_MS[per]) })
       .onConflictDoUpdate({
         target: rateWindows.key,
         set: {
@@ -54,13 +60,25 @@ function clientAddress(http: HonoContext, trustedProxies: number): string {
   return address.trim().slice(0, 64);
 }
 
-export async function enforceRateLimit(
+/** Whom a limit counts against. */
+export function callerOf(context: Context, http: HonoContext, userId: string | undefined): string {
+  return userId ?? clientAddress(http, context.platform.site.trustedProxies);
+}
+
+function sharedLimitOf(endpoint: Endpoint): keyof typeof sharedLimits | undefined {
+  if (endpoint.costly) return "costlyReads";
+  if (endpoint.method === "get" || endpoint.access === "moderator") return undefined;
+  if (endpoint.access === "public") return "signIns";
+  return endpoint.upload ? "uploads" : "writes";
+}
+
+export async function enforceRateLimits(
   context: Context,
-  http: HonoContext,
   endpoint: Endpoint,
-  userId: string | undefined,
+  caller: string,
 ): Promise<void> {
-  if (endpoint.method === "get" || endpoint.access === "moderator") return;
-  if (userId) return consume(context, endpoint.upload ? "uploads" : "writes", userId);
-  return consume(context, "signIns", clientAddress(http, context.platform.site.trustedProxies));
+  const { method, path, limit } = endpoint;
+  const shared = sharedLimitOf(endpoint);
+  if (shared) await consume(context, `${shared} ${caller}`, sharedLimits[shared]);
+  if (limit) await consume(context, `${method} ${path} ${caller}`, limit);
 }

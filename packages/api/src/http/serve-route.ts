@@ -1,34 +1,41 @@
 import type { Platform } from "@dish/api/platform/platform";
 import { contextOf } from "@dish/api/services/core/context";
 import { inTransaction } from "@dish/api/services/core/transaction";
+import { turns } from "@dish/api/turns";
 import { APP_VERSION_HEADER } from "@dish/domain/server/endpoints";
 import type { Handler } from "hono";
 import { admit, refuseOutdatedApp } from "./admit";
 import { oncePerKey } from "./idempotency";
-import { enforceRateLimit } from "./rate-limits";
+import { callerOf, enforceRateLimits } from "./rate-limits";
 import { readRequest } from "./read-request";
 import type { Route } from "./route";
 
 const ANSWER_HEADERS = { "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" };
+
+const inCostlyTurn = turns({ atOnce: 2 });
 
 export function serveRoute(platform: Platform, { endpoint, handle }: Route): Handler {
   return async (http) => {
     refuseOutdatedApp(http.req.header(APP_VERSION_HEADER), platform.site.minAppVersion);
     const base = contextOf(platform, platform.site.publicUrl ?? new URL(http.req.url).origin);
     const session = await admit(base, endpoint.access, http.req.header("Authorization"));
-    await enforceRateLimit(base, http, endpoint, session?.viewer.id);
-    const request = await readRequest(http, endpoint);
+    const caller = callerOf(base, http, session?.viewer.id);
+    await enforceRateLimits(base, endpoint, caller);
 
-    const context = { ...base, ...session } as Parameters<typeof handle>[0];
-    const key = endpoint.method === "post" && http.req.header("Idempotency-Key");
-    const attempt = key &&
-      session && { userId: session.viewer.id, path: http.req.path, key, request };
-    const answer = await handle(context, request, (write) =>
-      inTransaction(context, (transaction) =>
-        attempt ? oncePerKey(transaction, attempt, () => write(transaction)) : write(transaction),
-      ),
-    );
+    async function respond(): Promise<unknown> {
+      const request = await readRequest(http, endpoint);
+      const context = { ...base, ...session } as Parameters<typeof handle>[0];
+      const key = endpoint.method === "post" && http.req.header("Idempotency-Key");
+      const attempt = key &&
+        session && { userId: session.viewer.id, path: http.req.path, key, request };
+      return handle(context, request, (write) =>
+        inTransaction(context, (transaction) =>
+          attempt ? oncePerKey(transaction, attempt, () => write(transaction)) : write(transaction),
+        ),
+      );
+    }
 
+    const answer = await (endpoint.costly ? inCostlyTurn(caller, respond) : respond());
     if (!endpoint.response) return http.body(null, 204);
     return http.json(answer, endpoint.creates ? 201 : 200, ANSWER_HEADERS);
   };

@@ -71,7 +71,11 @@ export async function startServer(
   const stopSweeping =
     sweepEveryMs === null
       ? undefined
-      : repeat(() => sweep(platform), { everyMs: sweepEveryMs, startNow: true, onError });
+      : repeat((stopping) => sweep(platform, stopping), {
+          everyMs: sweepEveryMs,
+          startNow: true,
+          onError,
+        });
 
   return {
     origin: `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,

@@ -4,6 +4,11 @@ import type { Topic } from "./topics";
 /** `account` also admits a suspended person, who must still see why, export and leave. */
 export type Access = "public" | "account" | "member" | "moderator";
 
+export interface RateLimit {
+  allowed: number;
+  per: "minute" | "hour" | "day";
+}
+
 interface Read extends Exchange {
   method: "get";
   shows: readonly Topic[];
@@ -32,6 +37,10 @@ interface Exchange {
   response?: z.ZodType;
   /** Answers 201. */
   creates?: true;
+  /** For this route alone, by person, or by address if it is public. Refused calls count too. */
+  limit?: RateLimit;
+  /** A read that can be slow: it waits its turn, and one person has one under way at a time. */
+  costly?: true;
 }
 
 export function endpoint<const Definition extends Endpoint>(definition: Definition): Definition {

@@ -7,6 +7,7 @@ import { and, eq, inArray, lte, sql } from "drizzle-orm";
 import type { Context, Viewer } from "./context";
 import { broadcast } from "./notify";
 import { hashOf, randomToken } from "./secrets";
+import { filledThePass, onePassOf } from "./sweep-step";
 
 const IDLE_LIMIT_MS = 60 * DAY_MS;
 /** Noting every use would make a write of every read. */
@@ -69,10 +70,11 @@ export async function endSessions(context: Context, userId: string, only?: strin
   await broadcast(context, [{ userId, endedSession: only ?? "all" }]);
 }
 
-export async function endIdleSessions(context: Context): Promise<void> {
+export async function endIdleSessions(context: Context): Promise<boolean> {
   const ended = await context.db
     .delete(sessions)
-    .where(lte(sessions.lastUsedAt, addMs(context.now, -IDLE_LIMIT_MS)))
+    .where(onePassOf(sessions, lte(sessions.lastUsedAt, addMs(context.now, -IDLE_LIMIT_MS))))
     .returning({ userId: sessions.userId, endedSession: sessions.tokenHash });
   await broadcast(context, ended);
+  return filledThePass(ended);
 }

@@ -1,9 +1,11 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { idempotentRequests, rateWindows } from "@dish/api/db/schema/requests";
 import { spentIdTokens } from "@dish/api/db/schema/sessions";
 import type { Platform } from "@dish/api/platform/platform";
 import { businessSweeps } from "@dish/api/services/business/sweeps";
 import { type Context, contextOf } from "@dish/api/services/core/context";
 import { endIdleSessions } from "@dish/api/services/core/sessions";
+import { deleteDue, type SweepStep } from "@dish/api/services/core/sweep-step";
 import { ageTrends } from "@dish/api/services/dishes/sweeps";
 import { purgeExpiredMedia } from "@dish/api/services/media/purge";
 import { meetSweeps } from "@dish/api/services/meets/sweeps";
@@ -11,15 +13,20 @@ import { expireFriendLinks } from "@dish/api/services/people/friend-links";
 import { lte } from "drizzle-orm";
 import { finishMeets } from "./finish-meets";
 
-async function forgetOldRequests({ db, now }: Context): Promise<void> {
-  await db.delete(idempotentRequests).where(lte(idempotentRequests.expiresAt, now));
-  await db.delete(rateWindows).where(lte(rateWindows.endsAt, now));
-  // Tokens are checked against the real time, so they are forgotten by it too.
-  await db.delete(spentIdTokens).where(lte(spentIdTokens.expiresAt, new Date()));
+function forgetOldRequests(context: Context): Promise<boolean> {
+  return deleteDue(context, idempotentRequests, lte(idempotentRequests.expiresAt, context.now));
 }
 
-/** Each runs outside a transaction, perhaps on several servers at once. */
-const steps = [
+function forgetRateWindows(context: Context): Promise<boolean> {
+  return deleteDue(context, rateWindows, lte(rateWindows.endsAt, context.now));
+}
+
+/** Tokens are checked against the real time, so they are forgotten by it too. */
+function forgetSpentTokens(context: Context): Promise<boolean> {
+  return deleteDue(context, spentIdTokens, lte(spentIdTokens.expiresAt, new Date()));
+}
+
+const steps: SweepStep[] = [
   ...meetSweeps,
   finishMeets,
   ageTrends,
@@ -27,14 +34,29 @@ const steps = [
   expireFriendLinks,
   endIdleSessions,
   forgetOldRequests,
+  forgetRateWindows,
+  forgetSpentTokens,
   purgeExpiredMedia,
 ];
 
-/** Does what is due, from the rows themselves, so it catches up after downtime. It never rejects. */
-export async function sweep(platform: Platform): Promise<void> {
-  for (const step of steps) {
-    await step(contextOf(platform)).catch((error: unknown) =>
-      platform.logger.error({ err: error }, `${step.name} failed`),
-    );
+/**
+ * Does what is due, from the rows themselves, so it catches up after downtime. Every step has a
+ * turn in every round, so none waits behind another's backlog. It never rejects.
+ */
+export async function sweep(platform: Platform, stopping?: AbortSignal): Promise<void> {
+  const working = new Set(steps);
+  for (let moreIsDue = true; moreIsDue; ) {
+    moreIsDue = false;
+    for (const step of working) {
+      // The embedded database answers without yielding, so requests and signals would never get in.
+      await letOthersRun();
+      if (stopping?.aborted) return;
+      try {
+        if (await step(contextOf(platform))) moreIsDue = true;
+      } catch (error) {
+        platform.logger.error({ err: error }, `${step.name} failed`);
+        working.delete(step);
+      }
+    }
   }
 }
