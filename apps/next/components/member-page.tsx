@@ -14,9 +14,11 @@ interface MemberPageProps {
   intro: ReactNode;
   /** Shown once signed in. */
   children: ReactNode;
+  /** Called in place of the sign-up. */
+  onNoAccount?: () => void;
 }
 
-export function MemberPage({ title, intro, children }: MemberPageProps): ReactNode {
+export function MemberPage({ title, intro, children, onNoAccount }: MemberPageProps): ReactNode {
   const session = useCurrentSession();
   const [signingIn, setSigningIn] = useState(false);
   useEffect(() => {
@@ -36,7 +38,15 @@ export function MemberPage({ title, intro, children }: MemberPageProps): ReactNo
         >
           {title}
         </Button>
-        <SignIn />
+        <SignIn
+          onNoAccount={
+            onNoAccount &&
+            (() => {
+              setSigningIn(false);
+              onNoAccount();
+            })
+          }
+        />
       </div>
     );
   }

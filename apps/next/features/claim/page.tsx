@@ -1,8 +1,10 @@
 "use client";
 
+import { SuspensionReason } from "@dish/app/components/account/suspension-reason";
 import { ClaimButton, ClaimsPanel } from "@dish/app/components/claims/claims-panel";
 import { useClaims } from "@dish/app/components/claims/use-claims";
 import { claimWords } from "@dish/app/components/claims/words";
+import { useCurrentSession } from "@dish/app/provider/session/hooks";
 import { LinkButton } from "@dish/next/components/link-button";
 import { MemberPage } from "@dish/next/components/member-page";
 import { Button } from "@dish/ui/src/elements/button";
@@ -17,8 +19,8 @@ function Claims() {
     // The list is shorter than the form, so sending would leave only the footer in view.
     if (!isWriting) window.scrollTo(0, 0);
   }, [isWriting]);
-  const manage = (
-    <LinkButton href="/app/business" variant="link" size="sm">
+  const manage = (placeId: string) => (
+    <LinkButton href={`/app/business?placeId=${placeId}`} variant="link" size="sm">
       {t(claimWords.manage)}
     </LinkButton>
   );
@@ -38,9 +40,17 @@ function Claims() {
 
 export function ClaimPage(): ReactNode {
   const { t } = useLingui();
+  const suspension = useCurrentSession()?.account.suspensionReason;
   return (
     <MemberPage title={t(claimWords.title)} intro={<p>{t(claimWords.invitation)}</p>}>
-      <Claims />
+      {suspension ? (
+        <>
+          <p className="font-semibold">{t`Your account is suspended, so it cannot claim a place.`}</p>
+          <SuspensionReason reason={suspension} />
+        </>
+      ) : (
+        <Claims />
+      )}
     </MemberPage>
   );
 }

@@ -39,7 +39,13 @@ export function PrivacyPage(): ReactNode {
       </Part>
       <Part title={t`When you close your account`}>
         <p>{t`Your profile, ties, sessions and unchecked content are erased at once. Approved reviews stay, signed “Former member”, unless you ask for them to be deleted too. Past meets, coin history and moderators’ decisions stay without your name.`}</p>
-        <p>{t`If you were suspended or blocked, a coded form of your sign-in identifier is kept, only so that the suspension or the block also applies to a new account.`}</p>
+        <p>{t`So that closing and signing up again escapes nothing, codes made from your sign-in identifier with a secret key are kept for two years. The identifier itself is not kept, and the codes serve only for this:`}</p>
+        <Points>
+          <li>{t`A suspension, the blocks that you received and the outcome of an open report apply to a new account too.`}</li>
+          <li>{t`If you rate a dish again, the new review replaces your former one. Each dish has a code of its own, so none of them leads to a list of your reviews.`}</li>
+          <li>{t`The joins that you used still count for 30 days, and a removal from a meet holds until that meet starts.`}</li>
+        </Points>
+        <p>{t`Open reports by you or about you stay until they are decided. An answer that another member has already received, which may hold your name, is stored for up to 30 days so that a repeated request acts once.`}</p>
       </Part>
       <Part title={t`Your rights`}>
         <p>

@@ -10,6 +10,7 @@ import { Article } from "@dish/next/components/site-frame";
 import { Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { OfficeTabs } from "./tabs";
+import { useWaitingCounts } from "./use-backlog";
 
 function NotAModerator({ id }: { id: string }) {
   const { t } = useLingui();
@@ -27,9 +28,11 @@ export function OfficeFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLingui();
   const session = useCurrentSession();
   const isModerator = session?.account.role === "moderator";
+  const counts = useWaitingCounts(isModerator);
+  const total = counts.queue + counts.reports;
   return (
     <div className="flex min-h-screen flex-col">
-      <WindowTitle title={t`Back office`} />
+      <WindowTitle title={(total > 0 ? `(${total}) ` : "") + t`Back office`} />
       <meta name="robots" content="noindex" />
       <header className={session ? "border-border border-b" : undefined}>
         <div className="mx-auto flex max-w-6xl flex-wrap items-center gap-x-4 px-4 py-2">
@@ -39,7 +42,7 @@ export function OfficeFrame({ children }: { children: ReactNode }): ReactNode {
           </div>
           {session && <SignedInAs />}
         </div>
-        {isModerator && <OfficeTabs />}
+        {isModerator && <OfficeTabs counts={counts} />}
       </header>
       {session === null && <SignIn />}
       {session && !isModerator && <NotAModerator id={session.account.id} />}

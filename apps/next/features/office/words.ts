@@ -6,15 +6,19 @@ import type {
   ReportTargetType,
 } from "@dish/domain/moderation/kinds";
 import type { MessageDescriptor } from "@lingui/core";
-import { msg } from "@lingui/core/macro";
+import { msg, t } from "@lingui/core/macro";
 
 export function momentWords(instant: string): string {
   return `${formatDate(instant)}, ${formatTime(instant)}`;
 }
 
+export function nameOf({ displayName }: { displayName: string }): string {
+  return displayName || t`Closed account`;
+}
+
 /** Names are not unique, and an appeal quotes the account's id. */
-export function nameWithId({ id, displayName }: { id: string; displayName: string }): string {
-  return `${displayName} (${id.slice(0, 8)})`;
+export function nameWithId(person: { id: string; displayName: string }): string {
+  return `${nameOf(person)} (${person.id.slice(0, 8)})`;
 }
 
 export const subjectNames: Record<ContentKind | ReportTargetType, MessageDescriptor> = {

@@ -1,3 +1,4 @@
+import { reasonWords } from "@dish/app/components/moderation/reasons";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { type Claim, deleteClaim } from "@dish/domain/business/claims";
 import { Badge } from "@dish/ui/src/elements/badge";
@@ -21,7 +22,8 @@ export function ClaimCard({ claim, manage }: ClaimCardProps): ReactNode {
   const { t } = useLingui();
   const [isAsking, setAsking] = useState(false);
   const remove = useApiMutation(deleteClaim, { onSuccess: () => setAsking(false) });
-  const { id, status, placeName, rejectionReason: reason } = claim;
+  const { id, status, placeName, rejectionReason } = claim;
+  const reason = rejectionReason && reasonWords(rejectionReason);
   const looks = {
     pending: {
       badge: { tone: "gold", icon: Hourglass, label: t`Being checked` },

@@ -17,7 +17,7 @@ import type { Claims } from "./use-claims";
 interface ClaimsPanelProps {
   claims: Claims;
   /** Leads from an approved claim to business mode. */
-  manage: ReactNode;
+  manage: (placeId: string) => ReactNode;
   near?: Position;
 }
 
@@ -53,7 +53,7 @@ export function ClaimsPanel({
       {() => (
         <Section title={t`Your claims`}>
           {sent.items.map((claim) => (
-            <ClaimCard key={claim.id} claim={claim} manage={manage} />
+            <ClaimCard key={claim.id} claim={claim} manage={manage(claim.placeId)} />
           ))}
           <ShowMore query={sent} />
         </Section>

@@ -1,5 +1,7 @@
+import { showPickFailure } from "@dish/app/components/photos/pick-failure";
 import { PhotoSourceMenu } from "@dish/app/components/photos/source-menu";
 import { usePhotoUpload } from "@dish/app/components/photos/use-photo-upload";
+import { hasCode } from "@dish/app/utils/api/api-error";
 import type { ClaimSubmission } from "@dish/domain/business/claims";
 import { Button } from "@dish/ui/src/elements/button";
 import { Card } from "@dish/ui/src/elements/card";
@@ -7,6 +9,7 @@ import { Field } from "@dish/ui/src/elements/field";
 import { Photo } from "@dish/ui/src/elements/photo";
 import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
 import { Text } from "@dish/ui/src/elements/text";
+import { toast } from "@dish/ui/src/elements/toast";
 import { Camera } from "@dish/ui/src/icons/camera";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
@@ -23,6 +26,12 @@ export function ProofField({
   const [preview, setPreview] = useState<string>();
   const { field, fieldState } = useController({ control, name: "mediaId" });
   const photo = usePhotoUpload({
+    onPickFailure: (error) =>
+      hasCode(error, "not_a_picture")
+        ? toast.error(
+            t`This file is not a picture. For a PDF, a screenshot or a photo of it will do.`,
+          )
+        : showPickFailure(error),
     onUploaded: ({ id, url }) => {
       setPreview(url);
       field.onChange(id);
@@ -33,7 +42,7 @@ export function ProofField({
   return (
     <Field label={t`Proof of ownership`} error={fieldState.error?.message}>
       {/* Not a hint, which the error would replace just when it is needed. */}
-      <Text variant="muted">{t`A business registration, a lease or a recent bill that names the place. Only moderators see it, and it is deleted once they decide.`}</Text>
+      <Text variant="muted">{t`A business registration, a lease or a recent bill that names the place. For a PDF, a screenshot will do. Only moderators see it, and it is deleted once they decide.`}</Text>
       {photo.isBusy || field.value ? (
         <Card className="flex-row items-center gap-3">
           <Photo url={photo.isBusy ? photo.uri : preview} alt="" className="h-16 w-16" />

@@ -10,6 +10,7 @@ import { type UploadedPhoto, uploadPhoto } from "./upload";
 interface PhotoUploadOptions {
   /** Offers the phone's own square crop. */
   square?: boolean;
+  onPickFailure?: (error: unknown) => void;
   onUploaded: (photo: UploadedPhoto) => void;
 }
 
@@ -25,7 +26,11 @@ export interface PhotoUpload {
 }
 
 /** Picks a photo and uploads it at once. A review's photo goes through the outbox instead. */
-export function usePhotoUpload({ square, onUploaded }: PhotoUploadOptions): PhotoUpload {
+export function usePhotoUpload({
+  square,
+  onUploaded,
+  onPickFailure = showPickFailure,
+}: PhotoUploadOptions): PhotoUpload {
   const [progress, setProgress] = useState(0);
   const {
     mutate,
@@ -41,7 +46,7 @@ export function usePhotoUpload({ square, onUploaded }: PhotoUploadOptions): Phot
 
   return {
     pick: (source) =>
-      void pickPhoto(source, square).then((photo) => photo && mutate(photo.uri), showPickFailure),
+      void pickPhoto(source, square).then((photo) => photo && mutate(photo.uri), onPickFailure),
     uri,
     progress,
     isBusy: isPending,

@@ -1,4 +1,4 @@
-import { serverUrl } from "@dish/app/utils/api/server";
+import { sitePage } from "@dish/app/utils/api/site-page";
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { ExternalLink } from "@dish/ui/src/elements/external-link";
 import { Text } from "@dish/ui/src/elements/text";
@@ -12,11 +12,11 @@ export function LegalLinks(): ReactNode {
     <Text variant="muted" className="text-center">
       <Trans>
         For adults only. By continuing you accept the{" "}
-        <ExternalLink inline href={`${serverUrl()}/terms`} className="text-sm">
+        <ExternalLink inline href={sitePage("/terms")} className="text-sm">
           terms of use
         </ExternalLink>{" "}
         and have read the{" "}
-        <ExternalLink inline href={`${serverUrl()}/privacy`} className="text-sm">
+        <ExternalLink inline href={sitePage("/privacy")} className="text-sm">
           privacy policy
         </ExternalLink>
         .

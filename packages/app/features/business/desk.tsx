@@ -1,6 +1,7 @@
 import type { Business, OwnedPlace } from "@dish/domain/business/endpoints";
 import { Chip, ChipRow } from "@dish/ui/src/elements/chip";
 import { useLingui } from "@lingui/react/macro";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { match } from "ts-pattern";
 import { Highlights } from "./highlights";
@@ -20,7 +21,10 @@ export function Desk({
 }): ReactNode {
   const { t } = useLingui();
   const [placeId, setPlaceId] = useState(firstPlace.id);
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("reviews");
+  const { section: asked } = useLocalSearchParams();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>(
+    SECTIONS.find((each) => each === asked) ?? "reviews",
+  );
   const place = business.places.find(({ id }) => id === placeId) ?? firstPlace;
   const seeOffers = business.subscription?.inForce ? undefined : () => setSection("offers");
   const names = {

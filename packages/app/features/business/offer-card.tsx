@@ -1,4 +1,4 @@
-import { serverUrl } from "@dish/app/utils/api/server";
+import { sitePage } from "@dish/app/utils/api/site-page";
 import { formatMoney } from "@dish/app/utils/format";
 import { allowances } from "@dish/domain/business/plans";
 import type { Product, SubscriptionProductId } from "@dish/domain/coins/products";
@@ -47,11 +47,11 @@ export function OfferCard({ plan, product, isPaying, disabled, onPay }: OfferCar
       <Text variant="muted">{t`Cancel at any time, and keep it until the end of the period paid for.`}</Text>
       <View className="-my-1 flex-row flex-wrap gap-x-4">
         <ExternalLink
-          href={`${serverUrl()}/offers/terms`}
+          href={sitePage("/offers/terms")}
           className="text-sm"
         >{t`Terms of this offer`}</ExternalLink>
         <ExternalLink
-          href={`${serverUrl()}/offers/privacy`}
+          href={sitePage("/offers/privacy")}
           className="text-sm"
         >{t`Privacy policy`}</ExternalLink>
       </View>

@@ -31,7 +31,7 @@ export function ReviewsToAnswer({ placeId }: { placeId: string }): ReactNode {
         empty={<NothingReviewed />}
         renderItem={(review) => (
           <ReviewCard review={review} heading="both">
-            {review.reply && <UnpublishedReply reply={review.reply} />}
+            <UnpublishedReply review={review} />
             <View className="-mx-3 mt-1 -mb-2 flex-row flex-wrap justify-between">
               <Button variant="link" size="sm" icon={Reply} onPress={() => setAnswering(review)}>
                 {review.reply ? t`Edit reply` : t({ message: "Reply", context: "verb" })}

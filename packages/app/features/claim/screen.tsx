@@ -14,8 +14,12 @@ export function ClaimScreen(): ReactNode {
   const { t } = useLingui();
   const claims = useClaims(idSchema.safeParse(useLocalSearchParams().placeId).data);
   const { position } = useOrigin();
-  const manage = (
-    <Button variant="link" size="sm" onPress={() => router.dismissTo("/business")}>
+  const manage = (placeId: string) => (
+    <Button
+      variant="link"
+      size="sm"
+      onPress={() => router.dismissTo(`/business?placeId=${placeId}`)}
+    >
       {t(claimWords.manage)}
     </Button>
   );

@@ -12,7 +12,7 @@ import { Scene } from "./scene";
 import { Suspended } from "./suspended";
 import { UpdateRequired } from "./update-required";
 
-const OPEN_WHEN_SUSPENDED = /^\/?settings/;
+const OPEN_WHEN_SUSPENDED = /^\/?(settings|my-reviews|notifications|coin-history|business)/;
 
 /** What stands in the way of a route, if anything. */
 function useObstacle(route: string): ReactNode | undefined {

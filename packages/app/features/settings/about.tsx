@@ -1,5 +1,5 @@
 import { useAccount } from "@dish/app/provider/session/hooks";
-import { serverUrl } from "@dish/app/utils/api/server";
+import { sitePage } from "@dish/app/utils/api/site-page";
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { copyText } from "@dish/app/utils/copy-text";
 import { ListCard } from "@dish/ui/src/elements/card";
@@ -28,7 +28,7 @@ function PageLink({ path, label }: { path: string; label: string }) {
   return (
     <View className="min-h-12 justify-center">
       <ExternalLink
-        href={serverUrl() + path}
+        href={sitePage(path)}
         className="py-2 pr-8 font-medium text-base text-foreground no-underline"
       >
         {label}

@@ -3,6 +3,7 @@ import { QueryView } from "@dish/app/components/page/query-view";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { KeyCap } from "@dish/next/features/office/key-cap";
 import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
+import { useJustChanged } from "@dish/next/features/office/use-just-changed";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
@@ -13,6 +14,7 @@ import { Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { useHotkeys } from "react-hotkeys-hook";
 import { EntryCard, photoToJudge } from "./entry-card";
+import { deskKeys } from "./keys";
 import { useQueue } from "./use-queue";
 import { WaitingList } from "./waiting-list";
 
@@ -20,7 +22,7 @@ const PHOTOS_AHEAD = 5;
 
 function Shortcuts() {
   const { t } = useLingui();
-  const keys = { A: t`Approve`, R: t`Reject`, J: t`Next`, K: t`Previous` };
+  const keys = { A: t`Approve`, R: t`Reject`, J: t`Next`, K: t`Previous`, U: t`Take down` };
   return (
     <p className="flex flex-wrap gap-4 text-muted-foreground text-sm max-md:hidden">
       {Object.entries(keys).map(([key, meaning]) => (
@@ -38,15 +40,10 @@ export function Desk({ kind }: { kind: ContentKind | undefined }): ReactNode {
   const [rejecting, setRejecting] = useState(false);
   const approve = () => decide({ status: "approved" });
 
-  const keys = {
-    enabled: Boolean(current) && !rejecting,
-    useKey: true,
-    // Focus often rests on a filter chip, which is a radio.
-    enableOnFormTags: ["radio"] as const,
-  };
-  // A key that is held down must not approve what nobody has seen.
-  useHotkeys("a", (event) => event.repeat || approve(), keys);
-  useHotkeys("r", () => setRejecting(true), keys);
+  const isNewCard = useJustChanged(current?.id);
+  const keys = { ...deskKeys, enabled: Boolean(current) };
+  useHotkeys("a", () => isNewCard || approve(), keys);
+  useHotkeys("r", () => isNewCard || setRejecting(true), keys);
   useHotkeys("j", () => move(1), keys);
   useHotkeys("k", () => move(-1), keys);
 
@@ -73,13 +70,14 @@ export function Desk({ kind }: { kind: ContentKind | undefined }): ReactNode {
     <div className="flex flex-col gap-4 lg:flex-row">
       <div className="flex min-w-0 flex-1 flex-col gap-3">
         <EntryCard entry={current}>
-          <Button icon={Check} className="grow basis-[8rem]" onPress={approve}>
+          <Button icon={Check} className="grow basis-[8rem]" disabled={isNewCard} onPress={approve}>
             <Trans>Approve</Trans>
           </Button>
           <Button
             icon={X}
             variant="outline"
             className="grow basis-[8rem]"
+            disabled={isNewCard}
             onPress={() => setRejecting(true)}
           >
             <Trans>Reject</Trans>

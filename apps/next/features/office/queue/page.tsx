@@ -7,6 +7,7 @@ import { Heading } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { Desk } from "./desk";
+import { JustApproved } from "./just-approved";
 
 export function QueuePage(): ReactNode {
   const { t } = useLingui();
@@ -26,6 +27,7 @@ export function QueuePage(): ReactNode {
         ))}
       </ChipRow>
       <Desk key={kind} kind={kind} />
+      <JustApproved />
     </>
   );
 }

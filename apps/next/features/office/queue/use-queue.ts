@@ -12,6 +12,7 @@ import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { SECOND_MS } from "@dish/domain/time/durations";
 import { atom, useAtom } from "jotai";
 import { useEffect, useState } from "react";
+import { useNoteApproval } from "./just-approved";
 
 const REFRESH_MS = 15 * SECOND_MS;
 const LOAD_MORE_WITHIN = 10;
@@ -38,6 +39,7 @@ export function useQueue(kind: ContentKind | undefined): Queue {
     { refetchInterval: REFRESH_MS, staleTime: 0 },
   );
   const [decidedIds, setDecidedIds] = useAtom(decidedIdsAtom);
+  const noteApproval = useNoteApproval();
   // A refresh must never put another entry under a moderator's finger, even if this one has gone.
   const [held, show] = useState<QueueEntry>();
   const waiting = query.items.filter(({ id }) => !decidedIds.includes(id));
@@ -57,11 +59,15 @@ export function useQueue(kind: ContentKind | undefined): Queue {
     const { id } = current;
     setDecidedIds((ids) => [...ids, id]);
     show(upcoming[0]);
-    call(decideQueueEntry, { params: { id }, body: decision }).catch((error: unknown) => {
-      showFailure(error);
-      const isSettled = hasCode(error, "already_decided", "superseded", "not_found");
-      if (!isSettled) setDecidedIds((ids) => ids.filter((other) => other !== id));
-    });
+    const offerTakeDown = () => decision.status === "approved" && noteApproval(current);
+    call(decideQueueEntry, { params: { id }, body: decision }).then(
+      offerTakeDown,
+      (error: unknown) => {
+        showFailure(error);
+        const isSettled = hasCode(error, "already_decided", "superseded", "not_found");
+        if (!isSettled) setDecidedIds((ids) => ids.filter((other) => other !== id));
+      },
+    );
   }
 
   const move = (steps: number) => show(waiting[position + steps] ?? current);

@@ -1,8 +1,8 @@
 import type { QueueEntry } from "@dish/domain/moderation/endpoints";
-import { subjectNames } from "@dish/next/features/office/words";
 import { Flag } from "@dish/ui/src/icons/flag";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
+import { EntrySummary } from "./entry-summary";
 
 interface WaitingListProps {
   entries: QueueEntry[];
@@ -26,14 +26,7 @@ export function WaitingList({ entries, currentId, hasMore, onPick }: WaitingList
               onClick={() => onPick(entry)}
               className="flex min-h-11 w-full items-center gap-2 rounded-lg px-2 py-1.5 text-left -outline-offset-2 hover:bg-muted aria-[current]:bg-teal-soft"
             >
-              <span className="min-w-0 flex-1">
-                <span className="block truncate font-medium text-sm">
-                  {entry.dish?.name ?? entry.place?.name ?? entry.text ?? entry.author.displayName}
-                </span>
-                <span className="block truncate text-muted-foreground text-xs">
-                  {t(subjectNames[entry.kind])} · {entry.author.displayName}
-                </span>
-              </span>
+              <EntrySummary entry={entry} />
               {entry.flags.length > 0 && <Flag size={14} className="text-destructive" />}
             </button>
           </li>

@@ -3,13 +3,15 @@ import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { formatDate } from "@dish/app/utils/format";
 import { photoAtSize } from "@dish/domain/media/photos";
 import { type ReportGroup, resolveReports } from "@dish/domain/moderation/endpoints";
-import { type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
+import { isSuspension, type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
 import { ContentDetails } from "@dish/next/features/office/content-details";
 import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
-import { actionNames, subjectNames } from "@dish/next/features/office/words";
+import { useJustChanged } from "@dish/next/features/office/use-just-changed";
+import { actionNames, nameOf, subjectNames } from "@dish/next/features/office/words";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Button } from "@dish/ui/src/elements/button";
 import { Photo } from "@dish/ui/src/elements/photo";
+import { t } from "@lingui/core/macro";
 import { Plural, Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 
@@ -28,9 +30,13 @@ function Target({ group: { target, targetType } }: { group: ReportGroup }) {
       <div className="flex min-w-0 flex-1 flex-col gap-2">
         <div className="flex flex-wrap items-center gap-2 font-semibold text-sm">
           <Badge tone="teal" label={t(subjectNames[targetType])} />
-          {target?.author?.displayName}
+          {target?.author && nameOf(target.author)}
         </div>
-        {target ? <ContentDetails content={target} /> : <Trans>This is already gone.</Trans>}
+        {target ? (
+          <ContentDetails content={target} isReply={targetType === "reply"} />
+        ) : (
+          <Trans>This is already gone.</Trans>
+        )}
       </div>
     </div>
   );
@@ -38,17 +44,40 @@ function Target({ group: { target, targetType } }: { group: ReportGroup }) {
 
 function actionsOn({ target, targetType }: ReportGroup): ReportAction[] {
   if (!target) return [];
+  const isClosedAccount = targetType === "user" && !target.author?.displayName;
   const isMoot = (action: ReportAction) =>
-    (action === "remove_bio" && !target.text) || (action === "remove_photo" && !target.photoUrl);
+    (isClosedAccount && !isSuspension(action)) ||
+    (action === "remove_bio" && !target.text) ||
+    (action === "remove_photo" && !target.photoUrl);
   return reportActions[targetType].filter((action) => !isMoot(action));
 }
 
-export function GroupCard({ group }: { group: ReportGroup }): ReactNode {
+function consequenceOf(action: ReportAction, { target }: ReportGroup): string {
+  const author = target?.author?.displayName;
+  const told = author ? t`${author} will be told this reason.` : t`The reason is logged.`;
+  const sentences = [
+    told,
+    author === "" &&
+      isSuspension(action) &&
+      t`The suspension applies to the next account with the same sign-in.`,
+    action === "suspend_and_remove_reviews" &&
+      t`Their reviews are deleted, and lifting the suspension does not bring them back.`,
+  ];
+  return sentences.filter(Boolean).join(" ");
+}
+
+export function GroupCard({
+  group,
+  position,
+}: {
+  group: ReportGroup;
+  position: number;
+}): ReactNode {
   const { t } = useLingui();
-  const { targetType, targetId, target, reportCount, reasons } = group;
+  const { targetType, targetId, reportCount, reasons } = group;
   const [action, setAction] = useState<ReportAction>();
   const resolve = useApiMutation(resolveReports, { onSuccess: () => setAction(undefined) });
-  const author = target?.author?.displayName;
+  const hasJustMoved = useJustChanged(position);
   const since = formatDate(group.firstReportedAt);
 
   return (
@@ -73,6 +102,7 @@ export function GroupCard({ group }: { group: ReportGroup }): ReactNode {
           <Button
             variant="secondary"
             size="sm"
+            disabled={hasJustMoved}
             loading={resolve.isPending && !action}
             onPress={() => resolve.mutate({ body: { targetType, targetId, action: "dismiss" } })}
           >
@@ -88,7 +118,7 @@ export function GroupCard({ group }: { group: ReportGroup }): ReactNode {
       {action && (
         <ReasonDialog
           title={t(actionNames[action])}
-          description={author ? t`${author} will be told this reason.` : t`The reason is logged.`}
+          description={consequenceOf(action, group)}
           presets={actionReasons[action]}
           sending={resolve.isPending}
           onClose={() => setAction(undefined)}

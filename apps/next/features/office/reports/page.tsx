@@ -17,8 +17,12 @@ export function ReportsPage(): ReactNode {
     <>
       <Heading level={1}>{t`Reports`}</Heading>
       <PagedRows query={query} empty={<EmptyState icon={Flag} title={t`No open reports`} />}>
-        {query.items.map((group) => (
-          <GroupCard key={group.targetId} group={group} />
+        {query.items.map((group, position) => (
+          <GroupCard
+            key={`${group.targetType} ${group.targetId}`}
+            group={group}
+            position={position}
+          />
         ))}
       </PagedRows>
     </>

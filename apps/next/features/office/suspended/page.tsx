@@ -34,7 +34,11 @@ function SuspensionRow({ id, displayName, reason, suspendedAt }: Suspension) {
       {lifting && (
         <ReasonDialog
           title={t`Lift the suspension`}
-          description={t`${displayName} gets the account back at once. The reason is logged.`}
+          description={
+            displayName
+              ? t`${displayName} gets the account back at once. The reason is logged.`
+              : t`They can then sign up again. The reason is logged.`
+          }
           presets={liftReasons}
           sending={lift.isPending}
           onClose={() => setLifting(false)}

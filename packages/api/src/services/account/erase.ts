@@ -32,6 +32,9 @@ export async function erasePerson(context: Context, id: string): Promise<void> {
   await saveUser(context, id, {
     authSubject: null,
     displayName: "",
+    submittedName: null,
+    nameRejection: null,
+    discoverable: null,
     birthDate: null,
     bio: null,
     submittedBio: null,

@@ -38,7 +38,7 @@ export async function blockPerson(
   if (isNew) {
     await endTies(context, blockerId, blockedId);
     await separateInMeets(context, blockerId, blockedId);
-    await nudge(context, [blockerId, blockedId]);
+    await nudge(context, [blockerId]);
   }
   return { blockerId, blockedId };
 }
@@ -49,7 +49,7 @@ export async function unblockPerson(context: ViewerContext, blockedId: string): 
     .delete(blocks)
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)))
     .returning();
-  if (lifted) await nudge(context, [blockerId, blockedId]);
+  if (lifted) await nudge(context, [blockerId]);
 }
 
 export async function listBlockedPeople(

@@ -1,0 +1,1 @@
+export { OverviewPage as default } from "@dish/next/features/office/overview/page";
