@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const appId = process.env.APP_ID ?? "social.dishrating.app";
@@ -6,6 +7,9 @@ const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const server = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 const linkHost = server.startsWith("https://") ? new URL(server).hostname : undefined;
 const SHARED_PATHS = ["/dish/", "/meet/", "/friend/"];
+
+const TEAL = "#197a92";
+const MARK = "./assets/adaptive-icon.png";
 
 const reasons = {
   en: {
@@ -36,7 +40,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
-    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#197a92" },
+    adaptiveIcon: { foregroundImage: MARK, backgroundColor: TEAL },
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -61,6 +65,10 @@ const config: ExpoConfig = {
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
+    // An app built with Xcode 27 is stopped at launch unless it adopts scenes.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    ["expo-splash-screen", { image: MARK, imageWidth: 200, backgroundColor: TEAL }],
+    "expo-background-task",
     ["expo-router", { sitemap: false }],
     ["expo-localization", { supportedLocales: Object.keys(reasons) }],
     ["expo-secure-store", { faceIDPermission: false }],
@@ -81,9 +89,13 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ["expo-notifications", { icon: "./assets/adaptive-icon.png", color: "#197a92" }],
+    ["expo-notifications", { icon: MARK, color: TEAL }],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
   ],
 };
 
-export default config;
+// expo-notifications asks for remote push, which the app does not use and a free account cannot sign.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults["aps-environment"];
+  return project;
+});

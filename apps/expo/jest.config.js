@@ -17,7 +17,7 @@ function projectFor(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
-    resolver: "<rootDir>/tests/support/resolver.js",
+    resolver: "react-native-worklets/jest/resolver",
     transform: { "\\.[jt]sx?$": ["<rootDir>/tests/support/shared-transform.js", { platform }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSFORMED.join("|")})`,

@@ -1,6 +1,7 @@
 const path = require("node:path");
 
-// Metro bundles all that a library exports, and these would take the bundles over their budgets.
+// Metro bundles all that a library exports. The browser's build, which tests run whole, leaves
+// these out to load sooner. Phones get every library as it was published.
 const UNUSED = [
   // zod's messages in other languages (the app words its own errors), and its schema compilers.
   { from: "zod", name: /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/ },
@@ -13,7 +14,7 @@ const UNUSED = [
   },
 ];
 
-/** Whether the code at `importer` gets an empty module for `name`: in the bundles, and so in the tests. */
+/** Whether the code at `importer` gets an empty module for `name`. */
 function isUnused(importer, name) {
   return UNUSED.some(
     (unused) => unused.name.test(name) && importer.split(path.sep).includes(unused.from),

@@ -130,6 +130,14 @@ describe("date fields", () => {
     expect(onChange.mock.calls).toEqual([[evening]]);
   });
 
+  it("reaches back before 1970", async () => {
+    await renderPart(
+      <DayField label="Born" value="1990-05-04" max="2027-01-06" onChange={jest.fn()} />,
+    );
+    fireEvent.press(screen.getByRole("button", { name: "Born, 4 May 1990" }));
+    expect(pick(new Date("1948-02-29T12:00:00Z"))?.minimumDate?.getUTCFullYear()).toBe(1900);
+  });
+
   it("gives a calendar day", async () => {
     const onChange = jest.fn();
     await renderPart(<DayField label="Born" value="1990-05-04" onChange={onChange} />);

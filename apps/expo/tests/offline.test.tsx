@@ -19,7 +19,7 @@ import { getHealth, getServerInfo } from "@dish/domain/server/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import NetInfo from "@react-native-community/netinfo";
-import { QueryClient } from "@tanstack/react-query";
+import { onlineManager, QueryClient } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
@@ -85,7 +85,7 @@ test("a write keeps its key until it is answered, and checks the network when it
   api.loseConnection(markNotificationsRead);
   await press("Read");
   await screen.findByText(/cannot be reached/);
-  expect(NetInfo.refresh).toHaveBeenCalled();
+  await waitFor(() => expect(api.callsTo(getHealth)).toHaveLength(1));
 
   api.answer(markNotificationsRead, undefined);
   await press("Read");
@@ -137,13 +137,21 @@ test("a late 401 for the last person does not sign out the next", async () => {
   expect(currentSession()?.token).toBe("next");
 });
 
-test("the network's ping is read to its end, and only a server's failure means offline", async () => {
+test("only our server says whether the app is online, whatever Android makes of the network", async () => {
   await renderPart(null);
-  const isReachable = jest.mocked(NetInfo.configure).mock.lastCall?.[0].reachabilityTest;
-  const answers = [200, 426, 503].map((status) => ({ status, text: jest.fn() }));
-  const verdicts = await Promise.all(answers.map((answer) => isReachable?.(answer as never)));
-  expect(verdicts).toEqual([true, true, false]);
-  for (const { text } of answers) expect(text).toHaveBeenCalled();
+  expect(jest.mocked(NetInfo.configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false);
+  const report = async (isConnected: boolean) => {
+    const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
+    await act(async () => listener?.({ isConnected, isInternetReachable: false } as never));
+    return onlineManager.isOnline();
+  };
+  expect(await report(true)).toBe(true);
+  expect(await report(false)).toBe(false);
+
+  api.refuse(getHealth, "unavailable");
+  expect(await report(true)).toBe(false);
+  api.refuse(getHealth, "update_required");
+  expect(await report(true)).toBe(true);
 });
 
 test("coming back to the front replaces the socket, and an achievement gets no banner", async () => {

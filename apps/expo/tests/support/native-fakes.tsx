@@ -83,3 +83,14 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+  unregisterTaskAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock("expo-task-manager", () => {
+  const tasks = new Map<string, () => Promise<unknown>>();
+  return { tasks, defineTask: tasks.set.bind(tasks) };
+});

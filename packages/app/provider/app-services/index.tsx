@@ -10,6 +10,7 @@ import { onSessionEnd } from "@dish/app/provider/session/session";
 import { apiFailures } from "@dish/app/utils/api/call";
 import { router, usePathname } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { startBackgroundChecks } from "./background-check";
 import { eraseCaches } from "./erase-caches";
 
 const PAYMENT_REQUIRED = 402;
@@ -28,6 +29,7 @@ function ShopOpener(): null {
 }
 
 function MemberServices(): ReactNode {
+  useEffect(startBackgroundChecks, []);
   useLiveConnection();
   usePushNotifications();
   useReviewOutbox();

@@ -20,15 +20,15 @@ i18n.setMessagesCompiler((message) => {
 i18n.load({ en: {}, fr: french });
 i18n.activate("en");
 
+export function activateLanguage(): void {
+  const language = getDefaultStore().get(languageAtom);
+  i18n.activate(language);
+  declareLanguage(language);
+}
+
 function followLanguage() {
-  const store = getDefaultStore();
-  const activate = () => {
-    const language = store.get(languageAtom);
-    i18n.activate(language);
-    declareLanguage(language);
-  };
-  activate();
-  return store.sub(languageAtom, activate);
+  activateLanguage();
+  return getDefaultStore().sub(languageAtom, activateLanguage);
 }
 
 function TranslatedKit({ children }: { children: ReactNode }) {

@@ -26,6 +26,7 @@ async function replace(reminders: Reminder[]): Promise<void> {
 let latest = Promise.resolve();
 
 /** In turn, so that a sign-out's empty list cannot be overtaken. A failure waits for the next opening. */
-export function setReminders(reminders: Reminder[]): void {
+export function setReminders(reminders: Reminder[]): Promise<void> {
   latest = latest.then(() => replace(reminders)).catch(() => undefined);
+  return latest;
 }

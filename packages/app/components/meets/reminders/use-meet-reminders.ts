@@ -15,10 +15,10 @@ export function useMeetReminders(): void {
 
   // The language is a dependency because the words follow it.
   useEffect(() => {
-    if (!isEnabled) setReminders([]);
-    else if (isSuccess) setReminders(remindersFor(items, new Date()));
+    if (!isEnabled) void setReminders([]);
+    else if (isSuccess) void setReminders(remindersFor(items, new Date()));
   }, [items, isSuccess, isEnabled, language]);
 
   // Not on unmounting: Android unmounts the app when it is left with the back button.
-  useEffect(() => onSessionEnd(() => setReminders([])), []);
+  useEffect(() => onSessionEnd(() => void setReminders([])), []);
 }

@@ -14,6 +14,9 @@ interface InstantFieldProps extends Omit<DateTimeFieldProps, "value"> {
   placeholder?: string;
 }
 
+/** Given a maximum alone, Android moves any day before 1970 to that year. */
+const EARLIEST = new Date("1900-01-01T12:00:00Z");
+
 function InstantField({
   value,
   onChange,
@@ -26,7 +29,7 @@ function InstantField({
   const { locale, done } = useContext(KitLabels);
   const [draft, setDraft] = useState<Date>();
   const start = value ?? max ?? new Date();
-  const limits = { timeZoneName: timeZone, minimumDate: min, maximumDate: max };
+  const limits = { timeZoneName: timeZone, minimumDate: min ?? EARLIEST, maximumDate: max };
 
   // Android has no picker for both at once, so it asks for the date and then the time.
   function askAndroid(mode: "date" | "time", from: Date) {
