@@ -16,11 +16,13 @@ const reasons = {
     NSCameraUsageDescription: "To photograph the dishes that you review.",
     NSPhotoLibraryUsageDescription: "To choose a photo of a dish, or for your profile.",
     NSLocationWhenInUseUsageDescription: "To show the dishes and the meets near you.",
+    NSCalendarsUsageDescription: "To add a meet to your calendar.",
   },
   fr: {
     NSCameraUsageDescription: "Pour photographier les plats que vous notez.",
     NSPhotoLibraryUsageDescription: "Pour choisir la photo d’un plat ou de votre profil.",
     NSLocationWhenInUseUsageDescription: "Pour montrer les plats et les repas près de vous.",
+    NSCalendarsUsageDescription: "Pour ajouter un repas à votre agenda.",
   },
 };
 
@@ -44,6 +46,9 @@ const config: ExpoConfig = {
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
+      // The calendar's own dialog needs neither.
+      "android.permission.READ_CALENDAR",
+      "android.permission.WRITE_CALENDAR",
     ],
     intentFilters: linkHost
       ? [
@@ -87,6 +92,16 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-calendar",
+      {
+        // Only iOS 16 asks before it opens the calendar's own dialog.
+        calendarPermission: reasons.en.NSCalendarsUsageDescription,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
       },
     ],
     ["expo-notifications", { icon: MARK, color: TEAL }],

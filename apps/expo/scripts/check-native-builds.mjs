@@ -22,6 +22,7 @@ const ANDROID_PERMISSIONS = [
 ];
 
 const IOS_PERMISSIONS = [
+  "NSCalendarsUsageDescription",
   "NSCameraUsageDescription",
   "NSLocationWhenInUseUsageDescription",
   "NSPhotoLibraryUsageDescription",

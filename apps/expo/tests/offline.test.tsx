@@ -15,6 +15,7 @@ import { purchaseCoins } from "@dish/domain/coins/endpoints";
 import type { Endpoint } from "@dish/domain/http/endpoint";
 import { createReport } from "@dish/domain/moderation/endpoints";
 import { markNotificationsRead } from "@dish/domain/notifications/endpoints";
+import { listBlockedPeople } from "@dish/domain/people/endpoints";
 import { getHealth, getServerInfo } from "@dish/domain/server/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
@@ -111,17 +112,17 @@ test("a purchase is finished when only the answer to its delivery was lost", asy
 
 test("an answer outlives a failed refresh, but not the removal of what it shows", async () => {
   const Status = () => {
-    const { data, error } = useApiQuery(getHealth);
-    return <Text>{`${data?.status ?? "nothing"} after ${error?.code ?? "success"}`}</Text>;
+    const { data, error } = useApiQuery(listBlockedPeople, { query: {} });
+    return <Text>{`${data ? "ok" : "nothing"} after ${error?.code ?? "success"}`}</Text>;
   };
-  api.answer(getHealth, { status: "ok" });
+  api.answer(listBlockedPeople, { items: [] });
   await renderPart(<Status />);
   await screen.findByText("ok after success");
 
-  api.refuse(getHealth, "unavailable");
+  api.refuse(listBlockedPeople, "unavailable");
   act(refetchScreens);
   await screen.findByText("ok after unavailable");
-  api.refuse(getHealth, "not_found");
+  api.refuse(listBlockedPeople, "not_found");
   act(refetchScreens);
   await screen.findByText("nothing after not_found");
 });
