@@ -1,13 +1,31 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { endpoint } from "@dish/domain/http/endpoint";
-import { idParams, idSchema, listOf, pageQuery, positionQuery } from "@dish/domain/http/fields";
+import {
+  idParams,
+  idSchema,
+  instantSchema,
+  listOf,
+  pageQuery,
+  positionQuery,
+} from "@dish/domain/http/fields";
 import { personSchema } from "@dish/domain/people/person";
+import { openingSchema } from "@dish/domain/places/opening";
 import { z } from "zod";
 import { choicesSchema } from "./choices";
-import { hostingSchema, meetPlanSchema } from "./hosting";
-import { attendances, invitationSchema, meetDetailSchema, meetSchema } from "./meet";
+import { datingSchema } from "./dating";
+import { hostingSchema, MAX_SEATS, meetPlanSchema } from "./hosting";
+import {
+  attendances,
+  invitationSchema,
+  meetDetailSchema,
+  meetSchema,
+  seatAnswersSchema,
+} from "./meet";
 import { meetTypeSchema } from "./types";
 
 const onOneMeet = { access: "member", params: idParams, response: meetDetailSchema } as const;
+
+const personParams = idParams.extend({ userId: idSchema });
 
 export const hostMeet = endpoint({
   method: "post",
@@ -25,7 +43,7 @@ export const editMeet = endpoint({
   method: "put",
   path: "/meets/:id",
   summary: "Change one's meet. Its type, dish and time are fixed once a guest has joined",
-  changes: ["achievements", "meets", "moderation"],
+  changes: ["achievements", "coins", "meets", "moderation"],
   body: meetPlanSchema,
 });
 
@@ -40,6 +58,11 @@ export const listOpenMeets = endpoint({
     ...pageQuery.shape,
     ...choicesSchema.shape,
     type: meetTypeSchema.optional(),
+    /** The first and last day, on the calendar of each meet's place. */
+    from: z.iso.date().optional(),
+    to: z.iso.date().optional(),
+    /** `any` adds full tables, which have a waitlist. */
+    seats: z.enum(["free", "any"]).optional(),
   }),
   response: listOf(meetSchema),
 });
@@ -56,15 +79,41 @@ export const joinMeet = endpoint({
   ...onOneMeet,
   method: "post",
   path: "/meets/:id/join",
-  summary: "Take a seat, which accepts any invitation to the meet",
+  summary: "Take a free or held seat, accepting any invitation. On a date for two, ask for it",
   changes: ["achievements", "meets"],
+});
+
+export const joinWaitlist = endpoint({
+  ...onOneMeet,
+  method: "post",
+  path: "/meets/:id/waitlist",
+  summary: "Get in line for a full meet, which uses no join",
+  changes: ["meets"],
+});
+
+export const acceptRequest = endpoint({
+  ...onOneMeet,
+  method: "post",
+  path: "/meets/:id/requests/:userId/accept",
+  summary: "Give the seat of one's date for two to someone who asked",
+  changes: ["achievements", "meets"],
+  params: personParams,
+});
+
+export const declineRequest = endpoint({
+  ...onOneMeet,
+  method: "post",
+  path: "/meets/:id/requests/:userId/decline",
+  summary: "Turn a request down. The person learns only that the seat is gone",
+  changes: ["meets"],
+  params: personParams,
 });
 
 export const leaveMeet = endpoint({
   ...onOneMeet,
   method: "post",
   path: "/meets/:id/leave",
-  summary: "Give up one's seat",
+  summary: "Give up one's seat, one's place in line or one's request",
   changes: ["achievements", "meets"],
 });
 
@@ -82,7 +131,7 @@ export const removeGuest = endpoint({
   path: "/meets/:id/guests/:userId",
   summary: "Take a guest off one's meet, for good",
   changes: ["meets"],
-  params: idParams.extend({ userId: idSchema }),
+  params: personParams,
 });
 
 export const setAttendance = endpoint({
@@ -92,6 +141,44 @@ export const setAttendance = endpoint({
   summary: "Tell the table that one is coming, late or there",
   changes: ["meets"],
   body: z.object({ attendance: z.enum(attendances).nullable() }),
+});
+
+export const setSeatAnswers = endpoint({
+  ...onOneMeet,
+  method: "patch",
+  path: "/meets/:id/seat",
+  summary: "Tell the table one's field and aim, or whether one stays for what follows",
+  changes: ["meets"],
+  body: seatAnswersSchema.partial(),
+});
+
+export const setBooking = endpoint({
+  ...onOneMeet,
+  method: "put",
+  path: "/meets/:id/booking",
+  summary: "Say, as a host, whether the table is booked",
+  changes: ["meets"],
+  body: z.object({ booked: z.boolean() }),
+});
+
+export const sayWhoCame = endpoint({
+  ...onOneMeet,
+  method: "put",
+  path: "/meets/:id/who-came",
+  summary: "Say privately who stayed away from a finished meet",
+  changes: ["account", "achievements", "meets", "people"],
+  body: z.object({ absentIds: z.array(idSchema).max(MAX_SEATS) }),
+});
+
+export const stayInTouch = endpoint({
+  ...onOneMeet,
+  method: "put",
+  path: "/meets/:id/stay-in-touch/:userId",
+  summary: "After a friendly meet: two people who both say so become friends",
+  changes: ["account", "dishes", "meets", "people", "reviews"],
+  params: personParams,
+  body: z.object({ wanted: z.boolean() }),
+  response: z.object({ friend: z.boolean() }),
 });
 
 export const getMeetCalendar = endpoint({
@@ -132,10 +219,12 @@ export const listInvitees = endpoint({
 export const listOwnMeets = endpoint({
   method: "get",
   path: "/account/meets",
-  summary: "One's meets: coming (soonest first), past, or just finished and not yet put away",
+  summary: "One's meets: coming, waited or asked for, past, or just finished and not yet put away",
   shows: ["meets"],
   access: "account",
-  query: pageQuery.extend({ when: z.enum(["coming", "past", "afterwards"]).default("coming") }),
+  query: pageQuery.extend({
+    when: z.enum(["coming", "waiting", "past", "afterwards"]).default("coming"),
+  }),
   response: listOf(meetSchema),
 });
 
@@ -160,6 +249,49 @@ export const listPlaceMeets = endpoint({
   summary: "A place's coming meets, soonest first",
 });
 
+export const getMeetProspects = endpoint({
+  method: "get",
+  path: "/dishes/:id/meet-prospects",
+  summary: "Before hosting: roughly how many could be invited, and whether the place is open then",
+  shows: ["meets"],
+  access: "member",
+  params: idParams,
+  query: z.object({ type: meetTypeSchema, startsAt: instantSchema }),
+  response: z.object({
+    /** At least this many, where 0 is anything under ten. */
+    reach: z.literal([0, 10, 50]),
+    opening: openingSchema.nullable(),
+  }),
+});
+
+export const listLovedCuisines = endpoint({
+  method: "get",
+  path: "/account/loved-cuisines",
+  summary: "The cuisines that one has given four stars or more, to start one's preferences from",
+  shows: ["reviews"],
+  access: "member",
+  response: z.object({ cuisines: z.array(cuisineSchema) }),
+});
+
+export const getDating = endpoint({
+  method: "get",
+  path: "/account/dating",
+  summary: "Who one is and hopes to meet. Nobody else ever reads it",
+  shows: ["account", "meets"],
+  access: "member",
+  response: datingSchema,
+});
+
+export const setDating = endpoint({
+  method: "put",
+  path: "/account/dating",
+  summary: "Say who one is and hopes to meet, while open to romantic meets",
+  changes: ["meets"],
+  access: "member",
+  body: datingSchema,
+  response: datingSchema,
+});
+
 export const listInvitations = endpoint({
   method: "get",
   path: "/invitations",
@@ -173,7 +305,7 @@ export const listInvitations = endpoint({
 export const declineInvitation = endpoint({
   method: "post",
   path: "/invitations/:id/decline",
-  summary: "Decline an invitation. The host learns only a count",
+  summary: "Decline an invitation. The host learns only a count, unless it ends a plan for two",
   changes: ["meets"],
   access: "member",
   params: idParams,

@@ -3,8 +3,10 @@ import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { idSchema, instantSchema } from "@dish/domain/http/fields";
 import { photoFields } from "@dish/domain/media/photos";
 import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
+import { personSchema } from "@dish/domain/people/person";
+import { openingSchema } from "@dish/domain/places/opening";
 import { z } from "zod";
-import { choicesSchema, payers, tableLanguages } from "./choices";
+import { choicesSchema, payers, tableLanguages, workAims, workFields } from "./choices";
 import { meetTypeSchema } from "./types";
 
 export const meetStates = ["draft", "open", "full", "cancelled", "done"] as const;
@@ -42,6 +44,16 @@ export type InvitationReason = (typeof invitationReasons)[number];
 
 export const invitationStates = ["sent", "accepted", "declined", "expired"] as const;
 
+/** What a member tells the table, on the types that ask. */
+export const seatAnswersSchema = z.object({
+  field: z.enum(workFields).nullable(),
+  aim: z.enum(workAims).nullable(),
+  /** For what follows the meal. */
+  staysOn: z.boolean().nullable(),
+});
+
+export type SeatAnswers = z.output<typeof seatAnswersSchema>;
+
 /** Outsiders get nothing of a guest but the role, and nobody's attendance. */
 const memberSchema = z.object({
   id: idSchema.nullable(),
@@ -50,6 +62,7 @@ const memberSchema = z.object({
   /** Always the blurred photo. */
   photoUrl: z.string().nullable(),
   attendance: z.enum(attendances).nullable(),
+  ...seatAnswersSchema.shape,
 });
 
 export type MeetMember = z.output<typeof memberSchema>;
@@ -77,7 +90,8 @@ export const meetSchema = z.object({
   language: z.enum(tableLanguages),
   seats: z.int(),
   seatsLeft: z.int(),
-  /** Both are null for others until the description is approved. */
+  /** These three are null for others until a moderator has approved the words. */
+  title: z.string().nullable(),
   description: z.string().nullable(),
   descStatus: moderationStatusSchema.nullable(),
   private: z.boolean(),
@@ -85,6 +99,19 @@ export const meetSchema = z.object({
   state: z.enum(meetStates),
   members: z.array(memberSchema),
   myRole: z.enum(memberRoles).nullable(),
+  /** When what follows the meal starts. */
+  outingAt: instantSchema.nullable(),
+  booked: z.boolean(),
+  /** How this viewer would get a free seat. A guest whom the host removed cannot. */
+  entry: z.enum(["join", "ask", "removed"]),
+  /** The viewer's place on the waitlist, held seat or request. */
+  myWish: z
+    .object({ state: z.enum(["waiting", "held", "asking"]), heldUntil: instantSchema.nullable() })
+    .nullable(),
+  /** The viewer's own answers after the meal, which nobody else sees. */
+  afterwards: z
+    .object({ absentIds: z.array(idSchema).nullable(), staysInTouchWith: z.array(idSchema) })
+    .nullable(),
 });
 
 export type Meet = z.output<typeof meetSchema>;
@@ -103,7 +130,33 @@ const invitationFields = z.object({
 export const invitationSchema = invitationFields.extend({ meet: meetSchema });
 export type Invitation = z.output<typeof invitationSchema>;
 
+/** What helps to decide whether to eat with a stranger. */
+const introductionSchema = personSchema.extend({
+  memberSince: instantSchema,
+  reviewCount: z.int(),
+  mealsShared: z.int(),
+  mealsHosted: z.int(),
+  /** 30 for someone in their thirties who agreed to show it, on a date for two. */
+  decade: z.int().nullable(),
+});
+
+export type Introduction = z.output<typeof introductionSchema>;
+
 export const meetDetailSchema = meetSchema.extend({
+  /** Null for the host. */
+  hostCard: introductionSchema.nullable(),
+  /** For the host of a date for two: who asks for the seat, earliest first. */
+  requests: z.array(introductionSchema),
+  /** For members: how many are in line. For someone in line: how many are ahead. */
+  waiting: z.int(),
+  /** The fields and aims at the table, with nothing to say whose they are. */
+  mix: z.object({ fields: z.array(z.enum(workFields)), aims: z.array(z.enum(workAims)) }),
+  /** What the host changed since the viewer agreed. Leaving then gives the join back. */
+  changedTerms: z.array(z.enum(meetTerms)),
+  placePhone: z.string().nullable(),
+  /** The place's state at the start. Null where its hours are unknown. */
+  opening: openingSchema.nullable(),
+  cancelCause: z.enum(cancelCauses).nullable(),
   /** Those that the host chose to show. */
   hostBadges: z.array(achievementCodeSchema),
   /** For members, to find each other by. */

@@ -13,11 +13,15 @@ export interface MeetTypeRule {
   counts: boolean;
   /** Only people who opted in are invited, and a safety sheet comes before joining or hosting. */
   optIn?: true;
-  /** It stays a draft until its description is approved. */
-  needsDescription?: true;
+  /** Answers that make a seat something to ask the host for. */
+  byRequest?: ChoiceOption[];
+  /** What its title names: the meet itself, which is a draft until that is approved, or what follows. */
+  title?: "meet" | "outing";
   showsSharedTastes?: true;
+  /** Each member may give a field and an aim. */
+  asksAims?: true;
   /** What the card after the meal offers, besides rating the dish. */
-  followUp: "friend_link" | "interest" | "host_again";
+  followUp: "stay_in_touch" | "interest" | "host_again";
 }
 
 const rules = {
@@ -27,7 +31,7 @@ const rules = {
     headline: "mood",
     counts: true,
     showsSharedTastes: true,
-    followUp: "friend_link",
+    followUp: "stay_in_touch",
   },
   romantic: {
     defaultSeats: 2,
@@ -36,6 +40,7 @@ const rules = {
     fixedSeats: { date: 2 },
     counts: false,
     optIn: true,
+    byRequest: ["date"],
     followUp: "interest",
   },
   professional: {
@@ -43,12 +48,14 @@ const rules = {
     choices: { field: "any_field", length: "60" },
     headline: "field",
     counts: true,
+    asksAims: true,
     followUp: "host_again",
   },
   leisure: {
     defaultSeats: 4,
     choices: { activity: "walk" },
     headline: "activity",
+    title: "outing",
     counts: true,
     followUp: "interest",
   },
@@ -57,7 +64,7 @@ const rules = {
     choices: {},
     headline: null,
     counts: true,
-    needsDescription: true,
+    title: "meet",
     followUp: "interest",
   },
 } satisfies Record<string, MeetTypeRule>;
@@ -73,6 +80,17 @@ export const countedMeetTypes = meetTypes.filter((type) => meetTypeRules[type].c
 
 /** Someone who has ticked no type is open to these. */
 export const typesOpenByDefault = meetTypes.filter((type) => !meetTypeRules[type].optIn);
+
+export const optInMeetTypes = meetTypes.filter((type) => meetTypeRules[type].optIn);
+
+/** Nothing but the host's own words says what it is, so it waits for a moderator. */
+export function needsWords(type: MeetType): boolean {
+  return meetTypeRules[type].title === "meet";
+}
+
+export function takesRequests({ type, choices }: { type: MeetType; choices: Choices }): boolean {
+  return Object.values(choices).some((option) => meetTypeRules[type].byRequest?.includes(option));
+}
 
 export function choicesOfType(type: MeetType): Choice[] {
   return Object.keys(meetTypeRules[type].choices) as Choice[];

@@ -1,13 +1,16 @@
 import { type Route, route } from "@dish/api/http/route";
-import { dismissAfterwards, setAttendance } from "@dish/api/services/meets/attendance";
+import type { ViewerContext } from "@dish/api/services/core/context";
+import { dismissAfterwards, sayWhoCame, stayInTouch } from "@dish/api/services/meets/afterwards";
+import { setAttendance, setBooking, setSeatAnswers } from "@dish/api/services/meets/attendance";
 import { getMeetCalendar } from "@dish/api/services/meets/calendar";
 import { cancelMeet } from "@dish/api/services/meets/cancel";
+import { getDating, setDating } from "@dish/api/services/meets/dating";
 import { getMeet, meetAfterWrite } from "@dish/api/services/meets/detail";
 import { editMeet } from "@dish/api/services/meets/edit";
 import { hostMeet } from "@dish/api/services/meets/host";
 import { declineInvitation, listInvitations } from "@dish/api/services/meets/invitations";
 import { listInvitees } from "@dish/api/services/meets/invitees";
-import { joinMeet } from "@dish/api/services/meets/join";
+import { joinMeet, joinWaitlist } from "@dish/api/services/meets/join";
 import { leaveMeet, removeGuest } from "@dish/api/services/meets/leave";
 import {
   listDishMeets,
@@ -15,36 +18,63 @@ import {
   listOwnMeets,
   listPlaceMeets,
 } from "@dish/api/services/meets/lists";
+import { getMeetProspects, listLovedCuisines } from "@dish/api/services/meets/prospects";
+import { acceptRequest, declineRequest } from "@dish/api/services/meets/requests";
 import * as endpoints from "@dish/domain/meets/endpoints";
+import type { MeetDetail } from "@dish/domain/meets/meet";
+
+/** Makes a change to one meet, and answers with that meet. */
+async function change<Rest extends unknown[]>(
+  write: (context: ViewerContext, id: string, ...rest: Rest) => Promise<void>,
+  context: ViewerContext,
+  id: string,
+  ...rest: Rest
+): Promise<MeetDetail> {
+  await write(context, id, ...rest);
+  return meetAfterWrite(context, id);
+}
 
 export const meetRoutes: Route[] = [
   route(endpoints.hostMeet, async (context, { body }) =>
     meetAfterWrite(context, await hostMeet(context, body)),
   ),
-  route(endpoints.editMeet, async (context, { params, body }) => {
-    await editMeet(context, params.id, body);
-    return meetAfterWrite(context, params.id);
-  }),
-  route(endpoints.joinMeet, async (context, { params }) => {
-    await joinMeet(context, params.id);
-    return meetAfterWrite(context, params.id);
-  }),
-  route(endpoints.leaveMeet, async (context, { params }) => {
-    await leaveMeet(context, params.id);
-    return meetAfterWrite(context, params.id);
-  }),
-  route(endpoints.cancelMeet, async (context, { params }) => {
-    await cancelMeet(context, params.id);
-    return meetAfterWrite(context, params.id);
-  }),
-  route(endpoints.removeGuest, async (context, { params }) => {
-    await removeGuest(context, params.id, params.userId);
-    return meetAfterWrite(context, params.id);
-  }),
-  route(endpoints.setAttendance, async (context, { params, body }) => {
-    await setAttendance(context, params.id, body.attendance);
-    return meetAfterWrite(context, params.id);
-  }),
+  route(endpoints.editMeet, (context, { params, body }) =>
+    change(editMeet, context, params.id, body),
+  ),
+  route(endpoints.joinMeet, (context, { params }) => change(joinMeet, context, params.id)),
+  route(endpoints.joinWaitlist, (context, { params }) => change(joinWaitlist, context, params.id)),
+  route(endpoints.acceptRequest, (context, { params }) =>
+    change(acceptRequest, context, params.id, params.userId),
+  ),
+  route(endpoints.declineRequest, (context, { params }) =>
+    change(declineRequest, context, params.id, params.userId),
+  ),
+  route(endpoints.leaveMeet, (context, { params }) => change(leaveMeet, context, params.id)),
+  route(endpoints.cancelMeet, (context, { params }) => change(cancelMeet, context, params.id)),
+  route(endpoints.removeGuest, (context, { params }) =>
+    change(removeGuest, context, params.id, params.userId),
+  ),
+  route(endpoints.setAttendance, (context, { params, body }) =>
+    change(setAttendance, context, params.id, body.attendance),
+  ),
+  route(endpoints.setSeatAnswers, (context, { params, body }) =>
+    change(setSeatAnswers, context, params.id, body),
+  ),
+  route(endpoints.setBooking, (context, { params, body }) =>
+    change(setBooking, context, params.id, body.booked),
+  ),
+  route(endpoints.sayWhoCame, (context, { params, body }) =>
+    change(sayWhoCame, context, params.id, body.absentIds),
+  ),
+  route(endpoints.stayInTouch, (context, { params, body }) =>
+    stayInTouch(context, params.id, params.userId, body.wanted),
+  ),
+  route(endpoints.getMeetProspects, (context, { params, query }) =>
+    getMeetProspects(context, params.id, query),
+  ),
+  route(endpoints.listLovedCuisines, listLovedCuisines),
+  route(endpoints.getDating, (context) => getDating(context, context.viewer.id)),
+  route(endpoints.setDating, (context, { body }) => setDating(context, body)),
   route(endpoints.dismissAfterwards, (context, { params }) =>
     dismissAfterwards(context, params.id),
   ),

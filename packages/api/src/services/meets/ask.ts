@@ -4,9 +4,11 @@ import { fieldProblem } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { areFriends, personVisibleTo } from "@dish/api/services/core/visibility";
 import { interestIsMutual } from "@dish/api/services/people/ties";
+import { takesRequests } from "@dish/domain/meets/types";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { isInvitable } from "./conditions";
 import type { MeetRow } from "./lock";
+import { countFreeSeats } from "./seats";
 
 async function exists({ db, viewer }: ViewerContext, id: string, ...ties: SQL[]): Promise<boolean> {
   return (await db.$count(users, and(eq(users.id, id), personVisibleTo(viewer.id), ...ties))) > 0;
@@ -34,11 +36,15 @@ export async function askCoHost(context: ViewerContext, meet: MeetRow, id: strin
   if (meet.audience !== "private") {
     throw fieldProblem("coHostId", "Only a private meet has a co-host.");
   }
+  if (takesRequests(meet)) throw fieldProblem("coHostId", "A date for two has no co-host.");
   if (!(await exists(context, id, areFriends(context.viewer.id, users.id)))) {
     throw fieldProblem("coHostId", "A co-host is one of your friends.");
   }
   if (!(await exists(context, id, isInvitable(meet)))) {
-    throw fieldProblem("coHostId", "This person cannot be invited to this meet.", "cannot_invite");
+    throw fieldProblem("coHostId", "This person cannot co-host this meet.", "cannot_co_host");
+  }
+  if ((await countFreeSeats(context, meet.id)) === 0) {
+    throw fieldProblem("coHostId", "No seat is left for a co-host.", "meet_full");
   }
   await holdInvitation(context, meet, id, "co_host");
 }

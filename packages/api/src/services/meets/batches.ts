@@ -1,54 +1,94 @@
 import { nearestFirst, withinReach } from "@dish/api/db/nearest";
 import { onlyRow } from "@dish/api/db/rows";
 import { dishes } from "@dish/api/db/schema/catalogue";
-import { invitations } from "@dish/api/db/schema/meets";
+import { invitations, meets } from "@dish/api/db/schema/meets";
 import { users } from "@dish/api/db/schema/users";
 import type { Context } from "@dish/api/services/core/context";
-import { takeLock } from "@dish/api/services/core/transaction";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
-import { nextBatchTime } from "@dish/domain/meets/schedule";
+import type { Position } from "@dish/domain/geo/position";
+import { INVITATION_REACH_METRES, nextBatchTime } from "@dish/domain/meets/schedule";
+import type { MeetType } from "@dish/domain/meets/types";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { and, eq, gt, isNotNull, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 import { announceInvitations } from "./announce";
-import { isInvitable } from "./conditions";
+import { consentsTo, isInvitable } from "./conditions";
 import type { MeetRow } from "./lock";
-import { updateMeet } from "./seats";
+import { countFreeSeats, updateMeet } from "./seats";
 
 const BATCH_SIZE = 10;
-const REACH_METRES = 10_000;
+/** Free invitations to one person in 24 hours: automatic ones in all, and any from one host. */
 const DAILY_LIMIT = 10;
+const HOST_SHARE = 3;
 
-/** The nearest people who like the cuisine, are open to the type and have not been asked. */
+const home = { lat: users.homeLat, lng: users.homeLng };
+
+/** On `users`: they live near, like the cuisine and are open to the type. */
+export function wouldLike(meal: Position & { type: MeetType }, cuisine: Cuisine): SQL | undefined {
+  return and(
+    isNotNull(users.homeLat),
+    withinReach(home, meal, INVITATION_REACH_METRES),
+    sql`${cuisine} = any(${users.cuisineLikes})`,
+    sql`(${users.meetTypes} = '{}' or ${meal.type} = any(${users.meetTypes}))`,
+    consentsTo(meal.type),
+  );
+}
+
+/** On `users`: this host's free invitations have not had their share of the person's day. */
+export function hasRoomFor(hostId: string, now: Date): SQL {
+  return sql`(
+    select count(*) from ${invitations} join ${meets} on ${meets.id} = ${invitations.meetId}
+    where ${invitations.toUserId} = ${users.id} and ${gt(invitations.createdAt, addMs(now, -DAY_MS))}
+      and ${invitations.reason} in ('nearby', 'friends') and ${meets.hostId} = ${hostId}
+  ) < ${HOST_SHARE}`;
+}
+
+export async function cuisineOf({ db }: Context, { dishId }: MeetRow): Promise<Cuisine> {
+  const rows = await db
+    .select({ cuisine: dishes.cuisine })
+    .from(dishes)
+    .where(eq(dishes.id, dishId));
+  return onlyRow(rows).cuisine;
+}
+
+/**
+ * The nearest people who would like the meet and have not been asked. The index leaves out those
+ * who have had their day's fill. Each is locked against a second batch, which passes them over.
+ */
 export async function chooseBatch(
   { db, now }: Context,
   meet: MeetRow,
   cuisine: Cuisine,
 ): Promise<string[]> {
-  const home = { lat: users.homeLat, lng: users.homeLng };
-  const theirs = eq(invitations.toUserId, users.id);
-  const today = and(
-    theirs,
-    eq(invitations.reason, "nearby"),
-    gt(invitations.createdAt, addMs(now, -DAY_MS)),
-  );
   const chosen = await db
     .select({ id: users.id })
     .from(users)
     .where(
       and(
-        isNotNull(users.homeLat),
-        withinReach(home, meet, REACH_METRES),
-        sql`${cuisine} = any(${users.cuisineLikes})`,
-        sql`(${users.meetTypes} = '{}' or ${meet.type} = any(${users.meetTypes}))`,
+        wouldLike(meet, cuisine),
+        sql`tstzrange(${users.invitableFrom}, null) @> ${now.toISOString()}::timestamptz`,
         // As one subquery, these run on each person that the scan reaches, and never as joins.
-        sql`(select ${isInvitable(meet)}
-          and ${db.$count(invitations, and(theirs, eq(invitations.meetId, meet.id)))} = 0
-          and ${db.$count(invitations, today)} < ${DAILY_LIMIT})`,
+        sql`(select ${users.id} not in (
+            select ${invitations.toUserId} from ${invitations} where ${invitations.meetId} = ${meet.id}
+          ) and ${hasRoomFor(meet.hostId, now)} and ${isInvitable(meet)})`,
       ),
     )
     .orderBy(nearestFirst(home, meet))
-    .limit(BATCH_SIZE);
+    .limit(BATCH_SIZE)
+    .for("no key update", { skipLocked: true });
   return chosen.map(({ id }) => id);
+}
+
+/** Someone's next turn comes a day after the tenth latest of their automatic invitations. */
+async function restInvited({ db }: Context, people: string[]): Promise<void> {
+  const nextTurn = sql`(
+    select ${invitations.createdAt} + interval '24 hours' from ${invitations}
+    where ${invitations.toUserId} = ${users.id} and ${invitations.reason} = 'nearby'
+    order by ${invitations.createdAt} desc offset ${DAILY_LIMIT - 1} limit 1
+  )`;
+  await db
+    .update(users)
+    .set({ invitableFrom: nextTurn })
+    .where(and(inArray(users.id, people), isNotNull(nextTurn)));
 }
 
 export async function sendBatch(context: Context, meet: MeetRow): Promise<void> {
@@ -56,17 +96,14 @@ export async function sendBatch(context: Context, meet: MeetRow): Promise<void> 
   if (meet.audience !== "open" || meet.state !== "open") return;
   if (meet.startsAt <= now) return;
   await updateMeet(context, meet, { nextBatchAt: nextBatchTime(meet.startsAt, now) });
-  const { cuisine } = onlyRow(
-    await db.select({ cuisine: dishes.cuisine }).from(dishes).where(eq(dishes.id, meet.dishId)),
-  );
-  // Two meets choosing at once would each find room under someone's daily limit.
-  await takeLock(context, "invitation-batches");
-  const people = await chooseBatch(context, meet, cuisine);
+  if ((await countFreeSeats(context, meet.id)) === 0) return;
+  const people = await chooseBatch(context, meet, await cuisineOf(context, meet));
   if (people.length === 0) return;
   const automatic = { meetId: meet.id, reason: "nearby", state: "sent", createdAt: now } as const;
   const sent = await db
     .insert(invitations)
     .values(people.map((toUserId) => ({ ...automatic, toUserId })))
     .returning();
+  await restInvited(context, people);
   await announceInvitations(context, meet, sent);
 }

@@ -1,32 +1,29 @@
-import { Problem } from "@dish/api/problem";
+import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { addMs, HOUR_MS } from "@dish/domain/time/durations";
+import { calendarEntriesOf } from "@dish/domain/meets/calendar-entry";
 import createCalendar, { ICalEventStatus } from "ical-generator";
-import { getMeet } from "./detail";
+import { readVisibleMeet, requireSeat } from "./lock";
+import { presentMeets } from "./present";
 
-const USUAL_LENGTH_MS = 2 * HOUR_MS;
-
-/** Calendars get shared, so the file names neither the type nor the people. */
 export async function getMeetCalendar(
   context: ViewerContext,
-  meetId: string,
+  id: string,
 ): Promise<{ fileName: string; content: string }> {
-  const { id, myRole, dish, place, startsAt, endsAt, state } = await getMeet(context, meetId);
-  if (!myRole) throw new Problem("forbidden", "Only someone with a seat can do this.");
-  const start = new Date(startsAt);
+  const { revision } = await requireSeat(context, await readVisibleMeet(context, id));
+  const meet = orNotFound((await presentMeets(context, [id]))[0], "meet");
+  const geo = { lat: meet.place.lat, lon: meet.place.lng };
   const calendar = createCalendar({ prodId: { company: "Dish Rating Social", product: "Meets" } });
-  calendar.createEvent({
-    id,
-    stamp: context.now,
-    start,
-    end: endsAt ?? addMs(start, USUAL_LENGTH_MS),
-    summary: `${dish.name} · ${place.name}`,
-    location: {
-      title: [place.name, place.address].filter(Boolean).join(", "),
-      geo: { lat: place.lat, lon: place.lng },
-    },
-    url: `${context.origin}/meet/${id}`,
-    status: state === "cancelled" ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-  });
-  return { fileName: `meet-${startsAt.slice(0, 10)}.ics`, content: calendar.toString() };
+  for (const [order, { title, location, start, end }] of calendarEntriesOf(meet).entries()) {
+    calendar.createEvent({
+      ...(order === 0 ? { id, location: { title: location, geo } } : { id: `${id}-outing` }),
+      sequence: revision,
+      stamp: context.now,
+      start,
+      end,
+      summary: title,
+      url: `${context.origin}/meet/${id}`,
+      status: meet.state === "cancelled" ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    });
+  }
+  return { fileName: `meet-${meet.startsAt.slice(0, 10)}.ics`, content: calendar.toString() };
 }

@@ -1,15 +1,24 @@
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { enqueue, withdrawFromQueue } from "@dish/api/services/queue/enqueue";
+import type { MeetPlan } from "@dish/domain/meets/hosting";
+import { meetTypeRules } from "@dish/domain/meets/types";
 import type { MeetRow } from "./lock";
 
-export function descriptionColumns(
-  description: string | null | undefined,
-): Pick<MeetRow, "description" | "descStatus" | "descRejectionReason"> {
-  return {
-    description: description || null,
-    descStatus: description ? "pending" : null,
-    descRejectionReason: null,
-  };
+type Words = Pick<MeetRow, "title" | "description">;
+
+export function wordsOfPlan({ type, title, description }: MeetPlan): Words {
+  return { title: (meetTypeRules[type].title && title) || null, description: description || null };
+}
+
+/** A moderator reads the title and the description as one text, and decides both. */
+export function textOf({ title, description }: Words): string | null {
+  return [title, description].filter(Boolean).join("\n\n") || null;
+}
+
+export function uncheckedWords(
+  words: Words,
+): Words & Pick<MeetRow, "descStatus" | "descRejectionReason"> {
+  return { ...words, descStatus: textOf(words) ? "pending" : null, descRejectionReason: null };
 }
 
 export async function queueDescription(context: ViewerContext, meet: MeetRow): Promise<void> {
@@ -17,7 +26,7 @@ export async function queueDescription(context: ViewerContext, meet: MeetRow): P
   await enqueue(context, {
     kind: "meet",
     targetId: meet.id,
-    text: meet.description,
+    text: textOf(meet),
     dueAt: meet.startsAt,
   });
 }

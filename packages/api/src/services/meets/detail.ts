@@ -1,18 +1,24 @@
 import { onlyRow } from "@dish/api/db/rows";
-import { invitations, meets } from "@dish/api/db/schema/meets";
+import { invitations, meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
 import { blocks } from "@dish/api/db/schema/people";
+import { places } from "@dish/api/db/schema/places";
 import { users } from "@dish/api/db/schema/users";
 import { orNotFound } from "@dish/api/problem";
 import { badgesOf } from "@dish/api/services/core/badges";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { isAnnounced, type MeetDetail } from "@dish/domain/meets/meet";
-import { meetTypeRules } from "@dish/domain/meets/types";
-import { and, count, eq, ne } from "drizzle-orm";
+import { openingAt } from "@dish/api/services/places/opening";
+import { workAims, workFields } from "@dish/domain/meets/choices";
+import { isAnnounced, type Meet, type MeetDetail } from "@dish/domain/meets/meet";
+import { meetTypeRules, takesRequests } from "@dish/domain/meets/types";
+import { and, eq, lt, ne, not, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { invitationIsUnanswered, isSeated } from "./conditions";
+import { invitationIsUnanswered, isClosedTo, isSeated } from "./conditions";
+import { introduce } from "./introductions";
 import { presentInvitation, waitingInvitations } from "./invitations";
 import { type MeetRow, readVisibleMeet } from "./lock";
 import { presentMeets } from "./present";
+import { askerIdsOf } from "./requests";
+import { wishOf } from "./seats";
 
 const host = alias(users, "host");
 
@@ -33,18 +39,65 @@ async function aboutHost({ db, viewer }: ViewerContext, meet: MeetRow) {
   return { hostBadges, sharedCuisines: shared.sort() };
 }
 
+/** Of those who accepted, only the ones who still have their seat. */
 async function invitationCounts({ db }: ViewerContext, meetId: string) {
-  const groups = await db
-    .select({ state: invitations.state, size: count() })
+  const those = (where: SQL) => sql<number>`count(*) filter (where ${where})::int`;
+  const rows = await db
+    .select({
+      sent: those(sql`${invitations.state} not in ('held', 'withdrawn')`),
+      accepted: those(
+        sql`${invitations.state} = 'accepted' and ${isSeated(invitations.toUserId, meetId)}`,
+      ),
+      declined: those(eq(invitations.state, "declined")),
+    })
     .from(invitations)
-    .where(and(eq(invitations.meetId, meetId), ne(invitations.state, "held")))
-    .groupBy(invitations.state);
-  const sizeOf = (state: string) => groups.find((group) => group.state === state)?.size ?? 0;
+    .where(eq(invitations.meetId, meetId));
+  return onlyRow(rows);
+}
+
+/** Members are not told of someone to whom the table only looks full, which would betray a block. */
+async function countWaiting({ db, viewer }: ViewerContext, meet: Meet): Promise<number> {
+  if (!meet.myRole && meet.myWish?.state !== "waiting") return 0;
+  const myTurn = db
+    .select({ seq: seatWishes.seq })
+    .from(seatWishes)
+    .where(wishOf(meet.id, viewer.id));
+  return db.$count(
+    seatWishes,
+    and(
+      eq(seatWishes.meetId, meet.id),
+      ne(seatWishes.state, "asking"),
+      meet.myRole ? not(isClosedTo(seatWishes.userId, meet.id)) : lt(seatWishes.seq, myTurn),
+    ),
+  );
+}
+
+async function aboutTable({ db, viewer }: ViewerContext, meet: MeetRow) {
+  const table = await db.select().from(meetMembers).where(eq(meetMembers.meetId, meet.id));
+  const told = meetTypeRules[meet.type].asksAims ? table : [];
   return {
-    sent: groups.reduce((sum, { size }) => sum + size, 0),
-    accepted: sizeOf("accepted"),
-    declined: sizeOf("declined"),
+    mix: {
+      fields: workFields.filter((field) => told.some((member) => member.field === field)),
+      aims: workAims.filter((aim) => told.some((member) => member.aim === aim)),
+    },
+    changedTerms: table.find(({ userId }) => userId === viewer.id)?.changedTerms ?? [],
   };
+}
+
+async function aboutPlace({ db }: ViewerContext, meet: Meet) {
+  const place = onlyRow(await db.select().from(places).where(eq(places.id, meet.place.id)));
+  return { placePhone: place.phone, opening: openingAt(place, new Date(meet.startsAt)) };
+}
+
+async function aboutPeople(context: ViewerContext, meet: Meet) {
+  const isDate = takesRequests(meet);
+  if (meet.myRole === "host") {
+    const askers = isDate ? await askerIdsOf(context, meet.id) : [];
+    return { hostCard: null, requests: await introduce(context, askers, { withDecade: true }) };
+  }
+  const withDecade = isDate && (meet.myRole !== null || meet.myWish?.state === "asking");
+  const [hostCard = null] = await introduce(context, [meet.hostId], { withDecade });
+  return { hostCard, requests: [] };
 }
 
 async function askedCoHost({ db }: ViewerContext, meetId: string) {
@@ -68,7 +121,7 @@ async function hasBlockedSomeoneAt({ db, viewer }: ViewerContext, meetId: string
 }
 
 async function detailOf(context: ViewerContext, found: MeetRow): Promise<MeetDetail> {
-  const meet = orNotFound((await presentMeets(context, [found]))[0], "meet");
+  const meet = orNotFound((await presentMeets(context, [found.id]))[0], "meet");
   const { id, myRole, state, audience } = meet;
   const isOn = isAnnounced(state);
   const isHost = myRole === "host";
@@ -76,6 +129,11 @@ async function detailOf(context: ViewerContext, found: MeetRow): Promise<MeetDet
   return {
     ...meet,
     ...(await aboutHost(context, found)),
+    ...(await aboutPeople(context, meet)),
+    ...(await aboutPlace(context, meet)),
+    ...(await aboutTable(context, found)),
+    waiting: await countWaiting(context, meet),
+    cancelCause: found.cancelCause,
     tableWord: myRole && isOn ? found.tableWord : null,
     invitation: invitation ? presentInvitation(invitation) : null,
     invitationCounts: isHost || myRole === "co_host" ? await invitationCounts(context, id) : null,

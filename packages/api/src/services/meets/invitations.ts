@@ -1,22 +1,22 @@
 import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
-import { invitations, meets } from "@dish/api/db/schema/meets";
+import { invitations, meets, seatWishes } from "@dish/api/db/schema/meets";
 import { users } from "@dish/api/db/schema/users";
 import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { nudge } from "@dish/api/services/core/notify";
 import type { List } from "@dish/domain/http/fields";
 import type { Invitation } from "@dish/domain/meets/meet";
-import { and, desc, eq, gt, type SQL } from "drizzle-orm";
-import { hostIdsOf } from "./announce";
+import { and, desc, eq, gt, notExists, type SQL } from "drizzle-orm";
+import { hostIdsOf, refreshScreens } from "./announce";
 import { sendBatch } from "./batches";
+import { callOff } from "./cancel";
 import { invitationWaits, meetIsAnnounced, meetVisibleTo } from "./conditions";
-import { lockMeets, type MeetRow } from "./lock";
+import { lockMeets } from "./lock";
 import { presentMeets } from "./present";
+import { endWishes, passSeatsOn } from "./waitlist";
 
 interface WaitingInvitation {
   seq: number;
   invitation: typeof invitations.$inferSelect;
-  meet: MeetRow;
   fromName: string | null;
 }
 
@@ -28,7 +28,6 @@ export function waitingInvitations(
     .select({
       seq: invitations.seq,
       invitation: invitations,
-      meet: meets,
       fromName: users.displayName,
     })
     .from(invitations)
@@ -58,11 +57,20 @@ export async function listInvitations(
   context: ViewerContext,
   cursor: string | undefined,
 ): Promise<List<Invitation>> {
-  const rows = await waitingInvitations(context, beforeCursor(invitations.seq, cursor));
+  const unwished = notExists(
+    context.db
+      .select()
+      .from(seatWishes)
+      .where(and(eq(seatWishes.meetId, meets.id), eq(seatWishes.userId, context.viewer.id))),
+  );
+  const rows = await waitingInvitations(
+    context,
+    and(unwished, beforeCursor(invitations.seq, cursor)),
+  );
   const { items, nextCursor } = pageOf(rows, presentInvitation);
   const shown = await presentMeets(
     context,
-    rows.map(({ meet }) => meet),
+    items.map(({ meetId }) => meetId),
   );
   return {
     items: items.flatMap((item) =>
@@ -83,7 +91,12 @@ export async function declineInvitation(context: ViewerContext, id: string): Pro
     .where(and(mine, invitationWaits))
     .returning({ reason: invitations.reason });
   if (!meet || !declined) return;
-  await nudge(context, hostIdsOf(meet), { type: "meet.updated", meetId: meet.id });
+  await endWishes(context, meet, { where: eq(seatWishes.userId, viewer.id) });
+  if (declined.reason === "planned" && meet.startsAt > context.now) {
+    return callOff(context, meet, { byId: viewer.id, cause: "plan_declined" });
+  }
+  await passSeatsOn(context, meet);
+  await refreshScreens(context, meet, hostIdsOf(meet));
   if (declined.reason !== "nearby") return;
   const stillOut = await db.$count(
     invitations,

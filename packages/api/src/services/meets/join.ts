@@ -1,22 +1,20 @@
-import { invitations, meetJoins, meets } from "@dish/api/db/schema/meets";
+import { onlyRow } from "@dish/api/db/rows";
+import { invitations, meetJoins, meets, seatWishes } from "@dish/api/db/schema/meets";
 import { Problem } from "@dish/api/problem";
-import type { ViewerContext } from "@dish/api/services/core/context";
-import type { UserRow } from "@dish/api/services/core/users";
-import { lockOwnAccount } from "@dish/api/services/core/users";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { lockOwnAccount, type UserRow } from "@dish/api/services/core/users";
 import { isPremium } from "@dish/domain/coins/premium";
 import { FREE_JOINS, nextFreeJoinTime } from "@dish/domain/meets/join-limit";
 import { and, desc, eq } from "drizzle-orm";
-import { announceChange, hostIdsOf } from "./announce";
-import { invitationWaits, noBlockAtTable } from "./conditions";
-import { lockVisibleMeet, refuseUnlessSeatIsFree, roleIn } from "./lock";
+import { announceSeat, hostIdsOf } from "./announce";
+import { invitationWaits } from "./conditions";
+import { lockVisibleMeet, type MeetRow, meetFull, refuseUnlessOpenToGuests, roleIn } from "./lock";
 import { inviteFriendsOf } from "./open";
 import { seat } from "./seats";
+import { entryOf, type Standing, selectStandings } from "./standing";
+import { askHost, endWishes, passSeatsOn } from "./waitlist";
 
-function refusal(): Problem {
-  return new Problem("cannot_join", "You cannot join this meet.");
-}
-
-async function refuseOverLimit({ db, now }: ViewerContext, guest: UserRow): Promise<void> {
+async function refuseOverLimit({ db, now }: Context, guest: UserRow): Promise<void> {
   if (isPremium(guest.premiumUntil, now)) return;
   const latest = await db
     .select({ joinedAt: meetJoins.joinedAt })
@@ -34,50 +32,90 @@ async function refuseOverLimit({ db, now }: ViewerContext, guest: UserRow): Prom
   });
 }
 
-/** Coming back to a meet that one left uses no second join. */
-async function countJoin(context: ViewerContext, meetId: string, guest: UserRow): Promise<void> {
-  const [earlier] = await context.db
-    .select({ state: meetJoins.state })
-    .from(meetJoins)
-    .where(and(eq(meetJoins.meetId, meetId), eq(meetJoins.userId, guest.id)));
-  if (earlier?.state === "barred") throw refusal();
-  if (earlier?.state === "counted") return;
-  await refuseOverLimit(context, guest);
-  const counted = { state: "counted", joinedAt: context.now } as const;
-  await context.db
-    .insert(meetJoins)
-    .values({ meetId, userId: guest.id, ...counted })
-    .onConflictDoUpdate({ target: [meetJoins.meetId, meetJoins.userId], set: counted });
+/** Coming back to a meet that one left uses no second join. Returns whether this would use one. */
+async function checkJoin(context: Context, meetId: string, guest: UserRow): Promise<boolean> {
+  const counted = await context.db.$count(
+    meetJoins,
+    and(
+      eq(meetJoins.meetId, meetId),
+      eq(meetJoins.userId, guest.id),
+      eq(meetJoins.state, "counted"),
+    ),
+  );
+  if (!counted) await refuseOverLimit(context, guest);
+  return !counted;
 }
 
-export async function joinMeet(context: ViewerContext, meetId: string): Promise<void> {
-  const { db, viewer } = context;
-  // Held by a block and a closing too, and it makes one person's joins count one after another.
-  const joiner = await lockOwnAccount(context);
-  const meet = await lockVisibleMeet(context, meetId);
-  if (await roleIn(context, meetId, viewer.id)) return;
-  refuseUnlessSeatIsFree(meet, context.now);
-  const isClear = await db.$count(
-    meets,
-    and(eq(meets.id, meetId), noBlockAtTable(viewer.id, meetId)),
-  );
-  if (!isClear || joiner.suspensionReason) throw refusal();
-
+/** The caller holds the person's lock and the meet's, and has found a seat free for them. */
+export async function admit(
+  context: Context,
+  meet: MeetRow,
+  person: UserRow,
+  told: string[],
+): Promise<void> {
+  const { db, now } = context;
   const [accepted] = await db
     .update(invitations)
     .set({ state: "accepted" })
     .where(
-      and(eq(invitations.meetId, meetId), eq(invitations.toUserId, viewer.id), invitationWaits),
+      and(eq(invitations.meetId, meet.id), eq(invitations.toUserId, person.id), invitationWaits),
     )
     .returning({ reason: invitations.reason });
   const role = accepted?.reason === "co_host" ? "co_host" : "guest";
-  if (role === "guest") await countJoin(context, meetId, joiner);
-
-  const seated = await seat(context, meet, viewer.id, role);
-  await announceChange(context, seated, {
+  if (role === "guest" && (await checkJoin(context, meet.id, person))) {
+    const counted = { state: "counted", joinedAt: now } as const;
+    await db
+      .insert(meetJoins)
+      .values({ meetId: meet.id, userId: person.id, ...counted })
+      .onConflictDoUpdate({ target: [meetJoins.meetId, meetJoins.userId], set: counted });
+  }
+  const seated = await seat(context, meet, person.id, role);
+  await endWishes(context, seated, { where: eq(seatWishes.state, "asking"), change: "seat_gone" });
+  if (role === "co_host") await inviteFriendsOf(context, seated, person.id);
+  await announceSeat(context, seated, person.id, {
     change: role === "guest" ? "joined" : "co_host_joined",
-    to: hostIdsOf(meet),
-    aboutUserId: viewer.id,
+    to: told,
+    aboutUserId: person.id,
   });
-  if (role === "co_host") await inviteFriendsOf(context, seated, viewer.id);
+}
+
+/** Undefined for someone who already has a seat. */
+async function approach(
+  context: ViewerContext,
+  meetId: string,
+): Promise<(Standing & { person: UserRow }) | undefined> {
+  // Held by a block and a closing too, and it makes one person's joins count one after another.
+  const person = await lockOwnAccount(context);
+  const meet = await lockVisibleMeet(context, meetId);
+  if (await roleIn(context, meetId, person.id)) return undefined;
+  refuseUnlessOpenToGuests(meet, context.now);
+  await passSeatsOn(context, meet);
+  const standing = onlyRow(
+    await selectStandings(context.db, person.id).where(eq(meets.id, meetId)),
+  );
+  if (standing.removed || person.suspensionReason) {
+    throw new Problem("cannot_join", "You cannot join this meet.");
+  }
+  return { ...standing, person };
+}
+
+export async function joinMeet(context: ViewerContext, meetId: string): Promise<void> {
+  const standing = await approach(context, meetId);
+  if (!standing) return;
+  const { meet, person, seatsFree, wish } = standing;
+  if (seatsFree === 0) throw meetFull();
+  if (entryOf(standing) === "join") return admit(context, meet, person, hostIdsOf(meet));
+  if (wish?.state === "asking") return;
+  await checkJoin(context, meetId, person);
+  await askHost(context, meet, person.id);
+}
+
+export async function joinWaitlist(context: ViewerContext, meetId: string): Promise<void> {
+  const standing = await approach(context, meetId);
+  if (!standing || standing.wish) return;
+  if (standing.seatsFree > 0)
+    throw new Problem("seat_free", "A seat is free, so there is no line.");
+  await context.db
+    .insert(seatWishes)
+    .values({ meetId, userId: context.viewer.id, state: "waiting" });
 }

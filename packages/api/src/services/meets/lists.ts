@@ -1,77 +1,126 @@
 import { metresApart } from "@dish/api/db/geo";
 import { nearestFirst, withinReach } from "@dish/api/db/nearest";
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
-import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import { oncePerDatabase } from "@dish/api/db/prepared";
+import { meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { currentDishId } from "@dish/api/services/dishes/identity";
-import type { Position } from "@dish/domain/geo/position";
 import type { List } from "@dish/domain/http/fields";
-import { type Choices, choicesSchema } from "@dish/domain/meets/choices";
+import { choicesSchema } from "@dish/domain/meets/choices";
+import type {
+  listOpenMeets as openMeets,
+  listOwnMeets as ownMeets,
+} from "@dish/domain/meets/endpoints";
 import type { Meet } from "@dish/domain/meets/meet";
-import type { MeetType } from "@dish/domain/meets/types";
-import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { and, asc, desc, eq, getTableColumns, gt, ne, not, type SQL, sql } from "drizzle-orm";
-import { meetIsComingFor, meetIsOpen, meetIsStillOn, meetVisibleTo } from "./conditions";
+import { AFTERWARDS_MS } from "@dish/domain/meets/schedule";
+import { addMs } from "@dish/domain/time/durations";
+import { and, asc, desc, eq, gt, inArray, not, type SQL, sql } from "drizzle-orm";
+import type { z } from "zod";
+import {
+  isSeated,
+  meetIsAnnounced,
+  meetIsComingFor,
+  meetIsOpen,
+  meetIsStillOn,
+  meetVisibleTo,
+  seatsFreeFor,
+  wasRemoved,
+} from "./conditions";
 import { meetIsAtPlace } from "./follow-place";
-import type { MeetRow } from "./lock";
 import { presentMeets } from "./present";
 
 const NEARBY_METRES = 25_000;
-const NEARBY_LIMIT = 60;
-const AFTERWARDS_MS = 7 * DAY_MS;
+const LIST_LIMIT = 60;
+const HOST_SHARE = 5;
 
 type Cursor = string | undefined;
 
-async function pageFrom(context: ViewerContext, rows: MeetRow[], cursor: Cursor) {
+async function pageFrom(context: ViewerContext, rows: { id: string }[], cursor: Cursor) {
   const { items, nextCursor } = offsetPageOf(rows, cursor);
-  return { items: await presentMeets(context, items), nextCursor };
+  return {
+    items: await presentMeets(
+      context,
+      items.map(({ id }) => id),
+    ),
+    nextCursor,
+  };
 }
 
-type NearbyQuery = Position & Choices & { type?: MeetType; cursor?: string };
+/** Of a list in its final order, with no more than a host's first few. */
+function sharedPageFrom(
+  context: ViewerContext,
+  rows: { id: string; hostId: string }[],
+  cursor: Cursor,
+) {
+  const shares = new Map<string, number>();
+  const kept = rows.filter(({ hostId }) => {
+    const share = (shares.get(hostId) ?? 0) + 1;
+    shares.set(hostId, share);
+    return share <= HOST_SHARE;
+  });
+  return pageFrom(context, kept.slice(offsetOf(cursor)), cursor);
+}
+
+const nearestMeets = oncePerDatabase((db) => {
+  const given = sql.placeholder;
+  const viewerId = given("viewerId");
+  const origin = { lat: given("lat"), lng: given("lng") };
+  const nearest = db
+    .select({
+      id: meets.id,
+      hostId: meets.hostId,
+      startsAt: meets.startsAt,
+      metres: metresApart(meets, origin).as("metres"),
+    })
+    .from(meets)
+    .where(
+      and(
+        meetIsAnnounced,
+        withinReach(meets, origin, NEARBY_METRES),
+        // As one subquery, these leave the planner nothing to prefer to the nearest-first scan.
+        sql`(select ${meets.type} = coalesce(${given("type")}, ${meets.type})
+          and ${meets.localDay} between ${given("from")}::text::date and ${given("to")}::text::date
+          and ${meets.choices} @> ${given("choices")}::text::jsonb
+          and (${given("anySeats")} or ${meetIsOpen})
+          and ${meetIsComingFor(viewerId, sql`${given("now")}::text::timestamptz`)}
+          and not ${wasRemoved(viewerId)}
+          and (${given("anySeats")} or ${seatsFreeFor(viewerId)} > 0 or ${isSeated(viewerId)}))`,
+      ),
+    )
+    .orderBy(nearestFirst(meets, origin))
+    .limit(LIST_LIMIT)
+    .as("nearest");
+  return db
+    .select({ id: nearest.id, hostId: nearest.hostId })
+    .from(nearest)
+    .orderBy(nearest.startsAt, sql`metres`, nearest.id)
+    .prepare("meets_nearby");
+});
 
 /** Taking a fixed number of the nearest keeps the cost flat, and narrows "nearby" in a busy city. */
 export async function listOpenMeets(
   context: ViewerContext,
-  query: NearbyQuery,
+  query: z.output<typeof openMeets.query>,
 ): Promise<List<Meet>> {
-  const { db, now, viewer } = context;
-  const nearest = await db
-    .select({ ...getTableColumns(meets), metres: metresApart(meets, query) })
-    .from(meets)
-    .where(
-      and(
-        meetIsOpen,
-        withinReach(meets, query, NEARBY_METRES),
-        // As one subquery, these leave the planner nothing to prefer to the nearest-first scan.
-        sql`(select ${and(
-          gt(meets.startsAt, now),
-          ne(meets.audience, "unlisted"),
-          query.type && eq(meets.type, query.type),
-          sql`${meets.choices} @> ${JSON.stringify(choicesSchema.parse(query))}::text::jsonb`,
-          meetVisibleTo(viewer.id),
-        )})`,
-      ),
-    )
-    .orderBy(nearestFirst(meets, query))
-    .limit(NEARBY_LIMIT);
-  nearest.sort(
-    (one, other) =>
-      one.startsAt.getTime() - other.startsAt.getTime() ||
-      one.metres - other.metres ||
-      one.id.localeCompare(other.id),
-  );
-  return pageFrom(context, nearest.slice(offsetOf(query.cursor)), query.cursor);
+  const { lat, lng, type = null, from = "-infinity", to = "infinity" } = query;
+  const nearest = await nearestMeets(context.db).execute({
+    ...{ lat, lng, type, from, to },
+    choices: JSON.stringify(choicesSchema.parse(query)),
+    anySeats: query.seats === "any",
+    viewerId: context.viewer.id,
+    now: context.now.toISOString(),
+  });
+  return sharedPageFrom(context, nearest, query.cursor);
 }
 
 async function listComing(context: ViewerContext, where: SQL, cursor: Cursor) {
   const rows = await context.db
-    .select()
+    .select({ id: meets.id, hostId: meets.hostId })
     .from(meets)
     .where(and(where, meetIsComingFor(context.viewer.id, context.now)))
     .orderBy(meets.startsAt, meets.id)
-    .offset(offsetOf(cursor))
-    .limit(PAGE_LIMIT);
-  return pageFrom(context, rows, cursor);
+    .limit(LIST_LIMIT);
+  return sharedPageFrom(context, rows, cursor);
 }
 
 export function listDishMeets(
@@ -92,24 +141,36 @@ export function listPlaceMeets(
 
 export async function listOwnMeets(
   context: ViewerContext,
-  { when, cursor }: { when: "coming" | "past" | "afterwards"; cursor?: string },
+  { when, cursor }: z.output<typeof ownMeets.query>,
 ): Promise<List<Meet>> {
   const { db, now, viewer } = context;
+  const seated = (where?: SQL) =>
+    inArray(
+      meets.id,
+      db
+        .select({ id: meetMembers.meetId })
+        .from(meetMembers)
+        .where(and(eq(meetMembers.userId, viewer.id), where)),
+    );
+  const wished = db
+    .select({ id: seatWishes.meetId })
+    .from(seatWishes)
+    .where(eq(seatWishes.userId, viewer.id));
   const periods = {
-    coming: meetIsStillOn(now),
-    past: not(meetIsStillOn(now)),
+    coming: and(seated(), meetIsStillOn(now)),
+    past: and(seated(), not(meetIsStillOn(now))),
+    waiting: and(inArray(meets.id, wished), gt(meets.startsAt, now)),
     afterwards: and(
+      seated(not(meetMembers.afterwardsDismissed)),
       eq(meets.state, "done"),
       gt(meets.startsAt, addMs(now, -AFTERWARDS_MS)),
-      not(meetMembers.afterwardsDismissed),
     ),
   };
   const rows = await db
-    .select(getTableColumns(meets))
-    .from(meetMembers)
-    .innerJoin(meets, eq(meets.id, meetMembers.meetId))
-    .where(and(eq(meetMembers.userId, viewer.id), periods[when], meetVisibleTo(viewer.id)))
-    .orderBy((when === "coming" ? asc : desc)(meets.startsAt), meets.id)
+    .select({ id: meets.id })
+    .from(meets)
+    .where(and(periods[when], meetVisibleTo(viewer.id)))
+    .orderBy((when === "coming" || when === "waiting" ? asc : desc)(meets.startsAt), meets.id)
     .offset(offsetOf(cursor))
     .limit(PAGE_LIMIT);
   return pageFrom(context, rows, cursor);

@@ -1,4 +1,5 @@
-import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import { invitations, meetMembers, meets } from "@dish/api/db/schema/meets";
+import { users } from "@dish/api/db/schema/users";
 import { orNotFound, Problem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
@@ -6,7 +7,7 @@ import type { MemberRole } from "@dish/domain/meets/meet";
 import { isOver } from "@dish/domain/meets/meet";
 import { DONE_AFTER_MS } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import { meetVisibleTo } from "./conditions";
 
 export type MeetRow = typeof meets.$inferSelect;
@@ -14,6 +15,29 @@ export type MeetRow = typeof meets.$inferSelect;
 /** Everything that changes a meet, its seats or its invitations holds this lock. */
 export function lockMeets({ db }: Context, where: SQL | undefined): Promise<MeetRow[]> {
   return db.select().from(meets).where(where).orderBy(meets.id).for("no key update");
+}
+
+/**
+ * People are locked before a meet, in the order of their ids. These are all whom its end may
+ * refund or count: its members and whoever paid for an invitation to it.
+ */
+export async function lockPeopleOf(
+  { db }: Context,
+  meetId: string,
+  ...others: string[]
+): Promise<void> {
+  const involved = sql`(
+    select ${meetMembers.userId} from ${meetMembers} where ${meetMembers.meetId} = ${meetId}
+    union select ${invitations.fromUserId} from ${invitations}
+      where ${invitations.meetId} = ${meetId} and ${invitations.reason} = 'personal'
+    union select unnest(${`{${others}}`}::text::uuid[])
+  )`;
+  await db
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, involved))
+    .orderBy(users.id)
+    .for("no key update");
 }
 
 export async function roleIn(
@@ -50,12 +74,17 @@ export async function lockMeetAsMember(context: ViewerContext, id: string): Prom
   return requireSeat(context, await lockVisibleMeet(context, id));
 }
 
-/** Takes the host's row first, as a decision on the description does. */
-export async function lockMeetAsHost(context: ViewerContext, id: string): Promise<MeetRow> {
+export async function lockMeetAsHost(
+  context: ViewerContext,
+  id: string,
+  ...others: string[]
+): Promise<MeetRow> {
+  if ((await readVisibleMeet(context, id)).hostId !== context.viewer.id) {
+    throw new Problem("forbidden", "Only the host can do this.");
+  }
+  await lockPeopleOf(context, id, ...others);
   await lockOwnAccount(context);
-  const meet = await lockVisibleMeet(context, id);
-  if (meet.hostId === context.viewer.id) return meet;
-  throw new Problem("forbidden", "Only the host can do this.");
+  return lockVisibleMeet(context, id);
 }
 
 export function refuseIfOver(meet: MeetRow, now: Date): void {
@@ -70,8 +99,11 @@ export function refuseIfStarted(meet: MeetRow, now: Date): void {
   if (meet.startsAt <= now) throw new Problem("meet_closed", "This meet has already started.");
 }
 
-export function refuseUnlessSeatIsFree(meet: MeetRow, now: Date): void {
+export function refuseUnlessOpenToGuests(meet: MeetRow, now: Date): void {
   refuseIfStarted(meet, now);
   if (meet.state === "draft") throw new Problem("meet_closed", "This meet is not open yet.");
-  if (meet.state === "full") throw new Problem("meet_full", "Every seat is taken.");
+}
+
+export function meetFull(): Problem {
+  return new Problem("meet_full", "Every seat is taken.");
 }

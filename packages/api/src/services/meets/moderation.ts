@@ -15,7 +15,8 @@ import { and, eq, inArray } from "drizzle-orm";
 import { announceChange, dishNameOf } from "./announce";
 import { callOff } from "./cancel";
 import { meetIsStillOn } from "./conditions";
-import { lockMeets, type MeetRow, readVisibleMeet } from "./lock";
+import { textOf } from "./description";
+import { lockMeets, lockPeopleOf, type MeetRow, readVisibleMeet } from "./lock";
 import { inviteAudience } from "./open";
 import { stateBySeats, updateMeet } from "./seats";
 
@@ -23,7 +24,7 @@ async function meetCards({ db }: Context, ids: string[]): Promise<Map<string, Re
   const rows = await db
     .select({
       id: meets.id,
-      text: meets.description,
+      words: { title: meets.title, description: meets.description },
       startsAt: meets.startsAt,
       author: authorOnCard,
       dish: dishOnCard,
@@ -35,10 +36,10 @@ async function meetCards({ db }: Context, ids: string[]): Promise<Map<string, Re
     .innerJoin(places, eq(places.id, dishes.placeId))
     .where(inArray(meets.id, ids));
   return new Map(
-    rows.map(({ id, text, startsAt, author, dish, place }) => [
+    rows.map(({ id, words, startsAt, author, dish, place }) => [
       id,
       {
-        text,
+        text: textOf(words),
         author,
         photoUrl: null,
         startsAt: startsAt.toISOString(),
@@ -55,7 +56,10 @@ async function settleDescription(
   changesOf: (meet: MeetRow) => Partial<MeetRow>,
 ): Promise<ResultSubject> {
   const before = onlyRow(await lockMeets(context, eq(meets.id, id)));
-  const meet = await updateMeet(context, before, changesOf(before));
+  const meet = await updateMeet(context, before, {
+    ...changesOf(before),
+    revision: before.revision + 1,
+  });
   await announceChange(context, meet);
   if (before.state === "draft") await inviteAudience(context, meet);
   return { subject: await dishNameOf(context, meet) };
@@ -79,6 +83,7 @@ export const meetReports: ReportHandler<"meet"> = {
   requireVisible: readVisibleMeet,
   cards: meetCards,
   async act(context, id, _action, reason) {
+    await lockPeopleOf(context, id);
     const [meet] = await lockMeets(context, and(eq(meets.id, id), meetIsStillOn(context.now)));
     if (meet) await callOff(context, meet, { reason });
   },

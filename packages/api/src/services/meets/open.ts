@@ -4,7 +4,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { friendIdsOf } from "@dish/api/services/people/ties";
 import { and, eq, inArray } from "drizzle-orm";
 import { announceInvitations } from "./announce";
-import { sendBatch } from "./batches";
+import { hasRoomFor, sendBatch } from "./batches";
 import { isInvitable } from "./conditions";
 import type { MeetRow } from "./lock";
 
@@ -17,7 +17,9 @@ export async function inviteFriendsOf(
   const friends = await db
     .select({ id: users.id })
     .from(users)
-    .where(and(inArray(users.id, friendIdsOf(hostId)), isInvitable(meet)));
+    .where(
+      and(inArray(users.id, friendIdsOf(hostId)), isInvitable(meet), hasRoomFor(meet.hostId, now)),
+    );
   if (friends.length === 0) return;
   const free = { meetId: meet.id, fromUserId: hostId, reason: "friends", state: "sent" } as const;
   const sent = await db

@@ -1,17 +1,17 @@
 import { onlyRow } from "@dish/api/db/rows";
 import { invitations, meets } from "@dish/api/db/schema/meets";
-import { notifications } from "@dish/api/db/schema/notifications";
 import { users } from "@dish/api/db/schema/users";
 import { orNotFound, Problem } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { moveCoins } from "@dish/api/services/core/ledger";
-import { lockOwnAccount } from "@dish/api/services/core/users";
 import { personVisibleTo } from "@dish/api/services/core/visibility";
+import { lockPair } from "@dish/api/services/people/lock-pair";
 import { coinPrices } from "@dish/domain/coins/prices";
 import { and, eq, sql } from "drizzle-orm";
 import { announceInvitations } from "./announce";
-import { isInvitable, meetVisibleTo } from "./conditions";
-import { lockMeetAsMember, refuseUnlessSeatIsFree } from "./lock";
+import { hasJoinFor, isInvitable, meetVisibleTo, seatsFree } from "./conditions";
+import { dropNoticesOf } from "./expire";
+import { lockMeetAsMember, meetFull, refuseUnlessOpenToGuests } from "./lock";
 
 /** Charges only for an invitation that is delivered. */
 export async function sendPaidInvitation(
@@ -20,19 +20,22 @@ export async function sendPaidInvitation(
   toUserId: string,
 ): Promise<void> {
   const { db, now, viewer } = context;
-  await lockOwnAccount(context);
+  // The invitee too, whose closing or block then comes wholly before or after.
+  await lockPair(context, toUserId);
   const meet = await lockMeetAsMember(context, meetId);
   const [found] = await db
     .select({
-      reachable: sql<boolean>`${isInvitable(meet)} and ${meetVisibleTo(users.id)}`,
+      reachable: sql<boolean>`${isInvitable(meet)} and ${meetVisibleTo(users.id)} and ${hasJoinFor(meetId, now)}`,
+      free: seatsFree(),
       earlierReason: invitations.reason,
     })
     .from(users)
     .innerJoin(meets, eq(meets.id, meetId))
     .leftJoin(invitations, and(eq(invitations.meetId, meetId), eq(invitations.toUserId, users.id)))
     .where(and(eq(users.id, toUserId), personVisibleTo(viewer.id)));
-  const { reachable, earlierReason } = orNotFound(found, "person");
-  refuseUnlessSeatIsFree(meet, now);
+  const { reachable, free, earlierReason } = orNotFound(found, "person");
+  refuseUnlessOpenToGuests(meet, now);
+  if (free === 0) throw meetFull();
   if (!reachable) throw new Problem("cannot_invite", "This person cannot be invited to this meet.");
   // An automatic invitation is replaced: refusing would tell the sender where this person lives.
   if (earlierReason && earlierReason !== "nearby") {
@@ -51,14 +54,7 @@ export async function sendPaidInvitation(
     .onConflictDoUpdate({ target: [invitations.meetId, invitations.toUserId], set: personal })
     .returning();
   const { id } = onlyRow(sent);
-  await db
-    .delete(notifications)
-    .where(
-      and(
-        eq(notifications.userId, toUserId),
-        sql`${notifications.event} ->> 'invitationId' = ${id}`,
-      ),
-    );
+  await dropNoticesOf(context, sent);
   await moveCoins(context, {
     userId: viewer.id,
     delta: -coinPrices.invite,

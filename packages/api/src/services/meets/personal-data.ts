@@ -1,11 +1,12 @@
 import { dishes } from "@dish/api/db/schema/catalogue";
-import { invitations, meetJoins, meetMembers, meets } from "@dish/api/db/schema/meets";
+import { invitations, meetJoins, meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
 import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, notInArray, or, sql } from "drizzle-orm";
+import { forgetDatingUnlessOptedIn, getDating } from "./dating";
 
 /** The person's own seats and descriptions, and nothing about who else was there. */
-export function exportMeets({ db }: Context, userId: string): Promise<Record<string, unknown>[]> {
+function exportSeats({ db }: Context, userId: string): Promise<Record<string, unknown>[]> {
   return db
     .select({
       id: meets.id,
@@ -19,6 +20,10 @@ export function exportMeets({ db }: Context, userId: string): Promise<Record<str
       state: meets.state,
       role: meetMembers.role,
       attendance: meetMembers.attendance,
+      field: meetMembers.field,
+      aim: meetMembers.aim,
+      staysOn: meetMembers.staysOn,
+      title: sql`case when ${meets.hostId} = ${userId} then ${meets.title} end`,
       joinedAt: meetMembers.joinedAt,
       description: sql`case when ${meets.hostId} = ${userId} then ${meets.description} end`,
     })
@@ -30,7 +35,50 @@ export function exportMeets({ db }: Context, userId: string): Promise<Record<str
     .orderBy(meets.startsAt);
 }
 
-export async function eraseFromMeets({ db }: Context, id: string): Promise<void> {
+/** Those received, and those paid for. The people behind them are not this person's data. */
+function exportInvitations({ db }: Context, userId: string): Promise<Record<string, unknown>[]> {
+  const received = and(eq(invitations.toUserId, userId), notInArray(invitations.state, ["held"]));
+  const paidFor = and(eq(invitations.fromUserId, userId), eq(invitations.reason, "personal"));
+  return db
+    .select({
+      meetId: invitations.meetId,
+      dish: dishes.name,
+      startsAt: meets.startsAt,
+      direction: sql`case when ${received} then 'received' else 'sent' end`,
+      reason: invitations.reason,
+      state: sql`case when ${received} then ${invitations.state} end`,
+      createdAt: invitations.createdAt,
+    })
+    .from(invitations)
+    .innerJoin(meets, eq(meets.id, invitations.meetId))
+    .innerJoin(dishes, eq(dishes.id, meets.dishId))
+    .where(or(received, paidFor))
+    .orderBy(invitations.seq);
+}
+
+export async function exportMeets(
+  context: Context,
+  userId: string,
+): Promise<Record<string, unknown>> {
+  return {
+    meets: await exportSeats(context, userId),
+    invitations: await exportInvitations(context, userId),
+    seatsWanted: await context.db
+      .select({ meetId: seatWishes.meetId, state: seatWishes.state })
+      .from(seatWishes)
+      .where(eq(seatWishes.userId, userId)),
+    dating: await getDating(context, userId),
+  };
+}
+
+export async function eraseFromMeets(context: Context, id: string): Promise<void> {
+  const { db } = context;
+  await forgetDatingUnlessOptedIn(context, id, []);
+  await db.delete(seatWishes).where(eq(seatWishes.userId, id));
+  await db
+    .update(meetMembers)
+    .set({ field: null, aim: null, staysOn: null, staysInTouchWith: [] })
+    .where(eq(meetMembers.userId, id));
   await db.delete(meetJoins).where(eq(meetJoins.userId, id));
   // Automatic invitations tell where someone lives. A paid one stays, for its sender's refund.
   await db
@@ -38,6 +86,6 @@ export async function eraseFromMeets({ db }: Context, id: string): Promise<void>
     .where(and(eq(invitations.toUserId, id), isNull(invitations.fromUserId)));
   await db
     .update(meets)
-    .set({ description: null, descStatus: null, descRejectionReason: null })
+    .set({ title: null, description: null, descStatus: null, descRejectionReason: null })
     .where(eq(meets.hostId, id));
 }

@@ -56,7 +56,7 @@ function checkedSeats({ viewer }: ViewerContext, plan: MeetPlan, before?: MeetRo
 }
 
 type PlanColumns = WhereAndWhen &
-  Pick<MeetRow, "dishId" | "type" | "seats" | "choices" | "payer" | "language">;
+  Pick<MeetRow, "dishId" | "type" | "seats" | "choices" | "payer" | "language" | "outingMinutes">;
 
 /** Checks a plan and fills in its defaults. On an edit, what stays as it was is not checked again. */
 export async function columnsOfPlan(
@@ -73,6 +73,17 @@ export async function columnsOfPlan(
   const seats = checkedSeats(context, plan, before);
   const { dishId, ...spot } =
     before?.dishId === plan.dishId ? before : await venueOf(context, plan.dishId);
+  const hasOuting = meetTypeRules[type].title === "outing";
+  const outingMinutes = (hasOuting && plan.outingMinutes) || null;
   const choices = withDefaultChoices(type, plan.choices, seats);
-  return { ...whereAndWhen(spot, startsAt), dishId, type, seats, choices, payer, language };
+  return {
+    ...whereAndWhen(spot, startsAt),
+    dishId,
+    type,
+    seats,
+    choices,
+    payer,
+    language,
+    outingMinutes,
+  };
 }

@@ -1,41 +1,58 @@
+import { oncePerDatabase } from "@dish/api/db/prepared";
 import { media } from "@dish/api/db/schema/media";
-import { meetMembers } from "@dish/api/db/schema/meets";
+import { meetMembers, meets } from "@dish/api/db/schema/meets";
 import { users } from "@dish/api/db/schema/users";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { blurredPhotoUrl } from "@dish/api/services/core/photo-addresses";
 import { noBlockBetween } from "@dish/api/services/core/visibility";
 import { withDishes } from "@dish/api/services/dishes/cards";
 import type { Dish } from "@dish/domain/dishes/dish";
-import type { Meet, MeetMember } from "@dish/domain/meets/meet";
-import { plannedEnd } from "@dish/domain/meets/schedule";
-import { desc, eq, inArray, ne, not } from "drizzle-orm";
-import type { MeetRow } from "./lock";
+import { isAnnounced, type Meet, type MeetMember } from "@dish/domain/meets/meet";
+import { AFTERWARDS_MS, outingStart, plannedEnd } from "@dish/domain/meets/schedule";
+import { addMs } from "@dish/domain/time/durations";
+import { and, desc, eq, getTableColumns, ne, not, or, sql } from "drizzle-orm";
+import { isSeated } from "./conditions";
+import { entryOf, type Standing, selectStandings } from "./standing";
 
-function seatsAt({ db, viewer }: ViewerContext, meetIds: string[]) {
-  return db
+const viewerId = sql.placeholder("viewerId");
+// Unread ids keep PostgreSQL on one plan, which costs more to make than to run.
+const anyOfIds = sql`any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`;
+
+const standingsAt = oncePerDatabase((db) =>
+  selectStandings(db, viewerId).where(sql`${meets.id} = ${anyOfIds}`).prepare("meet_standings"),
+);
+
+/** An outsider's answer is made without reading who the guests are. */
+const seatsAt = oncePerDatabase((db) =>
+  db
     .select({
-      meetId: meetMembers.meetId,
-      userId: meetMembers.userId,
-      role: meetMembers.role,
-      attendance: meetMembers.attendance,
+      ...getTableColumns(meetMembers),
       displayName: users.displayName,
-      closedAt: users.closedAt,
+      isGone: sql<boolean>`${users.closedAt} is not null`,
       blurKey: media.blurKey,
-      isHidden: not(noBlockBetween(viewer.id, users.id)).mapWith(Boolean),
+      isHidden: not(noBlockBetween(viewerId, users.id)).mapWith(Boolean),
     })
     .from(meetMembers)
     .innerJoin(users, eq(users.id, meetMembers.userId))
     .leftJoin(media, eq(media.id, users.photoId))
-    .where(inArray(meetMembers.meetId, meetIds))
+    .where(
+      and(
+        sql`${meetMembers.meetId} = ${anyOfIds}`,
+        or(ne(meetMembers.role, "guest"), isSeated(viewerId, meetMembers.meetId)),
+      ),
+    )
     .orderBy(
       desc(eq(meetMembers.role, "host")),
       desc(ne(meetMembers.role, "guest")),
       meetMembers.joinedAt,
       meetMembers.userId,
-    );
-}
+    )
+    .prepare("meet_seats"),
+);
 
-type Seat = Awaited<ReturnType<typeof seatsAt>>[number];
+type Seat = Awaited<ReturnType<ReturnType<typeof seatsAt>["execute"]>>[number];
+
+const UNTOLD = { attendance: null, field: null, aim: null, staysOn: null };
 
 /**
  * All that an outsider learns of any guest. Even a blur can be matched to its profile, and a seat
@@ -46,66 +63,95 @@ const ANONYMOUS_GUEST: MeetMember = {
   displayName: null,
   role: "guest",
   photoUrl: null,
-  attendance: null,
+  ...UNTOLD,
 };
 
-function presentMembers(context: ViewerContext, seats: Seat[], toMember: boolean): MeetMember[] {
-  return seats.flatMap((seat) => {
-    if (!toMember && seat.role === "guest") return ANONYMOUS_GUEST;
-    if (seat.isHidden) return [];
-    return {
-      id: seat.closedAt ? null : seat.userId,
-      displayName: seat.closedAt ? null : seat.displayName,
-      role: seat.role,
-      photoUrl: seat.blurKey && blurredPhotoUrl(context, seat.blurKey),
-      attendance: toMember ? seat.attendance : null,
-    };
-  });
+function presentMember(context: ViewerContext, seat: Seat, toMember: boolean): MeetMember {
+  const { role, attendance, field, aim, staysOn } = seat;
+  return {
+    id: seat.isGone ? null : seat.userId,
+    displayName: seat.isGone ? null : seat.displayName,
+    role,
+    photoUrl: seat.blurKey && blurredPhotoUrl(context, seat.blurKey),
+    ...(toMember ? { attendance, field, aim, staysOn } : UNTOLD),
+  };
+}
+
+type Occupancy = Pick<Meet, "state" | "seatsLeft" | "members">;
+
+/** To an outsider, every seat that they could not take has a guest in it. */
+function occupancyOf(
+  context: ViewerContext,
+  standing: Standing,
+  seats: Seat[],
+  isMember: boolean,
+): Occupancy {
+  const { state, seats: size, seatsTaken } = standing.meet;
+  const named = seats
+    .filter(({ isHidden }) => !isHidden)
+    .map((seat) => presentMember(context, seat, isMember));
+  if (isMember) return { state, seatsLeft: size - seatsTaken, members: named };
+  const seatsLeft = standing.seatsFree;
+  const guests = Array.from({ length: size - seatsLeft - seats.length }, () => ANONYMOUS_GUEST);
+  const looksFull = isAnnounced(state) && seatsLeft === 0;
+  return { state: looksFull ? "full" : state, seatsLeft, members: [...named, ...guests] };
 }
 
 function presentMeet(
   context: ViewerContext,
-  row: MeetRow,
+  standing: Standing,
   dish: Dish & { placeAddress: string },
   seats: Seat[],
 ): Meet {
-  const { id, hostId, dishId, timeZone, type, choices, payer, language, audience, state } = row;
+  const { meet: row, wish } = standing;
+  const { id, hostId, dishId, timeZone, type, choices, payer, language, audience, booked } = row;
   const { name, cuisine, photoUrl, thumbhash, placeAddress: address } = dish;
-  const myRole = seats.find(({ userId }) => userId === context.viewer.id)?.role ?? null;
-  const readsDescription = row.descStatus === "approved" || myRole === "host";
+  const mine = seats.find(({ userId }) => userId === context.viewer.id);
+  const readsWords = row.descStatus === "approved" || mine?.role === "host";
+  const isAfterwards = row.state === "done" && addMs(row.startsAt, AFTERWARDS_MS) > context.now;
   return {
-    ...{ id, hostId, dishId, timeZone, type, choices, payer, language, audience, state, myRole },
-    coHostId: seats.find(({ role }) => role === "co_host")?.userId ?? null,
+    ...{ id, hostId, dishId, timeZone, type, choices, payer, language, audience, booked },
+    ...occupancyOf(context, standing, seats, mine !== undefined),
+    coHostId: row.coHostId,
     dish: { name, cuisine, photoUrl, thumbhash },
     place: { id: dish.placeId, name: dish.placeName, address, lat: dish.lat, lng: dish.lng },
     startsAt: row.startsAt.toISOString(),
     endsAt: plannedEnd(row.startsAt, choices)?.toISOString() ?? null,
+    outingAt: outingStart(row.startsAt, row.outingMinutes)?.toISOString() ?? null,
     seats: row.seats,
-    seatsLeft: row.seats - row.seatsTaken,
-    description: readsDescription ? row.description : null,
-    descStatus: readsDescription ? row.descStatus : null,
+    title: readsWords ? row.title : null,
+    description: readsWords ? row.description : null,
+    descStatus: readsWords ? row.descStatus : null,
     private: audience !== "open",
-    members: presentMembers(context, seats, myRole !== null),
+    myRole: mine?.role ?? null,
+    entry: entryOf(standing),
+    myWish: wish && { state: wish.state, heldUntil: wish.heldUntil?.toISOString() ?? null },
+    afterwards:
+      mine && isAfterwards
+        ? { absentIds: mine.absentIds, staysInTouchWith: mine.staysInTouchWith }
+        : null,
   };
 }
 
-/** Two queries, however many meets there are. The order is kept. */
-export async function presentMeets(context: ViewerContext, rows: MeetRow[]): Promise<Meet[]> {
-  if (rows.length === 0) return [];
-  const seats = await seatsAt(
-    context,
-    rows.map(({ id }) => id),
-  );
-  const dishes = await withDishes(context, rows, (row, { placeAddress }) => ({
-    row,
+/** Three prepared queries, however many meets there are. The order is kept. */
+export async function presentMeets(context: ViewerContext, ids: string[]): Promise<Meet[]> {
+  if (ids.length === 0) return [];
+  const values = { ids, viewerId: context.viewer.id };
+  const standings = await standingsAt(context.db).execute(values);
+  const seats = await seatsAt(context.db).execute(values);
+  const rows = ids
+    .flatMap((id) => standings.filter(({ meet }) => meet.id === id))
+    .map((standing) => ({ standing, dishId: standing.meet.dishId }));
+  const dishes = await withDishes(context, rows, ({ standing }, { placeAddress }) => ({
+    standing,
     placeAddress,
   }));
-  return dishes.map(({ row, ...dish }) =>
+  return dishes.map((dish) =>
     presentMeet(
       context,
-      row,
+      dish.standing,
       dish,
-      seats.filter(({ meetId }) => meetId === row.id),
+      seats.filter(({ meetId }) => meetId === dish.standing.meet.id),
     ),
   );
 }

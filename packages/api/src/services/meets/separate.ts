@@ -1,32 +1,36 @@
-import { invitations } from "@dish/api/db/schema/meets";
+import { invitations, seatWishes } from "@dish/api/db/schema/meets";
 import type { Context } from "@dish/api/services/core/context";
 import { and, eq, inArray, or } from "drizzle-orm";
-import { announceChange, hostIdsOf, memberIdsOf, tell } from "./announce";
-import { expireInvitations } from "./expire";
+import { hostIdsOf, memberIdsOf, tell } from "./announce";
+import { isClosedTo } from "./conditions";
+import { recallInvitations } from "./expire";
+import { takeSeatFrom } from "./leave";
 import { lockCurrentMeetsOf } from "./leave-all";
 import type { MeetRow } from "./lock";
-import { unseat } from "./seats";
+import { endWishes, passSeatsOn } from "./waitlist";
 
 async function separateAtTable(
   context: Context,
   meet: MeetRow,
-  blockerId: string,
-  blockedId: string,
+  pair: [string, string],
 ): Promise<void> {
-  const pair = [blockerId, blockedId];
-  const seated = await memberIdsOf(context, meet.id);
-  if (!pair.every((id) => seated.includes(id))) return;
+  const [blockerId, blockedId] = pair;
   const stays = hostIdsOf(meet).find((id) => pair.includes(id));
-  if (!stays) return tell(context, meet, { change: "blocked_guest", to: [blockerId] });
-
-  const goes = stays === blockerId ? blockedId : blockerId;
-  const joinState = meet.startsAt > context.now ? "given_back" : undefined;
-  const without = await unseat(context, meet, goes, joinState);
-  // The same words as for a removal, so that they learn not to come and nothing of the block.
-  await announceChange(context, without, {
-    change: "seat_lost",
-    to: goes === blockedId ? [goes] : [],
-  });
+  const seated = await memberIdsOf(context, meet.id);
+  if (pair.every((id) => seated.includes(id))) {
+    if (!stays) return tell(context, meet, { change: "blocked_guest", to: [blockerId] });
+    const goes = stays === blockerId ? blockedId : blockerId;
+    const fate = meet.startsAt > context.now ? "given_back" : undefined;
+    await takeSeatFrom(context, meet, goes, { fate, isTold: goes === blockedId });
+    return;
+  }
+  const theirs = inArray(seatWishes.userId, pair);
+  if (stays) await endWishes(context, meet, { where: theirs });
+  await context.db
+    .update(seatWishes)
+    .set({ state: "waiting", heldUntil: null })
+    .where(and(eq(seatWishes.meetId, meet.id), theirs, isClosedTo(seatWishes.userId, meet.id)));
+  await passSeatsOn(context, meet);
 }
 
 /** What a block does to meets. The caller holds both people's row locks, as a join does its own. */
@@ -43,9 +47,9 @@ export async function separateInMeets(
       or(eq(invitations.fromUserId, senderId), inArray(invitations.meetId, hosted)),
     );
   };
-  await expireInvitations(
+  await recallInvitations(
     context,
     or(invitationsFrom(blockerId, blockedId), invitationsFrom(blockedId, blockerId)),
   );
-  for (const meet of current) await separateAtTable(context, meet, blockerId, blockedId);
+  for (const meet of current) await separateAtTable(context, meet, [blockerId, blockedId]);
 }
