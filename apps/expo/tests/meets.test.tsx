@@ -41,7 +41,7 @@ const meet: MeetDetail = {
   private: false,
   audience: "open",
   state: "open",
-  members: [{ ...camille, role: "host", attendance: null }],
+  members: [{ ...camille, role: "host", attendance: null, field: null, aim: null, staysOn: null }],
   myRole: "host",
   tableWord: "Paprika 42",
   hostBadges: [],
@@ -53,6 +53,9 @@ const meet: MeetDetail = {
   descRejectionReason: null,
   cancelReason: null,
   shareUrl: null,
+  ...{ title: null, outingAt: null, booked: false, entry: "join", myWish: null, afterwards: null },
+  ...{ hostCard: null, requests: [], waiting: 0, mix: { fields: [], aims: [] }, topics: [] },
+  ...{ changedTerms: [], usualPrice: null, placePhone: null, opening: null, cancelCause: null },
 };
 
 async function press(name: string | RegExp) {

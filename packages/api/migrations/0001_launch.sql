@@ -63,6 +63,7 @@ CREATE TABLE "review_versions" (
 	CONSTRAINT "review_versions_status" CHECK ("review_versions"."status" in ('pending', 'approved', 'rejected'))
 );--> statement-breakpoint
 DROP INDEX "meets_open_nearby";--> statement-breakpoint
+DROP INDEX "users_home";--> statement-breakpoint
 DROP INDEX "listings_best_of_cuisine";--> statement-breakpoint
 DROP INDEX "listings_best_of_name";--> statement-breakpoint
 DROP INDEX "queue_entries_author";--> statement-breakpoint
@@ -109,6 +110,15 @@ ALTER TABLE "reviews" ADD COLUMN "revisited_at" timestamp (3) with time zone;-->
 ALTER TABLE "users" ADD COLUMN "submitted_name" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "name_rejection" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "discoverable" boolean;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "invitable_from" timestamp (3) with time zone;--> statement-breakpoint
+-- Whoever has had ten automatic invitations has room again a day after the tenth latest.
+UPDATE "users" SET "invitable_from" = tenth."created_at" + interval '24 hours'
+FROM (
+  SELECT "to_user_id", "created_at",
+    row_number() OVER (PARTITION BY "to_user_id" ORDER BY "created_at" DESC) AS "rank"
+  FROM "invitations" WHERE "reason" = 'nearby'
+) AS tenth
+WHERE tenth."rank" = 10 AND tenth."to_user_id" = "users"."id";--> statement-breakpoint
 UPDATE "queue_entries" SET "due_at" = least("due_at", "created_at" + interval '24 hours') WHERE "state" = 'waiting';
 --> statement-breakpoint
 UPDATE "reports" SET "person_id" = CASE "target_type"
@@ -179,6 +189,7 @@ CREATE INDEX "reports_person" ON "reports" USING btree ("person_id");--> stateme
 CREATE UNIQUE INDEX "notifications_one_of_repeats" ON "notifications" USING btree ("user_id","repeat_key") WHERE "notifications"."repeat_key" is not null;--> statement-breakpoint
 CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;--> statement-breakpoint
 CREATE INDEX "reviews_ratings" ON "reviews" USING btree ("author_id","dish_id","rating") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
+CREATE INDEX "users_invitable" ON "users" USING gist (point(tan(radians(45 - "home_lat"::float8 / 2)) * cosd("home_lng"), tan(radians(45 - "home_lat"::float8 / 2)) * sind("home_lng")),tstzrange("invitable_from", null)) WHERE "users"."home_lat" is not null;--> statement-breakpoint
 CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."cuisine") >= 0;--> statement-breakpoint
 CREATE INDEX "listings_best_of_name" ON "listings" USING gist (point(hashtext("name_key"), hashtext("name_key")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."name_key") >= 0;--> statement-breakpoint
 CREATE INDEX "queue_entries_author" ON "queue_entries" USING btree ("author_id","state");

@@ -12,17 +12,16 @@ export function onPlane({ lat, lng }: Located | Position): SQL {
 }
 
 /** An order that the index yields row by row. Across a city, it is the order on the ground. */
-export function nearestFirst(row: Located, origin: Position): SQL {
+export function nearestFirst(row: Located, origin: Located | Position): SQL {
   return sql`${onPlane(row)} <-> ${onPlane(origin)}`;
 }
 
 /** Exact on the sphere, and tells a nearest-first scan where to stop. */
-export function withinReach(row: Located, origin: Position, metres: number): SQL {
+export function withinReach(row: Located, origin: Located | Position, metres: number): SQL {
   // The plane stretches toward the south pole, so the circle reaches farthest on that side.
-  const fromCentre = (lat: number) => Math.tan((45 - lat / 2) * RADIANS);
-  const southmost = origin.lat - metres / EARTH_RADIUS_METRES / RADIANS;
-  const radius =
-    southmost > -90 ? fromCentre(southmost) - fromCentre(origin.lat) : Number.MAX_VALUE;
+  const lat = sql`${origin.lat}::float8`;
+  const southmost = sql`greatest(${lat} - ${metres / EARTH_RADIUS_METRES / RADIANS}::float8, -90)`;
+  const radius = sql`tan(radians(45 - ${southmost} / 2)) - tan(radians(45 - ${lat} / 2))`;
   return sql`(${onPlane(row)} <@ circle(${onPlane(origin)}, ${radius})
     and ${metresApart(row, origin)} <= ${metres})`;
 }

@@ -34,7 +34,7 @@ function FollowUp({ meet }: { meet: Meet }) {
   const others = meet.members.filter(({ id }) => id !== null && id !== account.id);
   if (others.length === 0) return null;
   return match(meetTypeRules[meet.type].followUp)
-    .with("friend_link", () => <FriendLinkButton />)
+    .with("stay_in_touch", () => <FriendLinkButton />)
     .with("host_again", () => (
       <Button
         variant="link"

@@ -4,8 +4,8 @@ import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { updateAccount } from "@dish/domain/account/endpoints";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
-import { LOVED_FROM_STARS } from "@dish/domain/meets/hosting";
 import { INVITATION_REACH_METRES } from "@dish/domain/meets/schedule";
+import { LOVED_FROM } from "@dish/domain/taste/agreement";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { Check } from "@dish/ui/src/icons/check";
@@ -39,7 +39,7 @@ export function InviteMe({ rating, cuisine, place }: InviteMeProps): ReactNode {
   const isSettled =
     home &&
     (cuisineLikes.includes(cuisine) || metresBetween(home, place) > INVITATION_REACH_METRES);
-  if (rating < LOVED_FROM_STARS || cuisine === "other" || isSettled) return null;
+  if (rating < LOVED_FROM || cuisine === "other" || isSettled) return null;
   const area = home ?? place;
   const body = { cuisineLikes: [...cuisineLikes, cuisine], homeLat: area.lat, homeLng: area.lng };
   return (

@@ -2,7 +2,7 @@ import { FormTextField } from "@dish/app/components/forms/form-text-field";
 import { payerNames, tableLanguageNames } from "@dish/app/components/meets/choice-words";
 import { payers, tableLanguages } from "@dish/domain/meets/choices";
 import { DESCRIPTION_LIMIT } from "@dish/domain/meets/hosting";
-import { meetTypeRules } from "@dish/domain/meets/types";
+import { needsWords } from "@dish/domain/meets/types";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
@@ -11,7 +11,7 @@ import type { MeetForm } from "./form";
 
 export function DetailsStep({ form: { control } }: { form: MeetForm }): ReactNode {
   const { t } = useLingui();
-  const { needsDescription } = meetTypeRules[useWatch({ control, name: "type" })];
+  const needsDescription = needsWords(useWatch({ control, name: "type" }));
   const { field: payer } = useController({ control, name: "payer" });
   const { field: language } = useController({ control, name: "language" });
   return (

@@ -72,7 +72,7 @@ export const getMeet = endpoint({
   method: "get",
   path: "/meets/:id",
   summary: "A meet, as this person may see it",
-  shows: ["meets"],
+  shows: ["meets", "people", "reviews"],
 });
 
 export const joinMeet = endpoint({

@@ -1,6 +1,6 @@
 import { breaks } from "@dish/domain/http/field-rules";
 import { idSchema, instantSchema } from "@dish/domain/http/fields";
-import { lineText, proseText } from "@dish/domain/text/user-text";
+import { lineOfText, proseText } from "@dish/domain/text/user-text";
 import { z } from "zod";
 import {
   type ChoiceOption,
@@ -19,9 +19,6 @@ export const DESCRIPTION_LIMIT = 500;
 export const TITLE_LIMIT = 60;
 export const OUTING_MINUTES = { least: 30, usual: 120, most: 360 };
 
-/** A review of this many stars shows a cuisine worth being invited to. */
-export const LOVED_FROM_STARS = 4;
-
 /** One host's meets that have yet to start, and those made in 24 hours. */
 export const HOSTING_LIMIT = 10;
 
@@ -31,7 +28,7 @@ const planFields = z.object({
   type: meetTypeSchema,
   seats: z.int().min(MIN_SEATS).max(MAX_SEATS).optional(),
   /** What an "other" meet is, or what follows a leisure one. Other types ignore it. */
-  title: lineText(0, TITLE_LIMIT).nullish(),
+  title: lineOfText(0, TITLE_LIMIT).nullish(),
   /** From the start to what follows a leisure meet. */
   outingMinutes: z.int().min(OUTING_MINUTES.least).max(OUTING_MINUTES.most).nullish(),
   description: proseText(0, DESCRIPTION_LIMIT).nullish(),

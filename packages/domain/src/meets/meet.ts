@@ -1,10 +1,13 @@
 import { achievementCodeSchema } from "@dish/domain/achievements/catalogue";
 import { cuisineSchema } from "@dish/domain/dishes/cuisines";
+import { dishSchema } from "@dish/domain/dishes/dish";
 import { idSchema, instantSchema } from "@dish/domain/http/fields";
 import { photoFields } from "@dish/domain/media/photos";
 import { moderationStatusSchema } from "@dish/domain/moderation/kinds";
 import { personSchema } from "@dish/domain/people/person";
+import { personRecordSchema } from "@dish/domain/people/record";
 import { openingSchema } from "@dish/domain/places/opening";
+import { tableTopicSchema, tasteSchema } from "@dish/domain/taste/taste";
 import { z } from "zod";
 import { choicesSchema, payers, tableLanguages, workAims, workFields } from "./choices";
 import { meetTypeSchema } from "./types";
@@ -132,9 +135,8 @@ export type Invitation = z.output<typeof invitationSchema>;
 
 /** What helps to decide whether to eat with a stranger. */
 const introductionSchema = personSchema.extend({
-  memberSince: instantSchema,
-  reviewCount: z.int(),
-  mealsShared: z.int(),
+  record: personRecordSchema,
+  taste: tasteSchema,
   mealsHosted: z.int(),
   /** 30 for someone in their thirties who agreed to show it, on a date for two. */
   decade: z.int().nullable(),
@@ -153,6 +155,9 @@ export const meetDetailSchema = meetSchema.extend({
   mix: z.object({ fields: z.array(z.enum(workFields)), aims: z.array(z.enum(workAims)) }),
   /** What the host changed since the viewer agreed. Leaving then gives the join back. */
   changedTerms: z.array(z.enum(meetTerms)),
+  /** For members of a friendly meet: what they have in common, to talk about. */
+  topics: z.array(tableTopicSchema),
+  usualPrice: dishSchema.shape.usualPrice,
   placePhone: z.string().nullable(),
   /** The place's state at the start. Null where its hours are unknown. */
   opening: openingSchema.nullable(),

@@ -46,6 +46,8 @@ export const users = pgTable(
     homeLng: doublePrecision(),
     cuisineLikes: text().array().$type<Cuisine[]>().notNull().default([]),
     meetTypes: text().array().$type<MeetType[]>().notNull().default([]),
+    /** Set on reaching the day's limit of automatic invitations: when there is room again. */
+    invitableFrom: instant(),
     suspensionReason: text(),
     suspendedAt: instant(),
     createdAt: instant().notNull(),
@@ -55,8 +57,12 @@ export const users = pgTable(
     check("users_coins_not_negative", sql`${table.coins} >= 0`),
     index("users_photo").on(table.photoId),
     index("users_submitted_photo").on(table.submittedPhotoId),
-    index("users_home")
-      .using("gist", onPlane({ lat: table.homeLat, lng: table.homeLng }))
+    index("users_invitable")
+      .using(
+        "gist",
+        onPlane({ lat: table.homeLat, lng: table.homeLng }),
+        sql`tstzrange(${table.invitableFrom}, null)`,
+      )
       .where(sql`${table.homeLat} is not null`),
     index("users_suspended").on(table.suspendedAt).where(sql`${table.suspendedAt} is not null`),
   ],

@@ -1,4 +1,5 @@
 import { type Route, route } from "@dish/api/http/route";
+import { endPlansWith } from "@dish/api/services/meets/cancel";
 import { mealsSharedBy } from "@dish/api/services/meets/shared-meals";
 import { createFriendLink, getOwnFriendLink } from "@dish/api/services/people/friend-links";
 import {
@@ -31,7 +32,10 @@ export const peopleRoutes: Route[] = [
   }),
 
   route(endpoints.markInterest, (context, { body }) => markInterest(context, body.toId)),
-  route(endpoints.withdrawInterest, (context, { params }) => withdrawInterest(context, params.id)),
+  route(endpoints.withdrawInterest, async (context, { params }) => {
+    await withdrawInterest(context, params.id);
+    await endPlansWith(context, params.id);
+  }),
   route(endpoints.listReceivedInterests, (context, { query }) =>
     listReceivedInterests(context, query.cursor),
   ),

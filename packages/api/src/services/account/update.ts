@@ -3,6 +3,7 @@ import type { ViewerContext } from "@dish/api/services/core/context";
 import type { UserRow } from "@dish/api/services/core/users";
 import { lockOwnAccount, saveUser } from "@dish/api/services/core/users";
 import { attachMedia, discardMedia } from "@dish/api/services/media/attach";
+import { forgetDatingUnlessOptedIn } from "@dish/api/services/meets/dating";
 import { enqueue, withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import type { Account } from "@dish/domain/account/account";
 import type { AccountChanges } from "@dish/domain/account/changes";
@@ -42,6 +43,8 @@ export async function updateAccount(
     throw new Problem("suspended", "A suspended account cannot publish a bio or a photo.");
   }
   await saveUser(context, user.id, preferences);
+  if (preferences.meetTypes)
+    await forgetDatingUnlessOptedIn(context, user.id, preferences.meetTypes);
   if (bio !== undefined) await changeBio(context, user, bio || null);
   if (mediaId !== undefined) await changePhoto(context, user, mediaId);
   return getAccount(context, user.id);

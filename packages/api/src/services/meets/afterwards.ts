@@ -50,7 +50,7 @@ export async function stayInTouch(
 ): Promise<{ friend: boolean }> {
   const { db, viewer } = context;
   if (otherId === viewer.id) throw fieldProblem("userId", "Choose someone else at the table.");
-  const { self, other } = await lockVisiblePair(context, otherId);
+  await lockVisiblePair(context, otherId);
   const { meet, table } = await lockFinishedTable(context, meetId);
   if (meetTypeRules[meet.type].followUp !== "stay_in_touch") {
     throw new Problem("forbidden", "This type of meet does not offer that.");
@@ -70,7 +70,7 @@ export async function stayInTouch(
   await save(viewer.id, otherId, wanted && !friend);
   if (friend) {
     await save(otherId, viewer.id, false);
-    await befriend(context, self, other);
+    await befriend(context, otherId);
   }
   return { friend };
 }

@@ -16,7 +16,12 @@ interface News {
   /** Who is named in it. */
   aboutUserId?: string;
   reason?: string;
+  /** For what someone can do again and again. */
+  repeatKey?: string;
 }
+
+export const invitationKey = (meet: MeetRow): string => `invitation:${meet.id}`;
+export const seatKey = (meet: MeetRow, userId: string): string => `seat:${meet.id}:${userId}`;
 
 export async function dishNameOf({ db }: Context, meet: MeetRow): Promise<string> {
   const rows = await db
@@ -72,22 +77,29 @@ export async function hopefulIdsOf(
 
 export async function tell(context: Context, meet: MeetRow, news: News): Promise<void> {
   if (news.to.length === 0) return;
-  const { change, reason, aboutUserId } = news;
+  const { change, reason, aboutUserId, repeatKey } = news;
   const about = await whatWhoAndWhen(context, meet, aboutUserId);
   const event = { type: "meet.updated", change, reason, ...about } as const;
-  await notify(context, ...news.to.map((userId) => ({ userId, event, aboutUserId })));
+  await notify(context, ...news.to.map((userId) => ({ userId, event, aboutUserId, repeatKey })));
 }
 
-export function refreshScreens(context: Context, meet: MeetRow, userIds: string[]): Promise<void> {
-  return nudge(context, userIds, { type: "meet.updated", meetId: meet.id });
+export function refreshScreens(
+  context: Context,
+  meet: MeetRow,
+  userIds: string[],
+  repeatKey?: string,
+): Promise<void> {
+  return nudge(context, userIds, { type: "meet.updated", meetId: meet.id }, { repeatKey });
 }
 
 async function announceTo(context: Context, meet: MeetRow, outsiders: string[], news?: News) {
   const watchers = [...(await memberIdsOf(context, meet.id)), ...outsiders];
+  const untold = watchers.filter((id) => !news?.to.includes(id));
   await refreshScreens(
     context,
     meet,
-    watchers.filter((id) => !news?.to.includes(id)),
+    untold,
+    news?.repeatKey && `${news.repeatKey}:${news.change}`,
   );
   if (news) await tell(context, meet, news);
 }
@@ -110,7 +122,10 @@ export async function announceSeat(
   news: News,
 ): Promise<void> {
   const seesIt = or(not(isClosedTo(users.id, meet.id)), not(noBlockBetween(moverId, users.id)));
-  await announceTo(context, meet, await hopefulIdsOf(context, meet.id, seesIt), news);
+  await announceTo(context, meet, await hopefulIdsOf(context, meet.id, seesIt), {
+    ...news,
+    repeatKey: seatKey(meet, moverId),
+  });
 }
 
 /** The invitations all come from one sender, or from none. */
@@ -127,6 +142,7 @@ export async function announceInvitations(
     ...sent.map(({ id, toUserId }) => ({
       userId: toUserId,
       aboutUserId,
+      repeatKey: invitationKey(meet),
       event: { type: "invitation.sent" as const, invitationId: id, ...about },
     })),
   );

@@ -4,7 +4,7 @@ import type { ViewerContext } from "@dish/api/services/core/context";
 import type { Attendance, SeatAnswers } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { eq } from "drizzle-orm";
-import { announceToTable, hostIdsOf, memberIdsOf } from "./announce";
+import { announceToTable, hostIdsOf, memberIdsOf, tell } from "./announce";
 import { lockMeetAsMember, type MeetRow, refuseIfOver } from "./lock";
 import { seatOf, updateMeet } from "./seats";
 
@@ -58,5 +58,6 @@ export async function setBooking(
   if (meet.booked === booked) return;
   await updateMeet(context, meet, { booked });
   const to = booked ? await memberIdsOf(context, meetId, eq(meetMembers.role, "guest")) : [];
-  await announceToTable(context, meet, { change: "booked", to });
+  await announceToTable(context, meet);
+  await tell(context, meet, { change: "booked", to, repeatKey: `booked:${meetId}` });
 }

@@ -3,7 +3,7 @@ import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import type { CancelCause } from "@dish/domain/meets/meet";
 import { and, eq, gt, inArray, or, type SQL } from "drizzle-orm";
-import { announceChange, hopefulIdsOf, memberIdsOf, tell } from "./announce";
+import { announceChange, hopefulIdsOf, invitationKey, memberIdsOf, tell } from "./announce";
 import { invitationIsUnanswered, meetIsUnfinished } from "./conditions";
 import { expireInvitations, refundInvitations, unsendInvitations } from "./expire";
 import { lockMeetAsHost, lockMeets, type MeetRow, refuseIfStarted } from "./lock";
@@ -46,7 +46,11 @@ export async function callOff(
   const others = (ids: string[]) => ids.filter((id) => id !== byId);
   const change = cause === "plan_declined" ? cause : "cancelled";
   await announceChange(context, meet, { change, to: others(members), reason });
-  await tell(context, meet, { change: "cancelled", to: others(hopefuls) });
+  await tell(context, meet, {
+    change: "cancelled",
+    to: others(hopefuls),
+    repeatKey: invitationKey(meet),
+  });
 }
 
 /** Not after the start, or a meal that took place would give back its joins and coins. */

@@ -6,7 +6,9 @@ import { users } from "@dish/api/db/schema/users";
 import { orNotFound } from "@dish/api/problem";
 import { badgesOf } from "@dish/api/services/core/badges";
 import type { ViewerContext } from "@dish/api/services/core/context";
+import { dishesByIds } from "@dish/api/services/dishes/cards";
 import { openingAt } from "@dish/api/services/places/opening";
+import { tableTopics } from "@dish/api/services/taste/overlap";
 import { workAims, workFields } from "@dish/domain/meets/choices";
 import { isAnnounced, type Meet, type MeetDetail } from "@dish/domain/meets/meet";
 import { meetTypeRules, takesRequests } from "@dish/domain/meets/types";
@@ -72,21 +74,34 @@ async function countWaiting({ db, viewer }: ViewerContext, meet: Meet): Promise<
   );
 }
 
-async function aboutTable({ db, viewer }: ViewerContext, meet: MeetRow) {
+async function aboutTable(context: ViewerContext, meet: MeetRow) {
+  const { db, viewer } = context;
   const table = await db.select().from(meetMembers).where(eq(meetMembers.meetId, meet.id));
   const told = meetTypeRules[meet.type].asksAims ? table : [];
+  const mine = table.find(({ userId }) => userId === viewer.id);
+  const talks = mine && meetTypeRules[meet.type].showsSharedTastes ? table : [];
   return {
+    topics: await tableTopics(
+      context,
+      talks.map(({ userId }) => userId),
+    ),
     mix: {
       fields: workFields.filter((field) => told.some((member) => member.field === field)),
       aims: workAims.filter((aim) => told.some((member) => member.aim === aim)),
     },
-    changedTerms: table.find(({ userId }) => userId === viewer.id)?.changedTerms ?? [],
+    changedTerms: mine?.changedTerms ?? [],
   };
 }
 
-async function aboutPlace({ db }: ViewerContext, meet: Meet) {
+async function aboutPlace(context: ViewerContext, meet: Meet) {
+  const { db } = context;
+  const [dish] = await dishesByIds(context, [meet.dishId]);
   const place = onlyRow(await db.select().from(places).where(eq(places.id, meet.place.id)));
-  return { placePhone: place.phone, opening: openingAt(place, new Date(meet.startsAt)) };
+  return {
+    usualPrice: dish?.usualPrice ?? null,
+    placePhone: place.phone,
+    opening: openingAt(place, new Date(meet.startsAt)),
+  };
 }
 
 async function aboutPeople(context: ViewerContext, meet: Meet) {

@@ -1,4 +1,3 @@
-import { reviews } from "@dish/api/db/schema/reviews";
 import { users } from "@dish/api/db/schema/users";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import {
@@ -7,9 +6,11 @@ import {
   personColumns,
   presentPerson,
 } from "@dish/api/services/core/person";
-import { personVisibleTo, reviewIsApproved } from "@dish/api/services/core/visibility";
+import { personVisibleTo } from "@dish/api/services/core/visibility";
+import { recordsOf } from "@dish/api/services/people/record";
+import { tastesWith } from "@dish/api/services/taste/overlap";
 import type { Introduction } from "@dish/domain/meets/meet";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, inArray } from "drizzle-orm";
 import { decadeShown } from "./dating";
 import { mealsHostedBy, mealsSharedBy } from "./shared-meals";
 
@@ -23,24 +24,22 @@ export async function introduce(
   const { db, now, viewer } = context;
   const rows = await db
     .select({
-      person: personColumns(viewer),
-      since: users.createdAt,
+      ...personColumns(viewer),
       decade: decadeShown(now),
-      figures: {
-        reviewCount: db.$count(reviews, and(eq(reviews.authorId, users.id), reviewIsApproved)),
-        mealsShared: mealsSharedBy(users.id),
-        mealsHosted: mealsHostedBy(users.id),
-      },
+      mealsHosted: mealsHostedBy(users.id),
     })
     .from(users)
     .leftJoin(avatars, avatarOfUser)
     .where(and(inArray(users.id, ids), personVisibleTo(viewer.id)));
+  const recordOf = await recordsOf(context, ids, mealsSharedBy);
+  const tasteWith = await tastesWith(context, ids);
   return ids
-    .flatMap((id) => rows.filter(({ person }) => person.id === id))
-    .map(({ person, since, decade, figures }) => ({
-      ...presentPerson(context, person),
-      ...figures,
-      memberSince: since.toISOString(),
-      decade: withDecade ? decade : null,
+    .flatMap((id) => rows.filter((row) => row.id === id))
+    .map((row) => ({
+      ...presentPerson(context, row),
+      record: recordOf(row.id),
+      taste: tasteWith(row.id),
+      mealsHosted: row.mealsHosted,
+      decade: withDecade ? row.decade : null,
     }));
 }

@@ -2,7 +2,7 @@ import { meetMembers, seatWishes } from "@dish/api/db/schema/meets";
 import { orNotFound, Problem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { eq } from "drizzle-orm";
-import { announceSeat, announceToTable, hostIdsOf, refreshScreens } from "./announce";
+import { announceSeat, hostIdsOf, refreshScreens, seatKey } from "./announce";
 import {
   lockMeetAsHost,
   lockVisibleMeet,
@@ -26,7 +26,7 @@ export async function withdrawFrom(
     const ended = await endWishes(context, meet, { where: eq(seatWishes.userId, userId) });
     if (ended.length === 0) return;
     await passSeatsOn(context, meet);
-    return announceToTable(context, meet);
+    return refreshScreens(context, meet, hostIdsOf(meet), `${seatKey(meet, userId)}:withdrawn`);
   }
   const isExcused = member.changedTerms.length > 0 && meet.startsAt > context.now;
   const left = await unseat(context, meet, userId, isExcused ? "given_back" : undefined);

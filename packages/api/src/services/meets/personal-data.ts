@@ -6,7 +6,7 @@ import { and, eq, isNull, notInArray, or, sql } from "drizzle-orm";
 import { forgetDatingUnlessOptedIn, getDating } from "./dating";
 
 /** The person's own seats and descriptions, and nothing about who else was there. */
-function exportSeats({ db }: Context, userId: string): Promise<Record<string, unknown>[]> {
+export function exportMeets({ db }: Context, userId: string): Promise<Record<string, unknown>[]> {
   return db
     .select({
       id: meets.id,
@@ -56,12 +56,11 @@ function exportInvitations({ db }: Context, userId: string): Promise<Record<stri
     .orderBy(invitations.seq);
 }
 
-export async function exportMeets(
+export async function exportMeetWishes(
   context: Context,
   userId: string,
 ): Promise<Record<string, unknown>> {
   return {
-    meets: await exportSeats(context, userId),
     invitations: await exportInvitations(context, userId),
     seatsWanted: await context.db
       .select({ meetId: seatWishes.meetId, state: seatWishes.state })

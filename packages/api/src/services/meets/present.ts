@@ -1,12 +1,13 @@
 import { oncePerDatabase } from "@dish/api/db/prepared";
+import { dishes } from "@dish/api/db/schema/catalogue";
 import { media } from "@dish/api/db/schema/media";
 import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import { places } from "@dish/api/db/schema/places";
 import { users } from "@dish/api/db/schema/users";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { blurredPhotoUrl } from "@dish/api/services/core/photo-addresses";
 import { noBlockBetween } from "@dish/api/services/core/visibility";
-import { withDishes } from "@dish/api/services/dishes/cards";
-import type { Dish } from "@dish/domain/dishes/dish";
+import { coverPhoto, presentPhoto } from "@dish/api/services/dishes/photos";
 import { isAnnounced, type Meet, type MeetMember } from "@dish/domain/meets/meet";
 import { AFTERWARDS_MS, outingStart, plannedEnd } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";
@@ -50,6 +51,25 @@ const seatsAt = oncePerDatabase((db) =>
     .prepare("meet_seats"),
 );
 
+/** Far less than a dish's card, which a list of meets has no room for. */
+const venuesAt = oncePerDatabase((db) => {
+  const cover = coverPhoto(db, viewerId, dishes.id);
+  const { id, name, address, lat, lng } = places;
+  return db
+    .select({
+      dishId: dishes.id,
+      dish: { name: dishes.name, cuisine: dishes.cuisine },
+      photo: { key: cover.key, thumbhash: cover.thumbhash },
+      place: { id, name, address, lat, lng },
+    })
+    .from(dishes)
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .leftJoinLateral(cover, sql`true`)
+    .where(sql`${dishes.id} = ${anyOfIds}`)
+    .prepare("meet_venues");
+});
+
+type Venue = Awaited<ReturnType<ReturnType<typeof venuesAt>["execute"]>>[number];
 type Seat = Awaited<ReturnType<ReturnType<typeof seatsAt>["execute"]>>[number];
 
 const UNTOLD = { attendance: null, field: null, aim: null, staysOn: null };
@@ -100,12 +120,11 @@ function occupancyOf(
 function presentMeet(
   context: ViewerContext,
   standing: Standing,
-  dish: Dish & { placeAddress: string },
+  { dish, photo, place }: Venue,
   seats: Seat[],
 ): Meet {
   const { meet: row, wish } = standing;
   const { id, hostId, dishId, timeZone, type, choices, payer, language, audience, booked } = row;
-  const { name, cuisine, photoUrl, thumbhash, placeAddress: address } = dish;
   const mine = seats.find(({ userId }) => userId === context.viewer.id);
   const readsWords = row.descStatus === "approved" || mine?.role === "host";
   const isAfterwards = row.state === "done" && addMs(row.startsAt, AFTERWARDS_MS) > context.now;
@@ -113,8 +132,8 @@ function presentMeet(
     ...{ id, hostId, dishId, timeZone, type, choices, payer, language, audience, booked },
     ...occupancyOf(context, standing, seats, mine !== undefined),
     coHostId: row.coHostId,
-    dish: { name, cuisine, photoUrl, thumbhash },
-    place: { id: dish.placeId, name: dish.placeName, address, lat: dish.lat, lng: dish.lng },
+    dish: { ...dish, ...presentPhoto(context, photo, "small") },
+    place,
     startsAt: row.startsAt.toISOString(),
     endsAt: plannedEnd(row.startsAt, choices)?.toISOString() ?? null,
     outingAt: outingStart(row.startsAt, row.outingMinutes)?.toISOString() ?? null,
@@ -139,19 +158,12 @@ export async function presentMeets(context: ViewerContext, ids: string[]): Promi
   const values = { ids, viewerId: context.viewer.id };
   const standings = await standingsAt(context.db).execute(values);
   const seats = await seatsAt(context.db).execute(values);
-  const rows = ids
-    .flatMap((id) => standings.filter(({ meet }) => meet.id === id))
-    .map((standing) => ({ standing, dishId: standing.meet.dishId }));
-  const dishes = await withDishes(context, rows, ({ standing }, { placeAddress }) => ({
-    standing,
-    placeAddress,
-  }));
-  return dishes.map((dish) =>
-    presentMeet(
-      context,
-      dish.standing,
-      dish,
-      seats.filter(({ meetId }) => meetId === dish.standing.meet.id),
-    ),
-  );
+  const dishIds = standings.map(({ meet }) => meet.dishId);
+  const venues = await venuesAt(context.db).execute({ ...values, ids: dishIds });
+  return ids.flatMap((id) => {
+    const standing = standings.find(({ meet }) => meet.id === id);
+    const venue = venues.find(({ dishId }) => dishId === standing?.meet.dishId);
+    const table = seats.filter(({ meetId }) => meetId === id);
+    return standing && venue ? presentMeet(context, standing, venue, table) : [];
+  });
 }

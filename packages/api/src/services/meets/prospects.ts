@@ -7,9 +7,9 @@ import type { ViewerContext } from "@dish/api/services/core/context";
 import { currentDishId } from "@dish/api/services/dishes/identity";
 import { openingAt } from "@dish/api/services/places/opening";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
-import { LOVED_FROM_STARS } from "@dish/domain/meets/hosting";
 import type { MeetType } from "@dish/domain/meets/types";
 import type { Opening } from "@dish/domain/places/opening";
+import { LOVED_FROM } from "@dish/domain/taste/agreement";
 import { and, eq, gte, ne, sql } from "drizzle-orm";
 import { wouldLike } from "./batches";
 
@@ -53,7 +53,7 @@ export async function listLovedCuisines({
     })
     .from(reviews)
     .leftJoin(dishes, eq(dishes.id, reviews.dishId))
-    .where(and(eq(reviews.authorId, viewer.id), gte(reviews.rating, LOVED_FROM_STARS)));
+    .where(and(eq(reviews.authorId, viewer.id), gte(reviews.rating, LOVED_FROM)));
   const cuisines = rows.flatMap(({ cuisine }) => (cuisine && cuisine !== "other" ? cuisine : []));
   return { cuisines: cuisines.sort() };
 }

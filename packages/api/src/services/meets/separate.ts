@@ -18,7 +18,12 @@ async function separateAtTable(
   const stays = hostIdsOf(meet).find((id) => pair.includes(id));
   const seated = await memberIdsOf(context, meet.id);
   if (pair.every((id) => seated.includes(id))) {
-    if (!stays) return tell(context, meet, { change: "blocked_guest", to: [blockerId] });
+    if (!stays)
+      return tell(context, meet, {
+        change: "blocked_guest",
+        to: [blockerId],
+        repeatKey: `blocked:${meet.id}`,
+      });
     const goes = stays === blockerId ? blockedId : blockerId;
     const fate = meet.startsAt > context.now ? "given_back" : undefined;
     await takeSeatFrom(context, meet, goes, { fate, isTold: goes === blockedId });

@@ -3,7 +3,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { type MeetTerm, meetTerms } from "@dish/domain/meets/meet";
 import { meetTypeRules, takesRequests } from "@dish/domain/meets/types";
 import { and, eq, ne } from "drizzle-orm";
-import { announceChange } from "./announce";
+import { announceChange, tell } from "./announce";
 import { invitationWaits } from "./conditions";
 import type { MeetRow } from "./lock";
 import { seatOf } from "./seats";
@@ -54,6 +54,16 @@ export async function announceTerms(
   // They asked or queued for a meal that is no longer on offer.
   const isAnotherMeal = terms.some((term) => CORE_TERMS.includes(term));
   const turnedAway = isAnotherMeal ? await endWishes(context, meet) : [];
-  const to = new Set([...[...members, ...invited].map(({ userId }) => userId), ...turnedAway]);
-  await announceChange(context, meet, { change: "changed", to: [...to], aboutUserId: meet.hostId });
+  await announceChange(context, meet);
+  const news = { change: "changed", aboutUserId: meet.hostId } as const;
+  const idsOf = (people: { userId: string }[]) => people.map(({ userId }) => userId);
+  // Someone who had agreed to everything so far always hears. For the rest, repeats collapse.
+  const agreed = idsOf(members.filter((member) => member.changedTerms.length === 0));
+  const rest = new Set([...idsOf([...members, ...invited]), ...turnedAway]);
+  await tell(context, meet, { ...news, to: agreed });
+  await tell(context, meet, {
+    ...news,
+    to: [...rest].filter((id) => !agreed.includes(id)),
+    repeatKey: `terms:${meet.id}`,
+  });
 }

@@ -4,7 +4,7 @@ import type { MeetChange } from "@dish/domain/meets/events";
 import { holdEnd } from "@dish/domain/meets/schedule";
 import { takesRequests } from "@dish/domain/meets/types";
 import { and, eq, lte, not, type SQL } from "drizzle-orm";
-import { announceChange, announceToTable, tell } from "./announce";
+import { announceChange, announceToTable, seatKey, tell } from "./announce";
 import { isClosedTo, meetVisibleTo } from "./conditions";
 import type { MeetRow } from "./lock";
 import { countFreeSeats, wishOf } from "./seats";
@@ -51,7 +51,12 @@ export async function askHost(context: Context, meet: MeetRow, userId: string): 
       target: [seatWishes.meetId, seatWishes.userId],
       set: { state: "asking" },
     });
-  await tell(context, meet, { change: "asked", to: [meet.hostId], aboutUserId: userId });
+  await tell(context, meet, {
+    change: "asked",
+    to: [meet.hostId],
+    aboutUserId: userId,
+    repeatKey: seatKey(meet, userId),
+  });
 }
 
 async function holdSeat(context: Context, meet: MeetRow, userId: string): Promise<void> {

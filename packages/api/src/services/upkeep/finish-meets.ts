@@ -3,7 +3,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { forEachDue } from "@dish/api/services/meets/due";
 import { finishMeet, meetIsDueToFinish } from "@dish/api/services/meets/finish";
 
-export function finishMeets(context: Context): Promise<void> {
+export function finishMeets(context: Context): Promise<boolean> {
   return forEachDue(context, meetIsDueToFinish(context.now), async (inside, meet) => {
     for (const id of await finishMeet(inside, meet)) {
       await grantEarnedAchievements(inside, id, ["hosted", "hostedTypes", "guest"]);
