@@ -25,6 +25,6 @@ test("a backup opens in a later version, through that version's migrations", asy
   });
 
   expect(await rowsOf(database.db, sql`select nickname from users`)).toEqual([
-    { nickname: "Test moderator" },
+    { nickname: "Test checker" },
   ]);
 });

@@ -60,7 +60,7 @@ export async function startTestServer(overrides: Partial<Platform> = {}) {
   }
 
   async function signUpModerator() {
-    const person = await signUp({ displayName: "Test moderator" });
+    const person = await signUp({ displayName: "Test checker" });
     await db.update(users).set({ moderator: true }).where(eq(users.id, person.id));
     return person;
   }

@@ -19,6 +19,7 @@ export const rejectionReasons: Record<ContentKind, MessageDescriptor[]> = {
     personal,
     msg`The dish or the place is wrongly named.`,
   ],
+  name: [abusive, contact, pretence],
   bio: [abusive, contact, personal],
   profile_photo: [notOwn, abusive, contact, personal],
   meet: [abusive, contact, msg`It does not describe a shared meal.`],
@@ -35,7 +36,7 @@ export const actionReasons: Record<ReportAction, MessageDescriptor[]> = {
   remove_bio: rejectionReasons.bio,
   remove_photo: rejectionReasons.profile_photo,
   cancel: rejectionReasons.meet,
-  reset_name: [abusive, contact, pretence],
+  reset_name: rejectionReasons.name,
   suspend: [
     msg`Harassment or abuse of other members.`,
     fakeReviews,

@@ -11,6 +11,7 @@ type ModerationResult = Extract<AppEvent, { type: "moderation.result" }>;
 function titles(): Record<ContentKind, { approved: string; rejected: string }> {
   return {
     review: { approved: t`Your review is published`, rejected: t`Your review was not published` },
+    name: { approved: t`Your name is published`, rejected: t`Your name was not published` },
     bio: { approved: t`Your bio is published`, rejected: t`Your bio was not published` },
     profile_photo: {
       approved: t`Your profile photo is approved`,
@@ -30,6 +31,7 @@ function screenOf({ kind, status, dishId, placeId, targetId }: ModerationResult)
   const business: Href = placeId ? `/business?placeId=${placeId}` : "/business";
   const screens: Record<ContentKind, Href> = {
     review: approved && dishId ? `/dish/${dishId}` : "/my-reviews",
+    name: "/profile",
     bio: "/profile",
     profile_photo: "/profile",
     meet: `/meet/${targetId}`,

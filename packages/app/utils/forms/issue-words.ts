@@ -6,6 +6,7 @@ const ruleWords: Record<FieldRule, () => string> = {
   required: () => t`This is required.`,
   control_characters: () => t`This holds characters that cannot be shown.`,
   contact_details: () => t`A name cannot hold a link, a handle or a phone number.`,
+  staff_name: () => t`A name cannot pass for the service or its staff.`,
   impossible_date: () => t`This date is not possible.`,
 };
 

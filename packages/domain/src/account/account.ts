@@ -12,7 +12,11 @@ export const roles = ["user", "owner", "moderator"] as const;
  */
 export const accountSchema = z.object({
   id: idSchema,
+  /** The name that others see. */
   displayName: z.string(),
+  /** A new name, which waits for a moderator unless `nameRejection` is set. */
+  submittedName: z.string().nullable(),
+  nameRejection: z.string().nullable(),
   birthDate: daySchema,
   bio: z.string().nullable(),
   bioStatus: moderationStatusSchema.nullable(),
@@ -23,6 +27,10 @@ export const accountSchema = z.object({
   coins: z.int(),
   premiumUntil: instantSchema.nullable(),
   usageStats: z.boolean(),
+  /** Listed among the people with someone's taste. */
+  discoverable: z.boolean(),
+  /** They have chosen `discoverable`, either way, and are not asked again. */
+  discoverableChosen: z.boolean(),
   participations: z.int(),
   role: z.enum(roles),
   /** Told apart from `role`, since a moderator can own a place too. */

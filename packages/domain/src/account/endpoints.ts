@@ -16,7 +16,7 @@ export const getAccount = endpoint({
 export const updateAccount = endpoint({
   method: "patch",
   path: "/account",
-  summary: "Change one's preferences, or send a bio or a photo to be checked",
+  summary: "Change one's preferences, or send a name, a bio or a photo to be checked",
   access: "account",
   changes: ["account", "meets", "moderation", "people"],
   body: accountChangesSchema,

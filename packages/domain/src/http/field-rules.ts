@@ -5,6 +5,7 @@ export const fieldRules = {
   required: "This is required.",
   control_characters: "Control characters are not allowed.",
   contact_details: "A name cannot hold a link, a handle or a phone number.",
+  staff_name: "A name cannot pass for the service or its staff.",
   impossible_date: "This date is not possible.",
 } as const;
 

@@ -4,7 +4,15 @@ export const moderationStatuses = ["pending", "approved", "rejected"] as const;
 export const moderationStatusSchema = z.enum(moderationStatuses);
 export type ModerationStatus = z.output<typeof moderationStatusSchema>;
 
-export const contentKinds = ["review", "bio", "profile_photo", "meet", "reply", "claim"] as const;
+export const contentKinds = [
+  "review",
+  "name",
+  "bio",
+  "profile_photo",
+  "meet",
+  "reply",
+  "claim",
+] as const;
 export type ContentKind = (typeof contentKinds)[number];
 
 /** Hints for the moderator. None of them decides anything. */

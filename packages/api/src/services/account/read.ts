@@ -31,6 +31,8 @@ export async function getAccount(context: Context, userId: string): Promise<Acco
   return {
     id: user.id,
     displayName: user.displayName,
+    submittedName: user.submittedName,
+    nameRejection: user.nameRejection,
     birthDate: user.birthDate ?? "",
     bio: user.submittedBio ?? user.bio,
     bioStatus: statusOf(user.bio, user.submittedBio, user.bioRejection),
@@ -41,6 +43,8 @@ export async function getAccount(context: Context, userId: string): Promise<Acco
     coins: user.coins,
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
     usageStats: user.usageStats,
+    discoverable: user.discoverable ?? false,
+    discoverableChosen: user.discoverable !== null,
     participations: user.participations,
     role: user.moderator ? "moderator" : memberRole,
     ownsPlace,

@@ -8,6 +8,7 @@ import { getAccount } from "@dish/api/services/account/read";
 import type { Context } from "@dish/api/services/core/context";
 import { hashOf } from "@dish/api/services/core/secrets";
 import { startSession } from "@dish/api/services/core/sessions";
+import { holdFlaggedName } from "@dish/api/services/people/names";
 import { dayForAgeCheck, isAdultOn } from "@dish/domain/auth/age";
 import type * as endpoints from "@dish/domain/auth/endpoints";
 import type { SignUp } from "@dish/domain/auth/sign-up";
@@ -28,6 +29,7 @@ export async function createAccount(
       .values({ authSubject, birthDate, displayName, usageStats, createdAt: context.now })
       .returning({ id: users.id }),
   );
+  await holdFlaggedName(context, id, displayName);
   await carryOverToNewAccount(context, id, authSubject);
   return id;
 }

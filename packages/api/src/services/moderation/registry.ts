@@ -2,7 +2,7 @@ import { claimContent } from "@dish/api/services/business/claim-moderation";
 import { replyContent, replyReports } from "@dish/api/services/business/reply-moderation";
 import { dishReports } from "@dish/api/services/catalogue/moderation";
 import { meetContent, meetReports } from "@dish/api/services/meets/moderation";
-import { bioContent, profilePhotoContent } from "@dish/api/services/people/moderation";
+import { bioContent, nameContent, profilePhotoContent } from "@dish/api/services/people/moderation";
 import type { ContentHandler, ReportHandler } from "@dish/api/services/queue/handlers";
 import { reviewContent, reviewReports } from "@dish/api/services/reviews/moderation";
 import { personReports } from "@dish/api/services/safety/person-reports";
@@ -10,6 +10,7 @@ import type { ContentKind, ReportTargetType } from "@dish/domain/moderation/kind
 
 export const contentHandlers: Record<ContentKind, ContentHandler> = {
   review: reviewContent,
+  name: nameContent,
   bio: bioContent,
   profile_photo: profilePhotoContent,
   meet: meetContent,

@@ -30,6 +30,7 @@ const { review, user } = reportHandlers;
 /** Each tells the author, with the reason. */
 const takeDowns: Partial<Record<ContentKind, TakeDown>> = {
   review: (context, { targetId }, reason) => review.act(context, targetId, "remove", reason),
+  name: (context, { authorId }, reason) => user.act(context, authorId, "reset_name", reason),
   bio: (context, { authorId }, reason) => user.act(context, authorId, "remove_bio", reason),
   profile_photo: (context, { authorId }, reason) =>
     user.act(context, authorId, "remove_photo", reason),

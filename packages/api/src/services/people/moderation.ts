@@ -3,6 +3,27 @@ import { discardMedia } from "@dish/api/services/media/attach";
 import type { ContentHandler } from "@dish/api/services/queue/handlers";
 import { cardsOfPeople } from "./cards";
 
+export const nameContent: ContentHandler = {
+  cards: (context, ids) =>
+    cardsOfPeople(context, ids, "photoId", (user) => ({
+      text: user.submittedName,
+      photoUrl: null,
+      earlierText: user.displayName,
+    })),
+  async approve(context, { authorId }) {
+    const { submittedName, displayName } = await lockUser(context, authorId);
+    await saveUser(context, authorId, {
+      displayName: submittedName ?? displayName,
+      submittedName: null,
+    });
+    return {};
+  },
+  async reject(context, { authorId }, reason) {
+    await saveUser(context, authorId, { nameRejection: reason });
+    return {};
+  },
+};
+
 export const bioContent: ContentHandler = {
   cards: (context, ids) =>
     cardsOfPeople(context, ids, "photoId", (user) => ({

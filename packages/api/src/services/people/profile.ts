@@ -10,6 +10,7 @@ import {
   presentPerson,
 } from "@dish/api/services/core/person";
 import { areFriends, personVisibleTo } from "@dish/api/services/core/visibility";
+import { foldedBio } from "@dish/domain/account/changes";
 import type { Profile } from "@dish/domain/people/profile";
 import type { PersonRecord } from "@dish/domain/people/record";
 import { and, eq, exists } from "drizzle-orm";
@@ -38,6 +39,6 @@ export async function getProfile(
     .from(users)
     .leftJoin(avatars, avatarOfUser)
     .where(and(eq(users.id, id), personVisibleTo(viewer.id)));
-  const { person, ...details } = orNotFound(row, "person");
-  return { ...presentPerson(context, person), ...details };
+  const { person, bio, ...details } = orNotFound(row, "person");
+  return { ...presentPerson(context, person), ...details, bio: bio && foldedBio(bio) };
 }

@@ -23,9 +23,13 @@ interface NewSubmission {
   dueAt?: Date;
 }
 
+export function holdsStrongLanguage(text: string): boolean {
+  return wordFilter.isProfane(text);
+}
+
 async function flagsOf(context: Context, { text, mediaId }: NewSubmission): Promise<ContentFlag[]> {
   const flags: ContentFlag[] = [];
-  if (text && wordFilter.isProfane(text)) flags.push("strong_language");
+  if (text && holdsStrongLanguage(text)) flags.push("strong_language");
   if (text && holdsContactDetails(text)) flags.push("contact_details");
   if (mediaId && (await isReusedPicture(context, mediaId))) flags.push("reused_photo");
   return flags;
