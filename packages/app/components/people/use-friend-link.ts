@@ -1,3 +1,5 @@
+import { call } from "@dish/app/utils/api/call";
+import { showFailure } from "@dish/app/utils/api/show-failure";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { copyText } from "@dish/app/utils/copy-text";
@@ -23,9 +25,18 @@ export function useFriendLink(): FriendLinkControls {
   }
 
   async function copy() {
-    const { data } = current.isStale && !current.isPaused ? await current.refetch() : current;
-    if (data?.link) await putOnClipboard(data.link);
-    else create.mutate();
+    const known = current.data?.link;
+    const isRunning = known && new Date(known.expiresAt) > new Date();
+    if (isRunning && (!current.isStale || current.isPaused)) return putOnClipboard(known);
+    try {
+      // Only a fresh "none" may lead to a new link. A failed read tells nothing.
+      const { link } = await call(getOwnFriendLink, {});
+      if (link) await putOnClipboard(link);
+      else create.mutate();
+    } catch (failure) {
+      if (isRunning) await putOnClipboard(known);
+      else showFailure(failure);
+    }
   }
 
   return {

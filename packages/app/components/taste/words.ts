@@ -1,5 +1,5 @@
 import { cuisineName } from "@dish/app/components/cuisines/names";
-import type { Closeness } from "@dish/domain/taste/agreement";
+import type { Closeness, RatingPair } from "@dish/domain/taste/agreement";
 import type { DishIdea, Overlap, TableTopic, Taste } from "@dish/domain/taste/taste";
 import { plural, t } from "@lingui/core/macro";
 
@@ -82,4 +82,9 @@ export function dishIdeaWords({ reason }: DishIdea, name: string): string {
     want_to_try: t`${name} loved it, and you want to try it`,
     their_favourite: t`A favourite of ${name}`,
   }[reason];
+}
+
+/** "You 5 · Léa 4". */
+export function ratingsWords({ yourRating, theirRating }: RatingPair, name: string): string {
+  return t`You ${yourRating} · ${name} ${theirRating}`;
 }

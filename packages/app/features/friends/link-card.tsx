@@ -16,7 +16,7 @@ export function FriendLinkCard(): ReactNode {
   const lastDay = link && formatDate(link.expiresAt);
 
   return (
-    <Card className="mb-3">
+    <Card>
       <Heading className="text-base">{t`Your friend link`}</Heading>
       <Text variant="muted">
         {lastDay

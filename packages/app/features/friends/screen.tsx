@@ -8,11 +8,14 @@ import type { Person } from "@dish/domain/people/person";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
+import { Heading } from "@dish/ui/src/elements/text";
 import { UserX } from "@dish/ui/src/icons/user-x";
 import { Users } from "@dish/ui/src/icons/users";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { FriendLinkCard } from "./link-card";
+import { RecentMeals } from "./recent-meals";
 
 function RemoveFriend({ friend: { id, displayName } }: { friend: Person }) {
   const { t } = useLingui();
@@ -30,7 +33,7 @@ function RemoveFriend({ friend: { id, displayName } }: { friend: Person }) {
         open={asking}
         onClose={() => setAsking(false)}
         title={t`Remove ${displayName}?`}
-        description={t`They are not told. If they still have your friend link, make a new one.`}
+        description={t`They are not told. Your friend link stops working for them.`}
         confirmLabel={t`Remove friend`}
         destructive
         loading={remove.isPending}
@@ -48,7 +51,13 @@ export function FriendsScreen(): ReactNode {
       <PagedList
         query={friends}
         gap={0}
-        ListHeaderComponent={<FriendLinkCard />}
+        ListHeaderComponent={
+          <View className="gap-5 pb-1">
+            <RecentMeals />
+            <FriendLinkCard />
+            {friends.items.length > 0 && <Heading>{t`Your friends`}</Heading>}
+          </View>
+        }
         renderItem={(friend) => (
           <PersonRow person={friend} action={<RemoveFriend friend={friend} />} />
         )}

@@ -1,5 +1,6 @@
 import { PersonAvatar } from "@dish/app/components/people/avatar";
 import { useAccount } from "@dish/app/provider/session/hooks";
+import { checkedParts, foldedBio } from "@dish/domain/account/changes";
 import { Button } from "@dish/ui/src/elements/button";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -21,12 +22,15 @@ export function Identity(): ReactNode {
         <View className="flex-1 gap-0.5">
           <Heading className="text-xl">{account.displayName}</Heading>
           <Text variant="muted">
-            {account.bio ?? t`Add a bio and a photo, so people know who they would eat with.`}
+            {account.bio
+              ? foldedBio(account.bio)
+              : t`Add a bio and a photo, so people know who they would eat with.`}
           </Text>
         </View>
       </View>
-      <CheckState of="photo" />
-      <CheckState of="bio" />
+      {checkedParts.map((part) => (
+        <CheckState key={part} of={part} />
+      ))}
       <View className="flex-row items-center gap-2">
         <Button
           variant="outline"

@@ -1,5 +1,6 @@
 import { usePremiumEnd } from "@dish/app/components/coins/use-premium-end";
 import { useFriendLink } from "@dish/app/components/people/use-friend-link";
+import { TasteMatchesRow } from "@dish/app/components/taste/matches-link";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { formatFigure } from "@dish/app/utils/format";
 import { listReceivedInterests } from "@dish/domain/people/endpoints";
@@ -66,6 +67,7 @@ export function PeopleLinks(): ReactNode {
   const { copy, isBusy } = useFriendLink();
   return (
     <ListCard>
+      <TasteMatchesRow />
       <WhoIsInterested />
       <LinkRow icon={Users} title={t`Friends`} href="/friends" />
       <ListItem

@@ -1,71 +1,48 @@
 import { coinsInWords } from "@dish/app/components/coins/words";
-import { InviteToMeet } from "@dish/app/components/meets/invite-to-meet";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { spendCoins } from "@dish/domain/coins/endpoints";
 import { coinPrices } from "@dish/domain/coins/prices";
-import { markInterest, withdrawInterest } from "@dish/domain/people/endpoints";
+import { markInterest } from "@dish/domain/people/endpoints";
 import type { Profile } from "@dish/domain/people/profile";
-import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
+import { Text } from "@dish/ui/src/elements/text";
 import { CalendarPlus } from "@dish/ui/src/icons/calendar-plus";
-import { Check } from "@dish/ui/src/icons/check";
 import { Heart } from "@dish/ui/src/icons/heart";
-import { LockOpen } from "@dish/ui/src/icons/lock-open";
+import { Utensils } from "@dish/ui/src/icons/utensils";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { InterestState } from "./interest-state";
 
-function Interest({ person }: { person: Profile }) {
+const IN_A_ROW = "grow px-3";
+
+function Plan({ person: { id, mutualInterest } }: { person: Profile }) {
   const { t } = useLingui();
-  const { id, displayName } = person;
-  const mark = useApiMutation(markInterest);
-  const withdraw = useApiMutation(withdrawInterest);
-
-  if (!person.interested) {
-    return (
-      <Button
-        icon={Heart}
-        loading={mark.isPending}
-        onPress={() => mark.mutate({ body: { toId: id } })}
-      >
-        {t`I’m interested`}
-      </Button>
-    );
-  }
-  const action = (
+  return (
     <Button
-      variant="ghost"
-      size="sm"
-      loading={withdraw.isPending}
-      onPress={() => withdraw.mutate({ params: { id } })}
+      icon={mutualInterest ? CalendarPlus : Utensils}
+      className={IN_A_ROW}
+      onPress={() => router.push(`/meet/new?withUserId=${id}`)}
     >
-      {t({ message: "Withdraw", context: "interest" })}
+      {mutualInterest ? t`Plan a meet` : t`Eat together`}
     </Button>
   );
-  if (!person.mutualInterest) {
-    return (
-      <Banner
-        icon={Check}
-        title={t`You are interested`}
-        message={t`If ${displayName} is too, you will both be told.`}
-        action={action}
-      />
-    );
-  }
+}
+
+function MarkInterest({ person }: { person: Profile }) {
+  const { t } = useLingui();
+  const mark = useApiMutation(markInterest);
   return (
-    <>
-      <Banner
-        tone="rose"
-        icon={Heart}
-        title={t`Mutual interest`}
-        message={t`Pick a dish and a time for the two of you.`}
-        action={action}
-      />
-      <Button icon={CalendarPlus} onPress={() => router.push(`/meet/new?withUserId=${id}`)}>
-        {t`Plan a meet`}
-      </Button>
-    </>
+    <Button
+      variant={person.friend ? "outline" : "primary"}
+      icon={Heart}
+      className={IN_A_ROW}
+      loading={mark.isPending}
+      onPress={() => mark.mutate({ body: { toId: person.id } })}
+    >
+      {t`I’m interested`}
+    </Button>
   );
 }
 
@@ -76,7 +53,7 @@ function UnlockPhoto({ personId }: { personId: string }) {
   return (
     <Button
       variant="outline"
-      icon={LockOpen}
+      className={IN_A_ROW}
       loading={unlock.isPending}
       onPress={() => unlock.mutate({ body: { kind: "unlock", refId: personId } })}
     >
@@ -86,11 +63,25 @@ function UnlockPhoto({ personId }: { personId: string }) {
 }
 
 export function ProfileActions({ person }: { person: Profile }): ReactNode {
+  const { t } = useLingui();
+  const canPlan = person.friend || person.mutualInterest;
+  const canUnlock = person.photoUrl !== null && person.photoBlurred;
   return (
-    <View className="gap-2">
-      <Interest person={person} />
-      {person.photoUrl && person.photoBlurred ? <UnlockPhoto personId={person.id} /> : null}
-      <InviteToMeet person={person} />
-    </View>
+    <>
+      {person.interested ? (
+        <InterestState person={person} />
+      ) : (
+        <Text variant="caption" className="text-center">
+          {t`Premium members see your interest at once, others only if it is mutual.`}
+        </Text>
+      )}
+      {(canPlan || canUnlock || !person.interested) && (
+        <View className="flex-row flex-wrap gap-2">
+          {canPlan && <Plan person={person} />}
+          {!person.interested && <MarkInterest person={person} />}
+          {canUnlock && <UnlockPhoto personId={person.id} />}
+        </View>
+      )}
+    </>
   );
 }

@@ -1,14 +1,17 @@
 import { BadgeRow } from "@dish/app/components/achievements/badge-row";
+import { InviteToMeet } from "@dish/app/components/meets/invite-to-meet";
 import { PersonAvatar } from "@dish/app/components/people/avatar";
+import { recordWords } from "@dish/app/components/people/record-words";
+import { TasteBanner } from "@dish/app/components/taste/taste-banner";
 import type { Profile } from "@dish/domain/people/profile";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { Lock } from "@dish/ui/src/icons/lock";
 import { Users } from "@dish/ui/src/icons/users";
-import { Plural, useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { ProfileActions } from "./actions";
+import { BothLoved, FavouritesToTry } from "./taste";
 
 function Portrait({ person }: { person: Profile }) {
   const { t } = useLingui();
@@ -16,10 +19,10 @@ function Portrait({ person }: { person: Profile }) {
   const alt = photoBlurred ? t`Blurred photo of ${displayName}` : t`Photo of ${displayName}`;
   return (
     <View>
-      <PersonAvatar person={person} size="xl" alt={photoUrl ? alt : undefined} />
+      <PersonAvatar person={person} size="profile" alt={photoUrl ? alt : undefined} />
       {photoUrl && photoBlurred ? (
-        <View className="absolute right-0 bottom-0 rounded-full border border-border bg-card p-2">
-          <Lock size={16} />
+        <View className="absolute right-0 bottom-0 rounded-full border border-border bg-card p-1.5">
+          <Lock size={14} />
         </View>
       ) : null}
     </View>
@@ -28,25 +31,31 @@ function Portrait({ person }: { person: Profile }) {
 
 export function ProfileHeader({ person, own }: { person: Profile; own: boolean }): ReactNode {
   const { t } = useLingui();
+  const { displayName, taste } = person;
+  // Between two people with nothing to compare, a banner would only say so.
+  const compares = taste && (taste.basis !== "none" || person.reviewCount > 0);
   return (
     <View className="gap-5 pb-3">
-      <View className="items-center gap-2">
-        <Portrait person={person} />
-        <Heading className="max-w-full text-center font-bold text-2xl">
-          {person.displayName}
-        </Heading>
-        {person.friend && (
-          <Badge label={t`Your friend`} icon={Users} tone="teal" className="self-center" />
-        )}
-        {person.participations > 0 && (
-          <Text variant="muted">
-            <Plural value={person.participations} one="# meal shared" other="# meals shared" />
-          </Text>
-        )}
-        {person.bio ? <Text className="max-w-full text-center">{person.bio}</Text> : null}
-        <BadgeRow codes={person.badges} className="justify-center" />
+      <View className="gap-3">
+        <View className="flex-row items-center gap-4">
+          <Portrait person={person} />
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Heading className="shrink font-bold text-2xl">{displayName}</Heading>
+              {person.friend && (
+                <Badge label={t`Your friend`} icon={Users} tone="teal" className="self-center" />
+              )}
+            </View>
+            <Text variant="muted">{recordWords(person)}</Text>
+          </View>
+        </View>
+        {person.bio ? <Text>{person.bio}</Text> : null}
+        <BadgeRow codes={person.badges} />
+        {compares && <TasteBanner taste={taste} />}
+        {own ? null : <InviteToMeet person={person} />}
       </View>
-      {own ? null : <ProfileActions person={person} />}
+      {taste && <BothLoved taste={taste} name={displayName} />}
+      {taste && <FavouritesToTry taste={taste} name={displayName} />}
       <Heading>{t`Reviews`}</Heading>
     </View>
   );

@@ -3,6 +3,7 @@ import { PagedList } from "@dish/app/components/page/paged-list";
 import { QueryView } from "@dish/app/components/page/query-view";
 import { ReviewCard } from "@dish/app/components/reviews/review-card";
 import { useAccount } from "@dish/app/provider/session/hooks";
+import { hasCode } from "@dish/app/utils/api/api-error";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { getProfile } from "@dish/domain/people/endpoints";
@@ -13,15 +14,18 @@ import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { ProfileActions } from "./actions";
 import { ProfileHeader } from "./header";
 import { SafetyMenu } from "./safety-menu";
 
 function ProfileSkeleton() {
   return (
     <View className="gap-4 px-4 pt-1">
-      <Skeleton className="h-32 w-32 self-center rounded-full" />
-      <Skeleton className="h-7 w-40 self-center" />
-      <Skeleton className="h-12" />
+      <View className="flex-row items-center gap-4">
+        <Skeleton className="h-[88px] w-[88px] rounded-full" />
+        <Skeleton className="h-7 w-40" />
+      </View>
+      <Skeleton className="h-16" />
       <SkeletonRows count={3} />
     </View>
   );
@@ -33,12 +37,14 @@ export function PersonScreen(): ReactNode {
   const own = useAccount().id === id;
   const profile = useApiQuery(getProfile, { params: { id } });
   const reviews = usePagedQuery(listPersonReviews, { params: { id } });
+  const other = own || hasCode(profile.error, "not_found") ? undefined : profile.data;
 
   return (
     <Page
       title={t`Profile`}
       scroll={false}
-      actions={profile.data && !own ? <SafetyMenu person={profile.data} /> : null}
+      actions={other && <SafetyMenu person={other} />}
+      footer={other && <ProfileActions person={other} />}
     >
       <QueryView query={profile} skeleton={<ProfileSkeleton />}>
         {(person) => (

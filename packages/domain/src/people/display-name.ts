@@ -3,8 +3,6 @@ import { holdsContactDetails } from "@dish/domain/text/contact-details";
 import { nameKey } from "@dish/domain/text/name-key";
 import { lineOfText, withoutInvisible } from "@dish/domain/text/user-text";
 
-export const NAME_LIMIT = 30;
-
 /** Digits, and Cyrillic and Greek letters, that pass for the Latin letter. */
 const LOOKALIKES = {
   a: "4аα",
@@ -37,7 +35,7 @@ function posesAsStaff(name: string): boolean {
   });
 }
 
-export const displayNameSchema = lineOfText(2, NAME_LIMIT)
+export const displayNameSchema = lineOfText(2, 30)
   .refine((name) => !/^\p{M}+$/u.test(withoutInvisible(name)), breaks("control_characters"))
   .refine((name) => !holdsContactDetails(name), breaks("contact_details"))
   .refine((name) => !posesAsStaff(name), breaks("staff_name"));

@@ -1,0 +1,1 @@
+export { TasteMatchesScreen as default } from "@dish/app/features/taste-matches/screen";
