@@ -23,6 +23,7 @@ export function nameWithId(person: { id: string; displayName: string }): string 
 
 export const subjectNames: Record<ContentKind | ReportTargetType, MessageDescriptor> = {
   review: msg({ context: "moderated", message: "Review" }),
+  name: msg({ context: "moderated", message: "Name" }),
   bio: msg({ context: "moderated", message: "Bio" }),
   profile_photo: msg({ context: "moderated", message: "Profile photo" }),
   meet: msg({ context: "moderated", message: "Meet" }),
