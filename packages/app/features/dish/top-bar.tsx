@@ -1,3 +1,4 @@
+import { SaveButton } from "@dish/app/components/dishes/save-button";
 import { BackButton } from "@dish/app/components/page/back-button";
 import { serverUrl } from "@dish/app/utils/api/server";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
@@ -10,7 +11,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ShownDish } from "./queries";
-import { SaveButton } from "./save-button";
 import { shareLink } from "./share-link";
 
 export const TOP_BAR_HEIGHT = 64;

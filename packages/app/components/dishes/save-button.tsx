@@ -5,9 +5,13 @@ import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import type { ShownDish } from "./queries";
 
-export function SaveButton({ dish }: { dish: ShownDish }): ReactNode {
+interface SaveButtonProps {
+  dish: { id: string; saved?: boolean };
+  variant?: "floating" | "ghost";
+}
+
+export function SaveButton({ dish, variant = "floating" }: SaveButtonProps): ReactNode {
   const { t } = useLingui();
   // Shown at once, and dropped when the server agrees or refuses.
   const [wanted, setWanted] = useState<boolean | null>(null);
@@ -26,7 +30,7 @@ export function SaveButton({ dish }: { dish: ShownDish }): ReactNode {
 
   return (
     <IconButton
-      variant="floating"
+      variant={variant}
       icon={Bookmark}
       filled={isSaved}
       iconClassName={isSaved ? "text-primary" : "text-foreground"}
