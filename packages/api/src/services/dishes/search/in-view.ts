@@ -1,7 +1,10 @@
 import type { Db } from "@dish/api/db/database";
+import { cityAtEndOf, isInCity } from "@dish/api/services/base-map/cities";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import type { ViewQuery } from "@dish/domain/dishes/endpoints";
-import type { Box } from "@dish/domain/geo/box";
+import { type Box, boxHolds, centreOf } from "@dish/domain/geo/box";
+import { glossary } from "@dish/domain/search/glossary";
+import { isCraving, parseQuery } from "@dish/domain/search/query";
 import { type Filter, findBest, namedFirst } from "./find";
 import type { Match } from "./scans";
 import { termsOfSearch } from "./terms";
@@ -9,9 +12,22 @@ import { termsOfSearch } from "./terms";
 /** How many of its best matches a search answers with, as pins or as a list. */
 export const MOST_MATCHES = 200;
 
+/** The city that a text ends with is no part of a dish's name, if it follows "in" or is the view's. */
+export async function filterOfText(db: Db, text: string, box: Box): Promise<Filter> {
+  const named = await cityAtEndOf(text);
+  const isHere = named && (boxHolds(box, named.city) || isInCity(centreOf(box), named.city));
+  const isCity = named && (named.isCertain || isInCity(centreOf(box), named.city));
+  const rest = isCity ? named.rest : text;
+  return {
+    terms: await termsOfSearch(db, rest),
+    isCraving: isCraving(parseQuery(rest, glossary)),
+    elsewhere: isCity && !isHere ? named.city : undefined,
+  };
+}
+
 export async function filterOf({ db, viewer }: ViewerContext, query: ViewQuery): Promise<Filter> {
   return {
-    terms: await termsOfSearch(db, query.q ?? ""),
+    ...(await filterOfText(db, query.q ?? "", query.bbox)),
     cuisine: query.cuisine,
     savedBy: query.saved === "true" ? viewer.id : undefined,
   };

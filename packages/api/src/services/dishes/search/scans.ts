@@ -1,22 +1,15 @@
 import type { Db } from "@dish/api/db/database";
+import { firstRows } from "@dish/api/db/first-rows";
 import { rowsOf } from "@dish/api/db/rows";
 import { listings } from "@dish/api/db/schema/discovery";
 import type { PlacedSpot } from "@dish/domain/dishes/clusters";
 import { type Box, splitBox } from "@dish/domain/geo/box";
 import { type SQL, sql } from "drizzle-orm";
-import { allOf, type Term } from "./terms";
+import { every, isListed, type Term } from "./term";
 
 export interface Match extends PlacedSpot {
-  /** The search is in the dish's own name, and not just in its cuisine's or its place's. */
+  /** The search is in the dish's names or cuisine, and not just in its place's name. */
   byName: boolean;
-}
-
-/**
- * PostgreSQL takes any box for a thousandth of the table, and would sort a whole city to get its
- * first rows. A limit that it cannot read makes it plan to stop early.
- */
-export function firstRows(count: number): SQL {
-  return sql`(select ${sql.raw(String(Math.ceil(count)))})`;
 }
 
 /** Unlike `withinBox`, this leaves the spatial index alone. */
@@ -27,9 +20,11 @@ export function betweenEdges(box: Box): SQL {
 
 export const byStanding: SQL = sql`standing desc`;
 
-export function hasTerms(terms: Term[]): SQL {
+export function hasTerms(terms: Term[], where: "anywhere" | "inFood" = "anywhere"): SQL {
   if (terms.length === 0) return sql`true`;
-  return sql`words @@ ${allOf(terms.map((term) => term.anywhere))}::tsquery`;
+  const all = every(terms);
+  if (!isListed(all)) return sql`false`;
+  return sql`(${sql.identifier(listings.tokens.name)} @@ ${all[where]}::tsquery)`;
 }
 
 export interface Scan {
@@ -41,11 +36,8 @@ export interface Scan {
   limit: number;
 }
 
-export function scanListings(db: Db, scan: Scan, typed: Term[] = []): Promise<Match[]> {
-  const byName =
-    typed.length > 0
-      ? sql`words @@ ${allOf(typed.map((term) => term.inName))}::tsquery`
-      : sql`true`;
+export function scanListings(db: Db, scan: Scan, terms: Term[] = []): Promise<Match[]> {
+  const byName = hasTerms(terms, "inFood");
   return rowsOf<Match>(
     db,
     sql`select dish_id as "dishId", place_id as "placeId", lat, lng, standing, ${byName} as "byName"

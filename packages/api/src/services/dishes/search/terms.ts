@@ -1,103 +1,105 @@
 import type { Db } from "@dish/api/db/database";
 import { oncePerDatabase } from "@dish/api/db/prepared";
-import { searchWords } from "@dish/api/db/schema/discovery";
-import { lexeme } from "@dish/api/db/words";
-import { otherWordsFor } from "@dish/domain/dishes/glossary";
-import { tellingWordsOf } from "@dish/domain/dishes/search-words";
-import { correctionsOf, type KnownWord, lookupKeys } from "@dish/domain/dishes/spelling";
+import { vocabulary } from "@dish/api/db/schema/search";
+import { glossary, isFood } from "@dish/domain/search/glossary";
+import { parseQuery, type Reading, type TypedToken } from "@dish/domain/search/query";
+import { correctionsOf, type KnownToken, lookupKeys } from "@dish/domain/search/spelling";
+import { distinct, singularOf, withPlurals } from "@dish/domain/search/tokens";
 import { sql } from "drizzle-orm";
-
-/** One thing that a listing must have among its words. */
-export interface Term {
-  /** A `tsquery`, and the same limited to the dish's own names. */
-  anywhere: string;
-  inName: string;
-  /** About how many listings have it. */
-  listingCount: number;
-  /** It asks for any word with a beginning, so the index must gather all that have one. */
-  isOpenEnded: boolean;
-}
-
-/** Whole words let the index skip ahead, so a beginning is spelt out where it has few endings. */
-const MOST_COMPLETIONS = 24;
-
-const knownFields = {
-  word: searchWords.word,
-  listingCount: searchWords.listingCount,
-  foodCount: searchWords.foodCount,
-};
+import { either, every, isListed, type Scope, type Term, tokenTerm } from "./term";
 
 const countBeginnings = oncePerDatabase((db) =>
   db
     .select({
-      word: sql<string>`typed`,
+      token: sql<string>`typed`,
       listingCount: sql<number>`coalesce(listing_count, 0)::int`,
       foodCount: sql<number>`coalesce(food_count, 0)::int`,
-      completions: sql<string[] | null>`completions`,
     })
     .from(
-      sql`unnest(${sql.placeholder("words")}::text[]) typed, lateral (
-        select sum(listing_count) as listing_count, sum(food_count) as food_count,
-          case when count(*) <= ${sql.raw(String(MOST_COMPLETIONS))} then array_agg(word) end as completions
-        from ${searchWords} where word between typed and typed || chr(1114111)
+      sql`unnest(${sql.placeholder("tokens")}::text[]) typed, lateral (
+        select sum(listing_count) as listing_count, sum(food_count) as food_count
+        from ${vocabulary} where ${vocabulary.token} between typed and typed || chr(1114111)
       ) counts`,
     )
     .prepare("count_beginnings"),
 );
 
-const findKnownWords = oncePerDatabase((db) =>
+const findKnownTokens = oncePerDatabase((db) =>
   db
-    .select(knownFields)
-    .from(searchWords)
+    .select({
+      token: vocabulary.token,
+      listingCount: vocabulary.listingCount,
+      foodCount: vocabulary.foodCount,
+    })
+    .from(vocabulary)
     .where(
-      sql`${searchWords.word} = any(${sql.placeholder("words")}::text[])
-        or ${searchWords.spellingKeys} && ${sql.placeholder("keys")}::text[]`,
+      sql`${vocabulary.token} = any(${sql.placeholder("tokens")}::text[])
+        or ${vocabulary.spellingKeys} && ${sql.placeholder("keys")}::text[]`,
     )
-    .prepare("find_known_words"),
+    .prepare("find_known_tokens"),
 );
 
-function termOf(typed: KnownWord & { completions: string[] | null }, known: KnownWord[]): Term {
-  const translations = otherWordsFor(typed.word).filter((other) =>
-    known.some(({ word }) => word === other),
-  );
-  const meant = translations.length > 0 ? translations : correctionsOf(typed, known);
-  const others = known.filter(({ word }) => meant.includes(word));
-  const whole = [...(typed.completions ?? []), ...others.map(({ word }) => word)];
-  const query = (weight: string) =>
-    [
-      ...(typed.completions ? [] : [`${lexeme(typed.word)}:*${weight}`]),
-      ...whole.map((word) => lexeme(word) + (weight && `:${weight}`)),
-    ].join(" | ");
-  const listingCount = others.reduce((sum, other) => sum + other.listingCount, typed.listingCount);
-  const isOpenEnded = !typed.completions && typed.listingCount > 0;
-  return { anywhere: query(""), inName: query("A"), listingCount, isOpenEnded };
+/** What the catalogue has of a search: the counts of its beginnings, and the whole tokens near it. */
+interface Counts {
+  begun: KnownToken[];
+  known: KnownToken[];
 }
 
-/** Each word may be unfinished, misspelt, or in the other language. */
+const countOf = (token: string, counts: KnownToken[]): KnownToken =>
+  counts.find((each) => each.token === token) ?? { token, listingCount: 0, foodCount: 0 };
+
+function termOfToken({ text, isJoined, foods }: TypedToken, { begun, known }: Counts): Term {
+  const whole = (token: string, scope: Scope) => tokenTerm(countOf(token, known), scope);
+  const typed = countOf(text, begun);
+  const isTrusted = foods?.how !== "guessed" || typed.listingCount === 0;
+  const meanings = (isTrusted && foods ? foods.phrases : []).map((phrase) =>
+    every(phrase.map((token) => either(withPlurals(token).map((form) => whole(form, "food"))))),
+  );
+  // The singular of a food may be another food, as "pâté" is of "pâtes".
+  const singular = isFood(text) ? [] : [whole(singularOf(text), "anywhere")];
+  // A food's name may be misspelt on a menu, but it is no slip for another food, nor for a place.
+  const mayBeMeant = ({ token, foodCount }: KnownToken) =>
+    !foods || (foodCount > 0 && !(foods.how === "named" && isFood(token)));
+  const corrections = isJoined ? [] : correctionsOf(typed, known.filter(mayBeMeant));
+  return either([
+    tokenTerm(typed, "anywhere", true),
+    ...singular,
+    ...meanings,
+    ...corrections.map((token) => whole(token, foods ? "food" : "anywhere")),
+  ]);
+}
+
+/** Beside a food, a token that is no food and that no dish has is one too many: "cheap ramen". */
+function termOfReading(reading: Reading, counts: Counts): Term {
+  const asksForFood = reading.some(({ foods }) => foods?.how === "named");
+  const terms = reading.flatMap((typed) => {
+    const term = termOfToken(typed, counts);
+    const isSpare =
+      asksForFood && !typed.isJoined && typed.foods?.how !== "named" && !isListed(term);
+    return isSpare ? [] : term;
+  });
+  return every(terms);
+}
+
+/** Each token may be unfinished, misspelt, split, or in the other language. A blank text has no term. */
 export async function termsOfSearch(db: Db, text: string): Promise<Term[]> {
-  const words = tellingWordsOf(text);
-  if (words.length === 0) return [];
-  const [typed, known] = await Promise.all([
-    countBeginnings(db).execute({ words }),
-    findKnownWords(db).execute({
-      words: words.flatMap(otherWordsFor),
-      keys: words.flatMap(lookupKeys),
+  const { readings } = parseQuery(text, glossary);
+  if (readings.length === 0) return [];
+  const typed = readings.flat();
+  const texts = distinct(typed.map((token) => token.text));
+  const foods = typed.flatMap((token) => token.foods?.phrases.flat() ?? []);
+  const [begun, known] = await Promise.all([
+    countBeginnings(db).execute({ tokens: texts }),
+    findKnownTokens(db).execute({
+      tokens: distinct([...texts.map(singularOf), ...foods.flatMap(withPlurals)]),
+      keys: distinct(typed.flatMap((token) => (token.isJoined ? [] : lookupKeys(token.text)))),
     }),
   ]);
-  return typed.map((word) => termOf(word, known));
+  return [either(readings.map((reading) => termOfReading(reading, { begun, known })))];
 }
 
-/** Each word as it stands, among those of one weight: A for a dish's names, B for its cuisine's. */
-export async function exactTerms(db: Db, words: string[], weight: "A" | "B"): Promise<Term[]> {
-  const known = await findKnownWords(db).execute({ words, keys: [] });
-  return words.map((word) => ({
-    anywhere: `${lexeme(word)}:${weight}`,
-    inName: `${lexeme(word)}:A`,
-    listingCount: known.find((each) => each.word === word)?.foodCount ?? 0,
-    isOpenEnded: false,
-  }));
-}
-
-export function allOf(queries: string[]): string {
-  return queries.map((query) => `(${query})`).join(" & ");
+/** Each token as it stands. */
+export async function exactTerms(db: Db, tokens: string[], scope: Scope): Promise<Term[]> {
+  const known = await findKnownTokens(db).execute({ tokens, keys: [] });
+  return tokens.map((token) => tokenTerm(countOf(token, known), scope));
 }

@@ -2,29 +2,29 @@
 const SHORTEST_CORRECTED = 4;
 const LONGEST_CORRECTED = 24;
 /** From this length on, a word may hold two slips. */
-const LONG_WORD = 8;
+const LONG_TOKEN = 8;
 
-const withoutDoubles = (word: string) => word.replace(/(.)\1+/g, "$1");
+const withoutDoubles = (token: string) => token.replace(/(.)\1+/g, "$1");
 
-function withOneLetterLess(word: string): string[] {
-  return [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
+function withOneLetterLess(token: string): string[] {
+  return [...token].map((_, at) => token.slice(0, at) + token.slice(at + 1));
 }
 
 /**
  * Two words share a key if one slip (a letter added, dropped, changed or swapped) parts them,
  * doubled letters aside. Only words in Latin, Greek or Cyrillic letters have keys.
  */
-export function spellingKeys(word: string): string[] {
-  const correctable = /^[a-z\u0370-\u04FF]+$/.test(word) && word.length <= LONGEST_CORRECTED;
-  if (!correctable || word.length < SHORTEST_CORRECTED) return [];
-  const plain = withoutDoubles(word);
-  return [...new Set([plain, ...[word, plain].flatMap(withOneLetterLess).map(withoutDoubles)])];
+export function spellingKeys(token: string): string[] {
+  const correctable = /^[a-z\u0370-\u04FF]+$/.test(token) && token.length <= LONGEST_CORRECTED;
+  if (!correctable || token.length < SHORTEST_CORRECTED) return [];
+  const plain = withoutDoubles(token);
+  return [...new Set([plain, ...[token, plain].flatMap(withOneLetterLess).map(withoutDoubles)])];
 }
 
 /** The keys under which to look for what a typed word may have meant. */
 export function lookupKeys(typed: string): string[] {
   const keys = spellingKeys(typed);
-  return typed.length < LONG_WORD
+  return typed.length < LONG_TOKEN
     ? keys
     : [...new Set([...keys, ...keys.flatMap(withOneLetterLess)])];
 }
@@ -42,18 +42,19 @@ function editsBetween(one: string, other: string, allowed: number): number {
   return Math.min(after(1, 0), after(0, 1), after(1, 1), swapped ? after(2, 2) : allowed + 1);
 }
 
-/** How many slips lead from `typed` to `word`, if few enough. Doubled letters add only a half. */
-export function slipsBetween(typed: string, word: string): number | undefined {
-  const allowed = typed.length < SHORTEST_CORRECTED ? 0 : typed.length < LONG_WORD ? 1 : 2;
+/** How many slips lead from `typed` to `token`, if few enough. Doubled letters add only a half. */
+export function slipsBetween(typed: string, token: string): number | undefined {
+  const allowed = typed.length < SHORTEST_CORRECTED ? 0 : typed.length < LONG_TOKEN ? 1 : 2;
+  if (/\d/.test(typed)) return typed === token ? 0 : undefined;
   const slips = Math.min(
-    editsBetween(typed, word, allowed),
-    editsBetween(withoutDoubles(typed), withoutDoubles(word), allowed) + 0.5,
+    editsBetween(typed, token, allowed),
+    editsBetween(withoutDoubles(typed), withoutDoubles(token), allowed) + 0.5,
   );
   return slips < allowed + 1 ? slips : undefined;
 }
 
-export interface KnownWord {
-  word: string;
+export interface KnownToken {
+  token: string;
   /** How many listed dishes have it, in their own, their cuisine's or their place's name. */
   listingCount: number;
   /** The same, without the names of places. */
@@ -67,15 +68,15 @@ const ESTABLISHED_FROM = 50;
 const MOST_CORRECTIONS = 3;
 
 /** What a typed word may have meant. Its counts are those of the words that start with it. */
-export function correctionsOf(typed: KnownWord, known: KnownWord[]): string[] {
-  const outnumbers = ({ foodCount }: KnownWord) =>
+export function correctionsOf(typed: KnownToken, known: KnownToken[]): string[] {
+  const outnumbers = ({ foodCount }: KnownToken) =>
     foodCount > COMMONER_BY * typed.foodCount &&
     typed.listingCount < Math.max(ESTABLISHED_FROM, foodCount);
   const near = known
-    .filter(({ word }) => !word.startsWith(typed.word))
+    .filter(({ token }) => !token.startsWith(typed.token))
     .filter((candidate) => typed.listingCount === 0 || outnumbers(candidate))
     .flatMap((candidate) => {
-      const slips = slipsBetween(typed.word, candidate.word);
+      const slips = slipsBetween(typed.token, candidate.token);
       return slips === undefined ? [] : { ...candidate, slips };
     });
   const food = near.filter(({ foodCount }) => foodCount > 0);
@@ -85,5 +86,13 @@ export function correctionsOf(typed: KnownWord, known: KnownWord[]): string[] {
     .filter(({ slips }) => slips === fewest)
     .sort((one, other) => other.listingCount - one.listingCount)
     .slice(0, MOST_CORRECTIONS)
-    .map(({ word }) => word);
+    .map(({ token }) => token);
+}
+
+/** One slip leaves the head or the tail of a text whole, since the letter between them is in neither. */
+export function halvesOf(text: string): { head: string; tail: string } | undefined {
+  const letters = [...text];
+  if (letters.length < SHORTEST_CORRECTED) return undefined;
+  const middle = Math.floor(letters.length / 2);
+  return { head: letters.slice(0, middle).join(""), tail: letters.slice(middle + 1).join("") };
 }

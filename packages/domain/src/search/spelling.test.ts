@@ -2,23 +2,23 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { correctionsOf, lookupKeys, slipsBetween, spellingKeys } from "./spelling";
 
-const known = (word: string, foodCount: number, listingCount = foodCount) => ({
-  word,
+const known = (token: string, foodCount: number, listingCount = foodCount) => ({
+  token,
   foodCount,
   listingCount,
 });
 
 test("a word with one slip shares a key with the word that was meant", () => {
-  const words = fc.constantFrom("burger", "sushi", "tiramisu", "falafel", "carbonara");
+  const tokens = fc.constantFrom("burger", "sushi", "tiramisu", "falafel", "carbonara");
   fc.assert(
-    fc.property(words, fc.nat(), fc.constantFrom(..."kqwz"), (word, n, letter) => {
-      const at = n % (word.length - 1);
-      const [head, tail] = [word.slice(0, at), word.slice(at + 2)];
-      const [first, second] = word.slice(at);
+    fc.property(tokens, fc.nat(), fc.constantFrom(..."kqwz"), (token, n, letter) => {
+      const at = n % (token.length - 1);
+      const [head, tail] = [token.slice(0, at), token.slice(at + 2)];
+      const [first, second] = token.slice(at);
       for (const middle of [second, first + letter + second, letter + second, second + first]) {
         const typed = head + middle + tail;
-        expect(lookupKeys(typed).some((key) => spellingKeys(word).includes(key))).toBe(true);
-        expect(slipsBetween(typed, word)).toBeDefined();
+        expect(lookupKeys(typed).some((key) => spellingKeys(token).includes(key))).toBe(true);
+        expect(slipsBetween(typed, token)).toBeDefined();
       }
     }),
     { seed: 1 },
