@@ -1,6 +1,7 @@
 import { onlyRow } from "@dish/api/db/rows";
 import { places } from "@dish/api/db/schema/places";
 import type { Platform } from "@dish/api/platform/platform";
+import { placeTokens } from "@dish/api/services/search/place-index";
 import { type Decision, decideQueueEntry, listQueue } from "@dish/domain/moderation/endpoints";
 import { createReview, getReview } from "@dish/domain/reviews/endpoints";
 import type { ReviewSubmission } from "@dish/domain/reviews/submission";
@@ -15,7 +16,12 @@ export function reviewsOf(platform: Platform, moderator: () => Promise<Person>) 
   /** A listed place, as an import leaves it. */
   async function place(name: string, details: Partial<typeof places.$inferInsert> = {}) {
     const row = { source: "openstreetmap", name, nameKey: nameKey(name), ...PARIS, ...details };
-    return onlyRow(await platform.database.db.insert(places).values(row).returning());
+    return onlyRow(
+      await platform.database.db
+        .insert(places)
+        .values({ ...row, tokens: placeTokens(row) })
+        .returning(),
+    );
   }
 
   async function decideAll(body: Decision) {

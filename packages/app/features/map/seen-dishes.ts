@@ -1,3 +1,4 @@
+import { useDishMatcher } from "@dish/app/components/search/use-dish-matcher";
 import { queryClient } from "@dish/app/provider/query/client";
 import { toQueryOptions } from "@dish/app/utils/api/read-options";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
@@ -6,7 +7,6 @@ import type { Dish, Pin } from "@dish/domain/dishes/dish";
 import { listSavedDishes } from "@dish/domain/dishes/endpoints";
 import { layOutPins, levelAtZoom } from "@dish/domain/dishes/pin-layout";
 import { confidentMean } from "@dish/domain/dishes/ranking";
-import { cuisineWords, indexedWordsOf, tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { type Box, boxHolds } from "@dish/domain/geo/box";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import type { Filters } from "./filters";
@@ -29,14 +29,6 @@ export function forgetDishesIn(box: Box): void {
   queryClient.setQueryData<Dish[]>(SEEN, (seen) => seen?.filter((dish) => !boxHolds(box, dish)));
 }
 
-function matchesText(dish: Dish, text: string): boolean {
-  const known = [
-    ...indexedWordsOf(`${dish.name} ${dish.placeName}`),
-    ...cuisineWords(dish.cuisine),
-  ];
-  return tellingWordsOf(text).every((typed) => known.some((word) => word.startsWith(typed)));
-}
-
 function scoreOf({ avgRating, reviewCount }: Dish): number {
   return confidentMean({ ratingSum: avgRating * reviewCount, reviewCount });
 }
@@ -50,10 +42,11 @@ export function useSeenDishes(box: Box, filters: Filters, isNeeded: boolean): Di
     ...toQueryOptions({ keepOffline: true }),
   });
   const savedDishes = usePagedQuery(listSavedDishes, {}, { keepOffline: true, enabled: !!saved });
+  const matchesText = useDishMatcher(q);
   if (!isNeeded) return null;
   return (saved ? savedDishes.items : seen)
     .filter((dish) => boxHolds(box, dish) && (!cuisine || dish.cuisine === cuisine))
-    .filter((dish) => !q || matchesText(dish, q))
+    .filter(matchesText)
     .sort((one, other) => scoreOf(other) - scoreOf(one) || one.id.localeCompare(other.id));
 }
 

@@ -1,12 +1,11 @@
 import { instant } from "@dish/api/db/columns";
 import { pointOf } from "@dish/api/db/geo";
 import { onPlane } from "@dish/api/db/nearest";
-import { wordList } from "@dish/api/db/words";
+import { tokenList } from "@dish/api/db/tokens";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { type Diet, diets } from "@dish/domain/places/details";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import {
-  customType,
   doublePrecision,
   index,
   integer,
@@ -20,16 +19,13 @@ import { dishes } from "./catalogue";
 
 // Every table here is derived from dishes, places and reviews, by services/dishes/totals.ts.
 
-/** Sorts by bytes, so that the words with one beginning are a range of its index. */
-const byteOrderedText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
-
 const position = () => ({ lat: doublePrecision().notNull(), lng: doublePrecision().notNull() });
 
 /**
  * A score as a further column of a spatial index. Each index page then knows its highest score,
  * and a nearest-neighbour scan from above yields the rows of a box best first.
  */
-function scorePoint(score: SQLWrapper): SQL {
+export function scorePoint(score: SQLWrapper): SQL {
   return sql`point(${score}, 0)`;
 }
 
@@ -38,8 +34,8 @@ export function highestFirst(score: SQLWrapper): SQL {
 }
 
 /** Without an extension, a spatial index takes text only as a point. */
-function textPoint(words: SQLWrapper | string): SQL {
-  return sql`point(hashtext(${words}), hashtext(${words}))`;
+function textPoint(value: SQLWrapper | string): SQL {
+  return sql`point(hashtext(${value}), hashtext(${value}))`;
 }
 
 /**
@@ -69,8 +65,8 @@ export const listings = pgTable(
     nameKey: text().notNull(),
     diets: text().array().$type<Diet[]>().notNull().default([]),
     usualPrice: doublePrecision(),
-    /** Weight A for the dish's names, B for its cuisine's, C for its areas, D for its place's. */
-    words: wordList().notNull(),
+    /** Weight A for the dish's names, B for its cuisine's, D for its place's. */
+    tokens: tokenList("words").notNull(),
   },
   (table) => [
     index("listings_best").using("gist", pointOf(table), scorePoint(table.standing)),
@@ -91,7 +87,6 @@ export const listings = pgTable(
       .where(sql`${table.usualPrice} is not null`),
     index("listings_nearest").using("gist", onPlane(table)),
     index("listings_ranked").on(table.standing, table.lat, table.lng),
-    index("listings_words").using("gin", table.words).with({ fastupdate: false }),
   ],
 );
 
@@ -147,20 +142,5 @@ export const trends = pgTable(
   (table) => [
     index("trends_best").using("gist", pointOf(table), scorePoint(table.weight)),
     index("trends_stale").on(table.staleAt),
-  ],
-);
-
-/** The vocabulary of `listings.words`, to correct typos and to choose how to search. */
-export const searchWords = pgTable(
-  "search_words",
-  {
-    word: byteOrderedText().primaryKey(),
-    listingCount: integer().notNull(),
-    /** Leaves out the listings that have the word only from their place's name. */
-    foodCount: integer().notNull(),
-    spellingKeys: text().array().notNull(),
-  },
-  (table) => [
-    index("search_words_spelling").using("gin", table.spellingKeys).with({ fastupdate: false }),
   ],
 );

@@ -1,6 +1,6 @@
 import { instant, primaryId } from "@dish/api/db/columns";
 import { onPlane } from "@dish/api/db/nearest";
-import { wordList, wordsOf } from "@dish/api/db/words";
+import { tokenList } from "@dish/api/db/tokens";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import type { Diet, PlaceFacts, WheelchairAccess } from "@dish/domain/places/details";
 import { sql } from "drizzle-orm";
@@ -25,7 +25,8 @@ export const places = pgTable(
     providerId: text().unique(),
     name: text().notNull(),
     nameKey: text().notNull(),
-    nameWords: wordList().generatedAlwaysAs(wordsOf(sql`name_key`)),
+    /** From `placeTokens` or `indexPlaces`. No search finds a place without them. */
+    tokens: tokenList("name_words"),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     address: text().notNull().default(""),
@@ -52,7 +53,7 @@ export const places = pgTable(
     ownerId: uuid().references(() => users.id),
   },
   (table) => [
-    index("places_words").using("gin", table.nameWords),
+    index("places_words").using("gin", table.tokens),
     index("places_nearest").using("gist", onPlane(table)),
     index("places_owner").on(table.ownerId).where(sql`${table.ownerId} is not null`),
     index("places_merged").on(table.mergedInto).where(sql`${table.mergedInto} is not null`),

@@ -35,7 +35,7 @@ export async function drawWorld(): Promise<BaseMapFeature[]> {
   const { countries } = atlas.objects;
   const land = merge(atlas, countries.geometries as Parameters<typeof merge>[1]).coordinates;
   const borders = mesh(atlas, countries, (one, other) => one !== other).coordinates;
-  const cities = (await loadCities()).filter(({ population }) => population >= 50_000);
+  const cities = (await loadCities()).filter(({ population }) => population >= 150_000);
   return [
     feature(
       { kind: "land" },

@@ -2,16 +2,16 @@ import { withinBox } from "@dish/api/db/geo";
 import { highestFirst, listings, ofName } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import type { Dish } from "@dish/domain/dishes/dish";
-import { tellingWordsOf } from "@dish/domain/dishes/search-words";
 import { boxAround } from "@dish/domain/geo/box";
+import { tellingAmong, tokensOf } from "@dish/domain/search/tokens";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, ne, sql } from "drizzle-orm";
 import { bestAtPlace } from "./at-place";
 import { withDishes } from "./cards";
 import { getDish } from "./read";
-import { searchByWords } from "./search/by-words";
 import { scanListings } from "./search/scans";
 import { exactTerms } from "./search/terms";
+import { walkPostings } from "./search/walk";
 
 const MOST_RELATED = 6;
 const GOOD_FROM = 3.5;
@@ -24,7 +24,7 @@ async function goodHere(context: ViewerContext, { id, placeId }: Dish): Promise<
   return (await withDishes(context, others)).filter(({ avgRating }) => avgRating >= GOOD_FROM);
 }
 
-/** The best of the very same name, which an index yields at once, then those that hold its words. */
+/** The best of the very same name, which an index yields at once, then those that hold its tokens. */
 async function sameNearby(context: ViewerContext, dish: Dish): Promise<Dish[]> {
   const { db } = context;
   const [key, box] = [nameKey(dish.name), boxAround(dish, NEARBY_METRES)];
@@ -35,9 +35,9 @@ async function sameNearby(context: ViewerContext, dish: Dish): Promise<Dish[]> {
     limit: MOST_RELATED,
   });
   const limit = MOST_RELATED - namesakes.length;
-  const typed = limit > 0 ? await exactTerms(db, tellingWordsOf(dish.name), "A") : [];
+  const terms = limit > 0 ? await exactTerms(db, tellingAmong(tokensOf(dish.name)), "name") : [];
   const also = and(elsewhere, ne(listings.nameKey, key));
-  const variants = typed.length > 0 ? await searchByWords(db, { typed, box, also, limit }) : [];
+  const variants = await walkPostings(db, { terms, around: { box }, also, limit });
   return withDishes(context, [...namesakes, ...variants]);
 }
 

@@ -1,6 +1,5 @@
-import { firstRows } from "@dish/api/db/first-rows";
 import { metresApart } from "@dish/api/db/geo";
-import { nearestFirst, withinReach } from "@dish/api/db/nearest";
+import { nearestFirst } from "@dish/api/db/nearest";
 import { places } from "@dish/api/db/schema/places";
 import { anyOf } from "@dish/api/db/tokens";
 import { CITY_METRES, cityAtEndOf, isInCity } from "@dish/api/services/base-map/cities";
@@ -83,9 +82,14 @@ export async function searchPlaces(
   if (origin && !q.trim()) {
     const nearest = sql`
       select ${places.id} from ${places}
-      where ${withinReach(places, origin, CITY_METRES)} and ${visible}
-      order by ${nearestFirst(places, origin)} limit ${firstRows(PAGE_SIZE)}`;
-    return readPlaces(context, sql`${places.id} in (${nearest})`, metresApart(places, origin));
+      where ${visible}
+      order by ${nearestFirst(places, origin)} limit ${PAGE_SIZE}`;
+    const found = await readPlaces(
+      context,
+      sql`${places.id} in (${nearest})`,
+      metresApart(places, origin),
+    );
+    return found.filter((place) => isInCity(place, origin));
   }
   const ids = (await findPlaces(context, q, visible, origin)).slice(0, PAGE_SIZE);
   if (ids.length === 0) return [];

@@ -7,7 +7,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { photoUrlOf } from "@dish/api/services/core/photo-addresses";
 import { authorOnCard, dishOnCard, placeOnCard } from "@dish/api/services/queue/cards";
 import type { ReportedTarget } from "@dish/api/services/queue/handlers";
-import { likeness } from "@dish/domain/dishes/likeness";
+import { likeness } from "@dish/domain/search/likeness";
 import { and, eq, gt, inArray, ne } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { ReviewRecord } from "./versions";

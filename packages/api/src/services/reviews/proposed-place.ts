@@ -2,6 +2,7 @@ import { onlyRow } from "@dish/api/db/rows";
 import { places } from "@dish/api/db/schema/places";
 import { reviews } from "@dish/api/db/schema/reviews";
 import type { ViewerContext } from "@dish/api/services/core/context";
+import { placeTokens } from "@dish/api/services/search/place-index";
 import { metresBetween } from "@dish/domain/geo/position";
 import type { NewPlace } from "@dish/domain/reviews/submission";
 import { nameKey } from "@dish/domain/text/name-key";
@@ -36,7 +37,13 @@ export async function proposePlace(
     );
   const same = namesakes.find((namesake) => metresBetween(namesake, place) < SAME_PIN_METRES);
   if (same) return same.id;
-  const proposal = { ...place, nameKey: key, source: "diner", proposedBy: viewer.id };
+  const proposal = {
+    ...place,
+    nameKey: key,
+    tokens: placeTokens(place),
+    source: "diner",
+    proposedBy: viewer.id,
+  };
   return onlyRow(await db.insert(places).values(proposal).returning({ id: places.id })).id;
 }
 

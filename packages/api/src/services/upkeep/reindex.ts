@@ -15,7 +15,8 @@ export async function reindex(context: Context): Promise<void> {
   const { db, now } = context;
   await lockCatalogue(context);
   await rebuildDiscovery(db, now);
-  await db.execute(sql`analyze listings, map_cells, trends, search_words`);
+  await db.execute(sql`select gin_clean_pending_list('places_words')`);
+  await db.execute(sql`analyze listings, map_cells, trends, search_words, search_postings, places`);
   await db.update(installation).set({ discoveryVersion: DISCOVERY_VERSION });
 }
 

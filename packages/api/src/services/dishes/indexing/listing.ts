@@ -7,17 +7,16 @@ import type { Context } from "@dish/api/services/core/context";
 import { dietsOfDish } from "@dish/api/services/dishes/diners-say";
 import { allNameKeys } from "@dish/api/services/dishes/identity";
 import { isListed, standing } from "@dish/api/services/dishes/ranking";
-import { listingWords } from "@dish/api/services/dishes/search/lexemes";
+import { listingTokens } from "@dish/api/services/dishes/search/listing-tokens";
 import { placedSpotFields } from "@dish/api/services/dishes/spots";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { refreshCells } from "./cells";
-import { updateVocabulary } from "./vocabulary";
+import { tokenFields, updateSearch } from "./vocabulary";
 
 const written = {
   ...placedSpotFields,
   cuisine: listings.cuisine,
-  words: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b,d}'))`,
-  foodWords: sql<string[]>`tsvector_to_array(ts_filter(${listings.words}, '{a,b}'))`,
+  ...tokenFields,
 };
 
 /** What the listings of these dishes are made from. */
@@ -48,7 +47,7 @@ async function addListings({ db }: Context, dishIds: string[]) {
   const listable = await selectListable(db, inArray(dishes.id, dishIds));
   const rows = listable.map(({ listing, names, placeName }) => ({
     ...listing,
-    words: listingWords(listing, names, placeName),
+    tokens: listingTokens(listing.cuisine, names, placeName),
   }));
   return rows.length > 0 ? db.insert(listings).values(rows).returning(written) : [];
 }
@@ -60,9 +59,9 @@ export async function refreshListings(context: Context, dishIds: string[]): Prom
     .where(inArray(listings.dishId, dishIds))
     .returning(written);
   const after = await addListings(context, dishIds);
-  await updateVocabulary(context, before, after);
+  await updateSearch(context.db, dishIds, { before, after });
 
-  const spots = [...before, ...after].map(({ words, foodWords, ...spot }) => spot);
+  const spots = [...before, ...after].map(({ tokens, foodTokens, ...spot }) => spot);
   const changed = spots.filter(
     (spot) => !spots.some((other) => other !== spot && isDeepStrictEqual(other, spot)),
   );

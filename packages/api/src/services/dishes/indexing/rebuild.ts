@@ -1,13 +1,13 @@
 import type { Db } from "@dish/api/db/database";
-import { rowsOf } from "@dish/api/db/rows";
 import { dishes } from "@dish/api/db/schema/catalogue";
-import { listings, mapCells, searchWords, trends } from "@dish/api/db/schema/discovery";
-import { listingWords } from "@dish/api/services/dishes/search/lexemes";
+import { listings, mapCells, trends } from "@dish/api/db/schema/discovery";
+import { listingTokens } from "@dish/api/services/dishes/search/listing-tokens";
+import { indexPlaces } from "@dish/api/services/search/place-index";
 import { COARSEST_LEVEL, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
-import { spellingKeys } from "@dish/domain/dishes/spelling";
 import { gt, type SQL, sql } from "drizzle-orm";
 import { selectListable } from "./listing";
 import { TRENDING_WINDOW, trendsAt } from "./trends";
+import { rebuildSearch } from "./vocabulary";
 
 const BATCH = 5000;
 
@@ -24,7 +24,7 @@ async function fillListings(db: Db): Promise<void> {
         place_id: listing.placeId,
         name_key: listing.nameKey,
         usual_price: listing.usualPrice,
-        words: listingWords(listing, names, placeName),
+        words: listingTokens(listing.cuisine, names, placeName),
       })),
     );
     await db.execute(sql`
@@ -61,31 +61,17 @@ async function fillCells(db: Db): Promise<void> {
   }
 }
 
-async function fillVocabulary(db: Db): Promise<void> {
-  const words = await rowsOf<{ word: string; listingCount: number; foodCount: number }>(
-    db,
-    sql`select lexeme as word, count(*)::int as "listingCount",
-        (count(*) filter (where weights && '{A,B}'))::int as "foodCount"
-      from listings, unnest(ts_filter(words, '{a,b,d}')) group by lexeme`,
-  );
-  for (let start = 0; start < words.length; start += BATCH) {
-    const batch = words.slice(start, start + BATCH);
-    await db
-      .insert(searchWords)
-      .values(batch.map((row) => ({ ...row, spellingKeys: spellingKeys(row.word) })));
-  }
-}
-
 /**
  * Makes the derived tables from nothing and in bulk, where `refreshDishTotals` keeps them up one
  * dish at a time. The two must agree.
  */
 export async function rebuildDiscovery(db: Db, now: Date): Promise<void> {
   // Not `truncate`, which would stop other servers from reading the old rows meanwhile.
-  for (const table of [listings, mapCells, trends, searchWords]) await db.delete(table);
+  for (const table of [listings, mapCells, trends]) await db.delete(table);
   await fillListings(db);
   await fillCells(db);
-  await fillVocabulary(db);
+  await rebuildSearch(db);
+  await indexPlaces(db);
   const reviewedLately = sql`${listings.dishId} in (
     select dish_id from reviews where created_at > ${now}::timestamptz - ${TRENDING_WINDOW}
   )`;

@@ -1,7 +1,6 @@
 import type { Db } from "@dish/api/db/database";
 import { metresApart, withinBox } from "@dish/api/db/geo";
 import { nearestFirst } from "@dish/api/db/nearest";
-import { savedDishes } from "@dish/api/db/schema/catalogue";
 import { highestFirst, listings, ofCuisine } from "@dish/api/db/schema/discovery";
 import { isInCity } from "@dish/api/services/base-map/cities";
 import { bestFirst } from "@dish/domain/dishes/clusters";
@@ -21,7 +20,6 @@ export interface Filter {
   /** The search names a city out of view, and the matches nearest to that are wanted. */
   elsewhere?: Position;
   cuisine?: Cuisine;
-  savedBy?: string;
   /** A subquery for the `dish_id`s of a small set, such as one person's saved dishes. */
   among?: SQL;
   /** A further condition on the columns of `listings`. */
@@ -38,11 +36,6 @@ export function namedFirst(one: Match, other: Match): number {
 
 function conditionOf({ cuisine, also }: Filter): SQL {
   return and(cuisine && eq(listings.cuisine, cuisine), also) ?? sql`true`;
-}
-
-function smallSetOf({ among, savedBy }: Filter): SQL | undefined {
-  if (!savedBy) return among;
-  return sql`select dish_id from ${savedDishes} where ${savedDishes.userId} = ${savedBy}`;
 }
 
 /** A small set is read whole. */
@@ -82,7 +75,7 @@ async function cravedInCity(
 
 export async function findBest(db: Db, filter: Filter, box: Box, limit: number): Promise<Match[]> {
   if (filter.elsewhere) return [];
-  const among = smallSetOf(filter);
+  const { among } = filter;
   if (among) {
     const scan = scanAmong(filter, among, betweenEdges(box));
     return scanListings(db, { ...scan, order: byStanding, limit }, filter.terms);
@@ -102,7 +95,7 @@ async function scanNearest(
   origin: Position,
   limit: number,
 ): Promise<Match[]> {
-  const among = smallSetOf(filter);
+  const { among } = filter;
   if (among) {
     const scan = scanAmong(filter, among, sql`true`);
     return scanListings(db, { ...scan, order: metresApart(listings, origin), limit }, filter.terms);

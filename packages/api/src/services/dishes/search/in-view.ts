@@ -25,11 +25,10 @@ export async function filterOfText(db: Db, text: string, box: Box): Promise<Filt
   };
 }
 
-export async function filterOf({ db, viewer }: ViewerContext, query: ViewQuery): Promise<Filter> {
+export async function filterOf({ db }: ViewerContext, query: ViewQuery): Promise<Filter> {
   return {
     ...(await filterOfText(db, query.q ?? "", query.bbox)),
     cuisine: query.cuisine,
-    savedBy: query.saved === "true" ? viewer.id : undefined,
   };
 }
 

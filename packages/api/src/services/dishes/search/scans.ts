@@ -1,5 +1,4 @@
 import type { Db } from "@dish/api/db/database";
-import { firstRows } from "@dish/api/db/first-rows";
 import { rowsOf } from "@dish/api/db/rows";
 import { listings } from "@dish/api/db/schema/discovery";
 import type { PlacedSpot } from "@dish/domain/dishes/clusters";
@@ -10,6 +9,14 @@ import { every, isListed, type Term } from "./term";
 export interface Match extends PlacedSpot {
   /** The search is in the dish's names or cuisine, and not just in its place's name. */
   byName: boolean;
+}
+
+/**
+ * PostgreSQL takes any box for a thousandth of the table, and would sort a whole city to get its
+ * first rows. A limit that it cannot read makes it plan to stop early.
+ */
+export function firstRows(count: number): SQL {
+  return sql`(select ${sql.raw(String(Math.ceil(count)))})`;
 }
 
 /** Unlike `withinBox`, this leaves the spatial index alone. */

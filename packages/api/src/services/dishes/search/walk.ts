@@ -1,5 +1,4 @@
 import type { Db } from "@dish/api/db/database";
-import { firstRows } from "@dish/api/db/first-rows";
 import { withinBox } from "@dish/api/db/geo";
 import { nearestFirst } from "@dish/api/db/nearest";
 import { highestFirst, listings } from "@dish/api/db/schema/discovery";
@@ -7,7 +6,7 @@ import { keyPoint, postingKey, postings } from "@dish/api/db/schema/search";
 import type { Box } from "@dish/domain/geo/box";
 import type { Position } from "@dish/domain/geo/position";
 import { type SQL, sql } from "drizzle-orm";
-import { byStanding, hasTerms, type Match, scanListings } from "./scans";
+import { byStanding, firstRows, hasTerms, type Match, scanListings } from "./scans";
 import { every, type Term } from "./term";
 
 export interface Walk {
