@@ -128,7 +128,7 @@ async function expectTotalsAndTrending() {
 }
 
 async function expectDerivedTables() {
-  const tables = ["listings", "map_cells", "trends", "search_words"];
+  const tables = ["listings", "map_cells", "trends", "search_words", "search_postings"];
   const read = () =>
     Promise.all(
       tables.map((table) => rowsOf(db, sql.raw(`select t::text from ${table} t order by 1`))),
@@ -158,7 +158,7 @@ async function play(seed: number, rounds: number, atOnce: number) {
   expect(changes).toBeGreaterThan((rounds * atOnce) / 2);
 }
 
-test("after any run of changes, means, counts, cells, words and Trending equal a recount", () =>
+test("after any run of changes, means, counts, cells, tokens and Trending equal a recount", () =>
   play(20_270_106, 100, 1));
 
 test.runIf(onPostgres)("and also when the changes race each other", () => play(20_270_107, 12, 10));

@@ -24,6 +24,8 @@ const derivedRows = () =>
     db,
     sql`select (to_jsonb(t) - 'dish_id' - 'place_id')::text collate "C" as row from listings t
       union all select (to_jsonb(t) - 'dish_id')::text from map_cells t
+      union all select (to_jsonb(t) - 'dish_id')::text from search_postings t
+      union all select name_words::text from places
       union all select to_jsonb(t)::text from search_words t order by 1`,
   );
 
@@ -31,7 +33,7 @@ test("the rules of the derived tables change only with their version", async () 
   const rows = JSON.stringify(await derivedRows());
   const fingerprint = createHash("sha256").update(rows).digest("hex").slice(0, 12);
   expect(`${DISCOVERY_VERSION} ${fingerprint}`, "raise DISCOVERY_VERSION, then update both").toBe(
-    "1 9085079afdad",
+    "2 21484a1522bc",
   );
 });
 
@@ -40,6 +42,8 @@ test("tables of another version are rebuilt once, however many servers start", a
   expect(await reindexIfOutdated(server.context())).toBe(false);
   await db.execute(sql`update listings set standing = -standing, words = 'stale'`);
   await db.execute(sql`delete from search_words`);
+  await db.execute(sql`delete from search_postings`);
+  await db.execute(sql`update places set name_words = 'stale'`);
   await db.execute(sql`update map_cells set dish_count = 99`);
   await db.update(installation).set({ discoveryVersion: DISCOVERY_VERSION - 1 });
 

@@ -65,7 +65,7 @@ function termOfToken({ text, isJoined, foods }: TypedToken, { begun, known }: Co
     tokenTerm(typed, "anywhere", true),
     ...singular,
     ...meanings,
-    ...corrections.map((token) => whole(token, foods ? "food" : "anywhere")),
+    ...corrections.map((token) => whole(token, "anywhere")),
   ]);
 }
 
