@@ -62,6 +62,14 @@ CREATE TABLE "review_versions" (
 	CONSTRAINT "review_versions_rating" CHECK ("review_versions"."rating" between 1 and 5),
 	CONSTRAINT "review_versions_status" CHECK ("review_versions"."status" in ('pending', 'approved', 'rejected'))
 );--> statement-breakpoint
+CREATE TABLE "search_postings" (
+	"key" double precision NOT NULL,
+	"dish_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"standing" double precision NOT NULL
+);--> statement-breakpoint
+DROP INDEX "listings_words";--> statement-breakpoint
 DROP INDEX "meets_open_nearby";--> statement-breakpoint
 DROP INDEX "users_home";--> statement-breakpoint
 DROP INDEX "listings_best_of_cuisine";--> statement-breakpoint
@@ -149,6 +157,7 @@ LEFT JOIN (SELECT DISTINCT ON ("author_id", "dish_id", "status" = 'approved') * 
 SELECT setval(pg_get_serial_sequence('review_versions', 'seq'), max("seq")) FROM "review_versions";--> statement-breakpoint
 DELETE FROM "reviews" WHERE "id" IN (SELECT "id" FROM "review_versions" WHERE "id" <> "review_id");--> statement-breakpoint
 UPDATE "reviews" SET "leading_version_id" = "id";--> statement-breakpoint
+ALTER TABLE "places" ALTER COLUMN "name_words" DROP EXPRESSION;--> statement-breakpoint
 ALTER TABLE "carried_joins" ADD CONSTRAINT "carried_joins_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dating_answers" ADD CONSTRAINT "dating_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_wishes" ADD CONSTRAINT "seat_wishes_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -174,6 +183,8 @@ CREATE INDEX "review_versions_of_review" ON "review_versions" USING btree ("revi
 CREATE INDEX "review_versions_diary" ON "review_versions" USING btree ("author_id","eaten_on","seq");--> statement-breakpoint
 CREATE INDEX "review_versions_unpublished" ON "review_versions" USING btree ("author_id") WHERE "review_versions"."status" <> 'approved';--> statement-breakpoint
 CREATE INDEX "review_versions_media" ON "review_versions" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "search_postings_walk" ON "search_postings" USING gist (point("key", "key"),point("lng", "lat"),point("standing", 0),point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng")));--> statement-breakpoint
+CREATE INDEX "search_postings_dish" ON "search_postings" USING btree ("dish_id");--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_merged_into_places_id_fk" FOREIGN KEY ("merged_into") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "listings_of_place" ON "listings" USING btree ("place_id","standing");--> statement-breakpoint

@@ -10,6 +10,7 @@ import { approveAtOnce } from "@dish/api/platform/receipts";
 import { startServer } from "@dish/api/server/start-server";
 import { contextOf } from "@dish/api/services/core/context";
 import { startSession } from "@dish/api/services/core/sessions";
+import { placeTokens } from "@dish/api/services/search/place-index";
 import { sweep } from "@dish/api/services/upkeep/sweep";
 import { nameKey } from "@dish/domain/text/name-key";
 import { and, eq } from "drizzle-orm";
@@ -89,7 +90,10 @@ export async function startTestServer(overrides: Partial<Platform> = {}) {
   async function addPlace(place: Partial<typeof places.$inferInsert> = {}) {
     const name = place.name ?? "Test kitchen";
     const values = { source: "osm", name, nameKey: nameKey(name), ...PARIS, ...place };
-    const [added] = await db.insert(places).values(values).returning();
+    const [added] = await db
+      .insert(places)
+      .values({ ...values, tokens: placeTokens(values) })
+      .returning();
     return added;
   }
 
