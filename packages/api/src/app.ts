@@ -6,6 +6,7 @@ import { servePhotos } from "./http/photos";
 import { logRequests } from "./http/request-log";
 import { serveRoute } from "./http/serve-route";
 import { openSockets } from "./http/sockets";
+import { STREET_TILE_PATH, serveStreetTiles } from "./http/street-tiles";
 import type { Platform } from "./platform/platform";
 import { Problem } from "./problem";
 import { routes } from "./routes";
@@ -39,6 +40,7 @@ export async function createApi(platform: Platform): Promise<Api> {
     document ??= openApiDocument(routes.map(({ endpoint }) => endpoint));
     return http.json(document);
   });
+  app.get(STREET_TILE_PATH, serveStreetTiles(platform));
   app.get("/photos/:key/:file", servePhotos(platform));
   app.get("/events", sockets.upgrade);
 

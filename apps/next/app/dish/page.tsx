@@ -1,1 +1,1 @@
-export { SharedDishPage as default } from "@dish/next/features/shared-link/page";
+export { SharedDishPage as default } from "@dish/next/features/shared-link/dish-page";

@@ -3,9 +3,10 @@ import { RatingStars } from "@dish/app/components/dishes/rating";
 import { formatDay } from "@dish/app/utils/format";
 import type { ContentCard } from "@dish/domain/moderation/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
-import { ExternalLink } from "@dish/ui/src/elements/external-link";
-import { Trans, useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
+import { MapLink } from "./places/map-link";
+import { Namesakes } from "./places/namesakes";
 import { momentWords } from "./words";
 
 const ROW = "flex flex-wrap items-center gap-x-2 gap-y-1";
@@ -14,7 +15,6 @@ const PROSE = "whitespace-pre-wrap [overflow-wrap:anywhere]";
 
 function PlaceLine({ place }: { place: NonNullable<ContentCard["place"]> }) {
   const { t } = useLingui();
-  const { lat, lng } = place;
   return (
     <div>
       <div className={ROW}>
@@ -23,13 +23,9 @@ function PlaceLine({ place }: { place: NonNullable<ContentCard["place"]> }) {
       </div>
       <p className={`${NOTE} ${PROSE}`}>
         {place.address && `${place.address} · `}
-        <ExternalLink
-          inline
-          href={`https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=18/${lat}/${lng}`}
-        >
-          <Trans>See on a map</Trans>
-        </ExternalLink>
+        <MapLink at={place} />
       </p>
+      <Namesakes place={place} />
     </div>
   );
 }

@@ -11,6 +11,7 @@ export function OfficeTabs({ counts }: { counts: WaitingCounts }): ReactNode {
     { href: "/office", label: t`Queue`, count: counts.queue },
     { href: "/office/reports", label: t`Reports`, count: counts.reports },
     { href: "/office/dishes", label: t`Dishes` },
+    { href: "/office/places", label: t`Places` },
     { href: "/office/suspended", label: t`Suspended` },
     { href: "/office/log", label: t`Log` },
     { href: "/office/overview", label: t`Overview` },

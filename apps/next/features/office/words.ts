@@ -30,6 +30,8 @@ export const subjectNames: Record<ContentKind | ReportTargetType, MessageDescrip
   reply: msg({ context: "moderated", message: "Reply" }),
   claim: msg({ context: "moderated", message: "Claim" }),
   user: msg({ context: "moderated", message: "Person" }),
+  place: msg({ context: "moderated", message: "Place" }),
+  place_details: msg({ context: "moderated", message: "Place details" }),
   dish: msg({ context: "moderated", message: "Dish" }),
 };
 
@@ -48,5 +50,7 @@ export const actionNames: Record<ReportAction, MessageDescriptor> = {
   remove_bio: msg`Remove the bio`,
   remove_photo: msg`Remove the photo`,
   cancel: msg`Cancel the meet`,
+  close_place: msg`Close the place`,
+  mended: msg`Mark as mended`,
   retire: msg`Take off the map`,
 };

@@ -6,15 +6,41 @@ import { SiteFrame } from "@dish/next/components/site-frame";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { UserPlus } from "@dish/ui/src/icons/user-plus";
 import { Users } from "@dish/ui/src/icons/users";
-import { Utensils } from "@dish/ui/src/icons/utensils";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
 import { Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
 
-/** One exported page serves every id, and names nothing: only members may see what was shared. */
-function SharedLink({ icon, title, message }: { icon: Icon; title: string; message: string }) {
-  const [path, setPath] = useState("");
-  useEffect(() => setPath(window.location.pathname.slice(1)), []);
+/** One exported page serves every id, so its address is known only in the browser. */
+export function useAddress(): URL | undefined {
+  const [address, setAddress] = useState<URL>();
+  useEffect(() => setAddress(new URL(window.location.href)), []);
+  return address;
+}
+
+export function OpenButtons(): ReactNode {
+  const path = useAddress()?.pathname.slice(1) ?? "";
+  return (
+    <>
+      <LinkButton href={`dishrating://${path}`} className="w-full">
+        <Trans>Open in the app</Trans>
+      </LinkButton>
+      <LinkButton href={APP_PATH + path} variant="outline" className="w-full">
+        <Trans>Continue in the browser</Trans>
+      </LinkButton>
+    </>
+  );
+}
+
+/** It names nothing: only members may see what was shared. */
+export function SharedLink({
+  icon,
+  title,
+  message,
+}: {
+  icon: Icon;
+  title: string;
+  message: string;
+}): ReactNode {
   return (
     <SiteFrame title={title}>
       <meta name="robots" content="noindex" />
@@ -22,25 +48,9 @@ function SharedLink({ icon, title, message }: { icon: Icon; title: string; messa
         <IconDisc icon={icon} tone="teal" size={80} />
         <h1 className="font-bold text-title">{title}</h1>
         <p className="mb-3 text-muted-foreground">{message}</p>
-        <LinkButton href={`dishrating://${path}`} className="w-full">
-          <Trans>Open in the app</Trans>
-        </LinkButton>
-        <LinkButton href={APP_PATH + path} variant="outline" className="w-full">
-          <Trans>Continue in the browser</Trans>
-        </LinkButton>
+        <OpenButtons />
       </main>
     </SiteFrame>
-  );
-}
-
-export function SharedDishPage(): ReactNode {
-  const { t } = useLingui();
-  return (
-    <SharedLink
-      icon={Utensils}
-      title={t`A dish worth a look`}
-      message={t`Sign in to see its photos, its reviews and the way there.`}
-    />
   );
 }
 

@@ -31,6 +31,9 @@ async function serve(): Promise<void> {
     });
     const stopped = stopSignal();
     logger.info({ origin: server.origin, database: database.kind, version: VERSION }, "listening");
+    if (!settings.MAP_FILE && !settings.MAP_STYLE_URL) {
+      logger.warn("MAP_FILE is not set, so the browser's map has no streets. See docs/places.md.");
+    }
     await stopped;
     await server.stop();
     logger.info("stopped");

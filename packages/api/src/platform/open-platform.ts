@@ -11,6 +11,7 @@ import type { PhotoStore } from "./photo-store";
 import type { Platform } from "./platform";
 import { s3PhotoStore } from "./s3-photo-store";
 import type { Settings } from "./settings";
+import { openStreetMap } from "./street-map";
 
 async function openPostgres(url: string, onError: OnBackgroundError): Promise<Database> {
   const { openPostgresDatabase } = await import("@dish/api/db/postgres");
@@ -54,6 +55,9 @@ export async function openPlatform(settings: Settings, demo: boolean): Promise<P
   const logger = createLogger(settings.LOG_LEVEL ?? (demo ? "warn" : "info"));
   const onError = (err: unknown) => logger.warn({ err }, "database error in the background");
   const dataFolder = dataFolderOf(settings, demo);
+  const streetMap = settings.MAP_FILE
+    ? await openStreetMap(settings.MAP_FILE).catch(blame("Check MAP_FILE"))
+    : undefined;
   const photoStore = await openPhotoStore(settings, dataFolder);
   const database = await (settings.DATABASE_URL
     ? openPostgres(settings.DATABASE_URL, onError).catch(blame("Check DATABASE_URL"))
@@ -62,6 +66,7 @@ export async function openPlatform(settings: Settings, demo: boolean): Promise<P
   return {
     database,
     photoStore,
+    streetMap,
     logger,
     clock: systemClock,
     identity: openIdIdentity(settings.OIDC_PROVIDERS),

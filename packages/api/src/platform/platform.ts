@@ -5,6 +5,7 @@ import type { Clock } from "./clock";
 import type { Identity } from "./identity";
 import type { PhotoStore } from "./photo-store";
 import type { ReceiptVerifier } from "./receipts";
+import type { StreetMap } from "./street-map";
 
 /** Everything outside the code that the services depend on. Commands and tests each build one. */
 export interface Platform {
@@ -17,6 +18,7 @@ export interface Platform {
   /** Signs photo addresses and keys hashes. The same on every server. */
   secret: string;
   site: Site;
+  streetMap?: StreetMap;
 }
 
 export interface Site extends Pick<ServerInfo, "operator" | "mapStyleUrl" | "demo"> {

@@ -64,6 +64,7 @@ const settingsSchema = z.object({
   S3_REGION: z.string().default("us-east-1"),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  MAP_FILE: z.string().optional(),
   MAP_STYLE_URL: webAddress.optional(),
   EXTRA_ORIGINS: commaList(origin),
   OPERATOR_NAME: z.string().optional(),

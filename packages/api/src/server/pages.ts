@@ -8,6 +8,7 @@ import { except } from "hono/combine";
 import { etag } from "hono/etag";
 import { type AppLinkSettings, appLinks, SHARED_LINK_PAGES } from "./app-links";
 import { contentPolicy } from "./content-policy";
+import { dishPreviewTags } from "./dish-preview";
 
 const BUILT = {
   app: fileURLToPath(new URL("../../../../apps/expo/dist", import.meta.url)),
@@ -56,6 +57,17 @@ export function pages(platform: Platform, { folders = BUILT, settings = {} }: Pa
     return serveStatic({ root, rewriteRequestPath, precompressed: true, onFound: setHeaders });
   }
 
+  const sharedDish: MiddlewareHandler = async (c, next) => {
+    const file = `${folders.website}/dish.html`;
+    if (!existsSync(file)) return next();
+    const [page, tags] = await Promise.all([
+      readFile(file, "utf8"),
+      dishPreviewTags(platform, c.req),
+    ]);
+    await setHeaders(file, c);
+    return c.html(page.replace("</head>", (end) => tags + end));
+  };
+
   const missingPage = files(folders.website, () => "/404.html");
   return new Hono()
     .route("/", appLinks(settings))
@@ -65,6 +77,7 @@ export function pages(platform: Platform, { folders = BUILT, settings = {} }: Pa
       "/app/*",
       files(folders.app, (path) => (hasExtension(path) ? path.slice("/app".length) : "/")),
     )
+    .get("/dish/:id", sharedDish)
     .get(
       "*",
       files(folders.website, (path) => path),

@@ -1,48 +1,12 @@
 import type { BaseMapKind } from "@dish/domain/base-map/endpoints";
-import type {
-  ExpressionSpecification,
-  LayerSpecification,
-  StyleSpecification,
-  SymbolLayerSpecification,
-} from "maplibre-gl";
-
-const palettes = {
-  light: {
-    land: "#ece8ea",
-    water: "#b5dbee",
-    park: "#d7e9d3",
-    lane: "#fdfcfc",
-    road: "#ffffff",
-    motorway: "#fbf3df",
-    edge: "#ded7da",
-    border: "#c4b9be",
-    name: "#6f6268",
-    parkName: "#46703f",
-  },
-  dark: {
-    land: "#24272c",
-    water: "#1b3f50",
-    park: "#243a2f",
-    lane: "#30343a",
-    road: "#40454d",
-    motorway: "#55524a",
-    edge: "#1e2125",
-    border: "#5a6069",
-    name: "#aeb2b9",
-    parkName: "#8fb996",
-  },
-};
-
-type Palette = (typeof palettes)["light"];
+import type { StreetMapInfo } from "@dish/domain/server/endpoints";
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from "maplibre-gl";
+import { type LayerBase, names, type Palette, palettes } from "./base-style-parts";
+import { streetLayers, streetSource } from "./base-style-streets";
 
 /** Closer than this the atlas's coasts are too coarse to be right, so only land is drawn. */
 export const WORLD_MAX_ZOOM = 10;
 const PARIS_MIN_ZOOM = 8;
-
-// With no `glyphs` address in the style, maplibre draws text with the device's own fonts.
-const FONTS = ["Segoe UI", "Roboto", "Helvetica", "Arial", "sans-serif"];
-
-type LayerBase = Omit<SymbolLayerSpecification, "type" | "layout" | "paint">;
 
 function layerOf(source: "world" | "paris", kind: BaseMapKind, part = "shape"): LayerBase {
   const filter: ExpressionSpecification = [
@@ -69,19 +33,6 @@ function line(kind: BaseMapKind, colour: string, width: number, part?: string): 
       "line-color": colour,
       "line-width": ["interpolate", ["exponential", 1.5], ["zoom"], ...widths],
     },
-  };
-}
-
-function names(
-  layer: LayerBase,
-  [colour, halo]: [string, string],
-  layout: SymbolLayerSpecification["layout"],
-): LayerSpecification {
-  return {
-    ...layer,
-    type: "symbol",
-    layout: { "text-field": ["get", "name"], "text-font": FONTS, "text-size": 11, ...layout },
-    paint: { "text-color": colour, "text-halo-color": halo, "text-halo-width": 1.4 },
   };
 }
 
@@ -134,17 +85,37 @@ function parisLayers(palette: Palette): LayerSpecification[] {
   ];
 }
 
-/** The world is the larger download, so it is left out until the view is wide enough to show it. */
-export function baseStyle(scheme: "light" | "dark", withWorld: boolean): StyleSpecification {
+interface BaseMapChoice {
+  scheme: "light" | "dark";
+  /** The world is the larger download, so it is left out until the view is wide enough to show it. */
+  withWorld: boolean;
+  /** Made-up lanes, for the demo's made-up places. */
+  withSchematic: boolean;
+  streetMap: StreetMapInfo | undefined;
+  language: string;
+}
+
+export function baseStyle({
+  scheme,
+  withWorld,
+  withSchematic,
+  streetMap,
+  language,
+}: BaseMapChoice): StyleSpecification {
   const palette = palettes[scheme];
   const sheet = (name: string) => ({ type: "geojson" as const, data: `/base-map/${name}` });
   return {
     version: 8,
-    sources: { paris: sheet("paris"), ...(withWorld && { world: sheet("world") }) },
+    sources: {
+      ...(withWorld && { world: sheet("world") }),
+      ...(withSchematic && { paris: sheet("paris") }),
+      ...(streetMap && { streets: streetSource(streetMap) }),
+    },
     layers: [
       { id: "ground", type: "background", paint: { "background-color": palette.land } },
       ...(withWorld ? worldLayers(palette) : []),
-      ...parisLayers(palette),
+      ...(withSchematic ? parisLayers(palette) : []),
+      ...(streetMap ? streetLayers(palette, language, WORLD_MAX_ZOOM) : []),
     ],
   };
 }

@@ -1,4 +1,5 @@
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
+import { useLingui } from "@lingui/react/macro";
 import { useAtomValue } from "jotai";
 import { useColorScheme } from "nativewind";
 import { type ReactElement, useEffect, useRef } from "react";
@@ -14,7 +15,11 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const loaded = useMaplibre(container, props);
   const { colorScheme = "light" } = useColorScheme();
-  const operatorStyle = useServerInfo().data?.mapStyleUrl;
+  const {
+    i18n: { locale: language },
+  } = useLingui();
+  const { mapStyleUrl: operatorStyle, streetMap, demo } = useServerInfo().data ?? {};
+  const withSchematic = Boolean(demo) && !streetMap;
   const showsWorld = loaded !== null && props.camera.zoom < loaded.library.WORLD_MAX_ZOOM + 2;
 
   useEffect(() => {
@@ -24,8 +29,16 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   }, [loaded, operatorStyle]);
 
   useEffect(() => {
-    if (!operatorStyle) loaded?.map.setStyle(loaded.library.baseStyle(colorScheme, showsWorld));
-  }, [loaded, operatorStyle, colorScheme, showsWorld]);
+    if (!loaded || operatorStyle) return;
+    const choice = {
+      scheme: colorScheme,
+      withWorld: showsWorld,
+      withSchematic,
+      streetMap,
+      language,
+    };
+    loaded.map.setStyle(loaded.library.baseStyle(choice));
+  }, [loaded, operatorStyle, colorScheme, showsWorld, withSchematic, streetMap, language]);
 
   return (
     <LoadedMapContext value={loaded}>
@@ -35,7 +48,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         style={{ position: "absolute", inset: 0 }}
       />
       {props.children}
-      {!operatorStyle && <MapCredit />}
+      {!operatorStyle && (streetMap || withSchematic) && (
+        <MapCredit of={streetMap ? "streets" : "schematic"} />
+      )}
     </LoadedMapContext>
   );
 }

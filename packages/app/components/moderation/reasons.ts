@@ -24,6 +24,7 @@ export const rejectionReasons: Record<ContentKind, MessageDescriptor[]> = {
   profile_photo: [notOwn, abusive, contact, personal],
   meet: [abusive, contact, msg`It does not describe a shared meal.`],
   reply: [abusive, contact, personal],
+  place_details: [msg`The website is not this place’s own.`, abusive, contact],
   claim: [
     msg`The proof cannot be read.`,
     msg`The proof does not tie you to this place.`,
@@ -45,7 +46,9 @@ export const actionReasons: Record<ReportAction, MessageDescriptor[]> = {
   ],
   suspend_and_remove_reviews: [fakeReviews],
   remove_reply: rejectionReasons.reply,
-  retire: [msg`The place no longer serves this dish.`, msg`The place has closed.`],
+  retire: [msg`The place no longer serves this dish.`],
+  close_place: [msg`The place has closed.`, msg`It is not a place to eat.`],
+  mended: [msg`The listing has been corrected.`],
 };
 
 export const liftReasons: MessageDescriptor[] = [

@@ -1,6 +1,7 @@
 import { achievementEventWords } from "@dish/app/components/achievements/event-words";
 import { meetEventWords } from "@dish/app/components/meets/event-words";
 import { peopleEventWords } from "@dish/app/components/people/event-words";
+import { placeEventWords } from "@dish/app/components/places/event-words";
 import type { EventMessage, EventWords } from "@dish/app/utils/event-message";
 import type { AppEvent } from "@dish/domain/notifications/events";
 import { moderationEventWords } from "./event-words";
@@ -11,6 +12,7 @@ const words: EventWords<AppEvent["type"]> = {
   ...meetEventWords,
   ...moderationEventWords,
   ...peopleEventWords,
+  ...placeEventWords,
 };
 
 export function describeEvent<Type extends AppEvent["type"]>(

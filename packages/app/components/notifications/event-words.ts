@@ -22,6 +22,10 @@ function titles(): Record<ContentKind, { approved: string; rejected: string }> {
       rejected: t`Your meet’s description was not published`,
     },
     reply: { approved: t`Your reply is published`, rejected: t`Your reply was not published` },
+    place_details: {
+      approved: t`Your place’s new details are published`,
+      rejected: t`Your place’s new details were not published`,
+    },
     claim: { approved: t`Your claim is approved`, rejected: t`Your claim was not approved` },
   };
 }
@@ -36,6 +40,7 @@ function screenOf({ kind, status, dishId, placeId, targetId }: ModerationResult)
     profile_photo: "/profile",
     meet: `/meet/${targetId}`,
     reply: business,
+    place_details: business,
     claim: approved ? business : "/claim",
   };
   return screens[kind];

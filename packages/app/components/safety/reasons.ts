@@ -29,6 +29,16 @@ export const reportWords: Record<ReportTargetType, ReportWords> = {
     title: msg`Report the owner’s reply`,
     reasons: [abusive, msg`Names or exposes someone`, spam, illegal],
   },
+  place: {
+    title: msg`What is wrong with this place?`,
+    reasons: [
+      msg`The place has closed`,
+      msg`It has moved`,
+      msg`Listed twice`,
+      msg`Wrong name`,
+      msg`Wrong pin or address`,
+    ],
+  },
   dish: {
     title: msg`No longer served?`,
     reasons: [msg`Taken off the menu`, msg`The place has closed`],

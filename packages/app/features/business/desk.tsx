@@ -6,11 +6,12 @@ import { type ReactNode, useState } from "react";
 import { match } from "ts-pattern";
 import { Highlights } from "./highlights";
 import { Offers } from "./offers";
+import { PlaceDetails } from "./place-details";
 import { PlaceSwitch } from "./place-switch";
 import { ReviewsToAnswer } from "./reviews-to-answer";
 import { Statistics } from "./statistics";
 
-const SECTIONS = ["reviews", "highlights", "statistics", "offers"] as const;
+const SECTIONS = ["reviews", "details", "highlights", "statistics", "offers"] as const;
 
 export function Desk({
   business,
@@ -29,6 +30,7 @@ export function Desk({
   const seeOffers = business.subscription?.inForce ? undefined : () => setSection("offers");
   const names = {
     reviews: t`Reviews`,
+    details: t`Details`,
     highlights: t`Highlights`,
     statistics: t`Statistics`,
     offers: t`Offers`,
@@ -49,6 +51,7 @@ export function Desk({
       </ChipRow>
       {match(section)
         .with("reviews", () => <ReviewsToAnswer key={place.id} placeId={place.id} />)
+        .with("details", () => <PlaceDetails key={place.id} placeId={place.id} />)
         .with("highlights", () => (
           <Highlights
             key={place.id}

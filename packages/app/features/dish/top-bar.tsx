@@ -1,17 +1,13 @@
 import { SaveButton } from "@dish/app/components/dishes/save-button";
 import { BackButton } from "@dish/app/components/page/back-button";
-import { serverUrl } from "@dish/app/utils/api/server";
-import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { READABLE_COLUMN } from "@dish/ui/src/elements/screen";
 import { Text } from "@dish/ui/src/elements/text";
-import { Share2 } from "@dish/ui/src/icons/share-2";
 import { mergeClasses } from "@dish/ui/src/utils/class-names";
-import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ShownDish } from "./queries";
-import { shareLink } from "./share-link";
+import { ShareButton } from "./share-button";
 
 export const TOP_BAR_HEIGHT = 64;
 
@@ -19,12 +15,6 @@ interface TopBarProps {
   dish: ShownDish | undefined;
   /** Once the photo has scrolled away, the bar gets a ground and the dish's name. */
   isSolid: boolean;
-}
-
-function ShareButton({ dish }: { dish: ShownDish }) {
-  const { t } = useLingui();
-  const share = () => shareLink(`${serverUrl()}/dish/${dish.id}`);
-  return <IconButton variant="floating" icon={Share2} label={t`Share`} onPress={share} />;
 }
 
 export function TopBar({ dish, isSolid }: TopBarProps): ReactNode {

@@ -1,46 +1,46 @@
-import { cuisineName } from "@dish/app/components/cuisines/names";
-import { DishRow } from "@dish/app/components/dishes/dish-row";
-import { Page } from "@dish/app/components/page/page";
+import { PlaceMeets } from "@dish/app/components/meets/place-meets";
+import { BackButton } from "@dish/app/components/page/back-button";
 import { QueryView } from "@dish/app/components/page/query-view";
-import { ShowMore } from "@dish/app/components/page/show-more";
+import { WindowTitle } from "@dish/app/components/page/window-title";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
-import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
-import { listPlaceDishes } from "@dish/domain/dishes/endpoints";
 import { getPlace } from "@dish/domain/places/endpoints";
-import { EmptyState } from "@dish/ui/src/elements/empty-state";
-import { Utensils } from "@dish/ui/src/icons/utensils";
+import { Button } from "@dish/ui/src/elements/button";
+import { Screen } from "@dish/ui/src/elements/screen";
+import { Camera } from "@dish/ui/src/icons/camera";
 import { useLingui } from "@lingui/react/macro";
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { PlaceFooter, PlaceHeader } from "./place-details";
+import { PlaceFooter } from "./place-footer";
+import { PlaceHeader } from "./place-header";
+import { WhatToOrder } from "./what-to-order";
 
 export function PlaceScreen(): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const place = useApiQuery(getPlace, { params: { id } }, { keepOffline: true });
-  const dishes = usePagedQuery(listPlaceDishes, { params: { id } }, { keepOffline: true });
-  const empty = (
-    <EmptyState icon={Utensils} title={t`No dishes yet`} message={t`Be the first to rate one.`} />
+  const query = useApiQuery(getPlace, { params: { id } }, { keepOffline: true });
+  const place = query.data;
+  const footer = place && !place.ownedByViewer && !place.closed && (
+    <Button icon={Camera} onPress={() => router.push(`/review/new?placeId=${place.id}`)}>
+      {t`Rate a dish here`}
+    </Button>
   );
   return (
-    <Page title={place.data?.name ?? t`Place`}>
-      <QueryView query={place}>
+    <Screen footer={footer} className="gap-0">
+      <WindowTitle title={place?.name ?? t`Place`} />
+      <View className="-ml-3 self-start">
+        <BackButton />
+      </View>
+      <QueryView query={query}>
         {(shown) => (
-          <View className="gap-3">
+          <View className="gap-5">
             <PlaceHeader place={shown} />
-            <QueryView query={dishes} empty={empty}>
-              {() =>
-                dishes.items.map((dish) => (
-                  <DishRow key={dish.id} dish={dish} subtitle={cuisineName(dish.cuisine)} />
-                ))
-              }
-            </QueryView>
-            <ShowMore query={dishes} />
+            <WhatToOrder placeId={id} closed={shown.closed} />
+            <PlaceMeets placeId={shown.id} />
             <PlaceFooter place={shown} />
           </View>
         )}
       </QueryView>
-    </Page>
+    </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { coinProblemWords } from "./problems/coins/words";
 import { dishProblemWords } from "./problems/dishes/words";
 import { meetProblemWords } from "./problems/meets/words";
 import { peopleProblemWords } from "./problems/people/words";
+import { placeProblemWords } from "./problems/places/words";
 
 const words = {
   ...commonProblemWords,
@@ -14,6 +15,7 @@ const words = {
   ...dishProblemWords,
   ...meetProblemWords,
   ...peopleProblemWords,
+  ...placeProblemWords,
 };
 
 /** What to tell a person about a failure, in their language. */

@@ -7,6 +7,7 @@ const ruleWords: Record<FieldRule, () => string> = {
   control_characters: () => t`This holds characters that cannot be shown.`,
   contact_details: () => t`A name cannot hold a link, a handle or a phone number.`,
   staff_name: () => t`A name cannot pass for the service or its staff.`,
+  unreadable_hours: () => t`Write hours such as 12:00-14:30, 19:00-23:00.`,
   impossible_date: () => t`This date is not possible.`,
 };
 

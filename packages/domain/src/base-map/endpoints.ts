@@ -33,7 +33,8 @@ export type BaseMapKind = BaseMapFeature["properties"]["kind"];
 export const getBaseMap = endpoint({
   method: "get",
   path: "/base-map/:sheet",
-  summary: "GeoJSON for the browser's map: coasts, borders and cities, or a schematic of Paris",
+  summary:
+    "GeoJSON for the browser's map: coasts, borders and cities, or the demo's schematic of Paris",
   access: "public",
   shows: [],
   params: z.object({ sheet: z.enum(["world", "paris"]) }),

@@ -6,6 +6,7 @@ export const fieldRules = {
   control_characters: "Control characters are not allowed.",
   contact_details: "A name cannot hold a link, a handle or a phone number.",
   staff_name: "A name cannot pass for the service or its staff.",
+  unreadable_hours: "Write hours such as 12:00-14:30, 19:00-23:00.",
   impossible_date: "This date is not possible.",
 } as const;
 

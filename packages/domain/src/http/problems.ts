@@ -3,6 +3,7 @@ import { coinProblems } from "@dish/domain/coins/problems";
 import { dishProblems } from "@dish/domain/dishes/problems";
 import { meetProblems } from "@dish/domain/meets/problems";
 import { peopleProblems } from "@dish/domain/people/problems";
+import { placeProblems } from "@dish/domain/places/problems";
 import { z } from "zod";
 
 export const commonProblems = {
@@ -40,6 +41,7 @@ export const problemStatuses = {
   ...dishProblems,
   ...meetProblems,
   ...peopleProblems,
+  ...placeProblems,
 } as const;
 
 export type ProblemCode = keyof typeof problemStatuses;

@@ -44,6 +44,10 @@ const contentCardSchema = z.object({
       lat: z.number(),
       lng: z.number(),
       isNew: z.boolean(),
+      /** For a new place: the listed ones nearby that it may be. */
+      namesakes: z
+        .array(z.object({ id: idSchema, name: z.string(), address: z.string(), metres: z.int() }))
+        .optional(),
     })
     .optional(),
   /** The review that a reply answers, or the approved text that an edit would replace. */
@@ -119,7 +123,7 @@ export const createReport = endpoint({
   method: "post",
   path: "/reports",
   summary:
-    "Report a review, an owner’s reply to it, a person, a meet, or a dish that is no longer served",
+    "Report a review, an owner’s reply to it, a person, a meet, a place, or a dish that is no longer served",
   access: "member",
   changes: ["moderation"],
   body: reportTargetSchema.extend({ reason: reasonSchema }),

@@ -12,6 +12,7 @@ export const contentKinds = [
   "meet",
   "reply",
   "claim",
+  "place_details",
 ] as const;
 export type ContentKind = (typeof contentKinds)[number];
 
@@ -20,7 +21,7 @@ export const contentFlags = ["strong_language", "contact_details", "reused_photo
 export type ContentFlag = (typeof contentFlags)[number];
 
 /** An owner's reply is named by the id of the review that it answers. */
-export const reportTargetTypes = ["review", "user", "meet", "dish", "reply"] as const;
+export const reportTargetTypes = ["review", "user", "meet", "dish", "reply", "place"] as const;
 export type ReportTargetType = (typeof reportTargetTypes)[number];
 
 export const reportStates = ["open", "actioned", "dismissed"] as const;
@@ -30,7 +31,8 @@ export const reportActions = {
   review: ["remove", "suspend_and_remove_reviews"],
   user: ["suspend", "suspend_and_remove_reviews", "reset_name", "remove_bio", "remove_photo"],
   meet: ["cancel"],
-  dish: ["retire"],
+  dish: ["retire", "close_place"],
+  place: ["close_place", "mended"],
   reply: ["remove_reply"],
 } as const satisfies Record<ReportTargetType, readonly string[]>;
 

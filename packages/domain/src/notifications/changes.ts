@@ -5,6 +5,7 @@ const changedBy: Record<AppEvent["type"], readonly Topic[]> = {
   refresh: allTopics,
   "moderation.result": allTopics,
   "office.waiting": ["moderation"],
+  "place.mended": allTopics,
   "report.resolved": allTopics,
   "achievement.unlocked": ["achievements", "coins", "meets", "people", "reviews"],
   "invitation.sent": ["meets"],

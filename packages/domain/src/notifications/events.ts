@@ -3,6 +3,7 @@ import { idSchema, instantSchema } from "@dish/domain/http/fields";
 import { meetEventSchemas } from "@dish/domain/meets/events";
 import { contentKinds, reportTargetTypes } from "@dish/domain/moderation/kinds";
 import { peopleEventSchemas } from "@dish/domain/people/events";
+import { placeMendedSchema } from "@dish/domain/places/events";
 import { z } from "zod";
 
 const eventSchema = z.discriminatedUnion("type", [
@@ -27,6 +28,7 @@ const eventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("achievement.unlocked"), code: achievementCodeSchema }),
   /** Something that this person may be looking at has changed. It is never shown or stored. */
   z.object({ type: z.literal("refresh") }),
+  placeMendedSchema,
   ...meetEventSchemas,
   ...peopleEventSchemas,
 ]);

@@ -1,8 +1,13 @@
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { endpoint } from "@dish/domain/http/endpoint";
 import { breaks } from "@dish/domain/http/field-rules";
 import { idParams, listOf, positionQuery } from "@dish/domain/http/fields";
 import { lineOfText } from "@dish/domain/text/user-text";
-import { placeSchema } from "./place";
+import { z } from "zod";
+import { dietSchema, diets, wheelchairSchema } from "./details";
+import { placeDetailSchema, placeSchema } from "./place";
+import { WEBSITE_MAX_LENGTH } from "./website";
+import { usualWeekSchema } from "./week";
 
 export const searchPlaces = endpoint({
   method: "get",
@@ -21,9 +26,32 @@ export const searchPlaces = endpoint({
 export const getPlace = endpoint({
   method: "get",
   path: "/places/:id",
-  summary: "One place",
+  summary: "One place, or the one that it was merged into",
   access: "member",
   shows: ["places", "business"],
   params: idParams,
-  response: placeSchema,
+  response: placeDetailSchema,
+});
+
+export const correctDetails = endpoint({
+  method: "patch",
+  path: "/places/:id/details",
+  summary: "As its owner, correct a place. A new website or other name shows once it is checked",
+  access: "member",
+  changes: ["places", "dishes", "meets", "moderation"],
+  params: idParams,
+  body: z
+    .object({
+      /** With every day empty, the hours become unknown. */
+      week: usualWeekSchema,
+      /** Empty to remove it, as for the website. */
+      phone: lineOfText(0, 40),
+      website: lineOfText(0, WEBSITE_MAX_LENGTH),
+      cuisine: cuisineSchema.nullable(),
+      diets: z.array(dietSchema).max(diets.length),
+      wheelchair: wheelchairSchema.nullable(),
+      otherNames: z.array(lineOfText(1, 100)).max(12),
+    })
+    .partial(),
+  response: placeDetailSchema,
 });

@@ -4,6 +4,7 @@ import { moderationStatuses } from "@dish/domain/moderation/kinds";
 import { z } from "zod";
 import { dietSchema, wheelchairSchema } from "./details";
 import { openingSchema } from "./opening";
+import { dayHoursSchema } from "./week";
 
 /** The `source` of places that must be shown with the OpenStreetMap credit. */
 export const OPENSTREETMAP = "openstreetmap";
@@ -48,3 +49,19 @@ export const placeSchema = z.object({
 });
 
 export type Place = z.output<typeof placeSchema>;
+
+/** What an owner writes freely, which others see only once it is checked. */
+export const ownersWordsSchema = z
+  .object({ website: z.string(), otherNames: z.array(z.string()) })
+  .partial();
+
+export type OwnersWords = z.output<typeof ownersWordsSchema>;
+
+export const placeDetailSchema = placeSchema.extend({
+  /** Today and the next six days. Null where the hours are unknown or unreadable. */
+  week: z.array(dayHoursSchema).nullable(),
+  /** For its owner alone. */
+  beingChecked: ownersWordsSchema.nullable(),
+});
+
+export type PlaceDetail = z.output<typeof placeDetailSchema>;

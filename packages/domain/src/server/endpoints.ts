@@ -1,3 +1,4 @@
+import { boxSchema } from "@dish/domain/geo/box";
 import { endpoint } from "@dish/domain/http/endpoint";
 import { z } from "zod";
 
@@ -13,6 +14,11 @@ export const getHealth = endpoint({
   response: z.object({ status: z.literal("ok") }),
 });
 
+/** Its vector tiles are at `/base-map/streets/{z}/{x}/{y}`. `edition` changes with the file. */
+const streetMapSchema = z.object({ bounds: boxSchema, maxZoom: z.int(), edition: z.string() });
+
+export type StreetMapInfo = z.output<typeof streetMapSchema>;
+
 const serverInfoSchema = z.object({
   providers: z.array(
     z.object({ name: z.string(), issuer: z.string(), clientIds: z.array(z.string()) }),
@@ -25,6 +31,7 @@ const serverInfoSchema = z.object({
     /** The longest that the operator lets a review wait for its check. */
     reviewCheckDays: z.int().optional(),
   }),
+  streetMap: streetMapSchema.optional(),
   mapStyleUrl: z.string().nullable(),
   /** `local` approves at once and exists only in the demo; `none` sells nothing. */
   billing: z.enum(["local", "store", "none"]),

@@ -28,6 +28,10 @@ const outcomeNames: Names = {
   retire: msg({ context: "log", message: "Taken off the map" }),
   restore: msg({ context: "log", message: "Back on the map" }),
   rename: msg({ context: "log", message: "Renamed" }),
+  correct: msg({ context: "log", message: "Renamed or moved" }),
+  close_place: msg({ context: "log", message: "Place closed" }),
+  reopen: msg({ context: "log", message: "Reopened" }),
+  mended: msg({ context: "log", message: "Marked as mended" }),
   merge: msg({ context: "log", message: "Merged" }),
 };
 

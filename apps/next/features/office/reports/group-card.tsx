@@ -5,6 +5,7 @@ import { photoAtSize } from "@dish/domain/media/photos";
 import { type ReportGroup, resolveReports } from "@dish/domain/moderation/endpoints";
 import { isSuspension, type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
 import { ContentDetails } from "@dish/next/features/office/content-details";
+import { MendButtons } from "@dish/next/features/office/places/mend-buttons";
 import { ReasonDialog } from "@dish/next/features/office/reason-dialog";
 import { useJustChanged } from "@dish/next/features/office/use-just-changed";
 import { actionNames, nameOf, subjectNames } from "@dish/next/features/office/words";
@@ -108,6 +109,7 @@ export function GroupCard({
           >
             {t({ context: "reports", message: "Dismiss" })}
           </Button>
+          {targetType === "place" && target?.place && <MendButtons place={target.place} />}
           {actionsOn(group).map((each) => (
             <Button key={each} variant="outline" size="sm" onPress={() => setAction(each)}>
               {t(actionNames[each])}

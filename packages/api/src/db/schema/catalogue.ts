@@ -43,6 +43,7 @@ export const dishes = pgTable(
   },
   (table) => [
     unique("dishes_identity").on(table.placeId, table.nameKey),
+    index("dishes_retired").on(table.retiredAt).where(sql`${table.retiredAt} is not null`),
     index("dishes_creator").on(table.createdBy),
     check(
       "dishes_mean",

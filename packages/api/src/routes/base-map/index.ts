@@ -4,6 +4,6 @@ import { getBaseMap } from "@dish/api/services/base-map/sheets";
 import * as endpoints from "@dish/domain/base-map/endpoints";
 
 export const baseMapRoutes: Route[] = [
-  route(endpoints.getBaseMap, (_, { params }) => getBaseMap(params.sheet)),
+  route(endpoints.getBaseMap, (context, { params }) => getBaseMap(context, params.sheet)),
   route(endpoints.searchCities, (_, { query }) => searchCities(query.q, query.language)),
 ];

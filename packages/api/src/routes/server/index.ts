@@ -9,9 +9,14 @@ export const serverRoutes: Route[] = [
   }),
   route(
     endpoints.getServerInfo,
-    async ({ origin, platform: { identity, receiptVerifier, site } }) => ({
+    async ({ origin, platform: { identity, receiptVerifier, site, streetMap } }) => ({
       providers: identity.providers(origin),
       operator: site.operator,
+      streetMap: streetMap && {
+        bounds: streetMap.bounds,
+        maxZoom: streetMap.maxZoom,
+        edition: streetMap.edition,
+      },
       mapStyleUrl: site.mapStyleUrl,
       billing: receiptVerifier?.kind ?? ("none" as const),
       demo: site.demo,

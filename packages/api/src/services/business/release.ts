@@ -6,6 +6,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { nudge } from "@dish/api/services/core/notify";
 import { lockUser } from "@dish/api/services/core/users";
 import { discardMedia } from "@dish/api/services/media/attach";
+import { dropOwnersDetails } from "@dish/api/services/places/disown";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
 
@@ -26,6 +27,7 @@ export async function removeReplies(context: Context, where: SQL): Promise<void>
 export async function vacate(context: Context, placeId: string): Promise<void> {
   const { db } = context;
   await db.update(places).set({ ownerId: null }).where(eq(places.id, placeId));
+  await dropOwnersDetails(context, placeId);
   await db
     .update(dishes)
     .set({ highlighted: false })

@@ -8,6 +8,7 @@ import type { DishDetail } from "@dish/domain/dishes/dish";
 import { and, eq, inArray, notInArray } from "drizzle-orm";
 import { adoptReviews } from "./adopt-reviews";
 import { logCuration } from "./log";
+import { passOnReports } from "./open-reports";
 
 async function moveReferences(context: Context, from: DishRecord, dishId: string): Promise<void> {
   const { db } = context;
@@ -23,22 +24,17 @@ async function moveReferences(context: Context, from: DishRecord, dishId: string
     .set({ dishId })
     .where(and(eq(savedDishes.dishId, from.id), notInArray(savedDishes.userId, savers)));
   await keepAsAlias(context, from, dishId);
+  await passOnReports(context, "dish", from.id, dishId);
   await db.insert(mergedDishes).values({ formerId: from.id, dishId });
 }
 
-export async function mergeDish(
-  context: ViewerContext,
-  id: string,
-  intoId: string,
-): Promise<DishDetail> {
+/** Hold `lockCatalogue`. */
+export async function absorbDish(
+  context: Context,
+  from: DishRecord,
+  into: DishRecord,
+): Promise<void> {
   const { db } = context;
-  await lockCatalogue(context);
-  const from = await requireDish(context, id);
-  const into = await requireDish(context, intoId);
-  if (from.id === into.id) throw fieldProblem("intoId", "These are already one dish.");
-  if (from.placeId !== into.placeId) {
-    throw fieldProblem("intoId", "Only dishes of one place can be merged.");
-  }
   // A review, meet or save that is being written for either now waits, and then finds the merge.
   await db
     .select()
@@ -61,6 +57,21 @@ export async function mergeDish(
     })
     .where(eq(dishes.id, into.id));
   await refreshDishTotals(context, [into.id]);
+}
+
+export async function mergeDish(
+  context: ViewerContext,
+  id: string,
+  intoId: string,
+): Promise<DishDetail> {
+  await lockCatalogue(context);
+  const from = await requireDish(context, id);
+  const into = await requireDish(context, intoId);
+  if (from.id === into.id) throw fieldProblem("intoId", "These are already one dish.");
+  if (from.placeId !== into.placeId) {
+    throw fieldProblem("intoId", "Only dishes of one place can be merged.");
+  }
+  await absorbDish(context, from, into);
   const reason = `${from.name} → ${into.name}`;
   return logCuration(context, into.id, "merge", reason);
 }

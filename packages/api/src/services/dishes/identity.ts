@@ -1,5 +1,6 @@
 import { onlyRow } from "@dish/api/db/rows";
 import { dishAliases, dishes, mergedDishes } from "@dish/api/db/schema/catalogue";
+import { places } from "@dish/api/db/schema/places";
 import { orNotFound } from "@dish/api/problem";
 import type { Context } from "@dish/api/services/core/context";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
@@ -51,9 +52,11 @@ export async function findOrCreateDish(context: Context, dish: NewDish): Promise
   const key = nameKey(dish.name);
   const listed = await findDishByName(context, dish.placeId, key);
   if (listed) return listed.id;
+  // Its first review may have waited while the place closed.
+  const retiredAt = sql`(select closed_at from ${places} where id = ${dish.placeId})`;
   const created = await context.db
     .insert(dishes)
-    .values({ ...dish, nameKey: key, createdAt: context.now })
+    .values({ ...dish, nameKey: key, retiredAt, createdAt: context.now })
     .returning({ id: dishes.id });
   return onlyRow(created).id;
 }

@@ -1,6 +1,7 @@
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
 import { queueEntries } from "@dish/api/db/schema/moderation";
 import { users } from "@dish/api/db/schema/users";
+import { withNamesakes } from "@dish/api/services/catalogue/namesakes";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { authorOnCard, loadCards } from "@dish/api/services/queue/cards";
 import type { List } from "@dish/domain/http/fields";
@@ -31,11 +32,12 @@ export async function listQueue(
     .offset(offsetOf(cursor));
   const { items, nextCursor } = offsetPageOf(rows, cursor);
   const cardOf = await loadCards(items, (kind, ids) => contentHandlers[kind].cards(context, ids));
+  const entries = items.flatMap((entry) => {
+    const card = cardOf(entry.kind, entry.targetId);
+    return card ? { ...card, ...entry, createdAt: entry.createdAt.toISOString() } : [];
+  });
   return {
-    items: items.flatMap((entry) => {
-      const card = cardOf(entry.kind, entry.targetId);
-      return card ? { ...card, ...entry, createdAt: entry.createdAt.toISOString() } : [];
-    }),
+    items: await Promise.all(entries.map((entry) => withNamesakes(context, entry))),
     nextCursor,
   };
 }

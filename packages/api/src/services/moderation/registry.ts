@@ -1,6 +1,7 @@
 import { claimContent } from "@dish/api/services/business/claim-moderation";
 import { replyContent, replyReports } from "@dish/api/services/business/reply-moderation";
-import { dishReports } from "@dish/api/services/catalogue/moderation";
+import { dishReports, placeReports } from "@dish/api/services/catalogue/moderation";
+import { placeDetailsContent } from "@dish/api/services/catalogue/owners-details";
 import { meetContent, meetReports } from "@dish/api/services/meets/moderation";
 import { bioContent, nameContent, profilePhotoContent } from "@dish/api/services/people/moderation";
 import type { ContentHandler, ReportHandler } from "@dish/api/services/queue/handlers";
@@ -16,6 +17,7 @@ export const contentHandlers: Record<ContentKind, ContentHandler> = {
   meet: meetContent,
   reply: replyContent,
   claim: claimContent,
+  place_details: placeDetailsContent,
 };
 
 export const reportHandlers: Record<ReportTargetType, ReportHandler> = {
@@ -23,5 +25,6 @@ export const reportHandlers: Record<ReportTargetType, ReportHandler> = {
   user: personReports,
   meet: meetReports,
   dish: dishReports,
+  place: placeReports,
   reply: replyReports,
 };

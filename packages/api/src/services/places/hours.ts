@@ -25,12 +25,29 @@ function fromServerDate(date: Date): WallTime {
   return date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
 }
 
-/** Reads OpenStreetMap's `opening_hours` for some days. Null where the text is unreadable. */
-export function spansOf(hours: string, at: Position, from: WallTime, days: number): Span[] | null {
-  if (!NAMES_A_TIME.test(hours) || FOLLOWS_THE_SUN.test(hours)) return null;
-  const address = { country_code: countryAt(at)?.toLowerCase() ?? "", state: "" };
+export interface Hours {
+  /** No holiday or season changes them. */
+  sameEveryWeek: boolean;
+  /** Null where the rules need what the library lacks, such as a country's holidays. */
+  spans(from: WallTime, days: number): Span[] | null;
+}
+
+function unlessRefused<Result>(read: () => Result): Result | null {
   try {
-    return new OpeningHours(hours, { lat: at.lat, lon: at.lng, address })
+    return read();
+  } catch {
+    return null;
+  }
+}
+
+/** Reads OpenStreetMap's `opening_hours`. Null where the text is unreadable. */
+export function readHours(text: string, at: Position): Hours | null {
+  if (!NAMES_A_TIME.test(text) || FOLLOWS_THE_SUN.test(text)) return null;
+  const address = { country_code: countryAt(at)?.toLowerCase() ?? "", state: "" };
+  const rules = unlessRefused(() => new OpeningHours(text, { lat: at.lat, lon: at.lng, address }));
+  if (!rules) return null;
+  const spans = (from: WallTime, days: number) =>
+    rules
       .getOpenIntervals(toServerDate(from), toServerDate(from + days * DAY_MS))
       .map(([start, end, unknown]) => ({
         from: fromServerDate(start),
@@ -38,9 +55,10 @@ export function spansOf(hours: string, at: Position, from: WallTime, days: numbe
         sure: !unknown,
       }))
       .reduce(joinAdjacent, []);
-  } catch {
-    return null;
-  }
+  return {
+    sameEveryWeek: rules.isWeekStable(),
+    spans: (from, days) => unlessRefused(() => spans(from, days)),
+  };
 }
 
 /** The library starts a new interval wherever a comment changes. */

@@ -1,7 +1,7 @@
 import type { Position } from "@dish/domain/geo/position";
 import type { Opening } from "@dish/domain/places/opening";
 import { DAY_MS } from "@dish/domain/time/durations";
-import { type Span, spansOf } from "./hours";
+import { readHours, type Span } from "./hours";
 import { remembering } from "./remembering";
 import { timeZoneAt } from "./time-zone";
 import { instantAt, type WallTime, wallTimeAt } from "./wall-clock";
@@ -10,19 +10,42 @@ export type PlaceWithHours = Position & { openingHours: string | null };
 
 /** From the day before, whose night may run on, to a full week ahead. */
 const DAYS_READ = 9;
-const readings = remembering<Span[] | null>(50_000);
+const WEEK_MS = 7 * DAY_MS;
+/** Any week with no change of clocks near it would do. */
+const PLAIN_WEEK: WallTime = Date.UTC(2024, 0, 8);
 
-/** Places of one zone with the same hours share a reading, which lasts the day. */
+type Calendar = (from: WallTime) => Span[] | null;
+
+/** Reading takes about a millisecond, so hours that repeat weekly are read once, and others once a day. */
+function calendarOf(text: string, at: Position): Calendar {
+  const hours = readHours(text, at);
+  if (!hours) return () => null;
+  if (!hours.sameEveryWeek) {
+    const days = remembering<Span[] | null>(16);
+    return (from) => days(`${from}`, () => hours.spans(from, DAYS_READ));
+  }
+  return repeating(hours.spans(PLAIN_WEEK, 7 + DAYS_READ));
+}
+
+function repeating(spans: Span[] | null): Calendar {
+  return (first) => {
+    const shift = Math.floor((first - PLAIN_WEEK) / WEEK_MS) * WEEK_MS;
+    return (
+      spans?.map(({ from, to, sure }) => ({ from: from + shift, to: to + shift, sure })) ?? null
+    );
+  };
+}
+
+const calendars = remembering<Calendar>(50_000);
+
 export function spansAround(
   place: PlaceWithHours,
   timeZone: string,
   today: WallTime,
 ): Span[] | null {
-  const hours = place.openingHours;
-  if (!hours) return null;
-  return readings(`${timeZone} ${today} ${hours}`, () =>
-    spansOf(hours, place, today - DAY_MS, DAYS_READ),
-  );
+  const text = place.openingHours;
+  if (!text) return null;
+  return calendars(`${timeZone} ${text}`, () => calendarOf(text, place))(today - DAY_MS);
 }
 
 export const midnightBefore = (wall: WallTime): WallTime => Math.floor(wall / DAY_MS) * DAY_MS;

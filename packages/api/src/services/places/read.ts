@@ -3,12 +3,13 @@ import { places } from "@dish/api/db/schema/places";
 import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { placeKnownTo } from "@dish/api/services/core/visibility";
-import type { Place } from "@dish/domain/places/place";
+import type { Place, PlaceDetail } from "@dish/domain/places/place";
 import { and, eq, type SQL } from "drizzle-orm";
 import { currencyAt } from "./country";
-import { currentPlaceId } from "./identity";
+import { currentPlaceId, requirePlace } from "./identity";
 import { openingAt } from "./opening";
 import { timeZoneAt } from "./time-zone";
+import { weekFrom } from "./week";
 
 export async function readPlaces(
   { db, viewer, now }: ViewerContext,
@@ -46,7 +47,12 @@ export async function readPlaces(
   }));
 }
 
-export async function getPlace(context: ViewerContext, id: string): Promise<Place> {
-  const [place] = await readPlaces(context, eq(places.id, currentPlaceId(id)));
-  return orNotFound(place, "place");
+export async function getPlace(context: ViewerContext, id: string): Promise<PlaceDetail> {
+  const [found] = await readPlaces(context, eq(places.id, currentPlaceId(id)));
+  const place = orNotFound(found, "place");
+  return {
+    ...place,
+    week: place.closed ? null : weekFrom(place, context.now),
+    beingChecked: place.ownedByViewer ? (await requirePlace(context, place.id)).beingChecked : null,
+  };
 }

@@ -35,14 +35,14 @@ const unlessEmpty = (list: string[]) => (list.length > 0 ? list : undefined);
 /** What the record does not say, or says unreadably, is left out, so that it overwrites nothing. */
 export function detailsOf(fields: Fields, name: string, at: Position): Partial<PlaceDetails> {
   const serves = listIn(fields.cuisine?.toLowerCase().replaceAll("_", " "), /[;,]/);
-  const offered = diets.filter((diet) => YES.test(fields[diet] ?? "") || serves.includes(diet));
+  const offered = diets.filter((diet) => YES.test(fields[diet] ?? ""));
   const details: Partial<PlaceDetails> = {
     openingHours: hoursText.safeParse(fields.hours).data,
     phone: firstOf(fields.phone?.split(/[;,]| \/ /), (text) => phoneNumberIn(text, at)),
     website: firstOf(fields.website?.split(";"), websiteIn),
     serves: unlessEmpty(serves),
     cuisine: serves.length > 0 ? cuisineOf(serves) : undefined,
-    diets: offered.length > 0 || diets.some((diet) => fields[diet]) ? offered : undefined,
+    diets: diets.some((diet) => fields[diet]) ? offered : undefined,
     wheelchair: wheelchairIn(fields.wheelchair),
     otherNames: unlessEmpty(
       listIn(fields.otherNames).filter((other) => nameKey(other) !== nameKey(name)),

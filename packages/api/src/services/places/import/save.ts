@@ -3,7 +3,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { takeLock } from "@dish/api/services/core/transaction";
 import { FACTS, NO_DETAILS, type PlaceRow, placeRowColumns } from "@dish/api/services/places/facts";
 import { MADE_UP } from "@dish/domain/places/place";
-import { and, isNull, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, isNotNull, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Entry } from "./entry";
 import { type Changes, changesFor } from "./match";
 
@@ -29,6 +29,7 @@ function placesLike({ db }: Context, entries: Entry[]): Promise<PlaceRow[]> {
           sql`${places.overruled} ->> 'nameKey' = any(${keys}::text[])`,
         ),
         isNull(places.proposedBy),
+        or(isNull(places.mergedInto), isNotNull(places.providerId)),
         ne(places.source, MADE_UP),
       ),
     );

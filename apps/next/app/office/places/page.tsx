@@ -1,0 +1,1 @@
+export { PlacesPage as default } from "@dish/next/features/office/places/page";
