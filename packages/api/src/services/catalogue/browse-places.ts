@@ -57,7 +57,6 @@ export async function browsePlaces(
     const found = await select(context, inArray(places.id, ids));
     return {
       items: found.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id)),
-      nextCursor: null,
     };
   }
   const isClosed = and(

@@ -32,7 +32,10 @@ export interface PlaceRow extends CorrectedFacts {
   providerId: string | null;
 }
 
-export function pick<Of, Key extends keyof Of>(from: Of, keys: readonly Key[]): Pick<Of, Key> {
+export function pick<Of, const Key extends keyof Of>(
+  from: Of,
+  keys: readonly Key[],
+): Pick<Of, NoInfer<Key>> {
   return Object.fromEntries(keys.map((key) => [key, from[key]])) as Pick<Of, Key>;
 }
 
