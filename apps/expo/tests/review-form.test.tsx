@@ -116,7 +116,7 @@ test("a refused review waits to be mended, and its new photo is uploaded", async
 });
 
 test("an owner is told at once that their own place cannot be rated", async () => {
-  api.answer(getPlace, { ...place, ownedByViewer: true });
+  api.answer(getPlace, { ...place, ownedByViewer: true, week: null, beingChecked: null });
   await renderPart(<NewReviewScreen />, { account: { ownsPlace: true } });
   await press(/^Place/);
   await press(/Café des Oliviers/);

@@ -5,7 +5,7 @@ import { getSharePhoto } from "@dish/domain/places/shared-dish";
 import { ActionMenu } from "@dish/ui/src/elements/action-menu";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Camera } from "@dish/ui/src/icons/camera";
-import { Link } from "@dish/ui/src/icons/link";
+import { LinkIcon } from "@dish/ui/src/icons/link";
 import { Share2 } from "@dish/ui/src/icons/share-2";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
@@ -41,7 +41,7 @@ export function ShareButton({
             label: t`With my photo`,
             onPress: () => shareLink(`${link}?photo=${photo}`),
           },
-          { icon: Link, label: t`Without a photo`, onPress: () => shareLink(link) },
+          { icon: LinkIcon, label: t`Without a photo`, onPress: () => shareLink(link) },
         ]}
       />
     </>

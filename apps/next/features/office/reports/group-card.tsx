@@ -109,7 +109,9 @@ export function GroupCard({
           >
             {t({ context: "reports", message: "Dismiss" })}
           </Button>
-          {targetType === "place" && target?.place && <MendButtons place={target.place} />}
+          {targetType === "place" && group.target?.place && (
+            <MendButtons place={group.target.place} />
+          )}
           {actionsOn(group).map((each) => (
             <Button key={each} variant="outline" size="sm" onPress={() => setAction(each)}>
               {t(actionNames[each])}
