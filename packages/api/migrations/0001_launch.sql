@@ -108,7 +108,7 @@ ALTER TABLE "places" ADD COLUMN "diets" text[] DEFAULT '{}' NOT NULL;--> stateme
 ALTER TABLE "places" ADD COLUMN "wheelchair" text;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "other_names" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "overruled" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
-ALTER TABLE "places" ADD COLUMN "pending_website" text;--> statement-breakpoint
+ALTER TABLE "places" ADD COLUMN "being_checked" jsonb;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "closed_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "merged_into" uuid;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "price" numeric(10, 2);--> statement-breakpoint
@@ -187,6 +187,7 @@ CREATE INDEX "search_postings_walk" ON "search_postings" USING gist (point("key"
 CREATE INDEX "search_postings_dish" ON "search_postings" USING btree ("dish_id");--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_merged_into_places_id_fk" FOREIGN KEY ("merged_into") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "dishes_retired" ON "dishes" USING btree ("retired_at") WHERE "dishes"."retired_at" is not null;--> statement-breakpoint
 CREATE INDEX "listings_of_place" ON "listings" USING btree ("place_id","standing");--> statement-breakpoint
 CREATE INDEX "listings_ranked_vegetarian" ON "listings" USING btree ("standing","lat","lng") WHERE 'vegetarian' = any(diets);--> statement-breakpoint
 CREATE INDEX "listings_ranked_vegan" ON "listings" USING btree ("standing","lat","lng") WHERE 'vegan' = any(diets);--> statement-breakpoint
@@ -198,6 +199,7 @@ CREATE INDEX "invitations_co_host" ON "invitations" USING btree ("meet_id") WHER
 CREATE INDEX "meets_nearby" ON "meets" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng"))) WHERE "meets"."state" in ('open', 'full');--> statement-breakpoint
 CREATE INDEX "reports_person" ON "reports" USING btree ("person_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_one_of_repeats" ON "notifications" USING btree ("user_id","repeat_key") WHERE "notifications"."repeat_key" is not null;--> statement-breakpoint
+CREATE INDEX "places_closed" ON "places" USING btree ("closed_at") WHERE "places"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;--> statement-breakpoint
 CREATE INDEX "reviews_ratings" ON "reviews" USING btree ("author_id","dish_id","rating") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "users_invitable" ON "users" USING gist (point(tan(radians(45 - "home_lat"::float8 / 2)) * cosd("home_lng"), tan(radians(45 - "home_lat"::float8 / 2)) * sind("home_lng")),tstzrange("invitable_from", null)) WHERE "users"."home_lat" is not null;--> statement-breakpoint

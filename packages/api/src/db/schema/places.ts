@@ -3,6 +3,7 @@ import { onPlane } from "@dish/api/db/nearest";
 import { tokenList } from "@dish/api/db/tokens";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import type { Diet, PlaceFacts, WheelchairAccess } from "@dish/domain/places/details";
+import type { OwnersWords } from "@dish/domain/places/place";
 import { sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
@@ -42,8 +43,7 @@ export const places = pgTable(
     otherNames: text().array().notNull().default([]),
     /** What the source says of each fact that an owner or a moderator corrected. Imports write here. */
     overruled: jsonb().$type<Partial<PlaceFacts>>().notNull().default({}),
-    /** The owner's new website, until a moderator has checked it. */
-    pendingWebsite: text(),
+    beingChecked: jsonb().$type<OwnersWords>(),
     /** Also set by a merge, so that this alone keeps a place out of lists. */
     closedAt: instant(),
     /** The row stays, so that its links and its source's id still lead somewhere. */
@@ -56,6 +56,7 @@ export const places = pgTable(
     index("places_words").using("gin", table.tokens),
     index("places_nearest").using("gist", onPlane(table)),
     index("places_owner").on(table.ownerId).where(sql`${table.ownerId} is not null`),
+    index("places_closed").on(table.closedAt).where(sql`${table.closedAt} is not null`),
     index("places_merged").on(table.mergedInto).where(sql`${table.mergedInto} is not null`),
     index("places_proposer").on(table.proposedBy).where(sql`${table.proposedBy} is not null`),
   ],
