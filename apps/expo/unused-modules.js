@@ -7,11 +7,8 @@ const UNUSED = [
   { from: "zod", name: /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/ },
   // Android's native toolbar, and the icon font of native tabs: every bar here is the kit's.
   { from: "expo-router", name: /^(@expo\/ui\/jetpack-compose|expo-symbols)$/ },
-  // Ready-made effects, such as `ZoomIn`. The app, the sheet and the toasts write their own.
-  {
-    from: "react-native-reanimated",
-    name: /\/(defaultAnimations|screenTransition|PerformanceMonitor)(\/index)?(\.js)?$/,
-  },
+  // It takes Reanimated only if that is there, and the browser's gestures run without it.
+  { from: "react-native-gesture-handler", name: /^react-native-reanimated$/ },
 ];
 
 /** Whether the code at `importer` gets an empty module for `name`. */

@@ -1,11 +1,11 @@
 import { Celebrations } from "@dish/app/components/achievements/celebrations";
+import { GestureRoot } from "@dish/ui/src/elements/gesture-root";
 import { OverlayHost } from "@dish/ui/src/elements/overlay-host";
 import { tapListeners } from "@dish/ui/src/utils/double-tap";
 import { pressLinksOnEnter } from "@dish/ui/src/utils/link-key";
 import { useIsBehindDialog } from "@dish/ui/src/utils/modality";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AppServices } from "./app-services";
 import { DataProvider } from "./data";
 import { LanguageProvider } from "./i18n";
@@ -24,7 +24,7 @@ function Screens({ children }: { children: ReactNode }) {
 /** Everything that the phone app's screens stand on. expo-router provides the safe areas. */
 export function Provider({ children }: { children: ReactNode }): ReactNode {
   return (
-    <GestureHandlerRootView style={{ flex: 1 }} {...tapListeners}>
+    <GestureRoot style={{ flex: 1 }} {...tapListeners}>
       <LanguageProvider>
         <ThemeProvider>
           <DataProvider client="app">
@@ -35,6 +35,6 @@ export function Provider({ children }: { children: ReactNode }): ReactNode {
           </DataProvider>
         </ThemeProvider>
       </LanguageProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
