@@ -4,7 +4,7 @@ import { readAchievements } from "@dish/api/services/achievements/progress";
 import { exportBusiness } from "@dish/api/services/business/personal-data";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { exportSavedDishes } from "@dish/api/services/dishes/personal-data";
-import { exportMeets } from "@dish/api/services/meets/personal-data";
+import { exportMeets, exportMeetWishes } from "@dish/api/services/meets/personal-data";
 import { exportReports } from "@dish/api/services/moderation/personal-data";
 import { exportNotifications } from "@dish/api/services/notifications/personal-data";
 import { exportTies } from "@dish/api/services/people/personal-data";
@@ -27,6 +27,7 @@ export async function exportAccount(
     ),
     reviews: await exportReviews(context),
     meets: await exportMeets(context, viewer.id),
+    ...(await exportMeetWishes(context, viewer.id)),
     achievements: await readAchievements(context, viewer.id),
     business: await exportBusiness(context, viewer.id),
     ...(await exportTies(context)),
