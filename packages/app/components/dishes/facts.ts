@@ -22,7 +22,7 @@ export function usualPriceWords(usualPrice: Dish["usualPrice"]): string | null {
   return t`About ${price}`;
 }
 
-function tagWord(tag: ReviewTag): string {
+export function tagWord(tag: ReviewTag): string {
   return match(tag)
     .with("vegetarian", () => t`vegetarian`)
     .with("vegan", () => t`vegan`)

@@ -5,12 +5,13 @@ const MAX_ZOOM = 4;
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
-const widestCrop = (photo: Size) => Math.min(photo.width, photo.height * PHOTO_ASPECT);
+const widestCrop = (photo: Size, aspect = PHOTO_ASPECT) =>
+  Math.min(photo.width, photo.height * aspect);
 
 /** The largest frame that fits, in the middle. */
-export function fullCrop(photo: Size): Crop {
-  const width = widestCrop(photo);
-  const height = width / PHOTO_ASPECT;
+export function fullCrop(photo: Size, aspect = PHOTO_ASPECT): Crop {
+  const width = widestCrop(photo, aspect);
+  const height = width / aspect;
   return { x: (photo.width - width) / 2, y: (photo.height - height) / 2, width, height };
 }
 

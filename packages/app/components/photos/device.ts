@@ -5,9 +5,11 @@ import {
   type Crop,
   JPEG_QUALITY,
   type LocalPhoto,
+  MOST_PHOTOS_AT_ONCE,
   type PhotoSource,
   shrunk,
 } from "./local-photo";
+import { takenOf } from "./taken";
 
 /** An upright JPEG of a size worth sending, with none of the original's metadata. */
 export async function renderPhoto(uri: string, crop?: Crop): Promise<LocalPhoto> {
@@ -25,9 +27,13 @@ export async function renderPhoto(uri: string, crop?: Crop): Promise<LocalPhoto>
   }
 }
 
+async function photoOf({ uri, exif }: ImagePicker.ImagePickerAsset): Promise<LocalPhoto> {
+  return { ...(await renderPhoto(uri)), taken: takenOf(exif) };
+}
+
 async function firstPhotoOf(result: ImagePicker.ImagePickerResult): Promise<LocalPhoto | null> {
   const asset = result.assets?.[0];
-  return asset ? renderPhoto(asset.uri) : null;
+  return asset ? photoOf(asset) : null;
 }
 
 /** Null if the person turns back. `square` uses the system's own crop, which iOS has in no other shape. */
@@ -36,11 +42,23 @@ export async function pickPhoto(source: PhotoSource, square = false): Promise<Lo
     mediaTypes: "images",
     allowsEditing: square,
     aspect: [1, 1],
+    exif: true,
   };
   if (source === "gallery") return firstPhotoOf(await ImagePicker.launchImageLibraryAsync(options));
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new CameraRefused();
   return firstPhotoOf(await ImagePicker.launchCameraAsync(options));
+}
+
+/** Each is opened when asked for, so that only one is in memory and a bad one spoils no other. */
+export async function pickPhotos(): Promise<(() => Promise<LocalPhoto>)[]> {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: "images",
+    exif: true,
+    allowsMultipleSelection: true,
+    selectionLimit: MOST_PHOTOS_AT_ONCE,
+  });
+  return (assets ?? []).map((asset) => () => photoOf(asset));
 }
 
 /** What was picked while Android had killed the app behind the picker. */

@@ -3,6 +3,7 @@ import { call } from "@dish/app/utils/api/call";
 import { uploadMedia } from "@dish/domain/media/endpoints";
 import { MAX_PHOTO_BYTES, photoAtSize } from "@dish/domain/media/photos";
 import { type Crop, JPEG_QUALITY, type LocalPhoto, type PhotoSource, shrunk } from "./local-photo";
+import { type Taken, takenOf } from "./taken";
 
 const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
@@ -38,24 +39,39 @@ export async function renderPhoto(uri: string, crop?: Crop): Promise<LocalPhoto>
   return draw(await createImageBitmap(await blobAt(uri)), crop);
 }
 
-function chooseFile(source: PhotoSource): Promise<File | undefined> {
+function chooseFiles(source: PhotoSource, multiple = false): Promise<File[]> {
   const input = document.createElement("input");
-  Object.assign(input, { type: "file", accept: "image/*,.heic,.heif", hidden: true });
+  Object.assign(input, { type: "file", accept: "image/*,.heic,.heif", hidden: true, multiple });
   if (source === "camera") input.setAttribute("capture", "environment");
   // Safari reports no change for an input that is outside the document.
   document.body.append(input);
   return new Promise((resolve) => {
     input.onchange = input.oncancel = () => {
-      resolve(input.files?.[0]);
+      resolve(Array.from(input.files ?? []));
       input.remove();
     };
     input.click();
   });
 }
 
+async function readTaken(file: File): Promise<Taken> {
+  const { parse } = await import("exifr");
+  const tags = await parse(await file.arrayBuffer(), { reviveValues: false });
+  return takenOf({ ...tags, GPSLatitude: tags?.latitude, GPSLongitude: tags?.longitude });
+}
+
+async function photoOf(file: File): Promise<LocalPhoto> {
+  const photo = await draw(await createImageBitmap(file).catch(() => decodeOnServer(file)));
+  return { ...photo, taken: await readTaken(file).catch(() => undefined) };
+}
+
 export async function pickPhoto(source: PhotoSource): Promise<LocalPhoto | null> {
-  const file = await chooseFile(source);
-  return file ? draw(await createImageBitmap(file).catch(() => decodeOnServer(file))) : null;
+  const [file] = await chooseFiles(source);
+  return file ? photoOf(file) : null;
+}
+
+export async function pickPhotos(): Promise<(() => Promise<LocalPhoto>)[]> {
+  return (await chooseFiles("gallery", true)).map((file) => () => photoOf(file));
 }
 
 export async function recoverPickedPhoto(): Promise<LocalPhoto | null> {

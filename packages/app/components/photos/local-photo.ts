@@ -1,3 +1,5 @@
+import type { Taken } from "./taken";
+
 export type PhotoSource = "camera" | "gallery";
 
 export interface Size {
@@ -8,6 +10,7 @@ export interface Size {
 /** A picture on this device. Its address may not outlive the app: see `kept-photos`. */
 export interface LocalPhoto extends Size {
   uri: string;
+  taken?: Taken;
 }
 
 /** In the photo's own pixels. */
@@ -15,6 +18,8 @@ export interface Crop extends Size {
   x: number;
   y: number;
 }
+
+export const MOST_PHOTOS_AT_ONCE = 10;
 
 export const JPEG_QUALITY = 0.85;
 

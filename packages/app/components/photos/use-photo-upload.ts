@@ -2,13 +2,14 @@ import type { ApiError } from "@dish/app/utils/api/api-error";
 import { showFailure } from "@dish/app/utils/api/show-failure";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { fullCrop } from "./crop-geometry";
 import { pickPhoto } from "./device";
 import type { PhotoSource } from "./local-photo";
 import { showPickFailure } from "./pick-failure";
-import { type UploadedPhoto, uploadPhoto } from "./upload";
+import { framed, type UploadedPhoto, uploadPhoto } from "./upload";
 
 interface PhotoUploadOptions {
-  /** Offers the phone's own square crop. */
+  /** Sends only the square that an avatar shows, after offering the phone's own crop. */
   square?: boolean;
   onPickFailure?: (error: unknown) => void;
   onUploaded: (photo: UploadedPhoto) => void;
@@ -44,9 +45,13 @@ export function usePhotoUpload({
     onError: showFailure,
   });
 
+  async function pick(source: PhotoSource) {
+    const photo = await pickPhoto(source, square);
+    if (photo) mutate(square ? await framed(photo, fullCrop(photo, 1)) : photo.uri);
+  }
+
   return {
-    pick: (source) =>
-      void pickPhoto(source, square).then((photo) => photo && mutate(photo.uri), onPickFailure),
+    pick: (source) => void pick(source).catch(onPickFailure),
     uri,
     progress,
     isBusy: isPending,

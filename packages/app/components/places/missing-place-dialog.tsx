@@ -20,6 +20,7 @@ const MOST_NEIGHBOURS = 3;
 
 interface MissingPlaceDialogProps {
   start: NewPlace;
+  isCorrection?: boolean;
   onPick: (place: ChosenPlace) => void;
   onClose: () => void;
 }
@@ -42,7 +43,12 @@ function Neighbours({ pin, onPick }: { pin: Position } & Pick<MissingPlaceDialog
   );
 }
 
-export function MissingPlaceDialog({ start, onPick, onClose }: MissingPlaceDialogProps): ReactNode {
+export function MissingPlaceDialog({
+  start,
+  isCorrection,
+  onPick,
+  onClose,
+}: MissingPlaceDialogProps): ReactNode {
   const { t } = useLingui();
   const form = useSchemaForm(newPlaceSchema, { defaultValues: start });
   const [lat, lng] = form.watch(["lat", "lng"]);
@@ -51,9 +57,11 @@ export function MissingPlaceDialog({ start, onPick, onClose }: MissingPlaceDialo
   return (
     <Dialog
       open
-      title={t`Add a missing place`}
+      title={isCorrection ? t`Correct this place` : t`Add a missing place`}
       onClose={onClose}
-      footer={<Button onPress={() => submit()}>{t`Add this place`}</Button>}
+      footer={
+        <Button onPress={() => submit()}>{isCorrection ? t`Done` : t`Add this place`}</Button>
+      }
     >
       <FormTextField
         control={form.control}

@@ -1,5 +1,7 @@
 import { useLocate } from "@dish/app/components/location/use-locate";
 import { useOrigin } from "@dish/app/components/location/use-origin";
+import type { Position } from "@dish/domain/geo/position";
+import type { NewPlace } from "@dish/domain/reviews/submission";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
 import { Dialog } from "@dish/ui/src/elements/dialog";
@@ -26,17 +28,39 @@ function MapCentreNote() {
   );
 }
 
+function PhotoNote({ onLeave }: { onLeave: () => void }) {
+  const { t } = useLingui();
+  return (
+    <View className="-my-2 flex-row items-center gap-2">
+      <Text variant="muted" className="flex-1">{t`Near where the photo was taken`}</Text>
+      <Button variant="link" size="sm" icon={LocateFixed} onPress={onLeave}>{t`Near me`}</Button>
+    </View>
+  );
+}
+
 interface PlaceDialogProps {
   onPick: (place: ChosenPlace) => void;
   onClose: () => void;
   /** Offered while there is no network. */
   onLater?: () => void;
+  /** Where the photo was taken, which is searched around in place of the device. */
+  near?: Position;
+  /** The missing place that was added before, whose pin is kept. */
+  proposed?: NewPlace;
 }
 
 /** A missing place can be added only from under the matches for its name. */
-export function PlaceDialog({ onPick, onClose, onLater }: PlaceDialogProps): ReactNode {
+export function PlaceDialog({
+  onPick,
+  onClose,
+  onLater,
+  near,
+  proposed,
+}: PlaceDialogProps): ReactNode {
   const { t } = useLingui();
   const origin = useOrigin();
+  const [photoPosition, setPhotoPosition] = useState(near);
+  const position = photoPosition ?? origin.position;
   const { height } = useWindowDimensions();
   const [name, setName] = useState("");
   const [isAdding, setAdding] = useState(false);
@@ -49,7 +73,7 @@ export function PlaceDialog({ onPick, onClose, onLater }: PlaceDialogProps): Rea
   if (isAdding) {
     return (
       <MissingPlaceDialog
-        start={{ name, ...origin.position }}
+        start={{ ...position, ...proposed, name }}
         onPick={onPick}
         onClose={() => setAdding(false)}
       />
@@ -68,9 +92,15 @@ export function PlaceDialog({ onPick, onClose, onLater }: PlaceDialogProps): Rea
       {/* A steady height, so that the field does not jump as the matches change. */}
       <View style={{ minHeight: height * 0.85 }}>
         <PlaceSearch
-          position={origin.position}
+          position={position}
           initialText={name}
-          note={origin.source === "map" && <MapCentreNote />}
+          note={
+            photoPosition ? (
+              <PhotoNote onLeave={() => setPhotoPosition(undefined)} />
+            ) : (
+              origin.source === "map" && <MapCentreNote />
+            )
+          }
           onPick={(place) => onPick(chooseListed(place))}
           after={(typed) =>
             typed ? (

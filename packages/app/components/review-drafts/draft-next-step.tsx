@@ -34,7 +34,12 @@ export function DraftNextStep({
     return <Button {...look} icon={RefreshCw} onPress={retry}>{t`Retry`}</Button>;
   }
   if (draft.stage !== "needs_place") {
-    return <Button {...look} icon={Pencil} onPress={onEdit}>{t`Continue editing`}</Button>;
+    const label = draft.stage === "needs_dish" ? t`Choose the dish` : t`Continue editing`;
+    return (
+      <Button {...look} icon={Pencil} onPress={onEdit}>
+        {label}
+      </Button>
+    );
   }
   return (
     <>
@@ -43,10 +48,11 @@ export function DraftNextStep({
       </Button>
       {isPlacing && (
         <PlaceDialog
+          near={draft.values.photo?.taken?.position}
           onClose={() => setPlacing(false)}
           onPick={(place) => {
             setPlacing(false);
-            placeMeal(draft.meal, place);
+            void placeMeal(draft.meal, place);
           }}
         />
       )}

@@ -20,10 +20,12 @@ export interface ReviewDraft extends Draft<ReviewValues> {
   origin: string;
   /** Shared by the dishes of one meal, so that a place chosen later goes to all of them. */
   meal: string;
-  /** The review that it is a new version of. */
+  /** The visit that it corrects. */
   editedId?: string;
-  /** Only a `queued` one is sent without being asked. */
-  stage: "writing" | "needs_place" | "queued" | "refused";
+  /** Of the visit that it adds, so that after a lost answer it can still be corrected or taken back. */
+  visitId?: string;
+  /** Only a `queued` one is sent without being asked. A `withdrawn` one is shown nowhere. */
+  stage: "writing" | "needs_place" | "needs_dish" | "queued" | "refused" | "withdrawn";
   /** Set once the photo is uploaded, so that a retry is the same request. */
   mediaId?: string;
   failure?: FailureCode;
@@ -35,11 +37,26 @@ export function newDraft(
   return { key: KEY_PREFIX + randomKey(), meal: randomKey(), stage: "writing", ...start };
 }
 
-const reviewDraftsAtom = atom((get) =>
-  Object.values(get(draftsAtom))
-    .filter((draft): draft is ReviewDraft => draft.key.startsWith(KEY_PREFIX))
-    .filter((draft) => isStarted(draft.values)),
+const storedAtom = atom((get) =>
+  Object.values(get(draftsAtom)).filter((draft): draft is ReviewDraft =>
+    draft.key.startsWith(KEY_PREFIX),
+  ),
 );
+
+const reviewDraftsAtom = atom((get) =>
+  get(storedAtom).filter(({ stage, values }) => stage !== "withdrawn" && isStarted(values)),
+);
+
+/** Whether anything waits only for the server to answer. */
+export const hasQueueAtom = atom((get) =>
+  get(storedAtom).some(({ stage }) => stage === "queued" || stage === "withdrawn"),
+);
+
+export function withdrawnDrafts(): ReviewDraft[] {
+  return getDefaultStore()
+    .get(storedAtom)
+    .filter(({ stage }) => stage === "withdrawn");
+}
 
 /** The draft that a photo is being picked for, in case the system kills the app meanwhile. */
 export const pickingForAtom = accountAtom<string | null>("picking-for", null);
@@ -70,5 +87,6 @@ export function reopenDraft(key: string): ReviewDraft | undefined {
 }
 
 export function pathOfDraft({ key, editedId }: ReviewDraft): Href {
-  return editedId ? `/review/${editedId}/edit` : `/review/new?draft=${encodeURIComponent(key)}`;
+  const draft = encodeURIComponent(key);
+  return editedId ? `/review/${editedId}/edit?draft=${draft}` : `/review/new?draft=${draft}`;
 }

@@ -1,17 +1,18 @@
-import { renderPhoto } from "@dish/app/components/photos/device";
 import type { KeptPhoto } from "@dish/app/components/photos/kept-photos";
 import { photoFileUri } from "@dish/app/components/photos/photo-files";
-import { uploadPhoto } from "@dish/app/components/photos/upload";
-import type { ChosenPlace } from "@dish/app/components/places/chosen-place";
-import { updateDraft } from "@dish/app/provider/outbox/drafts";
-import { refetchScreens } from "@dish/app/provider/query/client";
+import { framed, uploadPhoto } from "@dish/app/components/photos/upload";
+import { type ChosenPlace, listedIdOf } from "@dish/app/components/places/chosen-place";
+import { readDraft, saveDraft, updateDraft } from "@dish/app/provider/outbox/drafts";
 import { ApiError, hasCode } from "@dish/app/utils/api/api-error";
 import { attemptFor } from "@dish/app/utils/api/attempt";
 import { request } from "@dish/app/utils/api/call";
+import { randomKey } from "@dish/app/utils/random-key";
 import { createReview, editReview } from "@dish/domain/reviews/endpoints";
 import { atom, getDefaultStore } from "jotai";
 import { changeDraft, eraseDraft, type ReviewDraft, reviewDrafts } from "./drafts";
-import { toRequestBody } from "./values";
+import { isNearMatch, listedDishesLike } from "./listed-dishes";
+import { blankValues, toRequestBody } from "./values";
+import { withdrawDiscarded } from "./withdraw";
 
 /** How far each draft that is being sent has got, from 0 to 1. */
 export const progressAtom = atom<Record<string, number | undefined>>({});
@@ -24,11 +25,20 @@ function setProgress(key: string, fraction: number | undefined) {
   );
 }
 
-async function upload(key: string, { name, crop }: KeptPhoto): Promise<string> {
-  const kept = await photoFileUri(name);
-  if (!kept) throw new ApiError("photo_damaged", 400);
-  const uri = crop ? (await renderPhoto(kept, crop)).uri : kept;
-  return (await uploadPhoto(uri, (fraction) => setProgress(key, fraction))).id;
+async function upload(key: string, photo: KeptPhoto): Promise<string> {
+  const uri = await photoFileUri(photo.name);
+  if (!uri) throw new ApiError("photo_damaged", 400);
+  const shown = await framed({ ...photo, uri }, photo.crop);
+  return (await uploadPhoto(shown, (fraction) => setProgress(key, fraction))).id;
+}
+
+function bodyOf({ values, mediaId, visitId }: ReviewDraft) {
+  return { ...toRequestBody(values, mediaId), visitId };
+}
+
+/** A random UUID, which browsers do not make for a plain-HTTP page. */
+function newVisitId(): string {
+  return randomKey().replace(/(.{8})(.{4}).(.{3}).(.{3})/, "$1-$2-4$3-8$4-");
 }
 
 /**
@@ -38,14 +48,15 @@ async function upload(key: string, { name, crop }: KeptPhoto): Promise<string> {
 async function deliver({ key, values: { photo }, mediaId }: ReviewDraft): Promise<boolean> {
   const uploaded = mediaId ?? (photo ? await upload(key, photo) : undefined);
   setProgress(key, 1);
-  const draft = updateDraft<ReviewDraft>(key, ({ values, attempt, mediaId = uploaded }) => ({
-    mediaId,
-    attempt: attemptFor(toRequestBody(values, mediaId), attempt),
-  }));
+  const draft = updateDraft<ReviewDraft>(key, (stored) => {
+    const ready = { ...stored, mediaId: stored.mediaId ?? uploaded };
+    if (!ready.attempt && !ready.editedId) ready.visitId = newVisitId();
+    return { ...ready, attempt: attemptFor(bodyOf(ready), ready.attempt) };
+  });
   if (!draft) return false;
   await request(
     draft.editedId ? editReview : createReview,
-    { params: { id: draft.editedId }, body: toRequestBody(draft.values, draft.mediaId) },
+    { params: { id: draft.editedId }, body: bodyOf(draft) },
     { idempotencyKey: draft.attempt?.idempotencyKey },
   );
   return true;
@@ -78,7 +89,6 @@ export async function sendReview(key: string): Promise<boolean> {
   try {
     if (!(await deliverWithFreshPhoto(draft))) return false;
     eraseDraft(key);
-    refetchScreens();
     return true;
   } catch (error) {
     changeDraft(key, afterFailure(error));
@@ -93,6 +103,7 @@ let queueRun: Promise<number> = Promise.resolve(0);
 /** Sends what is queued, oldest first and one at a time. Gives the number sent. */
 export function sendQueuedReviews(): Promise<number> {
   queueRun = queueRun.then(async () => {
+    await withdrawDiscarded();
     let sent = 0;
     for (const { key } of reviewDrafts()) {
       const isQueued = reviewDrafts().some(
@@ -105,11 +116,33 @@ export function sendQueuedReviews(): Promise<number> {
   return queueRun;
 }
 
+/** Whether a dish that was named with no place to look in must first be told from a listed one. */
+async function resemblesListed({ values }: ReviewDraft, place: ChosenPlace): Promise<boolean> {
+  const placeId = listedIdOf(place);
+  return placeId ? isNearMatch(await listedDishesLike(placeId, values.dishName)) : false;
+}
+
 /** Gives a place to every dish of a meal that was written without one, and sends them. */
-export function placeMeal(meal: string, place: ChosenPlace): void {
-  for (const { key, values, ...draft } of reviewDrafts()) {
-    if (draft.meal !== meal || draft.stage !== "needs_place") continue;
-    changeDraft(key, { values: { ...values, place }, stage: "queued" });
-  }
+export async function placeMeal(meal: string, place: ChosenPlace): Promise<void> {
+  const dishes = reviewDrafts().filter(
+    (draft) => draft.meal === meal && draft.stage === "needs_place",
+  );
+  await Promise.all(
+    dishes.map(async (draft) => {
+      const stage = (await resemblesListed(draft, place)) ? "needs_dish" : "queued";
+      updateDraft<ReviewDraft>(draft.key, (now) =>
+        now.stage === "needs_place" ? { values: { ...now.values, place }, stage } : {},
+      );
+    }),
+  );
+  await sendQueuedReviews();
+}
+
+/** If its answer was lost it may have arrived, and is then taken back from the server too. */
+export function discardDraft(key: string): void {
+  const draft = readDraft<ReviewDraft>(key);
+  eraseDraft(key);
+  if (!draft?.attempt) return;
+  saveDraft({ ...draft, values: blankValues(), stage: "withdrawn" });
   void sendQueuedReviews();
 }

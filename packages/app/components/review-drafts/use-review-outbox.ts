@@ -7,13 +7,23 @@ import { updateDraft } from "@dish/app/provider/outbox/drafts";
 import { showAsToast } from "@dish/app/provider/push/show-as-toast";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { onSessionEnd } from "@dish/app/provider/session/session";
+import { MINUTE_MS, SECOND_MS } from "@dish/domain/time/durations";
 import { toast } from "@dish/ui/src/elements/toast";
 import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import { getDefaultStore } from "jotai";
+import { getDefaultStore, useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { pathOfDraft, pickingForAtom, type ReviewDraft, reviewDrafts } from "./drafts";
+import {
+  hasQueueAtom,
+  pathOfDraft,
+  pickingForAtom,
+  type ReviewDraft,
+  reviewDrafts,
+} from "./drafts";
 import { sendQueuedReviews } from "./send";
+
+const FIRST_RETRY_MS = 5 * SECOND_MS;
+const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 
 onSessionEnd(({ reason, accountId }) => {
   if (reason === "signed_out") void erasePhotosOf(accountId);
@@ -50,7 +60,7 @@ async function sendAndTell(): Promise<void> {
 
 function remindOfUnsendable(): void {
   const count = reviewDrafts().filter(
-    ({ stage }) => stage === "needs_place" || stage === "refused",
+    ({ stage }) => stage !== "writing" && stage !== "queued",
   ).length;
   if (count === 0) return;
   showAsToast({
@@ -60,10 +70,27 @@ function remindOfUnsendable(): void {
   });
 }
 
+/** A request can be dropped with no reconnection to follow it. Answers the way to stop. */
+function keepRetrying(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function retryIn(waitMs: number) {
+    timer = setTimeout(async () => {
+      await sendAndTell();
+      if (timer !== undefined) retryIn(Math.min(2 * waitMs, LONGEST_RETRY_MS));
+    }, waitMs);
+  }
+  retryIn(FIRST_RETRY_MS);
+  return () => {
+    clearTimeout(timer);
+    timer = undefined;
+  };
+}
+
 /** Runs for as long as someone is signed in. */
 export function useReviewOutbox(): void {
   const accountId = useAccount().id;
   const online = useOnline();
+  const hasQueue = useAtomValue(hasQueueAtom);
 
   useEffect(() => void tidyUpAfterLastRun(accountId), [accountId]);
 
@@ -72,4 +99,6 @@ export function useReviewOutbox(): void {
     void sendAndTell().then(remindOfUnsendable);
     return reconnections.listen(() => void sendAndTell());
   }, [online]);
+
+  useEffect(() => (online && hasQueue ? keepRetrying() : undefined), [online, hasQueue]);
 }

@@ -1,11 +1,11 @@
-import { keptPhotoSchema } from "@dish/app/components/photos/kept-photos";
+import { type KeptPhoto, keptPhotoSchema } from "@dish/app/components/photos/kept-photos";
 import { chosenPlaceSchema } from "@dish/app/components/places/chosen-place";
 import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import type { Dish } from "@dish/domain/dishes/dish";
 import { breaks } from "@dish/domain/http/field-rules";
 import { idSchema } from "@dish/domain/http/fields";
-import type { Review } from "@dish/domain/reviews/review";
 import { dishNameSchema, opinionSchema, type ReviewEdit } from "@dish/domain/reviews/submission";
+import type { Visit } from "@dish/domain/reviews/visit";
 import { deviceDay, latestDayOnEarth } from "@dish/domain/time/days";
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
@@ -62,6 +62,13 @@ export function blankValues(known: Partial<ReviewValues> = {}): ReviewValues {
   };
 }
 
+/** Today, unless the photo is older. */
+export function dayOfPhoto(photo: KeptPhoto | null): string {
+  const today = deviceDay(new Date());
+  const day = photo?.taken?.day;
+  return day && day < today ? day : today;
+}
+
 export function valuesOfDish({
   id,
   name,
@@ -75,16 +82,17 @@ export function valuesOfDish({
   return blankValues({ dishId: id, dishName: name, cuisine, place });
 }
 
-export function valuesOfReview(review: Review): ReviewValues {
+/** As it was sent last, so that a correction that waits is continued and not lost. */
+export function valuesOfVisit(visit: Visit): ReviewValues {
+  const review = visit.correction ?? visit;
   const { dishId, dishName, cuisine } = review;
-  const place = { id: review.placeId, name: review.placeName };
+  const place = visit.proposedPlace ?? { id: review.placeId, name: review.placeName };
   return blankValues({
     ...pick(review, opinionFields),
     dishId,
     dishName,
     cuisine,
     place,
-    isNewDish: !dishId,
   });
 }
 
@@ -92,7 +100,9 @@ export function valuesOfReview(review: Review): ReviewValues {
 export function isStarted(values: ReviewValues): boolean {
   const { photo, dishName, dishId } = values;
   // The day is filled in for them.
-  const hasOpinion = opinionFields.some((field) => field !== "eatenOn" && values[field]);
+  const hasOpinion = opinionFields.some(
+    (field) => field !== "eatenOn" && [values[field]].flat().some(Boolean),
+  );
   return Boolean(photo || hasOpinion || (dishName && !dishId));
 }
 

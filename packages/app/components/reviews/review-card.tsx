@@ -1,5 +1,5 @@
 import { RatingStars } from "@dish/app/components/dishes/rating";
-import { formatDate, formatDay } from "@dish/app/utils/format";
+import { formatDay } from "@dish/app/utils/format";
 import type { Review } from "@dish/domain/reviews/review";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Card } from "@dish/ui/src/elements/card";
@@ -12,6 +12,7 @@ import { View } from "react-native";
 import { AuthorLink, DishLink } from "./review-links";
 import { ReviewMenu } from "./review-menu";
 import { ReviewPhoto } from "./review-photo";
+import { priceAndTags, publicationWords } from "./words";
 
 interface ReviewCardProps {
   review: Review;
@@ -25,8 +26,8 @@ export function ReviewCard({ review, heading = "author", children }: ReviewCardP
   const { t } = useLingui();
   const { placeName } = review;
   const eaten = formatDay(review.eatenOn);
-  const published = formatDate(review.createdAt, "UTC");
-  const edited = review.editedOn && formatDay(review.editedOn);
+  const extras = priceAndTags(review);
+  const publication = publicationWords(review);
   const isLarge = useIsLargeText();
   const text = review.text ? <Text>{review.text}</Text> : null;
 
@@ -58,11 +59,8 @@ export function ReviewCard({ review, heading = "author", children }: ReviewCardP
             <Text variant="muted">{t`Eaten ${eaten}`}</Text>
           </View>
           {!isLarge && text}
-          {review.status === "approved" && (
-            <Text variant="caption">
-              {edited ? t`Published ${published} · edited ${edited}` : t`Published ${published}`}
-            </Text>
-          )}
+          {extras ? <Text variant="muted">{extras}</Text> : null}
+          {publication ? <Text variant="caption">{publication}</Text> : null}
         </View>
         <ReviewPhoto review={review} />
       </View>

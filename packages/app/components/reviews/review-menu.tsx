@@ -14,26 +14,38 @@ import { type ReactNode, useState } from "react";
 
 export function ReviewMenu({ review }: { review: Review }): ReactNode {
   const { t } = useLingui();
-  const [shown, setShown] = useState<"menu" | "report" | "block" | null>(null);
+  const [shown, setShown] = useState<"menu" | "report" | "reply" | "block" | null>(null);
   const close = () => setShown(null);
   const { author } = review;
   const name = author?.displayName ?? t`Former member`;
 
-  if (useAccount().id === review.authorId) {
+  const edit = () => router.push(`/review/${review.id}/edit`);
+  const isOwn = useAccount().id === review.authorId;
+
+  if (isOwn && !review.ownerReply) {
     return (
       <IconButton
         icon={Pencil}
         label={t`Edit my review`}
         iconClassName="text-muted-foreground"
-        onPress={() => router.push(`/review/${review.id}/edit`)}
+        onPress={edit}
       />
     );
   }
 
   const actions: MenuAction[] = [
-    { icon: Flag, label: t`Report this review`, onPress: () => setShown("report") },
+    isOwn
+      ? { icon: Pencil, label: t`Edit my review`, onPress: edit }
+      : { icon: Flag, label: t`Report this review`, onPress: () => setShown("report") },
   ];
-  if (author) {
+  if (review.ownerReply) {
+    actions.push({
+      icon: Flag,
+      label: t`Report the owner’s reply`,
+      onPress: () => setShown("reply"),
+    });
+  }
+  if (author && !isOwn) {
     const onPress = () => setShown("block");
     actions.push({ icon: Ban, label: t`Block ${name}`, destructive: true, onPress });
   }
@@ -42,7 +54,9 @@ export function ReviewMenu({ review }: { review: Review }): ReactNode {
     <>
       <IconButton
         icon={Ellipsis}
-        label={t`Report or block: review by ${name}`}
+        label={
+          isOwn ? t`Edit my review, or report the reply` : t`Report or block: review by ${name}`
+        }
         iconClassName="text-muted-foreground"
         onPress={() => setShown("menu")}
       />
@@ -59,6 +73,9 @@ export function ReviewMenu({ review }: { review: Review }): ReactNode {
         targetId={review.id}
         person={author}
       />
+      {shown === "reply" && (
+        <ReportDialog open onClose={close} targetType="reply" targetId={review.id} />
+      )}
       {author && <BlockDialog open={shown === "block"} onClose={close} person={author} />}
     </>
   );

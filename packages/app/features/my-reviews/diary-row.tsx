@@ -1,60 +1,45 @@
 import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
-import { RatingStars } from "@dish/app/components/dishes/rating";
-import { formatDay, formatInstant } from "@dish/app/utils/format";
-import type { Review } from "@dish/domain/reviews/review";
-import { Badge } from "@dish/ui/src/elements/badge";
+import { joinFacts } from "@dish/app/components/dishes/words";
+import { formatDay } from "@dish/app/utils/format";
+import type { DiarySummary, Visit } from "@dish/domain/reviews/visit";
 import { Heading, Text } from "@dish/ui/src/elements/text";
-import { Check } from "@dish/ui/src/icons/check";
-import { CircleAlert } from "@dish/ui/src/icons/circle-alert";
-import { Hourglass } from "@dish/ui/src/icons/hourglass";
+import { Star } from "@dish/ui/src/icons/star";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import type { DiaryRow } from "./diary";
+import { monthName, monthWords, stateWords, timeWords } from "./words";
 
-function Tile({ review, onPress }: { review: Review; onPress: () => void }) {
+function Tile({ visit, onPress }: { visit: Visit; onPress: () => void }) {
   const { t } = useLingui();
-  const states = {
-    approved: { tone: "green", icon: Check, label: t`Published` },
-    pending: {
-      tone: "gold",
-      icon: Hourglass,
-      label: t({ message: "Visible once checked", context: "on a small photo" }),
-    },
-    rejected: { tone: "warning", icon: CircleAlert, label: t`Not published` },
-  } as const;
-
+  const { dishName, placeName, rating } = visit;
+  const state = stateWords(visit);
+  const time = timeWords(visit);
+  const isRefused = (visit.correction ?? visit).status === "rejected";
   return (
     <Pressable
       role="button"
+      aria-label={joinFacts(
+        dishName,
+        state,
+        t`Rated ${rating} out of 5`,
+        time,
+        placeName,
+        formatDay(visit.eatenOn),
+      )}
       onPress={onPress}
-      className="flex-1 gap-0.5 rounded-xl web:hover:opacity-90 active:opacity-70"
+      className="min-w-0 flex-1 rounded-xl web:hover:opacity-90 active:opacity-70"
     >
-      <View className="mb-1.5">
-        <DishPhoto
-          of={review}
-          size="medium"
-          className="aspect-square rounded-xl border border-border"
-        />
-        <View className="absolute inset-x-1.5 bottom-1.5">
-          <Badge {...states[review.status]} />
-        </View>
-      </View>
-      <Text variant="strong" numberOfLines={2} className="leading-5">
-        {review.dishName}
+      <DishPhoto of={visit} size="medium" className="mb-1 aspect-square w-full rounded-xl" />
+      <Text variant="label" numberOfLines={1}>
+        {dishName}
       </Text>
-      <Text variant="muted" numberOfLines={1}>
-        {review.placeName}
-      </Text>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <RatingStars rating={review.rating} />
-        <Text variant="caption">{formatDay(review.eatenOn)}</Text>
-      </View>
-      {review.rejectionReason ? (
-        <Text numberOfLines={3} className="text-destructive text-sm">
-          {review.rejectionReason}
+      <View className="flex-row items-center gap-1">
+        {!state && <Star size={13} filled className="text-star" />}
+        <Text variant="muted" className={isRefused ? "flex-1 text-destructive" : "flex-1"}>
+          {state ?? joinFacts(String(rating), time)}
         </Text>
-      ) : null}
+      </View>
     </Pressable>
   );
 }
@@ -62,25 +47,30 @@ function Tile({ review, onPress }: { review: Review; onPress: () => void }) {
 interface DiaryRowProps {
   row: DiaryRow;
   columns: number;
-  onOpen: (review: Review) => void;
+  /** Left out while the diary is filtered, when its counts would not be those of the tiles. */
+  months: DiarySummary["months"] | undefined;
+  onOpen: (visit: Visit) => void;
 }
 
-export function DiaryRowView({ row, columns, onOpen }: DiaryRowProps): ReactNode {
+export function DiaryRowView({ row, columns, months, onOpen }: DiaryRowProps): ReactNode {
+  useLingui();
   const slots = Array.from({ length: columns }, (_, column) => ({
     column,
-    review: row.reviews[column],
+    visit: row.visits[column],
   }));
+  const sum = months?.find(({ month }) => month === row.month);
   return (
-    <View className="gap-3">
+    <View className="gap-2.5">
       {row.opensMonth && (
-        <Heading className="capitalize">
-          {formatInstant(`${row.month}-15T12:00:00Z`, { month: "long", year: "numeric" })}
-        </Heading>
+        <View className="mt-2 flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Heading className="capitalize">{monthName(row.month)}</Heading>
+          {sum && <Text variant="muted">{monthWords(sum)}</Text>}
+        </View>
       )}
-      <View className="flex-row gap-3">
-        {slots.map(({ column, review }) =>
-          review ? (
-            <Tile key={review.id} review={review} onPress={() => onOpen(review)} />
+      <View className="flex-row gap-2">
+        {slots.map(({ column, visit }) =>
+          visit ? (
+            <Tile key={visit.visitId} visit={visit} onPress={() => onOpen(visit)} />
           ) : (
             <View key={column} className="flex-1" />
           ),

@@ -1,23 +1,22 @@
-import type { Review } from "@dish/domain/reviews/review";
-import { deviceDay } from "@dish/domain/time/days";
+import type { Visit } from "@dish/domain/reviews/visit";
 
 export interface DiaryRow {
   id: string;
   /** `YYYY-MM`. */
   month: string;
   opensMonth: boolean;
-  reviews: Review[];
+  visits: Visit[];
 }
 
-/** Lays reviews, newest first, out in rows. Each month that they were written in starts a new one. */
-export function diaryRows(reviews: Review[], columns: number): DiaryRow[] {
+/** Lays visits, latest first, out in rows. Each month that they were eaten in starts a new one. */
+export function diaryRows(visits: Visit[], columns: number): DiaryRow[] {
   const rows: DiaryRow[] = [];
-  for (const review of reviews) {
-    const month = deviceDay(new Date(review.createdAt)).slice(0, 7);
+  for (const visit of visits) {
+    const month = visit.eatenOn.slice(0, 7);
     const last = rows.at(-1);
     const opensMonth = last?.month !== month;
-    if (last && !opensMonth && last.reviews.length < columns) last.reviews.push(review);
-    else rows.push({ id: review.id, month, opensMonth, reviews: [review] });
+    if (last && !opensMonth && last.visits.length < columns) last.visits.push(visit);
+    else rows.push({ id: visit.visitId, month, opensMonth, visits: [visit] });
   }
   return rows;
 }

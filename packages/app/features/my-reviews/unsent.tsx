@@ -3,12 +3,11 @@ import { DiscardDialog } from "@dish/app/components/review-drafts/discard-dialog
 import { DraftNextStep } from "@dish/app/components/review-drafts/draft-next-step";
 import { stateOf } from "@dish/app/components/review-drafts/draft-state";
 import {
-  eraseDraft,
   pathOfDraft,
   type ReviewDraft,
   reopenDraft,
 } from "@dish/app/components/review-drafts/drafts";
-import { progressAtom } from "@dish/app/components/review-drafts/send";
+import { discardDraft, progressAtom } from "@dish/app/components/review-drafts/send";
 import { ActionMenu } from "@dish/ui/src/elements/action-menu";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Card } from "@dish/ui/src/elements/card";
@@ -65,7 +64,7 @@ function DraftCard({ draft }: { draft: ReviewDraft }) {
           onPress={() => setShown("menu")}
         />
       </View>
-      {draft.failure && <Text variant="muted">{message}</Text>}
+      {(draft.failure || draft.stage === "needs_dish") && <Text variant="muted">{message}</Text>}
       <DraftNextStep draft={draft} onEdit={edit} />
       <ActionMenu
         open={shown === "menu" && !isSending}
@@ -82,7 +81,11 @@ function DraftCard({ draft }: { draft: ReviewDraft }) {
         ]}
       />
       {shown === "discard" && (
-        <DiscardDialog onClose={() => setShown(null)} onConfirm={() => eraseDraft(draft.key)} />
+        <DiscardDialog
+          draft={draft}
+          onClose={() => setShown(null)}
+          onConfirm={() => discardDraft(draft.key)}
+        />
       )}
     </Card>
   );
@@ -92,7 +95,7 @@ export function Unsent({ drafts }: { drafts: ReviewDraft[] }): ReactNode {
   const { t } = useLingui();
   if (drafts.length === 0) return null;
   return (
-    <Section title={t`Not sent yet`} className="pb-6">
+    <Section title={t`Not sent yet`} className="pb-3">
       {drafts.map((draft) => (
         <DraftCard key={draft.key} draft={draft} />
       ))}

@@ -1,12 +1,14 @@
+import { listedIdOf } from "@dish/app/components/places/chosen-place";
 import {
-  eraseDraft,
   newDraft,
   type ReviewDraft,
   reopenDraft,
   reviewDrafts,
 } from "@dish/app/components/review-drafts/drafts";
+import { following } from "@dish/app/components/review-drafts/photo-drafts";
+import { discardDraft } from "@dish/app/components/review-drafts/send";
 import { blankValues, type ReviewValues } from "@dish/app/components/review-drafts/values";
-import type { Review } from "@dish/domain/reviews/review";
+import type { Visit } from "@dish/domain/reviews/visit";
 import { type ReactNode, useState } from "react";
 import { ReviewForm } from "./form";
 import { Outcome } from "./outcome";
@@ -16,20 +18,36 @@ interface ComposerProps {
   /** The draft to take up. Without it, one that was left unfinished on this screen. */
   draftKey?: string;
   values: ReviewValues;
-  edited?: Review;
+  edited?: Visit;
+}
+
+/** A draft that has since become another dish's must not override the one that was just chosen. */
+function continues(draft: ReviewDraft, { origin, draftKey, values, edited }: ComposerProps) {
+  if (draftKey) return draft.key === draftKey;
+  if (edited)
+    return [edited.visitId, edited.id, edited.correction?.id ?? edited.id].includes(
+      draft.editedId ?? "",
+    );
+  if (draft.origin !== origin) return false;
+  if (values.dishId) return draft.values.dishId === values.dishId;
+  return !values.place || listedIdOf(draft.values.place) === listedIdOf(values.place);
+}
+
+function unfinishedDraft(props: ComposerProps): ReviewDraft | undefined {
+  const drafts = reviewDrafts().filter((draft) => continues(draft, props));
+  // A correction that is still in the outbox is shown, or a second one would overwrite it unseen.
+  return drafts.find(({ stage }) => stage === "writing") ?? (props.edited && drafts[0]);
 }
 
 /** Goes from the form to what became of it, and back to the form for the meal's next dish. */
-export function Composer({ origin, draftKey, values, edited }: ComposerProps): ReactNode {
-  const start = () => newDraft({ origin, values, editedId: edited?.id });
-  const [unfinished] = useState(() => {
-    const written = reviewDrafts().filter(({ stage }) => stage === "writing");
-    return written.find((draft) => (draftKey ? draft.key === draftKey : draft.origin === origin));
-  });
+export function Composer(props: ComposerProps): ReactNode {
+  const { origin, values, edited } = props;
+  const start = () => newDraft({ origin, values, editedId: edited?.visitId });
+  const [unfinished] = useState(() => unfinishedDraft(props));
   const [draft, setDraft] = useState<ReviewDraft>(() => unfinished ?? start());
 
   function startOver() {
-    eraseDraft(draft.key);
+    discardDraft(draft.key);
     setDraft(start());
   }
 
@@ -47,6 +65,7 @@ export function Composer({ origin, draftKey, values, edited }: ComposerProps): R
         edited={edited}
         onEdit={() => setDraft(reopenDraft(draft.key) ?? draft)}
         onAnotherDish={addAnotherDish}
+        onNextPhoto={(next) => setDraft(following(draft, next))}
       />
     );
   }

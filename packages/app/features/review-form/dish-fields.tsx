@@ -1,5 +1,6 @@
 import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
 import { MeanRating } from "@dish/app/components/dishes/rating";
+import type { SuggestedDish } from "@dish/app/components/review-drafts/listed-dishes";
 import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { Card } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
@@ -7,10 +8,10 @@ import { TextField } from "@dish/ui/src/elements/text-field";
 import { Plus } from "@dish/ui/src/icons/plus";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useRef } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController, useFormState, useWatch } from "react-hook-form";
 import { Keyboard, Pressable, View } from "react-native";
 import { CuisineField } from "./cuisine-field";
-import type { SuggestedDish } from "./use-dish-suggestions";
+import { chooseDish } from "./use-dish-suggestions";
 import type { Reveal } from "./use-reveal";
 
 const ROW =
@@ -63,6 +64,9 @@ export function DishFields({ form, suggestions, reveal }: DishFieldsProps): Reac
   const { control, setValue } = form;
   const { field, fieldState } = useController({ control, name: "dishName" });
   const isListed = useWatch({ control, name: "dishId" }) !== null;
+  // The list stands in for the cuisine, unless that is all that keeps the review from being sent.
+  const lacksCuisine =
+    useFormState({ control, name: "cuisine" }).errors.cuisine && !fieldState.error;
 
   const box = useRef<View>(null);
   const hasMatches = suggestions.length > 0 && field.value !== "";
@@ -72,15 +76,13 @@ export function DishFields({ form, suggestions, reveal }: DishFieldsProps): Reac
 
   function type(name: string) {
     if (isListed) setValue("dishId", null);
-    if (!name) setValue("isNewDish", false);
+    setValue("isNewDish", false);
     field.onChange(name);
   }
 
-  function pickListed({ id, name, cuisine }: SuggestedDish) {
+  function pickListed(dish: SuggestedDish) {
     Keyboard.dismiss();
-    setValue("dishId", id);
-    setValue("cuisine", cuisine, { shouldValidate: true });
-    setValue("dishName", name, { shouldValidate: true });
+    chooseDish(form, dish);
   }
 
   function addNew() {
@@ -97,7 +99,9 @@ export function DishFields({ form, suggestions, reveal }: DishFieldsProps): Reac
           label={t`Dish`}
           placeholder={t`What did you order?`}
           hint={
-            isListed ? t`Listed here. Your review replaces any earlier one of yours.` : undefined
+            isListed
+              ? t`Listed here. If you had it before, that visit stays in your diary.`
+              : undefined
           }
           error={fieldState.error?.message}
           value={field.value}
@@ -115,7 +119,7 @@ export function DishFields({ form, suggestions, reveal }: DishFieldsProps): Reac
           />
         )}
       </View>
-      {!isListed && suggestions.length === 0 && <CuisineField form={form} />}
+      {!isListed && (suggestions.length === 0 || lacksCuisine) && <CuisineField form={form} />}
     </>
   );
 }

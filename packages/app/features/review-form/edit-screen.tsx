@@ -1,21 +1,20 @@
 import { Page } from "@dish/app/components/page/page";
 import { QueryView } from "@dish/app/components/page/query-view";
-import { valuesOfReview } from "@dish/app/components/review-drafts/values";
-import { useAccount } from "@dish/app/provider/session/hooks";
+import { valuesOfVisit } from "@dish/app/components/review-drafts/values";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
-import { getReview } from "@dish/domain/reviews/endpoints";
-import type { Review } from "@dish/domain/reviews/review";
+import { getVisit } from "@dish/domain/reviews/endpoints";
+import type { Visit } from "@dish/domain/reviews/visit";
 import { useLingui } from "@lingui/react/macro";
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { Composer } from "./composer";
 import { FormSkeleton } from "./form-skeleton";
 
-function Loading({ id, onLoaded }: { id: string; onLoaded: (review: Review) => void }) {
+function Loading({ id, onLoaded }: { id: string; onLoaded: (visit: Visit) => void }) {
   const { t } = useLingui();
-  const query = useApiQuery(getReview, { params: { id } }, { staleTime: 0 });
-  const review = query.isFetching ? undefined : query.data;
-  useEffect(() => review && onLoaded(review), [review, onLoaded]);
+  const query = useApiQuery(getVisit, { params: { id } }, { staleTime: 0 });
+  const visit = query.isFetching ? undefined : query.data;
+  useEffect(() => visit && onLoaded(visit), [visit, onLoaded]);
   return (
     <Page title={t`Edit my review`} backTo="/my-reviews">
       <QueryView query={{ ...query, data: undefined }} skeleton={<FormSkeleton />}>
@@ -25,12 +24,16 @@ function Loading({ id, onLoaded }: { id: string; onLoaded: (review: Review) => v
   );
 }
 
+/** The visit is read once, so that nothing changes under the person who is correcting it. */
+function Correction({ id, draftKey }: { id: string; draftKey: string | undefined }) {
+  const [visit, setVisit] = useState<Visit>();
+  if (!visit) return <Loading id={id} onLoaded={setVisit} />;
+  return (
+    <Composer origin="edit" draftKey={draftKey} values={valuesOfVisit(visit)} edited={visit} />
+  );
+}
+
 export function EditReviewScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const account = useAccount();
-  // Read once: sending the new version replaces this one, and a refetch would find it gone.
-  const [review, setReview] = useState<Review>();
-  if (review?.id !== id.toLowerCase()) return <Loading id={id} onLoaded={setReview} />;
-  if (review.authorId !== account.id) return <Redirect href={`/dish/${review.dishId}`} />;
-  return <Composer origin={`edit:${review.id}`} values={valuesOfReview(review)} edited={review} />;
+  const { id, draft } = useLocalSearchParams<{ id: string; draft?: string }>();
+  return <Correction key={id} id={id} draftKey={draft} />;
 }

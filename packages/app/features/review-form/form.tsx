@@ -1,17 +1,20 @@
 import { FormTextField } from "@dish/app/components/forms/form-text-field";
+import { reasonWords } from "@dish/app/components/moderation/reasons";
 import { Page } from "@dish/app/components/page/page";
 import type { ReviewDraft } from "@dish/app/components/review-drafts/drafts";
-import type { Review } from "@dish/domain/reviews/review";
 import { REVIEW_TEXT_LIMIT } from "@dish/domain/reviews/submission";
-import { deviceDay } from "@dish/domain/time/days";
+import type { Visit } from "@dish/domain/reviews/visit";
 import { Banner } from "@dish/ui/src/elements/banner";
+import { Button } from "@dish/ui/src/elements/button";
 import { DayField } from "@dish/ui/src/elements/date-field";
 import { CircleAlert } from "@dish/ui/src/icons/circle-alert";
 import { useLingui } from "@lingui/react/macro";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Controller } from "react-hook-form";
 import { ScrollView, View } from "react-native";
 import { DishFields } from "./dish-fields";
+import { ExtraFields } from "./extra-fields";
+import { PhotoDayNote } from "./photo-day-note";
 import { PhotoField } from "./photo-field";
 import { PlaceField } from "./place-field";
 import { RatingField } from "./rating-field";
@@ -22,7 +25,7 @@ import { useReviewForm } from "./use-review-form";
 
 interface ReviewFormProps {
   draft: ReviewDraft;
-  edited: Review | undefined;
+  edited: Visit | undefined;
   /** Given when the form took up an unfinished draft. */
   onStartOver: (() => void) | undefined;
   onSubmitted: (draft: ReviewDraft) => void;
@@ -35,10 +38,16 @@ export function ReviewForm({
   onSubmitted,
 }: ReviewFormProps): ReactNode {
   const { t } = useLingui();
-  const { form, suggestions, save, submit } = useReviewForm(draft, onSubmitted);
+  const { form, suggestions, place, today, isChecking, save, submit } = useReviewForm(
+    draft,
+    onSubmitted,
+  );
   const { scrollRef, contentRef, reveal } = useReveal();
-  const isPublished = edited?.status === "approved";
-  const editTitle = edited?.status === "rejected" ? t`Mend and resend` : t`Edit my review`;
+  const lastSent = edited?.correction ?? edited;
+  const [keepsDish, setKeepsDish] = useState(
+    edited?.status === "approved" && edited.dishId === draft.values.dishId,
+  );
+  const editTitle = lastSent?.status === "rejected" ? t`Mend and resend` : t`Edit my review`;
 
   return (
     <Page
@@ -48,32 +57,44 @@ export function ReviewForm({
         <SubmitFooter
           form={form}
           isEdit={Boolean(edited)}
-          asksCuisine={suggestions.dishes.length === 0}
+          isChecking={isChecking}
           onSubmit={submit}
         />
       }
     >
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} collapsable={false} className="gap-4 px-4 pt-1 pb-6">
-          {onStartOver && <ResumedNote onStartOver={onStartOver} />}
-          {edited?.rejectionReason ? (
+          {onStartOver && <ResumedNote draft={draft} onStartOver={onStartOver} />}
+          {lastSent?.rejectionReason ? (
             <Banner
               tone="warning"
               icon={CircleAlert}
               title={t`Not published`}
-              message={edited.rejectionReason}
+              message={reasonWords(lastSent.rejectionReason)}
             />
           ) : null}
-          <PhotoField form={form} draftKey={draft.key} edited={edited} beforePicking={save} />
+          <PhotoField form={form} draftKey={draft.key} edited={lastSent} beforePicking={save} />
+          <PhotoDayNote form={form} today={today} />
           <RatingField form={form} reveal={reveal} />
-          {isPublished ? (
+          {edited && keepsDish ? (
             <Banner
               title={`${edited.dishName} · ${edited.placeName}`}
-              message={t`Your published review stays up until this version is checked.`}
+              message={
+                edited.correction?.status === "pending"
+                  ? t`You are continuing the edit that is being checked.`
+                  : t`Your review stays as it is until this version is checked.`
+              }
+              action={
+                <Button
+                  variant="link"
+                  size="sm"
+                  onPress={() => setKeepsDish(false)}
+                >{t`Change`}</Button>
+              }
             />
           ) : (
             <>
-              <PlaceField form={form} />
+              <PlaceField form={form} details={place} />
               <DishFields form={form} suggestions={suggestions.dishes} reveal={reveal} />
             </>
           )}
@@ -92,12 +113,13 @@ export function ReviewForm({
               <DayField
                 label={t`Day of the meal`}
                 value={field.value}
-                max={deviceDay(new Date())}
+                max={today}
                 error={fieldState.error?.message}
                 onChange={field.onChange}
               />
             )}
           />
+          <ExtraFields form={form} currency={place?.currency} />
         </View>
       </ScrollView>
     </Page>

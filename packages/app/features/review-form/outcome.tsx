@@ -1,12 +1,15 @@
 import { CloserLine } from "@dish/app/components/achievements/closer-line";
 import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
 import { RatingStars } from "@dish/app/components/dishes/rating";
+import { InviteMe } from "@dish/app/components/meets/invite-me";
 import { goBack } from "@dish/app/components/page/back-button";
 import { Page } from "@dish/app/components/page/page";
 import { KeptPhotoView } from "@dish/app/components/photos/kept-photo-view";
+import { positionOf } from "@dish/app/components/places/chosen-place";
 import { DraftNextStep } from "@dish/app/components/review-drafts/draft-next-step";
 import { type DraftState, stateOf } from "@dish/app/components/review-drafts/draft-state";
 import { type ReviewDraft, useReviewDrafts } from "@dish/app/components/review-drafts/drafts";
+import { waitingPhotos } from "@dish/app/components/review-drafts/photo-drafts";
 import { progressAtom } from "@dish/app/components/review-drafts/send";
 import type { ReviewValues } from "@dish/app/components/review-drafts/values";
 import type { Review } from "@dish/domain/reviews/review";
@@ -15,6 +18,7 @@ import { Card } from "@dish/ui/src/elements/card";
 import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { Check } from "@dish/ui/src/icons/check";
+import { Images } from "@dish/ui/src/icons/images";
 import { Plus } from "@dish/ui/src/icons/plus";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
@@ -46,12 +50,25 @@ interface OutcomeProps {
   edited: Review | undefined;
   onEdit: () => void;
   onAnotherDish: () => void;
+  onNextPhoto: (draft: ReviewDraft) => void;
 }
 
 /** Follows a submitted review through the outbox. Nobody has to wait here for the next dish. */
-export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomeProps): ReactNode {
+export function Outcome({
+  submitted,
+  edited,
+  onEdit,
+  onAnotherDish,
+  onNextPhoto,
+}: OutcomeProps): ReactNode {
   const { t } = useLingui();
-  const unsent = useReviewDrafts().find(({ key }) => key === submitted.key);
+  const drafts = useReviewDrafts();
+  const unsent = drafts.find(({ key }) => key === submitted.key);
+  const photos = waitingPhotos(drafts);
+  const [nextPhoto] = photos;
+  const left = photos.length;
+  const { rating, cuisine, place } = submitted.values;
+  const position = place && positionOf(place);
   const isSending = submitted.key in useAtomValue(progressAtom);
   const sent: DraftState = {
     icon: Check,
@@ -63,7 +80,15 @@ export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomePro
 
   const footer = (
     <>
-      {!edited && <Button icon={Plus} onPress={onAnotherDish}>{t`Add another dish`}</Button>}
+      {!edited && nextPhoto && (
+        <Button
+          icon={Images}
+          onPress={() => onNextPhoto(nextPhoto)}
+        >{t`Next photo (${left} left)`}</Button>
+      )}
+      {!edited && !nextPhoto && (
+        <Button icon={Plus} onPress={onAnotherDish}>{t`Add another dish`}</Button>
+      )}
       <Button
         variant={edited ? "primary" : "outline"}
         onPress={() => goBack(edited ? "/my-reviews" : "/")}
@@ -89,6 +114,9 @@ export function Outcome({ submitted, edited, onEdit, onAnotherDish }: OutcomePro
       </View>
       {unsent && <DraftNextStep draft={unsent} onEdit={onEdit} />}
       {!unsent && !edited && <CloserLine counter="reviews" />}
+      {!unsent && !edited && rating && cuisine && position && (
+        <InviteMe rating={rating} cuisine={cuisine} place={position} />
+      )}
       <Summary values={(unsent ?? submitted).values} edited={edited} />
     </Page>
   );

@@ -1,22 +1,25 @@
-import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
 import { CropDialog } from "@dish/app/components/photos/crop-dialog";
-import { pickPhoto } from "@dish/app/components/photos/device";
+import { pickPhoto, pickPhotos } from "@dish/app/components/photos/device";
 import { KeptPhotoView } from "@dish/app/components/photos/kept-photo-view";
-import { keepPhoto } from "@dish/app/components/photos/kept-photos";
+import { type KeptPhoto, keepEach, keepPhoto } from "@dish/app/components/photos/kept-photos";
 import type { PhotoSource } from "@dish/app/components/photos/local-photo";
 import { showPickFailure } from "@dish/app/components/photos/pick-failure";
 import { PhotoSourceMenu } from "@dish/app/components/photos/source-menu";
 import { pickingForAtom } from "@dish/app/components/review-drafts/drafts";
-import type { ReviewFormHandle } from "@dish/app/components/review-drafts/values";
+import { draftForEach } from "@dish/app/components/review-drafts/photo-drafts";
+import { dayOfPhoto, type ReviewFormHandle } from "@dish/app/components/review-drafts/values";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Review } from "@dish/domain/reviews/review";
 import { Button } from "@dish/ui/src/elements/button";
+import { Photo } from "@dish/ui/src/elements/photo";
 import { Spinner } from "@dish/ui/src/elements/spinner";
 import { Text } from "@dish/ui/src/elements/text";
+import { toast } from "@dish/ui/src/elements/toast";
 import { Camera } from "@dish/ui/src/icons/camera";
 import { Crop } from "@dish/ui/src/icons/crop";
 import { Images } from "@dish/ui/src/icons/images";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
@@ -50,6 +53,7 @@ function Invitation(props: {
   message: string;
   isBusy: boolean;
   onPick: (source: PhotoSource) => void;
+  onPickSeveral: (() => void) | undefined;
 }) {
   const { t } = useLingui();
   return (
@@ -76,6 +80,14 @@ function Invitation(props: {
           onPress={() => props.onPick("gallery")}
         >{t`Gallery`}</Button>
       </View>
+      {props.onPickSeveral && (
+        <Button
+          variant="link"
+          size="sm"
+          className="-mb-2"
+          onPress={props.onPickSeveral}
+        >{t`Add several photos`}</Button>
+      )}
     </View>
   );
 }
@@ -95,34 +107,66 @@ export function PhotoField({ form, draftKey, edited, beforePicking }: PhotoField
   const [shown, setShown] = useState<"sources" | "crop" | "busy" | null>(null);
   const close = () => setShown(null);
 
-  async function pick(source: PhotoSource) {
+  function take(next: KeptPhoto) {
+    // The day follows the photo, unless it was chosen.
+    if (!edited && form.getValues("eatenOn") === dayOfPhoto(photo)) {
+      form.setValue("eatenOn", dayOfPhoto(next));
+    }
+    onChange(next);
+  }
+
+  async function whilePicking(work: () => Promise<void>) {
     beforePicking();
     setPickingFor(draftKey);
     setShown("busy");
-    try {
-      const picked = await pickPhoto(source);
-      if (picked) onChange(await keepPhoto(accountId, picked));
-    } catch (error) {
-      showPickFailure(error);
-    }
+    await work().catch(showPickFailure);
     setPickingFor(null);
     close();
   }
+
+  const pick = (source: PhotoSource) =>
+    whilePicking(async () => {
+      const picked = await pickPhoto(source);
+      if (picked) take(await keepPhoto(accountId, picked));
+    });
+
+  const pickSeveral = () =>
+    whilePicking(async () => {
+      const [first, ...others] = await keepEach(accountId, await pickPhotos());
+      if (first) take(first);
+      draftForEach(others);
+      const count = others.length;
+      if (count > 0)
+        toast.success(
+          plural(count, {
+            one: "The other photo is kept as a draft",
+            other: "The # other photos are kept as drafts",
+          }),
+        );
+    });
 
   if (!photo && !edited?.photoUrl) {
     const message = edited
       ? t`Your earlier photo is kept, unless you choose another.`
       : t`Start with a photo of the dish`;
-    return <Invitation message={message} isBusy={shown === "busy"} onPick={pick} />;
+    return (
+      <Invitation
+        message={message}
+        isBusy={shown === "busy"}
+        onPick={pick}
+        onPickSeveral={edited ? undefined : pickSeveral}
+      />
+    );
   }
 
   return (
     <View className="w-full max-w-md self-center">
       {photo && <KeptPhotoView photo={photo} alt={t`Your photo`} />}
       {!photo && edited && (
-        <DishPhoto
-          of={edited}
-          size="medium"
+        <Photo
+          url={edited.photoUrl}
+          thumbhash={edited.thumbhash}
+          fit="contain"
           alt={t`Your photo`}
           className="aspect-[4/3] rounded-xl"
         />

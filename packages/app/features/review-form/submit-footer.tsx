@@ -9,22 +9,21 @@ import { useFormState, useWatch } from "react-hook-form";
 interface SubmitFooterProps {
   form: ReviewFormHandle;
   isEdit: boolean;
-  /** False while the list of dishes stands in the place of that field. */
-  asksCuisine: boolean;
+  isChecking: boolean;
   onSubmit: () => void;
 }
 
 export function SubmitFooter({
   form: { control },
   isEdit,
-  asksCuisine,
+  isChecking,
   onSubmit,
 }: SubmitFooterProps): ReactNode {
   const { t } = useLingui();
   const hasPhoto = useWatch({ control, name: "photo" }) !== null || isEdit;
   const { errors, isSubmitting, submitCount } = useFormState({ control });
   const online = useOnline();
-  const marked = Object.keys(errors).filter((name) => asksCuisine || name !== "cuisine");
+  const marked = Object.keys(errors);
 
   function caption() {
     if (!hasPhoto) return t`Add a photo to submit`;
@@ -34,7 +33,11 @@ export function SubmitFooter({
 
   return (
     <>
-      <Button disabled={!hasPhoto} loading={isSubmitting} onPress={onSubmit}>{t`Submit`}</Button>
+      <Button
+        disabled={!hasPhoto}
+        loading={isChecking || isSubmitting}
+        onPress={onSubmit}
+      >{t`Submit`}</Button>
       <Text variant="muted" className="text-center">
         {caption()}
       </Text>

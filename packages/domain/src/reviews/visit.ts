@@ -3,6 +3,7 @@ import { daySchema, idSchema, queryNumber } from "@dish/domain/http/fields";
 import { lineOfText } from "@dish/domain/text/user-text";
 import { z } from "zod";
 import { reviewSchema } from "./review";
+import { newPlaceSchema } from "./submission";
 
 /** One time that someone ate a dish. Only its author sees it, unless it is their public review. */
 export const visitSchema = reviewSchema.extend({
@@ -15,6 +16,8 @@ export const visitSchema = reviewSchema.extend({
   hasStandIn: z.boolean(),
   /** What waits, or was rejected, while the approved version stays. */
   correction: reviewSchema.nullable(),
+  /** The place of the version sent last, while that is the author's own proposal. */
+  proposedPlace: newPlaceSchema.nullable(),
 });
 
 export type Visit = z.output<typeof visitSchema>;

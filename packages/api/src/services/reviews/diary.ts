@@ -60,6 +60,7 @@ async function presentVisits(context: ViewerContext, rows: VersionRow[]): Promis
     const correction = corrections.find(
       (other) => other.version.visitId === version.visitId && other.version.id !== version.id,
     );
+    const { proposedBy, ...place } = (correction ?? row).place;
     return {
       ...presentVersion(context, row),
       visitId: version.visitId,
@@ -68,6 +69,7 @@ async function presentVisits(context: ViewerContext, rows: VersionRow[]): Promis
       isPublic: isPublic(row),
       hasStandIn: ofDish.some((other) => other.id !== version.id && other.status === "approved"),
       correction: correction ? presentVersion(context, correction) : null,
+      proposedPlace: proposedBy ? place : null,
     };
   });
 }

@@ -30,7 +30,13 @@ export function reviewColumns(viewer: ViewerRef) {
   return {
     review: reviews,
     dish: { name: dishes.name, cuisine: dishes.cuisine },
-    place: { name: places.name, lat: places.lat, lng: places.lng },
+    place: {
+      name: places.name,
+      lat: places.lat,
+      lng: places.lng,
+      address: places.address,
+      proposedBy: places.proposedBy,
+    },
     photo: { key: media.key, access: media.access, thumbhash: media.thumbhash },
     author: personColumns(viewer),
     authorIsShown: sql<boolean>`${users.closedAt} is null`,
