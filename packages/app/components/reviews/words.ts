@@ -5,7 +5,11 @@ import type { Review } from "@dish/domain/reviews/review";
 import { t } from "@lingui/core/macro";
 
 /** Empty where the review gives neither. */
-export function priceAndTags({ price, currency, tags }: Review): string {
+export function priceAndTags({
+  price,
+  currency,
+  tags = [],
+}: Partial<Pick<Review, "price" | "currency" | "tags">>): string {
   const paid = price && currency ? formatMoney(price, currency) : null;
   return asSentence(joinFacts(paid, tags.map(tagWord).join(", ")));
 }

@@ -5,7 +5,6 @@ import type { Visit } from "@dish/domain/reviews/visit";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { toast } from "@dish/ui/src/elements/toast";
 import { t } from "@lingui/core/macro";
-import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
 function consequence({ isPublic, hasStandIn, boostedUntil }: Visit): string {
@@ -18,7 +17,6 @@ function consequence({ isPublic, hasStandIn, boostedUntil }: Visit): string {
 }
 
 export function DeleteDialog({ visit, onClose }: { visit: Visit; onClose: () => void }): ReactNode {
-  useLingui();
   const deletion = useApiMutation(deleteVisit, {
     onSuccess: () => {
       toast.success(t`Review deleted`);

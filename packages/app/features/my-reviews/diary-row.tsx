@@ -53,7 +53,6 @@ interface DiaryRowProps {
 }
 
 export function DiaryRowView({ row, columns, months, onOpen }: DiaryRowProps): ReactNode {
-  useLingui();
   const slots = Array.from({ length: columns }, (_, column) => ({
     column,
     visit: row.visits[column],

@@ -111,7 +111,7 @@ export function useReviewForm(
       isNearMatch(matches) &&
         (["dishName", t`Choose a listed dish below, or add yours as a new one.`] as const),
     ].filter((objection) => objection !== false);
-    const refuse = () => haptics.warning();
+    const refuse = async () => haptics.warning();
     await form.handleSubmit(objections.length > 0 ? refuse : send, refuse)();
     for (const [field, message] of objections)
       form.setError(field, { message }, { shouldFocus: true });

@@ -7,6 +7,7 @@ import { Photo } from "@dish/ui/src/elements/photo";
 import { Flag } from "@dish/ui/src/icons/flag";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
+import { EarlierPicture, SimilarDishes } from "./review-clues";
 
 /** A claim's proof is a document, which has to be read. */
 export function photoToJudge({ photoUrl, kind }: QueueEntry): string | null {
@@ -53,7 +54,9 @@ export function EntryCard({
           {flags.map((flag) => (
             <Badge key={flag} tone="warning" icon={Flag} label={t(flagNames[flag])} />
           ))}
+          <EarlierPicture entry={entry} />
           <ContentDetails content={entry} isReply={kind === "reply"} />
+          <SimilarDishes entry={entry} />
         </div>
       </div>
       <div className="flex flex-wrap gap-2 border-border border-t p-3">{children}</div>
