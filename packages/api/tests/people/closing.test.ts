@@ -1,4 +1,5 @@
 import { rowsOf } from "@dish/api/db/rows";
+import { idempotentRequests } from "@dish/api/db/schema/requests";
 import { SOCKET_UNAUTHENTICATED } from "@dish/domain/notifications/events";
 import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
@@ -95,6 +96,14 @@ describe("closing an account", () => {
     );
     await zoe.ok("DELETE", "/account");
 
+    // Other people's stored answers, which expire, and the reports that are still to be decided.
+    expect(await tablesHolding("Quokka")).toEqual(["idempotent_requests", "reports"]);
+    for (const { targetType, targetId } of await server.moderator.items("/moderation/reports")) {
+      const resolution = { targetType, targetId, action: "dismiss" };
+      await server.moderator.ok("POST", "/moderation/reports/resolution", resolution);
+    }
+    await server.db.update(idempotentRequests).set({ expiresAt: server.now() });
+    await server.sweep();
     expect(await tablesHolding("Quokka")).toEqual([]);
     expect(await tablesHolding(zoe.subject)).toEqual([]);
     expect(await tablesHolding(zoe.id)).toEqual([

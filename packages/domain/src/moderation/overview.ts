@@ -41,5 +41,6 @@ export const getActivity = endpoint({
   summary: "Sign-ups, published reviews and new meets by week, from Monday in UTC, latest first",
   access: "moderator",
   shows: ["moderation", "meets", "reviews"],
+  costly: true,
   response: activitySchema,
 });

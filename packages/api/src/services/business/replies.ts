@@ -47,14 +47,19 @@ export async function listBusinessReviews(
   };
 }
 
-async function requireAnswerable(context: ViewerContext, reviewId: string): Promise<void> {
+async function requireAnswerable(
+  context: ViewerContext,
+  reviewId: string,
+): Promise<{ ownerReply: string | null }> {
   const { db, viewer } = context;
   await lockOwnAccount(context);
-  const [review] = await db
-    .select({ placeId: reviews.placeId })
+  const [found] = await db
+    .select({ placeId: reviews.placeId, ownerReply: reviews.ownerReply })
     .from(reviews)
     .where(and(eq(reviews.id, reviewId), reviewPublishedTo(viewer.id)));
-  await requireOwnPlace(context, orNotFound(review, "review").placeId);
+  const review = orNotFound(found, "review");
+  await requireOwnPlace(context, review.placeId);
+  return review;
 }
 
 export async function putReply(
@@ -62,10 +67,9 @@ export async function putReply(
   reviewId: string,
   text: string,
 ): Promise<Reply> {
-  await requireAnswerable(context, reviewId);
-  const [last] = await context.db.select().from(replies).where(eq(replies.reviewId, reviewId));
+  const { ownerReply } = await requireAnswerable(context, reviewId);
   // Going back to the published words shows nobody anything new, and drops the edit.
-  const isPublished = text === last?.publishedText;
+  const isPublished = text === ownerReply;
   const version = {
     text,
     status: isPublished ? "approved" : "pending",

@@ -9,9 +9,12 @@ import { allowances } from "@dish/domain/business/plans";
 import { and, eq, lte, not, notExists } from "drizzle-orm";
 import { trimHighlights } from "./highlights";
 
-async function lapseSubscriptions(outer: Context): Promise<void> {
+const OWNERS_PER_PASS = 25;
+
+async function lapseSubscriptions(outer: Context): Promise<boolean> {
   const isDue = and(not(subscriptions.lapsed), lte(subscriptions.renewsAt, outer.now));
-  for (const { ownerId } of await outer.db.select().from(subscriptions).where(isDue)) {
+  const due = await outer.db.select().from(subscriptions).where(isDue).limit(OWNERS_PER_PASS);
+  for (const { ownerId } of due) {
     await inTransaction(outer, async (context) => {
       await lockUser(context, ownerId);
       const [lapsed] = await context.db
@@ -22,6 +25,7 @@ async function lapseSubscriptions(outer: Context): Promise<void> {
       if (lapsed) await trimHighlights(context, ownerId, allowances.free.highlights);
     });
   }
+  return due.length === OWNERS_PER_PASS;
 }
 
 async function withdrawRepliesToRemovedReviews({ db }: Context): Promise<void> {

@@ -4,13 +4,13 @@ import { users } from "@dish/api/db/schema/users";
 import type { Context } from "@dish/api/services/core/context";
 import { notify } from "@dish/api/services/core/notify";
 import { inTransaction } from "@dish/api/services/core/transaction";
-import { lockUser } from "@dish/api/services/core/users";
 import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { entryWaitsFor, reportWaitsFor } from "./waiting";
 
 /** How long a moderator who has read the last notice, or has not, is left in peace. */
 const QUIET_MS = { read: HOUR_MS, unread: DAY_MS };
+const repeatKey = "office";
 
 async function hasWork({ db }: Context, moderatorId: string): Promise<boolean> {
   const found = await db
@@ -22,17 +22,12 @@ async function hasWork({ db }: Context, moderatorId: string): Promise<boolean> {
   return found.length > 0;
 }
 
-async function remind(context: Context, userId: string): Promise<void> {
-  const { db, now } = context;
-  if ((await lockUser(context, userId)).closedAt) return;
-  const theNotice = and(
-    eq(notifications.userId, userId),
-    sql`${notifications.event}->>'type' = 'office.waiting'`,
-  );
-  const [last] = await db.select().from(notifications).where(theNotice);
-  if (last && addMs(last.createdAt, QUIET_MS[last.read ? "read" : "unread"]) > now) return;
-  await db.delete(notifications).where(theNotice);
-  await notify(context, { userId, event: { type: "office.waiting" } });
+async function wasToldLately({ db, now }: Context, userId: string): Promise<boolean> {
+  const [last] = await db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), eq(notifications.repeatKey, repeatKey)));
+  return last !== undefined && addMs(last.createdAt, QUIET_MS[last.read ? "read" : "unread"]) > now;
 }
 
 /** Each moderator has one notice, however much waits. */
@@ -41,8 +36,10 @@ export async function remindModerators(context: Context): Promise<void> {
     .select({ id: users.id })
     .from(users)
     .where(and(sql`${users.moderator}`, isNull(users.suspendedAt)));
-  for (const { id } of moderators) {
-    if (await hasWork(context, id))
-      await inTransaction(context, (transaction) => remind(transaction, id));
+  for (const { id: userId } of moderators) {
+    if ((await wasToldLately(context, userId)) || !(await hasWork(context, userId))) continue;
+    await inTransaction(context, (transaction) =>
+      notify(transaction, { userId, repeatKey, event: { type: "office.waiting" } }),
+    );
   }
 }

@@ -7,6 +7,7 @@ import { notify } from "@dish/api/services/core/notify";
 import { lockUser } from "@dish/api/services/core/users";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { logDecision } from "@dish/api/services/queue/log";
+import { requireVersion } from "@dish/api/services/reviews/approve";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { and, eq, gt, isNotNull } from "drizzle-orm";
 import { contentHandlers, reportHandlers } from "./registry";
@@ -27,10 +28,17 @@ const rejectAfterAll: TakeDown = async (context, entry, reason) => {
 
 const { review, user } = reportHandlers;
 
+const takeDownVersion: TakeDown = async (context, { targetId }, reason) => {
+  const { id, leadingVersionId } = (await requireVersion(context, targetId)).review;
+  if (leadingVersionId !== targetId)
+    throw new Problem("superseded", "Another visit is the public one.");
+  await review.act(context, id, "remove", reason);
+};
+
 /** Each tells the author, with the reason. */
-const takeDowns: Partial<Record<ContentKind, TakeDown>> = {
-  review: (context, { targetId }, reason) => review.act(context, targetId, "remove", reason),
+const takeDowns: Record<ContentKind, TakeDown> = {
   name: (context, { authorId }, reason) => user.act(context, authorId, "reset_name", reason),
+  review: takeDownVersion,
   bio: (context, { authorId }, reason) => user.act(context, authorId, "remove_bio", reason),
   profile_photo: (context, { authorId }, reason) =>
     user.act(context, authorId, "remove_photo", reason),
@@ -76,7 +84,7 @@ export async function takeDownQueueEntry(
   if ((await countLaterApprovals(context, entry)) > 0) {
     throw new Problem("superseded", "A later version was approved.");
   }
-  await takeDowns[kind]?.(context, entry, reason);
+  await takeDowns[kind](context, entry, reason);
   await logDecision(context, {
     action: "take_down",
     targetType: kind,

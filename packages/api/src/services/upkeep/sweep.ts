@@ -9,7 +9,9 @@ import { deleteDue, type SweepStep } from "@dish/api/services/core/sweep-step";
 import { ageTrends } from "@dish/api/services/dishes/sweeps";
 import { purgeExpiredMedia } from "@dish/api/services/media/purge";
 import { meetSweeps } from "@dish/api/services/meets/sweeps";
+import { remindModerators } from "@dish/api/services/moderation/sweeps";
 import { expireFriendLinks } from "@dish/api/services/people/friend-links";
+import { safetySweeps } from "@dish/api/services/safety/sweeps";
 import { lte } from "drizzle-orm";
 import { finishMeets } from "./finish-meets";
 
@@ -31,6 +33,8 @@ const steps: SweepStep[] = [
   finishMeets,
   ageTrends,
   ...businessSweeps,
+  ...safetySweeps,
+  remindModerators,
   expireFriendLinks,
   endIdleSessions,
   forgetOldRequests,
