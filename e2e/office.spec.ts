@@ -5,7 +5,7 @@ import { getDish } from "@dish/domain/dishes/endpoints";
 import { getMeet, hostMeet } from "@dish/domain/meets/endpoints";
 import { createReport, listQueue, resolveReports } from "@dish/domain/moderation/endpoints";
 import { getReview } from "@dish/domain/reviews/endpoints";
-import { addMs, DAY_MS } from "@dish/domain/time/durations";
+import { addMs, HOUR_MS } from "@dish/domain/time/durations";
 import type { Page } from "@playwright/test";
 import { expect, expectAccessible, test } from "./support/test";
 
@@ -13,6 +13,13 @@ const DESKTOP = { viewport: { width: 1280, height: 800 } };
 const DECISIONS = "**/moderation/queue/*/decision";
 
 const cardOf = (page: Page) => page.getByRole("article", { name: "Waiting for a decision" });
+
+/** A card takes no press until it has been on screen for a moment. */
+async function pressOn(page: Page, shown: string, key: string) {
+  await expect(cardOf(page)).toContainText(shown);
+  await expect(cardOf(page).getByRole("button", { name: "Approve" })).toBeEnabled();
+  await page.keyboard.press(key);
+}
 
 test("each keystroke decides one card, without waiting for the server", async ({
   server,
@@ -39,22 +46,24 @@ test("each keystroke decides one card, without waiting for the server", async ({
   await page.route(DECISIONS, (route) => held.then(() => route.continue()));
 
   // The second press is the key repeating while held down, which must approve nothing.
+  await expect(card.getByRole("button", { name: "Approve" })).toBeEnabled();
   await page.keyboard.down("a");
+  await expect(card).toContainText("Blanquette");
+  await expect(card.getByRole("button", { name: "Approve" })).toBeEnabled();
   await page.keyboard.down("a");
   await page.keyboard.up("a");
   await expect(card).toContainText("Blanquette");
   await page.keyboard.press("j");
   await expect(card).toContainText("Cassoulet");
   await page.keyboard.press("k");
-  await page.keyboard.press("a");
+  await pressOn(page, "Blanquette", "a");
 
-  await page.keyboard.press("r");
+  await pressOn(page, "Cassoulet", "r");
   await expect(page.getByRole("dialog", { name: "Reject" })).toBeVisible();
   await expectAccessible(page);
   await page.keyboard.press("1");
-  await expect(card).toContainText("Daube");
 
-  await page.keyboard.press("r");
+  await pressOn(page, "Daube", "r");
   await page.getByRole("dialog").waitFor();
   await page.keyboard.press("t");
   await page.keyboard.type("A dark jar, 2 of them");
@@ -86,7 +95,7 @@ test("every kind of content is decided and logged by name, and a lost decision c
     text: "Dry.",
   });
   await olga.call(createClaim, { body: { placeId, mediaId: await olga.upload() } });
-  const startsAt = addMs(server.now(), DAY_MS).toISOString();
+  const startsAt = addMs(server.now(), 3 * HOUR_MS).toISOString();
   const meet = await bea.call(hostMeet, {
     body: { dishId, startsAt, type: "other", description: "Bring a poem" },
   });
@@ -163,7 +172,12 @@ test("reports are grouped, acted on and logged, and a suspension is lifted", asy
   await groups.last().getByRole("button", { name: "Dismiss" }).click();
   await expect(groups).toHaveCount(1);
   // Troll has neither a bio nor a photo to remove.
-  await expect(groups.getByRole("button")).toHaveText(["Dismiss", /^Suspend/, /^Reset/]);
+  await expect(groups.getByRole("button")).toHaveText([
+    "Dismiss",
+    /^Suspend the/,
+    /^Suspend, and/,
+    /^Reset/,
+  ]);
   await page.getByRole("button", { name: "Suspend the account" }).click();
   await page.getByRole("button", { name: "Harassment" }).click();
   await expect(page.getByText("No open reports")).toBeVisible();
@@ -216,6 +230,42 @@ test("a misspelt dish is merged into the right one, which is then renamed", asyn
     cuisine: "italian",
     avgRating: 4.5,
   });
+});
+
+test("a double press decides one card, which can be taken down, and its author reads why in French", async ({
+  server,
+  open,
+}) => {
+  const author = await server.person("Hal");
+  const reviews: { id: string }[] = [];
+  for (const dishName of ["Escargots", "Flamiche", "Garbure"]) {
+    reviews.push(await server.postReview(author, { dishName }));
+  }
+  const statuses = async () =>
+    (await Promise.all(reviews.map(({ id }) => author.call(getReview, { params: { id } })))).map(
+      ({ status }) => status,
+    );
+  const page = await open(await server.moderator(), "/office", DESKTOP);
+  await expect(page).toHaveTitle(/^\(3\) Back office/);
+  await cardOf(page).getByRole("button", { name: "Approve" }).dblclick({ delay: 50 });
+  await pressOn(page, "Flamiche", "a");
+  await page.keyboard.press("a");
+  await expect(page.getByRole("link", { name: "Queue" })).toHaveText("Queue1");
+  await expect(page.getByRole("button", { name: "Take down" })).toHaveCount(2);
+  expect(await statuses()).toEqual(["approved", "approved", "pending"]);
+
+  await pressOn(page, "Garbure", "u");
+  await expectAccessible(page);
+  await page.keyboard.press("a");
+  await page.keyboard.press("1");
+  await expect.poll(statuses).toEqual(["approved", "rejected", "pending"]);
+
+  await page.getByRole("link", { name: "Overview" }).click();
+  await expect(page.getByRole("row", { name: /^Review 1 / })).toBeVisible();
+  await expectAccessible(page);
+
+  const app = await open(author, "/app/notifications", { locale: "fr-FR" });
+  await expect(app.getByText(/Flamiche · La photo ne montre pas/)).toBeVisible();
 });
 
 test("someone who is not a moderator sees no queue", async ({ server, open }) => {

@@ -101,10 +101,10 @@ test("statistics count one dish's approved reviews by week, for 30 days or 12 mo
     server.setTime(instant);
     return server.publishReview(await server.signUp(), { placeId, dishName, rating });
   }
-  const { dishId } = await reviewOn("2027-05-10T23:59:00Z", 1);
-  await reviewOn("2027-05-11T00:00:00Z", 3);
-  await reviewOn("2027-06-06T23:59:00Z", 4);
-  await reviewOn("2027-06-07T00:00:00Z", 5);
+  const { dishId } = await reviewOn("2027-05-10T23:59:00+02:00", 1);
+  await reviewOn("2027-05-11T00:00:00+02:00", 3);
+  await reviewOn("2027-06-06T23:59:00+02:00", 4);
+  await reviewOn("2027-06-07T00:00:00+02:00", 5);
   await reviewOn("2027-06-09T08:00:00Z", 4);
   await reviewOn("2027-06-09T09:00:00Z", 1, "Another dish");
   await server.postReview(await server.signUp(), { dishId, rating: 1 });

@@ -111,6 +111,7 @@ describe("closing an account", () => {
       "meet_members",
       "meets",
       "moderation_log",
+      "review_versions",
       "reviews",
       "users",
     ]);

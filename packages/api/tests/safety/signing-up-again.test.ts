@@ -93,7 +93,7 @@ test("a bar and the joins used carry over", async () => {
   const [guest, host] = [await signUp(), await signUp()];
   const barred = await hostMeet(host);
   await guest.ok("POST", `/meets/${barred.id}/join`);
-  await host.ok("DELETE", `/meets/${barred.id}/members/${guest.id}`);
+  await host.ok("DELETE", `/meets/${barred.id}/guests/${guest.id}`);
   const again = await startAfresh(guest);
   expect((await again.post(`/meets/${barred.id}/join`)).status).toBeGreaterThanOrEqual(400);
 

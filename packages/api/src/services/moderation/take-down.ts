@@ -2,9 +2,11 @@ import { replies } from "@dish/api/db/schema/business";
 import { queueEntries } from "@dish/api/db/schema/moderation";
 import { orNotFound, Problem } from "@dish/api/problem";
 import { takeDownReply } from "@dish/api/services/business/reply-moderation";
+import { saveCorrection } from "@dish/api/services/catalogue/correct-place";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { notify } from "@dish/api/services/core/notify";
 import { lockUser } from "@dish/api/services/core/users";
+import { requirePlace } from "@dish/api/services/places/identity";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { logDecision } from "@dish/api/services/queue/log";
 import { requireVersion } from "@dish/api/services/reviews/approve";
@@ -35,6 +37,12 @@ const takeDownVersion: TakeDown = async (context, { targetId }, reason) => {
   await review.act(context, id, "remove", reason);
 };
 
+const takeDownOwnersWords: TakeDown = async (context, entry, reason) => {
+  const place = await requirePlace(context, entry.targetId);
+  await saveCorrection(context, place, { website: null, otherNames: [] });
+  await rejectAfterAll(context, entry, reason);
+};
+
 /** Each tells the author, with the reason. */
 const takeDowns: Record<ContentKind, TakeDown> = {
   name: (context, { authorId }, reason) => user.act(context, authorId, "reset_name", reason),
@@ -46,6 +54,7 @@ const takeDowns: Record<ContentKind, TakeDown> = {
     takeDownReply(context, eq(replies.id, targetId), reason),
   meet: rejectAfterAll,
   claim: rejectAfterAll,
+  place_details: takeDownOwnersWords,
 };
 
 function countLaterApprovals({ db }: ViewerContext, { authorId, kind, targetId, seq }: Entry) {
