@@ -131,10 +131,13 @@ test("a friend link survives signing up, and a block ends the friendship", async
   await button(anasPage, "Block").click();
   await button(anasPage, "Block").click();
   await expect(anasPage.getByText("No friends yet")).toBeVisible();
+  await page.reload();
   await expect(page.getByText("Nothing here")).toBeVisible();
 
   await anasPage.goto("/app/settings/blocked");
   await button(anasPage, "Unblock Noor").click();
+  await expect(button(anasPage, "Unblock Noor")).toBeHidden();
+  await page.reload();
   await expect(page.getByRole("img", { name: "Blurred photo of Ana" })).toBeVisible();
 });
 
@@ -143,7 +146,7 @@ test("a bio and a photo wait for a moderator, and a rejection says why", async (
   open,
 }) => {
   const page = await open(await server.person("Ana"), "/app/profile");
-  await button(page, "Edit bio and photo").click();
+  await button(page, "Edit profile").click();
   await button(page, "Add a photo").click();
   await choosePhoto(button(page, "Choose from the gallery"));
   await expect(button(page, "Change photo")).toBeVisible();

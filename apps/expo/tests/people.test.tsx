@@ -75,6 +75,15 @@ it("copies the running friend link, without ending it by making another", async 
   expect(api.callsTo(createFriendLink)).toEqual([]);
 });
 
+it("makes no new friend link when it cannot read the running one", async () => {
+  api.loseConnection(getOwnFriendLink);
+  api.answer(listFriends, { items: [] });
+  await renderPart(<FriendsScreen />);
+  await press("Copy friend link");
+  expect(await screen.findByText(/connection/i)).toBeOnTheScreen();
+  expect(api.callsTo(createFriendLink)).toEqual([]);
+});
+
 it("hands the data export to the share sheet", async () => {
   api.answer(exportAccount, { exportedAt: "2027-01-06T12:00:00Z", account: camille });
   await renderPart(<SettingsScreen />);
@@ -107,13 +116,13 @@ it("offers Plan a meet on a profile where interest is mutual", async () => {
       memberSince: "2026-03-01",
       newcomer: false,
       reviewCount: 0,
-      meals: 0,
+      meals: 1,
       taste: null,
       photoUnlocked: false,
     },
   });
   await renderApp(`/person/${id}`);
   expect(await screen.findByRole("button", { name: "Plan a meet" })).toBeEnabled();
-  expect(screen.getByText("1 meal shared")).toBeOnTheScreen();
+  expect(screen.getByText(/no reviews yet · 1 meal$/)).toBeOnTheScreen();
   expect(screen.queryByText(/Unlock photo/)).toBeNull();
 });

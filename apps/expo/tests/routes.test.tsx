@@ -47,6 +47,7 @@ const ROUTES: Record<string, RegExp> = {
   "settings/blocked": /Sample displayName 1/,
   "settings/index": /Blocked people/,
   shop: /€0.49/,
+  "taste-matches": /Sample displayName 1/,
   // It gives way to the map for someone who is signed in.
   "sign-in": /Sample name 1/,
 };

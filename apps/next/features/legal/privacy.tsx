@@ -22,7 +22,9 @@ export function PrivacyPage(): ReactNode {
       </Part>
       <Part title={t`Who sees what`}>
         <Points>
-          <li>{t`Members see your name, badges, number of meets attended, approved bio and approved reviews. They never see your date of birth or your home area.`}</li>
+          <li>{t`Members see your name, the month that you joined, your badges, number of meets attended, approved bio and approved reviews. They never see your date of birth or your home area.`}</li>
+          <li>{t`On your profile, and on a meet that you host or ask to join, members see how your approved ratings compare with theirs, the dishes that you both loved and your favourites. A table sees what its members love in common. Your friends also see your ratings on dishes, on the map and among recent meals. Nobody sees your saved dishes.`}</li>
+          <li>{t`You are listed under “People with your taste” only if you agree to it, and you can turn it off there. The list shows no distance and no home.`}</li>
           <li>{t`Your profile photo is blurred, except for friends, Premium members and those who unlock it with coins.`}</li>
           <li>{t`The host of an open meet is named on it. Guests are named only to the others at the table.`}</li>
           <li>{t`A friendly meet that you host shows each member the cuisines that you both like.`}</li>

@@ -14,6 +14,7 @@ import { useController } from "react-hook-form";
 import { z } from "zod";
 import { reportWords } from "./reasons";
 import { type Blockable, useBlock } from "./use-block";
+import { useUnlockWarning } from "./use-unlock-warning";
 
 interface ReportDialogProps {
   open: boolean;
@@ -31,6 +32,7 @@ function ReportForm({ open, onClose, targetType, targetId, person, onBlocked }: 
   const { t } = useLingui();
   const [alsoBlock, setAlsoBlock] = useState(false);
   const { block } = useBlock(person, onBlocked);
+  const warning = useUnlockWarning(alsoBlock ? person?.id : undefined);
   const { form, submit, isSending, needsRetry, draft } = useApiForm({
     endpoint: createReport,
     schema,
@@ -85,6 +87,7 @@ function ReportForm({ open, onClose, targetType, targetId, person, onBlocked }: 
       {person && (
         <Checkbox
           label={t`Also block ${name}`}
+          hint={warning}
           checked={alsoBlock}
           onCheckedChange={setAlsoBlock}
         />

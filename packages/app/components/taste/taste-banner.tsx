@@ -2,7 +2,7 @@ import type { Taste } from "@dish/domain/taste/taste";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Sparkles } from "@dish/ui/src/icons/sparkles";
 import { Utensils } from "@dish/ui/src/icons/utensils";
-import { useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react";
 import type { ReactNode } from "react";
 import { tasteWords } from "./words";
 

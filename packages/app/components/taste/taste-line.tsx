@@ -1,7 +1,7 @@
 import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
 import type { Taste } from "@dish/domain/taste/taste";
 import { Text } from "@dish/ui/src/elements/text";
-import { useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { bothLovedWords, tasteWords } from "./words";

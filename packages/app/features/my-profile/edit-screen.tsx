@@ -16,9 +16,10 @@ import { z } from "zod";
 import { CheckState } from "./check-state";
 import { PhotoEditor } from "./photo-editor";
 
-/** A name that is older than a rule must not hold up the bio, so it is checked only once changed. */
+/** A name that is older than a rule must not hold up the bio. The server checks any new one. */
 function schemaKeeping(savedName: string) {
-  return z.object({ displayName: z.literal(savedName).or(displayNameSchema), bio: bioSchema });
+  const followsRules = displayNameSchema.safeParse(savedName).success;
+  return z.object({ displayName: followsRules ? displayNameSchema : z.string(), bio: bioSchema });
 }
 
 function textsOf({ submittedName, displayName, bio }: Account): {
@@ -49,7 +50,7 @@ export function EditProfileScreen(): ReactNode {
 
   return (
     <Page
-      title={t`Edit bio and photo`}
+      title={t`Edit profile`}
       backTo="/profile"
       footer={
         <Button loading={isSending} onPress={submit}>

@@ -38,7 +38,7 @@ export function Identity(): ReactNode {
           className="flex-1"
           onPress={() => router.push("/edit-profile")}
         >
-          {t`Edit bio and photo`}
+          {t`Edit profile`}
         </Button>
         <IconButton
           variant="outline"

@@ -6,7 +6,7 @@ import { Badge } from "@dish/ui/src/elements/badge";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
-import { useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";

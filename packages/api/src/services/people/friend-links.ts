@@ -2,6 +2,7 @@ import { friendLinkBars, friendLinks } from "@dish/api/db/schema/people";
 import { orNotFound } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { randomToken } from "@dish/api/services/core/secrets";
+import { deleteDue } from "@dish/api/services/core/sweep-step";
 import { FRIEND_LINK_DAYS, type FriendLink } from "@dish/domain/people/friends";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, eq, gt, lte, notExists, sql } from "drizzle-orm";
@@ -65,6 +66,6 @@ export async function barFromFriendLink(
     .onConflictDoNothing();
 }
 
-export async function expireFriendLinks({ db, now }: Context): Promise<void> {
-  await db.delete(friendLinks).where(lte(friendLinks.expiresAt, now));
+export function expireFriendLinks(context: Context): Promise<boolean> {
+  return deleteDue(context, friendLinks, lte(friendLinks.expiresAt, context.now));
 }
