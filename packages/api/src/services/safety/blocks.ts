@@ -6,6 +6,7 @@ import { fieldProblem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { nudge } from "@dish/api/services/core/notify";
 import { separateInMeets } from "@dish/api/services/meets/separate";
+import { barFromFriendLink } from "@dish/api/services/people/friend-links";
 import { lockPair } from "@dish/api/services/people/lock-pair";
 import { eitherWay } from "@dish/api/services/people/ties";
 import type { List } from "@dish/domain/http/fields";
@@ -37,6 +38,7 @@ export async function blockPerson(
     .returning();
   if (isNew) {
     await endTies(context, blockerId, blockedId);
+    await barFromFriendLink(context, blockedId);
     await separateInMeets(context, blockerId, blockedId);
     await nudge(context, [blockerId]);
   }
