@@ -99,6 +99,8 @@ ALTER TABLE "meets" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> stateme
 ALTER TABLE "queue_entries" ADD COLUMN "approved_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "reports" ADD COLUMN "person_id" uuid;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "repeat_key" text;--> statement-breakpoint
+ALTER TABLE "blocks" ADD COLUMN "blocked_name" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "blocks" ADD COLUMN "inherited" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "opening_hours" text;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "phone" text;--> statement-breakpoint
 ALTER TABLE "places" ADD COLUMN "website" text;--> statement-breakpoint
@@ -140,7 +142,9 @@ UPDATE "replies" SET "published_text" = (SELECT "owner_reply" FROM "reviews" WHE
 -- What was carried with no time limit gets one. The accounts that it came from are not known.
 INSERT INTO "closed_accounts" ("account_hash", "subject_hash", "expires_at")
 SELECT "subject_hash", "subject_hash", now() + interval '730 days'
-FROM (SELECT "subject_hash" FROM "carried_suspensions" UNION SELECT "subject_hash" FROM "carried_blocks") AS "carried";--> statement-breakpoint
+FROM (SELECT "subject_hash" FROM "carried_suspensions" UNION SELECT "subject_hash" FROM "carried_blocks") AS "carried";
+--> statement-breakpoint
+UPDATE "blocks" SET "blocked_name" = (SELECT "display_name" FROM "users" WHERE "id" = "blocked_id");--> statement-breakpoint
 -- Each stored review becomes a version, under the same id. One that waited beside a published
 -- review corrects that visit, unless it has both another photo and another day.
 INSERT INTO "review_versions" ("id", "seq", "author_id", "rating", "text", "media_id", "status", "rejection_reason", "eaten_on", "created_at", "edited_on", "review_id", "visit_id")
@@ -203,6 +207,7 @@ CREATE INDEX "places_closed" ON "places" USING btree ("closed_at") WHERE "places
 CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;--> statement-breakpoint
 CREATE INDEX "reviews_ratings" ON "reviews" USING btree ("author_id","dish_id","rating") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "users_invitable" ON "users" USING gist (point(tan(radians(45 - "home_lat"::float8 / 2)) * cosd("home_lng"), tan(radians(45 - "home_lat"::float8 / 2)) * sind("home_lng")),tstzrange("invitable_from", null)) WHERE "users"."home_lat" is not null;--> statement-breakpoint
+CREATE INDEX "users_moderators" ON "users" USING btree ("id") WHERE "users"."moderator";--> statement-breakpoint
 CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."cuisine") >= 0;--> statement-breakpoint
 CREATE INDEX "listings_best_of_name" ON "listings" USING gist (point(hashtext("name_key"), hashtext("name_key")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."name_key") >= 0;--> statement-breakpoint
 CREATE INDEX "queue_entries_author" ON "queue_entries" USING btree ("author_id","state");

@@ -12,3 +12,5 @@ UPDATE "replies" SET "published_text" = (SELECT "owner_reply" FROM "reviews" WHE
 INSERT INTO "closed_accounts" ("account_hash", "subject_hash", "expires_at")
 SELECT "subject_hash", "subject_hash", now() + interval '730 days'
 FROM (SELECT "subject_hash" FROM "carried_suspensions" UNION SELECT "subject_hash" FROM "carried_blocks") AS "carried";
+--> statement-breakpoint
+UPDATE "blocks" SET "blocked_name" = (SELECT "display_name" FROM "users" WHERE "id" = "blocked_id");

@@ -107,6 +107,27 @@ test("a bar and the joins used carry over", async () => {
   expect(fourth.body.code).toBe("join_limit");
 });
 
+test("a block gives away neither a later name nor the next account", async () => {
+  const [victim, stalker] = [await signUp({ displayName: "Vera" }), await signUp()];
+  const known = async () => [
+    await stalker.items("/blocks"),
+    (await stalker.ok("GET", "/account/export")).blocked,
+  ];
+  const block = () => stalker.ok("POST", "/blocks", { blockedId: victim.id });
+  await block();
+  await victim.ok("POST", "/blocks", { blockedId: stalker.id });
+  await victim.ok("PATCH", "/account", { displayName: "Wren" });
+  await server.approve(victim.id, "name");
+  expect(await known()).toEqual(Array(2).fill([{ id: victim.id, displayName: "Vera" }]));
+  await stalker.ok("DELETE", `/blocks/${victim.id}`);
+  await block();
+  expect(await known()).toEqual(Array(2).fill([{ id: victim.id, displayName: "" }]));
+
+  const again = await startAfresh(victim);
+  expect(await known()).toEqual([[], []]);
+  expect((await stalker.get(`/users/${again.id}`)).status).toBe(404);
+});
+
 test("someone who closes while suspended stays listed, and can win their appeal", async () => {
   const person = await signUp();
   await sanction(person, "suspend");

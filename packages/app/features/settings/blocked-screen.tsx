@@ -12,8 +12,9 @@ import { Ban } from "@dish/ui/src/icons/ban";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
-function BlockedPerson({ id, displayName }: { id: string; displayName: string }) {
+function BlockedPerson({ id, displayName: knownName }: { id: string; displayName: string }) {
   const { t } = useLingui();
+  const displayName = knownName || t`A member`;
   const unblock = useApiMutation(unblockPerson, {
     onSuccess: () => toast.success(t`${displayName} is unblocked`),
   });

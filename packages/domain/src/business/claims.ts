@@ -34,6 +34,7 @@ export const createClaim = endpoint({
   summary: "Claim a place that has no owner. It replaces one's earlier claim there",
   access: "member",
   changes: ["business", "moderation"],
+  limit: { allowed: 30, per: "day" },
   body: claimSubmissionSchema,
   response: claimSchema,
   creates: true,

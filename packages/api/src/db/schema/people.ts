@@ -1,6 +1,6 @@
 import { instant, sequence } from "@dish/api/db/columns";
 import { sql } from "drizzle-orm";
-import { check, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "./users";
 
 const person = () =>
@@ -10,7 +10,16 @@ const person = () =>
 
 export const blocks = pgTable(
   "blocks",
-  { blockerId: person(), blockedId: person(), seq: sequence(), createdAt: instant().notNull() },
+  {
+    blockerId: person(),
+    blockedId: person(),
+    /** As the blocker last saw it, so that a block does not follow someone's changes of name. */
+    blockedName: text().notNull().default(""),
+    /** Carried from a closed account. It is not listed, which would give the new account away. */
+    inherited: boolean().notNull().default(false),
+    seq: sequence(),
+    createdAt: instant().notNull(),
+  },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index("blocks_received").on(table.blockedId, table.blockerId),

@@ -64,6 +64,7 @@ export const users = pgTable(
         sql`tstzrange(${table.invitableFrom}, null)`,
       )
       .where(sql`${table.homeLat} is not null`),
+    index("users_moderators").on(table.id).where(sql`${table.moderator}`),
     index("users_suspended").on(table.suspendedAt).where(sql`${table.suspendedAt} is not null`),
   ],
 );

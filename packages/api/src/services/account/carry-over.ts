@@ -92,5 +92,12 @@ export async function carryOverToNewAccount(
   if (carried.length === 0) return;
   await db
     .insert(blocks)
-    .values(carried.map(({ blockerId }) => ({ blockerId, blockedId: userId, createdAt: now })));
+    .values(
+      carried.map(({ blockerId }) => ({
+        blockerId,
+        blockedId: userId,
+        inherited: true,
+        createdAt: now,
+      })),
+    );
 }

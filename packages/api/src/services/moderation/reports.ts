@@ -1,6 +1,7 @@
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
 import { onlyRow } from "@dish/api/db/rows";
 import { reports } from "@dish/api/db/schema/moderation";
+import { users } from "@dish/api/db/schema/users";
 import { Problem } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
@@ -54,10 +55,13 @@ export async function listReportGroups(
   cursor: string | undefined,
 ): Promise<List<ReportGroup>> {
   const { db, viewer } = context;
-  const turn = sql`row_number() over (partition by ${reports.reporterId} order by ${reports.createdAt})`;
+  // Closed accounts count as one, or signing up again would jump the line.
+  const reporter = sql`case when ${users.closedAt} is null then ${users.id} end`;
+  const turn = sql`row_number() over (partition by ${reporter} order by ${reports.createdAt})`;
   const open = db
     .select({ ...getTableColumns(reports), turn: turn.as("turn") })
     .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporterId))
     .where(reportWaitsFor(viewer.id))
     .as("open");
   const firstReportedAt = sql`min(${open.createdAt})`.mapWith(reports.createdAt);

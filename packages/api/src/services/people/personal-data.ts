@@ -9,7 +9,7 @@ import {
 } from "@dish/api/db/schema/people";
 import { users } from "@dish/api/db/schema/users";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
-import { eq, inArray, or, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, not, or, type SQLWrapper } from "drizzle-orm";
 import { friendIdsOf } from "./ties";
 
 /** Only the ties that the person made. Who is interested in them, or blocked them, is others' data. */
@@ -30,9 +30,10 @@ export async function exportTies({ db, viewer: { id } }: ViewerContext) {
         .from(photoUnlocks)
         .where(eq(photoUnlocks.viewerId, id)),
     ),
-    blocked: await people(
-      db.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, id)),
-    ),
+    blocked: await db
+      .select({ id: blocks.blockedId, displayName: blocks.blockedName })
+      .from(blocks)
+      .where(and(eq(blocks.blockerId, id), not(blocks.inherited))),
   };
 }
 

@@ -1,7 +1,6 @@
 import { beforeCursor, PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
 import { notifications } from "@dish/api/db/schema/notifications";
 import { blocks, friendships, interests, photoUnlocks } from "@dish/api/db/schema/people";
-import { users } from "@dish/api/db/schema/users";
 import { fieldProblem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { nudge } from "@dish/api/services/core/notify";
@@ -10,7 +9,7 @@ import { barFromFriendLink } from "@dish/api/services/people/friend-links";
 import { lockPair } from "@dish/api/services/people/lock-pair";
 import { eitherWay } from "@dish/api/services/people/ties";
 import type { List } from "@dish/domain/http/fields";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, not } from "drizzle-orm";
 
 async function endTies({ db }: Context, one: string, other: string): Promise<void> {
   await db.delete(interests).where(eitherWay([interests.fromId, interests.toId], one, other));
@@ -30,10 +29,12 @@ export async function blockPerson(
 ): Promise<{ blockerId: string; blockedId: string }> {
   const blockerId = context.viewer.id;
   if (blockedId === blockerId) throw fieldProblem("blockedId", "You cannot block yourself.");
-  await lockPair(context, blockedId);
+  const { other } = await lockPair(context, blockedId);
+  const theirBlock = and(eq(blocks.blockerId, blockedId), eq(blocks.blockedId, blockerId));
+  const blockedName = (await context.db.$count(blocks, theirBlock)) > 0 ? "" : other.displayName;
   const [isNew] = await context.db
     .insert(blocks)
-    .values({ blockerId, blockedId, createdAt: context.now })
+    .values({ blockerId, blockedId, blockedName, createdAt: context.now })
     .onConflictDoNothing()
     .returning();
   if (isNew) {
@@ -59,10 +60,11 @@ export async function listBlockedPeople(
   cursor: string | undefined,
 ): Promise<List<{ id: string; displayName: string }>> {
   const rows = await db
-    .select({ seq: blocks.seq, id: users.id, displayName: users.displayName })
+    .select({ seq: blocks.seq, id: blocks.blockedId, displayName: blocks.blockedName })
     .from(blocks)
-    .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, viewer.id), beforeCursor(blocks.seq, cursor)))
+    .where(
+      and(eq(blocks.blockerId, viewer.id), not(blocks.inherited), beforeCursor(blocks.seq, cursor)),
+    )
     .orderBy(desc(blocks.seq))
     .limit(PAGE_LIMIT);
   return pageOf(rows, ({ id, displayName }) => ({ id, displayName }));
