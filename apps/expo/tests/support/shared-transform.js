@@ -11,13 +11,21 @@ const INLINED = "process.env.EXPO_OS";
 // Named, so that it also applies to files outside this app's folder.
 const configFile = require.resolve("../../babel.config.js");
 
-const TOOLS = [__filename, configFile, require.resolve("../../../../package-lock.json")]
-  .reduce((hash, file) => hash.update(readFileSync(file)), createHash("sha1"))
+const root = path.join(__dirname, "../../../..");
+const compilers = Object.entries(require("../../../../package-lock.json").packages)
+  .filter(([name]) => /babel|nativewind|css-interop|worklets|lingui/.test(name))
+  .map(([name, { version }]) => name + version);
+
+/** Neither a new library nor another checkout needs everything compiled again. */
+const TOOLS = [readFileSync(__filename), readFileSync(configFile), ...compilers]
+  .reduce((hash, part) => hash.update(part), createHash("sha1"))
   .digest("hex");
 
 /** babel-jest's own key loads Babel's configuration again for every file. */
 function keyOf(source, file, { instrument }) {
-  return createHash("sha1").update(`${TOOLS}${instrument}${file}${source}`).digest("hex");
+  return createHash("sha1")
+    .update(`${TOOLS}${instrument}${path.relative(root, file)}${source}`)
+    .digest("hex");
 }
 
 function createTransformer({ platform }) {

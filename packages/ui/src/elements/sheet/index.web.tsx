@@ -42,7 +42,7 @@ export function Sheet(props: SheetProps): ReactNode {
     <View
       className={mergeClasses(
         "absolute inset-x-0 bottom-0",
-        !pulled && "duration-200 motion-safe:transition-[height]",
+        !pulled && "motion-safe:transition-[height]",
       )}
       style={[containerStyle, useSurface(), { height }]}
     >
