@@ -17,7 +17,7 @@ export function abilitiesIn(meet: Meet): Abilities {
   const isAhead = !hasStarted(meet);
   return {
     isOn,
-    canJoin: isOn && isAhead && !myRole,
+    canJoin: isOn && isAhead && !myRole && meet.entry !== "removed",
     canInvite: state === "open" && isAhead && myRole !== null && audience !== "unlisted",
     canLeave: (isOn || state === "draft") && myRole !== null && myRole !== "host",
     canManage: (isOn || state === "draft") && isAhead && myRole === "host",

@@ -1,5 +1,4 @@
 import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
-import { useFriendLink } from "@dish/app/components/people/use-friend-link";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import type { Meet } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
@@ -10,23 +9,14 @@ import { Text } from "@dish/ui/src/elements/text";
 import { CalendarPlus } from "@dish/ui/src/icons/calendar-plus";
 import { Star } from "@dish/ui/src/icons/star";
 import { User } from "@dish/ui/src/icons/user";
-import { UserPlus } from "@dish/ui/src/icons/user-plus";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { match } from "ts-pattern";
+import { StayInTouch } from "./stay-in-touch";
+import { WhoCame } from "./who-came";
 import { dishAtPlaceWords } from "./words";
-
-function FriendLinkButton() {
-  const { t } = useLingui();
-  const { copy, isBusy } = useFriendLink();
-  return (
-    <Button variant="link" size="sm" icon={UserPlus} loading={isBusy} onPress={copy}>
-      {t`Got on well? Copy your friend link`}
-    </Button>
-  );
-}
 
 function FollowUp({ meet }: { meet: Meet }) {
   const { t } = useLingui();
@@ -34,7 +24,7 @@ function FollowUp({ meet }: { meet: Meet }) {
   const others = meet.members.filter(({ id }) => id !== null && id !== account.id);
   if (others.length === 0) return null;
   return match(meetTypeRules[meet.type].followUp)
-    .with("stay_in_touch", () => <FriendLinkButton />)
+    .with("stay_in_touch", () => meet.afterwards && <StayInTouch meet={meet} others={others} />)
     .with("host_again", () => (
       <Button
         variant="link"
@@ -86,6 +76,7 @@ export function AfterwardsCard({ meet, action }: { meet: Meet; action?: ReactNod
       >
         {t`Rate this dish`}
       </Button>
+      {meet.afterwards && meet.members.length > 1 && <WhoCame meet={meet} />}
       <FollowUp meet={meet} />
     </Card>
   );

@@ -1,4 +1,10 @@
-import type { Choice, ChoiceOption, Payer, TableLanguage } from "@dish/domain/meets/choices";
+import type {
+  Choice,
+  ChoiceOption,
+  Payer,
+  TableLanguage,
+  WorkAim,
+} from "@dish/domain/meets/choices";
 import type { Meet } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import type { MessageDescriptor } from "@lingui/core";
@@ -60,3 +66,10 @@ export function headlineOf({ type, choices }: Meet): MessageDescriptor | undefin
   const option = headline ? choices[headline] : undefined;
   return option && optionNames[option];
 }
+
+export const aimNames: Record<WorkAim, MessageDescriptor> = {
+  hiring: msg`Hiring`,
+  looking: msg`Looking for work`,
+  mentoring: msg`Mentoring`,
+  swapping_notes: msg`Swapping notes`,
+};

@@ -1,14 +1,15 @@
-import { refetchScreens } from "@dish/app/provider/query/client";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { haptics } from "@dish/app/utils/haptics";
-import { declineInvitation, joinMeet } from "@dish/domain/meets/endpoints";
+import { declineInvitation, joinMeet, joinWaitlist, leaveMeet } from "@dish/domain/meets/endpoints";
 import type { Invitation, Meet } from "@dish/domain/meets/meet";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { Button } from "@dish/ui/src/elements/button";
 import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
+import { useState } from "react";
 import { View } from "react-native";
+import { match } from "ts-pattern";
 import { LimitDialog } from "./limit-dialog";
 import { SafetySheet } from "./safety-sheet";
 
@@ -19,54 +20,74 @@ interface JoinButtonsProps {
   onJoined?: () => void;
 }
 
-/** Join, with the safety sheet before it and the limit after it, and the way to decline. */
+const HALF = "min-w-[45%] grow";
+
+/** Every way to a seat: join, ask or wait, with the safety sheet before and the limit after, and the way out. */
 export function JoinButtons({ meet, invitation, size, onJoined }: JoinButtonsProps): ReactNode {
   const { t } = useLingui();
   const [showsSafety, setShowsSafety] = useState(false);
   const decline = useApiMutation(declineInvitation);
+  const withdraw = useApiMutation(leaveMeet);
+  const wait = useApiMutation(joinWaitlist);
   const join = useApiMutation(joinMeet, {
     handles: ["join_limit"],
-    onSuccess: () => {
+    onSuccess: ({ myRole }) => {
       haptics.success();
-      toast.success(t`You have a seat`);
-      onJoined?.();
-    },
-    onError: (error) => {
-      if (!error.isTemporary) refetchScreens();
+      toast.success(myRole ? t`You have a seat` : t`Your request is sent`);
+      if (myRole) onJoined?.();
     },
   });
-  const takeSeat = () => join.mutate({ params: { id: meet.id } });
+  const input = { params: { id: meet.id } };
   const nextFreeJoinAt = join.error?.problem?.nextFreeJoinAt;
-  const isFull = meet.state === "full";
-  const joinWords = invitation?.reason === "co_host" ? t`Co-host it` : t`Join`;
+  const wish = meet.myWish?.state;
+  const step = match({ wish, state: meet.state, entry: meet.entry, reason: invitation?.reason })
+    .with({ wish: "held" }, () => ({ send: join, label: t`Take my seat` }))
+    .with({ wish: "waiting" }, { wish: "asking" }, () => null)
+    .with({ state: "full" }, () => ({ send: wait, label: t`Join the waitlist` }))
+    .with({ entry: "ask" }, () => ({ send: join, label: t`Ask to join` }))
+    .with({ reason: "co_host" }, () => ({ send: join, label: t`Co-host it` }))
+    .otherwise(() => ({ send: join, label: t`Join` }));
+  const wayOut = match(wish)
+    .with("held", () => t`Pass it on`)
+    .with("waiting", () => t`Leave the waitlist`)
+    .with("asking", () => t`Withdraw my request`)
+    .otherwise(() => invitation && t`Not this time`);
+  const goOn = () => step?.send.mutate(input);
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <Button
-        size={size}
-        className="min-w-[45%] grow"
-        disabled={isFull}
-        loading={join.isPending}
-        onPress={meetTypeRules[meet.type].optIn ? () => setShowsSafety(true) : takeSeat}
-      >
-        {isFull ? t`No seat left` : joinWords}
-      </Button>
-      {invitation && (
+      {step && (
         <Button
+          key={step.label}
           size={size}
-          variant="outline"
-          className="min-w-[45%] grow"
-          loading={decline.isPending}
-          onPress={() => decline.mutate({ params: { id: invitation.id } })}
+          className={HALF}
+          loading={step.send.isPending}
+          onPress={meetTypeRules[meet.type].optIn ? () => setShowsSafety(true) : goOn}
         >
-          {t`Not this time`}
+          {step.label}
         </Button>
       )}
+      {wayOut ? (
+        <Button
+          key={wayOut}
+          size={size}
+          variant="outline"
+          className={HALF}
+          loading={decline.isPending || withdraw.isPending}
+          onPress={() =>
+            invitation && !wish
+              ? decline.mutate({ params: { id: invitation.id } })
+              : withdraw.mutate(input)
+          }
+        >
+          {wayOut}
+        </Button>
+      ) : null}
       <SafetySheet
         open={showsSafety}
         onClose={() => setShowsSafety(false)}
-        confirmLabel={t`Understood, join`}
-        onConfirm={takeSeat}
+        confirmLabel={t`Understood, go on`}
+        onConfirm={goOn}
       />
       {typeof nextFreeJoinAt === "string" && (
         <LimitDialog nextFreeJoinAt={nextFreeJoinAt} onClose={join.reset} />

@@ -14,7 +14,7 @@ import { Pressable, View } from "react-native";
 import { AvatarStack } from "./avatar-stack";
 import { TypeLine } from "./type-line";
 import { shortWhenWords } from "./when";
-import { audienceWords, seatsWords } from "./words";
+import { audienceWords, outingWords, ownTitleOf, seatsWords } from "./words";
 
 interface MeetCardProps {
   meet: Meet;
@@ -27,6 +27,8 @@ export function MeetCard({ meet, children }: MeetCardProps): ReactNode {
   const { position } = usePosition();
   const isStacked = useIsLargeText();
   const isHosting = meet.myRole === "host" || meet.myRole === "co_host";
+  const title = ownTitleOf(meet);
+  const outing = outingWords(meet);
   return (
     <Card className="gap-0 p-0">
       <Pressable
@@ -38,13 +40,16 @@ export function MeetCard({ meet, children }: MeetCardProps): ReactNode {
         <View className={mergeClasses("gap-0.5", isStacked ? "w-full" : "flex-1")}>
           <TypeLine meet={meet} />
           <Text variant="strong" numberOfLines={2}>
-            {meet.dish.name}
+            {title ?? meet.dish.name}
           </Text>
-          <Text className="font-medium text-sm">{shortWhenWords(meet)}</Text>
+          <Text className="font-medium text-sm">
+            {joinFacts(shortWhenWords(meet), title && meet.dish.name)}
+          </Text>
           <PlaceLine
             name={meet.place.name}
             distance={meet.state === "open" ? distanceWords(position, meet.place) : null}
           />
+          {outing ? <Text variant="muted" numberOfLines={1}>{t`Then: ${outing}`}</Text> : null}
           <View className="flex-row items-center gap-x-1.5">
             <AvatarStack members={meet.members} size={20} />
             <Text variant="muted" className="shrink">

@@ -5,8 +5,9 @@ import { useOrigin } from "@dish/app/components/location/use-origin";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { updateAccount } from "@dish/domain/account/endpoints";
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { cuisineSchema, cuisines } from "@dish/domain/dishes/cuisines";
-import { meetTypeSchema, meetTypes, typesOpenByDefault } from "@dish/domain/meets/types";
+import { isOptedIn, meetTypeSchema, meetTypes, typesOpenByDefault } from "@dish/domain/meets/types";
 import { Button } from "@dish/ui/src/elements/button";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { Dialog } from "@dish/ui/src/elements/dialog";
@@ -15,8 +16,10 @@ import { toast } from "@dish/ui/src/elements/toast";
 import { Switch } from "@dish/ui/src/elements/toggles";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { z } from "zod";
+import { toggled } from "./toggled";
 import { typeLooks } from "./type-looks";
 
 const DISTRICT_ZOOM = 12;
@@ -27,20 +30,25 @@ const schema = z.object({
   home: z.object({ lat: z.number(), lng: z.number() }).nullable(),
 });
 
-function toggled<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((each) => each !== item) : [...items, item];
+interface PreferencesDialogProps {
+  /** Ticked for someone who has yet to choose any. */
+  loved: Cuisine[];
+  onClose: () => void;
+  /** After saving with romantic meets newly ticked. */
+  onOptIn: () => void;
 }
 
-export function PreferencesDialog({ onClose }: { onClose: () => void }): ReactNode {
+export function PreferencesDialog({ loved, onClose, onOptIn }: PreferencesDialogProps): ReactNode {
   const { t } = useLingui();
   const { position } = useOrigin();
   const { homeLat: lat, homeLng: lng, cuisineLikes, meetTypes: ticked } = useAccount();
+  const [wasOptedIn] = useState(isOptedIn(ticked));
   const firstHome = cuisineLikes.length === 0 ? position : null;
   const { form, submit, isSending, needsRetry, draft } = useApiForm({
     endpoint: updateAccount,
     schema,
     defaultValues: {
-      cuisineLikes,
+      cuisineLikes: cuisineLikes.length > 0 ? cuisineLikes : loved,
       meetTypes: ticked.length > 0 ? ticked : typesOpenByDefault,
       home: lat === null || lng === null ? firstHome : { lat, lng },
     },
@@ -48,9 +56,10 @@ export function PreferencesDialog({ onClose }: { onClose: () => void }): ReactNo
     toInput: ({ home, ...tastes }) => ({
       body: { ...tastes, homeLat: home?.lat ?? null, homeLng: home?.lng ?? null },
     }),
-    onSuccess: () => {
+    onSuccess: (account) => {
       toast.success(t`Your preferences are saved`);
       onClose();
+      if (!wasOptedIn && isOptedIn(account.meetTypes)) onOptIn();
     },
   });
   const { control } = form;
@@ -70,7 +79,12 @@ export function PreferencesDialog({ onClose }: { onClose: () => void }): ReactNo
       }
     >
       <DraftNote draft={draft} />
-      <Field label={t`Cuisines you like`}>
+      <Field
+        label={t`Cuisines you like`}
+        hint={
+          cuisineLikes.length === 0 && loved.length > 0 ? t`Ticked from your reviews.` : undefined
+        }
+      >
         <ChipGroup label={t`Cuisines you like`}>
           {cuisines.map((cuisine) => (
             <Chip

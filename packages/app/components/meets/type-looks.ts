@@ -32,7 +32,7 @@ export const typeLooks: Record<MeetType, TypeLook> = {
     tone: "rose",
     name: msg({ message: "Romantic", context: "meet type" }),
     tagline: msg`Only people open to it are invited`,
-    expect: msg`Everyone here is open to meeting someone. A seat promises nothing more than a meal, and it counts toward no achievement.`,
+    expect: msg`Everyone here is open to meeting someone. A seat promises nothing more than a meal.`,
   },
   professional: {
     icon: Briefcase,

@@ -8,8 +8,9 @@ type Timing = Pick<Meet, "startsAt" | "timeZone"> & Partial<Pick<Meet, "endsAt">
 /** Within it, a weekday can mean only one day. */
 const THIS_WEEK_MS = 6 * DAY_MS;
 
-/** "Paris time". */
-export function zoneWords(timeZone: string): string {
+/** "Paris time", or nothing where the device's clock will read the same. */
+export function zoneWords({ startsAt, timeZone }: Timing): string | null {
+  if (formatTime(startsAt) === formatTime(startsAt, timeZone)) return null;
   const city = timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
   return t`${city} time`;
 }
@@ -29,9 +30,14 @@ export function datedWords(timing: Timing): string {
   return `${weekdayOf(timing)} ${date}, ${hoursWords(timing)}`;
 }
 
-/** "Tue 12 Jan, 12:30 Paris time". */
+function withZone(words: string, timing: Timing): string {
+  const zone = zoneWords(timing);
+  return zone ? `${words} ${zone}` : words;
+}
+
+/** "Tue 12 Jan, 12:30". */
 export function fullWhenWords(timing: Timing): string {
-  return `${datedWords(timing)} ${zoneWords(timing.timeZone)}`;
+  return withZone(datedWords(timing), timing);
 }
 
 function nearDayOf(timing: Timing): string | undefined {
@@ -43,11 +49,12 @@ function nearDayOf(timing: Timing): string | undefined {
 
 /** "Thu 19:30". It gains its date when further off, and its zone when the device's clock differs. */
 export function shortWhenWords(timing: Timing): string {
-  const { startsAt, timeZone } = timing;
   const day = nearDayOf(timing);
-  const words = day ? `${day} ${hoursWords(timing)}` : datedWords(timing);
-  const isLocal = formatTime(startsAt) === formatTime(startsAt, timeZone);
-  return isLocal ? words : `${words} ${zoneWords(timeZone)}`;
+  return withZone(day ? `${day} ${hoursWords(timing)}` : datedWords(timing), timing);
+}
+
+export function startsWithin({ startsAt }: Timing, ms: number): boolean {
+  return Date.parse(startsAt) - Date.now() <= ms;
 }
 
 export function hasStarted({ startsAt }: Timing): boolean {

@@ -1,12 +1,13 @@
+import { ChipField } from "@dish/app/components/meets/chip-field";
 import { QueryView } from "@dish/app/components/page/query-view";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
+import { meetTypeRules } from "@dish/domain/meets/types";
 import { listFriends } from "@dish/domain/people/endpoints";
 import { Chip } from "@dish/ui/src/elements/chip";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
-import { ChipField } from "./chip-field";
+import { useController, useWatch } from "react-hook-form";
 import type { MeetForm } from "./form";
 import type { FormLimits } from "./limits";
 
@@ -24,7 +25,7 @@ function CoHostField({ form: { control } }: { form: MeetForm }) {
       {() => (
         <ChipField
           label={t`Co-host`}
-          hint={t`Once they accept, their friends can join too.`}
+          hint={t`A seat is kept for them. Once they accept, their friends can join too.`}
           error={fieldState.error?.message}
           options={[null, ...friends.items.map(({ id }) => id)]}
           nameOf={(id) => friends.items.find((each) => each.id === id)?.displayName ?? t`Just me`}
@@ -47,6 +48,7 @@ export function AudienceFields({
 }): ReactNode {
   const { t } = useLingui();
   const { field } = useController({ control: form.control, name: "private" });
+  const isOptIn = meetTypeRules[useWatch({ control: form.control, name: "type" })].optIn;
   return (
     <>
       {!limits.meet && (
@@ -54,7 +56,9 @@ export function AudienceFields({
           label={t`Who can join?`}
           hint={
             field.value
-              ? t`Only your friends see it, and they are told at no cost.`
+              ? isOptIn
+                ? t`All your friends can see it, but only those open to romantic meets are told.`
+                : t`Only your friends see it, and they are told at no cost.`
               : t`It is listed nearby, and people who like this cuisine are invited.`
           }
           options={[false, true]}
@@ -66,7 +70,7 @@ export function AudienceFields({
           }}
         />
       )}
-      {field.value && !limits.meet?.coHostId && <CoHostField form={form} />}
+      {field.value && !isOptIn && !limits.meet?.coHostId && <CoHostField form={form} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { toast } from "@dish/ui/src/elements/toast";
 import { useLingui } from "@lingui/react/macro";
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
-import { meetFormSchema, valuesOfMeet } from "./form";
+import { hostingToSend, meetFormSchema, valuesOfMeet } from "./form";
 import { limitsOf } from "./limits";
 import { MeetSteps } from "./steps";
 
@@ -22,7 +22,7 @@ function EditForm({ meet, title }: { meet: MeetDetail; title: string }) {
     defaultValues: valuesOfMeet(meet),
     // A draft from before the first guest may hold changes that can no longer be made or undone.
     draftKey: `meet/${meet.id}/${limits.isLocked}`,
-    toInput: (body) => ({ params: { id: meet.id }, body }),
+    toInput: (values) => ({ params: { id: meet.id }, body: hostingToSend(values) }),
     onSuccess: () => {
       toast.success(t`Your changes are saved`);
       goBack(`/meet/${meet.id}`);

@@ -1,5 +1,11 @@
-import { formatTime } from "@dish/app/utils/format";
-import { type Hosting, hostingSchema } from "@dish/domain/meets/hosting";
+import { atMinuteOfDay, minuteOfDay } from "@dish/app/components/meets/clock";
+import { breaks } from "@dish/domain/http/field-rules";
+import {
+  type Hosting,
+  hasNeededWords,
+  hostingFields,
+  hostingSchema,
+} from "@dish/domain/meets/hosting";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { startFault } from "@dish/domain/meets/schedule";
 import { meetTypeRules, meetTypeSchema } from "@dish/domain/meets/types";
@@ -15,21 +21,24 @@ export type MeetForm = UseFormReturn<MeetValues, unknown, Hosting>;
 export function meetFormSchema(keptStart?: string): z.ZodType<Hosting, MeetValues> {
   const faultOf = (start: string) =>
     start && start !== keptStart ? startFault(new Date(start), new Date()) : undefined;
-  return hostingSchema.safeExtend({
-    startsAt: hostingSchema.shape.startsAt
-      .refine((start) => faultOf(start) !== "too_soon", {
-        error: () => t`Pick a time at least an hour from now.`,
-      })
-      .refine((start) => faultOf(start) !== "too_far", {
-        error: () => t`Pick a date within two years.`,
-      }),
-  });
+  return hostingFields
+    .extend({
+      startsAt: hostingSchema.shape.startsAt
+        .refine((start) => faultOf(start) !== "too_soon", {
+          error: () => t`Pick a time at least an hour from now.`,
+        })
+        .refine((start) => faultOf(start) !== "too_far", {
+          error: () => t`Pick a date within two years.`,
+        }),
+    })
+    .refine(hasNeededWords, breaks("required", "title"));
 }
 
 /** What a link to the form can settle beforehand. */
 export type MeetPreset = Partial<Record<"dishId" | "withUserId" | "type", string>>;
 
-export function newMeetValues(from: MeetPreset): MeetValues {
+/** A meal with a friend is a private one, which they are asked to co-host. */
+export function newMeetValues(from: MeetPreset, withFriend = false): MeetValues {
   const type = meetTypeSchema.safeParse(from.type).data ?? "friendly";
   const { choices, defaultSeats } = meetTypeRules[type];
   return {
@@ -38,12 +47,14 @@ export function newMeetValues(from: MeetPreset): MeetValues {
     type,
     choices,
     seats: defaultSeats,
+    title: "",
+    outingMinutes: null,
     description: "",
     payer: "own",
     language: "any",
-    private: false,
-    coHostId: null,
-    withUserId: from.withUserId,
+    private: withFriend,
+    coHostId: withFriend ? from.withUserId : null,
+    withUserId: withFriend ? undefined : from.withUserId,
   };
 }
 
@@ -51,6 +62,10 @@ export function valuesOfMeet(meet: MeetDetail): MeetValues {
   const { dishId, startsAt, type, choices, seats, payer, language } = meet;
   return {
     ...{ dishId, startsAt, type, choices, seats, payer, language },
+    title: meet.title ?? "",
+    outingMinutes: meet.outingAt
+      ? (Date.parse(meet.outingAt) - Date.parse(startsAt)) / MINUTE_MS
+      : null,
     description: meet.description ?? "",
     private: meet.audience === "private",
     coHostId: meet.askedCoHost?.id ?? null,
@@ -61,11 +76,12 @@ const DINNER_MINUTE = 19 * 60 + 30;
 
 /** 19:30 tomorrow on the place's clocks. */
 export function tomorrowEvening(timeZone: string, now: Date): Date {
-  function toDinnerTime(instant: Date) {
-    const [hours = 0, minutes = 0] = formatTime(instant, timeZone).split(":").map(Number);
-    return addMs(instant, (DINNER_MINUTE - hours * 60 - minutes) * MINUTE_MS);
-  }
-  const tomorrow = addMs(now, DAY_MS - (now.getTime() % MINUTE_MS));
-  // Twice, in case the clocks change on the way.
-  return toDinnerTime(toDinnerTime(tomorrow));
+  const untilDinner = (DINNER_MINUTE - minuteOfDay(now, timeZone)) * MINUTE_MS;
+  const unlessClocksChange = addMs(now, DAY_MS + untilDinner - (now.getTime() % MINUTE_MS));
+  return atMinuteOfDay(unlessClocksChange, DINNER_MINUTE, timeZone);
+}
+
+/** Nobody is asked to co-host a type that needs their own consent. */
+export function hostingToSend(hosting: Hosting): Hosting {
+  return meetTypeRules[hosting.type].optIn ? { ...hosting, coHostId: null } : hosting;
 }

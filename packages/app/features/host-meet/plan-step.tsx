@@ -1,5 +1,6 @@
 import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
 import { joinFacts } from "@dish/app/components/dishes/words";
+import { ClosedWarning } from "@dish/app/components/meets/closed-warning";
 import { zoneWords } from "@dish/app/components/meets/when";
 import { problemWords } from "@dish/app/utils/api/problem-words";
 import { MIN_NOTICE_MS } from "@dish/domain/meets/schedule";
@@ -14,15 +15,16 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { AudienceFields } from "./audience-fields";
+import { DishIdeas } from "./dish-ideas";
 import { DishPicker } from "./dish-picker";
 import { type MeetForm, tomorrowEvening } from "./form";
-import type { FormLimits } from "./limits";
-import { useChosenDish } from "./queries";
+import type { Companion, FormLimits } from "./limits";
+import { useChosenDish, useProspects } from "./queries";
 
 function StartField({ form, timeZone }: { form: MeetForm; timeZone: string }) {
   const { t } = useLingui();
   const { field, fieldState } = useController({ control: form.control, name: "startsAt" });
-  const zone = zoneWords(timeZone);
+  const opening = useProspects(form).data?.opening;
 
   useEffect(() => {
     if (field.value) return;
@@ -31,23 +33,27 @@ function StartField({ form, timeZone }: { form: MeetForm; timeZone: string }) {
   }, [form, field.value, timeZone]);
 
   if (!field.value) return null;
+  const zone = zoneWords({ startsAt: field.value, timeZone });
   return (
-    <DateTimeField
-      label={t`Date and time`}
-      hint={t`${zone}, at least an hour from now.`}
-      error={fieldState.error?.message}
-      timeZone={timeZone}
-      min={addMs(new Date(), MIN_NOTICE_MS)}
-      value={new Date(field.value)}
-      onChange={(instant) => {
-        field.onChange(instant.toISOString());
-        field.onBlur();
-      }}
-    />
+    <>
+      <DateTimeField
+        label={t`Date and time`}
+        hint={zone ? t`${zone}, at least an hour from now.` : t`At least an hour from now.`}
+        error={fieldState.error?.message}
+        timeZone={timeZone}
+        min={addMs(new Date(), MIN_NOTICE_MS)}
+        value={new Date(field.value)}
+        onChange={(instant) => {
+          field.onChange(instant.toISOString());
+          field.onBlur();
+        }}
+      />
+      <ClosedWarning opening={opening} startsAt={field.value} />
+    </>
   );
 }
 
-function DishAndTime({ form }: { form: MeetForm }) {
+function DishAndTime({ form, companion }: { form: MeetForm; companion?: Companion }) {
   const { t } = useLingui();
   const [isPicking, setPicking] = useState(false);
   const { field, fieldState } = useController({ control: form.control, name: "dishId" });
@@ -75,6 +81,7 @@ function DishAndTime({ form }: { form: MeetForm }) {
           }}
         />
       )}
+      {companion && !field.value && <DishIdeas companion={companion} onPick={field.onChange} />}
       {dish && <StartField form={form} timeZone={dish.timeZone} />}
     </>
   );
@@ -90,7 +97,7 @@ export function PlanStep({ form, limits }: { form: MeetForm; limits: FormLimits 
           message={t`A guest has joined, so the dish, time and type are settled.`}
         />
       ) : (
-        <DishAndTime form={form} />
+        <DishAndTime form={form} companion={limits.companion} />
       )}
       {limits.isForTwo ? (
         <Banner

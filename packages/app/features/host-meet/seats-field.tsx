@@ -1,4 +1,5 @@
 import { usePremiumEnd } from "@dish/app/components/coins/use-premium-end";
+import { ChipField } from "@dish/app/components/meets/chip-field";
 import { MAX_FREE_SEATS, MAX_SEATS, MIN_SEATS, seatsFixedBy } from "@dish/domain/meets/hosting";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Chip } from "@dish/ui/src/elements/chip";
@@ -7,7 +8,6 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { ChipField } from "./chip-field";
 import type { MeetForm } from "./form";
 
 export function SeatsField({ form, meet }: { form: MeetForm; meet?: MeetDetail }): ReactNode {

@@ -8,12 +8,14 @@ import { Button } from "@dish/ui/src/elements/button";
 import { Text } from "@dish/ui/src/elements/text";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
+import { Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { DetailsStep } from "./details-step";
 import type { MeetValues } from "./form";
 import type { FormLimits } from "./limits";
 import { PlanStep } from "./plan-step";
 import { PlanSummary } from "./plan-summary";
+import { ReachNote } from "./reach-note";
 import { TypeStep } from "./type-step";
 import { STEP_COUNT, useSteps } from "./use-steps";
 
@@ -40,15 +42,14 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
   }
 
   const lastLabel = needsRetry ? t`Retry` : submitLabel;
-  const note = (
-    <Text variant="muted" className="text-center">{t`The app does not book the table`}</Text>
-  );
+  const isOpenTable = !limits.meet && !limits.isForTwo && !form.getValues("private");
+  const note = isLast && isOpenTable && <ReachNote form={form} />;
   const footer = (
     <>
-      <Button loading={isSending} onPress={goOn}>
+      {!isLargeText && note}
+      <Button key={step} loading={isSending} onPress={goOn}>
         {isLast ? lastLabel : t`Continue`}
       </Button>
-      {!isLargeText && note}
     </>
   );
   return (
@@ -60,13 +61,15 @@ export function MeetSteps(props: MeetStepsProps): ReactNode {
       actions={<Text variant="muted">{`${step + 1} / ${STEP_COUNT}`}</Text>}
       footer={footer}
     >
+      {/* On iOS a swipe would leave the whole form, where Back goes one step. */}
+      <Stack.Screen options={{ gestureEnabled: step === 0 }} />
       {step === 0 && <DraftNote draft={props.draft} />}
       {(step > 0 || limits.isLocked) && (
         <PlanSummary form={form} onChange={limits.isLocked ? undefined : () => goTo(0)} />
       )}
       {step === 0 && <PlanStep form={form} limits={limits} />}
       {step === 1 && <TypeStep form={form} limits={limits} />}
-      {isLast && <DetailsStep form={form} />}
+      {isLast && <DetailsStep form={form} limits={limits} />}
       {isLargeText && note}
       <SafetySheet
         open={showsSafety}

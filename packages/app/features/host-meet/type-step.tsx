@@ -2,17 +2,35 @@ import { choiceNames, optionNames } from "@dish/app/components/meets/choice-word
 import { type Choices, optionsOf } from "@dish/domain/meets/choices";
 import { MAX_FREE_SEATS, seatsFixedBy } from "@dish/domain/meets/hosting";
 import { choicesOfType, type MeetType, meetTypeRules, meetTypes } from "@dish/domain/meets/types";
+import { Banner } from "@dish/ui/src/elements/banner";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { Field } from "@dish/ui/src/elements/field";
 import { Text } from "@dish/ui/src/elements/text";
+import { Info } from "@dish/ui/src/icons/info";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import type { MeetForm } from "./form";
 import type { FormLimits } from "./limits";
 import { SeatsField } from "./seats-field";
 import { TypeOption } from "./type-option";
+
+/** What a type that people must opt in to does to a friends-only meet and its co-host. */
+function OptInNote({ form, limits }: { form: MeetForm; limits: FormLimits }) {
+  const { t } = useLingui();
+  if (!form.getValues("private")) return null;
+  const hasCoHost = Boolean(form.getValues("coHostId") ?? limits.meet?.coHostId);
+  return (
+    <Banner
+      tone="rose"
+      icon={Info}
+      title={hasCoHost ? t`You will host this one alone` : undefined}
+      message={t`All your friends can see it, but only those open to romantic meets are told.`}
+    />
+  );
+}
 
 export function TypeStep({ form, limits }: { form: MeetForm; limits: FormLimits }): ReactNode {
   const { t } = useLingui();
@@ -24,10 +42,17 @@ export function TypeStep({ form, limits }: { form: MeetForm; limits: FormLimits 
   const asked =
     limits.isForTwo && meetTypeRules[type.value].fixedSeats ? [] : choicesOfType(type.value);
 
+  // What the host had picked comes back after a choice that settled the seats.
+  const [ownSeats, setOwnSeats] = useState<number>(MAX_FREE_SEATS);
+
   function choose(nextType: MeetType, nextChoices: Choices) {
-    const freed = seatsFixedBy(type.value, picked) && MAX_FREE_SEATS;
-    const seats = seatsFixedBy(nextType, nextChoices) ?? freed;
-    if (seats) form.setValue("seats", seats);
+    const wanted = seatsFixedBy(type.value, picked)
+      ? ownSeats
+      : (form.getValues("seats") ?? ownSeats);
+    setOwnSeats(wanted);
+    form.setValue("seats", seatsFixedBy(nextType, nextChoices) ?? wanted);
+    if (meetTypeRules[nextType].title !== meetTypeRules[type.value].title)
+      form.setValue("title", "");
     type.onChange(nextType);
     choices.onChange(nextChoices);
   }
@@ -64,6 +89,9 @@ export function TypeStep({ form, limits }: { form: MeetForm; limits: FormLimits 
           ))}
         </View>
       </Field>
+      {meetTypeRules[type.value].optIn && !limits.isForTwo && type.value !== limits.meet?.type && (
+        <OptInNote form={form} limits={limits} />
+      )}
       {!limits.isForTwo && <SeatsField form={form} meet={limits.meet} />}
     </>
   );

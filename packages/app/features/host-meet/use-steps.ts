@@ -5,7 +5,7 @@ import type { MeetForm, MeetValues } from "./form";
 const fieldsOfStep: (keyof MeetValues)[][] = [
   ["dishId", "startsAt", "private", "coHostId"],
   ["type", "choices", "seats"],
-  ["description", "payer", "language"],
+  ["title", "outingMinutes", "description", "payer", "language"],
 ];
 
 export const STEP_COUNT = fieldsOfStep.length;

@@ -19,7 +19,7 @@ export function CancelButton({ meetId }: { meetId: string }): ReactNode {
         open={isAsking}
         onClose={() => setAsking(false)}
         title={t`Cancel this meet?`}
-        description={t`Your guests are told and get their join back. Paid invitations are refunded.`}
+        description={t`Everyone seated or invited is told, and guests get their join back. Paid invitations are refunded.`}
         confirmLabel={t`Yes, cancel it`}
         cancelLabel={t`Keep the meet`}
         loading={cancel.isPending}

@@ -22,7 +22,11 @@ export function MeetFooter({ meet }: { meet: MeetDetail }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {canInvite && (
-        <Button className="grow px-2.5" onPress={() => setInviting(true)}>
+        <Button
+          variant={meet.requests.length > 0 ? "outline" : undefined}
+          className="grow px-2.5"
+          onPress={() => setInviting(true)}
+        >
           {t`Invite someone`}
         </Button>
       )}

@@ -1,4 +1,7 @@
+import { joinFacts } from "@dish/app/components/dishes/words";
 import { abilitiesIn } from "@dish/app/components/meets/abilities";
+import { aimNames, optionNames } from "@dish/app/components/meets/choice-words";
+import { memberSinceWords } from "@dish/app/components/people/record-words";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { removeGuest } from "@dish/domain/meets/endpoints";
@@ -9,11 +12,13 @@ import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { UserX } from "@dish/ui/src/icons/user-x";
+import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { attendanceNames } from "./attendance-names";
+import { nameAndAgeWords } from "./words";
 
 const attendanceTones = { confirmed: "teal", late: "gold", arrived: "green" } as const;
 
@@ -55,6 +60,18 @@ export function MemberRow({ meet, member }: { meet: MeetDetail; member: MeetMemb
     co_host: t`Co-host`,
     guest: t`Guest`,
   };
+  const card = role === "host" ? meet.hostCard : null;
+  const { field, aim, staysOn } = member;
+  const about = joinFacts(
+    roleNames[role],
+    card && memberSinceWords(card.record),
+    card &&
+      card.mealsHosted > 0 &&
+      plural(card.mealsHosted, { one: "# meal hosted", other: "# meals hosted" }),
+    field && t(optionNames[field]),
+    aim && t(aimNames[aim]),
+    staysOn !== null && (staysOn ? t`Stays on` : t`Just the meal`),
+  );
   const badge = isOn && attendance && (
     <View>
       <Badge tone={attendanceTones[attendance]} label={t(attendanceNames[attendance])} />
@@ -65,8 +82,8 @@ export function MemberRow({ meet, member }: { meet: MeetDetail; member: MeetMemb
       <ListItem
         className="flex-1"
         leading={<Avatar url={member.photoUrl} />}
-        title={isMe ? t`${name} (you)` : name}
-        subtitle={roleNames[role]}
+        title={isMe ? t`${name} (you)` : (card && nameAndAgeWords(card)) || name}
+        subtitle={about}
         trailing={badge || (canManage ? null : undefined)}
         onPress={id && !isMe ? () => router.push(`/person/${id}`) : undefined}
       />

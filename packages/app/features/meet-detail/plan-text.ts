@@ -1,10 +1,12 @@
 import { fullWhenWords } from "@dish/app/components/meets/when";
 import { dishAtPlaceWords } from "@dish/app/components/meets/words";
+import { useAccount } from "@dish/app/provider/session/hooks";
+import { copyText } from "@dish/app/utils/copy-text";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { t } from "@lingui/core/macro";
 
 /** For someone trusted, who has no account: where, when and with whom. */
-export function planText(meet: MeetDetail, ownId: string): string {
+function planText(meet: MeetDetail, ownId: string): string {
   const meal = dishAtPlaceWords(meet);
   const when = fullWhenWords(meet);
   const { name, address, lat, lng } = meet.place;
@@ -22,4 +24,9 @@ export function planText(meet: MeetDetail, ownId: string): string {
   ]
     .filter(Boolean)
     .join("\n");
+}
+
+export function useCopyPlan(meet: MeetDetail): () => void {
+  const { id } = useAccount();
+  return () => void copyText(planText(meet, id), t`Plan copied. Send it to someone you trust.`);
 }

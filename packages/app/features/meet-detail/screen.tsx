@@ -2,43 +2,69 @@ import { CloserLine } from "@dish/app/components/achievements/closer-line";
 import { abilitiesIn } from "@dish/app/components/meets/abilities";
 import { AfterwardsCard } from "@dish/app/components/meets/afterwards-card";
 import { useMeetOfRoute } from "@dish/app/components/meets/use-meet";
+import { hasStarted, startsWithin } from "@dish/app/components/meets/when";
 import { Page } from "@dish/app/components/page/page";
 import { QueryView } from "@dish/app/components/page/query-view";
 import { usePullToRefresh } from "@dish/app/components/page/use-pull-to-refresh";
 import { isOver, type MeetDetail } from "@dish/domain/meets/meet";
+import { ON_THE_WAY_MS } from "@dish/domain/meets/schedule";
 import { meetTypeRules } from "@dish/domain/meets/types";
-import { HOUR_MS } from "@dish/domain/time/durations";
+import { Banner } from "@dish/ui/src/elements/banner";
+import { Button } from "@dish/ui/src/elements/button";
+import { ShieldCheck } from "@dish/ui/src/icons/shield-check";
 import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
+import { Booking } from "./booking";
+import { ConfirmCard } from "./confirm-card";
 import { Facts } from "./facts";
 import { hasFooter, MeetFooter } from "./footer";
 import { HeaderActions } from "./header-actions";
 import { MeetHeader } from "./meet-header";
 import { Notices } from "./notices";
+import { useCopyPlan } from "./plan-text";
+import { Requests } from "./requests";
+import { SeatAnswersCard } from "./seat-answers";
 import { Table } from "./table";
 import { TurningUp } from "./turning-up";
 import { WhatToExpect } from "./what-to-expect";
 
-/** From then on, the table word and "Running late" are what a member opens the meet for. */
-const ON_THE_WAY_MS = HOUR_MS;
+function TellSomeone({ meet }: { meet: MeetDetail }) {
+  const { t } = useLingui();
+  const copyPlan = useCopyPlan(meet);
+  return (
+    <Banner
+      tone="rose"
+      icon={ShieldCheck}
+      message={t`Tell someone where you will be`}
+      action={<Button variant="ghost" size="sm" onPress={copyPlan}>{t`Copy`}</Button>}
+    />
+  );
+}
 
 function MeetBody({ meet }: { meet: MeetDetail }) {
   const { hosted } = useLocalSearchParams<{ hosted?: string }>();
   const bringsRewardCloser = hosted && abilitiesIn(meet).isOn && meetTypeRules[meet.type].counts;
-  const isAtHand = Date.parse(meet.startsAt) - Date.now() < ON_THE_WAY_MS;
+  // From then on, the table word and "Running late" are what a member opens the meet for.
+  const isAtHand = startsWithin(meet, ON_THE_WAY_MS);
+  const hasSeat = abilitiesIn(meet).isOn && meet.myRole !== null;
   return (
     <>
       <MeetHeader meet={meet} />
+      {hasSeat && !hasStarted(meet) && <Booking meet={meet} />}
       <Notices meet={meet} />
+      <ConfirmCard meet={meet} />
+      <Requests meet={meet} />
+      {hasSeat && meetTypeRules[meet.type].optIn && <TellSomeone meet={meet} />}
       {bringsRewardCloser ? <CloserLine counter="hosted" /> : null}
       {meet.state === "done" && meet.myRole && <AfterwardsCard meet={meet} />}
       {isAtHand && <TurningUp meet={meet} />}
       <Facts meet={meet} />
       {!isOver(meet.state) && <WhatToExpect meet={meet} />}
-      {!isAtHand && <TurningUp meet={meet} />}
+      <SeatAnswersCard meet={meet} />
       <Table meet={meet} />
+      {!isAtHand && <TurningUp meet={meet} />}
     </>
   );
 }

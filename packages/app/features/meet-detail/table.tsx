@@ -2,6 +2,7 @@ import { BadgeRow } from "@dish/app/components/achievements/badge-row";
 import { joinFacts } from "@dish/app/components/dishes/words";
 import { abilitiesIn } from "@dish/app/components/meets/abilities";
 import { AvatarStack } from "@dish/app/components/meets/avatar-stack";
+import { TasteLine } from "@dish/app/components/taste/taste-line";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { ListCard } from "@dish/ui/src/elements/card";
 import { ListItem } from "@dish/ui/src/elements/list-item";
@@ -26,7 +27,17 @@ function HostNotes({ meet }: { meet: MeetDetail }) {
   return (
     <View>
       <Text variant="muted">{sent > 0 ? counts : t`Nobody has been invited yet.`}</Text>
-      {name ? <Text variant="muted">{t`Waiting for ${name} to accept co-hosting.`}</Text> : null}
+      {meet.waiting > 0 && (
+        <Text variant="muted">
+          {plural(meet.waiting, {
+            one: "# person on the waitlist",
+            other: "# people on the waitlist",
+          })}
+        </Text>
+      )}
+      {name ? (
+        <Text variant="muted">{t`A seat is kept for ${name}, whom you asked to co-host.`}</Text>
+      ) : null}
     </View>
   );
 }
@@ -43,6 +54,11 @@ export function Table({ meet }: { meet: MeetDetail }): ReactNode {
         {named.map(({ member, key }) => (
           <View key={key}>
             <MemberRow meet={meet} member={member} />
+            {member.role === "host" && meet.hostCard && meet.hostCard.taste.basis !== "none" && (
+              <View className="pb-3">
+                <TasteLine taste={meet.hostCard.taste} />
+              </View>
+            )}
             {member.role === "host" && <BadgeRow codes={meet.hostBadges} className="pb-3" />}
           </View>
         ))}

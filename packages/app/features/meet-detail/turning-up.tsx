@@ -1,11 +1,11 @@
+import { startsWithin } from "@dish/app/components/meets/when";
 import { useAccount } from "@dish/app/provider/session/hooks";
-import { call } from "@dish/app/utils/api/call";
 import { showFailure } from "@dish/app/utils/api/show-failure";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
-import { copyText } from "@dish/app/utils/copy-text";
-import { shareFile } from "@dish/app/utils/share-file";
-import { getMeetCalendar, setAttendance } from "@dish/domain/meets/endpoints";
+import { useSingleMutation } from "@dish/app/utils/api/use-single-mutation";
+import { setAttendance } from "@dish/domain/meets/endpoints";
 import { attendances, type MeetDetail } from "@dish/domain/meets/meet";
+import { ON_THE_WAY_MS } from "@dish/domain/meets/schedule";
 import { Button } from "@dish/ui/src/elements/button";
 import { Card } from "@dish/ui/src/elements/card";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
@@ -15,11 +15,11 @@ import { Text } from "@dish/ui/src/elements/text";
 import { CalendarPlus } from "@dish/ui/src/icons/calendar-plus";
 import { Copy } from "@dish/ui/src/icons/copy";
 import { useLingui } from "@lingui/react/macro";
-import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { addToCalendar } from "./add-to-calendar";
 import { attendanceNames } from "./attendance-names";
-import { planText } from "./plan-text";
+import { useCopyPlan } from "./plan-text";
 
 function AttendanceField({ meet }: { meet: MeetDetail }) {
   const { t } = useLingui();
@@ -50,14 +50,8 @@ function AttendanceField({ meet }: { meet: MeetDetail }) {
 
 export function TurningUp({ meet }: { meet: MeetDetail }): ReactNode {
   const { t } = useLingui();
-  const account = useAccount();
-  const addToCalendar = useMutation({
-    mutationFn: async () => {
-      const { fileName, content } = await call(getMeetCalendar, { params: { id: meet.id } });
-      await shareFile({ name: fileName, mimeType: "text/calendar", content });
-    },
-    onError: showFailure,
-  });
+  const copyPlan = useCopyPlan(meet);
+  const adding = useSingleMutation({ mutationFn: addToCalendar, onError: showFailure });
   if (!meet.tableWord) return null;
   return (
     <Section title={t`Finding each other`} className="gap-2">
@@ -71,27 +65,19 @@ export function TurningUp({ meet }: { meet: MeetDetail }): ReactNode {
             {t`Only your table knows it. Say it on arriving.`}
           </Text>
         </View>
-        <AttendanceField meet={meet} />
+        {startsWithin(meet, ON_THE_WAY_MS) && <AttendanceField meet={meet} />}
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant="outline"
             size="sm"
             className="grow"
             icon={CalendarPlus}
-            loading={addToCalendar.isPending}
-            onPress={() => addToCalendar.mutate()}
+            loading={adding.isPending}
+            onPress={() => adding.mutate(meet)}
           >
             {t`Add to calendar`}
           </Button>
-          <Button
-            variant="outline"
-            size="sm"
-            className="grow"
-            icon={Copy}
-            onPress={() =>
-              copyText(planText(meet, account.id), t`Plan copied. Send it to someone you trust.`)
-            }
-          >
+          <Button variant="outline" size="sm" className="grow" icon={Copy} onPress={copyPlan}>
             {t`Copy my plan`}
           </Button>
         </View>

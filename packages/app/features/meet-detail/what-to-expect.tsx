@@ -1,5 +1,8 @@
 import { cuisineName } from "@dish/app/components/cuisines/names";
+import { joinFacts } from "@dish/app/components/dishes/words";
+import { aimNames, optionNames } from "@dish/app/components/meets/choice-words";
 import { typeLooks } from "@dish/app/components/meets/type-looks";
+import { tableTopicWords } from "@dish/app/components/taste/words";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { Heading, Text } from "@dish/ui/src/elements/text";
@@ -14,6 +17,10 @@ export function WhatToExpect({ meet }: { meet: MeetDetail }): ReactNode {
   const { t } = useLingui();
   const { icon: TypeIcon, tone, expect } = typeLooks[meet.type];
   const shared = meet.sharedCuisines.map((cuisine) => cuisineName(cuisine)).join(", ");
+  const mix = joinFacts(
+    meet.mix.fields.map((field) => t(optionNames[field])).join(", "),
+    meet.mix.aims.map((aim) => t(aimNames[aim])).join(", "),
+  );
   return (
     <View className={mergeClasses("gap-2 rounded-xl p-3", tones[tone].soft)}>
       <View className="flex-row items-center gap-2">
@@ -24,15 +31,24 @@ export function WhatToExpect({ meet }: { meet: MeetDetail }): ReactNode {
       </View>
       <Text className="text-sm">{t(expect)}</Text>
       {shared ? <Text variant="label">{t`Tastes you share with the host: ${shared}`}</Text> : null}
+      {mix ? <Text variant="label">{t`At this table: ${mix}`}</Text> : null}
+      {meet.topics.length > 0 && (
+        <View className="gap-1 rounded-lg bg-card p-3">
+          <Text variant="caption">{t`To talk about`}</Text>
+          {meet.topics.map(tableTopicWords).map((topic) => (
+            <Text key={topic}>{topic}</Text>
+          ))}
+        </View>
+      )}
       {meet.description ? (
         <View className="gap-1 rounded-lg bg-card p-3">
           <Text variant="caption">{t`From the host`}</Text>
           <Text>{meet.description}</Text>
-          {meet.descStatus === "pending" && (
-            <Badge tone="gold" icon={Hourglass} label={t`Visible once checked`} />
-          )}
         </View>
       ) : null}
+      {meet.descStatus === "pending" && (
+        <Badge tone="gold" icon={Hourglass} label={t`Visible once checked`} />
+      )}
     </View>
   );
 }

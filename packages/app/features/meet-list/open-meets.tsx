@@ -11,6 +11,8 @@ import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import type { WhenFilter } from "./day-filter";
+import { DayFilter } from "./day-filter";
 import { type MeetFilter, MeetFilters } from "./meet-filters";
 
 function MapCentreNote() {
@@ -30,29 +32,32 @@ function MapCentreNote() {
 export function OpenMeets(): ReactNode {
   const { t } = useLingui();
   const [filter, setFilter] = useState<MeetFilter>({});
+  const [when, setWhen] = useState<WhenFilter>({});
   const { position, source, isSettled } = useOrigin();
   const meets = usePagedQuery(
     listOpenMeets,
-    { query: { ...position, ...filter } },
+    { query: { ...position, ...filter, ...when } },
     { enabled: isSettled },
   );
   const invitedTo = useInvitations().items.map(({ meetId }) => meetId);
+  const isFiltered = Boolean(filter.type || when.from);
   // Unfiltered, the list leaves out what the other two sections already show.
   const items = meets.items.filter(
-    ({ id, myRole }) => filter.type || !(myRole || invitedTo.includes(id)),
+    ({ id, myRole, myWish }) => isFiltered || !(myRole || myWish || invitedTo.includes(id)),
   );
   return (
     <Section title={t`Open meets nearby`}>
       {isSettled && source === "map" && <MapCentreNote />}
       <MeetFilters filter={filter} onChange={setFilter} />
+      <DayFilter filter={when} onChange={setWhen} />
       <CardList
-        key={JSON.stringify(filter)}
+        key={JSON.stringify([filter, when])}
         query={meets}
         items={items}
         empty={
           <Text variant="muted">
-            {filter.type
-              ? t`None of this kind nearby. Try another, or host the first.`
+            {isFiltered
+              ? t`No such meet nearby. Try another day or type, or host the first.`
               : t`No other table has a free seat nearby.`}
           </Text>
         }

@@ -1,7 +1,8 @@
 import { joinFacts } from "@dish/app/components/dishes/words";
 import { useComingMeets } from "@dish/app/components/meets/queries";
-import { shortWhenWords } from "@dish/app/components/meets/when";
+import { shortWhenWords, startsWithin } from "@dish/app/components/meets/when";
 import { dishAtPlaceWords } from "@dish/app/components/meets/words";
+import type { Meet } from "@dish/domain/meets/meet";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { Skeleton } from "@dish/ui/src/elements/skeleton";
@@ -16,12 +17,17 @@ import { View } from "react-native";
 
 const FORTNIGHT_MS = 14 * DAY_MS;
 
+/** It will not open unless its host rewords it. */
+function isTurnedDown({ state, descStatus }: Meet): boolean {
+  return state === "draft" && descStatus === "rejected";
+}
+
 export function ReminderCard(): ReactNode {
   const { t } = useLingui();
   const { items, data, isLoading, hasNextPage } = useComingMeets();
   if (!data) return isLoading && <Skeleton className="h-[68px] rounded-xl" />;
 
-  const soon = items.filter(({ startsAt }) => Date.parse(startsAt) - Date.now() <= FORTNIGHT_MS);
+  const soon = items.filter((meet) => startsWithin(meet, FORTNIGHT_MS) && !isTurnedDown(meet));
   const [next] = soon;
   const count = soon.length;
   const howMany =

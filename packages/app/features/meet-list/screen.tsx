@@ -1,5 +1,6 @@
 import { MeetPreferencesCard } from "@dish/app/components/meets/preferences-card";
 import { usePullToRefresh } from "@dish/app/components/page/use-pull-to-refresh";
+import { TasteMatchesLink } from "@dish/app/components/taste/matches-link";
 import { queryClient } from "@dish/app/provider/query/client";
 import { Button } from "@dish/ui/src/elements/button";
 import { Screen } from "@dish/ui/src/elements/screen";
@@ -13,6 +14,7 @@ import { LatestAfterwards } from "./latest-afterwards";
 import { MyMeets } from "./my-meets";
 import { OpenMeets } from "./open-meets";
 import { ReminderCard } from "./reminder-card";
+import { Wishes } from "./wishes";
 
 export function MeetsScreen(): ReactNode {
   const { t } = useLingui();
@@ -33,9 +35,11 @@ export function MeetsScreen(): ReactNode {
       <ReminderCard />
       <LatestAfterwards />
       <MeetPreferencesCard onlyToAsk />
+      <Wishes />
       <Invitations />
       <OpenMeets />
       <MyMeets />
+      <TasteMatchesLink />
     </Screen>
   );
 }

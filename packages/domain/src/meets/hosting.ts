@@ -40,18 +40,24 @@ const planFields = z.object({
   coHostId: idSchema.nullish(),
 });
 
-export const meetPlanSchema = planFields.refine(
-  ({ type, title, description }) => title || description || !needsWords(type),
-  breaks("required", "description"),
-);
+export function hasNeededWords({ type, title, description }: z.output<typeof planFields>): boolean {
+  return Boolean(title || description) || !needsWords(type);
+}
+
+export const meetPlanSchema = planFields.refine(hasNeededWords, breaks("required", "description"));
 
 export type MeetPlan = z.output<typeof meetPlanSchema>;
 
-export const hostingSchema = meetPlanSchema.safeExtend({
+export const hostingFields = planFields.extend({
   private: z.boolean().default(false),
   /** Makes an unlisted meet for two, with someone whose interest is mutual. */
   withUserId: idSchema.optional(),
 });
+
+export const hostingSchema = hostingFields.refine(
+  hasNeededWords,
+  breaks("required", "description"),
+);
 
 export type Hosting = z.output<typeof hostingSchema>;
 

@@ -83,6 +83,10 @@ export const typesOpenByDefault = meetTypes.filter((type) => !meetTypeRules[type
 
 export const optInMeetTypes = meetTypes.filter((type) => meetTypeRules[type].optIn);
 
+export function isOptedIn(openTo: MeetType[]): boolean {
+  return openTo.some((type) => meetTypeRules[type].optIn);
+}
+
 /** Nothing but the host's own words says what it is, so it waits for a moderator. */
 export function needsWords(type: MeetType): boolean {
   return meetTypeRules[type].title === "meet";

@@ -43,8 +43,8 @@ export async function askCoHost(context: ViewerContext, meet: MeetRow, id: strin
   if (!(await exists(context, id, isInvitable(meet)))) {
     throw fieldProblem("coHostId", "This person cannot co-host this meet.", "cannot_co_host");
   }
-  if ((await countFreeSeats(context, meet.id)) === 0) {
-    throw fieldProblem("coHostId", "No seat is left for a co-host.", "meet_full");
+  if (meet.state === "open" && (await countFreeSeats(context, meet.id)) === 0) {
+    throw fieldProblem("coHostId", "The last seat is being held for someone.", "meet_full");
   }
   await holdInvitation(context, meet, id, "co_host");
 }

@@ -6,7 +6,7 @@ import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
 import type { UserRef } from "@dish/api/services/core/visibility";
 import { type Dating, datingSchema } from "@dish/domain/meets/dating";
-import { type MeetType, meetTypeRules, optInMeetTypes } from "@dish/domain/meets/types";
+import { isOptedIn, type MeetType, optInMeetTypes } from "@dish/domain/meets/types";
 import { eq, type SQL, sql } from "drizzle-orm";
 
 /** At a table of several, whom one hopes to meet says nothing of who else may sit there. */
@@ -36,10 +36,6 @@ export function decadeShown(now: Date): SQL<number | null> {
     select extract(year from age(${now.toISOString()}::date, ${users.birthDate}))::int / 10 * 10
     from ${datingAnswers} where ${datingAnswers.userId} = ${users.id} and ${datingAnswers.showsDecade}
   )`;
-}
-
-function isOptedIn(openTo: MeetType[]): boolean {
-  return openTo.some((type) => meetTypeRules[type].optIn);
 }
 
 export async function getDating({ db }: Context, userId: string): Promise<Dating> {
