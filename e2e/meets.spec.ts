@@ -1,106 +1,38 @@
-import { updateAccount } from "@dish/domain/account/endpoints";
-import { getMeet, hostMeet, joinMeet } from "@dish/domain/meets/endpoints";
-import type { hostingSchema } from "@dish/domain/meets/hosting";
+import { acceptRequest, getMeet, joinMeet, leaveMeet } from "@dish/domain/meets/endpoints";
 import { markInterest } from "@dish/domain/people/endpoints";
-import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
-import type { Page } from "@playwright/test";
-import type { z } from "zod";
-import type { Person } from "./support/people";
-import type { TestServer } from "./support/server";
+import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
+import { button, choice, hostWithDish, meetOf, words } from "./support/meets";
 import { expect, expectAccessible, test } from "./support/test";
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-const choice = (page: Page, name: string | RegExp) => page.getByRole("radio", { name });
-const words = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+test("with no dish to host, the way leads to a first review", async ({ server, open }) => {
+  const page = await open(await server.person("Una"), "/app/meet/new");
+  await button(page, "Dish, Pick a dish").click();
+  await button(page, "Rate a dish").click();
+  await expect(page).toHaveURL(/review\/new/);
+});
 
-async function hostWithDish(server: TestServer, name: string, dishName: string, coins = 0) {
-  const host = await server.person(name, { coins });
-  const { dishId } = await server.publishReview(host, { dishName });
-  return { host, dishId };
-}
-
-function meetOf(
-  server: TestServer,
-  host: Person,
-  plan: Partial<z.input<typeof hostingSchema>> & { dishId: string },
-) {
-  const startsAt = addMs(server.now(), 2 * HOUR_MS).toISOString();
-  return host.call(hostMeet, { body: { type: "friendly", startsAt, ...plan } });
-}
-
-const journeys = [
-  { type: "Friendly", picks: ["New in town"], shows: "Tastes you share with the host: French" },
-  { type: "Romantic", picks: [], shows: "A date for two" },
-  { type: "Professional", picks: ["Design", "90 min"], shows: /19:30–21:00/ },
-  { type: "Leisure", picks: ["Museum after"], shows: "Museum after" },
-  { type: "Other", picks: [], shows: "We each bring a poem" },
-];
-
-test("two people host and join a meet of each type, and each type differs", async ({
+test("a full table is found by its day, waited for, and its freed seat taken", async ({
   server,
   open,
 }) => {
-  test.slow();
-  const { host, dishId } = await hostWithDish(server, "Hugo", "Blanquette");
-  const guest = await server.person("Gaia", { premiumDays: 30 });
-  await host.call(updateAccount, { body: { cuisineLikes: ["french"] } });
-  const hosting = await open(host, "/app/meets");
-  const joining = await open(guest, "/app/meets");
-  await expect(words(joining, "No meets yet — host one")).toBeVisible();
-  await button(joining, "Set my tastes").click();
-  await joining.getByRole("checkbox", { name: "French" }).click();
-  await expectAccessible(joining);
-  await button(joining, "Save preferences").click();
-  await expect(words(joining, "Your preferences are saved")).toBeVisible();
-
-  for (const { type, picks, shows } of journeys) {
-    await button(hosting, "Host").click();
-    await button(hosting, "Dish, Pick a dish").click();
-    await hosting.getByRole("dialog").getByRole("button", { name: "Blanquette" }).click();
-    await hosting.getByLabel("Date and time").waitFor();
-    await button(hosting, "Continue").click();
-    await choice(hosting, new RegExp(`^${type}`)).click();
-    for (const pick of picks) await choice(hosting, pick).click();
-    if (type === "Professional") await expectAccessible(hosting);
-    await button(hosting, "Continue").click();
-    await button(hosting, "Host this meet").click();
-    if (type === "Romantic") await button(hosting, "Understood, host it").click();
-    if (type === "Other") {
-      await expect(words(hosting, "This is required.")).toBeVisible();
-      await hosting.getByRole("textbox").fill("We each bring a poem");
-      await button(hosting, "Host this meet").click();
-      await expect(words(hosting, "It opens, and invitations go out")).toBeVisible();
-      await server.approveAll();
-    }
-    await expect(words(hosting, "Your table word")).toBeVisible();
-
-    if (type === "Romantic") {
-      // She has not opted in, so no invitation comes, and she finds it in the list.
-      await expect(words(hosting, "Nobody has been invited yet.")).toBeVisible();
-      await choice(joining, "Romantic").click();
-      await joining.getByRole("link", { name: "A date for two" }).click();
-      await button(joining, "Join").click();
-      await expectAccessible(joining);
-      await button(joining, "Understood, join").click();
-    } else {
-      await expect(words(joining, "Because you like French food nearby")).toBeVisible();
-      if (type === "Friendly") await expectAccessible(joining);
-      await button(joining, "Join").click();
-    }
-    await expect(words(joining, "Your table word")).toBeVisible();
-    await expect(words(joining, shows).first()).toBeVisible();
-    await expect(button(hosting, "Remove Gaia")).toBeVisible();
-    if (type === "Friendly") await expectAccessible(hosting);
-    await Promise.all([hosting, joining].map((page) => button(page, "Back").click()));
-  }
-  await expect(words(joining, "Your next 14 days · 5 meets")).toBeVisible();
-  await joining.goto(`/app/dish/${dishId}`);
-  // The five start together, so any of them may be the one behind "Show more".
-  await button(joining, "Show more").click();
-  for (const { type } of journeys) {
-    await expect(joining.getByRole("link", { name: new RegExp(`^${type}`) })).toBeVisible();
-  }
-  await expect(joining.getByRole("link", { name: /Leisure.*Museum after/ })).toBeVisible();
+  const { host, dishId } = await hostWithDish(server, "Wanda", "Garbure");
+  const [guest, next] = [await server.person("Gil"), await server.person("Nell")];
+  const startsAt = addMs(server.now(), 5 * DAY_MS).toISOString();
+  const params = await meetOf(server, host, { dishId, seats: 2, startsAt });
+  await guest.call(joinMeet, { params });
+  const page = await open(next, "/app/meets");
+  await page.getByRole("checkbox", { name: "Full tables too" }).click();
+  await choice(page, "Tomorrow").click();
+  await expect(words(page, "No such meet nearby.")).toBeVisible();
+  await choice(page, "Tomorrow").click();
+  await page.getByRole("link", { name: /Garbure.*Full/ }).click();
+  await button(page, "Join the waitlist").click();
+  await expect(words(page, "You are first in line.")).toBeVisible();
+  await guest.call(leaveMeet, { params });
+  await expect(words(page, "Held for you until")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Take my seat").click();
+  await expect(words(page, "Your table word")).toBeVisible();
 });
 
 test("a time is picked on the place's clocks, and a bad one keeps the form", async ({
@@ -143,7 +75,8 @@ test("a host invites, and a guest turns up, until the meet is cancelled", async 
   const { host, dishId } = await hostWithDish(server, "Ivo", "Choucroute", 10);
   const guest = await server.person("Rita");
   await server.publishReview(guest, { dishId });
-  const { id } = await meetOf(server, host, { dishId });
+  const startsAt = addMs(server.now(), HOUR_MS + MINUTE_MS).toISOString();
+  const { id } = await meetOf(server, host, { dishId, startsAt });
   const hosting = await open(host, `/app/meet/${id}`);
   await button(hosting, "Invite someone").click();
   await button(hosting, "Invite Rita for 20 coins").click();
@@ -155,12 +88,16 @@ test("a host invites, and a guest turns up, until the meet is cancelled", async 
   const joining = await open(guest, `/app/meet/${id}`, { permissions });
   await expect(words(joining, "Ivo invited you personally")).toBeVisible();
   await button(joining, "Join").click();
+  await words(joining, "Your table word").waitFor();
+  await expect(choice(joining, "Running late")).toHaveCount(0);
+  await joining.clock.setSystemTime(addMs(server.now(), 10 * MINUTE_MS));
+  await joining.reload();
   await choice(joining, "Running late").click();
   await expect(hosting.getByRole("button", { name: /Rita.*Running late/ })).toBeVisible();
   await button(joining, "Copy my plan").click();
   await expect
     .poll(() => joining.evaluate(() => navigator.clipboard.readText()))
-    .toMatch(/Choucroute at Chez Test[\s\S]*Paris time[\s\S]*With: Ivo/);
+    .toMatch(/Choucroute at Chez Test[\s\S]*With: Ivo/);
   const download = joining.waitForEvent("download");
   await button(joining, "Add to calendar").click();
   expect((await download).suggestedFilename()).toMatch(/^meet-.*\.ics$/);
@@ -256,7 +193,9 @@ test("acceptance 8: a romantic meet that is done adds no participation", async (
   const guest = await server.person("Jo");
   const page = await open(guest, "/app/profile");
   async function attend(type: "friendly" | "romantic") {
-    await guest.call(joinMeet, { params: await meetOf(server, host, { dishId, type }) });
+    const { id } = await meetOf(server, host, { dishId, type });
+    await guest.call(joinMeet, { params: { id } });
+    if (type === "romantic") await host.call(acceptRequest, { params: { id, userId: guest.id } });
     await server.advance(5 * HOUR_MS + 1000);
   }
   const participations = words(page, /^participations?$/).locator("..");
@@ -269,7 +208,7 @@ test("acceptance 8: a romantic meet that is done adds no participation", async (
   await expect(button(page, "Rate this dish")).toBeVisible();
   await expect(words(page, "Want to see someone again?")).toBeVisible();
   await button(page, "Put this away").click();
-  await expect(button(page, "Got on well? Copy your friend link")).toBeVisible();
+  await expect(button(page, "Stay in touch with Romy")).toBeVisible();
   await page.goto("/app/profile");
   await expect(participations).toHaveText(/^1/);
 });

@@ -167,17 +167,20 @@ describe("the lists", () => {
   });
 
   test("pages follow on without a gap or a repeat", async () => {
-    const host = await person(premium());
+    const guest = await person(premium());
     const dishId = await dishAt({ lat: 43.6, lng: 1.44 });
     const made = [];
-    for (let n = 0; n < 22; n++) made.push(await meet({ dishId, startsAt: inHours(2 + n) }, host));
+    for (let n = 0; n < 22; n++) {
+      made.push(await meet({ dishId, startsAt: inHours(2 + n) }));
+      await guest.join(made[n]);
+    }
     for (const path of [
       "/meets?lat=43.6&lng=1.44&",
       "/account/meets?",
       `/dishes/${dishId}/meets?`,
     ]) {
-      const first = await host.ok("GET", path);
-      const rest = await host.items(`${path}cursor=${first.nextCursor}`);
+      const first = await guest.ok("GET", path);
+      const rest = await guest.items(`${path}cursor=${first.nextCursor}`);
       expect(idsOf([...first.items, ...rest])).toEqual(idsOf(made));
     }
   });

@@ -32,6 +32,16 @@ export async function startMeetScene() {
       displayName,
       ...client,
       join: (meet) => client.post(`/meets/${meet.id}/join`),
+      wait: (meet) => client.post(`/meets/${meet.id}/waitlist`),
+      answer: (meet, asker, answer) =>
+        client.post(`/meets/${meet.id}/requests/${asker.id}/${answer}`),
+      edit: (meet, changes) => {
+        const { dishId, startsAt, type, choices, seats, payer, title, description } = meet;
+        const plan = { dishId, startsAt, type, choices, seats, payer, title, description };
+        return client.put(`/meets/${meet.id}`, { ...plan, ...changes });
+      },
+      news: async () =>
+        (await client.items("/account/notifications")).map(({ change, type }) => change ?? type),
       leave: (meet) => client.post(`/meets/${meet.id}/leave`),
       cancel: (meet) => client.post(`/meets/${meet.id}/cancel`),
       see: (meet) => client.ok("GET", `/meets/${meet.id}`),
@@ -68,6 +78,11 @@ export async function startMeetScene() {
     async meet(fields = {}, by?) {
       const host = by ?? (await person());
       return { ...(await host.ok("POST", "/meets", plan(fields))), host };
+    },
+    /** A seat at a date for two: asked for, and given. */
+    async seatAtDate(date, guest) {
+      await guest.ok("POST", `/meets/${date.id}/join`);
+      await date.host.ok("POST", `/meets/${date.id}/requests/${guest.id}/accept`);
     },
     async befriend(one, other) {
       const { token } = await one.ok("POST", "/friend-links");

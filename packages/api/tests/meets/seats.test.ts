@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { codesOf, idsOf, NEARBY, startMeetScene } from "./scene";
 
-const { server, person, people, meet, inHours, premium, passHours } = await startMeetScene();
+const { server, person, people, meet, inHours, premium, passHours, seatAtDate } =
+  await startMeetScene();
 
 const meets = (count: number, fields = {}) =>
   Promise.all(Array.from({ length: count }, () => meet(fields)));
@@ -77,7 +78,7 @@ describe("seats", () => {
     const anonymous = { id: null, displayName: null, photoUrl: null, attendance: null };
     expect(outside.members).toEqual([
       expect.objectContaining({ displayName: table.host.displayName }),
-      { role: "guest", ...anonymous },
+      { role: "guest", ...anonymous, field: null, aim: null, staysOn: null },
     ]);
     const { photoUrl } = await outsider.ok("GET", `/users/${guest.id}`);
     const received = JSON.stringify([outside, await outsider.items(NEARBY)]);
@@ -102,7 +103,7 @@ describe("the join limit", () => {
   test("refuses a fourth join of any type until 720 hours after the first", async () => {
     const guest = await person();
     const freeAgainAt = inHours(720);
-    await guest.join(await meet({ type: "romantic" }));
+    await seatAtDate(await meet({ type: "romantic" }), guest);
     await passHours(30);
     await meet({}, guest);
     for (const table of await meets(2)) await guest.join(table);
@@ -146,7 +147,7 @@ describe("afterwards", () => {
     const [host, guest] = await people(2);
     const lunch = await meet({ startsAt: inHours(1) }, host);
     const date = await meet({ type: "romantic", startsAt: inHours(30) }, host);
-    await Promise.all([guest.join(lunch), guest.join(date)]);
+    await Promise.all([guest.join(lunch), seatAtDate(date, guest)]);
     await passHours(3.99);
     expect((await guest.see(lunch)).state).toBe("open");
     await passHours(0.01);

@@ -15,14 +15,14 @@ export async function addToCalendar(meet: MeetDetail): Promise<void> {
     const { granted } = await requestCalendarPermissionsAsync();
     if (!granted) return void toast.error(t`Allow the calendar in your phone’s settings first.`);
   }
-  const [meal, outing] = calendarEntriesOf(meet);
-  const then = outingWords(meet);
+  const [meal, after] = calendarEntriesOf(meet);
+  const outing = outingWords(meet);
   await createEventInCalendarAsync({
     title: meal.title,
     location: meal.location,
     startDate: meal.start,
-    endDate: (outing ?? meal).end,
+    endDate: (after ?? meal).end,
     timeZone: meet.timeZone,
-    ...(then && { notes: t`Then: ${then}` }),
+    ...(outing && { notes: t`Then: ${outing}` }),
   });
 }

@@ -40,6 +40,7 @@ export function MeetsScreen(): ReactNode {
       <OpenMeets />
       <MyMeets />
       <TasteMatchesLink />
+      <TasteMatchesLink />
     </Screen>
   );
 }

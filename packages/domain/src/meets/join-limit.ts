@@ -1,6 +1,8 @@
 import { addMs, HOUR_MS } from "@dish/domain/time/durations";
 
 export const FREE_JOINS = 3;
+/** Waitlists and requests use no join, so they have a limit of their own. */
+export const WISH_LIMIT = 10;
 export const JOIN_WINDOW_MS = 720 * HOUR_MS;
 
 /** Given the joins that count, newest first. Null while a free join is left. */

@@ -4,6 +4,7 @@ export const meetProblems = {
   /** Neutral on purpose: it hides a removal or a suspension. */
   cannot_join: 403,
   hosting_limit: 403,
+  wish_limit: 403,
   meet_full: 409,
   seat_free: 409,
   meet_closed: 409,

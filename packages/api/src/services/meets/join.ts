@@ -4,7 +4,7 @@ import { Problem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount, type UserRow } from "@dish/api/services/core/users";
 import { isPremium } from "@dish/domain/coins/premium";
-import { FREE_JOINS, nextFreeJoinTime } from "@dish/domain/meets/join-limit";
+import { FREE_JOINS, nextFreeJoinTime, WISH_LIMIT } from "@dish/domain/meets/join-limit";
 import { and, desc, eq } from "drizzle-orm";
 import { announceSeat, hostIdsOf } from "./announce";
 import { invitationWaits } from "./conditions";
@@ -79,6 +79,11 @@ export async function admit(
   });
 }
 
+async function refuseOverWishLimit({ db, viewer }: ViewerContext): Promise<void> {
+  if ((await db.$count(seatWishes, eq(seatWishes.userId, viewer.id))) < WISH_LIMIT) return;
+  throw new Problem("wish_limit", `You can wait or ask for ${WISH_LIMIT} seats at a time.`);
+}
+
 /** Undefined for someone who already has a seat. */
 async function approach(
   context: ViewerContext,
@@ -107,6 +112,7 @@ export async function joinMeet(context: ViewerContext, meetId: string): Promise<
   if (entryOf(standing) === "join") return admit(context, meet, person, hostIdsOf(meet));
   if (wish?.state === "asking") return;
   await checkJoin(context, meetId, person);
+  await refuseOverWishLimit(context);
   await askHost(context, meet, person.id);
 }
 
@@ -115,6 +121,7 @@ export async function joinWaitlist(context: ViewerContext, meetId: string): Prom
   if (!standing || standing.wish) return;
   if (standing.seatsFree > 0)
     throw new Problem("seat_free", "A seat is free, so there is no line.");
+  await refuseOverWishLimit(context);
   await context.db
     .insert(seatWishes)
     .values({ meetId, userId: context.viewer.id, state: "waiting" });

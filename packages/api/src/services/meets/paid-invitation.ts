@@ -13,6 +13,13 @@ import { hasJoinFor, isInvitable, meetVisibleTo, seatsFree } from "./conditions"
 import { dropNoticesOf } from "./expire";
 import { lockMeetAsMember, meetFull, refuseUnlessOpenToGuests } from "./lock";
 
+function refuseIfShort(coins: number): void {
+  const price = coinPrices.invite;
+  if (coins >= price) return;
+  const detail = `This costs ${price} coins and you have ${coins}.`;
+  throw new Problem("insufficient_coins", detail, { extra: { price, coins } });
+}
+
 /** Charges only for an invitation that is delivered. */
 export async function sendPaidInvitation(
   context: ViewerContext,
@@ -21,7 +28,7 @@ export async function sendPaidInvitation(
 ): Promise<void> {
   const { db, now, viewer } = context;
   // The invitee too, whose closing or block then comes wholly before or after.
-  await lockPair(context, toUserId);
+  const { self } = await lockPair(context, toUserId);
   const meet = await lockMeetAsMember(context, meetId);
   const [found] = await db
     .select({
@@ -36,6 +43,8 @@ export async function sendPaidInvitation(
   const { reachable, free, earlierReason } = orNotFound(found, "person");
   refuseUnlessOpenToGuests(meet, now);
   if (free === 0) throw meetFull();
+  // Or a refusal would tell of the person's preferences to someone with nothing to spend.
+  refuseIfShort(self.coins);
   if (!reachable) throw new Problem("cannot_invite", "This person cannot be invited to this meet.");
   // An automatic invitation is replaced: refusing would tell the sender where this person lives.
   if (earlierReason && earlierReason !== "nearby") {

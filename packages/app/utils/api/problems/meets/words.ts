@@ -7,6 +7,7 @@ export const meetProblemWords: ProblemWords<typeof meetProblems> = {
   seats_need_premium: () => t`A table of more than four needs Premium.`,
   cannot_join: () => t`You cannot join this meet. There are other tables nearby.`,
   hosting_limit: () => t`You can have ten meets coming, and make ten a day. Try again later.`,
+  wish_limit: () => t`You can wait or ask for ten seats at a time. Give one up first.`,
   seat_free: () => t`A seat has just come free. You can take it now.`,
   cannot_co_host: () =>
     t`This friend cannot co-host this kind of meet. Choose another, or host alone.`,
