@@ -1,6 +1,6 @@
+import { rememberDishes } from "@dish/app/components/dishes/seen";
 import { DirectionsButton } from "@dish/app/components/places/directions-button";
 import { MapScreen } from "@dish/app/features/map/screen";
-import { rememberDishes } from "@dish/app/features/map/seen-dishes";
 import type { Pin } from "@dish/domain/dishes/dish";
 import { listDishes, listPins, listTrending } from "@dish/domain/dishes/endpoints";
 import { boxHolds, boxParam } from "@dish/domain/geo/box";

@@ -9,6 +9,7 @@ interface DishPhotoProps {
   size?: PhotoSize;
   alt?: string;
   className: string;
+  fades?: boolean;
   onLoad?: () => void;
 }
 

@@ -1,10 +1,24 @@
+import { queryClient } from "@dish/app/provider/query/client";
+import { request } from "@dish/app/utils/api/call";
+import { queryKeyOf, toQueryOptions } from "@dish/app/utils/api/read-options";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
 import { haptics } from "@dish/app/utils/haptics";
-import { saveDish, unsaveDish } from "@dish/domain/dishes/endpoints";
+import { listSavedDishes, saveDish, unsaveDish } from "@dish/domain/dishes/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { Bookmark } from "@dish/ui/src/icons/bookmark";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
+
+/** Want to try is most needed with no network, so its copy follows each change, opened or not. */
+function keepSavedOffline(): void {
+  void queryClient.prefetchInfiniteQuery({
+    queryKey: queryKeyOf(listSavedDishes, {}, "pages"),
+    queryFn: ({ pageParam: cursor }) => request(listSavedDishes, { query: { cursor } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: { nextCursor?: string }) => page.nextCursor,
+    ...toQueryOptions({ keepOffline: true, staleTime: 0 }, listSavedDishes.shows),
+  });
+}
 
 interface SaveButtonProps {
   dish: { id: string; saved?: boolean };
@@ -16,9 +30,9 @@ export function SaveButton({ dish, variant = "floating" }: SaveButtonProps): Rea
   // Shown at once, and dropped when the server agrees or refuses.
   const [wanted, setWanted] = useState<boolean | null>(null);
   if (wanted === dish.saved) setWanted(null);
-  const onError = () => setWanted(null);
-  const save = useApiMutation(saveDish, { onError });
-  const unsave = useApiMutation(unsaveDish, { onError });
+  const outcomes = { onSuccess: keepSavedOffline, onError: () => setWanted(null) };
+  const save = useApiMutation(saveDish, outcomes);
+  const unsave = useApiMutation(unsaveDish, outcomes);
   const isSaved = wanted ?? dish.saved ?? false;
 
   function toggle() {

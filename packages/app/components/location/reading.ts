@@ -5,13 +5,23 @@ import type { Position } from "@dish/domain/geo/position";
  * again. `failed`: allowed, but no fix came in time.
  */
 export type PositionReading =
-  | { status: "found"; position: Position }
+  | { status: "found"; position: Position; isCoarse: boolean }
   | { status: "checking" | "searching" | "unasked" | "blocked" | "failed"; position: null };
 
 export const FIX_PATIENCE_MS = 1_000;
 export const FIX_TIMEOUT_MS = 10_000;
 export const FIX_MAX_AGE_MS = 60_000;
 
-export function found(coords: { latitude: number; longitude: number }): PositionReading {
-  return { status: "found", position: { lat: coords.latitude, lng: coords.longitude } };
+/** A system that is asked for an approximate position is off by a kilometre or more. */
+const COARSE_FROM_METRES = 150;
+
+interface Fix {
+  latitude: number;
+  longitude: number;
+  accuracy: number | null;
+}
+
+export function found({ latitude: lat, longitude: lng, accuracy }: Fix): PositionReading {
+  const isCoarse = (accuracy ?? 0) > COARSE_FROM_METRES;
+  return { status: "found", position: { lat, lng }, isCoarse };
 }

@@ -36,17 +36,43 @@ export function isSameCamera(one: Camera, other: Camera): boolean {
   return apart < 2 && Math.abs(one.zoom - other.zoom) < 0.01;
 }
 
-/** What a map of this size shows, less a margin of some points at its top and bottom. */
-export function boxInView(camera: Camera, size: Size, top: number, bottom: number): Box {
+/** In points, from each edge of a map. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** The position that lies some points to the right of a camera's centre, and below it. */
+export function positionAt(camera: Camera, right: number, down: number): Position {
   const world = worldWidth(camera.zoom);
   const { x, y } = project(camera);
+  return unproject({ x: x + right / world, y: y + down / world });
+}
+
+/** The reverse of `positionAt`. */
+export function pointsFrom(camera: Camera, position: Position): { x: number; y: number } {
+  const world = worldWidth(camera.zoom);
+  const across = wrapLongitude(position.lng - camera.lng) / 360;
+  return { x: across * world, y: (project(position).y - project(camera).y) * world };
+}
+
+/** What a map of this size shows within its insets. */
+export function boxInView(camera: Camera, { width, height }: Size, insets: Insets): Box {
   const corner = (right: number, down: number) => {
-    const { lat, lng } = unproject({ x: x + right / world, y: y + down / world });
+    const { lat, lng } = positionAt(camera, right, down);
     return [Number(lat.toFixed(6)), Number(lng.toFixed(6))] as const;
   };
-  const [north, west] = corner(-size.width / 2, Math.min(0, top - size.height / 2));
-  const [south, east] = corner(size.width / 2, Math.max(0, size.height / 2 - bottom));
+  const top = insets.top - height / 2;
+  const [north, west] = corner(-width / 2, top);
+  const [south, east] = corner(width / 2 - insets.right, Math.max(top, height / 2 - insets.bottom));
   return clampBox({ west, south, east, north });
+}
+
+/** The camera that puts a position in the middle of what the insets leave. */
+export function aimWithin(aim: Camera, { top, right, bottom }: Insets): Camera {
+  const { lat, lng } = positionAt(aim, right / 2, (bottom - top) / 2);
+  return { lat, lng: wrapLongitude(lng), zoom: aim.zoom };
 }
 
 export function cameraAround(box: Box, size: Size): Camera {

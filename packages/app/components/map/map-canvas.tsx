@@ -16,13 +16,13 @@ export function useHasMap(): boolean {
   return Platform.OS !== "android" || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
 }
 
-export function MapCanvas({
-  camera,
-  size,
-  label,
-  onMoved,
-  children,
-}: MapCanvasProps): ReactElement {
+/** Google's map takes its theme only when it is made, so Android makes a new one. */
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const { colorScheme } = useColorScheme();
+  return <NativeMap key={Platform.OS === "android" ? colorScheme : undefined} {...props} />;
+}
+
+function NativeMap({ camera, size, label, onMoved, children }: MapCanvasProps) {
   const map = useRef<MapView>(null);
   const shown = useRef(camera);
   const [initialRegion] = useState(() => regionOf(camera, size));

@@ -37,8 +37,12 @@ export function DishReviews({ dishId }: { dishId: string }): ReactNode {
   const { t } = useLingui();
   const reviews = useDishReviews(dishId);
   const [isOpened, setOpened] = useState(false);
-  const isCut = !isOpened && reviews.items.length > SHOWN_AT_FIRST;
-  const shown = isCut ? reviews.items.slice(0, SHOWN_AT_FIRST) : reviews.items;
+  // What waits for its author, or was paid to be on top, is never cut.
+  const shown = reviews.items.filter(
+    ({ status, boostedUntil }, index) =>
+      isOpened || index < SHOWN_AT_FIRST || status !== "approved" || boostedUntil,
+  );
+  const isCut = shown.length < reviews.items.length;
   return (
     <Section
       title={t`Reviews`}

@@ -1,4 +1,5 @@
 import { tappedDish } from "@dish/app/components/dishes/open-dish";
+import { forgetDish } from "@dish/app/components/dishes/seen";
 import type { QueryState } from "@dish/app/components/page/query-view";
 import { hasCode } from "@dish/app/utils/api/api-error";
 import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
@@ -7,6 +8,7 @@ import type { Dish, DishDetail } from "@dish/domain/dishes/dish";
 import { getDish, getRelatedDishes, listDishPhotos } from "@dish/domain/dishes/endpoints";
 import { listDishMeets } from "@dish/domain/meets/endpoints";
 import { listDishReviews } from "@dish/domain/reviews/endpoints";
+import { useEffect } from "react";
 
 /** Its details are missing until the server has answered. */
 export type ShownDish = Dish & Partial<DishDetail>;
@@ -16,6 +18,10 @@ const KEPT = { keepOffline: true };
 export function useDish(id: string): QueryState<ShownDish> {
   const query = useApiQuery(getDish, { params: { id } }, KEPT);
   const isGone = hasCode(query.error, "not_found");
+  const isOffTheMap = isGone || Boolean(query.data && (query.data.retired || query.data.id !== id));
+  useEffect(() => {
+    if (isOffTheMap) forgetDish(id);
+  }, [isOffTheMap, id]);
   return query.data || isGone ? query : { ...query, data: tappedDish(id) };
 }
 

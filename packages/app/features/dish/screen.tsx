@@ -11,6 +11,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Actions, ReportGone } from "./actions";
 import { DishReviews } from "./dish-reviews";
+import { Facts } from "./facts";
 import { Gallery } from "./gallery";
 import { AskAhead, useDish } from "./queries";
 import { Related } from "./related";
@@ -79,6 +80,7 @@ export function DishScreen(): ReactNode {
                   <View className="gap-3">
                     <OfflineLabel />
                     <Summary dish={shown} />
+                    <Facts dish={shown} />
                     <Actions dish={shown} />
                   </View>
                   <Sections id={id} retired={shown.retired} lat={shown.lat} lng={shown.lng} />

@@ -17,12 +17,15 @@ import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AT_PLACE_HEIGHT, AtPlace } from "./at-place";
 import { DishMap } from "./dish-map";
-import { type FilterControls, isFiltered } from "./filters";
-import { MapButtons } from "./map-buttons";
+import { asksForResults, type FilterControls } from "./filters";
+import { useLinkedView } from "./framing";
+import { LocateButton } from "./map-buttons";
+import { NearbyHeading, NearbyList } from "./nearby";
+import { usePlaceHere } from "./place-queries";
 import { ResultList, ResultRows, ResultsHeading } from "./results";
 import { HEADER_HEIGHT, SearchHeader } from "./search-header";
-import { TrendingHeading, TrendingList } from "./trending";
 import { useSheetRoom } from "./use-sheet-room";
 import { useView } from "./use-view";
 
@@ -48,7 +51,8 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
   const sheetRoom = useSheetRoom(size.height);
   const [stop, setStop] = useState(STOPS.resting);
 
-  const resting = restingHeight(size.height, useTextScale());
+  const here = usePlaceHere();
+  const resting = restingHeight(size.height, useTextScale()) + (here ? AT_PLACE_HEIGHT : 0);
   const full = Math.max(resting + 2, size.height - top - HEADER_HEIGHT);
   const stops = useMemo(() => [resting, (resting + full) / 2, full], [resting, full]);
   const mapSize = useMemo(
@@ -56,8 +60,13 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
     [size, resting],
   );
   const [header, onHeaderLayout] = useSize();
-  const view = useView(mapSize, header?.height ?? top + HEADER_HEIGHT, COVERED_EDGE);
-  const showsResults = !isList && isFiltered(controls.filters);
+  const view = useView(mapSize, {
+    top: header?.height ?? top + HEADER_HEIGHT,
+    right: 0,
+    bottom: COVERED_EDGE,
+  });
+  useLinkedView(view, controls.filters);
+  const showsResults = !isList && asksForResults(controls);
 
   // The keyboard would hide the resting sheet, and with it the matches.
   useFocusEffect(
@@ -89,7 +98,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
     />
   );
   // With no map, Trending has nowhere else to be, so the sheet stays under the list.
-  const hasSheet = !isList || (!hasMap && !isFiltered(controls.filters));
+  const hasSheet = !isList || (!hasMap && !asksForResults(controls));
   useBackKey(hasSheet && isRaised ? () => sheet.current?.snapToIndex(STOPS.resting) : undefined);
 
   return (
@@ -100,7 +109,7 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
         style={{ paddingTop: top }}
         onLayout={onHeaderLayout}
       >
-        <SearchHeader controls={controls} toggle={toggle} />
+        <SearchHeader controls={controls} toggle={toggle} locate={<LocateButton view={view} />} />
       </View>
       {isList ? (
         <View
@@ -110,14 +119,13 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
           <ResultList view={view} controls={controls} />
         </View>
       ) : (
-        <View className="absolute inset-x-0 top-0 bg-grey-soft" style={{ height: mapSize.height }}>
+        <View
+          className="absolute inset-x-0 top-0 overflow-hidden bg-grey-soft"
+          style={{ height: mapSize.height }}
+        >
           <DishMap view={view} filters={controls.filters} />
         </View>
       )}
-      <MapButtons
-        view={isList && hasMap ? undefined : view}
-        bottom={(hasSheet ? resting : 0) + 16}
-      />
       {hasSheet && (
         <Sheet
           {...sheetRoom}
@@ -130,11 +138,14 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
             showsResults ? (
               <ResultsHeading view={view} controls={controls} action={raise} />
             ) : (
-              <TrendingHeading action={raise} />
+              <>
+                {here && <AtPlace place={here} />}
+                <NearbyHeading action={raise} />
+              </>
             )
           }
         >
-          {showsResults ? <ResultRows view={view} controls={controls} /> : <TrendingList />}
+          {showsResults ? <ResultRows view={view} controls={controls} /> : <NearbyList />}
         </Sheet>
       )}
     </>

@@ -1,50 +1,79 @@
 import { DishRow } from "@dish/app/components/dishes/dish-row";
+import { bestFirstWords } from "@dish/app/components/dishes/facts";
 import { ChangeCityButton } from "@dish/app/components/location/change-city-button";
-import { useOrigin } from "@dish/app/components/location/use-origin";
+import { useMapOrigin } from "@dish/app/components/location/use-origin";
 import { PagedList } from "@dish/app/components/page/paged-list";
-import { QueryView } from "@dish/app/components/page/query-view";
 import { ShowMore } from "@dish/app/components/page/show-more";
-import { Banner } from "@dish/ui/src/elements/banner";
+import { nameKey } from "@dish/domain/text/name-key";
 import { Button } from "@dish/ui/src/elements/button";
-import { Bookmark } from "@dish/ui/src/icons/bookmark";
-import { Search } from "@dish/ui/src/icons/search";
-import { Utensils } from "@dish/ui/src/icons/utensils";
+import { Heading } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { type FilterControls, isFiltered } from "./filters";
+import { useFrameMatches } from "./framing";
 import { ListHeading } from "./list-heading";
+import { RateButton } from "./map-buttons";
+import { NoResults } from "./no-results";
+import { PlaceList } from "./place-list";
+import { useMatchingPlaces, useUnratedMatches } from "./place-queries";
 import { useDishList } from "./queries";
+import { SheetQuery } from "./sheet-query";
 import type { MapView } from "./use-view";
+
+const PLACES_BEFORE_DISHES = 5;
 
 interface ResultsProps {
   view: MapView;
   controls: FilterControls;
 }
 
-export function ResultsHeading({
-  view,
-  controls: { filters },
-  action,
-}: ResultsProps & { action?: ReactNode }): ReactNode {
+/** Places come first where no dish in view matches, or where the search names a place and no dish. */
+function useResults({ view, controls: { filters, sort } }: ResultsProps) {
+  const list = useDishList(view.box, filters, sort);
+  const named = useMatchingPlaces(filters);
+  const unrated = useUnratedMatches(filters);
+  const hasNoDishInView = list.data && (list.items.length === 0 || list.isOutsideView);
+  const places = filters.q || !hasNoDishInView ? named : unrated;
+  const isNamed = ({ name }: { name: string }) => nameKey(name).includes(nameKey(filters.q ?? ""));
+  const placesLead =
+    places.length > 0 &&
+    Boolean(hasNoDishInView || (places.some(isNamed) && !list.items.some(isNamed)));
+  return { list, places, placesLead };
+}
+
+function useDishesTitle({ filters, sort }: FilterControls, isOutsideView: boolean): string {
   const { t } = useLingui();
-  const { isOutsideView, items } = useDishList(view.box, filters);
-  const isFromMap = useOrigin().source === "map";
-  const nearest = isFiltered(filters) ? t`Nearest matches` : t`Nearest dishes`;
-  const inView = isFiltered(filters) ? t`Matches in this area` : t`Best in this area`;
+  if (isOutsideView || sort === "nearest") {
+    return isFiltered(filters) ? t`Nearest matches` : t`Nearest dishes`;
+  }
+  return isFiltered(filters) ? t`Matches in this area` : t`Best in this area`;
+}
+
+export function ResultsHeading(props: ResultsProps & { action?: ReactNode }): ReactNode {
+  const { t } = useLingui();
+  const { view, controls, action = <ChangeCityButton /> } = props;
+  const { filters, sort } = controls;
+  const { list, places, placesLead } = useResults(props);
+  const dishesTitle = useDishesTitle(controls, list.isOutsideView);
+  const frameMatches = useFrameMatches(view, filters);
+  const isRanked = !placesLead && !list.isOutsideView && sort !== "nearest";
+  const isFromMap = useMapOrigin().source === "map";
+  const origin = isFromMap ? t`Distances from the centre of the map` : undefined;
+  const link = filters.saved
+    ? { onPress: () => router.push("/saved"), children: t`All saved` }
+    : { onPress: () => frameMatches(places), children: t`Whole city` };
   return (
     <ListHeading
-      title={isOutsideView && items.length > 0 ? nearest : inView}
-      note={isFromMap ? t`Distances from the centre of the map` : undefined}
+      title={placesLead ? t`Places` : dishesTitle}
+      note={isRanked && list.items.length > 1 ? bestFirstWords() : origin}
       actions={
         <>
-          {filters.saved ? (
-            <Button variant="link" size="sm" onPress={() => router.push("/saved")}>
-              {t`All saved`}
-            </Button>
+          {isFiltered(filters) ? (
+            <Button variant="link" size="sm" className="px-2" {...link} />
           ) : (
-            <ChangeCityButton />
+            <RateButton />
           )}
           {action}
         </>
@@ -53,61 +82,65 @@ export function ResultsHeading({
   );
 }
 
-/** One line high, to fit the resting sheet. */
-function NoResults({ controls: { filters, clear } }: Pick<ResultsProps, "controls">) {
+/** For the sheet, which does the scrolling. */
+export function ResultRows(props: ResultsProps): ReactNode {
   const { t } = useLingui();
-  if (!isFiltered(filters)) {
-    return (
-      <Banner icon={Utensils} title={t`No dishes yet`} message={t`Be the first to rate one.`} />
-    );
-  }
-  const words =
-    filters.saved && !filters.q && !filters.cuisine
-      ? { icon: Bookmark, title: t`Nothing saved yet`, message: t`Tap the bookmark on a dish.` }
-      : { icon: Search, title: t`No dish matches`, message: t`Try another word or cuisine.` };
-  return (
-    <Banner
-      {...words}
-      action={<Button variant="link" size="sm" onPress={clear}>{t`Show all`}</Button>}
+  const { list, places, placesLead } = useResults(props);
+  const dishesTitle = useDishesTitle(props.controls, list.isOutsideView);
+  const { position } = useMapOrigin();
+  const hasDishes = list.items.length > 0;
+  const placeList = (
+    <PlaceList
+      places={placesLead && hasDishes ? places.slice(0, PLACES_BEFORE_DISHES) : places}
+      isUnrated={!props.controls.filters.q}
     />
   );
-}
-
-/** For the sheet, which does the scrolling. */
-export function ResultRows({ view, controls }: ResultsProps): ReactNode {
-  const list = useDishList(view.box, controls.filters);
-  const { position } = useOrigin();
   return (
-    <QueryView query={list} empty={<NoResults controls={controls} />}>
-      {() => (
-        <View className="gap-2.5">
-          {list.items.map((dish) => (
-            <DishRow key={dish.id} dish={dish} from={position} />
-          ))}
-          <ShowMore query={list} />
-        </View>
-      )}
-    </QueryView>
+    <SheetQuery query={list}>
+      <View className="gap-2.5">
+        {placesLead && placeList}
+        {placesLead && hasDishes && <Heading>{dishesTitle}</Heading>}
+        {list.items.map((dish) => (
+          <DishRow key={dish.id} dish={dish} from={position} />
+        ))}
+        <ShowMore query={list} />
+        {!placesLead && places.length > 0 && (
+          <>
+            <Heading className="mt-2">{t`Places`}</Heading>
+            {placeList}
+          </>
+        )}
+        {!hasDishes && places.length === 0 && <NoResults controls={props.controls} />}
+      </View>
+    </SheetQuery>
   );
 }
 
-const CLEAR_OF_RATE_BUTTON = { paddingBottom: 88 };
-
-export function ResultList({ view, controls }: ResultsProps): ReactNode {
-  const list = useDishList(view.box, controls.filters);
-  const { position } = useOrigin();
+export function ResultList(props: ResultsProps): ReactNode {
+  const { list, places } = useResults(props);
+  const { position } = useMapOrigin();
+  // A new search starts at the top.
+  const key = JSON.stringify(props.controls.filters);
   return (
     <>
-      <ResultsHeading view={view} controls={controls} />
-      <PagedList
-        // A new search starts at the top.
-        key={JSON.stringify(controls.filters)}
-        query={list}
-        extraData={position}
-        renderItem={(dish) => <DishRow dish={dish} from={position} />}
-        empty={<NoResults controls={controls} />}
-        contentContainerStyle={CLEAR_OF_RATE_BUTTON}
-      />
+      <ResultsHeading {...props} />
+      {places.length > 0 ? (
+        <ScrollView
+          key={key}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="px-4 pb-4"
+        >
+          <ResultRows {...props} />
+        </ScrollView>
+      ) : (
+        <PagedList
+          key={key}
+          query={list}
+          extraData={position}
+          renderItem={(dish) => <DishRow dish={dish} from={position} />}
+          empty={<NoResults controls={props.controls} />}
+        />
+      )}
     </>
   );
 }

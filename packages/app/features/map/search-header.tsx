@@ -8,7 +8,7 @@ import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { CuisineChips } from "./cuisine-chips";
+import { FilterChips } from "./filter-chips";
 import type { FilterControls } from "./filters";
 
 /** The search field and the chips, without the labels that sometimes follow them. */
@@ -18,32 +18,35 @@ interface SearchHeaderProps {
   controls: FilterControls;
   /** The button that swaps the map and the list. */
   toggle: ReactNode;
-  isWide?: boolean;
+  /** Shown while nothing is typed. */
+  locate: ReactNode;
 }
 
-export function SearchHeader({ controls, toggle, isWide }: SearchHeaderProps): ReactNode {
+export function SearchHeader({ controls, toggle, locate }: SearchHeaderProps): ReactNode {
   const { t } = useLingui();
-  const { text, setText, filters } = controls;
+  const { text, setText, filters, sort } = controls;
   const isLarge = useIsLargeText();
   return (
     <View pointerEvents="box-none" className="gap-1 pt-3">
       <SearchField
         label={t`What are you craving?`}
-        placeholder={isLarge ? t`Craving?` : t`What are you craving?`}
+        placeholder={isLarge ? t`Craving?` : t`A dish or a restaurant`}
         value={text}
         onChangeText={setText}
         maxLength={SEARCH_LIMIT}
         className="mx-4 gap-2 border-border shadow-md"
         trailing={
           <View className="flex-row">
-            {text !== "" && (
+            {text === "" ? (
+              locate
+            ) : (
               <IconButton icon={X} label={t`Clear the search`} onPress={() => setText("")} />
             )}
             {toggle}
           </View>
         }
       />
-      <CuisineChips cuisine={filters.cuisine} saved={filters.saved} canUnfold={isWide} />
+      <FilterChips filters={filters} sort={sort} />
       <OfflineLabel className="mx-4" />
       {text === "" && <LocationBanner />}
     </View>

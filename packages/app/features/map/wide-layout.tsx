@@ -9,15 +9,20 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AtPlace } from "./at-place";
 import { DishMap } from "./dish-map";
-import { type FilterControls, isFiltered } from "./filters";
-import { MapButtons } from "./map-buttons";
+import { asksForResults, type FilterControls } from "./filters";
+import { useLinkedView } from "./framing";
+import { LocateButton } from "./map-buttons";
+import { NearbyHeading, NearbyList } from "./nearby";
+import { usePlaceHere } from "./place-queries";
 import { ResultList } from "./results";
 import { SearchHeader } from "./search-header";
-import { TrendingHeading, TrendingList } from "./trending";
 import { useView } from "./use-view";
 
 const LIST_WIDTH = 420;
+/** The zoom buttons, their margin and half a pin. */
+const BUTTONS_WIDTH = 108;
 
 interface WideLayoutProps {
   size: Size;
@@ -29,12 +34,14 @@ export function WideLayout({ size, controls }: WideLayoutProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const [prefersList, setPrefersList] = useState(false);
   const mapSize = useMemo(() => ({ ...size, width: size.width - LIST_WIDTH }), [size]);
-  const view = useView(mapSize, top);
-  const hasFilter = isFiltered(controls.filters);
+  const view = useView(mapSize, { top, right: BUTTONS_WIDTH, bottom: 0 });
+  useLinkedView(view, controls.filters);
+  const here = usePlaceHere();
+  const hasFilter = asksForResults(controls);
 
   function zoomBy(steps: number) {
     const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, view.camera.zoom + steps));
-    view.moveTo({ ...view.camera, zoom });
+    view.onPanned({ ...view.camera, zoom });
   }
 
   const toggle = !hasFilter && (
@@ -48,23 +55,24 @@ export function WideLayout({ size, controls }: WideLayoutProps): ReactNode {
   return (
     <View className="flex-1 flex-row">
       <View className="gap-2 border-border border-r" style={{ width: LIST_WIDTH, paddingTop: top }}>
-        <SearchHeader controls={controls} toggle={toggle} isWide />
+        <SearchHeader controls={controls} toggle={toggle} locate={<LocateButton view={view} />} />
         <View className="flex-1">
           {hasFilter || prefersList ? (
             <ResultList view={view} controls={controls} />
           ) : (
             <>
-              <TrendingHeading />
+              {here && <AtPlace place={here} />}
+              <NearbyHeading />
               <ScrollView contentContainerClassName="px-4 pt-1 pb-4">
-                <TrendingList />
+                <NearbyList />
               </ScrollView>
             </>
           )}
         </View>
       </View>
-      <View className="flex-1 bg-grey-soft">
+      <View className="flex-1 overflow-hidden bg-grey-soft">
         <DishMap view={view} filters={controls.filters} />
-        <MapButtons view={view} bottom={24}>
+        <View className="absolute right-4 bottom-6 z-10 gap-2.5">
           <IconButton variant="floating" icon={Plus} label={t`Zoom in`} onPress={() => zoomBy(1)} />
           <IconButton
             variant="floating"
@@ -72,7 +80,7 @@ export function WideLayout({ size, controls }: WideLayoutProps): ReactNode {
             label={t`Zoom out`}
             onPress={() => zoomBy(-1)}
           />
-        </MapButtons>
+        </View>
       </View>
     </View>
   );

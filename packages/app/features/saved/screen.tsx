@@ -20,7 +20,7 @@ export function SavedScreen(): ReactNode {
       variant="link"
       size="sm"
       icon={MapIcon}
-      onPress={() => router.dismissTo("/?saved=true")}
+      onPress={() => router.dismissTo("/?saved=true&fit=true")}
     >
       {t`On the map`}
     </Button>

@@ -9,7 +9,6 @@ import {
   queryNumber,
 } from "@dish/domain/http/fields";
 import { allTopics } from "@dish/domain/http/topics";
-import { dietSchema } from "@dish/domain/places/details";
 import { dishNameSchema } from "@dish/domain/reviews/submission";
 import { lineOfText } from "@dish/domain/text/user-text";
 import { z } from "zod";
@@ -21,26 +20,20 @@ import {
   pinSchema,
   trendingDishSchema,
 } from "./dish";
-import { dotSchema, nearbyPlaceSchema, waitingPinSchema } from "./surroundings";
+import {
+  dotSchema,
+  nearbyPlaceSchema,
+  placeFilters,
+  switchParam,
+  waitingPinSchema,
+} from "./surroundings";
 
 export const SEARCH_LIMIT = 100;
 
 const searchSchema = lineOfText(0, SEARCH_LIMIT);
 
-const switchParam = z.enum(["true", "false"]);
-
-/** What narrows places as well as dishes. */
-const placeViewQuery = z.object({
+export const viewQuery = placeFilters.extend({
   bbox: boxParam,
-  cuisine: cuisineSchema.optional(),
-  diet: dietSchema.optional(),
-  /** `true` drops what is known to be closed now. */
-  open: switchParam.optional(),
-});
-
-export type PlaceViewQuery = z.output<typeof placeViewQuery>;
-
-export const viewQuery = placeViewQuery.extend({
   q: searchSchema.optional(),
   /** `true` keeps only the dishes that the viewer has saved. */
   saved: switchParam.optional(),
@@ -98,7 +91,7 @@ export const listDots = endpoint({
   summary: "The places of a view that have no dish: 120 at most, nearest to its centre first",
   access: "member",
   shows: ["dishes", "places"],
-  query: placeViewQuery,
+  query: placeFilters.extend({ bbox: boxParam }),
   response: listOf(dotSchema),
 });
 
@@ -108,12 +101,12 @@ export const getSurroundings = endpoint({
   summary: "The place at a position, and the best dishes and the unrated places within 5 km",
   access: "member",
   shows: ["dishes", "places"],
-  query: positionQuery,
+  query: positionQuery.extend(placeFilters.shape),
   response: z.object({
     /** The nearest place, if it is within 40 m. */
     here: nearbyPlaceSchema.nullable(),
     best: z.array(dishSchema),
-    /** Nearest first. */
+    /** Nearest first. The filters apply to these alone. */
     unrated: z.array(nearbyPlaceSchema),
   }),
 });

@@ -14,3 +14,6 @@ export function confidentMean({
 }): number {
   return (ratingSum + PRIOR.votes * PRIOR.rating) / (reviewCount + PRIOR.votes);
 }
+
+/** The fewest stars with which a friend puts a dish on the Friends map. */
+export const RATED_WELL = 4;

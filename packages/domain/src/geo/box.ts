@@ -82,3 +82,17 @@ export function boxAround({ lat, lng }: Position, metres: number): Box {
     north: lat + halfHeight,
   });
 }
+
+/** For positions within half the world of the first, on either side of the antimeridian. */
+export function boxOfAll(positions: Position[]): Box | null {
+  const [first] = positions;
+  if (!first) return null;
+  const lngs = positions.map(({ lng }) => first.lng + wrapLongitude(lng - first.lng));
+  const lats = positions.map(({ lat }) => lat);
+  return clampBox({
+    west: Math.min(...lngs),
+    south: Math.min(...lats),
+    east: Math.max(...lngs),
+    north: Math.max(...lats),
+  });
+}

@@ -12,6 +12,8 @@ interface PhotoProps extends Pick<ViewProps, "className" | "style"> {
   fit?: "cover" | "contain";
   /** Shown when there is no photo, or it cannot be loaded. */
   fallback?: ReactNode;
+  /** False where a phone runs no animation, as in a map's marker: it would stay transparent. */
+  fades?: boolean;
   onLoad?: () => void;
 }
 

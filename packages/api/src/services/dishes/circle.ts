@@ -8,10 +8,10 @@ import {
   type UserRef,
 } from "@dish/api/services/core/visibility";
 import type { Dish } from "@dish/domain/dishes/dish";
+import { RATED_WELL } from "@dish/domain/dishes/ranking";
 import { type SQL, sql } from "drizzle-orm";
 
 const MOST_FRIENDS_NAMED = 3;
-const RATED_WELL = 4;
 /** Up to here a dish's reviews are read, and beyond it each friend's review is looked up. */
 const FEW_REVIEWS = 50;
 

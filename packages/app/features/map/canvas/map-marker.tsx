@@ -1,10 +1,12 @@
 import type { MapMarkerProps } from "@dish/app/components/map/contract";
 import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { Marker } from "react-native-maps";
+import { Callout, Marker } from "react-native-maps";
 
 /** A picture is painted a few frames after it reports having loaded. */
 const LAST_PAINT_MS = 400;
+/** Google's map cannot draw a callout of no size. */
+const UNSEEN = { width: 1, height: 1 };
 
 export function MapMarker({
   position,
@@ -37,6 +39,8 @@ export function MapMarker({
       centerOffset={offset}
       zIndex={layer}
       tracksViewChanges={!isFrozen}
+      // Both maps give screen readers a marker's title, and ignore its view's own label.
+      title={label}
       accessible
       accessibilityRole={onPress ? "button" : "image"}
       accessibilityLabel={label}
@@ -45,6 +49,10 @@ export function MapMarker({
       <View collapsable={false} style={size}>
         {children}
       </View>
+      {/* In place of the bubble that a title would open. */}
+      <Callout tooltip>
+        <View collapsable={false} style={UNSEEN} />
+      </Callout>
     </Marker>
   );
 }

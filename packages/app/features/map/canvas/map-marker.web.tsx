@@ -1,7 +1,9 @@
+import { pointsFrom } from "@dish/app/components/map/camera";
 import type { MapMarkerProps } from "@dish/app/components/map/contract";
 import { LoadedMapContext } from "@dish/app/components/map/use-maplibre";
 import { type ReactElement, use, useEffect, useState } from "react";
 import { createPortal } from "react-dom";
+import { CameraContext } from "./camera-context";
 
 export function MapMarker({
   position: { lat, lng },
@@ -13,6 +15,7 @@ export function MapMarker({
   children,
 }: MapMarkerProps): ReactElement {
   const loaded = use(LoadedMapContext);
+  const camera = use(CameraContext);
   const [element] = useState(() => document.createElement("div"));
 
   useEffect(() => {
@@ -24,22 +27,25 @@ export function MapMarker({
   }, [loaded, element, lat, lng, x, y, layer]);
 
   const style = { ...size, display: "flex", flexDirection: "column" } as const;
-  return createPortal(
-    onPress ? (
-      <button
-        type="button"
-        aria-label={label}
-        onClick={onPress}
-        className="transition-transform hover:scale-105 active:scale-95"
-        style={style}
-      >
-        {children}
-      </button>
-    ) : (
-      <div role="img" aria-label={label} style={style}>
-        {children}
-      </div>
-    ),
-    element,
+  const content = onPress ? (
+    <button
+      type="button"
+      aria-label={label}
+      onClick={onPress}
+      className="transition-transform hover:scale-105 active:scale-95"
+      style={style}
+    >
+      {children}
+    </button>
+  ) : (
+    <div role="img" aria-label={label} style={style}>
+      {children}
+    </div>
   );
+  if (loaded || !camera) return createPortal(content, element);
+
+  const from = pointsFrom(camera, { lat, lng });
+  const left = `calc(50% + ${from.x + x - size.width / 2}px)`;
+  const top = `calc(50% + ${from.y + y - size.height / 2}px)`;
+  return <div style={{ position: "absolute", left, top, zIndex: layer }}>{content}</div>;
 }

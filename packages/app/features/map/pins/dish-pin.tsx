@@ -1,21 +1,20 @@
-import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
 import { openDish } from "@dish/app/components/dishes/open-dish";
 import { reviewCountWords } from "@dish/app/components/dishes/words";
 import { MapMarker } from "@dish/app/features/map/canvas/map-marker";
 import { formatRating } from "@dish/app/utils/format";
 import type { Pin } from "@dish/domain/dishes/dish";
+import { PIN_SIZE } from "@dish/domain/dishes/pin-layout";
 import { Text } from "@dish/ui/src/elements/text";
 import { Star } from "@dish/ui/src/icons/star";
+import { Users } from "@dish/ui/src/icons/users";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import { FIXED_SIZE, PhotoPin } from "./photo-pin";
 
-const BODY = { width: 84, height: 80 };
 const BADGE = { width: 48, height: 44 };
 const BADGE_OFFSET = { x: 24, y: -33 };
-/** Pins are spaced for their size, so their figures do not grow with large text. */
-const FIXED_SIZE = "text-[12px] leading-[16px]";
 
 /** Hermes has no compact notation, and a pin has room for three characters. */
 function shortCount(count: number): string {
@@ -23,40 +22,36 @@ function shortCount(count: number): string {
   return count < 100_000 ? `${Math.floor(count / 1000)}k` : "99k";
 }
 
+function MeetMark() {
+  return (
+    <View className="absolute top-0 left-1 h-6 w-6 items-center justify-center rounded-full border-2 border-card bg-foreground">
+      <Users size={12} className="text-background" />
+    </View>
+  );
+}
+
 const Body = memo(function Body({ pin }: { pin: Pin }) {
   const { t } = useLingui();
-  const [isDrawn, setDrawn] = useState(!pin.photoUrl);
   const { name, placeName } = pin;
   const rating = formatRating(pin.avgRating);
   const reviews = reviewCountWords(pin.reviewCount);
+  const dish = t`${name} at ${placeName}, rated ${rating} from ${reviews}`;
   return (
-    <MapMarker
-      position={pin}
-      size={BODY}
-      layer={2}
-      label={t`${name} at ${placeName}, rated ${rating} from ${reviews}`}
-      isDrawn={isDrawn}
+    <PhotoPin
+      of={pin}
+      width={PIN_SIZE.width}
+      label={pin.meetComing ? t`${dish}. A meet is coming here` : dish}
+      mark={pin.meetComing && <MeetMark />}
       onPress={() => openDish(pin)}
     >
-      <View className="w-full items-center pt-1">
-        <View className="rounded-2xl border border-border bg-card p-0.5 shadow-md">
-          <DishPhoto
-            of={pin}
-            className="h-[52px] w-[52px] rounded-[13px]"
-            onLoad={() => setDrawn(true)}
-          />
-        </View>
-        <View className="-mt-2 h-[22px] flex-row items-center gap-0.5 rounded-full border border-border bg-card px-1.5 shadow-md">
-          <Star size={12} filled className="text-star" />
-          <Text allowFontScaling={false} className={`font-bold ${FIXED_SIZE}`}>
-            {rating}
-          </Text>
-          <Text allowFontScaling={false} variant="caption" className={FIXED_SIZE}>
-            {`(${shortCount(pin.reviewCount)})`}
-          </Text>
-        </View>
-      </View>
-    </MapMarker>
+      <Star size={12} filled className="text-star" />
+      <Text allowFontScaling={false} className={`font-bold ${FIXED_SIZE}`}>
+        {rating}
+      </Text>
+      <Text allowFontScaling={false} variant="caption" className={FIXED_SIZE}>
+        {`(${shortCount(pin.reviewCount)})`}
+      </Text>
+    </PhotoPin>
   );
 });
 
@@ -74,7 +69,7 @@ function MoreBadge({ pin, onMore }: DishPinProps) {
       position={pin}
       size={BADGE}
       offset={BADGE_OFFSET}
-      layer={3}
+      layer={4}
       label={pin.onePlace ? t`${dishes} at ${placeName}` : t`${dishes} around ${placeName}`}
       onPress={() => onMore(pin)}
     >
@@ -99,7 +94,10 @@ function MoreBadge({ pin, onMore }: DishPinProps) {
 export function DishPin({ pin, onMore }: DishPinProps): ReactNode {
   return (
     <>
-      <Body key={`${pin.photoUrl} ${pin.avgRating} ${pin.reviewCount}`} pin={pin} />
+      <Body
+        key={`${pin.photoUrl} ${pin.avgRating} ${pin.reviewCount} ${pin.meetComing}`}
+        pin={pin}
+      />
       {pin.more > 0 && <MoreBadge key={pin.more} pin={pin} onMore={onMore} />}
     </>
   );

@@ -1,4 +1,3 @@
-import { cuisineName } from "@dish/app/components/cuisines/names";
 import { DishRow } from "@dish/app/components/dishes/dish-row";
 import { openDish } from "@dish/app/components/dishes/open-dish";
 import { QueryView } from "@dish/app/components/page/query-view";
@@ -30,7 +29,7 @@ export function PinDishes({ pin, filters, onClose }: PinDishesProps): ReactNode 
               <DishRow
                 key={dish.id}
                 dish={dish}
-                subtitle={pin.onePlace ? cuisineName(dish.cuisine) : undefined}
+                atPlace={pin.onePlace}
                 onPress={() => {
                   onClose();
                   openDish(dish);

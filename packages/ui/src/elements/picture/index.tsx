@@ -3,7 +3,15 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { PictureProps } from "./types";
 
-export function Picture({ url, thumbhash, alt, fit, onLoad, onError }: PictureProps): ReactNode {
+export function Picture({
+  url,
+  thumbhash,
+  alt,
+  fit,
+  fades = true,
+  onLoad,
+  onError,
+}: PictureProps): ReactNode {
   return (
     <Image
       source={{ uri: url }}
@@ -11,7 +19,7 @@ export function Picture({ url, thumbhash, alt, fit, onLoad, onError }: PicturePr
       placeholder={thumbhash ? { thumbhash } : undefined}
       placeholderContentFit={fit}
       contentFit={fit}
-      transition={120}
+      transition={fades ? 120 : 0}
       accessible={alt !== ""}
       accessibilityLabel={alt}
       onLoad={onLoad}

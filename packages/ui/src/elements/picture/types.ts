@@ -4,6 +4,7 @@ export interface PictureProps {
   thumbhash?: string | null;
   alt: string;
   fit: "cover" | "contain";
+  fades?: boolean;
   onLoad?: () => void;
   onError: () => void;
 }

@@ -4,7 +4,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { findNearest } from "@dish/api/services/dishes/search/find";
 import { bestMatches } from "@dish/api/services/dishes/search/in-view";
 import type { Match } from "@dish/api/services/dishes/search/scans";
-import { openingAt, type PlaceWithHours } from "@dish/api/services/places/opening";
+import { openingAt } from "@dish/api/services/places/opening";
 import type { Box } from "@dish/domain/geo/box";
 import type { Position } from "@dish/domain/geo/position";
 import { PAGE_SIZE } from "@dish/domain/http/fields";
@@ -14,10 +14,6 @@ import { bestPassing, nearestPassing } from "./ranked";
 
 /** How many matches Open now looks through: first, and again if nearly all were closed. */
 const OPEN_NOW_DEPTHS = [200, 2000];
-
-export function isKnownClosed(place: PlaceWithHours, now: Date): boolean {
-  return openingAt(place, now)?.open === false;
-}
 
 const hoursByIds = oncePerDatabase((db) =>
   db
@@ -30,7 +26,9 @@ const hoursByIds = oncePerDatabase((db) =>
 
 async function withoutClosed({ db, now }: Context, matches: Match[]): Promise<Match[]> {
   const withHours = await hoursByIds(db).execute({ ids: matches.map(({ placeId }) => placeId) });
-  const closed = new Set(withHours.filter((each) => isKnownClosed(each, now)).map(({ id }) => id));
+  const closed = new Set(
+    withHours.filter((each) => openingAt(each, now)?.open === false).map(({ id }) => id),
+  );
   return matches.filter(({ placeId }) => !closed.has(placeId));
 }
 

@@ -10,13 +10,17 @@ import { findBest } from "@dish/api/services/dishes/search/find";
 import { TRENDING_METRES } from "@dish/api/services/dishes/trending";
 import { openingAt } from "@dish/api/services/places/opening";
 import type * as endpoints from "@dish/domain/dishes/endpoints";
-import type { Dot } from "@dish/domain/dishes/surroundings";
-import { boxAround, boxHolds, centreOf } from "@dish/domain/geo/box";
+import {
+  type Dot,
+  type NearbyPlace,
+  type PlaceFilters,
+  passesFilters,
+} from "@dish/domain/dishes/surroundings";
+import { type Box, boxAround, boxHolds, centreOf } from "@dish/domain/geo/box";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
 import type { EndpointResponse } from "@dish/domain/http/endpoint";
 import type { List } from "@dish/domain/http/fields";
 import { type SQL, sql } from "drizzle-orm";
-import { isKnownClosed } from "./matches";
 
 /** Only so many places are looked at, so that a city where all are rated costs no more. */
 const NEIGHBOURHOOD = 500;
@@ -58,9 +62,27 @@ function around({ viewer }: ViewerContext, origin: Position, metres: number, lim
   return { ...origin, edgeLat, edgeLng: origin.lng, viewerId: viewer.id, limit };
 }
 
+type PlaceRow = Awaited<ReturnType<ReturnType<typeof anyNear>["execute"]>>[number];
+
+function present({ openingHours, ...place }: PlaceRow, now: Date): NearbyPlace {
+  return { ...place, opening: openingAt({ ...place, openingHours }, now) };
+}
+
+/** Stops at `limit`, since reading a place's hours costs more than finding it. */
+function firstPassing(rows: PlaceRow[], filters: PlaceFilters, limit: number, now: Date) {
+  const passing: NearbyPlace[] = [];
+  for (const row of rows) {
+    if (passing.length === limit) break;
+    if (!passesFilters({ ...row, opening: null }, filters)) continue;
+    const place = present(row, now);
+    if (passesFilters(place, filters)) passing.push(place);
+  }
+  return passing;
+}
+
 export async function listDots(
   context: ViewerContext,
-  { bbox, cuisine, diet, open }: endpoints.PlaceViewQuery,
+  { bbox, ...filters }: PlaceFilters & { bbox: Box },
 ): Promise<List<Dot>> {
   const middle = centreOf(bbox);
   const toCorners = [bbox.south, bbox.north].map((lat) =>
@@ -69,32 +91,28 @@ export async function listDots(
   const near = await unratedNear(context.db).execute(
     around(context, middle, Math.max(...toCorners), NEIGHBOURHOOD),
   );
-  const items = near
-    .filter((place) => boxHolds(bbox, place) && (!cuisine || place.cuisine === cuisine))
-    .filter((place) => !diet || place.diets.includes(diet))
-    .filter((place) => open !== "true" || !isKnownClosed(place, context.now))
-    .slice(0, MOST_DOTS)
-    .map(({ id, name, lat, lng }) => ({ id, name, lat, lng }));
-  return { items };
+  const inView = near
+    .filter((place) => boxHolds(bbox, place))
+    .map((place) => (filters.open ? place : { ...place, openingHours: null }));
+  const dots = firstPassing(inView, filters, MOST_DOTS, context.now);
+  return { items: dots.map(({ id, name, lat, lng }) => ({ id, name, lat, lng })) };
 }
 
 export async function getSurroundings(
   context: ViewerContext,
-  origin: Position,
+  { lat, lng, ...filters }: Position & PlaceFilters,
 ): Promise<EndpointResponse<typeof endpoints.getSurroundings>> {
   const { db, now } = context;
-  const [closest, unrated, best] = await Promise.all([
+  const origin = { lat, lng };
+  const needed = Object.values(filters).some(Boolean) ? NEIGHBOURHOOD : MOST_SUGGESTED;
+  const [[closest], unrated, best] = await Promise.all([
     anyNear(db).execute(around(context, origin, HERE_METRES, 1)),
-    unratedNear(db).execute(around(context, origin, TRENDING_METRES, MOST_SUGGESTED)),
+    unratedNear(db).execute(around(context, origin, TRENDING_METRES, needed)),
     findBest(db, { terms: [] }, boxAround(origin, TRENDING_METRES), MOST_SUGGESTED),
   ]);
-  const present = ({ diets, openingHours, ...place }: (typeof unrated)[number]) => ({
-    ...place,
-    opening: openingAt({ ...place, openingHours }, now),
-  });
   return {
-    here: closest.map(present)[0] ?? null,
+    here: closest ? present(closest, now) : null,
     best: await withDishes(context, best),
-    unrated: unrated.map(present),
+    unrated: firstPassing(unrated, filters, MOST_SUGGESTED, now),
   };
 }
