@@ -8,18 +8,17 @@ import { lockCatalogue } from "./totals";
 /** Small enough that an approval never waits long for the lock. */
 const BATCH = 500;
 
-export async function ageTrends(context: Context): Promise<void> {
-  for (;;) {
-    const stale = await context.db
-      .select({ dishId: trends.dishId })
-      .from(trends)
-      .where(lte(trends.staleAt, context.now))
-      .limit(BATCH);
-    if (stale.length === 0) return;
-    const dishIds = stale.map(({ dishId }) => dishId);
-    await inTransaction(context, async (transaction) => {
-      await lockCatalogue(transaction);
-      await refreshTrends(transaction, dishIds);
-    });
-  }
+export async function ageTrends(context: Context): Promise<boolean> {
+  const stale = await context.db
+    .select({ dishId: trends.dishId })
+    .from(trends)
+    .where(lte(trends.staleAt, context.now))
+    .limit(BATCH);
+  if (stale.length === 0) return false;
+  const dishIds = stale.map(({ dishId }) => dishId);
+  await inTransaction(context, async (transaction) => {
+    await lockCatalogue(transaction);
+    await refreshTrends(transaction, dishIds);
+  });
+  return stale.length === BATCH;
 }

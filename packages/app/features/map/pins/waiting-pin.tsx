@@ -19,7 +19,7 @@ export function WaitingPin({ pin, isBeside }: { pin: Waiting; isBeside: boolean 
       offset={isBeside ? BESIDE : undefined}
       frameClassName="border-2 border-primary border-dashed p-px"
       label={t`${dishName} at ${placeName}: your review is being checked`}
-      onPress={() => router.push("/reviews")}
+      onPress={() => router.push("/my-reviews")}
     >
       <Text allowFontScaling={false} numberOfLines={1} className={`font-bold ${FIXED_SIZE}`}>
         {t({ message: "Being checked", context: "on a pin" })}
