@@ -26,7 +26,6 @@ import { NearbyHeading, NearbyList } from "./nearby";
 import { usePlaceHere } from "./place-queries";
 import { ResultList, ResultRows, ResultsHeading } from "./results";
 import { HEADER_HEIGHT, SearchHeader } from "./search-header";
-import { useSheetRoom } from "./use-sheet-room";
 import { useView } from "./use-view";
 
 /** The resting sheet shows two dishes, or one on a short screen. Large text leaves the heading and one. */
@@ -48,7 +47,6 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
   const [prefersList, setPrefersList] = useState(false);
   const isList = prefersList || !hasMap;
   const sheet = useRef<SheetHandle>(null);
-  const sheetRoom = useSheetRoom(size.height);
   const [stop, setStop] = useState(STOPS.resting);
 
   const here = usePlaceHere();
@@ -128,7 +126,6 @@ export function PhoneLayout({ size, controls }: PhoneLayoutProps): ReactNode {
       )}
       {hasSheet && (
         <Sheet
-          {...sheetRoom}
           ref={sheet}
           snapPoints={stops}
           scrollKey={JSON.stringify(controls.filters)}

@@ -1,5 +1,6 @@
 import { LocationBanner } from "@dish/app/components/location/location-banner";
 import { OfflineLabel } from "@dish/app/components/page/offline-label";
+import { UnsentReviews } from "@dish/app/components/review-drafts/unsent-reviews";
 import { SEARCH_LIMIT } from "@dish/domain/dishes/endpoints";
 import { IconButton } from "@dish/ui/src/elements/icon-button";
 import { SearchField } from "@dish/ui/src/elements/text-field";
@@ -48,6 +49,9 @@ export function SearchHeader({ controls, toggle, locate }: SearchHeaderProps): R
       />
       <FilterChips filters={filters} sort={sort} />
       <OfflineLabel className="mx-4" />
+      <View pointerEvents="box-none" className="mx-4 items-start">
+        <UnsentReviews />
+      </View>
       {text === "" && <LocationBanner />}
     </View>
   );
