@@ -93,7 +93,7 @@ test("a full photo store keeps the draft, and a lost answer makes no second revi
 
   await page.route("**/reviews", (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await page.getByRole("button", { name: "Retry" }).click();
-  await expect(page.getByText("It will be sent as soon as you are back online.")).toBeVisible();
+  await expect(page.getByText("It will be sent by itself")).toBeVisible();
   const saved = (await ana.call(listOwnReviews)).items.map(({ id }) => ({ id }));
   expect(saved).toHaveLength(1);
 
@@ -120,9 +120,7 @@ test("a queued review outlives its upload and its session, and goes by itself", 
   await page.goto("/app/my-reviews");
   await signInAs(page, ana.subject);
   await expect(page.getByText("Your review was sent")).toBeVisible();
-  await expect(page.getByRole("button", { name: /Quenelle/ })).toContainText(
-    "Visible once checked",
-  );
+  await expect(page.getByRole("button", { name: /Quenelle/ })).toContainText("Being checked");
 });
 
 test("signing out leaves nothing for the next person", async ({ server, open }) => {
@@ -152,4 +150,68 @@ test("signing out leaves nothing for the next person", async ({ server, open }) 
   expect(await stored()).not.toMatch(new RegExp(`Secret|${ana.id}|${ana.token}`));
   expect(await storedPhotos(page)).toBe(0);
   await expect(ana.call(listOwnReviews)).rejects.toThrow("401");
+});
+
+test("a dropped upload is tried again by itself, and the map says that it is unsent", async ({
+  server,
+  open,
+}) => {
+  const place = await server.place("Le Passage");
+  const page = await open(await server.person("Ana"), `/app/review/new?placeId=${place.id}`);
+  await fillReview(page, { dish: "Socca", stars: 4, cuisine: "French" });
+  await page.route("**/media", (route) => route.abort());
+  await submitButton(page).click();
+  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByRole("button", { name: "A review is not sent yet" })).toBeVisible();
+  await page.unrouteAll();
+  await expect(page.getByText("Your review was sent")).toBeVisible({ timeout: 20_000 });
+});
+
+test("after a lost answer, correcting the draft posts one review, and discarding it none", async ({
+  server,
+  open,
+}) => {
+  const place = await server.place("Le Creux");
+  const ana = await server.person("Ana");
+  const posted = async () => (await ana.call(listOwnReviews)).items.map(({ dishName }) => dishName);
+  const page = await open(ana, `/app/review/new?placeId=${place.id}`);
+  await page.route("**/reviews", (route) => route.fetch().then(() => route.abort()));
+  await fillReview(page, { dish: "Alligot", stars: 4, cuisine: "French" });
+  await submitButton(page).click();
+  await expect.poll(posted).toEqual(["Alligot"]);
+
+  async function choose(action: string) {
+    await page.getByRole("button", { name: "My reviews" }).click();
+    await page.getByRole("button", { name: /^Edit or discard/ }).click();
+    await page.getByRole("dialog").getByRole("button", { name: action }).click();
+  }
+  await choose("Continue editing");
+  await page.getByRole("textbox", { name: "Dish" }).fill("Aligot");
+  await submitButton(page).click();
+  await expect.poll(posted).toEqual(["Aligot"]);
+
+  await choose("Discard the draft");
+  await expect(page.getByText("It may have arrived already.")).toBeVisible();
+  await page.getByRole("button", { name: "Discard the draft" }).click();
+  await expect.poll(posted).toEqual([]);
+});
+
+test("a dish whose place is chosen later is first told from a listed one", async ({
+  server,
+  open,
+}) => {
+  const place = await server.place("Le Caveau");
+  await server.publishReview(await server.person("Ben"), {
+    placeId: place.id,
+    dishName: "Crème brûlée",
+  });
+  const page = await open(await server.person("Ana"), "/app/review/new");
+  await loseSignal(page);
+  await fillReview(page, { dish: "creme brule", stars: 4, cuisine: "French" });
+  await submitButton(page).click();
+  await page.unrouteAll();
+  await page.getByRole("button", { name: "Choose the place" }).click();
+  await choosePlace(page, "caveau", "Le Caveau");
+  await page.getByRole("button", { name: "Choose the dish" }).click();
+  await expect(page.getByRole("button", { name: /Crème brûlée/ })).toBeVisible();
 });

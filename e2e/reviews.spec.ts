@@ -27,7 +27,7 @@ test("acceptance 2: a review is pending for its author, hidden from others, then
 
   await page.getByRole("button", { name: "My reviews" }).click();
   const tile = page.getByRole("button", { name: /Chakchouka/ });
-  await expect(tile).toContainText("Visible once checked");
+  await expect(tile).toContainText("Being checked");
   await expectAccessible(page);
 
   const [pending] = (await ana.call(listOwnReviews)).items;
@@ -134,7 +134,7 @@ test("a rejection is heard on next opening the app, then mended, resent and dele
   ]);
 
   await page.getByRole("button", { name: "Done" }).click();
-  await expect(tile).toContainText("Visible once checked");
+  await expect(tile).toContainText("Being checked");
   await tile.click();
   await page.getByRole("button", { name: "Delete the review" }).click();
   await expect(page.getByRole("heading", { name: "Delete this review?" })).toBeVisible();
