@@ -60,6 +60,7 @@ export function HowReviewsWorkPage(): ReactNode {
       </Part>
       <Part title={t`Changes and doubts`}>
         <p>{t`Authors can edit or delete a review at any time. An edit is checked again. A review is dated the day that it was first sent, and also shows the day of its last edit.`}</p>
+        <p>{t`Each person has one public review of a dish: their latest approved visit. Their earlier visits do not count. Prices and tags are what diners say, and nobody verifies them.`}</p>
         <p>{t`Any member can report a doubtful review, free of charge and with a reason. Owners can too, and can reply in public. They cannot rate their own place.`}</p>
       </Part>
     </SitePage>

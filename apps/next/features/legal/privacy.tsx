@@ -15,6 +15,7 @@ export function PrivacyPage(): ReactNode {
         <Points>
           <li>{t`Your account: the identifier from your sign-in provider, your display name and your date of birth. No email address and no password.`}</li>
           <li>{t`What you post: reviews, photos, your bio and meets. Location and camera details are removed from every photo.`}</li>
+          <li>{t`Your diary: your earlier visits to a dish, which only you see once a later one is published. A photo’s day and position are read on your device, to offer that day and to search for places near there.`}</li>
           <li>{t`What you do here: saved dishes, meets joined, friends, interests, blocks, reports, achievements, notifications and coin history.`}</li>
           <li>{t`If you choose to give them: the cuisines and the types of meet that you like, and your home area, rounded to about 1 km.`}</li>
         </Points>

@@ -1,5 +1,6 @@
 import { cuisineName } from "@dish/app/components/cuisines/names";
 import { RatingStars } from "@dish/app/components/dishes/rating";
+import { priceAndTags } from "@dish/app/components/reviews/words";
 import { formatDay } from "@dish/app/utils/format";
 import type { ContentCard } from "@dish/domain/moderation/endpoints";
 import { Badge } from "@dish/ui/src/elements/badge";
@@ -40,6 +41,7 @@ interface ContentDetailsProps {
 export function ContentDetails({ content, isReply }: ContentDetailsProps): ReactNode {
   const { t } = useLingui();
   const { dish, place, rating, eatenOn, startsAt, text, earlierText } = content;
+  const extras = priceAndTags(content);
   const day = eatenOn && formatDay(eatenOn);
   const start = startsAt && momentWords(startsAt);
   const stars = rating !== undefined && (
@@ -70,6 +72,7 @@ export function ContentDetails({ content, isReply }: ContentDetailsProps): React
         </div>
       )}
       {text && <p className={`text-lg ${PROSE}`}>{text}</p>}
+      {extras && <p className={NOTE}>{extras}</p>}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Opening } from "@dish/domain/places/opening";
 import { Badge } from "@dish/ui/src/elements/badge";
-import { useLingui } from "@lingui/react/macro";
+import { useLingui } from "@lingui/react";
 import type { ReactNode } from "react";
 import { openingWords } from "./opening-words";
 

@@ -53,6 +53,7 @@ const contentCardSchema = z.object({
   /** The review that a reply answers, or the approved text that an edit would replace. */
   earlierText: z.string().optional(),
   price: z.number().optional(),
+  currency: z.string().nullish(),
   tags: z.array(reviewTagSchema).optional(),
   /** For a new dish, the listed ones that its name may mean. */
   similarDishes: z.array(z.object({ id: idSchema, name: z.string() })).optional(),

@@ -5,6 +5,7 @@ import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import { users } from "@dish/api/db/schema/users";
 import type { Context } from "@dish/api/services/core/context";
 import { photoUrlOf } from "@dish/api/services/core/photo-addresses";
+import { currencyAt } from "@dish/api/services/places/country";
 import { authorOnCard, dishOnCard, placeOnCard } from "@dish/api/services/queue/cards";
 import type { ReportedTarget } from "@dish/api/services/queue/handlers";
 import { likeness } from "@dish/domain/search/likeness";
@@ -117,6 +118,7 @@ export async function reviewCards(
         rating: version.rating,
         eatenOn: version.eatenOn,
         price: version.price ?? undefined,
+        currency: version.price === null ? undefined : currencyAt(place),
         tags: version.tags,
         dish: { id: null, name: review.dishName, cuisine: review.cuisine, ...dish, isNew: !dish },
         similarDishes: dish ? undefined : similarTo(review),
