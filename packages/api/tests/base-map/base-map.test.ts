@@ -3,7 +3,7 @@ import { metresBetween } from "@dish/domain/geo/position";
 import { describe, expect, test } from "vitest";
 import { startTestServer } from "../support/server";
 
-const { nobody } = await startTestServer();
+const { nobody, platform } = await startTestServer();
 
 const featuresOf = async (sheet) => (await nobody.ok("GET", `/base-map/${sheet}`)).features;
 const linesOf = (coordinates) =>
@@ -11,7 +11,9 @@ const linesOf = (coordinates) =>
 const cities = (query) => nobody.items(`/cities?${new URLSearchParams(query)}`);
 
 describe("the base map", () => {
-  test("draws Paris where it is", async () => {
+  test("draws Paris where it is, in the demo alone", async () => {
+    expect((await nobody.get("/base-map/paris")).status).toBe(404);
+    platform.site.demo = { people: [] };
     const features = await featuresOf("paris");
     const region = { west: 2.1, south: 48.7, east: 2.6, north: 49 };
     const points = features.flatMap(({ geometry }) => linesOf([geometry.coordinates]).flat());

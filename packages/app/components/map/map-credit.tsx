@@ -6,12 +6,16 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { COVERED_EDGE } from "./contract";
 
-export function MapCredit({ of }: { of: "schematic" | "streets" }): ReactNode {
+const CREDITS = {
+  streets: { href: OPENSTREETMAP_COPYRIGHT_URL, children: "© OpenStreetMap" },
+  world: { href: "https://simplemaps.com/data/world-cities", children: "© SimpleMaps" },
+};
+
+export function MapCredit({ of }: { of: "schematic" | keyof typeof CREDITS }): ReactNode {
   const { t } = useLingui();
   return (
     <View
       className="absolute left-2 rounded-md bg-card/90 px-1.5 py-0.5"
-      pointerEvents="box-none"
       style={{ bottom: COVERED_EDGE + 8 }}
     >
       <Text variant="caption" className="text-[12px] leading-[16px]">
@@ -20,11 +24,9 @@ export function MapCredit({ of }: { of: "schematic" | "streets" }): ReactNode {
         ) : (
           <ExternalLink
             inline
-            href={OPENSTREETMAP_COPYRIGHT_URL}
-            className="font-normal text-[12px] text-muted-foreground leading-[16px]"
-          >
-            © OpenStreetMap
-          </ExternalLink>
+            className="text-[12px] text-muted-foreground leading-[16px] no-underline"
+            {...CREDITS[of]}
+          />
         )}
       </Text>
     </View>

@@ -54,7 +54,7 @@ export type City = z.output<typeof citySchema>;
 export const searchCities = endpoint({
   method: "get",
   path: "/cities",
-  summary: "Cities by the start of a word in their name, largest first, or France's without `q`",
+  summary: "Cities and towns that match `q`, or France's largest without it",
   access: "public",
   shows: [],
   query: z.object({ q: z.string().max(100).optional(), language: z.enum(["en", "fr"]).optional() }),

@@ -12,7 +12,8 @@ import { usualWeekSchema } from "./week";
 export const searchPlaces = endpoint({
   method: "get",
   path: "/places",
-  summary: "The 20 nearest places with a word that starts with each word of `q`, accents aside",
+  summary:
+    "The 20 places within 50 km that best match `q` by a name or what they serve, or else the nearest",
   access: "member",
   shows: ["places"],
   query: positionQuery

@@ -6,15 +6,16 @@ import { orNotFound } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { pick } from "@dish/api/services/places/facts";
 import { currentPlaceId } from "@dish/api/services/places/identity";
-import { searchPlaces } from "@dish/api/services/places/search";
+import { findPlaces } from "@dish/api/services/places/search";
 import type { EndpointRequest } from "@dish/domain/http/endpoint";
 import type { List } from "@dish/domain/http/fields";
 import type * as endpoints from "@dish/domain/places/office-endpoints";
 import type { OfficePlace } from "@dish/domain/places/office-endpoints";
-import { nameKey } from "@dish/domain/text/name-key";
-import { and, desc, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
+import { desc, eq, isNotNull, type SQL, sql } from "drizzle-orm";
 
 const TWIN_METRES = 50;
+
+const isListed = sql`${places.closedAt} is null and ${places.proposedBy} is null`;
 
 function select({ db }: Context, where: SQL | undefined) {
   return db
@@ -43,30 +44,27 @@ const hasTwin = sql`${places.id} in (
   select id from (
     select ${places.id}, ${metresApart(places, neighbour("lag"))} <= ${TWIN_METRES}
       or ${metresApart(places, neighbour("lead"))} <= ${TWIN_METRES} as paired
-    from ${places} where ${places.closedAt} is null and ${places.proposedBy} is null
+    from ${places} where ${isListed}
     window namesakes as (partition by ${places.nameKey} order by ${places.lat})
   ) as compared where paired
 )`;
 
 export async function browsePlaces(
   context: ViewerContext,
-  { q = "", state = "open", cursor }: EndpointRequest<typeof endpoints.browsePlaces>["query"],
+  { q, state = "open", cursor }: EndpointRequest<typeof endpoints.browsePlaces>["query"],
 ): Promise<List<OfficePlace>> {
-  if (q && state === "open") {
-    const ids = (await searchPlaces(context, { q })).map(({ id }) => id);
-    const found = await select(context, inArray(places.id, ids));
-    return {
-      items: found.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id)),
-    };
-  }
-  const isClosed = and(
-    isNotNull(places.closedAt),
-    isNull(places.mergedInto),
-    sql`strpos(${places.nameKey}, ${nameKey(q)}) > 0`,
-  );
-  const rows = await select(context, state === "closed" ? isClosed : hasTwin)
-    .orderBy(desc(places.closedAt), places.nameKey, places.lat, places.id)
-    .limit(PAGE_LIMIT)
-    .offset(offsetOf(cursor));
-  return offsetPageOf(rows, cursor);
+  const isClosed = sql`${places.closedAt} is not null and ${places.mergedInto} is null`;
+  const wanted = state === "closed" ? isClosed : isListed;
+  const ids = q ? sql`${sql.param(await findPlaces(context, q, wanted))}::uuid[]` : undefined;
+  const listed = ids
+    ? select(context, sql`${places.id} = any(${ids})`).orderBy(
+        sql`array_position(${ids}, ${places.id})`,
+      )
+    : select(context, state === "closed" ? isClosed : hasTwin).orderBy(
+        desc(places.closedAt),
+        places.nameKey,
+        places.lat,
+        places.id,
+      );
+  return offsetPageOf(await listed.limit(PAGE_LIMIT).offset(offsetOf(cursor)), cursor);
 }

@@ -1,4 +1,3 @@
-import { onlyRow } from "@dish/api/db/rows";
 import { dishAliases, dishes } from "@dish/api/db/schema/catalogue";
 import { places } from "@dish/api/db/schema/places";
 import { reviews } from "@dish/api/db/schema/reviews";
@@ -7,7 +6,15 @@ import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { type DishRecord, findDishByName, requireDish } from "@dish/api/services/dishes/identity";
 import { refreshDishTotals } from "@dish/api/services/dishes/totals";
 import { moveMeetsToPlace } from "@dish/api/services/meets/follow-place";
-import { asSourceSays, pick, withGapsFilled } from "@dish/api/services/places/facts";
+import {
+  asSourceSays,
+  correction,
+  DETAILS,
+  FACTS,
+  pick,
+  withGapsFilled,
+  withSourceSaying,
+} from "@dish/api/services/places/facts";
 import { type PlaceRecord, requirePlace } from "@dish/api/services/places/identity";
 import { foldReview } from "@dish/api/services/reviews/settle";
 import type { OfficePlace } from "@dish/domain/places/office-endpoints";
@@ -69,19 +76,21 @@ async function moveAliases(context: Context, fromId: string, placeId: string): P
 }
 
 /** The kept place takes the details that it lacks, and the other's source if it has no id of its own. */
-function inheritance(from: PlaceRecord, into: PlaceRecord): Partial<PlaceRecord> {
-  // A name that no moderator has approved must not become public as another name.
-  if (from.proposedBy) return pick(into, ["name"]);
+function inheriting(from: PlaceRecord, into: PlaceRecord): PlaceRecord {
+  // What no moderator has approved must not become public.
+  if (from.proposedBy) return into;
+  const said = asSourceSays(from);
+  const filled = withGapsFilled(asSourceSays(into), said);
   const formerName = from.nameKey === into.nameKey ? [] : [from.name];
-  const facts = {
-    ...withGapsFilled(into, from),
-    ...pick(into, Object.keys(into.overruled) as (keyof typeof into.overruled)[]),
-    otherNames: [...new Set([...into.otherNames, ...formerName, ...from.otherNames])],
-  };
-  if (into.providerId || !from.providerId) return facts;
-  const said = pick(asSourceSays(from), ["name", "nameKey", "lat", "lng"]);
-  const overruled = { ...from.overruled, ...into.overruled, ...said };
-  return { ...facts, ...pick(from, ["source", "providerId"]), overruled };
+  const otherNames = [...new Set([...filled.otherNames, ...formerName])];
+  const place = withSourceSaying(into, { ...filled, otherNames });
+  const ownersDetails = DETAILS.filter(
+    (detail) => detail in from.overruled && !(detail in into.overruled),
+  );
+  const corrected = { ...place, ...correction(place, pick(from, ownersDetails)) };
+  if (into.providerId || !from.providerId) return corrected;
+  const overruled = { ...corrected.overruled, ...pick(said, ["name", "nameKey", "lat", "lng"]) };
+  return { ...corrected, ...pick(from, ["source", "providerId"]), overruled };
 }
 
 function checkMergeable(from: PlaceRecord, into: PlaceRecord): void {
@@ -110,16 +119,18 @@ export async function mergePlace(
     .where(inArray(places.id, [from.id, into.id]))
     .for("update");
 
-  const inherited = inheritance(from, into);
+  const kept = inheriting(from, into);
   await db
     .update(places)
     .set({ closedAt: now, mergedInto: into.id })
     .where(or(eq(places.id, from.id), eq(places.mergedInto, from.id)));
-  if (inherited.providerId)
+  if (kept.providerId !== into.providerId) {
     await db.update(places).set({ providerId: null }).where(eq(places.id, from.id));
-  const kept = onlyRow(
-    await db.update(places).set(inherited).where(eq(places.id, into.id)).returning(),
-  );
+  }
+  await db
+    .update(places)
+    .set(pick(kept, ["source", "providerId", "overruled", ...FACTS]))
+    .where(eq(places.id, into.id));
   await followPlaces(context, [into], [kept]);
 
   await moveUnlistedReviews(context, from.id, into.id);

@@ -1,11 +1,8 @@
-import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
 import { inTransaction } from "@dish/api/services/core/transaction";
 import type { Entry } from "@dish/api/services/places/import/entry";
 import type { Changes } from "@dish/api/services/places/import/match";
 import { type ImportProgress, writePlaces } from "@dish/api/services/places/import/save";
-import { indexPlaces } from "@dish/api/services/search/place-index";
-import { isNull } from "drizzle-orm";
 import { followPlaces } from "./follow-places";
 
 /** Saves imported places, and brings their dishes and meets along. All or nothing. */
@@ -16,7 +13,6 @@ export function savePlaces(
 ): Promise<Changes> {
   return inTransaction(outer, async (context) => {
     const { changes, before } = await writePlaces(context, entries, onProgress);
-    await indexPlaces(context.db, isNull(places.tokens));
     // Last, since approvals wait from here until the import ends.
     await followPlaces(context, before, changes.updated);
     return changes;

@@ -2,11 +2,10 @@ import { replies } from "@dish/api/db/schema/business";
 import { queueEntries } from "@dish/api/db/schema/moderation";
 import { orNotFound, Problem } from "@dish/api/problem";
 import { takeDownReply } from "@dish/api/services/business/reply-moderation";
-import { saveCorrection } from "@dish/api/services/catalogue/correct-place";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { notify } from "@dish/api/services/core/notify";
 import { lockUser } from "@dish/api/services/core/users";
-import { requirePlace } from "@dish/api/services/places/identity";
+import { dropOwnersDetails } from "@dish/api/services/places/disown";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { logDecision } from "@dish/api/services/queue/log";
 import { requireVersion } from "@dish/api/services/reviews/approve";
@@ -38,8 +37,7 @@ const takeDownVersion: TakeDown = async (context, { targetId }, reason) => {
 };
 
 const takeDownOwnersWords: TakeDown = async (context, entry, reason) => {
-  const place = await requirePlace(context, entry.targetId);
-  await saveCorrection(context, place, { website: null, otherNames: [] });
+  await dropOwnersDetails(context, entry.targetId, ["website", "otherNames"]);
   await rejectAfterAll(context, entry, reason);
 };
 

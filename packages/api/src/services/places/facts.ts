@@ -12,14 +12,9 @@ export const NO_DETAILS: PlaceDetails = {
   otherNames: [],
 };
 
-export const FACTS = [
-  "name",
-  "nameKey",
-  "lat",
-  "lng",
-  "address",
-  ...Object.keys(NO_DETAILS),
-] as (keyof PlaceFacts)[];
+export const DETAILS = Object.keys(NO_DETAILS) as (keyof PlaceDetails)[];
+
+export const FACTS: (keyof PlaceFacts)[] = ["name", "nameKey", "lat", "lng", "address", ...DETAILS];
 
 /** A place's facts as they are shown, and beside them its source's version of those that were corrected. */
 export interface CorrectedFacts extends PlaceFacts {
@@ -41,13 +36,17 @@ export function pick<Of, const Key extends keyof Of>(
 
 export const placeRowColumns = pick(places, ["id", "source", "providerId", "overruled", ...FACTS]);
 
+export function correctedFacts({ overruled }: CorrectedFacts): (keyof PlaceFacts)[] {
+  return FACTS.filter((fact) => fact in overruled);
+}
+
 export function asSourceSays(place: CorrectedFacts): PlaceFacts {
   return { ...pick(place, FACTS), ...place.overruled };
 }
 
 /** What a source now says is shown, except where a person has corrected it. */
 export function withSourceSaying<Row extends CorrectedFacts>(place: Row, said: PlaceFacts): Row {
-  const corrected = FACTS.filter((fact) => fact in place.overruled);
+  const corrected = correctedFacts(place);
   return { ...place, ...said, ...pick(place, corrected), overruled: pick(said, corrected) };
 }
 

@@ -2,6 +2,8 @@ import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
 import { takeLock } from "@dish/api/services/core/transaction";
 import { FACTS, NO_DETAILS, type PlaceRow, placeRowColumns } from "@dish/api/services/places/facts";
+import { placeTokens } from "@dish/api/services/search/place-index";
+import type { PlaceFacts } from "@dish/domain/places/details";
 import { MADE_UP } from "@dish/domain/places/place";
 import { and, isNotNull, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Entry } from "./entry";
@@ -35,13 +37,14 @@ function placesLike({ db }: Context, entries: Entry[]): Promise<PlaceRow[]> {
     );
 }
 
-const WRITTEN = ["source", "providerId", "overruled", ...FACTS] as const;
+const WRITTEN = ["source", "providerId", "overruled", "tokens", ...FACTS] as const;
 const snakeCase = (key: string) => key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
-const COLUMNS = sql.raw(WRITTEN.map(snakeCase).join(", "));
+const COLUMNS = sql.raw(WRITTEN.map((key) => snakeCase(places[key].name)).join(", "));
 const VALUES = sql.raw(WRITTEN.map((key) => `batch."${key}"`).join(", "));
 const TYPES = sql.raw(WRITTEN.map((key) => `"${key}" ${places[key].getSQLType()}`).join(", "));
 
-function asTable(rows: object[]): SQL {
+function asTable(facts: PlaceFacts[]): SQL {
+  const rows = facts.map((place) => ({ ...place, tokens: placeTokens(place) }));
   return sql`json_to_recordset(${JSON.stringify(rows)}::text::json) as batch(id uuid, ${TYPES})`;
 }
 
@@ -78,7 +81,7 @@ export async function writePlaces(
   const { added, updated } = changes;
   let done = 0;
 
-  async function write(rows: object[], statement: (batch: SQL) => SQL) {
+  async function write(rows: PlaceFacts[], statement: (batch: SQL) => SQL) {
     for (let start = 0; start < rows.length; start += BATCH_SIZE) {
       const batch = rows.slice(start, start + BATCH_SIZE);
       await context.db.execute(statement(asTable(batch)));
