@@ -21,6 +21,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { mapStyleUrl: operatorStyle, streetMap, demo } = useServerInfo().data ?? {};
   const withSchematic = Boolean(demo) && !streetMap;
   const showsWorld = loaded !== null && props.camera.zoom < loaded.library.WORLD_MAX_ZOOM + 2;
+  const closeUp = streetMap ? "streets" : withSchematic && "schematic";
+  const credit = loaded && props.camera.zoom <= loaded.library.WORLD_MAX_ZOOM ? "world" : closeUp;
 
   useEffect(() => {
     if (!loaded || !operatorStyle) return;
@@ -48,9 +50,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         style={{ position: "absolute", inset: 0 }}
       />
       {props.children}
-      {!operatorStyle && (streetMap || withSchematic) && (
-        <MapCredit of={streetMap ? "streets" : "schematic"} />
-      )}
+      {!operatorStyle && credit && <MapCredit of={credit} />}
     </LoadedMapContext>
   );
 }
