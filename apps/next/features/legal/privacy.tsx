@@ -18,6 +18,7 @@ export function PrivacyPage(): ReactNode {
           <li>{t`Your diary: your earlier visits to a dish, which only you see once a later one is published. A photo’s day and position are read on your device, to offer that day and to search for places near there.`}</li>
           <li>{t`What you do here: saved dishes, meets joined, friends, interests, blocks, reports, achievements, notifications and coin history.`}</li>
           <li>{t`If you choose to give them: the cuisines and the types of meet that you like, and your home area, rounded to about 1 km.`}</li>
+          <li>{t`If you are open to romantic meets and choose to say: your gender, whom you hope to meet and an age range. They only decide which romantic meets reach whom, are never shown, and are erased when you opt out. Your age by decade is shown to the other person of a date only if you agree.`}</li>
         </Points>
         <p>{t`Your position is sent with a search to find what is near, and is not stored. Your IP address is used to limit repeated sign-ins. Your device keeps your session, drafts and recently seen dishes.`}</p>
       </Part>
@@ -28,6 +29,7 @@ export function PrivacyPage(): ReactNode {
           <li>{t`You are listed under “People with your taste” only if you agree to it, and you can turn it off there. The list shows no distance and no home.`}</li>
           <li>{t`Your profile photo is blurred, except for friends, Premium members and those who unlock it with coins.`}</li>
           <li>{t`The host of an open meet is named on it. Guests are named only to the others at the table.`}</li>
+          <li>{t`The host of a date for two sees your profile when you ask to join. A table sees the field and aim that you give, and others see only the mix. Nobody sees your answer to “Who came?”.`}</li>
           <li>{t`A friendly meet that you host shows each member the cuisines that you both like.`}</li>
           <li>{t`Someone you mark interest in learns of it if it is mutual, or if they have Premium.`}</li>
           <li>{t`Moderators see what waits for a check, what is reported, and the log of their decisions.`}</li>
