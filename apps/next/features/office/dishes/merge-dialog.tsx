@@ -23,7 +23,7 @@ export function MergeDialog({ dish, onClose }: { dish: Dish; onClose: () => void
       open
       destructive
       title={t`Merge “${name}” into…`}
-      description={t`Its reviews move to the dish that you choose. Someone who reviewed both keeps their newest review. This cannot be undone.`}
+      description={t`Its reviews move to the dish that you choose. Someone who reviewed both keeps one review, with the visits of both. This cannot be undone.`}
       confirmLabel={t`Merge`}
       disabled={!intoId}
       loading={merge.isPending}
