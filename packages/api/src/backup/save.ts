@@ -1,44 +1,50 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { appendFile, mkdir } from "node:fs/promises";
 import path from "node:path";
 import { tableNames } from "@dish/api/db/tables";
 import type { PhotoStore } from "@dish/api/platform/photo-store";
 import type { Platform } from "@dish/api/platform/platform";
 import { VERSION } from "@dish/api/platform/version";
 import { forEachFile, storedPhotoFiles } from "@dish/api/services/media/files";
+import { keepingFiles } from "@dish/api/services/media/purge";
 import { readSequences } from "./constraints";
 import { ENTRIES, type Manifest, secretCheckOf } from "./manifest";
 import { currentSchema } from "./schema";
-import { saveTable } from "./table-files";
+import { saveTable, tableFile } from "./table-files";
 
-/** Some can be missing: a running server may have removed them since the rows were read. */
+/** Adds to a file, which is named from the backup's root. */
+type Append = (file: string, content: string | Uint8Array) => Promise<void>;
+
+interface Saved {
+  manifest: Manifest;
+  missingPhotos: number;
+}
+
+/** Some can be missing: a server in another process may have removed them since the rows were read. */
 async function savePhotos(
   store: PhotoStore,
   names: Iterable<string>,
-  folder: string,
+  append: Append,
 ): Promise<{ saved: number; missing: number }> {
   const counts = { saved: 0, missing: 0 };
   await forEachFile(names, async (name) => {
     const bytes = await store.get(name);
-    if (bytes) await writeFile(path.join(folder, name), bytes);
+    if (bytes) await append(path.join(ENTRIES.photos, name), bytes);
     counts[bytes ? "saved" : "missing"]++;
   });
   return counts;
 }
 
-/** Writes the database as it stands at one instant, then its photos, into an empty folder. */
-export async function saveInto(
-  folder: string,
+async function saveRowsThenPhotos(
   { database, photoStore, secret, clock }: Platform,
-): Promise<{ manifest: Manifest; missingPhotos: number }> {
-  const tablesFolder = path.join(folder, ENTRIES.tables);
-  const photosFolder = path.join(folder, ENTRIES.photos);
-  await Promise.all([mkdir(tablesFolder), mkdir(photosFolder)]);
-
+  append: Append,
+): Promise<Saved> {
   const { photoFiles, ...snapshot } = await database.db.transaction(
     async (db) => {
       const rows: Manifest["rows"] = {};
       for (const table of await tableNames(db)) {
-        rows[table] = await saveTable(db, table, tablesFolder);
+        rows[table] = await saveTable(db, table, (lines) =>
+          append(tableFile(ENTRIES.tables, table), lines),
+        );
       }
       return { rows, sequences: await readSequences(db), photoFiles: await storedPhotoFiles(db) };
     },
@@ -46,7 +52,7 @@ export async function saveInto(
   );
 
   const createdAt = clock.now().toISOString();
-  const { saved, missing } = await savePhotos(photoStore, photoFiles, photosFolder);
+  const { saved, missing } = await savePhotos(photoStore, photoFiles, append);
   const manifest: Manifest = {
     version: VERSION,
     createdAt,
@@ -55,6 +61,21 @@ export async function saveInto(
     photos: saved,
     ...snapshot,
   };
-  await writeFile(path.join(folder, ENTRIES.manifest), JSON.stringify(manifest, null, 2));
+  await append(ENTRIES.manifest, JSON.stringify(manifest, null, 2));
   return { manifest, missingPhotos: missing };
+}
+
+/** The database as it stands at one instant, and the photos that it names. */
+export function save(platform: Platform, append: Append): Promise<Saved> {
+  return keepingFiles(() => saveRowsThenPhotos(platform, append));
+}
+
+/** `folder` must be empty. */
+export async function appenderIn(folder: string): Promise<Append> {
+  for (const name of [ENTRIES.tables, ENTRIES.photos]) await mkdir(path.join(folder, name));
+  return (file, content) => appendFile(path.join(folder, file), content);
+}
+
+export async function saveInto(folder: string, platform: Platform): Promise<Saved> {
+  return save(platform, await appenderIn(folder));
 }

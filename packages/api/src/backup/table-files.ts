@@ -1,5 +1,4 @@
 import { createReadStream } from "node:fs";
-import { appendFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import type { Db } from "@dish/api/db/database";
@@ -11,21 +10,25 @@ import { sql } from "drizzle-orm";
 
 const BATCH_ROWS = 2000;
 
-const fileOf = (folder: string, table: string) => path.join(folder, `${table}.jsonl`);
+export const tableFile = (folder: string, table: string) => path.join(folder, `${table}.jsonl`);
 
 /** `db` must be a transaction. Returns how many rows it wrote. */
-export async function saveTable(db: Db, table: string, folder: string): Promise<number> {
+export async function saveTable(
+  db: Db,
+  table: string,
+  append: (lines: string) => Promise<void>,
+): Promise<number> {
   await db.execute(sql`
     declare saved no scroll cursor for
     select whole_row::text as text from ${sql.identifier(table)} as whole_row
   `);
-  await writeFile(fileOf(folder, table), "");
+  await append("");
   let count = 0;
   for (;;) {
     const rows = await rowsOf<{ text: string }>(db, sql.raw(`fetch ${BATCH_ROWS} from saved`));
     if (rows.length === 0) break;
     const lines = rows.map(({ text }) => `${JSON.stringify(text)}\n`);
-    await appendFile(fileOf(folder, table), lines.join(""));
+    await append(lines.join(""));
     count += rows.length;
   }
   await db.execute(sql`close saved`);
@@ -53,7 +56,7 @@ export async function loadTable(db: Db, table: string, folder: string): Promise<
     `);
 
   let count = 0;
-  for await (const line of createInterface(createReadStream(fileOf(folder, table)))) {
+  for await (const line of createInterface(createReadStream(tableFile(folder, table)))) {
     count++;
     if (batch.push(line) === BATCH_ROWS) await flush();
   }

@@ -1,30 +1,27 @@
 import { existsSync } from "node:fs";
-import { writeFile } from "node:fs/promises";
-import path from "node:path";
 import { pack, withScratchFolder } from "@dish/api/backup/archive";
-import { describeContents, ENTRIES } from "@dish/api/backup/manifest";
-import { saveInto } from "@dish/api/backup/save";
+import { describeContents } from "@dish/api/backup/manifest";
+import { appenderIn } from "@dish/api/backup/save";
 import { blame, CommandError } from "@dish/api/platform/command-error";
 import { readSettings } from "@dish/api/platform/settings";
 import { Command } from "commander";
-import { withPlatform } from "./with-platform";
+import { runJob } from "./run-job";
 
 async function backUp(file: string, { demo }: { demo?: boolean }): Promise<void> {
   if (existsSync(file)) throw new CommandError(`${file} already exists. Choose another name.`);
   const settings = readSettings();
 
   await withScratchFolder(async (folder) => {
-    const { manifest, missingPhotos } = await withPlatform(
-      { demo, settings, mustExist: true },
-      async (platform) => {
-        if (!settings.SECRET) await writeFile(path.join(folder, ENTRIES.secret), platform.secret);
-        return saveInto(folder, platform);
-      },
-    );
+    const { manifest, missingPhotos, holdsSecret } = await runJob("backUp", null, {
+      demo,
+      settings,
+      mustExist: true,
+      onFile: await appenderIn(folder),
+    });
     await pack(folder, file);
     console.log(`Saved ${describeContents(manifest)} to ${file}.`);
     if (missingPhotos > 0) console.warn(`${missingPhotos} photo files were not in the store.`);
-    if (settings.SECRET) console.log("SECRET is not in it. Keep it too: a restore needs it.");
+    if (!holdsSecret) console.log("SECRET is not in it. Keep it too: a restore needs it.");
   }).catch(blame("No backup was made"));
 }
 

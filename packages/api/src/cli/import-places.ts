@@ -1,13 +1,11 @@
 import path from "node:path";
 import { CommandError } from "@dish/api/platform/command-error";
-import { savePlaces } from "@dish/api/services/catalogue/save-places";
-import { contextOf } from "@dish/api/services/core/context";
 import { nameableParts } from "@dish/api/services/places/import/columns";
 import type { Skip } from "@dish/api/services/places/import/entry";
 import { textOf } from "@dish/api/services/places/import/file-text";
 import { readPlaceFile } from "@dish/api/services/places/import/read";
 import { Command } from "commander";
-import { withPlatform } from "./with-platform";
+import { runJob } from "./run-job";
 
 type Nameable = (typeof nameableParts)[number];
 
@@ -63,11 +61,7 @@ async function importPlaces(file: string, options: Options): Promise<void> {
   }
   console.error(`Read ${count(entries.length)} places.`);
 
-  const changes = await withPlatform(options, (platform) =>
-    savePlaces(contextOf(platform), entries, (done, total) =>
-      console.error(`Saving: ${count(done)} of ${count(total)}`),
-    ),
-  );
+  const changes = await runJob("savePlaces", entries, options);
   const skipped = [...skips, ...changes.skips];
   const summary = `Added ${count(changes.added.length)}, updated ${count(changes.updated.length)}, unchanged ${count(changes.unchanged)}, skipped ${count(skipped.length)}.`;
   console.log([summary, ...describeSkips(skipped), ...describeUnused(unusedColumns)].join("\n"));

@@ -6,7 +6,7 @@ import { contextOf } from "@dish/api/services/core/context";
 import { reindexIfOutdated } from "@dish/api/services/upkeep/reindex";
 import { Command } from "commander";
 import { claimDatabase } from "./purpose";
-import { stopSignal } from "./stop-signal";
+import { untilStopped } from "./until-stopped";
 import { withPlatform } from "./with-platform";
 
 async function serve(): Promise<void> {
@@ -29,13 +29,15 @@ async function serve(): Promise<void> {
       port: settings.PORT,
       settings,
     });
-    const stopped = stopSignal();
-    logger.info({ origin: server.origin, database: database.kind, version: VERSION }, "listening");
     if (!settings.MAP_FILE && !settings.MAP_STYLE_URL) {
       logger.warn("MAP_FILE is not set, so the browser's map has no streets. See docs/places.md.");
     }
-    await stopped;
-    await server.stop();
+    await untilStopped(server, { platform, settings }, () =>
+      logger.info(
+        { origin: server.origin, database: database.kind, version: VERSION },
+        "listening",
+      ),
+    );
     logger.info("stopped");
   });
 }

@@ -16,6 +16,8 @@ export function servePhotos(platform: Platform): Handler {
       "Content-Type": "image/webp",
       // Private, so that no shared cache goes on serving a photo that was taken down.
       "Cache-Control": `private, max-age=${maxAgeSeconds}`,
+      // What an address shows never changes, so there is nothing to hash.
+      ETag: `"${key}"`,
       "X-Content-Type-Options": "nosniff",
     });
   };

@@ -2,12 +2,15 @@ import { fieldProblem, Problem } from "@dish/api/problem";
 import type { Endpoint } from "@dish/domain/http/endpoint";
 import { brokenRule, fieldRules } from "@dish/domain/http/field-rules";
 import { MAX_PHOTO_BYTES } from "@dish/domain/media/photos";
+import type { HttpBindings } from "@hono/node-server";
 import type { Context as HonoContext, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import type { z } from "zod";
 
 const MAX_JSON_BYTES = 64 * 1024;
+const SILENCE_MS = 20_000;
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+export const MAX_UPLOAD_BYTES = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES;
 
 const photoTooLarge = () => new Problem("too_large", "A photo can be at most 25 MB.");
 
@@ -24,7 +27,7 @@ const limitJson = limitTo(
   MAX_JSON_BYTES,
   () => new Problem("too_large", "A request body can be at most 64 KB."),
 );
-const limitUpload = limitTo(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, photoTooLarge);
+const limitUpload = limitTo(MAX_UPLOAD_BYTES, photoTooLarge);
 
 async function readBody<Body>(
   http: HonoContext,
@@ -45,7 +48,11 @@ function readJson(http: HonoContext): Promise<unknown> {
 }
 
 async function readFile(http: HonoContext): Promise<Uint8Array> {
+  // A sender who falls silent gives up their turn.
+  const socket = (http.env as Partial<HttpBindings> | undefined)?.incoming?.socket;
+  socket?.setTimeout(SILENCE_MS);
   const { file } = await readBody(http, limitUpload, () => http.req.parseBody());
+  socket?.setTimeout(0);
   if (!(file instanceof File)) throw fieldProblem("file", "Send the picture in the field `file`.");
   if (file.size > MAX_PHOTO_BYTES) throw photoTooLarge();
   return new Uint8Array(await file.arrayBuffer());

@@ -1,18 +1,15 @@
 import type { Platform } from "@dish/api/platform/platform";
 import { contextOf } from "@dish/api/services/core/context";
 import { inTransaction } from "@dish/api/services/core/transaction";
-import { turns } from "@dish/api/turns";
 import { APP_VERSION_HEADER } from "@dish/domain/server/endpoints";
 import type { Handler } from "hono";
 import { admit, refuseOutdatedApp } from "./admit";
 import { oncePerKey } from "./idempotency";
+import { jsonAnswer } from "./json-answer";
+import { inTurn } from "./queues";
 import { callerOf, enforceRateLimits } from "./rate-limits";
 import { readRequest } from "./read-request";
 import type { Route } from "./route";
-
-const ANSWER_HEADERS = { "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" };
-
-const inCostlyTurn = turns({ atOnce: 2 });
 
 export function serveRoute(platform: Platform, { endpoint, handle }: Route): Handler {
   return async (http) => {
@@ -35,8 +32,8 @@ export function serveRoute(platform: Platform, { endpoint, handle }: Route): Han
       );
     }
 
-    const answer = await (endpoint.costly ? inCostlyTurn(caller, respond) : respond());
+    const answer = await inTurn(http, endpoint, caller, respond);
     if (!endpoint.response) return http.body(null, 204);
-    return http.json(answer, endpoint.creates ? 201 : 200, ANSWER_HEADERS);
+    return jsonAnswer(http, answer, endpoint.creates ? 201 : 200);
   };
 }

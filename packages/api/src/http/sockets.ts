@@ -14,6 +14,7 @@ import { z } from "zod";
 
 const GREETING_TIMEOUT_MS = 5000;
 const MAX_UNREAD_BYTES = 256 * 1024;
+const MOST_SOCKETS_EACH = 20;
 const GOING_AWAY = 1001;
 const TRY_AGAIN_LATER = 1013;
 const greetingSchema = z.object({ token: z.string() });
@@ -52,12 +53,16 @@ export async function openSockets(
     const client = { socket, sessionHash: session.sessionHash, answeredPing: true };
     const clients = clientsOf.get(session.viewer.id) ?? new Set();
     clientsOf.set(session.viewer.id, clients.add(client));
+    // The oldest goes, since it is the likeliest to be dead already.
+    for (const oldest of [...clients].slice(0, -MOST_SOCKETS_EACH)) {
+      clients.delete(oldest);
+      oldest.socket.terminate();
+    }
     socket.on("pong", () => {
       client.answeredPing = true;
     });
     socket.once("close", () => {
-      clients.delete(client);
-      if (clients.size === 0) clientsOf.delete(session.viewer.id);
+      if (clients.delete(client) && clients.size === 0) clientsOf.delete(session.viewer.id);
     });
     send(client, { type: "ready" });
   }

@@ -1,7 +1,22 @@
-import { rm } from "node:fs/promises";
+import { mkdir, rm } from "node:fs/promises";
 import path from "node:path";
+import { diskSpaceAt, MB } from "@dish/api/db/disk-space";
 import { readIfPresent, writeDurably } from "./durable-files";
 import type { PhotoStore } from "./photo-store";
+
+/** A tenth of the disk, within these bounds, is left for the database that usually shares it. */
+const RESERVE = { least: 48 * MB, most: 1024 * MB };
+
+async function refuseIfNearlyFull(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true });
+  const { free, size } = diskSpaceAt(folder);
+  const reserve = Math.min(Math.max(size / 10, RESERVE.least), RESERVE.most);
+  if (free < reserve) {
+    throw new Error(
+      `the disk is nearly full: its last ${Math.round(reserve / MB)} MB take no photos`,
+    );
+  }
+}
 
 export function filePhotoStore(folder: string): PhotoStore {
   /** Keys start at random, so their first two characters spread the files over many folders. */
@@ -11,7 +26,11 @@ export function filePhotoStore(folder: string): PhotoStore {
   }
 
   return {
-    put: async (key, bytes) => writeDurably(fileOf(key), bytes),
+    async put(key, bytes) {
+      const file = fileOf(key);
+      await refuseIfNearlyFull(folder);
+      await writeDurably(file, bytes);
+    },
     get: async (key) => readIfPresent(fileOf(key)),
     remove: async (key) => rm(fileOf(key), { force: true }),
   };

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 import type { Database, OnBackgroundError } from "@dish/api/db/database";
+import type { Logger } from "pino";
 import { systemClock } from "./clock";
-import { blame } from "./command-error";
+import { blame, reasonOf } from "./command-error";
 import { generatedSecret, lockDataFolder } from "./data-folder";
 import { filePhotoStore } from "./file-photo-store";
 import { openIdIdentity } from "./identity";
@@ -13,17 +14,30 @@ import { s3PhotoStore } from "./s3-photo-store";
 import type { Settings } from "./settings";
 import { openStreetMap } from "./street-map";
 
-async function openPostgres(url: string, onError: OnBackgroundError): Promise<Database> {
-  const { openPostgresDatabase } = await import("@dish/api/db/postgres");
-  return openPostgresDatabase(url, onError);
+function warnIn(logger: Logger): OnBackgroundError {
+  return (err) => logger.warn({ err }, "database error in the background");
 }
 
-async function openEmbedded(dataFolder: string, onError: OnBackgroundError): Promise<Database> {
+async function openPostgres(url: string, logger: Logger): Promise<Database> {
+  const { openPostgresDatabase } = await import("@dish/api/db/postgres");
+  const { remedyFor } = await import("@dish/api/db/postgres-remedies");
+  return openPostgresDatabase(url, warnIn(logger)).catch((error: unknown) => {
+    const remedy = remedyFor(error, url);
+    throw remedy ? new Error(`${reasonOf(error)}.\n${remedy}`) : error;
+  });
+}
+
+async function openEmbedded(dataFolder: string, logger: Logger): Promise<Database> {
+  function onFatal(err: Error): never {
+    logger.fatal({ err }, "the database cannot go on");
+    process.exit(1);
+  }
+
   const unlock = lockDataFolder(dataFolder);
   try {
     const { openEmbeddedDatabase } = await import("@dish/api/db/embedded");
     const folder = path.join(dataFolder, "database");
-    const database = await openEmbeddedDatabase({ folder, onError });
+    const database = await openEmbeddedDatabase({ folder, onError: warnIn(logger), onFatal });
     return { ...database, close: () => database.close().finally(unlock) };
   } catch (error) {
     unlock();
@@ -53,15 +67,14 @@ export function dataFolderOf(settings: Settings, demo: boolean): string {
 /** The real service's platform, to which the demo adds. Closing its database frees everything. */
 export async function openPlatform(settings: Settings, demo: boolean): Promise<Platform> {
   const logger = createLogger(settings.LOG_LEVEL ?? (demo ? "warn" : "info"));
-  const onError = (err: unknown) => logger.warn({ err }, "database error in the background");
   const dataFolder = dataFolderOf(settings, demo);
   const streetMap = settings.MAP_FILE
     ? await openStreetMap(settings.MAP_FILE).catch(blame("Check MAP_FILE"))
     : undefined;
   const photoStore = await openPhotoStore(settings, dataFolder);
   const database = await (settings.DATABASE_URL
-    ? openPostgres(settings.DATABASE_URL, onError).catch(blame("Check DATABASE_URL"))
-    : openEmbedded(dataFolder, onError).catch(blame(`Check DATA_DIR (${dataFolder})`)));
+    ? openPostgres(settings.DATABASE_URL, logger).catch(blame("Check DATABASE_URL"))
+    : openEmbedded(dataFolder, logger).catch(blame(`Check DATA_DIR (${dataFolder})`)));
 
   return {
     database,

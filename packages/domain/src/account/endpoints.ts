@@ -38,5 +38,7 @@ export const exportAccount = endpoint({
   summary: "Everything that the service holds about oneself, one member per subject",
   access: "account",
   shows: [],
+  costly: true,
+  limit: { allowed: 5, per: "hour" },
   response: z.looseObject({ exportedAt: instantSchema, account: accountSchema }),
 });

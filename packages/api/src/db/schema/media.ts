@@ -1,6 +1,6 @@
 import { instant, primaryId } from "@dish/api/db/columns";
 import { sql } from "drizzle-orm";
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 export type MediaAccess =
   /** Uploaded and not yet attached. Served by signed address. */
@@ -28,12 +28,14 @@ export const media = pgTable(
     thumbhash: text().notNull(),
     /** A perceptual hash, to recognise a picture that its owner has sent before. */
     fingerprint: text().notNull(),
+    /** The sum of the fingerprint's values, by which likely copies are found. */
+    brightness: integer().notNull().default(0),
     /** Shared by one owner's copies of the same picture. */
     pictureId: uuid().notNull(),
     expiresAt: instant(),
   },
   (table) => [
-    index("media_owner").on(table.ownerId),
+    index("media_owner_brightness").on(table.ownerId, table.brightness),
     index("media_expiry").on(table.expiresAt).where(sql`${table.expiresAt} is not null`),
   ],
 );

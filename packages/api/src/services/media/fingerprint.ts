@@ -12,6 +12,11 @@ function rootMeanSquare(length: number, valueAt: (index: number) => number): num
   return Math.sqrt(sum / length);
 }
 
+/** Hardly moved by resizing or recompressing, so a copy sorts next to its original. */
+export function brightnessOf(fingerprint: string): number {
+  return Buffer.from(fingerprint, "base64").reduce((sum, value) => sum + value, 0);
+}
+
 /** Measured against the picture's contrast, so that two pale plates are not alike for being pale. */
 export function matcherOf(fingerprint: string): (other: string) => boolean {
   const pixels = Buffer.from(fingerprint, "base64");

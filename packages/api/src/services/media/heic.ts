@@ -1,7 +1,6 @@
 import { once } from "node:events";
 import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
-import pLimit from "p-limit";
 import sharp from "sharp";
 
 // sharp cannot decode HEIC, and heic-decode takes a second and 400 MB. A thread of its own keeps
@@ -11,8 +10,6 @@ const DECODER = `
   require(workerData.library)({ buffer: workerData.bytes })
     .then((image) => parentPort.postMessage(image, [image.data.buffer]));
 `;
-
-const oneAtATime = pLimit(1);
 
 interface Pixels {
   width: number;
@@ -45,7 +42,7 @@ function withColourProfile(jpeg: Buffer, profile: Buffer): Buffer {
 
 /** The result is upright, and keeps the colour profile, which on an iPhone is Display P3. */
 export async function heicToJpeg(bytes: Uint8Array, profile: Buffer | undefined): Promise<Buffer> {
-  const { data, width, height } = await oneAtATime(() => decodeInThread(bytes));
+  const { data, width, height } = await decodeInThread(bytes);
   const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
     .flatten({ background: "white" })
     .jpeg({ quality: 95, optimiseCoding: false })

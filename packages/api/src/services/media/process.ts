@@ -7,8 +7,13 @@ import { rgbaToThumbHash } from "thumbhash";
 import { FINGERPRINT_SIDE } from "./fingerprint";
 import { heicToJpeg } from "./heic";
 
-const MAX_MEGAPIXELS = 50;
+/** A phone's "50 MP" is a little over fifty. */
+const MAX_MEGAPIXELS = 52;
 const MAX_HEIC_MEGAPIXELS = 25;
+/** An interlaced picture is held whole, and 16 bits a channel double it. */
+const MAX_DECODED_MEGABYTES = 210;
+/** Over what a 12-megapixel photo takes. */
+const HEAVY_FROM_MEGABYTES = 40;
 const BLUR_SOURCE_SIDE = 4;
 const BLUR_SIDE = 96;
 const THUMBHASH_SOURCE_SIDE = 32;
@@ -16,7 +21,9 @@ const THUMBHASH_SOURCE_SIDE = 32;
 /** sharp would also read SVG, PDF and more. `heif` covers HEIC and AVIF. */
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp", "heif"];
 
-const twoAtATime = pLimit(2);
+// Apart, so that an ordinary photo never waits for a huge one.
+const ordinaryPictures = pLimit(2);
+const heavyPictures = pLimit(1);
 // Each upload is read once, so libvips' cache would only hold memory.
 sharp.cache(false);
 
@@ -31,9 +38,11 @@ const notAPicture = () =>
   new Problem("not_a_picture", "Send a JPEG, PNG, WebP, HEIC or AVIF picture.");
 
 /** Reads only the header, so that a refusal is quick. */
-async function inspect(bytes: Uint8Array): Promise<{ heic: boolean; profile?: Buffer }> {
+async function inspect(
+  bytes: Uint8Array,
+): Promise<{ heic: boolean; heavy: boolean; profile?: Buffer }> {
   if (bytes.length === 0) throw damaged();
-  const { format, compression, width, height, icc } = await sharp(bytes, {
+  const { format, compression, width, height, channels, depth, icc } = await sharp(bytes, {
     limitInputPixels: false,
   })
     .metadata()
@@ -46,7 +55,14 @@ async function inspect(bytes: Uint8Array): Promise<{ heic: boolean; profile?: Bu
   if (width * height > limit * 1_000_000) {
     throw new Problem("too_large", `This kind of picture can be at most ${limit} megapixels.`);
   }
-  return { heic, profile: icc };
+  const megabytes = (width * height * channels * (depth === "uchar" ? 1 : 2)) / 1_000_000;
+  if (megabytes > MAX_DECODED_MEGABYTES) {
+    throw new Problem(
+      "too_large",
+      `A picture can take at most ${MAX_DECODED_MEGABYTES} MB once decoded. Save it with 8 bits a channel.`,
+    );
+  }
+  return { heic, heavy: heic || megabytes > HEAVY_FROM_MEGABYTES, profile: icc };
 }
 
 function within(picture: Sharp, side: number): Sharp {
@@ -104,10 +120,9 @@ async function render(bytes: Uint8Array): Promise<ProcessedPicture> {
 
 /** Judges by content, never by name or declared type. */
 export async function processPicture(bytes: Uint8Array): Promise<ProcessedPicture> {
-  const { heic, profile } = await inspect(bytes);
-  return twoAtATime(async () => render(heic ? await heicToJpeg(bytes, profile) : bytes)).catch(
-    () => {
-      throw damaged();
-    },
-  );
+  const { heic, heavy, profile } = await inspect(bytes);
+  const inTurn = heavy ? heavyPictures : ordinaryPictures;
+  return inTurn(async () => render(heic ? await heicToJpeg(bytes, profile) : bytes)).catch(() => {
+    throw damaged();
+  });
 }

@@ -6,8 +6,17 @@ import { filesOf, forEachFile } from "./files";
 
 const PHOTOS_PER_PASS = 50;
 
+let keepers = 0;
+
+/** This process removes no file during `work`. Discarded photos still stop being served at once. */
+export function keepingFiles<Result>(work: () => Promise<Result>): Promise<Result> {
+  keepers++;
+  return work().finally(() => keepers--);
+}
+
 /** Call outside a transaction. Rows go only after their files, so a failure is tried again later. */
 export async function purgeExpiredMedia({ db, now, platform }: Context): Promise<boolean> {
+  if (keepers > 0) return false;
   const expired = await db
     .update(media)
     .set({ access: "discarded" })

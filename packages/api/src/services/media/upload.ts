@@ -10,12 +10,13 @@ import {
 import { randomToken } from "@dish/api/services/core/secrets";
 import { lockOwnAccount } from "@dish/api/services/core/users";
 import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
-import { and, eq, ne } from "drizzle-orm";
-import { matcherOf } from "./fingerprint";
+import { and, asc, desc, eq, gte, lt, ne, type SQL } from "drizzle-orm";
+import { brightnessOf, matcherOf } from "./fingerprint";
 import { processPicture } from "./process";
 import { storeFailed } from "./store-failure";
 
 const ATTACH_WITHIN_MS = DAY_MS;
+const NEIGHBOURS_COMPARED = 100;
 
 type StoredPicture = typeof media.$inferSelect;
 
@@ -34,6 +35,7 @@ export async function storePicture(context: Context, bytes: Uint8Array): Promise
         access: "discarded",
         thumbhash,
         fingerprint,
+        brightness: brightnessOf(fingerprint),
         pictureId: randomUUID(),
         expiresAt: addMs(context.now, HOUR_MS),
       })
@@ -47,25 +49,41 @@ export async function storePicture(context: Context, bytes: Uint8Array): Promise
   return stored;
 }
 
+/** Looks only at the sender's photos of the nearest brightness, so it costs the same for anyone. */
+async function findEarlierCopy(
+  { db, viewer }: ViewerContext,
+  { fingerprint, brightness }: StoredPicture,
+): Promise<{ pictureId: string } | undefined> {
+  const neighbours = (side: SQL, nearestFirst: SQL) =>
+    db
+      .select({ fingerprint: media.fingerprint, pictureId: media.pictureId })
+      .from(media)
+      .where(and(eq(media.ownerId, viewer.id), ne(media.access, "discarded"), side))
+      .orderBy(nearestFirst)
+      .limit(NEIGHBOURS_COMPARED);
+  const earlier = [
+    ...(await neighbours(gte(media.brightness, brightness), asc(media.brightness))),
+    ...(await neighbours(lt(media.brightness, brightness), desc(media.brightness))),
+  ];
+  const looksTheSame = matcherOf(fingerprint);
+  return earlier.find((other) => looksTheSame(other.fingerprint));
+}
+
 export async function uploadMedia(
   context: ViewerContext,
-  { id, key, fingerprint, pictureId }: StoredPicture,
+  stored: StoredPicture,
 ): Promise<{ id: string; url: string }> {
   const { db, now, viewer } = context;
   await lockOwnAccount(context);
-  const earlier = await db
-    .select({ fingerprint: media.fingerprint, pictureId: media.pictureId })
-    .from(media)
-    .where(and(eq(media.ownerId, viewer.id), ne(media.access, "discarded")));
-  const looksTheSame = matcherOf(fingerprint);
+  const { pictureId } = (await findEarlierCopy(context, stored)) ?? stored;
   await db
     .update(media)
     .set({
       ownerId: viewer.id,
       access: "loose",
-      pictureId: earlier.find((other) => looksTheSame(other.fingerprint))?.pictureId ?? pictureId,
+      pictureId,
       expiresAt: addMs(now, ATTACH_WITHIN_MS),
     })
-    .where(eq(media.id, id));
-  return { id, url: signedPhotoUrl(context, key, "large") };
+    .where(eq(media.id, stored.id));
+  return { id: stored.id, url: signedPhotoUrl(context, stored.key, "large") };
 }
