@@ -1,5 +1,6 @@
 import { Hono } from "hono";
 import { compress } from "hono/compress";
+import { etag } from "hono/etag";
 import { answerErrors, problemResponse } from "./http/errors";
 import { openApiDocument } from "./http/openapi";
 import { servePhotos } from "./http/photos";
@@ -36,12 +37,12 @@ export async function createApi(platform: Platform): Promise<Api> {
   }
 
   let document: object | undefined;
-  app.get("/openapi.json", (http) => {
+  app.get("/openapi.json", compress(), (http) => {
     document ??= openApiDocument(routes.map(({ endpoint }) => endpoint));
     return http.json(document);
   });
   app.get(STREET_TILE_PATH, serveStreetTiles(platform));
-  app.get("/photos/:key/:file", servePhotos(platform));
+  app.get("/photos/:key/:file", etag(), servePhotos(platform));
   app.get("/events", sockets.upgrade);
 
   return { app, stop: async () => sockets.stop() };

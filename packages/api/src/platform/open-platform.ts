@@ -12,6 +12,7 @@ import type { PhotoStore } from "./photo-store";
 import type { Platform } from "./platform";
 import { s3PhotoStore } from "./s3-photo-store";
 import type { Settings } from "./settings";
+import { openStores } from "./stores/open-stores";
 import { openStreetMap } from "./street-map";
 
 function warnIn(logger: Logger): OnBackgroundError {
@@ -71,6 +72,7 @@ export async function openPlatform(settings: Settings, demo: boolean): Promise<P
   const streetMap = settings.MAP_FILE
     ? await openStreetMap(settings.MAP_FILE).catch(blame("Check MAP_FILE"))
     : undefined;
+  const receiptVerifier = await openStores(settings);
   const photoStore = await openPhotoStore(settings, dataFolder);
   const database = await (settings.DATABASE_URL
     ? openPostgres(settings.DATABASE_URL, logger).catch(blame("Check DATABASE_URL"))
@@ -83,7 +85,7 @@ export async function openPlatform(settings: Settings, demo: boolean): Promise<P
     logger,
     clock: systemClock,
     identity: openIdIdentity(settings.OIDC_PROVIDERS),
-    receiptVerifier: null,
+    receiptVerifier,
     secret: settings.SECRET ?? (await generatedSecret(dataFolder)),
     site: {
       publicUrl: settings.PUBLIC_URL ?? null,

@@ -44,6 +44,8 @@ const provider = z.strictObject({
   clientIds: z.array(z.string().min(1)).min(1),
 });
 
+const packageName = z.string().regex(/^\w+(\.\w+)+$/, "must look like com.example.app");
+
 const settingsSchema = z.object({
   HOST: z.string().optional(),
   PORT: wholeNumber(65_535).default(3000),
@@ -79,13 +81,15 @@ const settingsSchema = z.object({
     .string()
     .regex(/^\w{10}\.[\w.-]+$/, "must look like TEAM123456.com.example.app")
     .optional(),
-  ANDROID_PACKAGE: z
-    .string()
-    .regex(/^\w+(\.\w+)+$/, "must look like com.example.app")
-    .optional(),
+  ANDROID_PACKAGE: packageName.optional(),
   ANDROID_FINGERPRINTS: commaList(
     z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, "must be a SHA-256 such as 14:6D:…:E5"),
   ),
+  APP_STORE_BUNDLE_ID: z.string().optional(),
+  APP_STORE_ROOTS: commaList(z.string()),
+  PLAY_PACKAGE: packageName.optional(),
+  PLAY_KEY_FILE: z.string().optional(),
+  ALLOW_SANDBOX_RECEIPTS: z.stringbool({ error: "must be true or false" }).default(false),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).optional(),
 });
 
@@ -95,6 +99,8 @@ export const SETTING_NAMES = settingsSchema.keyof().options;
 
 const SET_TOGETHER = [
   ["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
+  ["APP_STORE_BUNDLE_ID", "APP_STORE_ROOTS"],
+  ["PLAY_PACKAGE", "PLAY_KEY_FILE"],
   ["ANDROID_PACKAGE", "ANDROID_FINGERPRINTS"],
 ];
 

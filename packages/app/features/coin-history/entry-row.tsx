@@ -26,6 +26,7 @@ const icons: Record<CoinKind, Icon> = {
   refund: Reply,
   premium: Crown,
   forfeit: UserX,
+  reversal: Reply,
 };
 
 export function EntryRow({ entry }: { entry: CoinTransaction }): ReactNode {

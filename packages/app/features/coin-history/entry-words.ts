@@ -36,5 +36,6 @@ export function entryWords(entry: CoinTransaction): string {
     )
     .with({ kind: "premium" }, () => t`Premium`)
     .with({ kind: "forfeit" }, () => t`Given up on closing the account`)
+    .with({ kind: "reversal" }, () => t`Coin pack refunded by the store`)
     .exhaustive();
 }

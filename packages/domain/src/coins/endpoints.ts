@@ -16,6 +16,16 @@ export const purchaseCoins = endpoint({
   body: z.object({ productId: z.enum(coinPackIds), receipt: receiptSchema }),
   response: balanceSchema,
   creates: true,
+  limit: { allowed: 200, per: "hour" },
+});
+
+export const postAppStoreNotice = endpoint({
+  method: "post",
+  path: "/coins/app-store-notices",
+  summary: "For the App Store's server notifications, version 2: renewals and refunds",
+  access: "public",
+  changes: [],
+  body: z.object({ signedPayload: z.string() }),
 });
 
 const spendSchema = z.discriminatedUnion("kind", [

@@ -1,7 +1,7 @@
 import { idSchema, instantSchema } from "@dish/domain/http/fields";
 import { z } from "zod";
 
-/** `forfeit` zeroes the ledger of a closed account. */
+/** `forfeit` zeroes the ledger of a closed account. `reversal` takes back a refunded pack. */
 export const coinKinds = [
   "purchase",
   "unlock",
@@ -11,6 +11,7 @@ export const coinKinds = [
   "reward",
   "refund",
   "forfeit",
+  "reversal",
 ] as const;
 
 export type CoinKind = (typeof coinKinds)[number];
@@ -22,7 +23,7 @@ export const coinTransactionSchema = z.object({
   balanceAfter: z.int(),
   kind: z.enum(coinKinds),
   /**
-   * By kind. Purchase: the product. Unlock, invite and refund: the person. Boost: the review.
+   * By kind. Purchase and reversal: the product. Unlock, invite and refund: the person. Boost: the review.
    * Premium: the period. Reward: the achievement's code.
    */
   refId: z.string().nullable(),

@@ -1,10 +1,11 @@
-import { type Route, route } from "@dish/api/http/route";
+import { type Route, route, stagedRoute } from "@dish/api/http/route";
 import { createClaim, deleteClaim, listOwnClaims } from "@dish/api/services/business/claims";
 import { listBusinessDishes, putHighlight } from "@dish/api/services/business/highlights";
 import { getBusiness } from "@dish/api/services/business/overview";
 import { deleteReply, listBusinessReviews, putReply } from "@dish/api/services/business/replies";
 import { getDishStatistics } from "@dish/api/services/business/statistics";
 import { cancelSubscription, subscribe } from "@dish/api/services/business/subscription";
+import { verifyReceipt } from "@dish/api/services/core/redeem-receipt";
 import * as claimEndpoints from "@dish/domain/business/claims";
 import * as endpoints from "@dish/domain/business/endpoints";
 
@@ -27,6 +28,9 @@ export const businessRoutes: Route[] = [
   route(endpoints.getDishStatistics, (context, { params }) =>
     getDishStatistics(context, params.id),
   ),
-  route(endpoints.subscribe, (context, { body }) => subscribe(context, body)),
+  stagedRoute(endpoints.subscribe, async (context, { body }, commit) => {
+    const payment = await verifyReceipt(context, body);
+    return commit((transaction) => subscribe(transaction, payment));
+  }),
   route(endpoints.cancelSubscription, cancelSubscription),
 ];

@@ -2,12 +2,13 @@ import { subscriptions } from "@dish/api/db/schema/business";
 import { places } from "@dish/api/db/schema/places";
 import { orNotFound, Problem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
-import { redeemReceipt } from "@dish/api/services/core/redeem-receipt";
+import { type PaidFor, redeemReceipt } from "@dish/api/services/core/redeem-receipt";
 import { lockOwnAccount } from "@dish/api/services/core/users";
 import { allowances, type Plan, planMonths } from "@dish/domain/business/plans";
 import type { SubscriptionProductId } from "@dish/domain/coins/products";
 import { eq } from "drizzle-orm";
 import { Temporal } from "temporal-polyfill";
+import { addPaidPeriod } from "./paid-periods";
 
 export async function planOf({ db, now }: Context, ownerId: string): Promise<Plan> {
   const [row] = await db.select().from(subscriptions).where(eq(subscriptions.ownerId, ownerId));
@@ -25,10 +26,10 @@ function monthsAfter(instant: Date, months: number): Date {
   return new Date(start.add({ months }).epochMilliseconds);
 }
 
-/** The store's own expiry counts where it gives one. Time already paid for is never lost. */
+/** The store's own expiry counts where it gives one. */
 export async function subscribe(
   context: ViewerContext,
-  purchase: { productId: SubscriptionProductId; receipt: string },
+  payment: PaidFor<SubscriptionProductId>,
 ): Promise<Plan> {
   const { db, now, viewer } = context;
   await lockOwnAccount(context);
@@ -36,19 +37,10 @@ export async function subscribe(
   if (!subscription && (await db.$count(places, eq(places.ownerId, viewer.id))) === 0) {
     throw new Problem("forbidden", "A subscription needs an approved claim.");
   }
-  const { expiresAt } = await redeemReceipt(context, purchase);
+  await redeemReceipt(context, payment);
   const paidUntil = subscription?.inForce ? new Date(subscription.renewsAt) : now;
-  const end = expiresAt ?? monthsAfter(paidUntil, planMonths[purchase.productId]);
-  const period = {
-    plan: purchase.productId,
-    renewsAt: new Date(Math.max(end.getTime(), paidUntil.getTime())),
-    cancelled: false,
-    lapsed: false,
-  };
-  await db
-    .insert(subscriptions)
-    .values({ ownerId: viewer.id, ...period })
-    .onConflictDoUpdate({ target: subscriptions.ownerId, set: period });
+  const end = payment.expiresAt ?? monthsAfter(paidUntil, planMonths[payment.productId]);
+  await addPaidPeriod(context, viewer.id, payment, end);
   return planOf(context, viewer.id);
 }
 

@@ -2,14 +2,16 @@ import { redeemedReceipts } from "@dish/api/db/schema/receipts";
 import type { VerifiedReceipt } from "@dish/api/platform/receipts";
 import { fieldProblem, Problem } from "@dish/api/problem";
 import type { ProductId } from "@dish/domain/coins/products";
-import type { ViewerContext } from "./context";
+import type { Context, ViewerContext } from "./context";
 import { hashOf } from "./secrets";
 
-/** Has the store vouch for the payment and uses it up. Deliver the product in the same transaction. */
-export async function redeemReceipt(
-  { db, platform, viewer }: ViewerContext,
-  { productId, receipt }: { productId: ProductId; receipt: string },
-): Promise<Pick<VerifiedReceipt, "expiresAt"> & { transactionHash: string }> {
+export type PaidFor<Id extends ProductId> = VerifiedReceipt & { productId: Id };
+
+/** Has the store vouch for the payment. Call it outside a transaction: a store can be slow. */
+export async function verifyReceipt<Id extends ProductId>(
+  { platform, viewer }: ViewerContext,
+  { productId, receipt }: { productId: Id; receipt: string },
+): Promise<PaidFor<Id>> {
   if (!platform.receiptVerifier) {
     throw new Problem("nothing_for_sale", "This server sells nothing.");
   }
@@ -17,11 +19,19 @@ export async function redeemReceipt(
   if (!payment) {
     throw fieldProblem("receipt", "The store does not know this payment.", "receipt_refused");
   }
+  return { ...payment, productId };
+}
+
+/** Uses the payment up, and gives its hash. Deliver the product in the same transaction. */
+export async function redeemReceipt(
+  { db }: Context,
+  { transactionId }: VerifiedReceipt,
+): Promise<string> {
   const [redeemed] = await db
     .insert(redeemedReceipts)
-    .values({ transactionHash: hashOf(payment.transactionId) })
+    .values({ transactionHash: hashOf(transactionId) })
     .onConflictDoNothing()
     .returning();
   if (!redeemed) throw new Problem("receipt_used", "This receipt has already been used.");
-  return { ...redeemed, expiresAt: payment.expiresAt };
+  return redeemed.transactionHash;
 }

@@ -12,6 +12,7 @@ import { meetSweeps } from "@dish/api/services/meets/sweeps";
 import { remindModerators } from "@dish/api/services/moderation/sweeps";
 import { expireFriendLinks } from "@dish/api/services/people/friend-links";
 import { safetySweeps } from "@dish/api/services/safety/sweeps";
+import { storeSweeps } from "@dish/api/services/shop/store-news";
 import { lte } from "drizzle-orm";
 import { finishMeets } from "./finish-meets";
 
@@ -32,6 +33,7 @@ const steps: SweepStep[] = [
   ...meetSweeps,
   finishMeets,
   ageTrends,
+  ...storeSweeps,
   ...businessSweeps,
   ...safetySweeps,
   remindModerators,
