@@ -76,7 +76,12 @@ jest.mock("expo-location", () => {
   };
 });
 
-jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "MapView",
+  Marker: "Marker",
+  Callout: "Callout",
+}));
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
