@@ -34,6 +34,10 @@ export function findSeaweed() {
   return findProgram(["weed"]);
 }
 
+export function findCaddy() {
+  return findProgram(["caddy"]);
+}
+
 /**
  * Whether a suite can run. One whose program is missing is named as skipped, and fails under CI.
  * @param {string} suite

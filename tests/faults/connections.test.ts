@@ -10,9 +10,9 @@ import { WebSocket } from "ws";
 import { createSite, hasPostgres, type Person, signUp } from "../support/site";
 
 /** Sends the first half of an upload once the server is reading it. */
-async function beginUpload(url: string, { token }: Person) {
+async function beginUpload(url: string, { token }: Person, side = 1200) {
   const form = new FormData();
-  form.set("file", new Blob([await picture("large", 1200)]), "photo.jpg");
+  form.set("file", new Blob([await picture("large", side)]), "photo.jpg");
   const encoded = new Response(form);
   const body = Buffer.from(await encoded.arrayBuffer());
   const upload = request(`${url}/media`, {
@@ -56,6 +56,17 @@ it("keeps nothing of uploads that are cut off, and takes the next", async () => 
   expect(
     await site.inspect(({ database }) => rowsOf(database.db, sql`select id from media`)),
   ).toEqual([{ id }]);
+});
+
+it("lets no stalled sender hold up anyone else's upload", async () => {
+  const server = await (await createSite()).start();
+  const [stalled, other] = await Promise.all([signUp(server.url), signUp(server.url)]);
+  const uploads = await Promise.all(
+    Array.from({ length: 40 }, () => beginUpload(server.url, stalled, 64)),
+  );
+  await other.upload();
+  for (const { cut } of uploads) cut();
+  await stalled.upload();
 });
 
 it("finishes a request under way, and says goodbye to sockets, when asked to stop", async () => {

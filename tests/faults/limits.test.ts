@@ -1,5 +1,6 @@
 import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 import { picture } from "@dish/api/tests/support/pictures";
+import { SOCKET_UNAUTHENTICATED } from "@dish/domain/notifications/events";
 import sharp from "sharp";
 import { beforeAll, expect, it } from "vitest";
 import type { ServerProcess } from "../support/command";
@@ -36,15 +37,43 @@ it("takes a photo of 25 MB, and not one byte more", async () => {
   expect(body).toMatchObject({ status: 413, detail: expect.stringContaining("25 MB") });
 });
 
-it("takes a photo of 50 megapixels, and not one row more", async () => {
+const plain = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: "teal" } });
+
+it("takes a phone's 50 MP photo, and not one row more than 52 megapixels", async () => {
   const person = await signUp(server.url);
-  const plain = (height: number) =>
-    sharp({ create: { width: 10_000, height, channels: 3, background: "teal" } })
-      .jpeg()
-      .toBuffer();
-  expect((await person.sendFile(await plain(5000))).status).toBe(201);
-  const { body } = await person.sendFile(await plain(5001));
-  expect(body).toMatchObject({ status: 413, detail: expect.stringContaining("50 megapixels") });
+  const send = async (width: number, height: number) =>
+    person.sendFile(await plain(width, height).jpeg().toBuffer());
+  expect((await send(8160, 6144)).status).toBe(201);
+  expect((await send(10_000, 5200)).status).toBe(201);
+  const { body } = await send(10_000, 5201);
+  expect(body).toMatchObject({ status: 413, detail: expect.stringContaining("52 megapixels") });
+});
+
+it("refuses a 16-bit picture of that size", async () => {
+  const deep = await plain(8160, 6144).toColourspace("rgb16").png().toBuffer();
+  const { body } = await (await signUp(server.url)).sendFile(deep);
+  expect(body).toMatchObject({ status: 413, detail: expect.stringContaining("210 MB") });
+});
+
+it("makes five exports an hour for one person", async () => {
+  const [person, another] = await Promise.all([signUp(server.url), signUp(server.url)]);
+  const answers = await Promise.all(
+    Array.from({ length: 30 }, () => person.get("/account/export")),
+  );
+  expect(answers.filter(({ status }) => status === 200)).toHaveLength(5);
+  expectTooOften(await person.get("/account/export"), 3600);
+  expect((await another.get("/account/export")).status).toBe(200);
+});
+
+it("keeps one person's 20 newest sockets", async () => {
+  const person = await signUp(server.url);
+  const sockets = [];
+  for (let count = 0; count < 25; count++) sockets.push(await person.listen());
+  await Promise.all(sockets.slice(0, 5).map(({ closed }) => closed));
+  await person.ok("DELETE", "/auth/session");
+  const codes = await Promise.all(sockets.slice(5).map(({ closed }) => closed));
+  expect(new Set(codes)).toEqual(new Set([SOCKET_UNAUTHENTICATED]));
 });
 
 it.runIf(HEIC_PHOTO)("refuses a HEIC whose header says one row over 25 megapixels", async () => {

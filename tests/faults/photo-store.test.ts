@@ -9,13 +9,15 @@ import { createSite, listenOnLoopback, signUp } from "../support/site";
 // A stand-in, since a real store cannot be made full on cue.
 const files = new Map<string, Buffer>();
 let isFull = false;
+const allowed = { list: true, read: true };
 const store = await listenOnLoopback(async (request, response) => {
   const { method, url = "" } = request;
   const refuse = (status: number, code: string) =>
     response.writeHead(status).end(`<Error><Code>${code}</Code></Error>`);
   if (method === "PUT" && isFull) return refuse(507, "StorageFull");
   if (method === "PUT") files.set(url, await buffer(request));
-  if (!files.has(url)) return refuse(404, "NoSuchKey");
+  if (method === "GET" && !allowed.read) return refuse(403, "AccessDenied");
+  if (!files.has(url)) return allowed.list ? refuse(404, "NoSuchKey") : refuse(403, "AccessDenied");
   response.end(method === "GET" ? files.get(url) : undefined);
 });
 
@@ -64,4 +66,15 @@ it("answers 503, not 404, for a photo while the store is down", async () => {
   expect((await fetch(url)).status).toBe(503);
   await faults.down.end();
   expect((await fetch(url)).status).toBe(200);
+});
+
+it("needs no right to list, and still tells a missing photo from one it may not read", async () => {
+  allowed.list = false;
+  const { url: origin } = await (await createSite(undefined, settings)).start();
+  const { url } = (await (await signUp(origin)).sendFile(await picture())).body;
+  allowed.read = false;
+  expect((await fetch(url)).status).toBe(503);
+  allowed.read = true;
+  files.clear();
+  expect((await fetch(url)).status).toBe(404);
 });

@@ -1,4 +1,6 @@
+import type { Db } from "@dish/api/db/database";
 import { rowsOf } from "@dish/api/db/rows";
+import type { Platform } from "@dish/api/platform/platform";
 import { storedPhotoFiles } from "@dish/api/services/media/files";
 import { sql } from "drizzle-orm";
 import { expect } from "vitest";
@@ -27,23 +29,28 @@ const STORED: Record<keyof Traffic["acknowledged"], string> = {
   seats: "select meet_id || ' ' || user_id as id from meet_members where role = 'guest'",
 };
 
-/** Nothing that was acknowledged is missing or doubled, and the books balance. */
+const idsOf = async (db: Db, query: string) =>
+  (await rowsOf<{ id: string }>(db, sql.raw(query))).map(({ id }) => id).sort();
+
+/** The books balance, and every photo has its files. */
+export async function expectSound({ database: { db }, photoStore }: Platform) {
+  for (const [invariant, query] of Object.entries(INVARIANTS)) {
+    expect(await idsOf(db, query), invariant).toEqual([]);
+  }
+  for (const key of await storedPhotoFiles(db)) {
+    expect(await photoStore.get(key), key).not.toBeNull();
+  }
+}
+
+/** Nothing that was acknowledged is missing or doubled. */
 export function auditAfter({ acknowledged, statuses }: Traffic, site: Site) {
   expect([...statuses]).not.toContain(500);
-  return site.inspect(async ({ database: { db }, photoStore }) => {
-    const idsOf = async (query: string) =>
-      (await rowsOf<{ id: string }>(db, sql.raw(query))).map(({ id }) => id).sort();
-
+  return site.inspect(async (platform) => {
     for (const [kind, query] of Object.entries(STORED)) {
       const expected = [...acknowledged[kind]].sort();
       expect(expected, `the traffic made no ${kind}`).not.toEqual([]);
-      expect(await idsOf(query), kind).toEqual(expected);
+      expect(await idsOf(platform.database.db, query), kind).toEqual(expected);
     }
-    for (const [invariant, query] of Object.entries(INVARIANTS)) {
-      expect(await idsOf(query), invariant).toEqual([]);
-    }
-    for (const key of await storedPhotoFiles(db)) {
-      expect(await photoStore.get(key), key).not.toBeNull();
-    }
+    await expectSound(platform);
   });
 }

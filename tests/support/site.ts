@@ -103,7 +103,6 @@ export async function openSite(site: Site, args = ["serve"]) {
   const first = await site.start(args);
   const moderator = await signUp(first.url);
   const start = () => site.start(args, { PORT: new URL(first.url).port });
-  await first.stop();
   await site.succeed("moderator", "add", moderator.id);
-  return { server: await start(), start, moderator };
+  return { server: first, start, moderator };
 }
