@@ -27,6 +27,7 @@ export function PrivacyPage(): ReactNode {
           <li>{t`Members see your name, the month that you joined, your badges, number of meets attended, approved bio and approved reviews. They never see your date of birth or your home area.`}</li>
           <li>{t`On your profile, and on a meet that you host or ask to join, members see how your approved ratings compare with theirs, the dishes that you both loved and your favourites. A table sees what its members love in common. Your friends also see your ratings on dishes, on the map and among recent meals. Nobody sees your saved dishes.`}</li>
           <li>{t`You are listed under “People with your taste” only if you agree to it, and you can turn it off there. The list shows no distance and no home.`}</li>
+          <li>{t`Anyone with a dish’s link sees its place and average rating, and no names. They see your photo only if you shared the link with it.`}</li>
           <li>{t`Your profile photo is blurred, except for friends, Premium members and those who unlock it with coins.`}</li>
           <li>{t`The host of an open meet is named on it. Guests are named only to the others at the table.`}</li>
           <li>{t`The host of a date for two sees your profile when you ask to join. A table sees the field and aim that you give, and others see only the mix. Nobody sees your answer to “Who came?”.`}</li>

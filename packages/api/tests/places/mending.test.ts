@@ -195,6 +195,7 @@ test("a dish's report can close its place, and reopening brings back what was st
   expect(await overTart.host.see(overTart)).toMatchObject({ state: "cancelled" });
   expect(await heard(ana, "place.mended")).toMatchObject([{ change: "closed", reason: "Gone" }]);
   expect(await reportedIds()).not.toContain(place.id);
+  await expect(server.postReview(ben, { dishId: soup.dishId })).rejects.toThrow("place_closed");
   expect((await moderator.post(`/moderation/dishes/${soup.dishId}/restore`)).body.code).toBe(
     "place_closed",
   );

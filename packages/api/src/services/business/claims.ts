@@ -6,10 +6,11 @@ import { fieldProblem, orNotFound } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
 import { attachMedia } from "@dish/api/services/media/attach";
+import { requireOpenPlace } from "@dish/api/services/places/identity";
 import { enqueue } from "@dish/api/services/queue/enqueue";
 import type { Claim, ClaimSubmission } from "@dish/domain/business/claims";
 import type { List } from "@dish/domain/http/fields";
-import { and, desc, eq, isNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, type SQL } from "drizzle-orm";
 import { removeClaims } from "./release";
 
 export function selectClaims({ db }: Context, claimantId: string, where?: SQL) {
@@ -58,15 +59,13 @@ export async function listOwnClaims(
 
 export async function createClaim(
   context: ViewerContext,
-  { placeId, mediaId, note }: ClaimSubmission,
+  { placeId: sentId, mediaId, note }: ClaimSubmission,
 ): Promise<Claim> {
   const { db, now, viewer } = context;
   await lockOwnAccount(context);
-  const [place] = await db
-    .select({ ownerId: places.ownerId })
-    .from(places)
-    .where(and(eq(places.id, placeId), isNull(places.proposedBy)));
-  if (!place) throw fieldProblem("placeId", "No such place.", "not_found");
+  const place = await requireOpenPlace(context, sentId);
+  const placeId = place.id;
+  if (place.proposedBy) throw fieldProblem("placeId", "No such place.", "not_found");
   if (place.ownerId)
     throw fieldProblem("placeId", "This place already has an owner.", "already_claimed");
 

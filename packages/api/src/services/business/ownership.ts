@@ -1,7 +1,7 @@
 import { places } from "@dish/api/db/schema/places";
 import { orNotFound, Problem } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { placeVisibleTo } from "@dish/api/services/core/visibility";
+import { placeKnownTo } from "@dish/api/services/core/visibility";
 import { type DishRecord, requireDish } from "@dish/api/services/dishes/identity";
 import { and, eq } from "drizzle-orm";
 
@@ -13,7 +13,7 @@ export async function requireOwnPlace(
   const [place] = await db
     .select({ ownerId: places.ownerId })
     .from(places)
-    .where(and(eq(places.id, placeId), placeVisibleTo(viewer.id)));
+    .where(and(eq(places.id, placeId), placeKnownTo(viewer.id)));
   if (orNotFound(place, "place").ownerId !== viewer.id) {
     throw new Problem("forbidden", "Only this place's owner can do that.");
   }

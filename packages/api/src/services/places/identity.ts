@@ -1,7 +1,8 @@
 import { places } from "@dish/api/db/schema/places";
-import { orNotFound } from "@dish/api/problem";
-import type { Context } from "@dish/api/services/core/context";
-import { eq, type SQL, sql } from "drizzle-orm";
+import { fieldProblem, orNotFound } from "@dish/api/problem";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { placeKnownTo } from "@dish/api/services/core/visibility";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
 export type PlaceRecord = typeof places.$inferSelect;
 
@@ -17,4 +18,20 @@ export async function requirePlace({ db }: Context, id: string): Promise<PlaceRe
     .from(places)
     .where(eq(places.id, currentPlaceId(id)));
   return orNotFound(place, "place");
+}
+
+/** For a review or a claim that names a `placeId`. It follows a merge, and waits for one under way. */
+export async function requireOpenPlace(
+  context: ViewerContext,
+  placeId: string,
+): Promise<PlaceRecord> {
+  const [place] = await context.db
+    .select()
+    .from(places)
+    .where(and(eq(places.id, placeId), placeKnownTo(context.viewer.id)))
+    .for("key share");
+  if (!place) throw fieldProblem("placeId", "No such place.", "not_found");
+  if (place.mergedInto) return requireOpenPlace(context, place.mergedInto);
+  if (place.closedAt) throw fieldProblem("placeId", "This place has closed.", "place_closed");
+  return place;
 }

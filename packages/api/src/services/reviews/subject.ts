@@ -1,10 +1,10 @@
 import { dishes } from "@dish/api/db/schema/catalogue";
-import { places } from "@dish/api/db/schema/places";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { fieldProblem, Problem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
-import { placeVisibleTo, reviewIsApproved } from "@dish/api/services/core/visibility";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { currentDishId, findDishByName } from "@dish/api/services/dishes/identity";
+import { type PlaceRecord, requireOpenPlace } from "@dish/api/services/places/identity";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import type { Position } from "@dish/domain/geo/position";
 import { fieldRules } from "@dish/domain/http/field-rules";
@@ -24,13 +24,9 @@ export interface ReviewSubject {
 
 type LocatedSubject = ReviewSubject & { position: Position };
 
-async function requireRateable({ db, viewer }: ViewerContext, placeId: string): Promise<Position> {
-  const [place] = await db
-    .select({ ownerId: places.ownerId, lat: places.lat, lng: places.lng })
-    .from(places)
-    .where(and(eq(places.id, placeId), placeVisibleTo(viewer.id)));
-  if (!place) throw fieldProblem("placeId", "No such place.", "not_found");
-  if (place.ownerId === viewer.id)
+async function requireRateable(context: ViewerContext, placeId: string): Promise<PlaceRecord> {
+  const place = await requireOpenPlace(context, placeId);
+  if (place.ownerId === context.viewer.id)
     throw new Problem("own_place", "Owners cannot rate their own place.");
   return place;
 }
@@ -61,10 +57,10 @@ export async function resolveSubject(
   if (!dishName || !cuisine)
     throw fieldProblem(dishName ? "cuisine" : "dishName", fieldRules.required);
   const key = nameKey(dishName);
-  const listed = await findDishByName(context, placeId, key);
+  const place = await requireRateable(context, placeId);
+  const listed = await findDishByName(context, place.id, key);
   if (listed) return listedDish(context, listed.id);
-  const position = await requireRateable(context, placeId);
-  return { dishId: null, placeId, dishName, nameKey: key, cuisine, position };
+  return { dishId: null, placeId: place.id, dishName, nameKey: key, cuisine, position: place };
 }
 
 /** Someone's review of it, locked so that a merge cannot fold it away meanwhile. */
