@@ -14,3 +14,10 @@ SELECT "subject_hash", "subject_hash", now() + interval '730 days'
 FROM (SELECT "subject_hash" FROM "carried_suspensions" UNION SELECT "subject_hash" FROM "carried_blocks") AS "carried";
 --> statement-breakpoint
 UPDATE "blocks" SET "blocked_name" = (SELECT "display_name" FROM "users" WHERE "id" = "blocked_id");
+--> statement-breakpoint
+UPDATE "reviews" SET "owner_reply" = NULL WHERE "id" IN (
+  SELECT "review_id" FROM "replies" JOIN "users" ON "users"."id" = "author_id" WHERE "suspended_at" IS NOT NULL
+);
+--> statement-breakpoint
+UPDATE "reviews" SET "boosted_until" = NULL
+WHERE "boosted_until" IS NOT NULL AND "author_id" IN (SELECT "id" FROM "users" WHERE "suspended_at" IS NOT NULL);
