@@ -158,7 +158,14 @@ INSERT INTO "closed_accounts" ("account_hash", "subject_hash", "expires_at")
 SELECT "subject_hash", "subject_hash", now() + interval '730 days'
 FROM (SELECT "subject_hash" FROM "carried_suspensions" UNION SELECT "subject_hash" FROM "carried_blocks") AS "carried";
 --> statement-breakpoint
-UPDATE "blocks" SET "blocked_name" = (SELECT "display_name" FROM "users" WHERE "id" = "blocked_id");--> statement-breakpoint
+UPDATE "blocks" SET "blocked_name" = (SELECT "display_name" FROM "users" WHERE "id" = "blocked_id");
+--> statement-breakpoint
+UPDATE "reviews" SET "owner_reply" = NULL WHERE "id" IN (
+  SELECT "review_id" FROM "replies" JOIN "users" ON "users"."id" = "author_id" WHERE "suspended_at" IS NOT NULL
+);
+--> statement-breakpoint
+UPDATE "reviews" SET "boosted_until" = NULL
+WHERE "boosted_until" IS NOT NULL AND "author_id" IN (SELECT "id" FROM "users" WHERE "suspended_at" IS NOT NULL);--> statement-breakpoint
 -- Each stored review becomes a version, under the same id. One that waited beside a published
 -- review corrects that visit, unless it has both another photo and another day.
 INSERT INTO "review_versions" ("id", "seq", "author_id", "rating", "text", "media_id", "status", "rejection_reason", "eaten_on", "created_at", "edited_on", "review_id", "visit_id")

@@ -31,12 +31,18 @@ test("what a suspended person sent is held out of the queue until the suspension
 });
 
 test("their review loses its boost and keeps their name, by which they can be blocked", async () => {
-  const [person, reader] = [await signUp({ displayName: "Sam", coins: 50 }), await signUp()];
+  const [person, reader] = [
+    await signUp({ displayName: "Sam", coins: 50, photo: true }),
+    await signUp(),
+  ];
   const { id, dishId } = await server.publishReview(person);
   await person.ok("POST", "/coins/spend", { kind: "boost", refId: id });
   await sanction(person, "suspend");
   const [shown] = await reader.items(`/dishes/${dishId}/reviews`);
-  expect(shown).toMatchObject({ boostedUntil: null, author: { displayName: "Sam" } });
+  expect(shown).toMatchObject({
+    boostedUntil: null,
+    author: { displayName: "Sam", photoUrl: null },
+  });
   await reader.ok("POST", "/blocks", { blockedId: shown.authorId });
   expect(await reader.items(`/dishes/${dishId}/reviews`)).toEqual([]);
   expect((await person.delete(`/reviews/${id}`)).status).toBe(204);

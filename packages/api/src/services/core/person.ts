@@ -2,14 +2,15 @@ import { media } from "@dish/api/db/schema/media";
 import { users } from "@dish/api/db/schema/users";
 import { orNotFound } from "@dish/api/problem";
 import type { Person } from "@dish/domain/people/person";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Context, ViewerContext } from "./context";
 import { blurredPhotoUrl, signedPhotoUrl } from "./photo-addresses";
 import { personVisibleTo, seesClearPhoto, type ViewerRef } from "./visibility";
 
 export const avatars = alias(media, "avatars");
-export const avatarOfUser: SQL = eq(avatars.id, users.photoId);
+/** A suspended person keeps their name on their reviews, but not their photo. */
+export const avatarOfUser: SQL = sql`${avatars.id} = ${users.photoId} and ${users.suspendedAt} is null`;
 
 /** Select these from `users` with `.leftJoin(avatars, avatarOfUser)`. */
 export function personColumns(viewer: ViewerRef) {
