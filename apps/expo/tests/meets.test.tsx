@@ -1,18 +1,25 @@
+import { remindersFor } from "@dish/app/components/meets/reminders/reminders";
 import { tomorrowEvening } from "@dish/app/features/host-meet/form";
 import { MeetsScreen } from "@dish/app/features/meet-list/screen";
 import { signOut } from "@dish/app/provider/session/session";
 import { getDish } from "@dish/domain/dishes/endpoints";
-import { getMeet, hostMeet, listOwnMeets } from "@dish/domain/meets/endpoints";
+import { getMeet, getMeetProspects, hostMeet, listOwnMeets } from "@dish/domain/meets/endpoints";
 import type { MeetDetail } from "@dish/domain/meets/meet";
 import { addMs, DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from "expo-calendar/legacy";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { pressBackKey } from "./support/back-key";
 import { api } from "./support/fake-api";
 import { camille, renderApp, renderPart } from "./support/render";
+
+jest.mock("expo-calendar/legacy", () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({ action: "saved" })),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 
 const id = "00000000-0000-4000-8000-0000000000aa";
 const dishId = "00000000-0000-4000-8000-0000000000bb";
@@ -96,6 +103,7 @@ it("hosts with the phone's date picker, and goes back to a field that is refused
     ...{ usualPrice: null, tags: [], ownRating: null, friendRatings: [], opening: null },
   });
   api.answer(getMeet, meet);
+  api.answer(getMeetProspects, { reach: 10, opening: null });
   api.refuse(hostMeet, "not_found", { fields: { dishId: "Gone" } });
   const app = await renderApp(`/meet/new?dishId=${dishId}`);
 
@@ -114,8 +122,12 @@ it("hosts with the phone's date picker, and goes back to a field that is refused
   await screen.findByText("This dish is no longer listed. Pick another.");
   await press("Continue");
   await screen.findByText("2 / 3");
+  const swipeLocks = () =>
+    screen.UNSAFE_root.findAll((node) => node.props.options?.gestureEnabled === false);
+  expect(swipeLocks()).not.toEqual([]);
   expect(pressBackKey()).toBe(true);
   await screen.findByText("1 / 3");
+  expect(swipeLocks()).toEqual([]);
   api.answer(hostMeet, meet);
   await goToTheEnd();
   await screen.findByText("Paprika 42");
@@ -125,6 +137,34 @@ it("hosts with the phone's date picker, and goes back to a field that is refused
     startsAt: meet.startsAt,
     type: "leisure",
   });
+});
+
+it("opens the calendar's own dialog, with what follows and no word of the type", async () => {
+  const outingAt = addMs(start, 2 * HOUR_MS).toISOString();
+  api.answer(getMeet, { ...meet, type: "leisure", choices: {}, title: "Musée Picasso", outingAt });
+  jest.spyOn(Platform, "Version", "get").mockReturnValue("16.4");
+  await renderApp(`/meet/${id}`);
+  await press("Add to calendar");
+  await waitFor(() =>
+    expect(createEventInCalendarAsync).toHaveBeenCalledWith({
+      title: "Curry · Kumo",
+      location: "Kumo, 3 rue Sainte-Anne",
+      startDate: start,
+      endDate: addMs(start, 4 * HOUR_MS),
+      timeZone: "Europe/Paris",
+      notes: "Then: Musée Picasso, 21:30",
+    }),
+  );
+  expect(requestCalendarPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === "ios" ? 1 : 0);
+});
+
+it.each([
+  ["forward", "2027-03-28T22:30:00Z", "2027-03-27T23:30:00.000Z"],
+  ["back", "2027-10-31T22:30:00Z", "2027-10-30T21:30:00.000Z"],
+])("reminds on the calendar day before, when the clocks go %s", (_way, startsAt, eve) => {
+  const [first, second] = remindersFor([{ ...meet, startsAt }], new Date(0));
+  expect(first?.at.toISOString()).toBe(eve);
+  expect(second?.title).toMatch(/^Your meet is at \d\d:30$/);
 });
 
 describe("reminders", () => {

@@ -85,7 +85,7 @@ describe("a change by the host", () => {
   });
 });
 
-test("a plan for two ends when it is declined, or the interest is withdrawn", async () => {
+test("a plan for two ends when it is declined, or with the interest that it rests on", async () => {
   const [host, other] = await people(2);
   await host.ok("POST", "/interests", { toId: other.id });
   await other.ok("POST", "/interests", { toId: host.id });
@@ -95,6 +95,11 @@ test("a plan for two ends when it is declined, or the interest is withdrawn", as
   await meet({ withUserId: other.id }, host);
   await other.ok("DELETE", `/interests/${host.id}`);
   expect([await other.invitations(), await host.items("/account/meets")]).toEqual([[], []]);
+
+  await other.ok("POST", "/interests", { toId: host.id });
+  await meet({ withUserId: other.id }, host);
+  await other.block(host);
+  expect(await host.items("/account/meets")).toEqual([]);
 });
 
 test("a meet on a retired dish is cancelled, and its table told why", async () => {

@@ -112,7 +112,7 @@ describe("whom one hopes to meet", () => {
 
   test("is erased on opting out, and not taken without opting in", async () => {
     const someone = await single({ gender: "man", fromAge: 30 });
-    expect((await someone.put("/account/dating", { fromAge: 40, underAge: 30 })).status).toBe(422);
+    expect((await someone.put("/account/dating", { fromAge: 40, underAge: 30 })).status).toBe(400);
     await someone.ok("PATCH", "/account", { meetTypes: ["friendly"] });
     expect(await someone.ok("GET", "/account/dating")).toMatchObject({
       gender: null,

@@ -79,7 +79,7 @@ test("after a friendly meet, two who both want to stay in touch become friends",
 test("a professional table sees each field and aim, and outsiders only the mix", async () => {
   const { table, host, guests, path } = await tableOf(1, { type: "professional" });
   await guests[0].ok("PATCH", `${path}/seat`, { field: "design", aim: "hiring" });
-  expect((await guests[0].patch(`${path}/seat`, { staysOn: true })).status).toBe(422);
+  expect((await guests[0].patch(`${path}/seat`, { staysOn: true })).status).toBe(400);
   expect((await host.see(table)).members[1]).toMatchObject({ field: "design", aim: "hiring" });
   expect(await (await person()).see(table)).toMatchObject({
     mix: { fields: ["design"], aims: ["hiring"] },
@@ -97,7 +97,7 @@ test("what follows a leisure meet is moderated, and reaches a calendar whose seq
   expect(await guests[0].see(table)).toMatchObject({ title: null, outingAt: inHours(26) });
   expect(await file()).toMatch(/SEQUENCE:0/);
   expect(await file()).not.toContain("Picasso");
-  expect(await server.entryFor(table.id)).toMatchObject({ text: "Musée Picasso" });
+  expect(await server.entryFor(table.id)).toMatchObject({ content: { text: "Musée Picasso" } });
   await server.approve(table.id);
   expect(await file()).toMatch(/SEQUENCE:1[\s\S]*SUMMARY:Musée Picasso/);
 });

@@ -4,12 +4,13 @@ import { dishes } from "@dish/api/db/schema/catalogue";
 import { invitations, meets } from "@dish/api/db/schema/meets";
 import { users } from "@dish/api/db/schema/users";
 import type { Context } from "@dish/api/services/core/context";
+import { takeLock } from "@dish/api/services/core/transaction";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import type { Position } from "@dish/domain/geo/position";
 import { INVITATION_REACH_METRES, nextBatchTime } from "@dish/domain/meets/schedule";
 import type { MeetType } from "@dish/domain/meets/types";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { and, eq, gt, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, isNotNull, notInArray, type SQL, sql } from "drizzle-orm";
 import { announceInvitations } from "./announce";
 import { consentsTo, isInvitable } from "./conditions";
 import type { MeetRow } from "./lock";
@@ -50,45 +51,63 @@ export async function cuisineOf({ db }: Context, { dishId }: MeetRow): Promise<C
   return onlyRow(rows).cuisine;
 }
 
-/**
- * The nearest people who would like the meet and have not been asked. The index leaves out those
- * who have had their day's fill. Each is locked against a second batch, which passes them over.
- */
+/** On `users`: a day after the tenth latest of their automatic invitations, if they have had ten. */
+const nextTurn = sql`(
+  select ${invitations.createdAt} + interval '24 hours' from ${invitations}
+  where ${invitations.toUserId} = ${users.id} and ${invitations.reason} = 'nearby'
+  order by ${invitations.createdAt} desc offset ${DAILY_LIMIT - 1} limit 1
+)`;
+
+function hasRoomToday(meet: MeetRow, now: Date): SQL {
+  return sql`(coalesce(${nextTurn} <= ${now.toISOString()}::timestamptz, true)
+    and ${hasRoomFor(meet.hostId, now)})`;
+}
+
+/** The nearest people who would like the meet and have not been asked. */
 export async function chooseBatch(
   { db, now }: Context,
   meet: MeetRow,
   cuisine: Cuisine,
 ): Promise<string[]> {
+  const asked = db
+    .select({ id: invitations.toUserId })
+    .from(invitations)
+    .where(eq(invitations.meetId, meet.id));
   const chosen = await db
     .select({ id: users.id })
     .from(users)
     .where(
       and(
         wouldLike(meet, cuisine),
+        // The index holds this, so the scan never visits a crowd that has had its day's fill.
         sql`tstzrange(${users.invitableFrom}, null) @> ${now.toISOString()}::timestamptz`,
         // As one subquery, these run on each person that the scan reaches, and never as joins.
-        sql`(select ${users.id} not in (
-            select ${invitations.toUserId} from ${invitations} where ${invitations.meetId} = ${meet.id}
-          ) and ${hasRoomFor(meet.hostId, now)} and ${isInvitable(meet)})`,
+        sql`(select ${notInArray(users.id, asked)} and ${hasRoomToday(meet, now)} and ${isInvitable(meet)})`,
       ),
     )
     .orderBy(nearestFirst(home, meet))
-    .limit(BATCH_SIZE)
-    .for("no key update", { skipLocked: true });
+    .limit(BATCH_SIZE);
   return chosen.map(({ id }) => id);
 }
 
-/** Someone's next turn comes a day after the tenth latest of their automatic invitations. */
-async function restInvited({ db }: Context, people: string[]): Promise<void> {
-  const nextTurn = sql`(
-    select ${invitations.createdAt} + interval '24 hours' from ${invitations}
-    where ${invitations.toUserId} = ${users.id} and ${invitations.reason} = 'nearby'
-    order by ${invitations.createdAt} desc offset ${DAILY_LIMIT - 1} limit 1
-  )`;
-  await db
-    .update(users)
-    .set({ invitableFrom: nextTurn })
-    .where(and(inArray(users.id, people), isNotNull(nextTurn)));
+/** Two meets choosing at once would each find room under someone's limit, so they take turns for each person. */
+async function reserve(context: Context, meet: MeetRow, people: string[]): Promise<string[]> {
+  for (const id of [...people].sort()) await takeLock(context, `invitations ${id}`);
+  const still = await context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, people), hasRoomToday(meet, context.now)));
+  return people.filter((id) => still.some((each) => each.id === id));
+}
+
+/** Only a short cut for the scan. People are locked before meets, so a busy row is left as it is. */
+async function noteNextTurns({ db }: Context, people: string[]): Promise<void> {
+  const filled = db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, people), isNotNull(nextTurn)))
+    .for("no key update", { skipLocked: true });
+  await db.update(users).set({ invitableFrom: nextTurn }).where(inArray(users.id, filled));
 }
 
 export async function sendBatch(context: Context, meet: MeetRow): Promise<void> {
@@ -97,13 +116,14 @@ export async function sendBatch(context: Context, meet: MeetRow): Promise<void> 
   if (meet.startsAt <= now) return;
   await updateMeet(context, meet, { nextBatchAt: nextBatchTime(meet.startsAt, now) });
   if ((await countFreeSeats(context, meet.id)) === 0) return;
-  const people = await chooseBatch(context, meet, await cuisineOf(context, meet));
+  const chosen = await chooseBatch(context, meet, await cuisineOf(context, meet));
+  const people = chosen.length > 0 ? await reserve(context, meet, chosen) : [];
   if (people.length === 0) return;
   const automatic = { meetId: meet.id, reason: "nearby", state: "sent", createdAt: now } as const;
   const sent = await db
     .insert(invitations)
     .values(people.map((toUserId) => ({ ...automatic, toUserId })))
     .returning();
-  await restInvited(context, people);
+  await noteNextTurns(context, people);
   await announceInvitations(context, meet, sent);
 }

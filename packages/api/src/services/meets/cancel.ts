@@ -62,7 +62,11 @@ export async function cancelMeet(context: ViewerContext, meetId: string): Promis
 }
 
 /** A plan for two that is still unanswered rests on an interest, and ends with it. */
-export async function endPlansWith(context: ViewerContext, otherId: string): Promise<void> {
+export async function endPlansWith(
+  context: ViewerContext,
+  otherId: string,
+  { tellsInvitee } = { tellsInvitee: true },
+): Promise<void> {
   const { db, now, viewer } = context;
   const sent = (fromId: string, toId: string): SQL | undefined =>
     and(eq(invitations.fromUserId, fromId), eq(invitations.toUserId, toId));
@@ -78,6 +82,7 @@ export async function endPlansWith(context: ViewerContext, otherId: string): Pro
     );
   const coming = and(inArray(meets.id, planned), meetIsUnfinished, gt(meets.startsAt, now));
   for (const meet of await lockMeets(context, coming)) {
+    if (!tellsInvitee) await unsendInvitations(context, eq(invitations.meetId, meet.id));
     const cause = meet.hostId === viewer.id ? undefined : "plan_declined";
     await callOff(context, meet, { byId: viewer.id, cause });
   }

@@ -37,15 +37,15 @@ export function isClosedTo(userId: UserRef, meetId: UserRef = meets.id): SQL {
     union all select blocker_id from ${blocks} where blocked_id = ${userId}
   )`;
   return sql`${meetId}::uuid in (
-    select meet_id from ${meetMembers} where user_id = any(${avoided})
-    union all select meet_id from ${seatWishes} where user_id = any(${avoided}) and state = 'held'
-    union all select meet_id from ${meetJoins} where user_id = ${userId} and declined
+    select meet_id from ${meetMembers} as seat where user_id = any(${avoided})
+    union all select meet_id from ${seatWishes} as wish where user_id = any(${avoided}) and state = 'held'
+    union all select meet_id from ${meetJoins} as past where user_id = ${userId} and declined
   )`;
 }
 
 export function wasRemoved(userId: UserRef, meetId: UserRef = meets.id): SQL {
   return sql`${meetId}::uuid in (
-    select meet_id from ${meetJoins} where user_id = ${userId} and standing = 'barred'
+    select meet_id from ${meetJoins} as past where user_id = ${userId} and standing = 'barred'
   )`;
 }
 

@@ -11,10 +11,11 @@ import type {
   ReportHandler,
   ResultSubject,
 } from "@dish/api/services/queue/handlers";
-import { and, eq, inArray } from "drizzle-orm";
+import { needsWords } from "@dish/domain/meets/types";
+import { and, eq, gt, inArray } from "drizzle-orm";
 import { announceChange, dishNameOf } from "./announce";
 import { callOff } from "./cancel";
-import { meetIsStillOn } from "./conditions";
+import { meetIsAnnounced, meetIsStillOn } from "./conditions";
 import { textOf } from "./description";
 import { lockMeets, lockPeopleOf, type MeetRow, readVisibleMeet } from "./lock";
 import { inviteAudience } from "./open";
@@ -72,11 +73,17 @@ export const meetContent: ContentHandler = {
       descStatus: "approved",
       state: state === "draft" && startsAt > context.now ? stateBySeats(seatsTaken, seats) : state,
     })),
-  reject: (context, { targetId }, reason) =>
-    settleDescription(context, targetId, () => ({
+  async reject(context, { targetId }, reason) {
+    const subject = await settleDescription(context, targetId, () => ({
       descStatus: "rejected",
       descRejectionReason: reason,
-    })),
+    }));
+    // Words that are taken down after the meet opened leave nothing to say what it is.
+    const isOpen = and(eq(meets.id, targetId), meetIsAnnounced, gt(meets.startsAt, context.now));
+    const [meet] = await lockMeets(context, isOpen);
+    if (meet && needsWords(meet.type)) await callOff(context, meet, { reason });
+    return subject;
+  },
 };
 
 export const meetReports: ReportHandler<"meet"> = {

@@ -1,7 +1,8 @@
 import { invitations, seatWishes } from "@dish/api/db/schema/meets";
-import type { Context } from "@dish/api/services/core/context";
+import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { and, eq, inArray, or } from "drizzle-orm";
 import { hostIdsOf, memberIdsOf, tell } from "./announce";
+import { endPlansWith } from "./cancel";
 import { isClosedTo } from "./conditions";
 import { recallInvitations } from "./expire";
 import { takeSeatFrom } from "./leave";
@@ -40,10 +41,11 @@ async function separateAtTable(
 
 /** What a block does to meets. The caller holds both people's row locks, as a join does its own. */
 export async function separateInMeets(
-  context: Context,
+  context: ViewerContext,
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
+  await endPlansWith(context, blockedId, { tellsInvitee: false });
   const current = await lockCurrentMeetsOf(context, [blockerId, blockedId]);
   const invitationsFrom = (senderId: string, toUserId: string) => {
     const hosted = current.filter((meet) => hostIdsOf(meet).includes(senderId)).map(({ id }) => id);
