@@ -36,3 +36,17 @@ test("a removed guest stays out", async () => {
   const { body } = await person("emma").post(`/meets/${meets.leftAndRemoved}/join`);
   expect(body.code).toBe("cannot_join");
 });
+
+test("a stored meet has no title, booking or line, and its calendar file starts at sequence 0", async () => {
+  const path = `/meets/${meets.leftAndRemoved}`;
+  const ana = person("ana");
+  expect(await ana.read(path)).toMatchObject({
+    title: null,
+    outingAt: null,
+    booked: false,
+    waiting: 0,
+    changedTerms: [],
+  });
+  expect((await ana.read(`${path}/calendar`)).content).toContain("SEQUENCE:0");
+  expect((await person("emma").read(path)).entry).toBe("removed");
+});

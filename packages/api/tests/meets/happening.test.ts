@@ -97,7 +97,10 @@ test("what follows a leisure meet is moderated, and reaches a calendar whose seq
   expect(await guests[0].see(table)).toMatchObject({ title: null, outingAt: inHours(26) });
   expect(await file()).toMatch(/SEQUENCE:0/);
   expect(await file()).not.toContain("Picasso");
-  expect(await server.entryFor(table.id)).toMatchObject({ content: { text: "Musée Picasso" } });
+  const moderator = await person({ moderator: true });
+  expect(await moderator.items("/moderation/queue?kind=meet")).toMatchObject([
+    { text: "Musée Picasso" },
+  ]);
   await server.approve(table.id);
   expect(await file()).toMatch(/SEQUENCE:1[\s\S]*SUMMARY:Musée Picasso/);
 });
