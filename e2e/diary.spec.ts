@@ -34,12 +34,16 @@ test("old photos get a draft each, with their day and place, and send only their
   await server.place("Bouchon des Pentes", { ...LYON, cuisine: "french" });
   const ana = await server.person("Ana");
   const page = await open(ana, "/app/review/new");
-  await page.evaluate(() => {
-    const { append } = FormData.prototype;
-    FormData.prototype.append = function (name, file) {
-      Object.assign(window, { uploaded: file });
-      append.call(this, name, file);
-    };
+  // Playwright does not show a request's files, so they are noted as they are added to its form.
+  const uploads = await page.evaluateHandle(() => {
+    const files: Blob[] = [];
+    FormData.prototype.append = new Proxy(FormData.prototype.append, {
+      apply(append, form, parts) {
+        files.push(parts[1]);
+        return Reflect.apply(append, form, parts);
+      },
+    });
+    return files;
   });
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Add several photos" }).click();
@@ -59,8 +63,8 @@ test("old photos get a draft each, with their day and place, and send only their
   await submitButton(page).click();
   await expect(page.getByRole("heading", SENT)).toBeVisible();
   await expect(page.getByRole("button", { name: /Invite me to French meals/ })).toBeVisible();
-  const bytes = await page.evaluate(async () => [
-    ...new Uint8Array(await window.uploaded.arrayBuffer()),
+  const bytes = await uploads.evaluate(async (files) => [
+    ...new Uint8Array(await new Blob(files).arrayBuffer()),
   ]);
   const { width, height, exif } = await sharp(Buffer.from(bytes)).metadata();
   expect([width, height, exif]).toEqual([300, 225, undefined]);

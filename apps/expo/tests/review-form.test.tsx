@@ -202,3 +202,21 @@ test("a review whose author signs out during the upload is not posted for the ne
   expect(api.callsTo(createReview)).toEqual([]);
   expect(Haptics.notificationAsync).not.toHaveBeenCalled();
 });
+
+test("an old photo gives its day, and the places near where it was taken", async () => {
+  const exif = {
+    DateTimeOriginal: "2024:08:12 20:15:00",
+    GPSLatitude: 33.45,
+    GPSLatitudeRef: "S",
+    GPSLongitude: 70.66,
+    GPSLongitudeRef: "W",
+  };
+  const assets = picked.assets.map((asset) => ({ ...asset, exif }));
+  picker.launchImageLibraryAsync.mockResolvedValueOnce({ ...picked, assets });
+  await renderPart(<NewReviewScreen />);
+  await press("Gallery");
+  await screen.findByText("Eaten 12 Aug 2024, as the photo says");
+  await press(/^Place/);
+  await screen.findByText("Near where the photo was taken");
+  expect(api.callsTo(searchPlaces).at(-1)?.query).toMatchObject({ lat: -33.45, lng: -70.66 });
+});

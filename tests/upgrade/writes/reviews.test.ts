@@ -49,3 +49,21 @@ test("a photo that was uploaded before the upgrade can be used after it", async 
   const review = { dishId: dishes.pho, rating: 5, mediaId: others.unusedUpload };
   expect(await person("emma").ok("POST", "/reviews", review)).toMatchObject({ status: "pending" });
 });
+
+test("a stored review and its stored edit are one visit, under both ids", async () => {
+  for (const id of [reviews.underRejectedEdit, reviews.rejectedEdit]) {
+    expect(await person("emma").read(`/account/visits/${id}`)).toMatchObject({
+      id: reviews.underRejectedEdit,
+      text: "Warming",
+      correction: { id: reviews.rejectedEdit, status: "rejected" },
+    });
+  }
+  const path = `/reviews/${reviews.rejectedEdit}/versions`;
+  await decide((await person("emma").ok("POST", path, { rating: 3, text: "Polite" })).id);
+  for (const id of [reviews.underRejectedEdit, reviews.rejectedEdit]) {
+    expect(await person("emma").read(`/reviews/${id}`)).toMatchObject({
+      id: reviews.underRejectedEdit,
+      text: "Polite",
+    });
+  }
+});

@@ -8,7 +8,7 @@ import { reviewTagSchema, reviewTags } from "./tags";
 export const REVIEW_TEXT_LIMIT = 1000;
 
 /** Enough for a banquet in rupiah. */
-export const PRICE_LIMIT = 99_999_999;
+const PRICE_LIMIT = 99_999_999;
 
 export const dishNameSchema = lineOfText(2, 60);
 

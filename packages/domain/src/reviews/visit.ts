@@ -3,7 +3,6 @@ import { daySchema, idSchema, queryNumber } from "@dish/domain/http/fields";
 import { lineOfText } from "@dish/domain/text/user-text";
 import { z } from "zod";
 import { reviewSchema } from "./review";
-import { newPlaceSchema } from "./submission";
 
 /** One time that someone ate a dish. Only its author sees it, unless it is their public review. */
 export const visitSchema = reviewSchema.extend({
@@ -17,7 +16,9 @@ export const visitSchema = reviewSchema.extend({
   /** What waits, or was rejected, while the approved version stays. */
   correction: reviewSchema.nullable(),
   /** The place of the version sent last, while that is the author's own proposal. */
-  proposedPlace: newPlaceSchema.nullable(),
+  proposedPlace: z
+    .object({ name: z.string(), lat: z.number(), lng: z.number(), address: z.string() })
+    .nullable(),
 });
 
 export type Visit = z.output<typeof visitSchema>;
@@ -27,7 +28,6 @@ export const diaryQuery = z.object({
   q: lineOfText(0, 100).optional(),
   rating: queryNumber(z.int().min(1).max(5)).optional(),
   cuisine: cuisineSchema.optional(),
-  dishId: idSchema.optional(),
   /** Only the visits that are rejected, or whose correction is. */
   rejected: z.literal("true").optional(),
   cursor: z

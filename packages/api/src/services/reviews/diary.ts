@@ -5,7 +5,6 @@ import { places } from "@dish/api/db/schema/places";
 import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { currentDishId } from "@dish/api/services/dishes/identity";
 import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import { type List, PAGE_SIZE } from "@dish/domain/http/fields";
 import type { DiaryQuery, DiarySummary, Visit } from "@dish/domain/reviews/visit";
@@ -75,7 +74,7 @@ async function presentVisits(context: ViewerContext, rows: VersionRow[]): Promis
 }
 
 export async function listVisits(context: ViewerContext, query: DiaryQuery): Promise<List<Visit>> {
-  const { q = "", rating, cuisine, dishId, rejected, cursor } = query;
+  const { q = "", rating, cuisine, rejected, cursor } = query;
   const [lastDay, lastSeq] = cursor?.split("_") ?? [];
   const toMend = context.db
     .select({ visitId })
@@ -88,7 +87,6 @@ export async function listVisits(context: ViewerContext, query: DiaryQuery): Pro
       ...q.split(" ").filter(Boolean).map(holdsWord),
       rating ? eq(reviewVersions.rating, rating) : undefined,
       cuisine && eq(cuisineOfVisit, cuisine),
-      dishId ? eq(reviews.dishId, currentDishId(dishId)) : undefined,
       rejected && inArray(visitId, toMend),
       cursor ? sql`(${eatenOn}, ${seq}) < (${lastDay}::date, ${lastSeq}::bigint)` : undefined,
     ),

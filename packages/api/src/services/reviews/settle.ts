@@ -44,7 +44,7 @@ export async function settleReview(context: Context, id: string): Promise<boolea
     .set({
       ...opinionOf(leading),
       ...datesAfter(review, leading),
-      ...(status !== "approved" && { boostedUntil: null, ownerReply: null }),
+      ...(status !== "approved" && { boostedUntil: null }),
       leadingVersionId: leading.id,
       status,
       rejectionReason,

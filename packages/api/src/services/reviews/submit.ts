@@ -22,7 +22,8 @@ type NewVersion = Omit<typeof reviewVersions.$inferInsert, "id" | "reviewId">;
 
 /** Whether the review holds nothing but this version, and so can take another name with it. */
 async function isWholeReview({ db }: ViewerContext, { review }: VersionOfReview): Promise<boolean> {
-  return (await db.$count(reviewVersions, eq(reviewVersions.reviewId, review.id))) === 1;
+  const versions = await db.$count(reviewVersions, eq(reviewVersions.reviewId, review.id));
+  return versions === 1 && !review.ownerReply;
 }
 
 /** Saves it under the viewer's review of the subject, in place of `waiting`. Answers its id. */

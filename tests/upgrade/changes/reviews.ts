@@ -1,0 +1,16 @@
+import { type Change, objectsIn } from "../support/compare";
+import { reviews } from "../support/world";
+
+const edits = [reviews.waitingEdit, reviews.rejectedEdit];
+
+export const changes: Change[] = [
+  {
+    why: "An edit is a version of its review, and no longer evidence of its own",
+    path: /^\/account\/achievements\/[\w-]+\/evidence/,
+    adjust({ released }) {
+      for (const list of objectsIn(released.body)) {
+        list.items &&= list.items.filter(({ id }) => !edits.includes(id));
+      }
+    },
+  },
+];
