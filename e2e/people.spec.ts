@@ -162,4 +162,22 @@ test("a bio and a photo wait for a moderator, and a rejection says why", async (
     /photo was not approved.*Not about you/,
     /bio was not published.*Not about you/,
   ]);
+  await button(page, "Dismiss").first().click();
+  await expect(page.getByRole("main").getByRole("alert")).toHaveCount(1);
+});
+
+test("a name is corrected through the queue, and cannot pose as staff", async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.person("Anna"), "/app/profile");
+  await button(page, "Edit profile").click();
+  await page.getByLabel("Display name").fill("Moderator");
+  await button(page, "Save").click();
+  await expect(page.getByText("A name cannot pass for the service or its staff.")).toBeVisible();
+  await page.getByLabel("Display name").fill("Ana");
+  await button(page, "Save").click();
+  await expect(page.getByText("Others see Anna until the name Ana is checked.")).toHaveCount(1);
+  await server.approveAll();
+  await expect(page.getByRole("heading", { name: "Ana", exact: true })).toBeVisible();
 });

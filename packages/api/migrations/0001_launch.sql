@@ -40,8 +40,8 @@ CREATE TABLE "review_removals" (
 );--> statement-breakpoint
 CREATE TABLE "friend_link_bars" (
 	"owner_id" uuid NOT NULL,
-	"barred_id" uuid NOT NULL,
-	CONSTRAINT "friend_link_bars_owner_id_barred_id_pk" PRIMARY KEY("owner_id","barred_id")
+	"bar_hash" text NOT NULL,
+	CONSTRAINT "friend_link_bars_owner_id_bar_hash_pk" PRIMARY KEY("owner_id","bar_hash")
 );--> statement-breakpoint
 CREATE TABLE "subscription_payments" (
 	"transaction_hash" text PRIMARY KEY NOT NULL,
@@ -191,7 +191,6 @@ ALTER TABLE "closed_accounts" ADD CONSTRAINT "closed_accounts_successor_id_users
 ALTER TABLE "former_voices" ADD CONSTRAINT "former_voices_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_removals" ADD CONSTRAINT "review_removals_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friend_link_bars" ADD CONSTRAINT "friend_link_bars_owner_id_friend_links_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."friend_links"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "friend_link_bars" ADD CONSTRAINT "friend_link_bars_barred_id_users_id_fk" FOREIGN KEY ("barred_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_payments" ADD CONSTRAINT "subscription_payments_owner_id_subscriptions_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."subscriptions"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -203,7 +202,6 @@ CREATE INDEX "closed_accounts_subject" ON "closed_accounts" USING btree ("subjec
 CREATE INDEX "closed_accounts_expiry" ON "closed_accounts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "former_voices_review" ON "former_voices" USING btree ("review_id");--> statement-breakpoint
 CREATE INDEX "former_voices_expiry" ON "former_voices" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "friend_link_bars_barred" ON "friend_link_bars" USING btree ("barred_id");--> statement-breakpoint
 CREATE INDEX "subscription_payments_owner" ON "subscription_payments" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "subscription_payments_due" ON "subscription_payments" USING btree ("ask_at") WHERE "subscription_payments"."ask_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "review_versions_of_visit" ON "review_versions" USING btree ("visit_id",("status" = 'approved'));--> statement-breakpoint

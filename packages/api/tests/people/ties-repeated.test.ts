@@ -86,6 +86,16 @@ test("a removed friend finds the link dead, which still works for others and onc
   expect(await ana.items("/friends")).toMatchObject([{ id: ben.id }, { id: cleo.id }]);
 });
 
+test("closing and signing up again does not bring the link back to life", async () => {
+  const [ana, ben] = [await signUp(), await signUp()];
+  const { token } = await ana.ok("POST", "/friend-links");
+  await ben.ok("POST", `/friend-links/${token}/accept`);
+  await ana.ok("DELETE", `/friends/${ben.id}`);
+  await ben.ok("DELETE", "/account");
+  const again = await signUp({ subject: ben.subject });
+  expect((await again.post(`/friend-links/${token}/accept`)).status).toBe(404);
+});
+
 test("nor can a friend come back by the link after a block has ended the friendship", async () => {
   const [ana, ben] = [await signUp(), await signUp()];
   const { token } = await ana.ok("POST", "/friend-links");

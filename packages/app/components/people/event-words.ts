@@ -1,3 +1,4 @@
+import { reasonWords } from "@dish/app/components/moderation/reasons";
 import type { EventWords } from "@dish/app/utils/event-message";
 import type { peopleEventSchemas } from "@dish/domain/people/events";
 import { t } from "@lingui/core/macro";
@@ -13,11 +14,14 @@ export const peopleEventWords: EventWords<z.output<(typeof peopleEventSchemas)[n
     title: t`${displayName} is now your friend`,
     href: `/person/${userId}`,
   }),
-  "account.suspended": ({ reason }) => ({ title: t`Your account was suspended`, body: reason }),
+  "account.suspended": ({ reason }) => ({
+    title: t`Your account was suspended`,
+    body: reasonWords(reason),
+  }),
   "account.reinstated": () => ({ title: t`Your account is active again` }),
   "account.renamed": ({ displayName, reason }) => ({
     title: t`Your name was reset to ${displayName}`,
-    body: reason,
+    body: reasonWords(reason),
     href: "/profile",
   }),
 };

@@ -18,7 +18,7 @@ export function foldedBio(bio: string): string {
 
 export const bioSchema = proseText(0, BIO_LIMIT).overwrite(foldedBio);
 
-export const checkedParts = ["name", "bio", "photo"] as const;
+export const checkedParts = ["photo", "name", "bio"] as const;
 export type CheckedPart = (typeof checkedParts)[number];
 
 /** A hundredth of a degree is about a kilometre. */

@@ -67,19 +67,16 @@ export const friendLinks = pgTable(
   (table) => [index("friend_links_expiry").on(table.expiresAt)],
 );
 
-/** Former friends of a link's owner, for whom that link no longer works. */
+/** Whom a link no longer works for, as a keyed hash of the link and their sign-in, which outlasts closing. */
 export const friendLinkBars = pgTable(
   "friend_link_bars",
   {
     ownerId: uuid()
       .notNull()
       .references(() => friendLinks.ownerId, { onDelete: "cascade" }),
-    barredId: person(),
+    barHash: text().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.ownerId, table.barredId] }),
-    index("friend_link_bars_barred").on(table.barredId),
-  ],
+  (table) => [primaryKey({ columns: [table.ownerId, table.barHash] })],
 );
 
 /** A closed account's suspension, under a keyed hash of its sign-in subject. */

@@ -1,11 +1,13 @@
+import { onlyRow } from "@dish/api/db/rows";
 import { friendLinkBars, friendLinks } from "@dish/api/db/schema/people";
+import { users } from "@dish/api/db/schema/users";
 import { orNotFound } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
-import { randomToken } from "@dish/api/services/core/secrets";
+import { keyedHashOf, randomToken } from "@dish/api/services/core/secrets";
 import { deleteDue } from "@dish/api/services/core/sweep-step";
 import { FRIEND_LINK_DAYS, type FriendLink } from "@dish/domain/people/friends";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
-import { and, eq, gt, lte, notExists, sql } from "drizzle-orm";
+import { and, eq, gt, lte, notExists } from "drizzle-orm";
 
 const TOKEN_FORMAT = /^[0-9a-f]{32}$/;
 
@@ -32,14 +34,22 @@ export async function getOwnFriendLink(context: ViewerContext): Promise<FriendLi
   return link ? present(context, link) : null;
 }
 
+async function barHashOf({ db, platform }: Context, token: string, id: string): Promise<string> {
+  const { subject } = onlyRow(
+    await db.select({ subject: users.authSubject }).from(users).where(eq(users.id, id)),
+  );
+  return keyedHashOf(platform.secret, "friend link bar", `${token} ${subject ?? id}`);
+}
+
 /** To someone who is barred from it, a link answers as an expired one does. */
 export async function ownerOfFriendLink(context: ViewerContext, token: string): Promise<string> {
   const { db, now, viewer } = context;
+  const barHash = await barHashOf(context, token, viewer.id);
   const bar = db
     .select()
     .from(friendLinkBars)
     .where(
-      and(eq(friendLinkBars.ownerId, friendLinks.ownerId), eq(friendLinkBars.barredId, viewer.id)),
+      and(eq(friendLinkBars.ownerId, friendLinks.ownerId), eq(friendLinkBars.barHash, barHash)),
     );
   const [link] = TOKEN_FORMAT.test(token)
     ? await db
@@ -51,18 +61,13 @@ export async function ownerOfFriendLink(context: ViewerContext, token: string): 
 }
 
 /** The viewer's running link stops working for this person, and still works for everyone else. */
-export async function barFromFriendLink(
-  { db, viewer }: ViewerContext,
-  personId: string,
-): Promise<void> {
-  await db
+export async function barFromFriendLink(context: ViewerContext, personId: string): Promise<void> {
+  const link = await getOwnFriendLink(context);
+  if (!link) return;
+  const barHash = await barHashOf(context, link.token, personId);
+  await context.db
     .insert(friendLinkBars)
-    .select(
-      db
-        .select({ ownerId: friendLinks.ownerId, barredId: sql`${personId}::uuid`.as("barred_id") })
-        .from(friendLinks)
-        .where(eq(friendLinks.ownerId, viewer.id)),
-    )
+    .values({ ownerId: context.viewer.id, barHash })
     .onConflictDoNothing();
 }
 

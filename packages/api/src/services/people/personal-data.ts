@@ -1,7 +1,6 @@
 import {
   blocks,
   carriedBlocks,
-  friendLinkBars,
   friendLinks,
   friendships,
   interests,
@@ -42,7 +41,6 @@ export async function eraseTies({ db }: Context, id: string): Promise<void> {
   await db.delete(carriedBlocks).where(eq(carriedBlocks.blockerId, id));
   await db.delete(friendships).where(or(eq(friendships.userA, id), eq(friendships.userB, id)));
   await db.delete(friendLinks).where(eq(friendLinks.ownerId, id));
-  await db.delete(friendLinkBars).where(eq(friendLinkBars.barredId, id));
   await db.delete(interests).where(or(eq(interests.fromId, id), eq(interests.toId, id)));
   await db
     .delete(photoUnlocks)
