@@ -1,8 +1,10 @@
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
+import { ownMigrations } from "@dish/api/backup/schema";
 import { media } from "@dish/api/db/schema/media";
 import { photoAtSize } from "@dish/domain/media/photos";
 import { HOUR_MS, MINUTE_MS } from "@dish/domain/time/durations";
+import { eq, sql } from "drizzle-orm";
 import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
 import { picture } from "../support/pictures";
@@ -135,4 +137,33 @@ describe.skipIf(!existsSync(formats))("real files", () => {
     const result = await served(await readFile(`${formats}/iphone_13_pro_max.HEIC`), "photo.jpg");
     expect(await sharp(result).metadata()).toMatchObject({ width: 1080, height: 1440 });
   });
+});
+
+test("a smaller copy is recognised among 5,000 of its sender's photos", async () => {
+  const sender = await server.signUp();
+  const original = await picture("one of many", 600);
+  const pictureIdOf = async (bytes) => {
+    const id = await sender.upload(bytes);
+    return (await server.db.select().from(media).where(eq(media.id, id)))[0].pictureId;
+  };
+  const pictureId = await pictureIdOf(original);
+  // As bright as dish photos are: from a quarter to three quarters of white.
+  await server.db.execute(sql`
+    insert into media (owner_id, key, blur_key, access, thumbhash, fingerprint, brightness, picture_id)
+    select ${sender.id}, 'many' || n, 'blurred' || n, 'public', '', '', 19000 + n * 8, gen_random_uuid()
+    from generate_series(1, 5000) n
+  `);
+  const copy = await sharp(original).resize(200).jpeg({ quality: 40 }).toBuffer();
+  expect(await pictureIdOf(copy)).toBe(pictureId);
+  expect(await pictureIdOf(await picture())).not.toBe(pictureId);
+});
+
+test("the migration gives older photos the brightness that an upload gets", async () => {
+  const id = await person.upload();
+  const stored = () => server.db.select().from(media).where(eq(media.id, id));
+  const uploaded = await stored();
+  await server.db.update(media).set({ brightness: 0 }).where(eq(media.id, id));
+  const statements = ownMigrations().flatMap((migration) => migration.sql);
+  await server.db.execute(sql.raw(statements.find((one) => one.includes('SET "brightness"'))));
+  expect(await stored()).toEqual(uploaded);
 });

@@ -121,6 +121,7 @@ export const getDishStatistics = endpoint({
   access: "member",
   shows: ["business", "dishes"],
   params: idParams,
+  costly: true,
   response: statisticsSchema,
 });
 
