@@ -25,7 +25,7 @@ test("reviews lead to someone with one's taste, and to a dish of theirs to try",
   await page.getByRole("switch", { name: "Let them find me" }).click();
   await expect.poll(async () => (await ana.call(getAccount)).discoverable).toBe(true);
 
-  await page.getByRole("link", { name: /^Léa.*3 of the 3 dishes.*Ramen/ }).click();
+  await page.getByRole("link", { name: /^Léa.*3 of 3 dishes.*Ramen/ }).click();
   await expect(page.getByText("Close tastes")).toBeVisible();
   await expect(page.getByRole("link", { name: "Gyoza You 4 · Léa 4" })).toBeVisible();
   await expect(page.getByText(/^Premium members see your interest at once/)).toBeVisible();

@@ -3,6 +3,8 @@ import { formatInstant } from "@dish/app/utils/format";
 import type { PersonRecord } from "@dish/domain/people/record";
 import { plural, t } from "@lingui/core/macro";
 
+const unbroken = (words: string) => words.replaceAll(" ", "\u00A0");
+
 export function memberSinceWords({
   memberSince,
   newcomer,
@@ -19,7 +21,7 @@ export function recordWords(record: PersonRecord): string {
   const { reviewCount, meals } = record;
   return joinFacts(
     memberSinceWords(record),
-    reviewCount > 0 ? reviewCountWords(reviewCount) : t`no reviews yet`,
-    meals > 0 && plural(meals, { one: "# meal", other: "# meals" }),
+    reviewCount > 0 ? unbroken(reviewCountWords(reviewCount)) : t`no reviews yet`,
+    meals > 0 && unbroken(plural(meals, { one: "# meal", other: "# meals" })),
   );
 }

@@ -3,7 +3,7 @@ import type { Closeness, RatingPair } from "@dish/domain/taste/agreement";
 import type { DishIdea, Overlap, TableTopic, Taste } from "@dish/domain/taste/taste";
 import { plural, t } from "@lingui/core/macro";
 
-export function closenessWords(closeness: Closeness): string {
+function closenessWords(closeness: Closeness): string {
   return {
     very_close: t`Very close tastes`,
     close: t`Close tastes`,
@@ -18,7 +18,7 @@ export function agreementWords({ common, agreed }: Overlap): string {
       ? t`You agree on the one dish that you both rated`
       : t`You differ on the one dish that you both rated`;
   }
-  return t`You agree on ${agreed} of the ${common} dishes that you both rated`;
+  return t`You agree on ${agreed} of ${common} dishes`;
 }
 
 function namesakeWords({ common, agreed }: Overlap): string {

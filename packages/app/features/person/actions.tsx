@@ -9,20 +9,20 @@ import { Text } from "@dish/ui/src/elements/text";
 import { CalendarPlus } from "@dish/ui/src/icons/calendar-plus";
 import { Heart } from "@dish/ui/src/icons/heart";
 import { Utensils } from "@dish/ui/src/icons/utensils";
+import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { InterestState } from "./interest-state";
 
-const IN_A_ROW = "grow px-3";
+const IN_A_ROW = { size: "sm", className: "min-h-12 shrink grow" } as const;
 
 function Plan({ person: { id, mutualInterest } }: { person: Profile }) {
   const { t } = useLingui();
   return (
     <Button
       icon={mutualInterest ? CalendarPlus : Utensils}
-      className={IN_A_ROW}
+      {...IN_A_ROW}
       onPress={() => router.push(`/meet/new?withUserId=${id}`)}
     >
       {mutualInterest ? t`Plan a meet` : t`Eat together`}
@@ -37,7 +37,7 @@ function MarkInterest({ person }: { person: Profile }) {
     <Button
       variant={person.friend ? "outline" : "primary"}
       icon={Heart}
-      className={IN_A_ROW}
+      {...IN_A_ROW}
       loading={mark.isPending}
       onPress={() => mark.mutate({ body: { toId: person.id } })}
     >
@@ -53,7 +53,7 @@ function UnlockPhoto({ personId }: { personId: string }) {
   return (
     <Button
       variant="outline"
-      className={IN_A_ROW}
+      {...IN_A_ROW}
       loading={unlock.isPending}
       onPress={() => unlock.mutate({ body: { kind: "unlock", refId: personId } })}
     >
@@ -62,25 +62,32 @@ function UnlockPhoto({ personId }: { personId: string }) {
   );
 }
 
+function offersOn({ friend, mutualInterest, interested, photoUrl, photoBlurred }: Profile) {
+  return {
+    plan: friend || mutualInterest,
+    interest: !interested,
+    unlock: photoUrl !== null && photoBlurred,
+  };
+}
+
+export function hasActions(person: Profile): boolean {
+  return Object.values(offersOn(person)).includes(true);
+}
+
 export function ProfileActions({ person }: { person: Profile }): ReactNode {
   const { t } = useLingui();
-  const canPlan = person.friend || person.mutualInterest;
-  const canUnlock = person.photoUrl !== null && person.photoBlurred;
+  const offers = offersOn(person);
   return (
     <>
-      {person.interested ? (
-        <InterestState person={person} />
-      ) : (
+      <View className={useIsLargeText() ? "gap-2" : "flex-row gap-2"}>
+        {offers.plan && <Plan person={person} />}
+        {offers.interest && <MarkInterest person={person} />}
+        {offers.unlock && <UnlockPhoto personId={person.id} />}
+      </View>
+      {offers.interest && (
         <Text variant="caption" className="text-center">
-          {t`Premium members see your interest at once, others only if it is mutual.`}
+          {t`Premium members see your interest at once.`}
         </Text>
-      )}
-      {(canPlan || canUnlock || !person.interested) && (
-        <View className="flex-row flex-wrap gap-2">
-          {canPlan && <Plan person={person} />}
-          {!person.interested && <MarkInterest person={person} />}
-          {canUnlock && <UnlockPhoto personId={person.id} />}
-        </View>
       )}
     </>
   );

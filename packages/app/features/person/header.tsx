@@ -11,6 +11,7 @@ import { Users } from "@dish/ui/src/icons/users";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { InterestState } from "./interest-state";
 import { BothLoved, FavouritesToTry } from "./taste";
 
 function Portrait({ person }: { person: Profile }) {
@@ -51,11 +52,12 @@ export function ProfileHeader({ person, own }: { person: Profile; own: boolean }
         </View>
         {person.bio ? <Text>{person.bio}</Text> : null}
         <BadgeRow codes={person.badges} />
+        {person.interested && <InterestState person={person} />}
         {compares && <TasteBanner taste={taste} />}
-        {own ? null : <InviteToMeet person={person} />}
       </View>
       {taste && <BothLoved taste={taste} name={displayName} />}
       {taste && <FavouritesToTry taste={taste} name={displayName} />}
+      {own ? null : <InviteToMeet person={person} />}
       <Heading>{t`Reviews`}</Heading>
     </View>
   );

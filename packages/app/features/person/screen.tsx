@@ -14,7 +14,7 @@ import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { ProfileActions } from "./actions";
+import { hasActions, ProfileActions } from "./actions";
 import { ProfileHeader } from "./header";
 import { SafetyMenu } from "./safety-menu";
 
@@ -44,7 +44,7 @@ export function PersonScreen(): ReactNode {
       title={t`Profile`}
       scroll={false}
       actions={other && <SafetyMenu person={other} />}
-      footer={other && <ProfileActions person={other} />}
+      footer={other && hasActions(other) && <ProfileActions person={other} />}
     >
       <QueryView query={profile} skeleton={<ProfileSkeleton />}>
         {(person) => (

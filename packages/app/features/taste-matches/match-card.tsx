@@ -1,8 +1,7 @@
 import { DishPhoto } from "@dish/app/components/dishes/dish-photo";
 import { PersonAvatar } from "@dish/app/components/people/avatar";
-import { agreementWords, closenessWords, ratingsWords } from "@dish/app/components/taste/words";
+import { agreementWords, ratingsWords } from "@dish/app/components/taste/words";
 import type { TasteMatch } from "@dish/domain/taste/taste";
-import { Badge } from "@dish/ui/src/elements/badge";
 import { PressableCard } from "@dish/ui/src/elements/card";
 import { Text } from "@dish/ui/src/elements/text";
 import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
@@ -19,14 +18,7 @@ export function MatchCard({ match }: { match: TasteMatch }): ReactNode {
       <View className="flex-row items-center gap-3">
         <PersonAvatar person={match} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="strong" className="shrink">
-              {displayName}
-            </Text>
-            {taste.closeness === "very_close" && (
-              <Badge tone="teal" label={closenessWords(taste.closeness)} className="self-center" />
-            )}
-          </View>
+          <Text variant="strong">{displayName}</Text>
           <Text variant="muted">{agreementWords(taste)}</Text>
         </View>
         <ChevronRight size={18} className="text-muted-foreground" />

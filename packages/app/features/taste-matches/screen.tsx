@@ -4,6 +4,7 @@ import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { listTasteMatches } from "@dish/domain/taste/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
+import { Text } from "@dish/ui/src/elements/text";
 import { Sparkles } from "@dish/ui/src/icons/sparkles";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
@@ -39,6 +40,7 @@ export function TasteMatchesScreen(): ReactNode {
             <NobodyYet />
           ) : (
             <View className="gap-3">
+              <Text variant="muted">{t`Closest first. Agreeing on a rare dish counts for more.`}</Text>
               {items.map((match) => (
                 <MatchCard key={match.id} match={match} />
               ))}
