@@ -6,6 +6,7 @@ import { openApiDocument } from "./http/openapi";
 import { servePhotos } from "./http/photos";
 import { logRequests } from "./http/request-log";
 import { serveRoute } from "./http/serve-route";
+import { signInRelay } from "./http/sign-in-relay";
 import { openSockets } from "./http/sockets";
 import { STREET_TILE_PATH, serveStreetTiles } from "./http/street-tiles";
 import type { Platform } from "./platform/platform";
@@ -43,6 +44,7 @@ export async function createApi(platform: Platform): Promise<Api> {
   });
   app.get(STREET_TILE_PATH, serveStreetTiles(platform));
   app.get("/photos/:key/:file", etag(), servePhotos(platform));
+  app.route("/", signInRelay(platform));
   app.get("/events", sockets.upgrade);
 
   return { app, stop: async () => sockets.stop() };

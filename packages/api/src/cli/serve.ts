@@ -1,6 +1,7 @@
 import { setFlagsFromString } from "node:v8";
 import { CommandError } from "@dish/api/platform/command-error";
 import { readSettings } from "@dish/api/platform/settings";
+import { checkProviders } from "@dish/api/platform/sign-in/check";
 import { VERSION } from "@dish/api/platform/version";
 import { contextOf } from "@dish/api/services/core/context";
 import { reindexIfOutdated } from "@dish/api/services/upkeep/reindex";
@@ -22,6 +23,7 @@ async function serve(): Promise<void> {
 
   await withPlatform({ settings }, async (platform) => {
     const { database, logger } = platform;
+    void checkProviders(settings.OIDC_PROVIDERS, logger);
     await claimDatabase(database.db, "serve");
     await reindexIfOutdated(contextOf(platform));
     const server = await startServer(platform, {

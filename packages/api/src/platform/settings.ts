@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { CommandError } from "./command-error";
 import { isLoopback } from "./loopback";
+import { isRelayed } from "./sign-in/provider";
 
 const webAddress = z.url({
   protocol: /^https?$/,
@@ -42,6 +43,8 @@ const provider = z.strictObject({
     "must be https, or http on loopback",
   ),
   clientIds: z.array(z.string().min(1)).min(1),
+  clientSecret: z.string().min(1).optional(),
+  appleKey: z.strictObject({ teamId: z.string(), keyId: z.string(), file: z.string() }).optional(),
 });
 
 const packageName = z.string().regex(/^\w+(\.\w+)+$/, "must look like com.example.app");
@@ -124,6 +127,9 @@ export function readSettings(env: Record<string, string | undefined> = process.e
     ...(error?.issues ?? []).map(({ path, message }) => `${z.core.toDotPath(path)}: ${message}`),
     ...missingCompanions(given),
   ];
+  if (data?.OIDC_PROVIDERS.some(isRelayed) && !data.PUBLIC_URL) {
+    faults.push("PUBLIC_URL: must be set for a provider with a secret, which redirects there");
+  }
   if (data && faults.length === 0) return data;
   throw new CommandError(["Check these settings:", ...faults].join("\n  "));
 }

@@ -82,6 +82,15 @@ describe("an ID token", () => {
     expect(answers.map(({ status }) => status).sort()).toEqual([201, 401]);
   });
 
+  test("may be sent again after a lost answer, by that device alone", async () => {
+    const body = { idToken: await issuer.idToken(), retryKey: "a".repeat(32), signUp: adult };
+    const lost = await nobody.ok("POST", "/auth/session", body);
+    expect((await nobody.ok("POST", "/auth/session", body)).user.id).toBe(lost.user.id);
+    for (const retryKey of ["b".repeat(32), undefined]) {
+      expect((await nobody.post("/auth/session", { ...body, retryKey })).status).toBe(401);
+    }
+  });
+
   test("is checked against keys found by discovery, once the provider is up", async () => {
     let up = false;
     const provider = createServer((request, response) => {

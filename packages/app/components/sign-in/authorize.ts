@@ -1,6 +1,6 @@
 import { randomKey } from "@dish/app/utils/random-key";
 import { i18n } from "@lingui/core";
-import { AuthRequest, type DiscoveryDocument, exchangeCodeAsync } from "expo-auth-session";
+import { AuthRequest, type DiscoveryDocument, exchangeCodeAsync, Prompt } from "expo-auth-session";
 import { hash as sha256 } from "fast-sha256";
 import { redirectUri } from "./redirect-uri";
 
@@ -8,6 +8,7 @@ import { redirectUri } from "./redirect-uri";
 export interface Proof {
   idToken: string;
   nonce: string;
+  retryKey: string;
 }
 
 export interface Authorization {
@@ -34,6 +35,8 @@ export async function authorize({
   const request = new AuthRequest({
     ...client,
     scopes: ["openid"],
+    // A provider that remembers the last person would otherwise sign the next one in as them.
+    prompt: Prompt.Login,
     extraParams: { nonce, ui_locales: i18n.locale, ...(loginHint && { login_hint: loginHint }) },
   });
   request.codeVerifier = verifier;
@@ -48,5 +51,5 @@ export async function authorize({
     discovery,
   );
   if (!idToken) throw new Error("The provider sent no ID token");
-  return { idToken, nonce };
+  return { idToken, nonce, retryKey: randomKey() };
 }

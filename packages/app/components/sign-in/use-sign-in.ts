@@ -19,11 +19,11 @@ export function useSignIn(onNoAccount: (proof: Proof) => void): SignIn {
   const exchange = useApiMutation(openSession, {
     handles: ["no_account", "offline", "unavailable", "provider_unavailable"],
     onSuccess: ({ token, user }) => startSession({ token, account: user }),
-    onError: (error, { body: { idToken, nonce = "" } }) => {
+    onError: (error, { body: { idToken, nonce = "", retryKey = "" } }) => {
+      const proof = { idToken, nonce, retryKey };
       setRunning(undefined);
-      if (error.code === "no_account") onNoAccount({ idToken, nonce });
-      else if (error.isTemporary)
-        setFailure({ code: error.code, retry: () => send({ idToken, nonce }) });
+      if (error.code === "no_account") onNoAccount(proof);
+      else if (error.isTemporary) setFailure({ code: error.code, retry: () => send(proof) });
     },
   });
 

@@ -12,6 +12,8 @@ export const openSession = endpoint({
   body: z.object({
     idToken: z.string().min(1).max(8192),
     nonce: z.string().max(512).optional(),
+    /** A secret of the client's, with which it may send the same token again if no answer came. */
+    retryKey: z.string().min(16).max(128).optional(),
     signUp: signUpSchema.optional(),
   }),
   response: z.object({ token: z.string(), user: accountSchema }),

@@ -1,5 +1,6 @@
 import { instant } from "@dish/api/db/columns";
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "./users";
 
 export const sessions = pgTable(
@@ -17,5 +18,23 @@ export const sessions = pgTable(
 /** Kept until they expire, since each opens one session only. */
 export const spentIdTokens = pgTable("spent_id_tokens", {
   tokenHash: text().primaryKey(),
+  /** Lets the device that spent it ask again after a lost answer. */
+  retryHash: text(),
   expiresAt: instant().notNull(),
 });
+
+/** What revokes a sign-in at a provider that asks for that when the account closes. */
+export const providerGrants = pgTable(
+  "provider_grants",
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    sealed: text().notNull(),
+    revokeAt: instant(),
+    tries: integer().notNull().default(0),
+  },
+  (table) => [
+    index("provider_grants_due").on(table.revokeAt).where(sql`${table.revokeAt} is not null`),
+  ],
+);

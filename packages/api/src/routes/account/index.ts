@@ -3,6 +3,7 @@ import { closeAccount } from "@dish/api/services/account/close";
 import { exportAccount } from "@dish/api/services/account/export";
 import { getAccount } from "@dish/api/services/account/read";
 import { updateAccount } from "@dish/api/services/account/update";
+import { planRevocation } from "@dish/api/services/auth/grants";
 import { purgeExpiredMedia } from "@dish/api/services/media/purge";
 import { continueRemovingReviews } from "@dish/api/services/safety/review-removals";
 import * as endpoints from "@dish/domain/account/endpoints";
@@ -13,7 +14,10 @@ export const accountRoutes: Route[] = [
   route(endpoints.exportAccount, exportAccount),
   stagedRoute(endpoints.closeAccount, async (context, { query }, commit) => {
     const deleteReviews = query.deleteReviews === "true";
-    await commit((transaction) => closeAccount(transaction, { deleteReviews }));
+    await commit(async (transaction) => {
+      await closeAccount(transaction, { deleteReviews });
+      await planRevocation(transaction, context.viewer.id);
+    });
     await continueRemovingReviews(context, context.viewer.id);
     await purgeExpiredMedia(context);
   }),

@@ -1,12 +1,10 @@
 import { onlyRow } from "@dish/api/db/rows";
-import { spentIdTokens } from "@dish/api/db/schema/sessions";
 import { users } from "@dish/api/db/schema/users";
 import type { VerifiedIdentity } from "@dish/api/platform/identity";
 import { Problem } from "@dish/api/problem";
 import { carryOverToNewAccount } from "@dish/api/services/account/carry-over";
 import { getAccount } from "@dish/api/services/account/read";
 import type { Context } from "@dish/api/services/core/context";
-import { hashOf } from "@dish/api/services/core/secrets";
 import { startSession } from "@dish/api/services/core/sessions";
 import { holdFlaggedName } from "@dish/api/services/people/names";
 import { dayForAgeCheck, isAdultOn } from "@dish/domain/auth/age";
@@ -14,6 +12,8 @@ import type * as endpoints from "@dish/domain/auth/endpoints";
 import type { SignUp } from "@dish/domain/auth/sign-up";
 import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
 import { eq } from "drizzle-orm";
+import { keepGrant } from "./grants";
+import { spendToken } from "./spend-token";
 
 export async function createAccount(
   context: Context,
@@ -34,27 +34,19 @@ export async function createAccount(
   return id;
 }
 
-async function spendIdToken({ db }: Context, idToken: string, expiresAt: Date): Promise<void> {
-  // Without the signature, which can be spelt in more than one way.
-  const tokenHash = hashOf(idToken.slice(0, idToken.lastIndexOf(".")));
-  const spent = await db
-    .insert(spentIdTokens)
-    .values({ tokenHash, expiresAt })
-    .onConflictDoNothing()
-    .returning();
-  if (spent.length === 0) throw new Problem("invalid_token", "This ID token was already used.");
-}
-
 /** A refusal rolls back, so the same token can come again with the sign-up form. */
 export async function openSession(
   context: Context,
-  { subject, nonce, expiresAt }: VerifiedIdentity,
+  identity: VerifiedIdentity,
   request: EndpointRequest<typeof endpoints.openSession>["body"],
 ): Promise<EndpointResponse<typeof endpoints.openSession>> {
+  const { subject, nonce, grant } = identity;
   if (nonce !== undefined && nonce !== request.nonce) {
     throw new Problem("invalid_token", "The nonce does not match the ID token's.");
   }
-  await spendIdToken(context, request.idToken, expiresAt);
+  if (!(await spendToken(context, identity, request.retryKey))) {
+    throw new Problem("invalid_token", "This ID token was already used.");
+  }
   const [known] = await context.db
     .select({ id: users.id })
     .from(users)
@@ -62,5 +54,6 @@ export async function openSession(
   const userId =
     known?.id ?? (request.signUp && (await createAccount(context, subject, request.signUp)));
   if (!userId) throw new Problem("no_account", "No account yet. Send `signUp` to make one.");
+  if (grant) await keepGrant(context, userId, grant);
   return { token: await startSession(context, userId), user: await getAccount(context, userId) };
 }

@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import { idempotentRequests, rateWindows } from "@dish/api/db/schema/requests";
 import { spentIdTokens } from "@dish/api/db/schema/sessions";
 import type { Platform } from "@dish/api/platform/platform";
+import { revokeGrants } from "@dish/api/services/auth/grants";
 import { businessSweeps } from "@dish/api/services/business/sweeps";
 import { type Context, contextOf } from "@dish/api/services/core/context";
 import { endIdleSessions } from "@dish/api/services/core/sessions";
@@ -39,6 +40,7 @@ const steps: SweepStep[] = [
   remindModerators,
   expireFriendLinks,
   endIdleSessions,
+  revokeGrants,
   forgetOldRequests,
   forgetRateWindows,
   forgetSpentTokens,
