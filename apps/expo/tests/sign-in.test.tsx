@@ -67,11 +67,13 @@ test("signing in uses PKCE and a nonce, and keeps the token in the secure store"
     redirect_uri: "dishrating://sign-in",
     code_challenge: createHash("sha256").update(String(verifier)).digest("base64url"),
     code_challenge_method: "S256",
+    prompt: "login",
     nonce: expect.stringMatching(/^\w{32}$/),
   });
   expect(api.callsTo(openSession)[0]?.body).toEqual({
     idToken: "id-token",
     nonce: asked.get("nonce"),
+    retryKey: expect.stringMatching(/^\w{32}$/),
   });
   expect(JSON.stringify(readStored("app/account"))).not.toContain("new-token");
 

@@ -76,6 +76,12 @@ CREATE TABLE "search_postings" (
 	"lng" double precision NOT NULL,
 	"standing" double precision NOT NULL
 );--> statement-breakpoint
+CREATE TABLE "provider_grants" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sealed" text NOT NULL,
+	"revoke_at" timestamp (3) with time zone,
+	"tries" integer DEFAULT 0 NOT NULL
+);--> statement-breakpoint
 DROP INDEX "listings_words";--> statement-breakpoint
 DROP INDEX "media_owner";--> statement-breakpoint
 DROP INDEX "meets_open_nearby";--> statement-breakpoint
@@ -127,6 +133,7 @@ ALTER TABLE "reviews" ADD COLUMN "price" numeric(10, 2);--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "tags" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "leading_version_id" uuid;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "revisited_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "spent_id_tokens" ADD COLUMN "retry_hash" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "submitted_name" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "name_rejection" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "discoverable" boolean;--> statement-breakpoint
@@ -195,6 +202,7 @@ ALTER TABLE "subscription_payments" ADD CONSTRAINT "subscription_payments_owner_
 ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_grants" ADD CONSTRAINT "provider_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "carried_joins_lapsing" ON "carried_joins" USING btree ("lapses_at");--> statement-breakpoint
 CREATE INDEX "seat_wishes_of_user" ON "seat_wishes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "seat_wishes_lapsing" ON "seat_wishes" USING btree ("held_until") WHERE "seat_wishes"."held_until" is not null;--> statement-breakpoint
@@ -211,6 +219,7 @@ CREATE INDEX "review_versions_unpublished" ON "review_versions" USING btree ("au
 CREATE INDEX "review_versions_media" ON "review_versions" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "search_postings_walk" ON "search_postings" USING gist (point("key", "key"),point("lng", "lat"),point("standing", 0),point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng")));--> statement-breakpoint
 CREATE INDEX "search_postings_dish" ON "search_postings" USING btree ("dish_id");--> statement-breakpoint
+CREATE INDEX "provider_grants_due" ON "provider_grants" USING btree ("revoke_at") WHERE "provider_grants"."revoke_at" is not null;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_merged_into_places_id_fk" FOREIGN KEY ("merged_into") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "dishes_retired" ON "dishes" USING btree ("retired_at") WHERE "dishes"."retired_at" is not null;--> statement-breakpoint
