@@ -111,10 +111,14 @@ describe("closing an account", () => {
       "meet_members",
       "meets",
       "moderation_log",
+      // The key that collapses a host's notices of one guest's comings and goings.
+      "notifications",
       "review_versions",
       "reviews",
       "users",
     ]);
+    const naming = sql`select from notifications where strpos(concat(user_id, about_user_id, event), ${zoe.id}) > 0`;
+    expect(await rowsOf(server.db, naming)).toEqual([]);
     const [row] = await rowsOf(server.db, sql`select * from users where id = ${zoe.id}`);
     const isFilled = ([, value]) => value && String(value) !== "";
     const kept = Object.entries(row)

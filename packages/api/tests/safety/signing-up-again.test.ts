@@ -107,6 +107,15 @@ test("a bar and the joins used carry over", async () => {
   expect(fourth.body.code).toBe("join_limit");
 });
 
+test("a host who starts afresh waits out the day's limits", async () => {
+  const host = await signUp();
+  const { dishId } = await hostMeet(host);
+  const again = await startAfresh(await startAfresh(host));
+  await expect(hostMeet(again, { dishId })).rejects.toThrow("too_often");
+  server.advance(DAY_MS);
+  expect((await hostMeet(again, { dishId })).state).toBe("open");
+});
+
 test("a block gives away neither a later name nor the next account", async () => {
   const [victim, stalker] = [await signUp({ displayName: "Vera" }), await signUp()];
   const known = async () => [

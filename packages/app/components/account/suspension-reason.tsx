@@ -12,7 +12,7 @@ export function SuspensionReason({ reason }: { reason: string }): ReactNode {
     <>
       <Banner title={t`Reason`} message={reasonWords(reason)} />
       {contact ? (
-        <Text variant="muted" selectable className="text-center">
+        <Text variant="muted" selectable>
           {t`To appeal, contact ${contact}.`}
         </Text>
       ) : null}

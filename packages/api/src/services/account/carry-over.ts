@@ -5,6 +5,7 @@ import { users } from "@dish/api/db/schema/users";
 import type { Context } from "@dish/api/services/core/context";
 import { saveUser, type UserRow } from "@dish/api/services/core/users";
 import { keepJoins, restoreJoins } from "@dish/api/services/meets/carry-over";
+import { pauseHosting } from "@dish/api/services/meets/hosting-pause";
 import { reportIsOpen } from "@dish/api/services/moderation/waiting";
 import {
   accountHashOf,
@@ -20,6 +21,7 @@ export async function keepForNextAccount(context: Context, user: UserRow): Promi
   const { db, now } = context;
   const subjectHash = subjectHashOf(context, user.authSubject);
   await keepJoins(context, user.id, subjectHash);
+  await pauseHosting(context, user);
   await db
     .update(closedAccounts)
     .set({ successorId: null })
@@ -90,14 +92,12 @@ export async function carryOverToNewAccount(
     .where(eq(carriedBlocks.subjectHash, subjectHash))
     .returning();
   if (carried.length === 0) return;
-  await db
-    .insert(blocks)
-    .values(
-      carried.map(({ blockerId }) => ({
-        blockerId,
-        blockedId: userId,
-        inherited: true,
-        createdAt: now,
-      })),
-    );
+  await db.insert(blocks).values(
+    carried.map(({ blockerId }) => ({
+      blockerId,
+      blockedId: userId,
+      inherited: true,
+      createdAt: now,
+    })),
+  );
 }

@@ -8,11 +8,11 @@ import { eraseFromMeets } from "@dish/api/services/meets/personal-data";
 import { eraseFromModeration } from "@dish/api/services/moderation/personal-data";
 import { eraseNotifications } from "@dish/api/services/notifications/personal-data";
 import { eraseTies } from "@dish/api/services/people/personal-data";
-import { eq, inArray } from "drizzle-orm";
+import { eq, like } from "drizzle-orm";
 
 async function eraseRequests({ db }: Context, id: string): Promise<void> {
   await db.delete(idempotentRequests).where(eq(idempotentRequests.userId, id));
-  await db.delete(rateWindows).where(inArray(rateWindows.key, [`writes ${id}`, `uploads ${id}`]));
+  await db.delete(rateWindows).where(like(rateWindows.key, `% ${id}`));
 }
 
 const erasers = [

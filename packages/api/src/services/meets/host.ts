@@ -11,6 +11,7 @@ import { and, eq, gt, type SQL } from "drizzle-orm";
 import { askCoHost, askPartner } from "./ask";
 import { meetIsUnfinished } from "./conditions";
 import { queueDescription, uncheckedWords, wordsOfPlan } from "./description";
+import { refuseWhilePaused } from "./hosting-pause";
 import { inviteAudience } from "./open";
 import { columnsOfPlan } from "./plan";
 import { newTableWord } from "./table-word";
@@ -39,6 +40,7 @@ export async function hostMeet(context: ViewerContext, hosting: Hosting): Promis
   const host = await lockOwnAccount(context);
   if (host.suspensionReason) throw new Problem("forbidden", "You cannot host.");
   await refuseOverLimit(context);
+  await refuseWhilePaused(context, host);
   const plan = withUserId ? { ...hosting, seats: MIN_SEATS } : hosting;
   const meet = onlyRow(
     await db
