@@ -1,3 +1,4 @@
+import { performance } from "node:perf_hooks";
 import type { Context as HonoContext } from "hono";
 import { compress } from "hono/compress";
 

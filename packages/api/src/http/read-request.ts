@@ -8,7 +8,7 @@ import { bodyLimit } from "hono/body-limit";
 import type { z } from "zod";
 
 const MAX_JSON_BYTES = 64 * 1024;
-const SILENCE_MS = 20_000;
+const SILENCE_MS = 15_000;
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 export const MAX_UPLOAD_BYTES = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES;
 
@@ -47,12 +47,28 @@ function readJson(http: HonoContext): Promise<unknown> {
   return readBody(http, limitJson, async () => JSON.parse((await http.req.text()) || "{}"));
 }
 
+/** So that a dead connection gives up its turn. Returns its stop. */
+function cutOffIfSilent(http: HonoContext): () => void {
+  const incoming = (http.env as Partial<HttpBindings> | undefined)?.incoming;
+  if (!incoming) return () => {};
+  const { socket } = incoming;
+  let heard = socket.bytesRead;
+  function check(): void {
+    if (!incoming?.complete && socket.bytesRead === heard) socket.destroy();
+    heard = socket.bytesRead;
+  }
+  // Only after a look at the network, since the silence may have been this server's own.
+  const timer = setInterval(() => setImmediate(check), SILENCE_MS);
+  return () => clearInterval(timer);
+}
+
 async function readFile(http: HonoContext): Promise<Uint8Array> {
-  // A sender who falls silent gives up their turn.
-  const socket = (http.env as Partial<HttpBindings> | undefined)?.incoming?.socket;
-  socket?.setTimeout(SILENCE_MS);
-  const { file } = await readBody(http, limitUpload, () => http.req.parseBody());
-  socket?.setTimeout(0);
+  const stopWatching = cutOffIfSilent(http);
+  // Hono's own parsers keep two more copies of the body.
+  const form = await readBody(http, limitUpload, () => http.req.raw.formData()).finally(
+    stopWatching,
+  );
+  const file = form.get("file");
   if (!(file instanceof File)) throw fieldProblem("file", "Send the picture in the field `file`.");
   if (file.size > MAX_PHOTO_BYTES) throw photoTooLarge();
   return new Uint8Array(await file.arrayBuffer());
