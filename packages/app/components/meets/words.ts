@@ -4,7 +4,7 @@ import { type Invitation, isAnnounced, type Meet } from "@dish/domain/meets/meet
 import { meetTypeRules, needsWords } from "@dish/domain/meets/types";
 import { plural, t } from "@lingui/core/macro";
 import { match } from "ts-pattern";
-import { hasStarted, shortWhenWords } from "./when";
+import { fullWhenWords, hasStarted } from "./when";
 
 export function seatsWords(meet: Meet): string {
   const { state, seatsLeft } = meet;
@@ -59,6 +59,6 @@ export function wishWords({ myWish, timeZone }: Meet): string | null {
   if (!myWish) return null;
   if (!myWish.heldUntil)
     return myWish.state === "asking" ? t`You asked to join` : t`You are on the waitlist`;
-  const when = shortWhenWords({ startsAt: myWish.heldUntil, timeZone });
-  return t`Held for you until: ${when}`;
+  const when = fullWhenWords({ startsAt: myWish.heldUntil, timeZone });
+  return t`Held for you until ${when}`;
 }

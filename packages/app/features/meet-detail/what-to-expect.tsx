@@ -1,5 +1,4 @@
 import { cuisineName } from "@dish/app/components/cuisines/names";
-import { joinFacts } from "@dish/app/components/dishes/words";
 import { aimNames, optionNames } from "@dish/app/components/meets/choice-words";
 import { typeLooks } from "@dish/app/components/meets/type-looks";
 import { tableTopicWords } from "@dish/app/components/taste/words";
@@ -17,10 +16,8 @@ export function WhatToExpect({ meet }: { meet: MeetDetail }): ReactNode {
   const { t } = useLingui();
   const { icon: TypeIcon, tone, expect } = typeLooks[meet.type];
   const shared = meet.sharedCuisines.map((cuisine) => cuisineName(cuisine)).join(", ");
-  const mix = joinFacts(
-    meet.mix.fields.map((field) => t(optionNames[field])).join(", "),
-    meet.mix.aims.map((aim) => t(aimNames[aim])).join(", "),
-  );
+  const fields = meet.mix.fields.map((field) => t(optionNames[field])).join(", ");
+  const aims = meet.mix.aims.map((aim) => t(aimNames[aim])).join(" · ");
   return (
     <View className={mergeClasses("gap-2 rounded-xl p-3", tones[tone].soft)}>
       <View className="flex-row items-center gap-2">
@@ -30,8 +27,16 @@ export function WhatToExpect({ meet }: { meet: MeetDetail }): ReactNode {
         </Heading>
       </View>
       <Text className="text-sm">{t(expect)}</Text>
-      {shared ? <Text variant="label">{t`Tastes you share with the host: ${shared}`}</Text> : null}
-      {mix ? <Text variant="label">{t`At this table: ${mix}`}</Text> : null}
+      {shared && meet.topics.length === 0 ? (
+        <Text variant="label">{t`Tastes you share with the host: ${shared}`}</Text>
+      ) : null}
+      {fields || aims ? (
+        <View className="gap-1 rounded-lg bg-card p-3">
+          <Text variant="caption">{t`The mix at this table`}</Text>
+          {fields ? <Text>{fields}</Text> : null}
+          {aims ? <Text variant="muted">{aims}</Text> : null}
+        </View>
+      ) : null}
       {meet.topics.length > 0 && (
         <View className="gap-1 rounded-lg bg-card p-3">
           <Text variant="caption">{t`To talk about`}</Text>

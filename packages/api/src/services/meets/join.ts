@@ -11,7 +11,7 @@ import { invitationWaits } from "./conditions";
 import { lockVisibleMeet, type MeetRow, meetFull, refuseUnlessOpenToGuests, roleIn } from "./lock";
 import { inviteFriendsOf } from "./open";
 import { seat } from "./seats";
-import { entryOf, type Standing, selectStandings } from "./standing";
+import { entryOf, standingColumns, wishOfPerson } from "./standing";
 import { askHost, endWishes, passSeatsOn } from "./waitlist";
 
 async function refuseOverLimit({ db, now }: Context, guest: UserRow): Promise<void> {
@@ -85,10 +85,7 @@ async function refuseOverWishLimit({ db, viewer }: ViewerContext): Promise<void>
 }
 
 /** Undefined for someone who already has a seat. */
-async function approach(
-  context: ViewerContext,
-  meetId: string,
-): Promise<(Standing & { person: UserRow }) | undefined> {
+async function approach(context: ViewerContext, meetId: string) {
   // Held by a block and a closing too, and it makes one person's joins count one after another.
   const person = await lockOwnAccount(context);
   const meet = await lockVisibleMeet(context, meetId);
@@ -96,12 +93,16 @@ async function approach(
   refuseUnlessOpenToGuests(meet, context.now);
   await passSeatsOn(context, meet);
   const standing = onlyRow(
-    await selectStandings(context.db, person.id).where(eq(meets.id, meetId)),
+    await context.db
+      .select(standingColumns(person.id))
+      .from(meets)
+      .leftJoin(seatWishes, wishOfPerson(person.id))
+      .where(eq(meets.id, meetId)),
   );
   if (standing.removed || person.suspensionReason) {
     throw new Problem("cannot_join", "You cannot join this meet.");
   }
-  return { ...standing, person };
+  return { ...standing, meet, person };
 }
 
 export async function joinMeet(context: ViewerContext, meetId: string): Promise<void> {
@@ -109,8 +110,8 @@ export async function joinMeet(context: ViewerContext, meetId: string): Promise<
   if (!standing) return;
   const { meet, person, seatsFree, wish } = standing;
   if (seatsFree === 0) throw meetFull();
-  if (entryOf(standing) === "join") return admit(context, meet, person, hostIdsOf(meet));
-  if (wish?.state === "asking") return;
+  if (entryOf(meet, standing) === "join") return admit(context, meet, person, hostIdsOf(meet));
+  if (wish === "asking") return;
   await checkJoin(context, meetId, person);
   await refuseOverWishLimit(context);
   await askHost(context, meet, person.id);

@@ -64,36 +64,28 @@ function sharedPageFrom(
 const nearestMeets = oncePerDatabase((db) => {
   const given = sql.placeholder;
   const viewerId = given("viewerId");
-  const origin = { lat: given("lat"), lng: given("lng") };
-  const nearest = db
-    .select({
-      id: meets.id,
-      hostId: meets.hostId,
-      startsAt: meets.startsAt,
-      metres: metresApart(meets, origin).as("metres"),
-    })
-    .from(meets)
-    .where(
-      and(
-        meetIsAnnounced,
-        withinReach(meets, origin, NEARBY_METRES),
-        // As one subquery, these leave the planner nothing to prefer to the nearest-first scan.
-        sql`(select ${meets.type} = coalesce(${given("type")}, ${meets.type})
+  const origin = {
+    lat: sql`(select ${given("lat")}::float8)`,
+    lng: sql`(select ${given("lng")}::float8)`,
+  };
+  // As one subquery, these leave the planner nothing to prefer to the nearest-first scan.
+  const isWanted = sql`(select ${meets.type} = coalesce(${given("type")}, ${meets.type})
           and ${meets.localDay} between ${given("from")}::text::date and ${given("to")}::text::date
           and ${meets.choices} @> ${given("choices")}::text::jsonb
           and (${given("anySeats")} or ${meetIsOpen})
           and ${meetIsComingFor(viewerId, sql`${given("now")}::text::timestamptz`)}
           and not ${wasRemoved(viewerId)}
-          and (${given("anySeats")} or ${seatsFreeFor(viewerId)} > 0 or ${isSeated(viewerId)}))`,
-      ),
-    )
-    .orderBy(nearestFirst(meets, origin))
-    .limit(LIST_LIMIT)
-    .as("nearest");
+          and (${given("anySeats")} or ${seatsFreeFor(viewerId)} > 0 or ${isSeated(viewerId)}))`;
+  // With the limit as a parameter, PostgreSQL would plan every call afresh.
+  const nearest = sql`(
+    select id, host_id, starts_at, ${metresApart(meets, origin)} as metres from ${meets}
+    where ${meetIsAnnounced} and ${withinReach(meets, origin, NEARBY_METRES)} and ${isWanted}
+    order by ${nearestFirst(meets, origin)} limit ${sql.raw(String(LIST_LIMIT))}
+  ) as nearest`;
   return db
-    .select({ id: nearest.id, hostId: nearest.hostId })
+    .select({ id: sql<string>`id`, hostId: sql<string>`host_id` })
     .from(nearest)
-    .orderBy(nearest.startsAt, sql`metres`, nearest.id)
+    .orderBy(sql`starts_at, metres, id`)
     .prepare("meets_nearby");
 });
 

@@ -1,7 +1,7 @@
 import { oncePerDatabase } from "@dish/api/db/prepared";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { media } from "@dish/api/db/schema/media";
-import { meetMembers, meets } from "@dish/api/db/schema/meets";
+import { meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
 import { places } from "@dish/api/db/schema/places";
 import { users } from "@dish/api/db/schema/users";
 import type { ViewerContext } from "@dish/api/services/core/context";
@@ -11,23 +11,54 @@ import { coverPhoto, presentPhoto } from "@dish/api/services/dishes/photos";
 import { isAnnounced, type Meet, type MeetMember } from "@dish/domain/meets/meet";
 import { AFTERWARDS_MS, outingStart, plannedEnd } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";
-import { and, desc, eq, getTableColumns, ne, not, or, sql } from "drizzle-orm";
+import { and, desc, eq, ne, not, or, sql } from "drizzle-orm";
 import { isSeated } from "./conditions";
-import { entryOf, type Standing, selectStandings } from "./standing";
+import { entryOf, standingColumns, wishOfPerson } from "./standing";
 
 const viewerId = sql.placeholder("viewerId");
 // Unread ids keep PostgreSQL on one plan, which costs more to make than to run.
 const anyOfIds = sql`any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`;
 
-const standingsAt = oncePerDatabase((db) =>
-  selectStandings(db, viewerId).where(sql`${meets.id} = ${anyOfIds}`).prepare("meet_standings"),
-);
+/** Of a dish it reads far less than its card, which a list of meets has no room for. */
+const meetsByIds = oncePerDatabase((db) => {
+  const cover = coverPhoto(db, viewerId, meets.dishId);
+  const { id, hostId, coHostId, dishId, startsAt, timeZone, type, choices, payer, language } =
+    meets;
+  const { audience, booked, state, seats, seatsTaken, title, description, descStatus } = meets;
+  return db
+    .select({
+      ...{ id, hostId, coHostId, dishId, startsAt, timeZone, type, choices, payer, language },
+      ...{ audience, booked, state, seats, seatsTaken, title, description, descStatus },
+      ...standingColumns(viewerId),
+      outingMinutes: meets.outingMinutes,
+      heldUntil: seatWishes.heldUntil,
+      dishName: dishes.name,
+      cuisine: dishes.cuisine,
+      photo: { key: cover.key, thumbhash: cover.thumbhash },
+      place: {
+        id: places.id,
+        name: places.name,
+        address: places.address,
+        lat: places.lat,
+        lng: places.lng,
+      },
+    })
+    .from(meets)
+    .innerJoin(dishes, eq(dishes.id, meets.dishId))
+    .innerJoin(places, eq(places.id, dishes.placeId))
+    .leftJoin(seatWishes, wishOfPerson(viewerId))
+    .leftJoinLateral(cover, sql`true`)
+    .where(sql`${meets.id} = ${anyOfIds}`)
+    .prepare("meets_by_ids");
+});
 
 /** An outsider's answer is made without reading who the guests are. */
-const seatsAt = oncePerDatabase((db) =>
-  db
+const seatsAt = oncePerDatabase((db) => {
+  const { meetId, userId, role, attendance, field, aim, staysOn, absentIds, staysInTouchWith } =
+    meetMembers;
+  return db
     .select({
-      ...getTableColumns(meetMembers),
+      ...{ meetId, userId, role, attendance, field, aim, staysOn, absentIds, staysInTouchWith },
       displayName: users.displayName,
       isGone: sql<boolean>`${users.closedAt} is not null`,
       blurKey: media.blurKey,
@@ -48,28 +79,10 @@ const seatsAt = oncePerDatabase((db) =>
       meetMembers.joinedAt,
       meetMembers.userId,
     )
-    .prepare("meet_seats"),
-);
-
-/** Far less than a dish's card, which a list of meets has no room for. */
-const venuesAt = oncePerDatabase((db) => {
-  const cover = coverPhoto(db, viewerId, dishes.id);
-  const { id, name, address, lat, lng } = places;
-  return db
-    .select({
-      dishId: dishes.id,
-      dish: { name: dishes.name, cuisine: dishes.cuisine },
-      photo: { key: cover.key, thumbhash: cover.thumbhash },
-      place: { id, name, address, lat, lng },
-    })
-    .from(dishes)
-    .innerJoin(places, eq(places.id, dishes.placeId))
-    .leftJoinLateral(cover, sql`true`)
-    .where(sql`${dishes.id} = ${anyOfIds}`)
-    .prepare("meet_venues");
+    .prepare("meet_seats");
 });
 
-type Venue = Awaited<ReturnType<ReturnType<typeof venuesAt>["execute"]>>[number];
+type Row = Awaited<ReturnType<ReturnType<typeof meetsByIds>["execute"]>>[number];
 type Seat = Awaited<ReturnType<ReturnType<typeof seatsAt>["execute"]>>[number];
 
 const UNTOLD = { attendance: null, field: null, aim: null, staysOn: null };
@@ -102,49 +115,58 @@ type Occupancy = Pick<Meet, "state" | "seatsLeft" | "members">;
 /** To an outsider, every seat that they could not take has a guest in it. */
 function occupancyOf(
   context: ViewerContext,
-  standing: Standing,
+  row: Row,
   seats: Seat[],
   isMember: boolean,
 ): Occupancy {
-  const { state, seats: size, seatsTaken } = standing.meet;
+  const { state, seats: size, seatsTaken } = row;
   const named = seats
     .filter(({ isHidden }) => !isHidden)
     .map((seat) => presentMember(context, seat, isMember));
   if (isMember) return { state, seatsLeft: size - seatsTaken, members: named };
-  const seatsLeft = standing.seatsFree;
+  const seatsLeft = row.seatsFree;
   const guests = Array.from({ length: size - seatsLeft - seats.length }, () => ANONYMOUS_GUEST);
   const looksFull = isAnnounced(state) && seatsLeft === 0;
   return { state: looksFull ? "full" : state, seatsLeft, members: [...named, ...guests] };
 }
 
-function presentMeet(
-  context: ViewerContext,
-  standing: Standing,
-  { dish, photo, place }: Venue,
-  seats: Seat[],
-): Meet {
-  const { meet: row, wish } = standing;
-  const { id, hostId, dishId, timeZone, type, choices, payer, language, audience, booked } = row;
+function presentMeet(context: ViewerContext, row: Row, seats: Seat[]): Meet {
   const mine = seats.find(({ userId }) => userId === context.viewer.id);
+  const { state, seatsLeft, members } = occupancyOf(context, row, seats, mine !== undefined);
   const readsWords = row.descStatus === "approved" || mine?.role === "host";
-  const isAfterwards = row.state === "done" && addMs(row.startsAt, AFTERWARDS_MS) > context.now;
+  const isAfterwards = state === "done" && addMs(row.startsAt, AFTERWARDS_MS) > context.now;
   return {
-    ...{ id, hostId, dishId, timeZone, type, choices, payer, language, audience, booked },
-    ...occupancyOf(context, standing, seats, mine !== undefined),
+    id: row.id,
+    hostId: row.hostId,
     coHostId: row.coHostId,
-    dish: { ...dish, ...presentPhoto(context, photo, "small") },
-    place,
+    dishId: row.dishId,
+    dish: {
+      name: row.dishName,
+      cuisine: row.cuisine,
+      ...presentPhoto(context, row.photo, "small"),
+    },
+    place: row.place,
     startsAt: row.startsAt.toISOString(),
-    endsAt: plannedEnd(row.startsAt, choices)?.toISOString() ?? null,
+    endsAt: plannedEnd(row.startsAt, row.choices)?.toISOString() ?? null,
     outingAt: outingStart(row.startsAt, row.outingMinutes)?.toISOString() ?? null,
+    timeZone: row.timeZone,
+    type: row.type,
+    choices: row.choices,
+    payer: row.payer,
+    language: row.language,
+    booked: row.booked,
     seats: row.seats,
+    seatsLeft,
+    state,
+    members,
     title: readsWords ? row.title : null,
     description: readsWords ? row.description : null,
     descStatus: readsWords ? row.descStatus : null,
-    private: audience !== "open",
+    audience: row.audience,
+    private: row.audience !== "open",
     myRole: mine?.role ?? null,
-    entry: entryOf(standing),
-    myWish: wish && { state: wish.state, heldUntil: wish.heldUntil?.toISOString() ?? null },
+    entry: entryOf(row, row),
+    myWish: row.wish && { state: row.wish, heldUntil: row.heldUntil?.toISOString() ?? null },
     afterwards:
       mine && isAfterwards
         ? { absentIds: mine.absentIds, staysInTouchWith: mine.staysInTouchWith }
@@ -152,18 +174,19 @@ function presentMeet(
   };
 }
 
-/** Three prepared queries, however many meets there are. The order is kept. */
+/** Two prepared queries, however many meets there are. The order is kept. */
 export async function presentMeets(context: ViewerContext, ids: string[]): Promise<Meet[]> {
   if (ids.length === 0) return [];
   const values = { ids, viewerId: context.viewer.id };
-  const standings = await standingsAt(context.db).execute(values);
+  const rows = await meetsByIds(context.db).execute(values);
   const seats = await seatsAt(context.db).execute(values);
-  const dishIds = standings.map(({ meet }) => meet.dishId);
-  const venues = await venuesAt(context.db).execute({ ...values, ids: dishIds });
-  return ids.flatMap((id) => {
-    const standing = standings.find(({ meet }) => meet.id === id);
-    const venue = venues.find(({ dishId }) => dishId === standing?.meet.dishId);
-    const table = seats.filter(({ meetId }) => meetId === id);
-    return standing && venue ? presentMeet(context, standing, venue, table) : [];
-  });
+  return ids
+    .flatMap((id) => rows.filter((row) => row.id === id))
+    .map((row) =>
+      presentMeet(
+        context,
+        row,
+        seats.filter(({ meetId }) => meetId === row.id),
+      ),
+    );
 }
