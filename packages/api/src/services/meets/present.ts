@@ -112,7 +112,7 @@ function presentMember(context: ViewerContext, seat: Seat, toMember: boolean): M
 
 type Occupancy = Pick<Meet, "state" | "seatsLeft" | "members">;
 
-/** To an outsider, every seat that they could not take has a guest in it. */
+/** To an outsider who could take no seat, whatever the reason, each has someone in it. */
 function occupancyOf(
   context: ViewerContext,
   row: Row,
@@ -125,7 +125,8 @@ function occupancyOf(
     .map((seat) => presentMember(context, seat, isMember));
   if (isMember) return { state, seatsLeft: size - seatsTaken, members: named };
   const seatsLeft = row.seatsFree;
-  const guests = Array.from({ length: size - seatsLeft - seats.length }, () => ANONYMOUS_GUEST);
+  const occupied = seatsLeft === 0 ? size : seatsTaken;
+  const guests = Array.from({ length: occupied - seats.length }, () => ANONYMOUS_GUEST);
   const looksFull = isAnnounced(state) && seatsLeft === 0;
   return { state: looksFull ? "full" : state, seatsLeft, members: [...named, ...guests] };
 }
