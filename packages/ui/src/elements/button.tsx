@@ -61,7 +61,8 @@ export function Button({
     <Pressable
       role="button"
       aria-busy={loading}
-      disabled={disabled || loading || guard.isResting}
+      disabled={disabled || loading}
+      pointerEvents={guard.pointerEvents}
       onPress={(event) => {
         guard.afterPress();
         onPress?.(event);

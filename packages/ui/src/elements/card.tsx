@@ -15,17 +15,12 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Must hold no other control: screen readers cannot reach a button inside a button. */
-export function PressableCard({
-  className,
-  disabled,
-  onPress,
-  ...props
-}: PressableProps): ReactNode {
+export function PressableCard({ className, onPress, ...props }: PressableProps): ReactNode {
   const guard = useDoubleTapGuard();
   return (
     <Pressable
       role="button"
-      disabled={disabled || guard.isResting}
+      pointerEvents={guard.pointerEvents}
       onPress={(event) => {
         guard.afterPress();
         onPress?.(event);

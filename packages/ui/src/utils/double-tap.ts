@@ -17,8 +17,8 @@ function noteTap(): void {
 export const tapListeners = { onTouchStart: noteTap, onTouchEnd: noteTap, onPointerUp: noteTap };
 
 interface DoubleTapGuard {
-  /** The control must take no press meanwhile. */
-  isResting: boolean;
+  /** Not `disabled`, which would take the focus away and be announced. */
+  pointerEvents: "none" | undefined;
   afterPress: () => void;
 }
 
@@ -40,5 +40,5 @@ export function useDoubleTapGuard(meaning?: unknown): DoubleTapGuard {
     return () => clearTimeout(timer);
   }, [restsFor]);
 
-  return { isResting: restsFor !== undefined, afterPress: () => rest(lastTap) };
+  return { pointerEvents: restsFor && "none", afterPress: () => rest(lastTap) };
 }
