@@ -51,7 +51,7 @@ export const placeSchema = z.object({
 export type Place = z.output<typeof placeSchema>;
 
 /** What an owner writes freely, which others see only once it is checked. */
-export const ownersWordsSchema = z
+const ownersWordsSchema = z
   .object({ website: z.string(), otherNames: z.array(z.string()) })
   .partial();
 

@@ -1,7 +1,7 @@
 import { daySchema } from "@dish/domain/http/fields";
 import { z } from "zod";
 
-export const MOST_SPANS_A_DAY = 4;
+const MOST_SPANS_A_DAY = 4;
 
 const TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 
