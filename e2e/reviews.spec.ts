@@ -122,7 +122,7 @@ test("a rejection is heard on next opening the app, then mended, resent and dele
   await tile.click();
   await expect(page.getByRole("link", { name: "How to appeal" })).toHaveAttribute(
     "href",
-    /contact$/,
+    /contact\?lang=en$/,
   );
   await page.getByRole("button", { name: "Mend and resend" }).click();
   await page.getByRole("textbox", { name: "Your words" }).fill("Proper reblochon.");

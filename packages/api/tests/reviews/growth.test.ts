@@ -81,6 +81,5 @@ test.runIf(onPostgres)("a page of the diary reads no more pages at 5,000 visits"
   }
   const atATenth = await pagesAfterAdding(500);
   const full = await pagesAfterAdding(4500);
-  console.log("PAGES", atATenth, full);
   expect(full).toBeLessThan(2 * atATenth);
 });
