@@ -13,4 +13,11 @@ export const changes: Change[] = [
       }
     },
   },
+  {
+    why: "An edit that waits is no dish on its way into the passport",
+    path: /^\/account\/passport/,
+    adjust({ released, as }) {
+      if (as === "dev") released.body.items.find(({ cuisine }) => cuisine === "french").pending = 0;
+    },
+  },
 ];

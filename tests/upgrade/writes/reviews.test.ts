@@ -59,7 +59,12 @@ test("a stored review and its stored edit are one visit, under both ids", async 
     });
   }
   const path = `/reviews/${reviews.rejectedEdit}/versions`;
-  await decide((await person("emma").ok("POST", path, { rating: 3, text: "Polite" })).id);
+  const mended = await person("emma").ok("POST", path, { rating: 3, text: "Polite" });
+  const queue = await person("morgan").all("/moderation/queue");
+  const entry = queue.find(({ targetId }) => targetId === mended.id);
+  await person("morgan").ok("POST", `/moderation/queue/${entry.id}/decision`, {
+    status: "approved",
+  });
   for (const id of [reviews.underRejectedEdit, reviews.rejectedEdit]) {
     expect(await person("emma").read(`/reviews/${id}`)).toMatchObject({
       id: reviews.underRejectedEdit,

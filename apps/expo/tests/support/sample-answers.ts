@@ -34,11 +34,12 @@ let serial = 1000;
 /** The id of whatever is asked for by itself, and not in a list. */
 export const SAMPLE_ID = idOf(serial);
 
-function sampleText({ format }: Schema, name: string, index: number): string {
+function sampleText({ format, pattern }: Schema, name: string, index: number): string {
   const instant = addMs(new Date(), (index + 2) * DAY_MS).toISOString();
   if (format === "uuid" || format === "guid") return idOf(++serial);
   if (format === "date-time") return instant;
   if (format === "date") return instant.slice(0, 10);
+  if (pattern && new RegExp(pattern).test("12:00")) return "12:00";
   if (/url$/i.test(name)) return `https://server.example/photos/${++serial}/large.webp`;
   return `Sample ${name} ${index + 1}`;
 }

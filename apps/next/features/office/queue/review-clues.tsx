@@ -8,9 +8,14 @@ import type { ReactNode } from "react";
 
 const BOX = "flex gap-3 rounded-lg bg-muted p-3 text-sm";
 
-export function EarlierPicture({ entry: { earlierPicture } }: { entry: QueueEntry }): ReactNode {
+export function EarlierPicture({
+  entry: { earlierPicture, flags },
+}: {
+  entry: QueueEntry;
+}): ReactNode {
   const { t } = useLingui();
-  if (!earlierPicture) return null;
+  // Without the flag, the other copy came later.
+  if (!earlierPicture || !flags.includes("reused_photo")) return null;
   const { photoUrl, dishName } = earlierPicture;
   return (
     <div className={`${BOX} items-center`}>

@@ -23,7 +23,7 @@ export function reviewStops({ ana, review, edit, atHerPlace, unattachedId }) {
       stop("DELETE /account/visits/{id}/correction", 404, { id: review.id }),
     ],
     moderator: [
-      stop("PUT /moderation/reviews/{id}/dish", 204, {
+      stop("PUT /moderation/reviews/{id}/dish", 403, {
         id: edit.id,
         body: { dishId: review.dishId },
       }),
