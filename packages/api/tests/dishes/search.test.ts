@@ -1,5 +1,5 @@
 import { boxHolds } from "@dish/domain/geo/box";
-import { describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { PARIS, startTestServer } from "../support/server";
 import { plantDishes } from "./plant";
 import { namesOf, phoneView, viewPath } from "./views";
@@ -91,6 +91,71 @@ test("among the nearest at one place, a dish of that name leads those of the pla
   await server.publishReview(diner, { placeId: place.id, dishName: "Farçous", rating: 5 });
   await server.publishReview(diner, { placeId: place.id, dishName: "Aligot", rating: 3 });
   expect(await found("aligot")).toEqual(["Aligot", "Farçous"]);
+});
+
+describe("on French menus in Nantes", () => {
+  const NANTES = { lat: 47.22, lng: -1.55 };
+  const city = phoneView(NANTES, 13);
+  const inNantes = async (q: string, box = city) => namesOf((await list({ q }, box)).items);
+  beforeAll(() =>
+    plantDishes(
+      server,
+      [
+        { name: "Maki saumon", placeName: "Ramen Ya", ratingSum: 5 },
+        { name: "Nouilles sautées" },
+        { name: "Soupe à l’oignon" },
+        { name: "Falafels" },
+        { name: "Pad thaï" },
+        { name: "Cheeseburger" },
+        { name: "Escargots", placeName: "Chez Tante" },
+        { name: "Plateau de fromages" },
+        { name: "Tarte au citron" },
+        { name: "Gâteau nantais" },
+        { name: "Glace vanille" },
+        { name: "Pommes de terre sautées" },
+        { name: "Noix de St-Jacques" },
+        { name: "Shoyu ramen" },
+      ].map((dish, n) => ({ ...dish, lat: NANTES.lat + n / 1000, lng: NANTES.lng })),
+    ),
+  );
+
+  test.each([
+    ["noodels", ["Nouilles sautées", "Pad thaï", "Shoyu ramen"]],
+    ["onoin soup", ["Soupe à l’oignon"]],
+    ["falafle", ["Falafels"]],
+    ["pad tai", ["Pad thaï"]],
+    ["hamburger", ["Cheeseburger"]],
+    ["cheese burger", ["Cheeseburger"]],
+    ["cheeze", ["Cheeseburger", "Plateau de fromages"]],
+    ["dessert", ["Tarte au citron", "Gâteau nantais", "Glace vanille"]],
+    ["lemon pie", ["Tarte au citron"]],
+    ["ice cream", ["Glace vanille"]],
+    ["potatoes", ["Pommes de terre sautées"]],
+    ["scallops", ["Noix de St-Jacques"]],
+    ["saint jacques", ["Noix de St-Jacques"]],
+    ["cheap falafel", ["Falafels"]],
+    ["ramen", ["Shoyu ramen", "Maki saumon"]],
+    ["best ramen in Nantes", ["Shoyu ramen", "Maki saumon"]],
+    ["ramen nantes", ["Shoyu ramen", "Maki saumon"]],
+    ["ramen ya", ["Maki saumon"]],
+  ])("%s finds %j", async (q, names) => {
+    expect(await inNantes(q)).toEqual(names);
+  });
+
+  test("the city's ramen comes before the sushi of a place named Ramen", async () => {
+    expect(await inNantes("ramen", phoneView(NANTES, 18))).toEqual(["Shoyu ramen", "Maki saumon"]);
+  });
+
+  test("a city out of view is searched when it is named", async () => {
+    const fromParis = await list({ q: "burger à Nantes" });
+    expect(fromParis.outsideView).toBe(true);
+    expect(namesOf(fromParis.items)[0]).toBe("Cheeseburger");
+  });
+
+  test("the office searches in the same way", async () => {
+    const { items } = await server.moderator.ok("GET", "/moderation/dishes?q=onoin+soup");
+    expect(namesOf(items)).toEqual(["Soupe à l’oignon"]);
+  });
 });
 
 test("a name that waits for a moderator is not found", async () => {

@@ -42,6 +42,8 @@ export interface Match {
   kind: "exact" | "corrected" | "partial";
 }
 
+export const isExact = ({ kind }: Match): boolean => kind === "exact";
+
 interface Tokens {
   name: string[];
   runs: string[];
@@ -84,11 +86,13 @@ function matchReading(reading: Reading, tokens: Tokens, bareName: string): Match
   const found = reading.filter((_, at) => matches[at]);
   const cost = matches.reduce((sum, match) => sum + (match?.cost ?? COST.extraToken), 0);
   if (found.length === reading.length) {
-    const isExact = matches.every((match) => match?.kind === "exact");
-    return { cost: cost + COST.partOfName, kind: isExact ? "exact" : "corrected" };
+    const isAsTyped = matches.every((match) => match && isExact(match));
+    return { cost: cost + COST.partOfName, kind: isAsTyped ? "exact" : "corrected" };
   }
   if (found.length === 0 || found.length < reading.length - 1) return undefined;
-  if (found.map(({ text }) => text).join("") === bareName) return { cost, kind: "partial" };
+  if (found.map(({ text }) => text).join("") === bareName) {
+    return { cost: cost + COST.otherFillers, kind: "partial" };
+  }
   return found.some(isDistinctive) ? { cost: cost + COST.partOfName, kind: "partial" } : undefined;
 }
 
@@ -108,8 +112,10 @@ function matchName(query: Query, name: string, details: string[]): Match | undef
     return cheapest(byTokens);
   }
   const isStart = query.tokenCount > 1 && full.startsWith(query.full);
+  const isWithin = query.shortened.includes(full);
   return cheapest([
     ...byTokens,
+    isWithin ? { cost: COST.extraToken, kind: "partial" } : undefined,
     matchWhole(query.full, full, 0),
     matchWhole(query.bare, bare, COST.otherFillers),
     isStart ? { cost: COST.startOfName, kind: "exact" } : undefined,
@@ -132,7 +138,7 @@ export function rankMatches<Item>(
     const match = cheapest(names.map((name) => matchName(query, name, detailTokens)));
     return match ? { item, kind: match.kind, cost: match.cost + handicap } : [];
   });
-  const hasExact = matches.some(({ kind }) => kind === "exact");
+  const hasExact = matches.some(isExact);
   return matches
     .filter(({ kind }) => !hasExact || kind !== "partial")
     .sort((one, other) => one.cost - other.cost);

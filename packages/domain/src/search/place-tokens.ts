@@ -7,13 +7,18 @@ export const wholeName = (squashed: string): string => ` =${clipped(squashed)}`;
 export const nameEnding = (tail: string): string => ` <${clipped([...tail].reverse().join(""))}`;
 export const nearSpelling = (key: string): string => ` ~${key}`;
 
+/** A name this short may have no token long enough for spelling keys, so it has keys as a whole. */
+const SHORT_NAME = 9;
+
 function tokensOfName(name: string): string[] {
   const inOrder = tokensOf(name);
   const { full, bare } = squash(inOrder);
   return [
     ...indexedTokensOf(name),
     ...runsOf(inOrder),
-    ...inOrder.flatMap(spellingKeys).map(nearSpelling),
+    ...[...inOrder, ...(full.length <= SHORT_NAME ? [full] : [])]
+      .flatMap(spellingKeys)
+      .map(nearSpelling),
     wholeName(full),
     wholeName(bare),
     nameEnding(full),

@@ -34,6 +34,8 @@ export interface Query extends Squashed {
   /** The first is as typed. There is none for a blank text. */
   readings: Reading[];
   tokenCount: number;
+  /** It, squashed, without its first token and without its last. */
+  shortened: string[];
 }
 
 /** Each list with one pair of neighbours made one: "char tier", "mc donald's", "ice cream". */
@@ -69,7 +71,14 @@ export function parseQuery(text: string, glossary: Glossary = () => undefined): 
   for (const each of [...joinings(tokens), ...joinings(telling)].slice(0, 2 * MOST_TOKENS)) {
     read(each.tokens, each.joined, each.ofFiller);
   }
-  return { ...squash(tokens), readings: [...readings.values()], tokenCount: tokens.length };
+  const shorter = tokens.length > 1 ? [tokens.slice(1), tokens.slice(0, -1)] : [];
+  const shortened = shorter.map((each) => squash(each).full);
+  return {
+    ...squash(tokens),
+    shortened,
+    readings: [...readings.values()],
+    tokenCount: tokens.length,
+  };
 }
 
 /** It asks for foods alone, and so for no place that merely has one in its name. */

@@ -31,6 +31,7 @@ export function lookupKeys(typed: string): string[] {
 
 /** Edit distance, with a swap of neighbours as one slip, which no installed library offers. */
 function editsBetween(one: string, other: string, allowed: number): number {
+  if (Math.abs(one.length - other.length) > allowed) return Number.POSITIVE_INFINITY;
   let same = 0;
   while (same < one.length && one[same] === other[same]) same++;
   const [a, b] = [one.slice(same), other.slice(same)];
@@ -45,7 +46,8 @@ function editsBetween(one: string, other: string, allowed: number): number {
 /** How many slips lead from `typed` to `token`, if few enough. Doubled letters add only a half. */
 export function slipsBetween(typed: string, token: string): number | undefined {
   const allowed = typed.length < SHORTEST_CORRECTED ? 0 : typed.length < LONG_TOKEN ? 1 : 2;
-  if (/\d/.test(typed)) return typed === token ? 0 : undefined;
+  if (typed === token) return 0;
+  if (/\d/.test(typed)) return undefined;
   const slips = Math.min(
     editsBetween(typed, token, allowed),
     editsBetween(withoutDoubles(typed), withoutDoubles(token), allowed) + 0.5,

@@ -1,13 +1,12 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import type { City } from "@dish/domain/base-map/endpoints";
-import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { type List, PAGE_SIZE } from "@dish/domain/http/fields";
 import { isFood } from "@dish/domain/search/glossary";
 import { rankMatches } from "@dish/domain/search/match";
 import { parseQuery, type Query } from "@dish/domain/search/query";
 import { halvesOf } from "@dish/domain/search/spelling";
-import { isFiller, squash, tokensOf } from "@dish/domain/search/tokens";
+import { distinct, isFiller, spelledOut, squash, tokensOf } from "@dish/domain/search/tokens";
 import { frenchCityNames } from "./french-city-names";
 
 interface KnownCity extends City {
@@ -23,7 +22,7 @@ type CityRow = Record<
   string
 >;
 
-const MOST_CANDIDATES = 150;
+const MOST_CANDIDATES = 60;
 const LONGEST_CITY_NAME = 4;
 
 const keyOf = (tokens: string[]): string => ` ${squash(tokens).full} `;
@@ -62,12 +61,6 @@ export function loadCities(): Promise<KnownCity[]> {
   return cities;
 }
 
-/** How far from its centre a city and its suburbs are taken to reach. */
-export const CITY_METRES = 50_000;
-
-export const isInCity = (spot: Position, centre: Position): boolean =>
-  metresBetween(spot, centre) <= CITY_METRES;
-
 let largestByKey: Map<string, KnownCity> | undefined;
 
 export interface NamedCity {
@@ -102,21 +95,23 @@ export async function cityAtEndOf(text: string): Promise<NamedCity | undefined> 
   return undefined;
 }
 
-/** The namesakes, and the largest that hold a typed token or half of the whole. */
-function candidatesFor({ full, readings }: Query, all: KnownCity[]): KnownCity[] {
+function largestHolding(parts: string[], all: KnownCity[]): KnownCity[] {
+  const found: KnownCity[] = [];
+  const [first, ...others] = parts;
+  if (first === undefined) return found;
+  for (const city of all) {
+    if (!city.keys.includes(first) || !others.every((part) => city.keys.includes(part))) continue;
+    if (found.push(city) === MOST_CANDIDATES) break;
+  }
+  return found;
+}
+
+/** The namesakes, and the largest that hold the typed tokens, all but the last, or half the whole. */
+function candidatesFor({ full, readings: [typed = []] }: Query, all: KnownCity[]): KnownCity[] {
   const { head = full, tail = full } = halvesOf(full) ?? {};
-  const [typed = [], spelledOut = typed] = readings;
-  const nets = [
-    [` ${full} `],
-    [` ${head}`],
-    [`${tail} `],
-    ...[typed, spelledOut].map((reading) => reading.map(({ text }) => text)),
-    typed.slice(0, -1).map(({ text }) => text),
-  ].filter((parts) => parts.length > 0);
-  const caught = nets.flatMap((parts) =>
-    all.filter(({ keys }) => parts.every((part) => keys.includes(part))).slice(0, MOST_CANDIDATES),
-  );
-  return [...new Set(caught)];
+  const tokens = typed.map(({ text }) => spelledOut(text));
+  const nets = [[` ${full} `], [` ${head}`], [`${tail} `], tokens, tokens.slice(0, -1)];
+  return distinct(nets.flatMap((parts) => largestHolding(parts, all)));
 }
 
 function citiesMatching(query: Query, all: KnownCity[]): KnownCity[] {

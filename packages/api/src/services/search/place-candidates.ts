@@ -2,7 +2,7 @@ import { allOf, anyOf, lexeme } from "@dish/api/db/tokens";
 import { isDistinctive } from "@dish/domain/search/match";
 import { nameEnding, nearSpelling, wholeName } from "@dish/domain/search/place-tokens";
 import type { Query, Reading, TypedToken } from "@dish/domain/search/query";
-import { halvesOf, lookupKeys } from "@dish/domain/search/spelling";
+import { halvesOf, lookupKeys, spellingKeys } from "@dish/domain/search/spelling";
 import { singularOf, spelledOut, withPlurals } from "@dish/domain/search/tokens";
 
 /** Each `tsquery` here gathers places for `rankMatches` to judge, the likelier sort first. */
@@ -36,18 +36,19 @@ export function netsForAllTokens({ full, bare, readings, tokenCount }: Query): N
   const begun = tokenCount > 1 ? [startingWith(wholeName(full))] : [];
   return [
     anyOf([full, bare].map(wholeName).map(lexeme)),
+    anyOf(tokenCount > 1 ? spellingKeys(full).map(nearSpelling).map(lexeme) : []),
     anyOf([...begun, anyReading(readings, asTyped)]),
     anyReading(readings, withSlips),
-  ];
+  ].filter(Boolean);
 }
 
 /** For one token too many, or a slip in a token too short to have spelling keys. */
-export function netsForMostTokens({ full, readings: [typed = []] }: Query): Nets {
+export function netsForMostTokens({ full, shortened, readings: [typed = []] }: Query): Nets {
   const shorter = typed.length > 1 ? typed.map((out) => typed.filter((each) => each !== out)) : [];
   const nameOf = (reading: Reading) => reading.map(({ text }) => spelledOut(text)).join("");
   const halves = halvesOf(full);
   return [
-    anyOf(shorter.map(nameOf).map(wholeName).map(lexeme)),
+    anyOf([...shortened, ...shorter.map(nameOf)].map(wholeName).map(lexeme)),
     anyReading(
       shorter.filter((reading) => reading.some(isDistinctive)),
       withSlips,

@@ -8,8 +8,8 @@ import { and, gt, type SQL, sql } from "drizzle-orm";
 const BATCH = 2000;
 
 type PlaceRow = typeof places.$inferSelect;
-type Described = Pick<PlaceRow, "name"> &
-  Partial<Pick<PlaceRow, "otherNames" | "serves" | "cuisine">>;
+export type Described = Pick<PlaceRow, "name"> &
+  Partial<Pick<PlaceRow, "otherNames" | "serves" | "cuisine" | "diets">>;
 
 export const searchedFields = {
   id: places.id,
@@ -17,15 +17,17 @@ export const searchedFields = {
   otherNames: places.otherNames,
   serves: places.serves,
   cuisine: places.cuisine,
+  diets: places.diets,
 };
 
 export function searchableOf({
   name,
   otherNames = [],
   serves = [],
+  diets = [],
   cuisine,
 }: Described): Searchable {
-  const details = cuisine && cuisine !== "other" ? [cuisine, ...serves] : serves;
+  const details = [...(cuisine && cuisine !== "other" ? [cuisine] : []), ...serves, ...diets];
   return { names: [name, ...otherNames], details };
 }
 

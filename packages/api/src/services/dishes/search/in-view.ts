@@ -1,10 +1,11 @@
 import type { Db } from "@dish/api/db/database";
-import { cityAtEndOf, isInCity } from "@dish/api/services/base-map/cities";
+import { cityAtEndOf } from "@dish/api/services/base-map/cities";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import type { ViewQuery } from "@dish/domain/dishes/endpoints";
 import { type Box, boxHolds, centreOf } from "@dish/domain/geo/box";
 import { glossary } from "@dish/domain/search/glossary";
 import { isCraving, parseQuery } from "@dish/domain/search/query";
+import { isInCity } from "@dish/domain/search/reach";
 import { type Filter, findBest, namedFirst } from "./find";
 import type { Match } from "./scans";
 import { termsOfSearch } from "./terms";
@@ -13,7 +14,7 @@ import { termsOfSearch } from "./terms";
 export const MOST_MATCHES = 200;
 
 /** The city that a text ends with is no part of a dish's name, if it follows "in" or is the view's. */
-export async function filterOfText(db: Db, text: string, box: Box): Promise<Filter> {
+async function filterOfText(db: Db, text: string, box: Box): Promise<Filter> {
   const named = await cityAtEndOf(text);
   const isHere = named && (boxHolds(box, named.city) || isInCity(centreOf(box), named.city));
   const isCity = named && (named.isCertain || isInCity(centreOf(box), named.city));
