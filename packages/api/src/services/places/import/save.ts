@@ -101,7 +101,7 @@ export async function writePlaces(
     (batch) => sql`insert into ${places} (${COLUMNS}) select ${VALUES} from ${batch}`,
   );
   if (done > 0) {
-    // Until these run, searches read the new words from an unsorted list, on stale statistics.
+    // Until these run, searches read the new tokens from an unsorted list, on stale statistics.
     await context.db.execute(sql`select gin_clean_pending_list('places_words')`);
     await context.db.execute(sql`analyze ${places}`);
   }
