@@ -1,6 +1,6 @@
 import { useDishMatcher } from "@dish/app/components/search/use-dish-matcher";
 import type { Dish } from "@dish/domain/dishes/dish";
-import { renderHook, waitFor } from "@testing-library/react-native";
+import { renderHook } from "@testing-library/react-native";
 
 const dishes = [
   { name: "Soupe à l’oignon", placeName: "Le St-Régis", cuisine: "french" },
@@ -14,7 +14,7 @@ test.each([
   ["soupe saint regis", ["Soupe à l’oignon"]],
   ["onoin soup", ["Soupe à l’oignon"]],
   ["soupe ramen", []],
-])("among the dishes on the device, “%s” finds %j", async (text, names) => {
+])("among the dishes on the device, “%s” finds %j", (text, names) => {
   const { result } = renderHook(() => useDishMatcher(text));
-  await waitFor(() => expect(dishes.filter(result.current).map(({ name }) => name)).toEqual(names));
+  expect(dishes.filter(result.current).map(({ name }) => name)).toEqual(names);
 });

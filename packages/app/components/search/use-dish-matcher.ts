@@ -1,17 +1,9 @@
 import type { Dish } from "@dish/domain/dishes/dish";
 import { frenchCuisineNames } from "@dish/domain/search/cuisine-names";
 import { rankMatches } from "@dish/domain/search/match";
-import { type Glossary, parseQuery } from "@dish/domain/search/query";
-import { useEffect, useMemo, useState } from "react";
-
-/** Fetched at the first search. A browser that is offline by then searches without it. */
-function useGlossary(isNeeded: boolean): Glossary | undefined {
-  const [loaded, setLoaded] = useState<{ glossary: Glossary }>();
-  useEffect(() => {
-    if (isNeeded) import("@dish/domain/search/glossary").then(setLoaded, () => {});
-  }, [isNeeded]);
-  return loaded?.glossary;
-}
+import { parseQuery } from "@dish/domain/search/query";
+import { useMemo } from "react";
+import { useGlossary } from "./use-glossary";
 
 function describe({ name, placeName, cuisine }: Dish) {
   const details = cuisine === "other" ? [] : [cuisine, frenchCuisineNames[cuisine]];

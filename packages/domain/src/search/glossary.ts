@@ -37,9 +37,16 @@ const spellings = new Map([
   ...foods.map((food) => [food.replaceAll("-", ""), food] as const),
 ]);
 
-const spellingsByKey = new Map<string, string[]>();
-for (const spelling of spellings.keys()) {
-  for (const key of spellingKeys(spelling)) add(spellingsByKey, key, [spelling]);
+const byKey = new Map<string, string[]>();
+
+/** Filled at the first slip, to keep it out of every start. */
+function spellingsWithKey(key: string): string[] {
+  if (byKey.size === 0) {
+    for (const spelling of spellings.keys()) {
+      for (const each of spellingKeys(spelling)) add(byKey, each, [spelling]);
+    }
+  }
+  return byKey.get(key) ?? [];
 }
 
 /** The food under all its names, and likewise every food of its kind. */
@@ -49,7 +56,7 @@ function satisfying(food: string): string[] {
 }
 
 function nearestSpellings(token: string): string[] {
-  const near = distinct(lookupKeys(token).flatMap((key) => spellingsByKey.get(key) ?? []));
+  const near = distinct(lookupKeys(token).flatMap(spellingsWithKey));
   const slips = near.map((spelling) => slipsBetween(token, spelling) ?? Number.POSITIVE_INFINITY);
   const fewest = Math.min(...slips);
   return near.filter((_, at) => Number.isFinite(fewest) && slips[at] === fewest);

@@ -5,7 +5,7 @@ import { type List, PAGE_SIZE } from "@dish/domain/http/fields";
 import { isFood } from "@dish/domain/search/glossary";
 import { rankMatches } from "@dish/domain/search/match";
 import { parseQuery, type Query } from "@dish/domain/search/query";
-import { halvesOf } from "@dish/domain/search/spelling";
+import { halvesOf, slipsBetween } from "@dish/domain/search/spelling";
 import { distinct, isFiller, spelledOut, squash, tokensOf } from "@dish/domain/search/tokens";
 import { frenchCityNames } from "./french-city-names";
 
@@ -95,23 +95,28 @@ export async function cityAtEndOf(text: string): Promise<NamedCity | undefined> 
   return undefined;
 }
 
-function largestHolding(parts: string[], all: KnownCity[]): KnownCity[] {
+type Net = (keys: string) => boolean;
+
+function largestIn(net: Net, all: KnownCity[]): KnownCity[] {
   const found: KnownCity[] = [];
-  const [first, ...others] = parts;
-  if (first === undefined) return found;
-  for (const city of all) {
-    if (!city.keys.includes(first) || !others.every((part) => city.keys.includes(part))) continue;
-    if (found.push(city) === MOST_CANDIDATES) break;
-  }
+  for (const city of all) if (net(city.keys) && found.push(city) === MOST_CANDIDATES) break;
   return found;
 }
 
-/** The namesakes, and the largest that hold the typed tokens, all but the last, or half the whole. */
+/** The cities that may match, for `rankMatches` to judge. */
 function candidatesFor({ full, readings: [typed = []] }: Query, all: KnownCity[]): KnownCity[] {
   const { head = full, tail = full } = halvesOf(full) ?? {};
+  const [start, end] = [` ${head}`, `${tail} `];
   const tokens = typed.map(({ text }) => spelledOut(text));
-  const nets = [[` ${full} `], [` ${head}`], [`${tail} `], tokens, tokens.slice(0, -1)];
-  return distinct(nets.flatMap((parts) => largestHolding(parts, all)));
+  const holding =
+    (parts: string[]): Net =>
+    (keys) =>
+      parts.length > 0 && parts.every((part) => keys.includes(part));
+  const spelledAlike: Net = (keys) =>
+    (keys.includes(start) || keys.includes(end)) &&
+    keys.split(" ").some((key) => key !== "" && slipsBetween(full, key) !== undefined);
+  const nets = [spelledAlike, ...[[start], tokens, tokens.slice(0, -1)].map(holding)];
+  return distinct(nets.flatMap((net) => largestIn(net, all)));
 }
 
 function citiesMatching(query: Query, all: KnownCity[]): KnownCity[] {
