@@ -7,6 +7,8 @@ it("needs no setting, and takes an empty one as unset", () => {
   expect(readSettings({ PORT: "", DATABASE_URL: "" })).toEqual({
     PORT: 3000,
     TRUSTED_PROXIES: 0,
+    APP_STORE_ROOTS: [],
+    ALLOW_SANDBOX_RECEIPTS: false,
     S3_REGION: "us-east-1",
     OIDC_PROVIDERS: [],
     EXTRA_ORIGINS: [],
