@@ -1,3 +1,4 @@
+import { mergeDish } from "@dish/domain/dishes/endpoints";
 import { listReportGroups } from "@dish/domain/moderation/endpoints";
 import type { Page } from "@playwright/test";
 import type { TestServer } from "./support/server";
@@ -314,4 +315,38 @@ test("pins and the sheet do not wait for the map library", async ({ server, open
   await expect(pin(page, "Pizza margherita")).toBeInViewport();
   await expect(page.getByRole("link", { name: /Pizza.*this week/ })).toBeInViewport();
   await expect(page.locator("canvas")).toHaveCount(0);
+});
+
+test("a dish that turns out to be merged loses its pin at once", async ({ server, open }) => {
+  const NICE = { lat: 43.7, lng: 7.26 };
+  const cook = await server.person("Kim");
+  const { id: placeId } = await server.place("La Merenda Bleue", NICE);
+  const kept = await server.publishReview(cook, { placeId, dishName: "Socca", rating: 3 });
+  const twin = await server.publishReview(cook, { placeId, dishName: "Soka", rating: 5 });
+  const page = await open(cook, "/app/", standingAt(NICE));
+  await expect(pin(page, "Soka")).toBeVisible();
+
+  const merge = { params: { id: twin.dishId ?? "" }, body: { intoId: kept.dishId ?? "" } };
+  await (await server.moderator()).call(mergeDish, merge);
+  await pin(page, "Soka").click();
+  await expect(page.getByRole("heading", { name: "Socca" })).toBeVisible();
+  await page.goBack();
+  await expect(pin(page, "Socca")).toBeVisible();
+  await expect(pin(page, "Soka")).toHaveCount(0);
+});
+
+test("in another city, the nearest match is that city's, and a failure fits the sheet", async ({
+  server,
+  open,
+}) => {
+  const { ana } = await menuOf(server);
+  const place = await server.place("Forno Croix-Rousse", { lat: 45.9, lng: 4.83 });
+  await server.publishReview(ana, { placeId: place.id, dishName: "Pizza bianca" });
+  const page = await open(ana, `/app/?q=pizza&at=${LYON.lat},${LYON.lng}`, standingAt(MARAIS));
+  await button(page, "None here. Go to the nearest").click();
+  await expect(pin(page, "Pizza bianca")).toBeInViewport();
+
+  await page.route("**/dishes/list?*", (route) => route.fulfill({ status: 400 }));
+  await page.getByRole("searchbox").fill("sushi");
+  await expect(button(page, "Retry")).toBeInViewport({ ratio: 1 });
 });

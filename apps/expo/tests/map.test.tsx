@@ -199,6 +199,18 @@ test("offline, pins that were seen are laid out again for a new view or a search
   expect(screen.queryByLabelText(RAMEN_PIN) === null).toBe(true);
 });
 
+test("a dish that no pin can be hiding any more does not come back offline", async () => {
+  const gone = { ...ramen, id: "00000000-0000-4000-8000-0000000000d2", name: "Gone", lng: 2.346 };
+  await openMap({ answer: () => rememberDishes([gone]) });
+  await screen.findByLabelText(RAMEN_PIN);
+  fireEvent(map(), "mapReady");
+  act(() => onlineManager.setOnline(false));
+  const view = { latitude: 48.86, longitude: 2.349, latitudeDelta: 0.02, longitudeDelta: 0.02 };
+  fireEvent(map(), "regionChangeComplete", view);
+  expect(await screen.findByLabelText(RAMEN_PIN)).toBeTruthy();
+  expect(screen.queryByLabelText(/^Gone at/)).toBeNull();
+});
+
 test("offline, a well-reviewed dish leads its pin, ahead of one with a single five", async () => {
   await openMap();
   await screen.findByLabelText(RAMEN_PIN);

@@ -58,7 +58,8 @@ async function prepare({ kind, one, other, rating }) {
     const diner = among(diners, one);
     const placeId = among(places, other >> 2).id;
     const fields = { placeId, dishName: name, cuisine, rating, mediaId: await diner.upload() };
-    return approval(await diner.post("/reviews", fields));
+    const bill = { price: 1 + (other % 20), tags: [among(["vegan", "halal", "spicy"], other)] };
+    return approval(await diner.post("/reviews", { ...fields, ...bill }));
   }
   switch (kind) {
     case "edit":

@@ -1,3 +1,4 @@
+import { usePosition } from "@dish/app/components/location/use-position";
 import { DISTRICT_ZOOM, STREET_ZOOM } from "@dish/app/components/map/camera";
 import { MapCanvas } from "@dish/app/components/map/map-canvas";
 import type { Pin } from "@dish/domain/dishes/dish";
@@ -74,7 +75,9 @@ export function DishMap({ view, filters }: DishMapProps): ReactNode {
   const waiting = useWaitingPins()
     .filter((pin) => showsOwn && boxHolds(box, pin))
     .filter((pin, index, all) => all.findIndex((each) => pinsOverlap(each, pin, zoom)) === index);
-  const dots = layOutDots(useDots(view, filters), [...pins, ...waiting], zoom);
+  const { position: device } = usePosition();
+  const around = { zoom, east: box.east, pins: [...pins, ...waiting], device };
+  const dots = layOutDots(useDots(view, filters), around);
   useComeDown(view, isEmpty && !isFiltered(filters));
 
   function openMore(pin: Pin) {
@@ -97,7 +100,8 @@ export function DishMap({ view, filters }: DishMapProps): ReactNode {
             <WaitingPin
               key={`${pin.reviewId} ${pin.thumbhash}`}
               pin={pin}
-              isBeside={pins.some((other) => pinsOverlap(other, pin, zoom))}
+              pins={pins}
+              zoom={zoom}
             />
           ))}
           {dots.map(({ id, name, lat, lng, nameWidth }) => (

@@ -14,7 +14,7 @@ export function ListHeading({ title, note, actions }: ListHeadingProps): ReactNo
   const isLarge = useIsLargeText();
   const caption = note ? <Text variant="caption">{note}</Text> : null;
   return (
-    <View className="pr-2 pb-1 pl-4">
+    <View className="pr-2 pb-2 pl-4">
       <View className="min-h-10 flex-row items-center gap-2">
         <View className="flex-1">
           <Heading className={isLarge ? "text-xs" : "leading-6"}>{title}</Heading>

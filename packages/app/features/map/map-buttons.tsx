@@ -27,10 +27,10 @@ export function LocateButton({ view }: { view: MapView }): ReactNode {
 }
 
 /** It stands in a list's heading, since over the map it would cover pins. */
-export function RateButton(): ReactNode {
+export function RateButton({ isCompact }: { isCompact?: boolean }): ReactNode {
   const { t } = useLingui();
   const rate = () => router.push("/review/new");
-  return useIsLargeText() ? (
+  return useIsLargeText() || isCompact ? (
     <IconButton
       icon={Camera}
       className="bg-primary web:hover:bg-teal"

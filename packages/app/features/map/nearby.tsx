@@ -25,6 +25,8 @@ interface Part {
   title: string;
   note?: string;
   rows: ReactNode;
+  /** Each row has a button to rate with, so the heading's can be small. */
+  hasButtons?: boolean;
 }
 
 /** Trending, then the best dishes, then places to be first at: each while those before are few. */
@@ -63,6 +65,7 @@ function useNearby() {
     unrated.length > 0 && {
       title: t`Not rated yet, nearby`,
       rows: <PlaceList places={unrated} isUnrated />,
+      hasButtons: true,
     },
   ];
   return {
@@ -81,8 +84,8 @@ export function NearbyHeading({ action }: { action?: ReactNode }): ReactNode {
       actions={
         <>
           {isFromMap && <ChangeCityButton />}
-          <RateButton />
-          {action}
+          <RateButton isCompact={isFromMap || first?.hasButtons} />
+          {action ?? <View className="w-2" />}
         </>
       }
     />

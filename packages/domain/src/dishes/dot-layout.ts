@@ -1,3 +1,4 @@
+import { wrapLongitude } from "@dish/domain/geo/box";
 import { project } from "@dish/domain/geo/mercator";
 import type { Position } from "@dish/domain/geo/position";
 import { PIN_SIZE } from "./pin-layout";
@@ -8,8 +9,9 @@ export const DOT_SIZE = 32;
 
 const LETTER_WIDTH = 6.8;
 const WIDEST_NAME = 140;
-/** Names keep this much clear above and below, so that a street of restaurants stays calm. */
-const NAME_GAP = 76;
+const NAME_HEIGHT = 12;
+/** Names keep this far from each other, so that a street of restaurants stays calm. */
+const NAME_GAP = { across: 40, down: 90 };
 
 export interface LaidDot extends Dot {
   /** Of the name on its right, or 0 where there is no room for one. */
@@ -30,32 +32,49 @@ function overlap(one: Area, other: Area): boolean {
   );
 }
 
+const worldPoints = (zoom: number) => 256 * 2 ** zoom;
+
 function areaAt(position: Position, zoom: number, size: Pick<Area, "width" | "height">): Area {
   const { x, y } = project(position);
-  return { x: x * 256 * 2 ** zoom, y: y * 256 * 2 ** zoom, ...size };
+  return { x: x * worldPoints(zoom), y: y * worldPoints(zoom), ...size };
 }
 
 export function pinsOverlap(one: Position, other: Position, zoom: number): boolean {
   return overlap(areaAt(one, zoom, PIN_SIZE), areaAt(other, zoom, PIN_SIZE));
 }
 
-/** Earlier dots win. One under a pin or another dot is left out, and a name covers nothing. */
-export function layOutDots(dots: Dot[], pins: Position[], zoom: number): LaidDot[] {
-  const taken = pins.map((pin) => areaAt(pin, zoom, PIN_SIZE));
-  const shown = dots.flatMap((dot) => {
-    const area = areaAt(dot, zoom, { width: DOT_SIZE, height: DOT_SIZE });
-    if (taken.some((other) => overlap(other, area))) return [];
-    taken.push(area);
-    return [{ dot, area }];
-  });
-  const names: Area[] = [];
-  return shown.map(({ dot, area }) => {
+interface Surroundings {
+  zoom: number;
+  /** The view's right edge, which a name must not cross. */
+  east: number;
+  pins: Position[];
+  device: Position | null;
+}
+
+/** Earlier dots win: one that would lie under a pin, the device, a dot or a name is left out. */
+export function layOutDots(dots: Dot[], { zoom, east, pins, device }: Surroundings): LaidDot[] {
+  const dotAt = (at: Position) => areaAt(at, zoom, { width: DOT_SIZE, height: DOT_SIZE });
+  const taken = [
+    ...pins.map((pin) => areaAt(pin, zoom, PIN_SIZE)),
+    ...(device ? [dotAt(device)] : []),
+  ];
+  const isFree = (area: Area) => !taken.some((other) => overlap(other, area));
+  const nameZones: Area[] = [];
+  return dots.flatMap((dot) => {
+    const area = dotAt(dot);
+    if (!isFree(area)) return [];
     const width = Math.min(WIDEST_NAME, Math.ceil(dot.name.length * LETTER_WIDTH) + 8);
-    const name = { ...area, x: area.x + (DOT_SIZE + width) / 2, width };
-    const isClear =
-      !taken.some((other) => other !== area && overlap(other, name)) &&
-      !names.some((other) => overlap({ ...other, height: NAME_GAP }, name));
-    if (isClear) names.push(name);
-    return { ...dot, nameWidth: isClear ? width : 0 };
+    const name = { ...area, x: area.x + (DOT_SIZE + width) / 2, width, height: NAME_HEIGHT };
+    const zone = { ...name, width: width + NAME_GAP.across, height: NAME_GAP.down };
+    const roomOnTheRight = (wrapLongitude(east - dot.lng) / 360) * worldPoints(zoom);
+    const isNamed =
+      roomOnTheRight >= DOT_SIZE / 2 + width &&
+      isFree(name) &&
+      !nameZones.some((other) => overlap(other, zone));
+    taken.push(area);
+    if (!isNamed) return { ...dot, nameWidth: 0 };
+    taken.push(name);
+    nameZones.push(zone);
+    return { ...dot, nameWidth: width };
   });
 }

@@ -57,7 +57,7 @@ function presentCard(context: ViewerContext, row: CardRow): Dish {
 }
 
 const cardsByIds = oncePerDatabase((db) =>
-  selectCards(db, sql.placeholder("viewerId"))
+  selectCards(db, sql`(select ${sql.placeholder("viewerId")}::uuid)`)
     // Unread ids keep PostgreSQL on one plan, which costs more to make than to run.
     .where(sql`${dishes.id} = any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`)
     .prepare("dish_cards"),

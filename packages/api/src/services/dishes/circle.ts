@@ -18,11 +18,11 @@ const FEW_REVIEWS = 50;
 /** An array, which PostgreSQL works out once for a whole statement. */
 function friendsOf(viewerId: UserRef): SQL {
   return sql`array(
-    select ${users.id} from ${users}
-    where ${users.id} = any(array(
+    select friend_id from (
       select ${friendships.userB} from ${friendships} where ${friendships.userA} = ${viewerId}
       union all select ${friendships.userA} from ${friendships} where ${friendships.userB} = ${viewerId}
-    )) and ${personVisibleTo(viewerId)}
+    ) ties (friend_id)
+    where (select ${personVisibleTo(viewerId)} from ${users} where ${users.id} = friend_id)
   )`;
 }
 
@@ -65,5 +65,8 @@ export function ratedBy(who: "me" | "friends", viewerId: string): SQL {
     who === "me"
       ? sql`${reviews.authorId} = ${viewerId}`
       : sql`${reviews.authorId} = any(${friendsOf(viewerId)}) and ${reviews.rating} >= ${RATED_WELL}`;
-  return sql`select distinct ${reviews.dishId} from ${reviews} where ${authors} and ${reviewIsApproved}`;
+  // Taken for a few rows, so that each is looked up and no table is read whole.
+  return sql`select unnest(array(
+    select ${reviews.dishId} from ${reviews} where ${authors} and ${reviewIsApproved}
+  ))`;
 }
