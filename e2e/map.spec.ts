@@ -279,16 +279,13 @@ test("saving takes three requests, holds offline, and leads the map there", asyn
   await button(page, "Save to Want to try").click();
   await expect(button(page, "Remove from Want to try")).toBeVisible();
   answer();
+  const [saved, dish] = ["/account/saved-dishes", `/dishes/${quenelle.dishId}`];
   await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toMatch(/account\/saved-dishes/);
-  expect(new Set(requests)).toEqual(
-    new Set([
-      `/account/saved-dishes/${quenelle.dishId}`,
-      `/dishes/${quenelle.dishId}`,
-      "/account/saved-dishes",
-    ]),
-  );
+    .poll(() => new Set(requests))
+    .toEqual(new Set([`${saved}/${quenelle.dishId}`, dish, saved]));
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain(`"queryKey":["${saved}"`);
   expect(requests).toHaveLength(3);
 
   await page.goBack();
