@@ -1,16 +1,15 @@
-import type { Db } from "@dish/api/db/database";
 import { reviews } from "@dish/api/db/schema/reviews";
-import { and, desc, gte, lte, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, gte, lte, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 /**
  * The ids of a dish's newest reviews. The planner expects a handful on any dish, and would join and
  * sort them all. Asked for a range of dishes in the index's own order, it walks the index and stops.
+ * The limit is a literal, or a prepared statement that holds this would be planned on every call.
  */
-export function latestReviewsOf(db: Db, dishId: SQLWrapper, where: SQL | undefined, most: number) {
-  return db
-    .select({ id: reviews.id })
-    .from(reviews)
-    .where(and(gte(reviews.dishId, dishId), lte(reviews.dishId, dishId), where))
-    .orderBy(desc(reviews.dishId), desc(reviews.seq))
-    .limit(most);
+export function latestReviewsOf(dishId: SQLWrapper, where: SQL | undefined, most: number): SQL {
+  return sql`(
+    select ${reviews.id} from ${reviews}
+    where ${and(gte(reviews.dishId, dishId), lte(reviews.dishId, dishId), where)}
+    order by ${reviews.dishId} desc, ${reviews.seq} desc limit ${sql.raw(String(most))}
+  )`;
 }

@@ -13,7 +13,7 @@ import { currentDishId } from "./identity";
 import { latestReviewsOf } from "./latest-reviews";
 
 function photosOf(db: Db, viewerId: UserRef, dishId: SQLWrapper, most: number, also?: SQL) {
-  const latest = latestReviewsOf(db, dishId, and(reviewPublishedTo(viewerId), also), most);
+  const latest = latestReviewsOf(dishId, and(reviewPublishedTo(viewerId), also), most);
   return db
     .select({ reviewId: reviews.id, seq: reviews.seq, key: media.key, thumbhash: media.thumbhash })
     .from(reviews)

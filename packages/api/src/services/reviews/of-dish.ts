@@ -37,7 +37,7 @@ const readBoosted = oncePerDatabase((db) =>
 
 const readPage = oncePerDatabase((db) => {
   const older = and(published, unboosted, lt(reviews.seq, given("before")));
-  const page = latestReviewsOf(db, dishId, older, PAGE_LIMIT);
+  const page = latestReviewsOf(dishId, older, PAGE_LIMIT);
   return selectReviews({ db, viewer }, inArray(reviews.id, page)).prepare("dish_reviews");
 });
 
