@@ -6,7 +6,7 @@ import { boxAround, boxOfAll, formatBox } from "@dish/domain/geo/box";
 import { metresBetween, type Position } from "@dish/domain/geo/position";
 import { positionQuery } from "@dish/domain/http/fields";
 import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useRef } from "react";
 import type { Filters } from "./filters";
 import type { MapView } from "./use-view";
 
@@ -49,14 +49,17 @@ export function useLinkedView(view: MapView, filters: Filters): void {
   const { fit, at } = useLocalSearchParams();
   const { isSettled } = useMapOrigin();
   const frameMatches = useFrameMatches(view, filters);
-  const follow = useEffectEvent(() => {
+  const link = (fit || at) && isSettled ? `${fit} ${at}` : undefined;
+  const followed = useRef<string>(undefined);
+  // Not `useEffectEvent`, which keeps its first render's values inside a `memo`, as the layouts are.
+  useEffect(() => {
+    if (followed.current === link) return;
+    followed.current = link;
+    if (!link) return;
     const [lat, lng] = String(at).split(",");
     const spot = positionQuery.safeParse({ lat, lng }).data;
     if (spot) view.aimAt({ ...spot, zoom: STREET_ZOOM });
     else if (fit) frameMatches();
     router.setParams({ fit: undefined, at: undefined });
   });
-  useEffect(() => {
-    if ((fit || at) && isSettled) follow();
-  }, [fit, at, isSettled]);
 }
