@@ -45,12 +45,13 @@ export function BothLoved({ taste, name }: TasteProps): ReactNode {
 
 export function FavouritesToTry({ taste, name }: TasteProps): ReactNode {
   const { t } = useLingui();
+  const verdict = (displayName: string, rating: number) => t`${displayName} gave it ${rating}`;
   if (taste.toTry.length === 0) return null;
   return (
     <Section title={t`${name}’s favourites to try`}>
       {taste.toTry.map((dish) => (
         <View key={dish.id} className="-mr-2 flex-row items-center gap-1">
-          <DishRow dish={dish} className="flex-1" />
+          <DishRow dish={dish} reason={verdict(name, dish.theirRating)} className="flex-1" />
           <SaveButton dish={dish} variant="ghost" />
         </View>
       ))}
