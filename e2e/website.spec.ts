@@ -1,4 +1,3 @@
-import { gzipSync } from "node:zlib";
 import { getAccount } from "@dish/domain/account/endpoints";
 import { signInAs } from "./support/steps";
 import { expect, expectAccessible, test } from "./support/test";
@@ -89,13 +88,16 @@ test("an account is closed on the website, which keeps a session of its own", as
   await expect(page.getByText("Jo", { exact: true })).toBeVisible();
 });
 
-test("the app's first load, before the map, is under 1 MB gzipped", async ({ server, request }) => {
+test("the app's first load, before the map, is under 530 kB as sent", async ({
+  server,
+  request,
+}) => {
   const html = await (await request.get(`${server.origin}/app/`)).text();
-  const files = new Set(html.match(/\/app\/[^"]+\.(js|css)/g));
   let bytes = 0;
-  for (const file of files) {
-    bytes += gzipSync(await (await request.get(server.origin + file)).body()).length;
+  for (const file of new Set(html.match(/\/app\/[^"]+\.(js|css)/g))) {
+    const sent = await request.head(server.origin + file, { headers: { "Accept-Encoding": "br" } });
+    bytes += Number(sent.headers()["content-length"]);
   }
   expect(bytes).toBeGreaterThan(100_000);
-  expect(bytes).toBeLessThan(1_000_000);
+  expect(bytes).toBeLessThan(530_000);
 });

@@ -5,8 +5,11 @@ import zlib from "node:zlib";
 
 const TEXT_FILES = /\.(html|css|m?js|json|svg|txt)$/;
 const WORTH_COMPRESSING_BYTES = 1024;
-// The highest quality takes twenty times as long, for a tenth less.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+/** The highest quality takes twenty times as long for a tenth less, which only the first load is worth. */
+function brotliFor(name) {
+  const quality = /web.index-\w+\.js$/.test(name) ? 11 : 9;
+  return { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quality } };
+}
 
 /**
  * Writes `.br` and `.gz` twins, which the server sends to browsers that take them.
@@ -21,7 +24,7 @@ export async function precompress(folder) {
       const file = path.join(folder, name);
       const text = await readFile(file);
       if (text.length < WORTH_COMPRESSING_BYTES) return;
-      await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(text, BROTLI));
+      await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(text, brotliFor(name)));
       await writeFile(`${file}.gz`, await promisify(zlib.gzip)(text, { level: 9 }));
     }),
   );
