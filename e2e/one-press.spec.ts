@@ -57,9 +57,10 @@ for (const [way, press] of Object.entries(hurriedWays)) {
     const ana = await server.person("Ana");
     const { id } = await server.publishReview(ana);
     const earned = await movesOf(server, ana.id);
-    const page = await open(ana, `/app/shop?reviewId=${id}`);
-    await press(() => inDialog(page, "Buy 600 coins for €9.99"), /purchases$/);
+    const page = await open(ana, "/app/shop");
+    await press(() => button(page, "Buy 600 coins for €9.99"), /purchases$/);
     await expect(words(page, "Added to your balance: 600 coins")).toBeVisible();
+    await page.goto(`/app/shop?reviewId=${id}`);
     await press(() => inDialog(page, "Spend 50 coins"), /spend$/);
     await expect(words(page, "Your review is boosted")).toBeVisible();
     await page.getByRole("button", { name: /^A week of Premium/ }).click();

@@ -1,9 +1,11 @@
 import { reconnections } from "@dish/app/provider/live/events";
 import { useAccount } from "@dish/app/provider/session/hooks";
 import { ApiError } from "@dish/app/utils/api/api-error";
+import { apiFailures } from "@dish/app/utils/api/call";
 import { showFailure } from "@dish/app/utils/api/show-failure";
 import { useSingleMutation } from "@dish/app/utils/api/use-single-mutation";
 import type { ProductId } from "@dish/domain/coins/products";
+import { SECOND_MS } from "@dish/domain/time/durations";
 import { toast } from "@dish/ui/src/elements/toast";
 import { t } from "@lingui/core/macro";
 import type { UseMutationResult } from "@tanstack/react-query";
@@ -15,6 +17,8 @@ interface Checkout<Id extends ProductId> {
   buy: UseMutationResult<boolean, unknown, Id>;
   restore: UseMutationResult<number, unknown, void>;
 }
+
+const TRY_AGAIN_MS = 20 * SECOND_MS;
 
 const announceArrival = () => toast.success(t`Your purchase has arrived.`);
 
@@ -62,6 +66,18 @@ export function useInterruptedPurchases(): void {
         () => undefined,
       );
     complete();
-    return reconnections.listen(complete);
+    let later: ReturnType<typeof setTimeout> | undefined;
+    const stopReconnections = reconnections.listen(complete);
+    // One dropped answer leaves the socket open, and so brings no reconnection.
+    const stopFailures = apiFailures.listen(({ isTemporary }) => {
+      if (!isTemporary) return;
+      clearTimeout(later);
+      later = setTimeout(complete, TRY_AGAIN_MS);
+    });
+    return () => {
+      clearTimeout(later);
+      stopReconnections();
+      stopFailures();
+    };
   }, [billing]);
 }
