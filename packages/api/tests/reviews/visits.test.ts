@@ -51,6 +51,24 @@ describe("eating a dish again", () => {
     ]);
   });
 
+  test("lets a moderator take down a visit that is not the public one yet", async () => {
+    const { ana, first } = await ateTwice();
+    const old = { dishId: first.dishId, text: "An insult", eatenOn: "2026-12-20" };
+    const { id } = await server.postReview(ana, old);
+    const entry = await server.entryFor(id);
+    await server.approve(id);
+    await server.moderator.ok("POST", `/moderation/queue/${entry.id}/take-down`, {
+      reason: "Rude",
+    });
+
+    const [latest, takenDown] = await diaryOf(ana);
+    expect(takenDown).toMatchObject({ status: "rejected", rejectionReason: "Rude" });
+    await ana.ok("DELETE", `/account/visits/${latest.visitId}`);
+    expect(await server.moderator.items(`/dishes/${first.dishId}/reviews`)).toMatchObject([
+      { text: "Cold" },
+    ]);
+  });
+
   test("while the first visit waits keeps both, whichever is approved first", async () => {
     const ana = await signUp();
     const dish = { placeId: (await server.addPlace()).id, dishName: "Ramen" };

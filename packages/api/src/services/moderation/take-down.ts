@@ -9,6 +9,7 @@ import { dropOwnersDetails } from "@dish/api/services/places/disown";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
 import { logDecision } from "@dish/api/services/queue/log";
 import { requireVersion } from "@dish/api/services/reviews/approve";
+import { takeDownVisit } from "@dish/api/services/reviews/moderation";
 import type { ContentKind } from "@dish/domain/moderation/kinds";
 import { and, eq, gt, isNotNull } from "drizzle-orm";
 import { contentHandlers, reportHandlers } from "./registry";
@@ -27,13 +28,15 @@ const rejectAfterAll: TakeDown = async (context, entry, reason) => {
   });
 };
 
-const { review, user } = reportHandlers;
+const { user } = reportHandlers;
 
+/** An earlier visit too, which would turn public if its author deleted the later ones. */
 const takeDownVersion: TakeDown = async (context, { targetId }, reason) => {
-  const { id, leadingVersionId } = (await requireVersion(context, targetId)).review;
-  if (leadingVersionId !== targetId)
-    throw new Problem("superseded", "Another visit is the public one.");
-  await review.act(context, id, "remove", reason);
+  const visit = await requireVersion(context, targetId);
+  if (visit.version.status !== "approved") {
+    throw new Problem("already_decided", "This is already down.");
+  }
+  await takeDownVisit(context, visit, reason);
 };
 
 const takeDownOwnersWords: TakeDown = async (context, entry, reason) => {

@@ -10,7 +10,7 @@ import { approveVersion, rejectVersion, requireVersion } from "./approve";
 import { reviewCards } from "./cards";
 import { getReview } from "./own";
 import { removeReviews, removeVersion } from "./remove";
-import { type ReviewRecord, versionIsUnpublished, versionsWhere } from "./versions";
+import { isPublic, type VersionOfReview, versionIsUnpublished, versionsWhere } from "./versions";
 
 export const reviewContent: ContentHandler = {
   lockFirst: lockCatalogue,
@@ -25,56 +25,53 @@ export const reviewContent: ContentHandler = {
 };
 
 /**
- * The public visit becomes a rejected one, so that its author sees why and can mend it. Answers the
- * review, unless there is nobody to tell.
+ * An approved visit becomes a rejected one, so that its author sees why and can mend it. Hold
+ * `lockCatalogue`.
  */
-export async function takeDownReview(
+export async function takeDownVisit(
   context: Context,
-  reviewId: string,
+  visit: VersionOfReview,
   reason: string,
-): Promise<ReviewRecord | undefined> {
-  await lockCatalogue(context);
-  const [shown] = await versionsWhere(
-    context,
-    and(
-      eq(reviews.id, reviewId),
-      reviewIsApproved,
-      eq(reviews.leadingVersionId, reviewVersions.id),
-    ),
-  );
-  if (!shown?.review.dishId) return undefined;
-  const { review, version } = shown;
+): Promise<void> {
+  const { review, version } = visit;
   const author = await lockUser(context, review.authorId);
   if (author.closedAt) {
-    await removeReviews(context, eq(reviews.id, reviewId));
-    return undefined;
+    await removeReviews(context, eq(reviews.id, review.id));
+    return;
   }
   const [correction] = await versionsWhere(
     context,
     and(eq(reviewVersions.visitId, version.visitId), versionIsUnpublished),
   );
   if (correction) await removeVersion(context, correction);
-  await rejectVersion(context, shown, reason);
-  await refreshDishTotals(context, [shown.review.dishId]);
-  return review;
+  await rejectVersion(context, visit, reason);
+  if (review.dishId) await refreshDishTotals(context, [review.dishId]);
+  await notify(context, {
+    userId: review.authorId,
+    event: {
+      type: "moderation.result",
+      kind: "review",
+      targetId: isPublic(visit) ? review.id : version.visitId,
+      status: "rejected",
+      reason,
+      subject: review.dishName,
+    },
+  });
 }
 
 export const reviewReports: ReportHandler<"review"> = {
   requireVisible: getReview,
   cards: (context, ids) => reviewCards(context, "review", ids),
   async act(context, targetId, _action, reason) {
-    const review = await takeDownReview(context, targetId, reason);
-    if (!review) return;
-    await notify(context, {
-      userId: review.authorId,
-      event: {
-        type: "moderation.result",
-        kind: "review",
-        targetId,
-        status: "rejected",
-        reason,
-        subject: review.dishName,
-      },
-    });
+    await lockCatalogue(context);
+    const [shown] = await versionsWhere(
+      context,
+      and(
+        eq(reviews.id, targetId),
+        reviewIsApproved,
+        eq(reviews.leadingVersionId, reviewVersions.id),
+      ),
+    );
+    if (shown) await takeDownVisit(context, shown, reason);
   },
 };
