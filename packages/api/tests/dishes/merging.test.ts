@@ -41,6 +41,17 @@ test("a boost that was paid for passes to the review that its author keeps", asy
   expect((await ana.items("/account/coin-transactions"))[0].refId).toBe(newer.id);
 });
 
+test("a report on a review passes to the review that its author keeps", async () => {
+  const { older, newer, merge } = await twins(await signUp());
+  const sent = { targetType: "review", targetId: older.id, reason: "Made up" };
+  await (await signUp()).ok("POST", "/reports", sent);
+  await merge();
+
+  expect(await moderator.items("/moderation/reports")).toMatchObject([
+    { targetId: newer.id, target: { rating: 4 } },
+  ]);
+});
+
 test("an author's newest review is the one that they wrote or edited last", async () => {
   const ana = await signUp();
   const { older, merge } = await twins(ana);

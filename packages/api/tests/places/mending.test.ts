@@ -1,5 +1,8 @@
+import { reports } from "@dish/api/db/schema/moderation";
+import { notifications } from "@dish/api/db/schema/notifications";
 import { savePlaces } from "@dish/api/services/catalogue/save-places";
 import { readPlaceFile } from "@dish/api/services/places/import/read";
+import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { ownersOn } from "../business/owners";
 import { startMeetScene } from "../meets/scene";
@@ -282,4 +285,24 @@ describe("an owner's corrections", () => {
     }
     expect(await moderator.ok("GET", path)).toMatchObject({ wheelchair: null });
   });
+});
+
+test("closing a place erases the report of someone who has since left, and tells only the others", async () => {
+  const place = await addPlace("Le Disparu");
+  const [stays, leaves] = [await person(), await person()];
+  for (const diner of [stays, leaves]) await report(diner, "place", place.id);
+  await leaves.ok("DELETE", "/account");
+  await mend(place, "close", { reason: "Shut" });
+
+  expect(await heard(stays, "report.resolved")).toHaveLength(1);
+  expect(await server.db.$count(reports, eq(reports.reporterId, leaves.id))).toBe(0);
+  expect(await server.db.$count(notifications, eq(notifications.userId, leaves.id))).toBe(0);
+});
+
+test("a merged place's old id still lists its meets", async () => {
+  const [from, into] = [await addPlace("Ancien"), await addPlace("Nouveau")];
+  const { dishId } = await server.publishReview(await person(), { placeId: from.id });
+  const table = await meet({ dishId });
+  await mend(from, "merge", { intoId: into.id });
+  expect(await table.host.items(`/places/${from.id}/meets`)).toMatchObject([{ id: table.id }]);
 });

@@ -6,7 +6,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { saveUser, type UserRow } from "@dish/api/services/core/users";
 import { keepJoins, restoreJoins } from "@dish/api/services/meets/carry-over";
 import { pauseHosting } from "@dish/api/services/meets/hosting-pause";
-import { reportIsOpen } from "@dish/api/services/moderation/waiting";
+import { reportIsOpen } from "@dish/api/services/queue/reports";
 import {
   accountHashOf,
   HASHES_KEPT_MS,

@@ -5,10 +5,10 @@ import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { lockCatalogue, refreshDishTotals } from "@dish/api/services/dishes/totals";
 import { endMeetsAtPlace } from "@dish/api/services/meets/follow-place";
 import { type PlaceRecord, requirePlace } from "@dish/api/services/places/identity";
+import { upholdReports } from "@dish/api/services/queue/reports";
 import type { OfficePlace } from "@dish/domain/places/office-endpoints";
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import { officePlace } from "./browse-places";
-import { upholdReports } from "./open-reports";
 import { logMending, recordMending, tellOfMending } from "./record-mending";
 
 /** Its dishes are retired at the same instant, which tells them from those that were retired before. */

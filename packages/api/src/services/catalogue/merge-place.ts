@@ -16,6 +16,7 @@ import {
   withSourceSaying,
 } from "@dish/api/services/places/facts";
 import { type PlaceRecord, requirePlace } from "@dish/api/services/places/identity";
+import { passOnReports } from "@dish/api/services/queue/reports";
 import { foldReview } from "@dish/api/services/reviews/settle";
 import type { OfficePlace } from "@dish/domain/places/office-endpoints";
 import { and, eq, inArray, isNull, or } from "drizzle-orm";
@@ -26,7 +27,6 @@ import { lockForMending } from "./correct-place";
 import { followPlaces } from "./follow-places";
 import { absorbDish } from "./merge";
 import { moveClaims } from "./move-claims";
-import { passOnReports } from "./open-reports";
 import { recordMending } from "./record-mending";
 
 /** Reviews that wait for their dish to be listed. */

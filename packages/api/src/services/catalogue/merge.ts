@@ -4,11 +4,11 @@ import { fieldProblem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
 import { type DishRecord, keepAsAlias, requireDish } from "@dish/api/services/dishes/identity";
 import { lockCatalogue, refreshDishTotals } from "@dish/api/services/dishes/totals";
+import { passOnReports } from "@dish/api/services/queue/reports";
 import type { DishDetail } from "@dish/domain/dishes/dish";
 import { and, eq, inArray, notInArray } from "drizzle-orm";
 import { adoptReviews } from "./adopt-reviews";
 import { logCuration } from "./log";
-import { passOnReports } from "./open-reports";
 
 async function moveReferences(context: Context, from: DishRecord, dishId: string): Promise<void> {
   const { db } = context;

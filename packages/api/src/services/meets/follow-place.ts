@@ -2,6 +2,7 @@ import { dishes } from "@dish/api/db/schema/catalogue";
 import { meets } from "@dish/api/db/schema/meets";
 import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
+import { currentPlaceId } from "@dish/api/services/places/identity";
 import { and, eq, gt, inArray, type SQL } from "drizzle-orm";
 import { announceChange, memberIdsOf } from "./announce";
 import { callOff } from "./cancel";
@@ -11,7 +12,10 @@ import { whereAndWhen } from "./plan";
 import { updateMeet } from "./seats";
 
 export function meetIsAtPlace({ db }: Context, placeId: string): SQL {
-  const served = db.select({ id: dishes.id }).from(dishes).where(eq(dishes.placeId, placeId));
+  const served = db
+    .select({ id: dishes.id })
+    .from(dishes)
+    .where(eq(dishes.placeId, currentPlaceId(placeId)));
   return inArray(meets.dishId, served);
 }
 

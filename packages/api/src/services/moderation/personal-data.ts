@@ -1,7 +1,7 @@
 import { queueEntries, reports } from "@dish/api/db/schema/moderation";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
+import { reportIsOpen } from "@dish/api/services/queue/reports";
 import { and, eq, getTableColumns, not, or } from "drizzle-orm";
-import { reportIsOpen } from "./waiting";
 
 export function exportReports({ db, viewer }: ViewerContext): Promise<Record<string, unknown>[]> {
   // Who owns a place, or wrote a former member's review, is not the reporter's to know.

@@ -6,6 +6,7 @@ import { Problem } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
 import { loadCards } from "@dish/api/services/queue/cards";
+import { reportIsOpen } from "@dish/api/services/queue/reports";
 import type { EndpointRequest, EndpointResponse } from "@dish/domain/http/endpoint";
 import type { List } from "@dish/domain/http/fields";
 import type * as endpoints from "@dish/domain/moderation/endpoints";
@@ -13,7 +14,7 @@ import type { ReportGroup } from "@dish/domain/moderation/endpoints";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { and, count, eq, getTableColumns, gt, min, sql } from "drizzle-orm";
 import { reportHandlers } from "./registry";
-import { reportIsOpen, reportWaitsFor } from "./waiting";
+import { reportWaitsFor } from "./waiting";
 
 const REPORTS_A_DAY = 50;
 

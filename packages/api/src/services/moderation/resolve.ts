@@ -1,16 +1,14 @@
-import { reports } from "@dish/api/db/schema/moderation";
 import { users } from "@dish/api/db/schema/users";
 import { fieldProblem, Problem } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { notify } from "@dish/api/services/core/notify";
 import { dishAtPlace, logDecision } from "@dish/api/services/queue/log";
+import { answerReporters, closeReports } from "@dish/api/services/queue/reports";
 import type { EndpointRequest } from "@dish/domain/http/endpoint";
 import type * as endpoints from "@dish/domain/moderation/endpoints";
 import { isSuspension, type ReportAction, reportActions } from "@dish/domain/moderation/kinds";
-import { and, eq, inArray, isNotNull } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 import { eraseFromModeration } from "./personal-data";
 import { reportHandlers } from "./registry";
-import { reportIsOpen } from "./waiting";
 
 type Resolution = EndpointRequest<typeof endpoints.resolveReports>["body"];
 
@@ -20,14 +18,10 @@ function requireFittingAction({ targetType, action }: Resolution): void {
   throw fieldProblem("action", `For a ${targetType}, use one of: dismiss, ${allowed.join(", ")}.`);
 }
 
-/** Finishes the erasure that waited for this decision, and gives the ids of the closed accounts. */
-async function eraseForClosed(context: ViewerContext, userIds: string[]): Promise<string[]> {
-  const closed = await context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, userIds), isNotNull(users.closedAt)));
-  for (const { id } of closed) await eraseFromModeration(context, id);
-  return closed.map(({ id }) => id);
+/** Finishes the erasure that waited for this decision. */
+async function eraseIfClosed(context: ViewerContext, id: string): Promise<void> {
+  const isClosed = await context.db.$count(users, and(eq(users.id, id), isNotNull(users.closedAt)));
+  if (isClosed) await eraseFromModeration(context, id);
 }
 
 export async function resolveReports(
@@ -39,11 +33,7 @@ export async function resolveReports(
   const handler = reportHandlers[targetType];
   const target = (await handler.cards(context, [targetId])).get(targetId);
   const outcome = resolution.action === "dismiss" ? "dismissed" : "actioned";
-  const decided = await context.db
-    .update(reports)
-    .set({ state: outcome })
-    .where(and(eq(reports.targetType, targetType), eq(reports.targetId, targetId), reportIsOpen))
-    .returning();
+  const decided = await closeReports(context, targetType, [targetId], outcome);
   // Deleting what was reported does not hide who was behind it.
   const personId = target?.author?.id ?? decided[0]?.personId;
   // Before the check for an open report, which would tell them whether there is one.
@@ -65,11 +55,6 @@ export async function resolveReports(
       target?.place &&
       (target.dish ? dishAtPlace(target.dish.name, target.place.name) : target.place.name),
   });
-  const reporterIds = decided.map(({ reporterId }) => reporterId);
-  const gone = await eraseForClosed(context, personId ? [...reporterIds, personId] : reporterIds);
-  const event = { type: "report.resolved", targetType, outcome } as const;
-  await notify(
-    context,
-    ...reporterIds.filter((id) => !gone.includes(id)).map((userId) => ({ userId, event })),
-  );
+  await answerReporters(context, targetType, decided, outcome);
+  if (personId) await eraseIfClosed(context, personId);
 }

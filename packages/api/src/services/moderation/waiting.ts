@@ -1,8 +1,7 @@
 import { queueEntries, reports } from "@dish/api/db/schema/moderation";
 import { users } from "@dish/api/db/schema/users";
+import { reportIsOpen } from "@dish/api/services/queue/reports";
 import { type SQL, sql } from "drizzle-orm";
-
-export const reportIsOpen: SQL = sql`${reports.state} = 'open'`;
 
 /** What a suspended person sent is held back, and returns if the suspension is lifted. */
 export function entryWaitsFor(moderatorId: string): SQL {

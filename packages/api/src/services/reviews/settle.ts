@@ -2,6 +2,7 @@ import { onlyRow } from "@dish/api/db/rows";
 import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import type { Context } from "@dish/api/services/core/context";
 import { refileBoosts } from "@dish/api/services/core/ledger";
+import { passOnReports } from "@dish/api/services/queue/reports";
 import { desc, eq, sql } from "drizzle-orm";
 import { opinionOf } from "./opinion";
 import { settlePhotoAccess } from "./photo-access";
@@ -57,8 +58,9 @@ export async function settleReview(context: Context, id: string): Promise<boolea
 }
 
 /**
- * Makes one of two reviews that turn out to be of one dish by one person. The visits and a boost, which
- * was paid for, pass to the kept one. Hold `lockCatalogue`, and refresh both dishes' totals.
+ * Makes one of two reviews that turn out to be of one dish by one person. The visits, open
+ * reports and a boost, which was paid for, pass to the kept one.
+ * Hold `lockCatalogue`, and refresh both dishes' totals.
  */
 export async function foldReview(
   context: Context,
@@ -70,6 +72,7 @@ export async function foldReview(
   const dropped = onlyRow(await db.select().from(reviews).where(eq(reviews.id, id)).for("update"));
   await db.update(reviewVersions).set({ reviewId: keptId }).where(eq(reviewVersions.reviewId, id));
   await db.delete(reviews).where(eq(reviews.id, id));
+  await passOnReports(context, "review", id, keptId);
   await settleReview(context, keptId);
   await settlePhotoAccess(context, dropped.mediaId);
   if (!dropped.boostedUntil) return;
