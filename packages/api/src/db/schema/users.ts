@@ -23,7 +23,7 @@ export const users = pgTable(
     id: primaryId(),
     authSubject: text().unique(),
     displayName: text().notNull(),
-    /** A new name, which waits for a moderator. A refused one leaves only the reason. */
+    /** A new name, which waits for a moderator unless a rejection is set. */
     submittedName: text(),
     nameRejection: text(),
     birthDate: date(),

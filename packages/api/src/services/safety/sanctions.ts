@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import { notifications } from "@dish/api/db/schema/notifications";
 import { Problem } from "@dish/api/problem";
 import type { Context } from "@dish/api/services/core/context";
@@ -6,6 +5,7 @@ import { notify } from "@dish/api/services/core/notify";
 import type { UserRow } from "@dish/api/services/core/users";
 import { saveUser } from "@dish/api/services/core/users";
 import { discardMedia } from "@dish/api/services/media/attach";
+import { standInName } from "@dish/api/services/people/names";
 import type { ReportAction } from "@dish/domain/moderation/kinds";
 import { eq } from "drizzle-orm";
 import { startRemovingReviews } from "./review-removals";
@@ -29,8 +29,7 @@ const suspendAndRemoveReviews: Sanction = async (context, { id }, reason) => {
 };
 
 const resetName: Sanction = async (context, { id }, reason) => {
-  // A word that English and French share.
-  const displayName = `Gourmet ${randomInt(1000, 10_000)}`;
+  const displayName = standInName();
   await saveUser(context, id, { displayName });
   // They hold the old name.
   await context.db.delete(notifications).where(eq(notifications.aboutUserId, id));
