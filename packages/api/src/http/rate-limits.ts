@@ -19,6 +19,8 @@ const sharedLimits = {
   writes: { allowed: 120, per: "minute" },
   signIns: { allowed: 300, per: "minute" },
   costlyReads: { allowed: 60, per: "minute" },
+  // Refused ones count: each answer tells a little of the invitee, and cancelling refunds the rest.
+  paidInvitations: { allowed: 20, per: "day" },
 } satisfies Record<string, RateLimit>;
 
 async function consume(
@@ -72,6 +74,15 @@ function sharedLimitOf(endpoint: Endpoint): keyof typeof sharedLimits | undefine
   return endpoint.upload ? "uploads" : "writes";
 }
 
+/** Call outside a transaction, which a refusal would roll back. */
+export function countAgainst(
+  context: Context,
+  limit: keyof typeof sharedLimits,
+  caller: string,
+): Promise<void> {
+  return consume(context, `${limit} ${caller}`, sharedLimits[limit]);
+}
+
 export async function enforceRateLimits(
   context: Context,
   endpoint: Endpoint,
@@ -79,6 +90,6 @@ export async function enforceRateLimits(
 ): Promise<void> {
   const { method, path, limit } = endpoint;
   const shared = sharedLimitOf(endpoint);
-  if (shared) await consume(context, `${shared} ${caller}`, sharedLimits[shared]);
+  if (shared) await countAgainst(context, shared, caller);
   if (limit) await consume(context, `${method} ${path} ${caller}`, limit);
 }

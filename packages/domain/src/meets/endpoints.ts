@@ -25,6 +25,9 @@ import { meetTypeSchema } from "./types";
 
 const onOneMeet = { access: "member", params: idParams, response: meetDetailSchema } as const;
 
+/** Each of these makes the screens of the whole table read again. */
+const toldToTable = { ...onOneMeet, limit: { allowed: 60, per: "hour" } } as const;
+
 const personParams = idParams.extend({ userId: idSchema });
 
 export const hostMeet = endpoint({
@@ -44,6 +47,8 @@ export const editMeet = endpoint({
   path: "/meets/:id",
   summary: "Change one's meet. Its type, dish and time are fixed once a guest has joined",
   changes: ["achievements", "coins", "meets", "moderation"],
+  // An edit can invite afresh, and tells everyone who was invited by name.
+  limit: { allowed: 40, per: "day" },
   body: meetPlanSchema,
 });
 
@@ -135,7 +140,7 @@ export const removeGuest = endpoint({
 });
 
 export const setAttendance = endpoint({
-  ...onOneMeet,
+  ...toldToTable,
   method: "put",
   path: "/meets/:id/attendance",
   summary: "Tell the table that one is coming, late or there",
@@ -144,7 +149,7 @@ export const setAttendance = endpoint({
 });
 
 export const setSeatAnswers = endpoint({
-  ...onOneMeet,
+  ...toldToTable,
   method: "patch",
   path: "/meets/:id/seat",
   summary: "Tell the table one's field and aim, or whether one stays for what follows",
@@ -153,7 +158,7 @@ export const setSeatAnswers = endpoint({
 });
 
 export const setBooking = endpoint({
-  ...onOneMeet,
+  ...toldToTable,
   method: "put",
   path: "/meets/:id/booking",
   summary: "Say, as a host, whether the table is booked",
@@ -288,6 +293,8 @@ export const setDating = endpoint({
   summary: "Say who one is and hopes to meet, while open to romantic meets",
   changes: ["meets"],
   access: "member",
+  // Which meets show depends on these answers, so trying them all would read a host's.
+  limit: { allowed: 6, per: "day" },
   body: datingSchema,
   response: datingSchema,
 });

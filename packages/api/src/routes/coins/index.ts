@@ -1,3 +1,4 @@
+import { countAgainst } from "@dish/api/http/rate-limits";
 import { type Route, route, stagedRoute } from "@dish/api/http/route";
 import { verifyReceipt } from "@dish/api/services/core/redeem-receipt";
 import { listCoinTransactions } from "@dish/api/services/shop/history";
@@ -15,7 +16,10 @@ export const coinRoutes: Route[] = [
     const news = await readAppStoreNotice(context, body.signedPayload);
     await commit((transaction) => heedStore(transaction, news));
   }),
-  route(endpoints.spendCoins, (context, { body }) => spendCoins(context, body)),
+  stagedRoute(endpoints.spendCoins, async (context, { body }, commit) => {
+    if (body.kind === "invite") await countAgainst(context, "paidInvitations", context.viewer.id);
+    return commit((transaction) => spendCoins(transaction, body));
+  }),
   route(endpoints.listCoinTransactions, (context, { query }) =>
     listCoinTransactions(context, query.cursor),
   ),

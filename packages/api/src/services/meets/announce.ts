@@ -1,13 +1,13 @@
 import { onlyRow } from "@dish/api/db/rows";
 import { dishes } from "@dish/api/db/schema/catalogue";
-import { invitations, meetMembers, seatWishes } from "@dish/api/db/schema/meets";
+import { invitations, meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
 import { users } from "@dish/api/db/schema/users";
 import type { Context } from "@dish/api/services/core/context";
 import { notify, nudge } from "@dish/api/services/core/notify";
 import { noBlockBetween } from "@dish/api/services/core/visibility";
 import type { MeetChange } from "@dish/domain/meets/events";
 import { and, eq, inArray, not, or, type SQL, sql } from "drizzle-orm";
-import { invitationWaits, isClosedTo } from "./conditions";
+import { invitationWaits, isClosedTo, isInAudience } from "./conditions";
 import type { MeetRow } from "./lock";
 
 interface News {
@@ -71,7 +71,8 @@ export async function hopefulIdsOf(
   const found = await db
     .select({ id: users.id })
     .from(users)
-    .where(and(inArray(users.id, hopefuls), where));
+    .innerJoin(meets, eq(meets.id, meetId))
+    .where(and(inArray(users.id, hopefuls), isInAudience(users.id), where));
   return found.map(({ id }) => id);
 }
 

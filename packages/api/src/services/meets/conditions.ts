@@ -6,7 +6,7 @@ import { FREE_JOINS, JOIN_WINDOW_MS } from "@dish/domain/meets/join-limit";
 import { DONE_AFTER_MS } from "@dish/domain/meets/schedule";
 import { type MeetType, meetTypeRules } from "@dish/domain/meets/types";
 import { addMs } from "@dish/domain/time/durations";
-import { and, eq, gt, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { and, eq, gt, ne, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { suitsHost } from "./dating";
 
 // States are written as literals, so that the partial indexes serve prepared statements too.
@@ -67,7 +67,8 @@ export function seatsFreeFor(userId: UserRef): SQL<number> {
   return sql`case when ${isClosedTo(userId)} then 0 else ${seatsFree(userId)} end`;
 }
 
-function isInAudience(userId: UserRef): SQL {
+/** On `meets`. An invitation to a private meet outlasts the friendship, and this does not. */
+export function isInAudience(userId: UserRef): SQL {
   return sql`case ${meets.audience}
     when 'open' then true
     when 'private' then ${areFriends(userId, meets.hostId)} or ${areFriends(userId, meets.coHostId)}
@@ -103,6 +104,19 @@ export function isInvitable(meet: { id: string; type: MeetType }): SQL {
     and not ${isSeated(users.id, meet.id)}
     and not ${isClosedTo(users.id, meet.id)}
     and not ${wasRemoved(users.id, meet.id)})`;
+}
+
+/**
+ * Joins `invitations` to `users`, leaving out the secret ones: that an invitation went out by
+ * itself tells where someone lives, or whom they hope to meet.
+ */
+export function knownInvitationTo(meet: { id: string; type: MeetType }): SQL | undefined {
+  return and(
+    eq(invitations.meetId, meet.id),
+    eq(invitations.toUserId, users.id),
+    ne(invitations.reason, "nearby"),
+    meetTypeRules[meet.type].optIn ? ne(invitations.reason, "friends") : undefined,
+  );
 }
 
 /** On `users`: the join limit would let them in. Coming back to a meet uses no second join. */

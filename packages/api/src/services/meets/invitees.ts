@@ -13,7 +13,7 @@ import { friendIdsOf, interestIsMutual, mutualInterestIdsOf } from "@dish/api/se
 import type { List } from "@dish/domain/http/fields";
 import type { Invitee } from "@dish/domain/meets/endpoints";
 import { and, desc, eq, inArray, not, sql } from "drizzle-orm";
-import { isSeated } from "./conditions";
+import { isSeated, knownInvitationTo } from "./conditions";
 import { readVisibleMeet, requireSeat } from "./lock";
 
 const LATEST_REVIEWERS = 20;
@@ -41,7 +41,7 @@ export async function listInvitees(context: ViewerContext, meetId: string): Prom
     .select({ ...personColumns(viewer), tie, invitedBy: invitations.fromUserId })
     .from(users)
     .leftJoin(avatars, avatarOfUser)
-    .leftJoin(invitations, and(eq(invitations.meetId, meetId), eq(invitations.toUserId, users.id)))
+    .leftJoin(invitations, knownInvitationTo(meet))
     .where(
       and(
         inArray(users.id, candidates),

@@ -9,7 +9,7 @@ import { lockPair } from "@dish/api/services/people/lock-pair";
 import { coinPrices } from "@dish/domain/coins/prices";
 import { and, eq, sql } from "drizzle-orm";
 import { announceInvitations } from "./announce";
-import { hasJoinFor, isInvitable, meetVisibleTo, seatsFree } from "./conditions";
+import { hasJoinFor, isInvitable, knownInvitationTo, meetVisibleTo, seatsFree } from "./conditions";
 import { dropNoticesOf } from "./expire";
 import { lockMeetAsMember, meetFull, refuseUnlessOpenToGuests } from "./lock";
 
@@ -34,23 +34,22 @@ export async function sendPaidInvitation(
     .select({
       reachable: sql<boolean>`${isInvitable(meet)} and ${meetVisibleTo(users.id)} and ${hasJoinFor(meetId, now)}`,
       free: seatsFree(),
-      earlierReason: invitations.reason,
+      earlierId: invitations.id,
     })
     .from(users)
     .innerJoin(meets, eq(meets.id, meetId))
-    .leftJoin(invitations, and(eq(invitations.meetId, meetId), eq(invitations.toUserId, users.id)))
+    .leftJoin(invitations, knownInvitationTo(meet))
     .where(and(eq(users.id, toUserId), personVisibleTo(viewer.id)));
-  const { reachable, free, earlierReason } = orNotFound(found, "person");
+  const { reachable, free, earlierId } = orNotFound(found, "person");
   refuseUnlessOpenToGuests(meet, now);
   if (free === 0) throw meetFull();
   // Or a refusal would tell of the person's preferences to someone with nothing to spend.
   refuseIfShort(self.coins);
+  // First, or one invitation would let its sender watch the person's reach change for nothing.
+  if (earlierId) throw new Problem("already_invited", "This person has already been invited.");
   if (!reachable) throw new Problem("cannot_invite", "This person cannot be invited to this meet.");
-  // An automatic invitation is replaced: refusing would tell the sender where this person lives.
-  if (earlierReason && earlierReason !== "nearby") {
-    throw new Problem("already_invited", "This person has already been invited.");
-  }
 
+  // It replaces a secret one, which a refusal would give away.
   const personal = {
     fromUserId: viewer.id,
     reason: "personal",

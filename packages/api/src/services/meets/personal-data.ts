@@ -3,9 +3,10 @@ import { invitations, meetJoins, meetMembers, meets, seatWishes } from "@dish/ap
 import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
 import { and, eq, isNull, notInArray, or, sql } from "drizzle-orm";
+import { meetVisibleTo } from "./conditions";
 import { forgetDatingUnlessOptedIn, getDating } from "./dating";
 
-/** The person's own seats and descriptions, and nothing about who else was there. */
+/** The person's own seats, answers and descriptions, and no list of who else was there. */
 export function exportMeets({ db }: Context, userId: string): Promise<Record<string, unknown>[]> {
   return db
     .select({
@@ -23,6 +24,8 @@ export function exportMeets({ db }: Context, userId: string): Promise<Record<str
       field: meetMembers.field,
       aim: meetMembers.aim,
       staysOn: meetMembers.staysOn,
+      saidAbsent: meetMembers.absentIds,
+      staysInTouchWith: meetMembers.staysInTouchWith,
       title: sql`case when ${meets.hostId} = ${userId} then ${meets.title} end`,
       joinedAt: meetMembers.joinedAt,
       description: sql`case when ${meets.hostId} = ${userId} then ${meets.description} end`,
@@ -35,7 +38,10 @@ export function exportMeets({ db }: Context, userId: string): Promise<Record<str
     .orderBy(meets.startsAt);
 }
 
-/** Those received, and those paid for. The people behind them are not this person's data. */
+/**
+ * Those received, and those paid for. The people behind them are not this person's data, nor is
+ * what has become of a meet that they can no longer see.
+ */
 function exportInvitations({ db }: Context, userId: string): Promise<Record<string, unknown>[]> {
   const received = and(eq(invitations.toUserId, userId), notInArray(invitations.state, ["held"]));
   const paidFor = and(eq(invitations.fromUserId, userId), eq(invitations.reason, "personal"));
@@ -50,8 +56,8 @@ function exportInvitations({ db }: Context, userId: string): Promise<Record<stri
       createdAt: invitations.createdAt,
     })
     .from(invitations)
-    .innerJoin(meets, eq(meets.id, invitations.meetId))
-    .innerJoin(dishes, eq(dishes.id, meets.dishId))
+    .leftJoin(meets, and(eq(meets.id, invitations.meetId), meetVisibleTo(userId)))
+    .leftJoin(dishes, eq(dishes.id, meets.dishId))
     .where(or(received, paidFor))
     .orderBy(invitations.seq);
 }

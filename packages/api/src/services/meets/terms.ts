@@ -3,7 +3,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { type MeetTerm, meetTerms } from "@dish/domain/meets/meet";
 import { meetTypeRules, takesRequests } from "@dish/domain/meets/types";
 import { and, eq, ne } from "drizzle-orm";
-import { announceChange, tell } from "./announce";
+import { announceChange, hopefulIdsOf, tell } from "./announce";
 import { invitationWaits } from "./conditions";
 import type { MeetRow } from "./lock";
 import { seatOf } from "./seats";
@@ -47,6 +47,7 @@ export async function announceTerms(
       .set({ changedTerms: [...new Set([...earlier, ...terms])], attendance: null })
       .where(seatOf(meet.id, userId));
   }
+  const hopefuls = await hopefulIdsOf(context, meet.id);
   const invited = await db
     .select({ userId: invitations.toUserId })
     .from(invitations)
@@ -59,7 +60,8 @@ export async function announceTerms(
   const idsOf = (people: { userId: string }[]) => people.map(({ userId }) => userId);
   // Someone who had agreed to everything so far always hears. For the rest, repeats collapse.
   const agreed = idsOf(members.filter((member) => member.changedTerms.length === 0));
-  const rest = new Set([...idsOf([...members, ...invited]), ...turnedAway]);
+  const outsiders = [...idsOf(invited), ...turnedAway].filter((id) => hopefuls.includes(id));
+  const rest = new Set([...idsOf(members), ...outsiders]);
   await tell(context, meet, { ...news, to: agreed });
   await tell(context, meet, {
     ...news,
