@@ -1,7 +1,7 @@
 import { List, type ListProps } from "@dish/ui/src/elements/list";
 import { Spinner } from "@dish/ui/src/elements/spinner";
 import { useLingui } from "@lingui/react/macro";
-import type { ReactElement, ReactNode } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 import { LoadFailure } from "./load-failure";
 import { type QueryState, QueryView } from "./query-view";
 import { usePullToRefresh } from "./use-pull-to-refresh";
@@ -39,7 +39,8 @@ export function PagedList<Item extends { id: string }>({
     <List
       data={query.items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
+      // The list reuses a row for another item, and with no key its open dialog would go with it.
+      renderItem={({ item }) => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
       onEndReached={query.loadMore}
       {...pull}
       ListEmptyComponent={
