@@ -9,7 +9,7 @@ import { LocateFixed } from "@dish/ui/src/icons/locate-fixed";
 import { useColors } from "@dish/ui/src/theme/use-colors";
 import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { useLocate } from "./use-locate";
@@ -41,8 +41,9 @@ export function PositionPicker({
 }: PositionPickerProps): ReactNode {
   const { t } = useLingui();
   const [size, onLayout] = useSize();
-  const [zoom, setZoom] = useState(initialZoom);
-  const camera = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
+  // Held here, since `value` reaches a dialog a render late and the map would start back for the old one.
+  const [camera, setCamera] = useState({ lat, lng, zoom: initialZoom });
+  useEffect(() => setCamera(({ zoom }) => ({ lat, lng, zoom })), [lat, lng]);
   const { locate, isLocating } = useLocate(onChange);
 
   if (!useHasMap()) {
@@ -66,9 +67,9 @@ export function PositionPicker({
           camera={camera}
           size={size}
           label={t`Move the map under the pin`}
-          onMoved={({ zoom: movedZoom, ...position }) => {
-            setZoom(movedZoom);
-            onChange(position);
+          onMoved={(moved) => {
+            setCamera(moved);
+            onChange({ lat: moved.lat, lng: moved.lng });
           }}
         />
       )}
