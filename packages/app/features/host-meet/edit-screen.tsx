@@ -2,6 +2,7 @@ import { useMeetOfRoute } from "@dish/app/components/meets/use-meet";
 import { goBack } from "@dish/app/components/page/back-button";
 import { Page } from "@dish/app/components/page/page";
 import { QueryView } from "@dish/app/components/page/query-view";
+import { showFailure } from "@dish/app/utils/api/show-failure";
 import { useApiForm } from "@dish/app/utils/forms/use-api-form";
 import { editMeet } from "@dish/domain/meets/endpoints";
 import type { MeetDetail } from "@dish/domain/meets/meet";
@@ -23,6 +24,9 @@ function EditForm({ meet, title }: { meet: MeetDetail; title: string }) {
     // A draft from before the first guest may hold changes that can no longer be made or undone.
     draftKey: `meet/${meet.id}/${limits.isLocked}`,
     toInput: (values) => ({ params: { id: meet.id }, body: hostingToSend(values) }),
+    // The form is about to be replaced by a locked one, with none of its errors.
+    handles: ["meet_locked"],
+    onError: (error) => error.code === "meet_locked" && showFailure(error),
     onSuccess: () => {
       toast.success(t`Your changes are saved`);
       goBack(`/meet/${meet.id}`);

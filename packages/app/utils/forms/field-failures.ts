@@ -3,14 +3,15 @@ import { problemWords } from "@dish/app/utils/api/problem-words";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 import { notAcceptedWords } from "./issue-words";
 
-/** Puts the server's complaints by their fields, and says whether the form has any of them. */
-export function showFieldFailures<Values extends FieldValues>(
-  form: Pick<UseFormReturn<Values>, "getValues" | "setError">,
+/** Puts the server's complaints by their fields, and says whether the form has a field for any. */
+export function showFieldFailures<Values extends FieldValues, Output>(
+  form: Pick<UseFormReturn<Values, unknown, Output>, "control" | "setError">,
   error: ApiError,
 ): boolean {
-  const values = form.getValues();
-  const names = Object.keys(error.problem?.fields ?? {}).filter(
-    (name): name is Path<Values> => (name.split(".")[0] ?? name) in values,
+  const blamed = Object.keys(error.problem?.fields ?? {});
+  // Only those that were drawn, since a value with no field has nowhere to show its error.
+  const names = [...form.control._names.mount].filter((name): name is Path<Values> =>
+    blamed.some((path) => `${path}.`.startsWith(`${name}.`)),
   );
   // The server's own sentences are English, for developers.
   const message = error.code === "invalid" ? notAcceptedWords() : problemWords(error);
