@@ -11,10 +11,13 @@ type Look = Pick<ButtonProps, "variant" | "size" | "className">;
 export function CallButton({ phone, ...look }: { phone: string | null } & Look): ReactNode {
   const { t } = useLingui();
   if (!phone) return null;
+  const url = `tel:${phone.replace(/[^+\d]/g, "")}`;
   const call = () =>
-    Linking.openURL(`tel:${phone.replace(/[^+\d]/g, "")}`).catch(() =>
-      toast.error(t`This device cannot call. The number is ${phone}.`),
-    );
+    Linking.openURL(url).catch(async () => {
+      // iOS also reports a failure when its own "Call?" is cancelled.
+      const canCall = await Linking.canOpenURL(url).catch(() => false);
+      if (!canCall) toast.error(t`This device cannot call. The number is ${phone}.`);
+    });
   return (
     <Button variant="outline" icon={Phone} aria-label={t`Call ${phone}`} onPress={call} {...look}>
       {t`Call`}
