@@ -44,7 +44,7 @@ export interface Insets {
 }
 
 /** The position that lies some points to the right of a camera's centre, and below it. */
-export function positionAt(camera: Camera, right: number, down: number): Position {
+function positionAt(camera: Camera, right: number, down: number): Position {
   const world = worldWidth(camera.zoom);
   const { x, y } = project(camera);
   return unproject({ x: x + right / world, y: y + down / world });

@@ -1,5 +1,10 @@
 export const WEBSITE_MAX_LENGTH = 300;
 
+/** Node, browsers and Expo all have it, but the language's own types do not. */
+declare const URL: new (
+  address: string,
+) => Record<"protocol" | "username" | "password" | "hostname" | "href", string>;
+
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:/i;
 /** A name on the public web: no address in figures, and nothing that only a home network has. */
 const PUBLIC_HOST = /^([a-z\d_-]+\.)+(?!(local|localhost|internal|lan|home)$)[a-z][a-z\d-]+$/;
