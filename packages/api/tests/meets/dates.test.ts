@@ -1,8 +1,10 @@
+import { datingAnswers } from "@dish/api/db/schema/meets";
+import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { PARIS } from "../support/server";
 import { codesOf, idsOf, NEARBY, startMeetScene } from "./scene";
 
-const { person, people, meet, seatAtDate } = await startMeetScene();
+const { server, person, people, meet, seatAtDate } = await startMeetScene();
 
 const OPEN_TO_DATES = {
   meetTypes: ["romantic"],
@@ -108,6 +110,19 @@ describe("whom one hopes to meet", () => {
     const hosted = await table.host.see(table);
     expect([asked.hostCard.decade, hosted.requests[0].decade]).toEqual([null, 30]);
     expect(JSON.stringify([asked, hosted])).not.toMatch(/woman|seeks|1993/);
+  });
+
+  test("shows a host's decade only to someone who has asked", async () => {
+    const table = await date(await single({ showsDecade: true }));
+    const other = await person();
+    expect((await other.see(table)).hostCard.decade).toBeNull();
+    expect((await other.join(table)).body.hostCard.decade).toBe(30);
+  });
+
+  test("is erased on closing the account", async () => {
+    const someone = await single({ gender: "man" });
+    await someone.ok("DELETE", "/account");
+    expect(await server.db.$count(datingAnswers, eq(datingAnswers.userId, someone.id))).toBe(0);
   });
 
   test("is erased on opting out, and not taken without opting in", async () => {

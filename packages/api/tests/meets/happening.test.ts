@@ -79,6 +79,7 @@ test("after a friendly meet, two who both want to stay in touch become friends",
 test("a professional table sees each field and aim, and outsiders only the mix", async () => {
   const { table, host, guests, path } = await tableOf(1, { type: "professional" });
   await guests[0].ok("PATCH", `${path}/seat`, { field: "design", aim: "hiring" });
+  await host.ok("PATCH", `${path}/seat`, { field: "design" });
   expect((await guests[0].patch(`${path}/seat`, { staysOn: true })).status).toBe(400);
   expect((await host.see(table)).members[1]).toMatchObject({ field: "design", aim: "hiring" });
   expect(await (await person()).see(table)).toMatchObject({

@@ -85,3 +85,10 @@ test("a host cannot ring a friend's phone all day by editing", async () => {
   const answers = await inTurn(41, (turn) => host.edit(table, { startsAt: inHours(30 + turn) }));
   expect(codesOf(answers)).toEqual([...Array(40).fill(200), "too_often"]);
 });
+
+test("a guest cannot keep the table's screens reloading", async () => {
+  const [table, guest] = [await meet(), await person()];
+  await guest.join(table);
+  const clear = () => guest.put(`/meets/${table.id}/attendance`, { attendance: null });
+  expect(codesOf(await inTurn(61, clear))).toEqual([...Array(60).fill(200), "too_often"]);
+});

@@ -45,6 +45,16 @@ test("a held seat passes on at once when it is given up, and opens once nobody w
   expect((await first.wait(table)).body.code).toBe("seat_free");
 });
 
+test("the host cannot take away a seat that is being held", async () => {
+  const table = await meet({ seats: 3 });
+  const [stays, leaves, next] = await people(3);
+  for (const guest of [stays, leaves]) await guest.join(table);
+  await next.wait(table);
+  await leaves.leave(table);
+  expect((await table.host.edit(table, { seats: 2 })).body.fields).toHaveProperty("seats");
+  expect((await next.join(table)).body.myRole).toBe("guest");
+});
+
 test("waiting uses no join, and taking the seat does", async () => {
   const guest = await person();
   const { table, guest: leaver } = await fullTable();
