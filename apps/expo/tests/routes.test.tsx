@@ -24,7 +24,7 @@ const ROUTES: Record<string, RegExp> = {
   "(tabs)/profile": /Sample bio/,
   "+not-found": /This link leads nowhere/,
   "achievements/[code]": /Sample dishName 1/,
-  "achievements/index": /Ten dishes reviewed/,
+  "achievements/index": /Your ladders/,
   business: /Sample text 1/,
   claim: /Sample placeName 1/,
   "coin-history": /Sample subject 2/,

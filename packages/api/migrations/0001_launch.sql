@@ -1,3 +1,28 @@
+CREATE TABLE "challenge_steps" (
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"code" text NOT NULL,
+	"key" text NOT NULL,
+	"dish_id" uuid NOT NULL,
+	"picture_id" uuid NOT NULL,
+	CONSTRAINT "challenge_steps_user_id_code_key_pk" PRIMARY KEY("user_id","code","key"),
+	CONSTRAINT "challenge_steps_one_a_picture" UNIQUE("user_id","code","picture_id")
+);--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"code" text NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"recount_at" timestamp (3) with time zone,
+	CONSTRAINT "challenges_user_id_month_code_pk" PRIMARY KEY("user_id","month","code")
+);--> statement-breakpoint
+CREATE TABLE "discoverers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"credited" boolean DEFAULT false NOT NULL,
+	"notice_due_at" timestamp (3) with time zone NOT NULL,
+	"saves_told" integer DEFAULT 0 NOT NULL,
+	"ratings_told" integer DEFAULT 0 NOT NULL
+);--> statement-breakpoint
 CREATE TABLE "carried_joins" (
 	"subject_hash" text NOT NULL,
 	"meet_id" uuid NOT NULL,
@@ -89,6 +114,7 @@ DROP INDEX "users_home";--> statement-breakpoint
 DROP INDEX "listings_best_of_cuisine";--> statement-breakpoint
 DROP INDEX "listings_best_of_name";--> statement-breakpoint
 DROP INDEX "queue_entries_author";--> statement-breakpoint
+ALTER TABLE "earned_achievements" ADD COLUMN "paid_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "replies" ADD COLUMN "published_text" text;--> statement-breakpoint
 ALTER TABLE "dishes" ADD COLUMN "usual_price" double precision;--> statement-breakpoint
 ALTER TABLE "dishes" ADD COLUMN "tags" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
@@ -133,11 +159,25 @@ ALTER TABLE "reviews" ADD COLUMN "price" numeric(10, 2);--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "tags" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "leading_version_id" uuid;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "revisited_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "reviews" ADD COLUMN "neighbourhood" text;--> statement-breakpoint
 ALTER TABLE "spent_id_tokens" ADD COLUMN "retry_hash" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "submitted_name" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "name_rejection" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "discoverable" boolean;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "invitable_from" timestamp (3) with time zone;--> statement-breakpoint
+UPDATE "earned_achievements" SET "paid_at" = "unlocked_at";
+--> statement-breakpoint
+UPDATE "reviews" SET "cuisine" = "dishes"."cuisine",
+  "neighbourhood" = floor("places"."lat" * 100) || ' ' || floor("places"."lng" * 100 * cosd(round("places"."lat")))
+FROM "dishes" JOIN "places" ON "places"."id" = "dishes"."place_id"
+WHERE "dishes"."id" = "reviews"."dish_id" AND "reviews"."status" = 'approved';
+--> statement-breakpoint
+INSERT INTO "discoverers" ("user_id", "notice_due_at", "saves_told", "ratings_told")
+SELECT "created_by", 'epoch',
+  sum((SELECT count(*) FROM "saved_dishes" WHERE "dish_id" = "dishes"."id" AND "user_id" <> "created_by")),
+  sum("review_count" - 1)
+FROM "dishes" JOIN "reviews" ON "reviews"."dish_id" = "dishes"."id" AND "author_id" = "created_by" AND "status" = 'approved'
+GROUP BY "created_by";--> statement-breakpoint
 UPDATE "media" SET "brightness" = (
   SELECT coalesce(sum(get_byte(pixels, at)), 0)
   FROM decode("fingerprint", 'base64') AS pixels, generate_series(0, length(pixels) - 1) AS at
@@ -190,6 +230,9 @@ SELECT setval(pg_get_serial_sequence('review_versions', 'seq'), max("seq")) FROM
 DELETE FROM "reviews" WHERE "id" IN (SELECT "id" FROM "review_versions" WHERE "id" <> "review_id");--> statement-breakpoint
 UPDATE "reviews" SET "leading_version_id" = "id";--> statement-breakpoint
 ALTER TABLE "places" ALTER COLUMN "name_words" DROP EXPRESSION;--> statement-breakpoint
+ALTER TABLE "challenge_steps" ADD CONSTRAINT "challenge_steps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discoverers" ADD CONSTRAINT "discoverers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carried_joins" ADD CONSTRAINT "carried_joins_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dating_answers" ADD CONSTRAINT "dating_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_wishes" ADD CONSTRAINT "seat_wishes_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -203,6 +246,9 @@ ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_author_id_users_id
 ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_versions" ADD CONSTRAINT "review_versions_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_grants" ADD CONSTRAINT "provider_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "challenge_steps_of_month" ON "challenge_steps" USING btree ("user_id","month");--> statement-breakpoint
+CREATE INDEX "challenges_to_recount" ON "challenges" USING btree ("recount_at") WHERE "challenges"."recount_at" is not null;--> statement-breakpoint
+CREATE INDEX "discoverers_due" ON "discoverers" USING btree ("notice_due_at");--> statement-breakpoint
 CREATE INDEX "carried_joins_lapsing" ON "carried_joins" USING btree ("lapses_at");--> statement-breakpoint
 CREATE INDEX "seat_wishes_of_user" ON "seat_wishes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "seat_wishes_lapsing" ON "seat_wishes" USING btree ("held_until") WHERE "seat_wishes"."held_until" is not null;--> statement-breakpoint
@@ -223,6 +269,7 @@ CREATE INDEX "provider_grants_due" ON "provider_grants" USING btree ("revoke_at"
 ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_merged_into_places_id_fk" FOREIGN KEY ("merged_into") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "dishes_retired" ON "dishes" USING btree ("retired_at") WHERE "dishes"."retired_at" is not null;--> statement-breakpoint
+CREATE INDEX "dishes_followed" ON "dishes" USING btree ("created_by") WHERE "dishes"."review_count" > 1;--> statement-breakpoint
 CREATE INDEX "listings_of_place" ON "listings" USING btree ("place_id","standing");--> statement-breakpoint
 CREATE INDEX "listings_ranked_vegetarian" ON "listings" USING btree ("standing","lat","lng") WHERE 'vegetarian' = any(diets);--> statement-breakpoint
 CREATE INDEX "listings_ranked_vegan" ON "listings" USING btree ("standing","lat","lng") WHERE 'vegan' = any(diets);--> statement-breakpoint
@@ -231,6 +278,7 @@ CREATE INDEX "listings_ranked_kosher" ON "listings" USING btree ("standing","lat
 CREATE INDEX "listings_ranked_gluten_free" ON "listings" USING btree ("standing","lat","lng") WHERE 'gluten_free' = any(diets);--> statement-breakpoint
 CREATE INDEX "listings_ranked_priced" ON "listings" USING btree ("standing","lat","lng","usual_price") WHERE "listings"."usual_price" is not null;--> statement-breakpoint
 CREATE INDEX "media_owner_brightness" ON "media" USING btree ("owner_id","brightness");--> statement-breakpoint
+CREATE INDEX "media_picture" ON "media" USING btree ("picture_id");--> statement-breakpoint
 CREATE INDEX "invitations_co_host" ON "invitations" USING btree ("meet_id") WHERE "invitations"."reason" = 'co_host';--> statement-breakpoint
 CREATE INDEX "meets_nearby" ON "meets" USING gist (point(tan(radians(45 - "lat"::float8 / 2)) * cosd("lng"), tan(radians(45 - "lat"::float8 / 2)) * sind("lng"))) WHERE "meets"."state" in ('open', 'full');--> statement-breakpoint
 CREATE INDEX "reports_person" ON "reports" USING btree ("person_id");--> statement-breakpoint
@@ -238,6 +286,9 @@ CREATE UNIQUE INDEX "notifications_one_of_repeats" ON "notifications" USING btre
 CREATE INDEX "places_closed" ON "places" USING btree ("closed_at") WHERE "places"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "places_merged" ON "places" USING btree ("merged_into") WHERE "places"."merged_into" is not null;--> statement-breakpoint
 CREATE INDEX "reviews_ratings" ON "reviews" USING btree ("author_id","dish_id","rating") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
+CREATE INDEX "reviews_cuisines" ON "reviews" USING btree ("author_id","cuisine","created_at") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
+CREATE INDEX "reviews_neighbourhoods" ON "reviews" USING btree ("author_id","neighbourhood") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
+CREATE INDEX "reviews_own_at_place" ON "reviews" USING btree ("author_id","place_id") WHERE "reviews"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "users_invitable" ON "users" USING gist (point(tan(radians(45 - "home_lat"::float8 / 2)) * cosd("home_lng"), tan(radians(45 - "home_lat"::float8 / 2)) * sind("home_lng")),tstzrange("invitable_from", null)) WHERE "users"."home_lat" is not null;--> statement-breakpoint
 CREATE INDEX "users_moderators" ON "users" USING btree ("id") WHERE "users"."moderator";--> statement-breakpoint
 CREATE INDEX "listings_best_of_cuisine" ON "listings" USING gist (point(hashtext("cuisine"), hashtext("cuisine")),point("lng", "lat"),point("standing", 0)) WHERE length("listings"."cuisine") >= 0;--> statement-breakpoint

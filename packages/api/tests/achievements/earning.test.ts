@@ -1,6 +1,6 @@
 import { earnedAchievements } from "@dish/api/db/schema/achievements";
 import { cuisines } from "@dish/domain/dishes/cuisines";
-import { DAY_MS } from "@dish/domain/time/durations";
+import { DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { picture } from "../support/pictures";
@@ -40,16 +40,25 @@ describe("reviews", () => {
       "photos-10": 10,
       "discoverer-10": 10,
       "cuisines-10": 10,
+      "reviews-25": 25,
+      "discoverer-25": 25,
+      "photos-30": 30,
       "reviews-50": 50,
+      "discoverer-50": 50,
     });
     expect(await author.ok("GET", "/account")).toMatchObject({
-      coins: 90,
+      // The ladders’ 170, and the challenge of two new cuisines.
+      coins: 200,
       premiumUntil: new Date(server.now().getTime() + 30 * DAY_MS).toISOString(),
     });
     expect(await rewardsOf(author)).toEqual([
+      "discoverer-25 20",
+      "discoverer-50 30",
       "photos-10 30",
+      "photos-30 10",
       "reviews-1 10",
       "reviews-10 50",
+      "reviews-25 20",
       "reviews-50 0",
     ]);
     expect((await live.waitFor("achievement.unlocked")).code).toBe("reviews-1");
@@ -91,12 +100,13 @@ describe("reviews", () => {
     });
     await server.reject((await server.postReview(author)).id);
     await server.postReview(author, { dishId: first.dishId });
+    await server.postReview(author);
 
     expect(await verdictsOf(author, "reviews-10")).toEqual([
       "counted",
       "counted",
       "rejected",
-      "same_dish",
+      "being_checked",
     ]);
     expect(await verdictsOf(author, "photos-10")).toEqual([
       "counted",
@@ -108,18 +118,69 @@ describe("reviews", () => {
       "counted",
       "already_listed",
       "rejected",
-      "same_dish",
+      "being_checked",
     ]);
     expect(await achievementsOf(author)).toMatchObject({
-      "reviews-10": { progress: 2, pending: 0 },
+      "reviews-10": { progress: 2, pending: 1 },
       "photos-10": { progress: 1 },
     });
     expect(
       (await author.items("/account/passport"))
         .filter(({ dishCount }) => dishCount)
-        .map(({ cuisine }) => cuisine),
-    ).toEqual(["french", "thai"]);
+        .map(({ cuisine, earnedOn }) => [cuisine, earnedOn]),
+    ).toEqual([
+      ["french", "2027-01-06"],
+      ["thai", null],
+    ]);
   });
+});
+
+test("one picture on ten dishes climbs the reviewer's ladder alone", async () => {
+  const farmer = await server.signUp();
+  for (let count = 0; count < 10; count++) {
+    await server.publishReview(farmer, {
+      placeId: (await server.addPlace({ lat: 43 + count / 50 })).id,
+      cuisine: cuisines[count],
+      mediaId: await farmer.upload(await picture("always the same")),
+    });
+  }
+  expect(await earnedBy(farmer)).toEqual(["discoverer-1", "reviews-1", "reviews-10"]);
+  expect((await farmer.ok("GET", "/account")).coins).toBe(60);
+  for (const code of ["discoverer-10", "cuisines-10", "explorer-3"]) {
+    expect(await verdictsOf(farmer, code)).toEqual(["counted", ...Array(9).fill("same_photo")]);
+  }
+});
+
+test("an explorer counts neighbourhoods, and a tastemaker the dishes that others rated next", async () => {
+  const [author, other] = [await server.signUp(), await server.signUp()];
+  const rateAt = async (lat) =>
+    server.publishReview(author, {
+      placeId: (await server.addPlace({ lat })).id,
+      cuisine: "other",
+    });
+  const { dishId } = await rateAt(44.001);
+  for (const lat of [44.002, 44.021]) await rateAt(lat);
+  await server.postReview(author, { placeId: (await server.addPlace({ lat: 44.041 })).id });
+  await server.publishReview(other, { dishId });
+  expect(await achievementsOf(author)).toMatchObject({
+    "explorer-3": { progress: 2, pending: 1, unlockedAt: null },
+    "tastemaker-1": { progress: 1, unlockedAt: expect.any(String) },
+    "cuisines-5": { progress: 0, pending: 1 },
+  });
+  expect((await achievementsOf(other))["tastemaker-1"].progress).toBe(0);
+  expect(await verdictsOf(author, "explorer-3")).toEqual([
+    "counted",
+    "same_neighbourhood",
+    "counted",
+    "being_checked",
+  ]);
+});
+
+test("of two devices, one gets the whole celebration", async () => {
+  const author = await server.signUp();
+  await server.publishReview(author);
+  const claims = await Promise.all([1, 2].map(() => author.ok("POST", "/account/celebration")));
+  expect(claims.map(({ items }) => items.length).sort()).toEqual([0, 2]);
 });
 
 test("the profile photo counts among the photos, once approved", async () => {
@@ -180,6 +241,23 @@ test("the next step is a well-rated dish nearby that is new to the person", asyn
     unrated: { name: "Praline tart" },
     inNewCuisine: { name: "Falafel" },
   });
+});
+
+test("two meals of one day promise one type, and a blocked host's meal still counts", async () => {
+  const [host, guest] = [await server.signUp(), await signUpPremium(server)];
+  const { dishId } = await server.publishReview(await server.signUp());
+  await holdMeals(server, { host, guest, dishId });
+  const noon = Math.ceil(server.now().getTime() / DAY_MS) * DAY_MS + 11 * HOUR_MS;
+  for (const [at, type] of ["professional", "leisure"].entries()) {
+    const startsAt = new Date(noon + at * 4 * HOUR_MS).toISOString();
+    await host.ok("POST", "/meets", { dishId, startsAt, type });
+  }
+  expect((await achievementsOf(host))["host-of-all"]).toMatchObject({ progress: 1, pending: 1 });
+
+  await host.ok("POST", "/blocks", { userId: guest.id });
+  expect(await guest.items("/account/achievements/guest-3/evidence")).toMatchObject([
+    { verdict: "counted", hidden: true, dishId },
+  ]);
 });
 
 test("meals earn theirs when done: with a guest, one a day, and never a romantic one", async () => {

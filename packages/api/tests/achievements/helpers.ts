@@ -1,4 +1,5 @@
 import { users } from "@dish/api/db/schema/users";
+import { achievementCodes } from "@dish/domain/achievements/catalogue";
 import { DAY_MS, HOUR_MS } from "@dish/domain/time/durations";
 import { eq } from "drizzle-orm";
 
@@ -7,10 +8,18 @@ export async function achievementsOf(person) {
   return Object.fromEntries(items.map((item) => [item.code, item]));
 }
 
-export async function rewardsOf(person) {
+export async function challengesOf(person, at) {
+  const items = await person.items(
+    `/account/challenges${at ? `?lat=${at.lat}&lng=${at.lng}` : ""}`,
+  );
+  return Object.fromEntries(items.map((item) => [item.code, item]));
+}
+
+/** What the ladders paid, or else what the given codes did. */
+export async function rewardsOf(person, codes = achievementCodes) {
   const entries = await person.items("/account/coin-transactions");
   return entries
-    .filter(({ kind }) => kind === "reward")
+    .filter(({ kind, refId }) => kind === "reward" && codes.includes(refId))
     .map(({ refId, delta }) => `${refId} ${delta}`)
     .sort();
 }
@@ -34,11 +43,17 @@ export async function signUpPremium(server) {
 /** Hosts meals that all start within one day, seats the guest if any, and lets them end. */
 export async function holdMeals(server, { host, guest, dishId, types = ["friendly"] }) {
   const noon = Math.ceil(server.now().getTime() / DAY_MS) * DAY_MS + 11 * HOUR_MS;
+  const ids = [];
   for (const [at, type] of types.entries()) {
     const startsAt = new Date(noon + at * 4 * HOUR_MS).toISOString();
     const meet = await host.ok("POST", "/meets", { dishId, startsAt, type, seats: 2 });
     if (guest) await guest.ok("POST", `/meets/${meet.id}/join`);
+    if (guest && type === "romantic") {
+      await host.ok("POST", `/meets/${meet.id}/requests/${guest.id}/accept`);
+    }
+    ids.push(meet.id);
   }
   server.setTime(new Date(noon + 12 * HOUR_MS));
   await server.sweep();
+  return ids;
 }

@@ -3,24 +3,18 @@ import { formatDate } from "@dish/app/utils/format";
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { Badge } from "@dish/ui/src/elements/badge";
 import { PressableCard } from "@dish/ui/src/elements/card";
-import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
 import { Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Emblem } from "./emblem";
+import { ProgressLine } from "./progress-line";
 import { achievementTitle, progressWords, rewardWords } from "./words";
 
-export function AchievementCard({
-  achievement,
-  hint,
-}: {
-  achievement: Achievement;
-  hint?: string | null;
-}): ReactNode {
+export function AchievementCard({ achievement }: { achievement: Achievement }): ReactNode {
   const { t } = useLingui();
-  const { code, progress, pending, target, unlockedAt, reward, shownInPublic } = achievement;
+  const { code, unlockedAt, reward, shownInPublic } = achievement;
   const title = achievementTitle(code);
   const day = unlockedAt && formatDate(unlockedAt);
   return (
@@ -37,13 +31,11 @@ export function AchievementCard({
           </Text>
           <Badge tone="gold" label={rewardWords(reward)} />
         </View>
-        {!unlockedAt && (
-          <ProgressBar label={title} value={progress} pending={pending} max={target} />
-        )}
+        {!unlockedAt && <ProgressLine label={title} of={achievement} />}
         <Text variant="muted">
           {day
             ? joinFacts(t`Earned ${day}`, shownInPublic && t`on your profile`)
-            : joinFacts(progressWords(achievement), hint ?? null)}
+            : progressWords(achievement)}
         </Text>
       </View>
     </PressableCard>

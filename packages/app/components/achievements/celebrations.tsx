@@ -1,35 +1,41 @@
 import { useCurrentSession } from "@dish/app/provider/session/hooks";
 import { call } from "@dish/app/utils/api/call";
 import { haptics } from "@dish/app/utils/haptics";
-import type { AchievementCode } from "@dish/domain/achievements/catalogue";
-import { markCelebrated } from "@dish/domain/achievements/endpoints";
+import {
+  type AchievementCode,
+  achievementRules,
+  highestRungs,
+} from "@dish/domain/achievements/catalogue";
+import { claimCelebration } from "@dish/domain/achievements/endpoints";
+import type { Achievement } from "@dish/domain/achievements/progress";
 import { Button } from "@dish/ui/src/elements/button";
 import { Dialog } from "@dish/ui/src/elements/dialog";
 import { Heading, Text } from "@dish/ui/src/elements/text";
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
+import { BadgeRow } from "./badge-row";
 import { Burst } from "./burst";
 import { Emblem } from "./emblem";
 import { useAchievements } from "./queries";
 import { rewardUse } from "./reward-use";
 import { achievementTitle } from "./words";
 
-interface CelebrationProps {
-  code: AchievementCode;
-  moreWaiting: boolean;
-  onClose: () => void;
+type News = Pick<Achievement, "code" | "rewardWaits">[];
+
+function worthOf(code: AchievementCode): number {
+  const { coins = 0, premiumDays = 0 } = achievementRules[code].reward;
+  return coins + premiumDays * 100;
 }
 
-function Celebration({ code, moreWaiting, onClose }: CelebrationProps) {
+function Celebration({ news, onClose }: { news: News; onClose: () => void }) {
   const { t } = useLingui();
-  const { sentence, action, href } = rewardUse(code);
-
-  useEffect(() => {
-    haptics.success();
-    // If the server never hears of it, the worst that follows is a second showing.
-    call(markCelebrated, { params: { code } }).catch(() => undefined);
-  }, [code]);
+  const [best, ...others] = highestRungs(news.map(({ code }) => code)).sort(
+    (one, other) => worthOf(other) - worthOf(one),
+  );
+  if (!best) return null;
+  const paid = news.filter(({ rewardWaits }) => !rewardWaits).map(({ code }) => code);
+  const { sentence, action, href } = rewardUse(best, paid);
 
   function leadOn() {
     onClose();
@@ -40,53 +46,58 @@ function Celebration({ code, moreWaiting, onClose }: CelebrationProps) {
     <Dialog
       open
       onClose={onClose}
-      title={t`Achievement unlocked`}
+      title={others.length > 0 ? t`Achievements unlocked` : t`Achievement unlocked`}
       footer={
         <>
           <Button onPress={leadOn}>{action}</Button>
-          <Button variant="ghost" onPress={onClose}>
-            {moreWaiting ? t`Next achievement` : t`Carry on`}
-          </Button>
+          <Button variant="ghost" onPress={onClose}>{t`Carry on`}</Button>
         </>
       }
     >
       <Burst>
-        <Emblem code={code} earned size={104} />
+        <Emblem code={best} earned size={112} />
       </Burst>
       <Heading level={3} className="text-center font-bold text-2xl">
-        {achievementTitle(code)}
+        {achievementTitle(best)}
       </Heading>
+      <BadgeRow codes={others} className="justify-center" />
       <Text className="text-center">{sentence}</Text>
+      {paid.length < news.length && (
+        <Text variant="muted" className="text-center">
+          {t`You have reached this month’s most. The remaining coins follow in the months ahead.`}
+        </Text>
+      )}
     </Dialog>
   );
 }
 
-function CelebrationQueue() {
+function OwnCelebrations() {
   const { data, isFetchedAfterMount } = useAchievements();
-  const [seen, setSeen] = useState<AchievementCode[]>([]);
-  // Kept apart from the server's list, which drops an achievement as soon as it is on show.
-  const [showing, setShowing] = useState<AchievementCode>();
-  const waiting = (isFetchedAfterMount && data ? data.items : []).filter(
-    ({ code, unlockedAt, celebrated }) => unlockedAt && !celebrated && !seen.includes(code),
-  );
-  const next = waiting[0]?.code;
-  if (next && !showing) {
-    setShowing(next);
-    setSeen([...seen, next]);
-  }
-  if (!showing) return null;
-  return (
-    <Celebration
-      key={showing}
-      code={showing}
-      moreWaiting={waiting.length > 0}
-      onClose={() => setShowing(undefined)}
-    />
-  );
+  const [news, setNews] = useState<News>([]);
+  const unseen = (isFetchedAfterMount && data ? data.items : [])
+    .filter(({ unlockedAt, celebrated }) => unlockedAt && !celebrated)
+    .map(({ code }) => code)
+    .join();
+
+  useEffect(() => {
+    if (!unseen) return;
+    // The server gives each to one device. If the call fails, the next start asks again.
+    call(claimCelebration).then(
+      ({ items }) => {
+        const known = items.filter(({ code }) => code in achievementRules);
+        if (known.length === 0) return;
+        haptics.success();
+        setNews((shown) => [...shown, ...known]);
+      },
+      () => undefined,
+    );
+  }, [unseen]);
+
+  return news.length > 0 ? <Celebration news={news} onClose={() => setNews([])} /> : null;
 }
 
-/** Shows each unlocked achievement once, one after another, whenever it was earned. */
+/** One celebration for all that was earned since the last, on one device. */
 export function Celebrations(): ReactNode {
   const account = useCurrentSession()?.account;
-  return account && !account.suspensionReason ? <CelebrationQueue key={account.id} /> : null;
+  return account && !account.suspensionReason ? <OwnCelebrations key={account.id} /> : null;
 }

@@ -1,34 +1,32 @@
-import type { AchievementCode } from "@dish/domain/achievements/catalogue";
-import { IconDisc } from "@dish/ui/src/elements/icon-disc";
+import {
+  type AchievementCode,
+  achievementRules,
+  type Counter,
+  rungsOf,
+} from "@dish/domain/achievements/catalogue";
 import { Armchair } from "@dish/ui/src/icons/armchair";
 import { Camera } from "@dish/ui/src/icons/camera";
 import { ChefHat } from "@dish/ui/src/icons/chef-hat";
 import { Compass } from "@dish/ui/src/icons/compass";
-import { Earth } from "@dish/ui/src/icons/earth";
+import { Flame } from "@dish/ui/src/icons/flame";
+import { Footprints } from "@dish/ui/src/icons/footprints";
 import { Globe } from "@dish/ui/src/icons/globe";
-import { ImageIcon } from "@dish/ui/src/icons/image";
 import { Shapes } from "@dish/ui/src/icons/shapes";
 import { Star } from "@dish/ui/src/icons/star";
-import { Telescope } from "@dish/ui/src/icons/telescope";
-import { Trophy } from "@dish/ui/src/icons/trophy";
-import { Utensils } from "@dish/ui/src/icons/utensils";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
 import type { ReactNode } from "react";
 import { Medal } from "./medal";
 
-const emblems: Record<AchievementCode, Icon> = {
-  "reviews-1": Camera,
-  "reviews-10": Star,
-  "reviews-50": Trophy,
-  "photos-10": ImageIcon,
-  "hosted-1": ChefHat,
-  "hosted-5": Utensils,
-  "discoverer-1": Compass,
-  "discoverer-10": Telescope,
-  "cuisines-5": Globe,
-  "cuisines-10": Earth,
-  "guest-3": Armchair,
-  "host-of-all": Shapes,
+const icons: Record<Counter, Icon> = {
+  reviews: Star,
+  photos: Camera,
+  discoveries: Compass,
+  cuisines: Globe,
+  neighbourhoods: Footprints,
+  followed: Flame,
+  hosted: ChefHat,
+  guest: Armchair,
+  hostedTypes: Shapes,
 };
 
 interface EmblemProps {
@@ -38,6 +36,7 @@ interface EmblemProps {
 }
 
 export function Emblem({ code, earned, size = 48 }: EmblemProps): ReactNode {
-  const Disc = earned ? Medal : IconDisc;
-  return <Disc icon={emblems[code]} size={size} />;
+  const { counter } = achievementRules[code];
+  const rank = rungsOf(counter).indexOf(code) + 1;
+  return <Medal icon={icons[counter]} size={size} rank={rank} locked={!earned} />;
 }

@@ -1,9 +1,17 @@
 import { useOrigin } from "@dish/app/components/location/use-origin";
 import { type ApiQuery, useApiQuery } from "@dish/app/utils/api/use-api-query";
-import { listAchievements, suggestNextDishes } from "@dish/domain/achievements/endpoints";
+import {
+  getPassport,
+  listAchievements,
+  suggestNextDishes,
+} from "@dish/domain/achievements/endpoints";
 
 export function useAchievements(): ApiQuery<typeof listAchievements> {
   return useApiQuery(listAchievements, undefined, { keepOffline: true });
+}
+
+export function usePassport(): ApiQuery<typeof getPassport> {
+  return useApiQuery(getPassport, undefined, { keepOffline: true });
 }
 
 export function useNextDishes(): ApiQuery<typeof suggestNextDishes> {

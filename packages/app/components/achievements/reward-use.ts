@@ -1,3 +1,4 @@
+import { coinsOf } from "@dish/domain/achievements/allowance";
 import { type AchievementCode, achievementRules } from "@dish/domain/achievements/catalogue";
 import { t } from "@lingui/core/macro";
 import type { Href } from "expo-router";
@@ -10,11 +11,17 @@ interface RewardUse {
   href: Href;
 }
 
-/** What a reward that has just been paid is good for, and where to go to use it. */
-export function rewardUse(code: AchievementCode): RewardUse {
-  const { reward: paid } = achievementRules[code];
-  const reward = rewardWords(paid);
-  return match({ code, ...paid })
+/** What the rewards that have just been paid are good for, and where to go to use them. */
+export function rewardUse(code: AchievementCode, paidFor: AchievementCode[]): RewardUse {
+  const coins = coinsOf(paidFor);
+  const premiumDays = paidFor.reduce(
+    (days, each) => days + (achievementRules[each].reward.premiumDays ?? 0),
+    0,
+  );
+  const reward = [premiumDays && rewardWords({ premiumDays }), coins && rewardWords({ coins })]
+    .filter(Boolean)
+    .join(" + ");
+  return match({ code, coins, premiumDays })
     .returnType<RewardUse>()
     .with({ code: "reviews-10" }, () => ({
       sentence: t`${reward} added: enough to boost a review for a week.`,
@@ -31,12 +38,12 @@ export function rewardUse(code: AchievementCode): RewardUse {
       action: t`Host the next one`,
       href: "/meet/new",
     }))
-    .with({ coins: P.number }, () => ({
+    .with({ coins: P.number.gt(0) }, () => ({
       sentence: t`${reward} added. Coins invite people, unlock photos and buy Premium.`,
       action: t`See what coins buy`,
       href: "/shop",
     }))
-    .with({ premiumDays: P.number }, () => ({
+    .with({ premiumDays: P.number.gt(0) }, () => ({
       sentence: t`${reward} added: clear photos, bigger tables and unlimited joins.`,
       action: t`See who’s interested`,
       href: "/interested",

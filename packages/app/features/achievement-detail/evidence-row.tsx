@@ -23,6 +23,10 @@ const verdictWords: Record<Verdict, MessageDescriptor> = {
   same_dish: msg`Not counted: the same dish again`,
   same_photo: msg`Not counted: a photo used before`,
   same_cuisine: msg`Not counted: a cuisine already tried`,
+  same_neighbourhood: msg`Not counted: a neighbourhood already visited`,
+  no_cuisine: msg`Not counted: “Other” has no stamp`,
+  not_followed: msg`Counts once someone else rates it`,
+  missed_meal: msg`Not counted: you did not come, or ate alone`,
   same_day: msg`Not counted: a second meal that day`,
   same_type: msg`Not counted: a type already hosted`,
   already_listed: msg`Not counted: someone listed it first`,
@@ -31,8 +35,8 @@ const verdictWords: Record<Verdict, MessageDescriptor> = {
   cancelled: msg`Not counted: it was cancelled`,
 };
 
-function hrefOf({ source, id, dishId, verdict }: Evidence): Href {
-  if (source === "meet") return `/meet/${id}`;
+function hrefOf({ source, id, dishId, verdict, hidden }: Evidence): Href {
+  if (source === "meet" && !hidden) return `/meet/${id}`;
   if (source === "profile_photo") return "/profile";
   return dishId && verdict !== "rejected" ? `/dish/${dishId}` : "/my-reviews";
 }
@@ -50,7 +54,9 @@ export function EvidenceRow({
   const why = neverCounts ? t`Not counted: a romantic meet` : i18n._(verdictWords[verdict]);
   const disc = match(verdict)
     .with("counted", () => <IconDisc icon={Check} tone="green" size={36} />)
-    .with("being_checked", "upcoming", () => <IconDisc icon={Hourglass} tone="teal" size={36} />)
+    .with("being_checked", "upcoming", "not_followed", () => (
+      <IconDisc icon={Hourglass} tone="teal" size={36} />
+    ))
     .otherwise(() => <IconDisc icon={CircleMinus} tone="grey" size={36} />);
   return (
     <ListItem

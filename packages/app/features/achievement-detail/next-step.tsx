@@ -7,6 +7,7 @@ import { Card } from "@dish/ui/src/elements/card";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
 import { Camera } from "@dish/ui/src/icons/camera";
+import { MapPin } from "@dish/ui/src/icons/map-pin";
 import { Plus } from "@dish/ui/src/icons/plus";
 import { Stamp } from "@dish/ui/src/icons/stamp";
 import { Users } from "@dish/ui/src/icons/users";
@@ -34,7 +35,8 @@ export function NextStep({ counter }: { counter: Counter }): ReactNode {
       href: "/review/new",
       dish: "unrated",
     }))
-    .with("discoveries", () => ({
+    .with("neighbourhoods", () => ({ icon: MapPin, label: t`Look further on the map`, href: "/" }))
+    .with("discoveries", "followed", () => ({
       icon: Camera,
       label: t`Rate a dish that is not listed`,
       href: "/review/new",

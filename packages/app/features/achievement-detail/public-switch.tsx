@@ -1,6 +1,11 @@
 import { achievementTitle } from "@dish/app/components/achievements/words";
 import { useApiMutation } from "@dish/app/utils/api/use-api-mutation";
-import { type AchievementCode, MAX_PUBLIC_BADGES } from "@dish/domain/achievements/catalogue";
+import {
+  type AchievementCode,
+  achievementRules,
+  MAX_PUBLIC_BADGES,
+  rungsOf,
+} from "@dish/domain/achievements/catalogue";
 import { choosePublicBadges } from "@dish/domain/achievements/endpoints";
 import type { Achievement } from "@dish/domain/achievements/progress";
 import { Card } from "@dish/ui/src/elements/card";
@@ -19,13 +24,15 @@ export function PublicSwitch({
   const choose = useApiMutation(choosePublicBadges);
   const saved = all.filter(({ shownInPublic }) => shownInPublic).map((badge) => badge.code);
   const shown = choose.isPending ? choose.variables.body.codes : saved;
-  const others = shown.filter((other) => other !== code);
+  // A ladder shows one rung, so this one takes the place of another.
+  const others = shown.filter((other) => !rungsOf(achievementRules[code].counter).includes(other));
+  const title = achievementTitle(code);
   const full = others.length >= MAX_PUBLIC_BADGES;
   const titles = others.map(achievementTitle).join(", ");
   return (
     <Card>
       <Switch
-        label={t`Show this badge in public`}
+        label={t`Show “${title}” in public`}
         hint={
           full
             ? t`Three are on show. Take one off first: ${titles}.`

@@ -1,4 +1,5 @@
 import { Emblem } from "@dish/app/components/achievements/emblem";
+import { ProgressLine } from "@dish/app/components/achievements/progress-line";
 import {
   achievementTitle,
   countingRule,
@@ -7,8 +8,7 @@ import {
 } from "@dish/app/components/achievements/words";
 import { formatDate } from "@dish/app/utils/format";
 import type { Achievement } from "@dish/domain/achievements/progress";
-import { ProgressBar } from "@dish/ui/src/elements/progress-bar";
-import { Text } from "@dish/ui/src/elements/text";
+import { Heading, Text } from "@dish/ui/src/elements/text";
 import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
@@ -16,26 +16,23 @@ import { View } from "react-native";
 
 export function Summary({ achievement }: { achievement: Achievement }): ReactNode {
   const { t } = useLingui();
-  const { code, progress, pending, target, unlockedAt } = achievement;
+  const { code, unlockedAt, rewardWaits } = achievement;
   const day = unlockedAt && formatDate(unlockedAt);
   const reward = rewardWords(achievement.reward);
   return (
     <View
       className={mergeClasses(
-        "items-center gap-3 rounded-xl border p-4",
+        "items-center gap-2 rounded-xl border p-4",
         day ? "border-medal bg-gold-soft" : "border-border bg-card",
       )}
     >
-      <Emblem code={code} earned={unlockedAt !== null} size={72} />
-      <Text variant="label" className="text-center text-gold">{t`Reward: ${reward}`}</Text>
+      <Emblem code={code} earned={unlockedAt !== null} size={80} />
+      <Heading className="text-center">{achievementTitle(code)}</Heading>
+      <Text variant="label" className="text-center text-gold">
+        {rewardWaits ? t`Reward: ${reward}, in a month with room for it` : t`Reward: ${reward}`}
+      </Text>
       {!day && (
-        <ProgressBar
-          label={achievementTitle(code)}
-          value={progress}
-          pending={pending}
-          max={target}
-          className="self-stretch"
-        />
+        <ProgressLine label={achievementTitle(code)} of={achievement} className="self-stretch" />
       )}
       <Text variant="strong" className="text-center">
         {day ? t`Earned ${day}` : progressWords(achievement)}

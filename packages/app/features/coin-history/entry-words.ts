@@ -1,12 +1,19 @@
+import { challengeTitle } from "@dish/app/components/achievements/challenge-words";
 import { achievementTitle, rewardWords } from "@dish/app/components/achievements/words";
 import { premiumInWords } from "@dish/app/components/coins/words";
 import { achievementCodeSchema, achievementRules } from "@dish/domain/achievements/catalogue";
+import { challengeCodeSchema } from "@dish/domain/achievements/challenges";
 import type { CoinTransaction } from "@dish/domain/coins/ledger";
 import { premiumPeriods } from "@dish/domain/coins/prices";
 import { t } from "@lingui/core/macro";
 import { match, P } from "ts-pattern";
 
 function rewardEntryWords({ refId, delta }: CoinTransaction): string {
+  const { data: challenge } = challengeCodeSchema.safeParse(refId);
+  if (challenge) {
+    const title = challengeTitle(challenge);
+    return t`Reward for “${title}”`;
+  }
   const { data: code } = achievementCodeSchema.safeParse(refId);
   if (!code) return t`Achievement reward`;
   const title = achievementTitle(code);

@@ -1,3 +1,4 @@
+import { FirstRater } from "@dish/app/components/achievements/first-rater";
 import { DishMeets } from "@dish/app/components/meets/dish-meets";
 import { OfflineLabel } from "@dish/app/components/page/offline-label";
 import { QueryView } from "@dish/app/components/page/query-view";
@@ -27,6 +28,7 @@ const Sections = memo(function Sections({ id, retired, ...position }: SectionsPr
   return (
     <>
       <DishReviews dishId={id} />
+      <FirstRater dishId={id} />
       <Related dishId={id} from={position} />
       {!retired && <DishMeets dishId={id} />}
       {!retired && <ReportGone dishId={id} />}

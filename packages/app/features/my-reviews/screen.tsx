@@ -4,6 +4,7 @@ import { useReviewDrafts } from "@dish/app/components/review-drafts/drafts";
 import { useApiQuery } from "@dish/app/utils/api/use-api-query";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { useDebounced } from "@dish/app/utils/use-debounced";
+import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { getDiarySummary, listVisits } from "@dish/domain/reviews/endpoints";
 import { Button } from "@dish/ui/src/elements/button";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
@@ -15,7 +16,7 @@ import { Plus } from "@dish/ui/src/icons/plus";
 import { Search } from "@dish/ui/src/icons/search";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { diaryRows } from "./diary";
@@ -38,7 +39,8 @@ const skeleton = (
 export function MyReviewsScreen(): ReactNode {
   const { t } = useLingui();
   const [typed, setTyped] = useState("");
-  const [filter, setFilter] = useState<DiaryFilter>({});
+  const { data: cuisine } = cuisineSchema.safeParse(useLocalSearchParams().cuisine);
+  const [filter, setFilter] = useState<DiaryFilter>({ cuisine });
   const q = useDebounced(typed.trim()) || undefined;
   const isNarrowed = Boolean(q) || isFiltered(filter);
   const visits = usePagedQuery(

@@ -30,6 +30,7 @@ interface Look {
 const LOOKS: Record<string, Look> = {
   account: { icon: ShieldCheck, tone: "grey" },
   achievement: { icon: Trophy, tone: "gold" },
+  challenge: { icon: Trophy, tone: "gold" },
   friend: { icon: UserPlus, tone: "teal" },
   interest: { icon: Heart, tone: "rose" },
   invitation: { icon: Utensils, tone: "teal" },

@@ -1,10 +1,18 @@
-import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { dishSchema } from "@dish/domain/dishes/dish";
 import { endpoint } from "@dish/domain/http/endpoint";
-import { listOf, pageQuery, positionQuery } from "@dish/domain/http/fields";
+import {
+  daySchema,
+  idParams,
+  idSchema,
+  listOf,
+  pageQuery,
+  positionQuery,
+} from "@dish/domain/http/fields";
 import { z } from "zod";
 import { achievementCodeSchema, MAX_PUBLIC_BADGES } from "./catalogue";
+import { challengeSchema } from "./challenges";
 import { achievementSchema, evidenceSchema } from "./progress";
+import { stampedCuisines } from "./stamps";
 
 const codeParams = z.object({ code: achievementCodeSchema });
 
@@ -37,6 +45,15 @@ export const markCelebrated = endpoint({
   params: codeParams,
 });
 
+export const claimCelebration = endpoint({
+  method: "post",
+  path: "/account/celebration",
+  summary: "Take all that is earned and not yet celebrated. Only one device gets each",
+  access: "member",
+  changes: ["achievements"],
+  response: listOf(achievementSchema.pick({ code: true, rewardWaits: true })),
+});
+
 export const choosePublicBadges = endpoint({
   method: "put",
   path: "/account/badges",
@@ -46,13 +63,19 @@ export const choosePublicBadges = endpoint({
   body: z.object({ codes: z.array(achievementCodeSchema).max(MAX_PUBLIC_BADGES) }),
 });
 
-const stampSchema = z.object({ cuisine: cuisineSchema, dishCount: z.int(), pending: z.int() });
+const stampSchema = z.object({
+  cuisine: z.enum(stampedCuisines),
+  dishCount: z.int(),
+  pending: z.int(),
+  /** The day of the review that earned the stamp. */
+  earnedOn: daySchema.nullable(),
+});
 export type Stamp = z.output<typeof stampSchema>;
 
 export const getPassport = endpoint({
   method: "get",
   path: "/account/passport",
-  summary: "Every cuisine, with how many of its dishes one has reviewed",
+  summary: "Every cuisine but `other`, with its stamp and how many of its dishes one has reviewed",
   access: "member",
   shows: ["achievements"],
   response: listOf(stampSchema),
@@ -66,4 +89,49 @@ export const suggestNextDishes = endpoint({
   shows: ["achievements", "dishes"],
   query: positionQuery,
   response: z.object({ unrated: dishSchema.nullable(), inNewCuisine: dishSchema.nullable() }),
+});
+
+export const listChallenges = endpoint({
+  method: "get",
+  path: "/account/challenges",
+  summary: "This month's three challenges, each with a next step near the position or one's home",
+  access: "member",
+  shows: ["achievements", "dishes", "meets", "places", "saved", "account"],
+  query: positionQuery.partial(),
+  response: listOf(challengeSchema).extend({
+    /** `YYYY-MM`, on the person's own calendar. */
+    month: z.string().regex(/^\d{4}-\d{2}$/),
+    /** Today among them. */
+    daysLeft: z.int(),
+  }),
+});
+
+const creditSchema = z.object({ credited: z.boolean() });
+
+export const getCredit = endpoint({
+  method: "get",
+  path: "/account/credit",
+  summary: "Whether one is named on the dishes that one rated first",
+  access: "member",
+  shows: ["achievements"],
+  response: creditSchema,
+});
+
+export const chooseCredit = endpoint({
+  method: "put",
+  path: "/account/credit",
+  summary: "Choose whether to be named on the dishes that one rated first",
+  access: "member",
+  changes: ["achievements"],
+  body: creditSchema,
+});
+
+export const getFirstRater = endpoint({
+  method: "get",
+  path: "/dishes/:id/first-rater",
+  summary: "Who rated a dish first, if they chose to be named",
+  access: "member",
+  shows: ["achievements", "people"],
+  params: idParams,
+  response: z.object({ person: z.object({ id: idSchema, displayName: z.string() }).nullable() }),
 });

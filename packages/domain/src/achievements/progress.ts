@@ -2,7 +2,7 @@ import { cuisineSchema } from "@dish/domain/dishes/cuisines";
 import { daySchema, idSchema, instantSchema } from "@dish/domain/http/fields";
 import { meetTypeSchema } from "@dish/domain/meets/types";
 import { z } from "zod";
-import { achievementCodeSchema, rewardSchema } from "./catalogue";
+import { achievementCodeSchema, achievementRules, type Counter, rewardSchema } from "./catalogue";
 
 export const achievementSchema = z.object({
   code: achievementCodeSchema,
@@ -13,6 +13,8 @@ export const achievementSchema = z.object({
   target: z.int(),
   unlockedAt: instantSchema.nullable(),
   reward: rewardSchema,
+  /** Earned, but its coins wait for a month that has room for them. */
+  rewardWaits: z.boolean(),
   /** Whether the app has shown the moment of unlocking. */
   celebrated: z.boolean(),
   shownInPublic: z.boolean(),
@@ -29,11 +31,15 @@ export const verdicts = [
   "same_dish",
   "same_photo",
   "same_cuisine",
+  "same_neighbourhood",
   "same_day",
   "same_type",
   "already_listed",
+  "no_cuisine",
+  "not_followed",
   "uncounted_type",
   "no_guest",
+  "missed_meal",
   "cancelled",
 ] as const;
 
@@ -49,21 +55,25 @@ export const evidenceSchema = z.object({
   meetType: meetTypeSchema.nullable(),
   day: daySchema.nullable(),
   verdict: z.enum(verdicts),
+  /** A meet that one can no longer open. It counts all the same. */
+  hidden: z.boolean(),
 });
 
 export type Evidence = z.output<typeof evidenceSchema>;
 
-/** The locked ones, nearest first: by the share done, counting what is on its way as half. */
-export function nextUp(achievements: Achievement[]): Achievement[] {
-  const share = ({ progress, pending, target }: Achievement) => (progress + pending / 2) / target;
-  return achievements
-    .filter(({ unlockedAt }) => !unlockedAt)
-    .sort((one, other) => share(other) - share(one) || one.target - other.target);
+export interface Ladder {
+  rungs: Achievement[];
+  /** The highest rung earned. */
+  reached: Achievement | undefined;
+  next: Achievement | undefined;
 }
 
-export function earnedNewestFirst(achievements: Achievement[]): Achievement[] {
-  const earnedAt = ({ unlockedAt }: Achievement) => Date.parse(unlockedAt ?? "");
-  return achievements
-    .filter(({ unlockedAt }) => unlockedAt)
-    .sort((one, other) => earnedAt(other) - earnedAt(one));
+export function ladderOf(achievements: Achievement[], counter: Counter): Ladder {
+  // A later server may list a rung that this app does not know.
+  const rungs = achievements.filter(({ code }) => achievementRules[code]?.counter === counter);
+  return {
+    rungs,
+    reached: rungs.filter(({ unlockedAt }) => unlockedAt).at(-1),
+    next: rungs.find(({ unlockedAt }) => !unlockedAt),
+  };
 }

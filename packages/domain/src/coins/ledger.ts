@@ -24,7 +24,7 @@ export const coinTransactionSchema = z.object({
   kind: z.enum(coinKinds),
   /**
    * By kind. Purchase and reversal: the product. Unlock, invite and refund: the person. Boost: the review.
-   * Premium: the period. Reward: the achievement's code.
+   * Premium: the period. Reward: the achievement's or the challenge's code.
    */
   refId: z.string().nullable(),
   /** The name of that person or of that review's dish, while the viewer may still see it. */

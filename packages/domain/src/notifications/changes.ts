@@ -8,6 +8,8 @@ const changedBy: Record<AppEvent["type"], readonly Topic[]> = {
   "place.mended": allTopics,
   "report.resolved": allTopics,
   "achievement.unlocked": ["achievements", "coins", "meets", "people", "reviews"],
+  "achievement.useful": ["achievements"],
+  "challenge.completed": ["account", "achievements", "coins"],
   "invitation.sent": ["meets"],
   "meet.updated": ["account", "achievements", "coins", "meets"],
   "interest.mutual": ["people"],

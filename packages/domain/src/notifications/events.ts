@@ -1,4 +1,4 @@
-import { achievementCodeSchema } from "@dish/domain/achievements/catalogue";
+import { achievementEventSchemas } from "@dish/domain/achievements/events";
 import { idSchema, instantSchema } from "@dish/domain/http/fields";
 import { meetEventSchemas } from "@dish/domain/meets/events";
 import { contentKinds, reportTargetTypes } from "@dish/domain/moderation/kinds";
@@ -25,10 +25,10 @@ const eventSchema = z.discriminatedUnion("type", [
     targetType: z.enum(reportTargetTypes),
     outcome: z.enum(["actioned", "dismissed"]),
   }),
-  z.object({ type: z.literal("achievement.unlocked"), code: achievementCodeSchema }),
   /** Something that this person may be looking at has changed. It is never shown or stored. */
   z.object({ type: z.literal("refresh") }),
   placeMendedSchema,
+  ...achievementEventSchemas,
   ...meetEventSchemas,
   ...peopleEventSchemas,
 ]);

@@ -45,6 +45,7 @@ export const dishes = pgTable(
     unique("dishes_identity").on(table.placeId, table.nameKey),
     index("dishes_retired").on(table.retiredAt).where(sql`${table.retiredAt} is not null`),
     index("dishes_creator").on(table.createdBy),
+    index("dishes_followed").on(table.createdBy).where(sql`${table.reviewCount} > 1`),
     check(
       "dishes_mean",
       sql`${table.ratingSum} between ${table.reviewCount} and 5 * ${table.reviewCount}`,

@@ -36,6 +36,7 @@ export const media = pgTable(
   },
   (table) => [
     index("media_owner_brightness").on(table.ownerId, table.brightness),
+    index("media_picture").on(table.pictureId),
     index("media_expiry").on(table.expiresAt).where(sql`${table.expiresAt} is not null`),
   ],
 );

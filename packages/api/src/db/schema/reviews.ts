@@ -60,6 +60,8 @@ export const reviews = pgTable(
     ownerReply: text(),
     /** When the leading visit was sent, if not at `createdAt`, which Trending goes by. */
     revisitedAt: instant(),
+    /** The square of the map that its place stood in when it was first approved. */
+    neighbourhood: text(),
   },
   (table) => [
     check("reviews_rating", sql`${table.rating} between 1 and 5`),
@@ -78,6 +80,15 @@ export const reviews = pgTable(
     index("reviews_of_author").on(table.authorId, table.seq),
     index("reviews_ratings")
       .on(table.authorId, table.dishId, table.rating)
+      .where(sql`${table.status} = 'approved'`),
+    index("reviews_cuisines")
+      .on(table.authorId, table.cuisine, table.createdAt)
+      .where(sql`${table.status} = 'approved'`),
+    index("reviews_neighbourhoods")
+      .on(table.authorId, table.neighbourhood)
+      .where(sql`${table.status} = 'approved'`),
+    index("reviews_own_at_place")
+      .on(table.authorId, table.placeId)
       .where(sql`${table.status} = 'approved'`),
     index("reviews_at_place").on(table.placeId, table.seq),
     index("reviews_media").on(table.mediaId),

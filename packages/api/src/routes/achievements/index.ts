@@ -1,5 +1,15 @@
 import { type Route, route } from "@dish/api/http/route";
-import { choosePublicBadges, markCelebrated } from "@dish/api/services/achievements/badges";
+import {
+  choosePublicBadges,
+  claimCelebration,
+  markCelebrated,
+} from "@dish/api/services/achievements/badges";
+import { listChallenges } from "@dish/api/services/achievements/challenges/list";
+import {
+  chooseCredit,
+  findFirstRater,
+  isCredited,
+} from "@dish/api/services/achievements/discoverers";
 import { listEvidence } from "@dish/api/services/achievements/evidence";
 import { suggestNextDishes } from "@dish/api/services/achievements/next-dishes";
 import { getPassport } from "@dish/api/services/achievements/passport";
@@ -19,4 +29,15 @@ export const achievementRoutes: Route[] = [
   ),
   route(endpoints.getPassport, async (context) => ({ items: await getPassport(context) })),
   route(endpoints.suggestNextDishes, (context, { query }) => suggestNextDishes(context, query)),
+  route(endpoints.claimCelebration, async (context) => ({
+    items: await claimCelebration(context),
+  })),
+  route(endpoints.listChallenges, (context, { query }) => listChallenges(context, query)),
+  route(endpoints.getCredit, async (context) => ({
+    credited: await isCredited(context, context.viewer.id),
+  })),
+  route(endpoints.chooseCredit, (context, { body }) => chooseCredit(context, body.credited)),
+  route(endpoints.getFirstRater, async (context, { params }) => ({
+    person: await findFirstRater(context, params.id),
+  })),
 ];

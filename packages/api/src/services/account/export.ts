@@ -1,6 +1,6 @@
 import { onlyRow } from "@dish/api/db/rows";
 import { users } from "@dish/api/db/schema/users";
-import { readAchievements } from "@dish/api/services/achievements/progress";
+import { exportAchievements } from "@dish/api/services/achievements/personal-data";
 import { exportBusiness } from "@dish/api/services/business/personal-data";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { exportSavedDishes } from "@dish/api/services/dishes/personal-data";
@@ -28,7 +28,7 @@ export async function exportAccount(
     reviews: await exportReviews(context),
     meets: await exportMeets(context, viewer.id),
     ...(await exportMeetWishes(context, viewer.id)),
-    achievements: await readAchievements(context, viewer.id),
+    ...(await exportAchievements(context, viewer.id)),
     business: await exportBusiness(context, viewer.id),
     ...(await exportTies(context)),
     wantToTry: await exportSavedDishes(context),

@@ -3,7 +3,7 @@ import { fieldProblem, orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 
 export async function choosePublicBadges(
   context: ViewerContext,
@@ -18,6 +18,19 @@ export async function choosePublicBadges(
   if (!codes.every((code) => earned.some((row) => row.code === code))) {
     throw fieldProblem("codes", "Only earned badges can be shown.");
   }
+}
+
+/** One statement, so that of two open devices only one is given anything to celebrate. */
+export function claimCelebration({
+  db,
+  viewer,
+}: ViewerContext): Promise<{ code: AchievementCode; rewardWaits: boolean }[]> {
+  const { userId, code, celebrated, paidAt } = earnedAchievements;
+  return db
+    .update(earnedAchievements)
+    .set({ celebrated: true })
+    .where(and(eq(userId, viewer.id), eq(celebrated, false)))
+    .returning({ code, rewardWaits: sql<boolean>`${paidAt} is null` });
 }
 
 export async function markCelebrated(

@@ -5,7 +5,8 @@ import { type AchievementCode, achievementRules } from "@dish/domain/achievement
 import type { Evidence } from "@dish/domain/achievements/progress";
 import type { List } from "@dish/domain/http/fields";
 import { sql } from "drizzle-orm";
-import { counterSources } from "./records";
+import { counterSources } from "./counters";
+import { meetIsHiddenFrom } from "./meal-records";
 
 export async function listEvidence(
   { db, viewer }: ViewerContext,
@@ -17,6 +18,7 @@ export async function listEvidence(
     db,
     sql`
       select source, id, "dishName", "dishId", cuisine, "meetType", day,
+        source = 'meet' and ${meetIsHiddenFrom(viewer.id, sql`records.id`)} as hidden,
         case when eligibility not in ('eligible', 'being_checked', 'upcoming') then eligibility
           when count(*) filter (where eligibility = 'eligible') over earlier > 0 then ${repeated}
           when eligibility = 'eligible' then 'counted'

@@ -7,6 +7,7 @@ import type { ViewerContext } from "@dish/api/services/core/context";
 import { dishesByIds } from "@dish/api/services/dishes/cards";
 import { meanRating } from "@dish/api/services/dishes/ranking";
 import type * as endpoints from "@dish/domain/achievements/endpoints";
+import type { Cuisine } from "@dish/domain/dishes/cuisines";
 import type { Position } from "@dish/domain/geo/position";
 import type { EndpointResponse } from "@dish/domain/http/endpoint";
 import { and, eq, gte, notExists, sql } from "drizzle-orm";
@@ -48,8 +49,8 @@ export async function suggestNextDishes(
       .orderBy(sql`${best.standing} desc`),
     getPassport(context),
   ]);
-  const untried = passport
-    .filter(({ cuisine, dishCount, pending }) => cuisine !== "other" && dishCount + pending === 0)
+  const untried: Cuisine[] = passport
+    .filter(({ earnedOn, pending }) => !earnedOn && pending === 0)
     .map(({ cuisine }) => cuisine);
   const unratedId = candidates[0]?.id;
   const inNewCuisineId = candidates.find(({ cuisine }) => untried.includes(cuisine))?.id;

@@ -1,67 +1,60 @@
-import { rowsOf } from "@dish/api/db/rows";
-import { earnedAchievements } from "@dish/api/db/schema/achievements";
 import type { Context } from "@dish/api/services/core/context";
+import { nudge } from "@dish/api/services/core/notify";
 import { inTransaction } from "@dish/api/services/core/transaction";
-import {
-  achievementCodes,
-  achievementRules,
-  type Counter,
-  counters,
-} from "@dish/domain/achievements/catalogue";
+import { achievementCodes, achievementRules, counters } from "@dish/domain/achievements/catalogue";
 import type { Achievement } from "@dish/domain/achievements/progress";
-import { eq, sql } from "drizzle-orm";
-import { grantEarnedAchievements } from "./grant";
-import { counterSources } from "./records";
+import { type EarnedRow, earnedBy, settleRungs, whatIsDue } from "./grant";
+import { type Tally, tally } from "./tally";
 
-interface Tally {
-  counter: Counter;
-  counted: number;
-  /** With the records that are being checked or still to come. */
-  hopedFor: number;
+interface Standing {
+  earned: EarnedRow[];
+  counted: Tally;
+  awaited: Tally;
 }
 
-function talliesOf({ db }: Context, userId: string): Promise<Tally[]> {
-  const tallies = counters.map(
-    (counter) => sql`
-      select ${counter}::text as counter,
-        count(distinct key) filter (where eligibility = 'eligible') as counted,
-        count(distinct key) as "hopedFor"
-      from (${counterSources[counter].records(userId)}) records
-      where eligibility in ('eligible', 'being_checked', 'upcoming')`,
-  );
-  return rowsOf(db, sql.join(tallies, sql` union all `));
-}
-
-export async function readAchievements(context: Context, userId: string): Promise<Achievement[]> {
-  const [tallies, earned] = await Promise.all([
-    talliesOf(context, userId),
-    context.db.select().from(earnedAchievements).where(eq(earnedAchievements.userId, userId)),
+async function standingOf(context: Context, userId: string): Promise<Standing> {
+  const [earned, counted, awaited] = await Promise.all([
+    earnedBy(context, userId),
+    tally(context, userId, counters, "counted"),
+    tally(context, userId, counters, "awaited"),
   ]);
+  return { earned, counted, awaited };
+}
+
+function present({ earned, counted, awaited }: Standing): Achievement[] {
   return achievementCodes.map((code) => {
     const { counter, target, reward } = achievementRules[code];
-    const tally = tallies.find((candidate) => candidate.counter === counter);
     const unlocked = earned.find((row) => row.code === code);
-    const progress = Math.min(tally?.counted ?? 0, target);
+    const progress = Math.min(counted[counter] ?? 0, target);
     return {
       code,
       progress,
-      pending: Math.min(tally?.hopedFor ?? 0, target) - progress,
+      pending: Math.min(awaited[counter] ?? 0, target - progress),
       target,
       unlockedAt: unlocked?.unlockedAt.toISOString() ?? null,
       reward,
+      rewardWaits: unlocked?.paidAt === null,
       celebrated: unlocked?.celebrated ?? false,
       shownInPublic: unlocked?.shownInPublic ?? false,
     };
   });
 }
 
-/** An achievement that was added after someone had done its work is granted when they next look. */
+export async function readAchievements(context: Context, userId: string): Promise<Achievement[]> {
+  return present(await standingOf(context, userId));
+}
+
+/**
+ * Looking also grants what no act of one's own brought about: a rung that came with an upgrade, one
+ * that others' reviews reached, and coins that waited for a new month.
+ */
 export async function listAchievements(context: Context, userId: string): Promise<Achievement[]> {
-  const achievements = await readAchievements(context, userId);
-  const owed = achievements.some(
-    ({ progress, target, unlockedAt }) => progress >= target && !unlockedAt,
-  );
-  if (!owed) return achievements;
-  await inTransaction(context, (transaction) => grantEarnedAchievements(transaction, userId));
-  return readAchievements(context, userId);
+  const standing = await standingOf(context, userId);
+  const { reached, toPay } = whatIsDue(standing.earned, standing.counted, context.now);
+  if (reached.length + toPay.length === 0) return present(standing);
+  await inTransaction(context, async (inside) => {
+    await settleRungs(inside, userId, counters);
+    await nudge(inside, [userId]);
+  });
+  return present({ ...standing, earned: await earnedBy(context, userId) });
 }

@@ -2,6 +2,7 @@ import { dishes } from "@dish/api/db/schema/catalogue";
 import { queueEntries } from "@dish/api/db/schema/moderation";
 import { orNotFound, Problem } from "@dish/api/problem";
 import { grantEarnedAchievements } from "@dish/api/services/achievements/grant";
+import { creditReview } from "@dish/api/services/achievements/published";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { notify } from "@dish/api/services/core/notify";
 import { lockUser } from "@dish/api/services/core/users";
@@ -53,6 +54,9 @@ export async function decideQueueEntry(
   const { status, ...why } = decision;
   const voiced = status === "approved" && dishesVoiced(kind, about);
   if (voiced) await removeFormerVoices(context, author, voiced);
+  if (status === "approved" && kind === "review" && about.dishId) {
+    await creditReview(context, author, about.dishId);
+  }
   if (status === "approved" && handler.raises) {
     await grantEarnedAchievements(context, authorId, handler.raises);
   }

@@ -14,7 +14,7 @@ import { isPublic, type VersionOfReview, versionIsUnpublished, versionsWhere } f
 
 export const reviewContent: ContentHandler = {
   lockFirst: lockCatalogue,
-  raises: ["reviews", "photos", "discoveries", "cuisines"],
+  raises: ["reviews", "photos", "discoveries", "cuisines", "neighbourhoods"],
   cards: (context, ids) => reviewCards(context, "version", ids),
   approve: (context, { targetId }) => approveVersion(context, targetId),
   async reject(context, { targetId }, reason) {

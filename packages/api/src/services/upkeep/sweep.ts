@@ -2,6 +2,8 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import { idempotentRequests, rateWindows } from "@dish/api/db/schema/requests";
 import { spentIdTokens } from "@dish/api/db/schema/sessions";
 import type { Platform } from "@dish/api/platform/platform";
+import { recountMeals } from "@dish/api/services/achievements/challenges/settle";
+import { tellOfUsefulDishes } from "@dish/api/services/achievements/discoverers";
 import { revokeGrants } from "@dish/api/services/auth/grants";
 import { businessSweeps } from "@dish/api/services/business/sweeps";
 import { type Context, contextOf } from "@dish/api/services/core/context";
@@ -33,6 +35,8 @@ function forgetSpentTokens(context: Context): Promise<boolean> {
 const steps: SweepStep[] = [
   ...meetSweeps,
   finishMeets,
+  recountMeals,
+  tellOfUsefulDishes,
   ageTrends,
   ...storeSweeps,
   ...businessSweeps,
