@@ -76,12 +76,12 @@ test("a challenge leads to a place on the map, in a city with no reviews", async
     await server.place(`Comptoir ${at + 1}`, { ...lille, lat: lille.lat + at / 1000, cuisine });
   }
   const page = await open(await server.person("Lou"), "/app/achievements", {
-    geolocation: { latitude: lille.lat, longitude: lille.lng },
+    geolocation: { latitude: lille.lat - 0.01, longitude: lille.lng },
   });
   await expect(page.getByRole("link", { name: /Comptoir 1/ })).toHaveCount(3);
   await page
     .getByRole("link", { name: /0 of \d · Comptoir 1/ })
     .first()
     .click();
-  await expect(page.getByRole("button", { name: /Comptoir 1/ }).first()).toBeVisible();
+  await expect(page.getByRole("button", { name: "Comptoir 1", exact: true })).toBeVisible();
 });

@@ -52,7 +52,7 @@ it("shows the month's challenges, the latest stamps, and one row a ladder", asyn
     lng: 2.35,
   } as const;
   api.answer(listChallenges, {
-    month: "2027-01",
+    endsOn: "2027-01-31",
     daysLeft: 12,
     items: [
       {

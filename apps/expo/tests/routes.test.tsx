@@ -38,7 +38,7 @@ const ROUTES: Record<string, RegExp> = {
   "meet/new": /Who can join/,
   "my-reviews": /Sample dishName 1/,
   notifications: /Sample subject 1/,
-  passport: /Japanese/,
+  passport: /JAPANESE/,
   "person/[id]": /Sample bio 1/,
   "place/[id]": /Sample address 1/,
   "review/[id]/edit": /Sample placeName 1/,

@@ -7,6 +7,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { extract } from "tar";
 import type { TestProject } from "vitest/node";
+import { createClient } from "../../../packages/api/tests/support/client";
 import { createIssuer } from "../../../packages/api/tests/support/issuer";
 import {
   type Cluster,
@@ -84,7 +85,13 @@ export default async function openForms(project: TestProject) {
     };
     mkdirSync(env.DATA_DIR);
     const settings = { ...env, ...(await prepare[form](env)) };
-    return { form, ...(await startServerProcess(["serve"], settings, COMMAND)) };
+    const server = await startServerProcess(["serve"], settings, COMMAND);
+    // Opening the app pays what an upgrade owes. Done first, it cannot fall between two reads.
+    await createClient(server.url, readRecording().people.ana.token).ok(
+      "GET",
+      "/account/achievements",
+    );
+    return { form, ...server };
   }
 
   async function close() {

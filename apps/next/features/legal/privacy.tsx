@@ -17,6 +17,7 @@ export function PrivacyPage(): ReactNode {
           <li>{t`What you post: reviews, photos, your bio and meets. Location and camera details are removed from every photo.`}</li>
           <li>{t`Your diary: your earlier visits to a dish, which only you see once a later one is published. A photo’s day and position are read on your device, to offer that day and to search for places near there.`}</li>
           <li>{t`What you do here: saved dishes, meets joined, friends, interests, blocks, reports, achievements, notifications and coin history.`}</li>
+          <li>{t`Your monthly challenges, and the dishes that counted toward them, also after you delete their reviews, so that nothing is paid twice.`}</li>
           <li>{t`If you choose to give them: the cuisines and the types of meet that you like, and your home area, rounded to about 1 km.`}</li>
           <li>{t`If you are open to romantic meets and choose to say: your gender, whom you hope to meet and an age range. They only decide which romantic meets reach whom, are never shown, and are erased when you opt out. Your age by decade is shown to the other person of a date only if you agree.`}</li>
         </Points>

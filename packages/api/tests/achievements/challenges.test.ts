@@ -49,7 +49,7 @@ test("following the next steps meets a challenge, and a further visit or an edit
   await server.approve((await person.ok("POST", `/reviews/${id}/versions`, { rating: 1 })).id);
   const waiting = await server.postReview(person, { placeId: places[1].id, cuisine: "thai" });
   expect(await person.ok("GET", "/account/challenges")).toMatchObject({
-    month: "2027-04",
+    endsOn: "2027-04-30",
     daysLeft: 12,
     items: [
       { code: "first-at-places", progress: 1, pending: 1, target: 3, reward: { coins: 30 } },
@@ -70,7 +70,7 @@ test("a review counts in the person's own month of writing, however late it is a
   server.setTime("2027-06-30T13:00:00Z");
   const person = await server.signUp();
   await rate(person, places[0]);
-  expect((await person.ok("GET", "/account/challenges")).month).toBe("2027-07");
+  expect((await person.ok("GET", "/account/challenges")).endsOn).toBe("2027-07-31");
   server.setTime("2027-07-31T11:00:00Z");
   const late = await server.postReview(person, { placeId: places[1].id, cuisine: "thai" });
   server.setTime("2027-08-03T11:00:00Z");

@@ -40,7 +40,7 @@ test("a dish names its first rater only by their choice, while their review stan
   expect(await namedTo(reader)).toBeNull();
 
   await author.ok("PUT", "/account/credit", { credited: true });
-  await author.ok("POST", "/blocks", { userId: blocked.id });
+  await author.ok("POST", "/blocks", { blockedId: blocked.id });
   expect(await namedTo(reader)).toEqual({ id: author.id, displayName: "Ines" });
   expect(await namedTo(blocked)).toBeNull();
   await author.ok("DELETE", `/reviews/${id}`);

@@ -254,7 +254,7 @@ test("two meals of one day promise one type, and a blocked host's meal still cou
   }
   expect((await achievementsOf(host))["host-of-all"]).toMatchObject({ progress: 1, pending: 1 });
 
-  await host.ok("POST", "/blocks", { userId: guest.id });
+  await host.ok("POST", "/blocks", { blockedId: guest.id });
   expect(await guest.items("/account/achievements/guest-3/evidence")).toMatchObject([
     { verdict: "counted", hidden: true, dishId },
   ]);

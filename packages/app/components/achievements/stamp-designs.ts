@@ -1,17 +1,17 @@
 import type { StampedCuisine } from "@dish/domain/achievements/stamps";
 import { Amphora } from "@dish/ui/src/icons/amphora";
-import { Banana } from "@dish/ui/src/icons/banana";
 import { Bean } from "@dish/ui/src/icons/bean";
 import { CakeSlice } from "@dish/ui/src/icons/cake-slice";
 import { Citrus } from "@dish/ui/src/icons/citrus";
 import { Coffee } from "@dish/ui/src/icons/coffee";
 import { CookingPot } from "@dish/ui/src/icons/cooking-pot";
 import { Croissant } from "@dish/ui/src/icons/croissant";
-import { Drumstick } from "@dish/ui/src/icons/drumstick";
 import { Fish } from "@dish/ui/src/icons/fish";
 import { Flame } from "@dish/ui/src/icons/flame";
+import { Grape } from "@dish/ui/src/icons/grape";
 import { Ham } from "@dish/ui/src/icons/ham";
 import { Hamburger } from "@dish/ui/src/icons/hamburger";
+import { LeafyGreen } from "@dish/ui/src/icons/leafy-green";
 import { Pizza } from "@dish/ui/src/icons/pizza";
 import { Salad } from "@dish/ui/src/icons/salad";
 import { Sandwich } from "@dish/ui/src/icons/sandwich";
@@ -63,12 +63,12 @@ export const stampDesigns: Record<StampedCuisine, StampDesign> = {
   spanish: { motif: Ham, frame: "octagon", ink: "rose" },
   greek: { motif: Amphora, frame: "arch", ink: "indigo" },
   turkish: { motif: TEA_GLASS, frame: "round", ink: "teal" },
-  portuguese: { motif: Shell, frame: "square", ink: "indigo" },
-  african: { motif: Drumstick, frame: "round", ink: "gold" },
+  portuguese: { motif: Grape, frame: "square", ink: "indigo" },
+  african: { motif: LeafyGreen, frame: "round", ink: "gold" },
   ethiopian: { motif: Coffee, frame: "octagon", ink: "green" },
   peruvian: { motif: Citrus, frame: "arch", ink: "green" },
   brazilian: { motif: Bean, frame: "scalloped", ink: "teal" },
-  caribbean: { motif: Banana, frame: "scalloped", ink: "green" },
+  caribbean: { motif: Shell, frame: "scalloped", ink: "green" },
   german: { motif: CakeSlice, frame: "arch", ink: "rose" },
   british: { motif: Sandwich, frame: "octagon", ink: "teal" },
   ukrainian: { motif: Wheat, frame: "square", ink: "gold" },

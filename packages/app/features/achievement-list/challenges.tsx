@@ -67,7 +67,7 @@ function ChallengeRow({ challenge, from }: { challenge: Challenge; from: Positio
           </Text>
           <Badge tone={day ? "green" : "gold"} label={coinsInWords(reward.coins)} />
         </View>
-        {!day && <ProgressLine label={title} of={challenge} className="bg-secondary" />}
+        {!day && <ProgressLine label={title} of={challenge} className="bg-foreground/15" />}
         <Text variant="muted">
           {day ? t`Earned ${day}` : joinFacts(target > 1 && t`${progress} of ${target}`, words)}
         </Text>
@@ -86,8 +86,8 @@ export function Challenges(): ReactNode {
   );
   return (
     <QueryView query={challenges} skeleton={<Skeleton className="h-72 rounded-xl" />}>
-      {({ items, daysLeft, month: yearAndMonth }) => {
-        const month = formatInstant(`${yearAndMonth}-15T12:00:00Z`, { month: "long" });
+      {({ items, daysLeft, endsOn }) => {
+        const month = formatInstant(`${endsOn}T12:00:00Z`, { month: "long", timeZone: "UTC" });
         const left = plural(daysLeft, { one: "Last day", other: "# days left" });
         return (
           <Section

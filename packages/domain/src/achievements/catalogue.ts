@@ -72,9 +72,9 @@ const rules = {
   "explorer-20": { counter: "neighbourhoods", target: 20, reward: { coins: 30 } },
   "explorer-40": { counter: "neighbourhoods", target: 40, reward: { coins: 50 } },
   "tastemaker-1": { counter: "followed", target: 1, reward: {} },
-  "tastemaker-5": { counter: "followed", target: 5, reward: { coins: 10 } },
-  "tastemaker-15": { counter: "followed", target: 15, reward: { coins: 20 } },
-  "tastemaker-40": { counter: "followed", target: 40, reward: { coins: 40 } },
+  "tastemaker-3": { counter: "followed", target: 3, reward: { coins: 10 } },
+  "tastemaker-10": { counter: "followed", target: 10, reward: { coins: 20 } },
+  "tastemaker-30": { counter: "followed", target: 30, reward: { coins: 40 } },
   "tastemaker-100": { counter: "followed", target: 100, reward: { coins: 60 } },
   "host-of-all": { counter: "hostedTypes", target: typesOfEveryHost.length, reward: {} },
 } satisfies Record<string, AchievementRule>;

@@ -99,8 +99,8 @@ export const listChallenges = endpoint({
   shows: ["achievements", "dishes", "meets", "places", "saved", "account"],
   query: positionQuery.partial(),
   response: listOf(challengeSchema).extend({
-    /** `YYYY-MM`, on the person's own calendar. */
-    month: z.string().regex(/^\d{4}-\d{2}$/),
+    /** The last day of the month, on the person's own calendar. */
+    endsOn: daySchema,
     /** Today among them. */
     daysLeft: z.int(),
   }),

@@ -9,7 +9,7 @@ import { type SQL, sql } from "drizzle-orm";
 // PostgreSQL walks one index and stops at a limit, however many reviews the person has.
 
 export function anyRow(from: SQL): SQL {
-  return sql`((select true from ${from} limit 1) is not null)`;
+  return sql`coalesce((select true from ${from} limit 1), false)`;
 }
 
 export function publishedBy(userId: string): SQL {

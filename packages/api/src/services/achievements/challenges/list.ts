@@ -67,11 +67,11 @@ export async function listChallenges(
   const person = onlyRow(await db.select().from(users).where(eq(users.id, viewer.id)));
   const given = lat === undefined || lng === undefined ? undefined : { lat, lng };
   const origin = given ?? homeOf(person) ?? (await lastPlaceRated(context));
-  const { month, daysLeft } = ownMonthAt(person, origin, now);
+  const { month, ...calendar } = ownMonthAt(person, origin, now);
   const hand = { userId: viewer.id, month };
   const known = await dealtFor(context, hand);
   const dealt =
     known.length > 0 ? known : await underOwnLock(context, (inside) => deal(inside, hand, origin));
   const items = await Promise.all(dealt.map((row) => present(context, person, row, origin)));
-  return { month, daysLeft, items };
+  return { ...calendar, items };
 }

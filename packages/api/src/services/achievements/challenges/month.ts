@@ -12,10 +12,10 @@ export function ownMonthAt(
   person: UserRow,
   here: Position | undefined,
   instant: Date,
-): { month: string; daysLeft: number } {
+): { month: string; endsOn: string; daysLeft: number } {
   const position = homeOf(person) ?? here;
   const day = position ? dayAt(position, instant) : utcDay(instant);
   const [year = 0, month = 0, date = 0] = day.split("-").map(Number);
-  const lastDate = new Date(Date.UTC(year, month, 0)).getUTCDate();
-  return { month: day.slice(0, 7), daysLeft: lastDate - date + 1 };
+  const last = new Date(Date.UTC(year, month, 0));
+  return { month: day.slice(0, 7), endsOn: utcDay(last), daysLeft: last.getUTCDate() - date + 1 };
 }
