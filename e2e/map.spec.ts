@@ -314,6 +314,30 @@ test("pins and the sheet do not wait for the map library", async ({ server, open
   await expect(page.locator("canvas")).toHaveCount(0);
 });
 
+test("a mouse drags the sheet by its top edge, and a click still presses", async ({
+  server,
+  open,
+}) => {
+  await menuOf(server);
+  const page = await open(await server.person("Mia"), "/app/", standingAt(MARAIS));
+  await expect(page.getByRole("link", { name: /Pizza.*this week/ })).toBeInViewport();
+  const sheet = await page.locator(".touch-none.select-none").boundingBox();
+  await page.mouse.move(195, (sheet?.y ?? 0) + 4);
+  await page.mouse.down();
+  await page.mouse.move(195, 200, { steps: 4 });
+  await page.mouse.up();
+  await button(page, "Lower the list").click();
+  await expect(button(page, "Raise the list")).toBeVisible();
+});
+
+test("a search shows the place that one stands at", async ({ server, open }) => {
+  const BREST = { lat: 48.39, lng: -4.49 };
+  await server.place("Crêperie du Ponant", BREST);
+  const page = await open(await server.person("Noé"), "/app/?q=ponant", standingAt(BREST));
+  await expect(button(page, "Crêperie du Ponant")).toBeInViewport();
+  await expect(button(page, "None here. Go to the nearest")).toHaveCount(0);
+});
+
 test("a dish that turns out to be merged loses its pin at once", async ({ server, open }) => {
   const NICE = { lat: 43.7, lng: 7.26 };
   const cook = await server.person("Kim");

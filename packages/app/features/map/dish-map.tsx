@@ -75,7 +75,9 @@ export function DishMap({ view, filters }: DishMapProps): ReactNode {
   const waiting = useWaitingPins()
     .filter((pin) => showsOwn && boxHolds(box, pin))
     .filter((pin, index, all) => all.findIndex((each) => pinsOverlap(each, pin, zoom)) === index);
-  const { position: device } = usePosition();
+  const { position } = usePosition();
+  // What a search found shows even where the person stands.
+  const device = filters.q ? null : position;
   const around = { zoom, east: box.east, pins: [...pins, ...waiting], device };
   const dots = layOutDots(useDots(view, filters), around);
   useComeDown(view, isEmpty && !isFiltered(filters));

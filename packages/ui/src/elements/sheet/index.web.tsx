@@ -7,6 +7,8 @@ import { CONTENT_PADDING, Grip, type SheetProps, useSurface } from "./shared";
 const DRAG_FROM = 8;
 /** A drag goes further than the finger did, so that a short one reaches the next height. */
 const MOMENTUM = 2;
+/** At the list's start, a finger that pulls down lowers the sheet. */
+const SCROLLS_OR_LOWERS = "[touch-action:pan-down] data-[scrolled]:[touch-action:auto]";
 
 /** The phone's sheet and its animation libraries would be a quarter of the browser's first load. */
 export function Sheet(props: SheetProps): ReactNode {
@@ -23,6 +25,12 @@ export function Sheet(props: SheetProps): ReactNode {
     onChange?.(next);
   }
   useImperativeHandle(ref, () => ({ snapToIndex }));
+
+  function press({ clientY, target, pointerId }: PointerEvent) {
+    pressedAt.current = clientY;
+    // A mouse leaves by the top edge before it has moved enough to drag. A finger is held already.
+    if (target instanceof Element) target.setPointerCapture(pointerId);
+  }
 
   function drag({ buttons, clientY, currentTarget, pointerId }: PointerEvent) {
     const distance = buttons && pressedAt.current ? pressedAt.current - clientY : 0;
@@ -48,9 +56,7 @@ export function Sheet(props: SheetProps): ReactNode {
     >
       <div
         className="flex min-h-0 flex-1 touch-none select-none flex-col"
-        onPointerDown={({ clientY }) => {
-          pressedAt.current = clientY;
-        }}
+        onPointerDown={press}
         onPointerMove={drag}
         onPointerUp={release}
         onPointerCancel={release}
@@ -60,7 +66,13 @@ export function Sheet(props: SheetProps): ReactNode {
         {/* biome-ignore lint/a11y/noStaticElementInteractions: it only hears of its controls' focus */}
         <div
           key={scrollKey}
-          className={mergeClasses("min-h-0 flex-1 overflow-y-auto", index < top && "touch-none")}
+          className={mergeClasses(
+            "min-h-0 flex-1 overflow-y-auto",
+            index < top ? "touch-none" : SCROLLS_OR_LOWERS,
+          )}
+          onScroll={({ currentTarget: list }) =>
+            list.toggleAttribute("data-scrolled", list.scrollTop > 0)
+          }
           onFocus={({ target }) => target.matches(":focus-visible") && snapToIndex(top)}
         >
           <View style={CONTENT_PADDING}>{children}</View>
