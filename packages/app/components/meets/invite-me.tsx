@@ -45,6 +45,7 @@ export function InviteMe({ rating, cuisine, place }: InviteMeProps): ReactNode {
   return (
     <Button
       variant="outline"
+      size="sm"
       icon={Users}
       loading={save.isPending}
       onPress={() => save.mutate({ body })}

@@ -25,7 +25,7 @@ export const typeLooks: Record<MeetType, TypeLook> = {
     tone: "teal",
     name: msg({ message: "Friendly", context: "meet type" }),
     tagline: msg`Good food and new company`,
-    expect: msg`An easy meal with new people. Come as you are: nobody is here for a date or a deal.`,
+    expect: msg`An easy meal in good company. Come as you are: nobody is here for a date or a deal.`,
   },
   romantic: {
     icon: Heart,

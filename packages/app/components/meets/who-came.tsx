@@ -7,7 +7,6 @@ import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { ConfirmDialog } from "@dish/ui/src/elements/confirm-dialog";
 import { Text } from "@dish/ui/src/elements/text";
 import { Switch } from "@dish/ui/src/elements/toggles";
-import { Check } from "@dish/ui/src/icons/check";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useState } from "react";
@@ -29,6 +28,9 @@ function WhoCameDialog({
   const ownId = useAccount().id;
   const [absentIds, setAbsentIds] = useState(meet.afterwards?.absentIds ?? []);
   const say = useApiMutation(sayWhoCame, { onSuccess: onClose });
+  const ownFirst = [...people].sort(
+    (one, other) => Number(other.id === ownId) - Number(one.id === ownId),
+  );
   return (
     <ConfirmDialog
       open
@@ -39,7 +41,7 @@ function WhoCameDialog({
       loading={say.isPending}
       onConfirm={() => say.mutate({ params: { id: meet.id }, body: { absentIds } })}
     >
-      {people.map(({ id, displayName }) => (
+      {ownFirst.map(({ id, displayName }) => (
         <Switch
           key={id}
           label={id === ownId ? t`I was there` : (displayName ?? "")}
@@ -70,7 +72,6 @@ export function WhoCame({ meet }: { meet: Meet }): ReactNode {
       ) : (
         <ChipGroup label={t`Who came?`}>
           <Chip
-            icon={Check}
             label={t`Everyone`}
             onPress={() => say.mutate({ params: { id: meet.id }, body: { absentIds: [] } })}
           />

@@ -25,7 +25,9 @@ function AttendanceField({ meet }: { meet: MeetDetail }) {
   const { t } = useLingui();
   const account = useAccount();
   const tell = useApiMutation(setAttendance);
-  const mine = meet.members.find(({ id }) => id === account.id)?.attendance;
+  const stored = meet.members.find(({ id }) => id === account.id)?.attendance;
+  // It is tapped at a door, on a poor signal, so it shows before the answer comes.
+  const mine = tell.variables && !tell.isError ? tell.variables.body.attendance : stored;
   const label = t`Tell the table`;
   return (
     <Field label={label}>

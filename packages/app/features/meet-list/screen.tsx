@@ -40,7 +40,6 @@ export function MeetsScreen(): ReactNode {
       <OpenMeets />
       <MyMeets />
       <TasteMatchesLink />
-      <TasteMatchesLink />
     </Screen>
   );
 }
