@@ -55,8 +55,8 @@ export function EntryCard({
             <Badge key={flag} tone="warning" icon={Flag} label={t(flagNames[flag])} />
           ))}
           <EarlierPicture entry={entry} />
-          <ContentDetails content={entry} isReply={kind === "reply"} />
           <SimilarDishes entry={entry} />
+          <ContentDetails content={entry} isReply={kind === "reply"} />
         </div>
       </div>
       <div className="flex flex-wrap gap-2 border-border border-t p-3">{children}</div>
