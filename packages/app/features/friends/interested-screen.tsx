@@ -6,6 +6,7 @@ import { listMutualInterests, listReceivedInterests } from "@dish/domain/people/
 import { Button } from "@dish/ui/src/elements/button";
 import { Chip, ChipGroup } from "@dish/ui/src/elements/chip";
 import { EmptyState } from "@dish/ui/src/elements/empty-state";
+import { Camera } from "@dish/ui/src/icons/camera";
 import { Crown } from "@dish/ui/src/icons/crown";
 import { Heart } from "@dish/ui/src/icons/heart";
 import { Lock } from "@dish/ui/src/icons/lock";
@@ -44,7 +45,9 @@ function Received() {
       tone="rose"
       title={t`Nobody yet`}
       message={t`People get to know you through your reviews. Post a few, and add a bio.`}
-    />
+    >
+      <Button icon={Camera} onPress={() => router.push("/review/new")}>{t`Rate a dish`}</Button>
+    </EmptyState>
   );
   return (
     <PagedList

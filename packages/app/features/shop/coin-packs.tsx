@@ -47,7 +47,7 @@ function Pack({ id, price, ...press }: PackProps) {
 function NothingForSale() {
   const { t } = useLingui();
   return (
-    <>
+    <View className="gap-3">
       <Banner
         icon={Info}
         title={t`Coins are not for sale here`}
@@ -56,7 +56,7 @@ function NothingForSale() {
       <Button variant="outline" onPress={() => router.push("/achievements")}>
         {t`See how to earn coins`}
       </Button>
-    </>
+    </View>
   );
 }
 
@@ -70,47 +70,45 @@ export function CoinPacks(): ReactNode {
   });
 
   return (
-    <Section title={t`Coin packs`}>
-      <QueryView
-        query={server.data ? products : { ...server, data: undefined }}
-        skeleton={<Skeleton className="h-52" />}
-        empty={<NothingForSale />}
-      >
-        {(listed) => (
-          <>
-            <View className="flex-row flex-wrap gap-3">
-              {coinPackIds.map((id) => {
-                const product = listed.find((one) => one.id === id);
-                return product ? (
-                  <Pack
-                    key={id}
-                    id={id}
-                    price={formatMoney(product.price, product.currency)}
-                    disabled={buy.isPending}
-                    onPress={() => buy.mutate(id)}
-                  />
-                ) : null;
-              })}
-            </View>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <Text variant="muted" className="shrink">
-                {server.data?.billing === "local"
-                  ? t`Demo: no money is taken.`
-                  : t`Coins never expire.`}
-              </Text>
-              <Button
-                variant="link"
-                size="sm"
-                className="-mx-3"
-                loading={restore.isPending}
-                onPress={() => restore.mutate()}
-              >
-                {t`Restore purchases`}
-              </Button>
-            </View>
-          </>
-        )}
-      </QueryView>
-    </Section>
+    <QueryView
+      query={server.data ? products : { ...server, data: undefined }}
+      skeleton={<Skeleton className="h-52" />}
+      empty={<NothingForSale />}
+    >
+      {(listed) => (
+        <Section title={t`Coin packs`}>
+          <View className="flex-row flex-wrap gap-3">
+            {coinPackIds.map((id) => {
+              const product = listed.find((one) => one.id === id);
+              return product ? (
+                <Pack
+                  key={id}
+                  id={id}
+                  price={formatMoney(product.price, product.currency)}
+                  disabled={buy.isPending}
+                  onPress={() => buy.mutate(id)}
+                />
+              ) : null;
+            })}
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="muted" className="shrink">
+              {server.data?.billing === "local"
+                ? t`Demo: no money is taken.`
+                : t`Coins never expire.`}
+            </Text>
+            <Button
+              variant="link"
+              size="sm"
+              className="-mx-3"
+              loading={restore.isPending}
+              onPress={() => restore.mutate()}
+            >
+              {t`Restore purchases`}
+            </Button>
+          </View>
+        </Section>
+      )}
+    </QueryView>
   );
 }
