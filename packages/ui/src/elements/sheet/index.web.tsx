@@ -39,11 +39,16 @@ export function Sheet(props: SheetProps): ReactNode {
     setPulled(distance);
   }
 
+  /** Also when the browser takes the finger over, to scroll the list. */
+  function letGo() {
+    pressedAt.current = undefined;
+    setPulled(0);
+  }
+
   function release() {
     const gaps = snapPoints.map((point) => Math.abs(point - restsAt - pulled * MOMENTUM));
     if (pulled) snapToIndex(gaps.indexOf(Math.min(...gaps)));
-    pressedAt.current = undefined;
-    setPulled(0);
+    letGo();
   }
 
   return (
@@ -59,7 +64,7 @@ export function Sheet(props: SheetProps): ReactNode {
         onPointerDown={press}
         onPointerMove={drag}
         onPointerUp={release}
-        onPointerCancel={release}
+        onPointerCancel={letGo}
       >
         <Grip />
         {header}
