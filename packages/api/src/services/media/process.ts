@@ -103,16 +103,18 @@ async function render(bytes: Uint8Array): Promise<ProcessedPicture> {
     within(upright, photoSizes.large).flatten({ background: "white" }).toColourspace("srgb"),
   );
   const smallest = await toPixels(within(largest(), photoSizes.small));
+  const { width, height } = await largest().metadata();
+  const fitsMedium = Math.max(width, height) <= photoSizes.medium;
   const [large, medium, small, blur, thumbhash, fingerprint] = await Promise.all([
     toWebp(largest()),
-    toWebp(within(largest(), photoSizes.medium)),
+    fitsMedium ? undefined : toWebp(within(largest(), photoSizes.medium)),
     toWebp(smallest()),
     blurOf(smallest()),
     thumbhashOf(smallest()),
     smallest().resize(FINGERPRINT_SIDE, FINGERPRINT_SIDE, { fit: "fill" }).raw().toBuffer(),
   ]);
   return {
-    files: { large, medium, small, blur },
+    files: { large, medium: medium ?? large, small, blur },
     thumbhash,
     fingerprint: fingerprint.toString("base64"),
   };
