@@ -2,7 +2,7 @@ import { rowsOf } from "@dish/api/db/rows";
 import { inTransaction } from "@dish/api/services/core/transaction";
 import { listPlaceDishes } from "@dish/api/services/dishes/at-place";
 import { listDishes } from "@dish/api/services/dishes/map/list";
-import { listPins } from "@dish/api/services/dishes/map/pins";
+import { findPins } from "@dish/api/services/dishes/map/pins";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { onPostgres } from "../support/database";
@@ -44,7 +44,7 @@ test.runIf(onPostgres)(
 
     const bbox = phoneView({ lat: PARIS.lat + 0.02, lng: PARIS.lng + 0.03 }, 14);
     const map = (context) =>
-      Promise.all([listPins(context, { bbox, zoom: 14 }), listDishes(context, { bbox })]);
+      Promise.all([findPins(context, { bbox, zoom: 14 }), listDishes(context, { bbox })]);
     expect(await pagesOf("^listings_best$", map)).toBeGreaterThan(0);
     expect(await pagesOf("^listings_best_of_", map)).toBe(0);
   },

@@ -5,7 +5,7 @@ import { renameDish } from "@dish/api/services/catalogue/rename";
 import { restoreDish } from "@dish/api/services/catalogue/retire";
 import { listPlaceDishes, suggestDishes } from "@dish/api/services/dishes/at-place";
 import { listDishes } from "@dish/api/services/dishes/map/list";
-import { listPins } from "@dish/api/services/dishes/map/pins";
+import { findPins } from "@dish/api/services/dishes/map/pins";
 import { getSurroundings, listDots } from "@dish/api/services/dishes/map/places-around";
 import { listWaitingPins } from "@dish/api/services/dishes/map/waiting";
 import { listDishPhotos } from "@dish/api/services/dishes/photos";
@@ -13,12 +13,12 @@ import { getDish } from "@dish/api/services/dishes/read";
 import { getRelatedDishes } from "@dish/api/services/dishes/related";
 import { listSavedDishes, saveDish, unsaveDish } from "@dish/api/services/dishes/saved";
 import { listTrending } from "@dish/api/services/dishes/trending";
-import { markComingMeets } from "@dish/api/services/meets/on-the-map";
+import { presentPins } from "@dish/api/services/meets/on-the-map";
 import * as endpoints from "@dish/domain/dishes/endpoints";
 
 export const dishRoutes: Route[] = [
   route(endpoints.listPins, async (context, { query }) =>
-    markComingMeets(context, await listPins(context, query)),
+    presentPins(context, await findPins(context, query)),
   ),
   route(endpoints.listDishes, (context, { query }) => listDishes(context, query)),
   route(endpoints.listTrending, (context, { query }) => listTrending(context, query)),

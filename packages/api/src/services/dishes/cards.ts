@@ -6,7 +6,7 @@ import type { ViewerContext } from "@dish/api/services/core/context";
 import type { UserRef } from "@dish/api/services/core/visibility";
 import { currencyAt } from "@dish/api/services/places/country";
 import type { Dish } from "@dish/domain/dishes/dish";
-import { eq, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import { circleOf, circleRatings, presentCircle } from "./circle";
 import { coverPhoto, presentPhoto } from "./photos";
 import { meanRating } from "./ranking";
@@ -27,7 +27,7 @@ const cardFields = {
 };
 
 /** Dishes with their place and this viewer's photo. Add the condition and the order. */
-function selectCards(db: Db, viewerId: UserRef) {
+function selectCards(db: Db, viewerId: UserRef, mark: SQL<boolean>) {
   const cover = coverPhoto(db, viewerId, dishes.id);
   return db
     .select({
@@ -36,6 +36,7 @@ function selectCards(db: Db, viewerId: UserRef) {
       placeAddress: places.address,
       usualPrice: dishes.usualPrice,
       ratings: circleRatings,
+      mark,
     })
     .from(dishes)
     .crossJoin(circleOf(viewerId))
@@ -56,28 +57,42 @@ function presentCard(context: ViewerContext, row: CardRow): Dish {
   };
 }
 
-const cardsByIds = oncePerDatabase((db) =>
-  selectCards(db, sql`(select ${sql.placeholder("viewerId")}::uuid)`)
-    // Unread ids keep PostgreSQL on one plan, which costs more to make than to run.
-    .where(sql`${dishes.id} = any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`)
-    .prepare("dish_cards"),
-);
-
 /** The dishes that these rows name, in the same order and in one query, each with more fields. */
-export async function withDishes<Row extends { dishId: string }, More>(
+type CardReader = <Row extends { dishId: string }, More>(
   context: ViewerContext,
   rows: Row[],
   more?: (row: Row, card: CardRow) => More,
-): Promise<(Dish & More)[]> {
-  if (rows.length === 0) return [];
-  const ids = rows.map(({ dishId }) => dishId);
-  const found = await cardsByIds(context.db).execute({ ids, viewerId: context.viewer.id });
-  const byId = new Map(found.map((each) => [each.card.id, each]));
-  return rows.flatMap((row) => {
-    const card = byId.get(row.dishId);
-    return card ? [{ ...presentCard(context, card), ...(more?.(row, card) as More) }] : [];
-  });
+) => Promise<(Dish & More)[]>;
+
+/** A floor above can have a `mark` of its own on `dishes` and `places`, with no second statement. */
+export function cardReader(
+  name: string,
+  markOf: (viewerId: SQL, now: SQL) => SQL<boolean>,
+): CardReader {
+  // Unread values keep PostgreSQL on one plan, which costs more to make than to run.
+  const viewerId = sql`(select ${sql.placeholder("viewerId")}::uuid)`;
+  const now = sql`(select ${sql.placeholder("now")}::timestamptz)`;
+  const cardsByIds = oncePerDatabase((db) =>
+    selectCards(db, viewerId, markOf(viewerId, now))
+      .where(sql`${dishes.id} = any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`)
+      .prepare(name),
+  );
+  return async (context, rows, more) => {
+    if (rows.length === 0) return [];
+    const found = await cardsByIds(context.db).execute({
+      ids: rows.map(({ dishId }) => dishId),
+      viewerId: context.viewer.id,
+      now: context.now.toISOString(),
+    });
+    const byId = new Map(found.map((each) => [each.card.id, each]));
+    return rows.flatMap((row) => {
+      const card = byId.get(row.dishId);
+      return card ? [Object.assign(presentCard(context, card), more?.(row, card))] : [];
+    });
+  };
 }
+
+export const withDishes: CardReader = cardReader("dish_cards", () => sql`false`);
 
 export function dishesByIds(context: ViewerContext, ids: string[]): Promise<Dish[]> {
   return withDishes(

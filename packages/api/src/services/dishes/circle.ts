@@ -12,8 +12,8 @@ import { RATED_WELL } from "@dish/domain/dishes/ranking";
 import { type SQL, sql } from "drizzle-orm";
 
 const MOST_FRIENDS_NAMED = 3;
-/** Up to here a dish's reviews are read, and beyond it each friend's review is looked up. */
-const FEW_REVIEWS = 50;
+/** Looking up one person's review costs about as much as reading three of the dish's. */
+const hasFewReviews = sql`${dishes.reviewCount} <= 3 * cardinality(circle.ids)`;
 
 /** An array, which PostgreSQL works out once for a whole statement. */
 function friendsOf(viewerId: UserRef): SQL {
@@ -41,11 +41,11 @@ export const circleRatings: SQL<Dish["friendRatings"] | null> = sql`(
     'displayName', (select display_name from ${users} where ${users.id} = author_id)
   ) order by seq desc)
   from (
-    select own.* from (${ofDish} and ${dishes.reviewCount} <= ${sql.raw(String(FEW_REVIEWS))} offset 0) own
+    select own.* from (${ofDish} and ${hasFewReviews} offset 0) own
     where author_id = any(circle.ids)
     union all
     select own.* from unnest(circle.ids) member, lateral (${ofDish} and author_id = member offset 0) own
-    where ${dishes.reviewCount} > ${sql.raw(String(FEW_REVIEWS))}
+    where not ${hasFewReviews}
   ) known
 )`;
 

@@ -8,18 +8,23 @@ import { reviewPublishedTo, type UserRef } from "@dish/api/services/core/visibil
 import type { DishPhoto } from "@dish/domain/dishes/dish";
 import type { List } from "@dish/domain/http/fields";
 import type { PhotoSize } from "@dish/domain/media/photos";
-import { and, desc, eq, inArray, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { currentDishId } from "./identity";
 import { latestReviewsOf } from "./latest-reviews";
 
 function photosOf(db: Db, viewerId: UserRef, dishId: SQLWrapper, most: number, also?: SQL) {
-  const latest = latestReviewsOf(dishId, and(reviewPublishedTo(viewerId), also), most);
+  const shown = and(reviewPublishedTo(viewerId), also);
+  const latest = latestReviewsOf(dishId, shown, most, sql`id, seq, media_id`);
   return db
-    .select({ reviewId: reviews.id, seq: reviews.seq, key: media.key, thumbhash: media.thumbhash })
-    .from(reviews)
-    .innerJoin(media, eq(media.id, reviews.mediaId))
-    .where(inArray(reviews.id, latest))
-    .orderBy(desc(reviews.seq));
+    .select({
+      reviewId: sql<string>`latest.id`.as("review_id"),
+      seq: sql<number>`latest.seq`.as("seq"),
+      key: media.key,
+      thumbhash: media.thumbhash,
+    })
+    .from(sql`${latest} as latest`)
+    .innerJoin(media, eq(media.id, sql`latest.media_id`))
+    .orderBy(sql`latest.seq desc`);
 }
 
 /** The newest photo of a dish that this viewer may see, for `leftJoinLateral`. */

@@ -11,13 +11,32 @@ import { coverPhoto, presentPhoto } from "@dish/api/services/dishes/photos";
 import { isAnnounced, type Meet, type MeetMember } from "@dish/domain/meets/meet";
 import { AFTERWARDS_MS, outingStart, plannedEnd } from "@dish/domain/meets/schedule";
 import { addMs } from "@dish/domain/time/durations";
-import { and, desc, eq, ne, not, or, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import { isSeated } from "./conditions";
 import { entryOf, standingColumns, wishOfPerson } from "./standing";
 
 const viewerId = sql.placeholder("viewerId");
 // Unread ids keep PostgreSQL on one plan, which costs more to make than to run.
 const anyOfIds = sql`any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`;
+
+type Seat = Pick<
+  typeof meetMembers.$inferSelect,
+  "userId" | "role" | "attendance" | "field" | "aim" | "staysOn" | "absentIds" | "staysInTouchWith"
+> & { displayName: string; isGone: boolean; blurKey: string | null; isHidden: boolean };
+
+/** On `meets`. An outsider's answer is made without reading who the guests are. */
+const seating: SQL<Seat[]> = sql`array_to_json(array(
+  select to_json(seated) from (
+    select user_id as "userId", role, attendance, field, aim, stays_on as "staysOn",
+      absent_ids as "absentIds", stays_in_touch_with as "staysInTouchWith",
+      ${users.displayName} as "displayName", ${users.closedAt} is not null as "isGone",
+      (select ${media.blurKey} from ${media} where ${media.id} = ${users.photoId}) as "blurKey",
+      not ${noBlockBetween(viewerId, users.id)} as "isHidden"
+    from ${meetMembers} join ${users} on ${users.id} = ${meetMembers.userId}
+    where ${meetMembers.meetId} = ${meets.id} and (role <> 'guest' or ${isSeated(viewerId)})
+    order by role = 'host' desc, role <> 'guest' desc, joined_at, user_id
+  ) as seated
+))`;
 
 /** Of a dish it reads far less than its card, which a list of meets has no room for. */
 const meetsByIds = oncePerDatabase((db) => {
@@ -30,6 +49,7 @@ const meetsByIds = oncePerDatabase((db) => {
       ...{ id, hostId, coHostId, dishId, startsAt, timeZone, type, choices, payer, language },
       ...{ audience, booked, state, seats, seatsTaken, title, description, descStatus },
       ...standingColumns(viewerId),
+      seating,
       outingMinutes: meets.outingMinutes,
       heldUntil: seatWishes.heldUntil,
       dishName: dishes.name,
@@ -52,38 +72,7 @@ const meetsByIds = oncePerDatabase((db) => {
     .prepare("meets_by_ids");
 });
 
-/** An outsider's answer is made without reading who the guests are. */
-const seatsAt = oncePerDatabase((db) => {
-  const { meetId, userId, role, attendance, field, aim, staysOn, absentIds, staysInTouchWith } =
-    meetMembers;
-  return db
-    .select({
-      ...{ meetId, userId, role, attendance, field, aim, staysOn, absentIds, staysInTouchWith },
-      displayName: users.displayName,
-      isGone: sql<boolean>`${users.closedAt} is not null`,
-      blurKey: media.blurKey,
-      isHidden: not(noBlockBetween(viewerId, users.id)).mapWith(Boolean),
-    })
-    .from(meetMembers)
-    .innerJoin(users, eq(users.id, meetMembers.userId))
-    .leftJoin(media, eq(media.id, users.photoId))
-    .where(
-      and(
-        sql`${meetMembers.meetId} = ${anyOfIds}`,
-        or(ne(meetMembers.role, "guest"), isSeated(viewerId, meetMembers.meetId)),
-      ),
-    )
-    .orderBy(
-      desc(eq(meetMembers.role, "host")),
-      desc(ne(meetMembers.role, "guest")),
-      meetMembers.joinedAt,
-      meetMembers.userId,
-    )
-    .prepare("meet_seats");
-});
-
 type Row = Awaited<ReturnType<ReturnType<typeof meetsByIds>["execute"]>>[number];
-type Seat = Awaited<ReturnType<ReturnType<typeof seatsAt>["execute"]>>[number];
 
 const UNTOLD = { attendance: null, field: null, aim: null, staysOn: null };
 
@@ -131,7 +120,8 @@ function occupancyOf(
   return { state: looksFull ? "full" : state, seatsLeft, members: [...named, ...guests] };
 }
 
-function presentMeet(context: ViewerContext, row: Row, seats: Seat[]): Meet {
+function presentMeet(context: ViewerContext, row: Row): Meet {
+  const seats = row.seating;
   const mine = seats.find(({ userId }) => userId === context.viewer.id);
   const { state, seatsLeft, members } = occupancyOf(context, row, seats, mine !== undefined);
   const readsWords = row.descStatus === "approved" || mine?.role === "host";
@@ -175,19 +165,11 @@ function presentMeet(context: ViewerContext, row: Row, seats: Seat[]): Meet {
   };
 }
 
-/** Two prepared queries, however many meets there are. The order is kept. */
+/** One prepared query, however many meets there are. The order is kept. */
 export async function presentMeets(context: ViewerContext, ids: string[]): Promise<Meet[]> {
   if (ids.length === 0) return [];
-  const values = { ids, viewerId: context.viewer.id };
-  const rows = await meetsByIds(context.db).execute(values);
-  const seats = await seatsAt(context.db).execute(values);
+  const rows = await meetsByIds(context.db).execute({ ids, viewerId: context.viewer.id });
   return ids
     .flatMap((id) => rows.filter((row) => row.id === id))
-    .map((row) =>
-      presentMeet(
-        context,
-        row,
-        seats.filter(({ meetId }) => meetId === row.id),
-      ),
-    );
+    .map((row) => presentMeet(context, row));
 }

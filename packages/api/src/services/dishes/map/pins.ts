@@ -1,12 +1,10 @@
 import { withinBox } from "@dish/api/db/geo";
 import { listings } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
-import { withDishes } from "@dish/api/services/dishes/cards";
 import { cellsInView } from "@dish/api/services/dishes/cells-in-view";
 import { MOST_MATCHES } from "@dish/api/services/dishes/search/in-view";
 import { placedSpotFields } from "@dish/api/services/dishes/spots";
 import { type Cluster, clusterByPosition, FINEST_LEVEL } from "@dish/domain/dishes/clusters";
-import type { Pin } from "@dish/domain/dishes/dish";
 import type { ViewQuery } from "@dish/domain/dishes/endpoints";
 import {
   type Candidate,
@@ -51,25 +49,11 @@ async function candidatesOf(
   );
 }
 
-/** Meets are a floor above, and add their mark. */
-export type BarePin = Omit<Pin, "meetComing">;
-
-export function presentPins(context: ViewerContext, clusters: Cluster[]): Promise<BarePin[]> {
-  return withDishes(context, clusters, (cluster) => {
-    const { west, south, east, north, dishCount, placeCount } = cluster;
-    return {
-      more: dishCount - 1,
-      bounds: { west, south, east, north },
-      onePlace: placeCount === 1,
-    };
-  });
-}
-
-export async function listPins(
+/** Meets are a floor above, and present these with their mark. */
+export async function findPins(
   context: ViewerContext,
   query: ViewQuery & { zoom?: number },
-): Promise<BarePin[]> {
+): Promise<Cluster[]> {
   const zoom = zoomOfView(query.bbox, query.zoom);
-  const candidates = await candidatesOf(context, query, zoom);
-  return presentPins(context, layOutPins(candidates, zoom));
+  return layOutPins(await candidatesOf(context, query, zoom), zoom);
 }
