@@ -97,7 +97,7 @@ test("on day one, a first map leads to a first review in eight taps at most", as
     await tap(page.getByRole("radio", { name: "5 stars" }));
     await page.getByRole("textbox", { name: "Dish" }).fill("Kare raisu");
     await tap(button("Submit"));
-    await expect(page.getByText("Visible once checked").first()).toBeVisible();
+    await expect(page.getByRole("heading", { name: "Sent. Visible once checked" })).toBeVisible();
     expect(taps).toBeLessThanOrEqual(MOST_TAPS);
 
     await page.goto(`${origin}/app/`);

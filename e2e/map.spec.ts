@@ -145,7 +145,7 @@ test("a saved dish filters the map, and what was seen stays offline", async ({ s
   await expect(page.getByRole("heading", { name: "Want to try" })).toBeVisible();
   await expect(page.getByRole("link", { name: /Pizza margherita/ })).toBeVisible();
   await expectAccessible(page);
-  await button(page, "On the map").click();
+  await page.goBack();
   await page.getByRole("checkbox", { name: "Want to try" }).click();
 
   // The page itself still loads, as an installed app would, but the API is out of reach.
