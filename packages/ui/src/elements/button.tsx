@@ -55,18 +55,14 @@ export function Button({
   onPress,
   ...props
 }: ButtonProps): ReactNode {
-  const guard = useDoubleTapGuard(typeof children === "string" ? children : undefined);
+  const guard = useDoubleTapGuard(onPress, typeof children === "string" ? children : undefined);
   const ink = buttonInk[variant ?? "primary"];
   return (
     <Pressable
       role="button"
       aria-busy={loading}
       disabled={disabled || loading}
-      pointerEvents={guard.pointerEvents}
-      onPress={(event) => {
-        guard.afterPress();
-        onPress?.(event);
-      }}
+      {...guard}
       className={mergeClasses(buttonStyles({ variant, size }), disabled && "opacity-40", className)}
       {...props}
     >

@@ -16,15 +16,11 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 
 /** Must hold no other control: screen readers cannot reach a button inside a button. */
 export function PressableCard({ className, onPress, ...props }: PressableProps): ReactNode {
-  const guard = useDoubleTapGuard();
+  const guard = useDoubleTapGuard(onPress);
   return (
     <Pressable
       role="button"
-      pointerEvents={guard.pointerEvents}
-      onPress={(event) => {
-        guard.afterPress();
-        onPress?.(event);
-      }}
+      {...guard}
       className={mergeClasses(CARD, "active:opacity-70 web:hover:border-input", className)}
       {...props}
     />

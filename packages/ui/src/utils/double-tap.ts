@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import type { GestureResponderEvent, PressableProps } from "react-native";
 
 const DOUBLE_TAP_MS = 400;
 
@@ -19,14 +20,17 @@ export const tapListeners = { onTouchStart: noteTap, onTouchEnd: noteTap, onPoin
 interface DoubleTapGuard {
   /** Not `disabled`, which would take the focus away and be announced. */
   pointerEvents: "none" | undefined;
-  afterPress: () => void;
+  onPress: (event: GestureResponderEvent) => void;
 }
 
 /**
  * Keeps the second half of a double tap from a control that took the first half, or that appeared
  * or changed its `meaning` between the two.
  */
-export function useDoubleTapGuard(meaning?: unknown): DoubleTapGuard {
+export function useDoubleTapGuard(
+  onPress: PressableProps["onPress"],
+  meaning?: unknown,
+): DoubleTapGuard {
   const [restsFor, rest] = useState(lastTap);
   const [known, setKnown] = useState(meaning);
   if (known !== meaning) {
@@ -40,5 +44,13 @@ export function useDoubleTapGuard(meaning?: unknown): DoubleTapGuard {
     return () => clearTimeout(timer);
   }, [restsFor]);
 
-  return { pointerEvents: restsFor && "none", afterPress: () => rest(lastTap) };
+  function press(event: GestureResponderEvent) {
+    // A browser counts the clicks itself, which holds however late a busy page hears the second.
+    const clicks = (event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 1;
+    if (clicks > 1) return;
+    rest(lastTap);
+    onPress?.(event);
+  }
+
+  return { pointerEvents: restsFor && "none", onPress: press };
 }
