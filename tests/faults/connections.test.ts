@@ -10,9 +10,9 @@ import { WebSocket } from "ws";
 import { createSite, hasPostgres, type Person, signUp } from "../support/site";
 
 /** Sends the first half of an upload once the server is reading it. */
-async function beginUpload(url: string, { token }: Person, side = 1200) {
+async function beginUpload(url: string, { token }: Person, side = 1200, padding = 0) {
   const form = new FormData();
-  form.set("file", new Blob([await picture("large", side)]), "photo.jpg");
+  form.set("file", new Blob([await picture("large", side), Buffer.alloc(padding)]), "photo.jpg");
   const encoded = new Response(form);
   const body = Buffer.from(await encoded.arrayBuffer());
   const upload = request(`${url}/media`, {
@@ -67,6 +67,23 @@ it("lets no stalled sender hold up anyone else's upload", async () => {
   await other.upload();
   for (const { cut } of uploads) cut();
   await stalled.upload();
+});
+
+it("takes a large upload while five people stall in theirs, and one queues more", async () => {
+  const PADDING = 2.1 * 1024 * 1024;
+  const server = await (await createSite()).start();
+  const [other, ...stalled] = await Promise.all(
+    Array.from({ length: 6 }, () => signUp(server.url)),
+  );
+  const begin = (person: Person) => beginUpload(server.url, person, 64, PADDING);
+  const uploads = await Promise.all(stalled.map(begin));
+  const photo = Buffer.concat([await picture(), Buffer.alloc(PADDING)]);
+  const queued = Array.from({ length: 6 }, () => stalled[0].sendFile(photo));
+
+  expect((await other.sendFile(photo)).status).toBe(201);
+  // They would have been cut off, had it waited for their turns.
+  for (const { finish } of uploads) expect(await finish()).toBe(201);
+  for (const { status } of await Promise.all(queued)) expect(status).toBe(201);
 });
 
 it("finishes a request under way, and says goodbye to sockets, when asked to stop", async () => {

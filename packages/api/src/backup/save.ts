@@ -5,7 +5,6 @@ import type { PhotoStore } from "@dish/api/platform/photo-store";
 import type { Platform } from "@dish/api/platform/platform";
 import { VERSION } from "@dish/api/platform/version";
 import { forEachFile, storedPhotoFiles } from "@dish/api/services/media/files";
-import { keepingFiles } from "@dish/api/services/media/purge";
 import { readSequences } from "./constraints";
 import { ENTRIES, type Manifest, secretCheckOf } from "./manifest";
 import { currentSchema } from "./schema";
@@ -13,6 +12,8 @@ import { saveTable, tableFile } from "./table-files";
 
 /** Adds to a file, which is named from the backup's root. */
 type Append = (file: string, content: string | Uint8Array) => Promise<void>;
+
+export type Source = Pick<Platform, "database" | "photoStore" | "secret" | "clock">;
 
 interface Saved {
   manifest: Manifest;
@@ -34,10 +35,13 @@ async function savePhotos(
   return counts;
 }
 
-async function saveRowsThenPhotos(
-  { database, photoStore, secret, clock }: Platform,
-  append: Append,
+/** The database as it stands at one instant, and the photos that it names. `folder` must be empty. */
+export async function saveInto(
+  folder: string,
+  { database, photoStore, secret, clock }: Source,
 ): Promise<Saved> {
+  for (const name of [ENTRIES.tables, ENTRIES.photos]) await mkdir(path.join(folder, name));
+  const append: Append = (file, content) => appendFile(path.join(folder, file), content);
   const { photoFiles, ...snapshot } = await database.db.transaction(
     async (db) => {
       const rows: Manifest["rows"] = {};
@@ -63,19 +67,4 @@ async function saveRowsThenPhotos(
   };
   await append(ENTRIES.manifest, JSON.stringify(manifest, null, 2));
   return { manifest, missingPhotos: missing };
-}
-
-/** The database as it stands at one instant, and the photos that it names. */
-export function save(platform: Platform, append: Append): Promise<Saved> {
-  return keepingFiles(() => saveRowsThenPhotos(platform, append));
-}
-
-/** `folder` must be empty. */
-export async function appenderIn(folder: string): Promise<Append> {
-  for (const name of [ENTRIES.tables, ENTRIES.photos]) await mkdir(path.join(folder, name));
-  return (file, content) => appendFile(path.join(folder, file), content);
-}
-
-export async function saveInto(folder: string, platform: Platform): Promise<Saved> {
-  return save(platform, await appenderIn(folder));
 }

@@ -3,44 +3,49 @@ import { chmod, mkdir, rm } from "node:fs/promises";
 import { createServer } from "node:http";
 import { connect } from "node:net";
 import path from "node:path";
-import { promisify } from "node:util";
 import { deserialize, serialize } from "node:v8";
 import { errorCodeOf } from "@dish/api/db/errors";
 import { CommandError, reasonOf } from "@dish/api/platform/command-error";
 import { VERSION } from "@dish/api/platform/version";
 import { createWebSocketStream, WebSocket, WebSocketServer } from "ws";
-import type { News, Order } from "./jobs";
+import type { News, Order, Tell } from "./jobs";
 
 // The embedded database takes one process, so commands hand their jobs to the server that has it.
 // They meet on a Unix socket, in a folder that only its owner can enter. WebSocket frames the messages.
 
 /** Systems cut a longer one short, without a word. */
 const MAX_SOCKET_PATH_BYTES = 103;
-/** A backup holds the database while it sends rows, so a command that stops reading is cut off. */
-const STALL_MS = 10_000;
 const NO_SIZE_LIMIT = { maxPayload: 0 };
 
 type Reply = { news: News } | { result: unknown } | { refusal: string };
-type Tell = (news: News) => Promise<void>;
 type CarryOut = (order: Order, tell: Tell) => Promise<unknown>;
 
 const socketIn = (dataFolder: string) => path.join(dataFolder, "commands", "socket");
 
 async function answer(socket: WebSocket, carryOut: CarryOut): Promise<void> {
-  const send = promisify<Buffer, void>((bytes, done) => socket.send(bytes, done));
-  function reply(message: Reply): Promise<void> {
-    const stalled = setTimeout(() => socket.terminate(), STALL_MS);
-    return send(serialize(message)).finally(() => clearTimeout(stalled));
+  const messages = createWebSocketStream(socket, { readableObjectMode: true })[
+    Symbol.asyncIterator
+  ]();
+  const reply = (message: Reply) => socket.send(serialize(message));
+  async function nextMessage(): Promise<Buffer> {
+    const { done, value } = await messages.next();
+    if (done) throw new Error("The command has gone.");
+    return value;
   }
+  const tell: Tell = async (news, withinMs) => {
+    const stalled = withinMs ? setTimeout(() => socket.terminate(), withinMs) : undefined;
+    reply({ news });
+    await nextMessage().finally(() => clearTimeout(stalled));
+  };
 
   try {
-    const { version, order } = deserialize((await once(socket, "message"))[0]);
+    const { version, order } = deserialize(await nextMessage());
     if (version !== VERSION) {
       throw new Error(`The running server is version ${VERSION}. Restart it on ${version} first.`);
     }
-    await reply({ result: await carryOut(order, (news) => reply({ news })) });
+    reply({ result: await carryOut(order, tell) });
   } catch (error) {
-    await reply({ refusal: reasonOf(error) }).catch(() => socket.terminate());
+    reply({ refusal: reasonOf(error) });
   }
 }
 
@@ -95,6 +100,7 @@ export async function handToServer(
     if ("result" in reply) return reply;
     if ("refusal" in reply) throw new CommandError(reply.refusal);
     await hear(reply.news);
+    socket.send("done");
   }
   throw new CommandError("The server stopped before it answered. It is safe to run this again.");
 }

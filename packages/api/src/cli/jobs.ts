@@ -1,5 +1,3 @@
-import { ENTRIES } from "@dish/api/backup/manifest";
-import { save } from "@dish/api/backup/save";
 import { users } from "@dish/api/db/schema/users";
 import type { Platform } from "@dish/api/platform/platform";
 import type { Settings } from "@dish/api/platform/settings";
@@ -8,18 +6,24 @@ import { savePlaces } from "@dish/api/services/catalogue/save-places";
 import { contextOf } from "@dish/api/services/core/context";
 import { nudge } from "@dish/api/services/core/notify";
 import { inTransaction } from "@dish/api/services/core/transaction";
+import { keepingFiles } from "@dish/api/services/media/purge";
 import type { Entry } from "@dish/api/services/places/import/entry";
 import { reindex } from "@dish/api/services/upkeep/reindex";
 import { and, eq, isNull } from "drizzle-orm";
 import { checkPurpose } from "./purpose";
 
-/** What a job sends its command on the way: a line to show, or more of a backup's file. */
-export type News = { line: string } | { file: string; content: string | Uint8Array };
+const LONGEST_HOLD_MS = 10_000;
+
+/** What a job sends its command on the way: a line to show, or word that it holds something for it. */
+export type News = { line: string } | { holding: Settings };
+
+/** Resolves once the command has acted on the news. One that takes over `withinMs` is cut off. */
+export type Tell = (news: News, withinMs?: number) => Promise<void>;
 
 export interface Workplace {
   platform: Platform;
   settings: Settings;
-  tell(news: News): Promise<void>;
+  tell: Tell;
 }
 
 /**
@@ -27,11 +31,12 @@ export interface Workplace {
  * file or terminal, and takes and gives only plain data.
  */
 export const jobs = {
-  async backUp({ platform, settings, tell }: Workplace, _: null) {
-    const holdsSecret = !settings.SECRET;
-    if (holdsSecret) await tell({ file: ENTRIES.secret, content: platform.secret });
-    return { holdsSecret, ...(await save(platform, (file, content) => tell({ file, content }))) };
-  },
+  keepPhotos: ({ settings, tell }: Workplace, _: null) =>
+    keepingFiles(() => tell({ holding: settings })),
+
+  /** The embedded database runs nothing else, and so writes no file, while a transaction is open. */
+  holdDatabase: ({ platform, settings, tell }: Workplace, _: null) =>
+    platform.database.db.transaction(() => tell({ holding: settings }, LONGEST_HOLD_MS)),
 
   savePlaces: ({ platform, tell }: Workplace, entries: Entry[]) =>
     savePlaces(contextOf(platform), entries, (done, total) => {

@@ -4,20 +4,15 @@ import { handToServer } from "./channel";
 import { carryOut, type JobInput, type JobName, type JobResult, type News } from "./jobs";
 import { type Target, withPlatform } from "./with-platform";
 
-interface JobOptions extends Target {
-  onFile?(file: string, content: string | Uint8Array): Promise<void>;
-}
-
 /** In the server that holds the embedded database, if one does, and otherwise in this process. */
 export async function runJob<Name extends JobName>(
   name: Name,
   input: JobInput<Name>,
-  { demo = false, settings = readSettings(), mustExist, onFile }: JobOptions,
+  { demo = false, settings = readSettings(), mustExist }: Target,
 ): Promise<JobResult<Name>> {
   const order = { name, input, demo };
   async function tell(news: News): Promise<void> {
     if ("line" in news) console.error(news.line);
-    else await onFile?.(news.file, news.content);
   }
 
   const handed = settings.DATABASE_URL

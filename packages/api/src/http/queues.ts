@@ -3,14 +3,15 @@ import { Problem } from "@dish/api/problem";
 import { type TakeTurn, turns } from "@dish/api/turns";
 import type { Endpoint } from "@dish/domain/http/endpoint";
 import type { Context as HonoContext } from "hono";
-import { MAX_UPLOAD_BYTES } from "./read-request";
+import { MAX_UPLOAD_BYTES } from "./read-upload";
 
 /** The app's own photos are smaller, so they never wait behind a camera's originals. */
 const LARGE_UPLOAD_BYTES = 2 * 1024 * 1024;
 const BREATH_MS = 5;
 
 const smallUploads = turns({ atOnce: 32, each: 2 });
-const largeUploads = turns({ atOnce: 2 });
+/** A turn lasts as long as its sender takes, and holds up to 25 MB. */
+const largeUploads = turns({ atOnce: 6 });
 const costlyReads = turns({ atOnce: 2 });
 
 function queueFor(http: HonoContext, { upload, costly }: Endpoint): TakeTurn | undefined {

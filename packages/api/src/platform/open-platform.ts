@@ -15,6 +15,8 @@ import type { Settings } from "./settings";
 import { openStores } from "./stores/open-stores";
 import { openStreetMap } from "./street-map";
 
+export const databaseIn = (dataFolder: string) => path.join(dataFolder, "database");
+
 function warnIn(logger: Logger): OnBackgroundError {
   return (err) => logger.warn({ err }, "database error in the background");
 }
@@ -37,7 +39,7 @@ async function openEmbedded(dataFolder: string, logger: Logger): Promise<Databas
   const unlock = lockDataFolder(dataFolder);
   try {
     const { openEmbeddedDatabase } = await import("@dish/api/db/embedded");
-    const folder = path.join(dataFolder, "database");
+    const folder = databaseIn(dataFolder);
     const database = await openEmbeddedDatabase({ folder, onError: warnIn(logger), onFatal });
     return { ...database, close: () => database.close().finally(unlock) };
   } catch (error) {
@@ -46,7 +48,7 @@ async function openEmbedded(dataFolder: string, logger: Logger): Promise<Databas
   }
 }
 
-async function openPhotoStore(settings: Settings, dataFolder: string): Promise<PhotoStore> {
+export async function openPhotoStore(settings: Settings, dataFolder: string): Promise<PhotoStore> {
   const {
     S3_ENDPOINT: endpoint,
     S3_BUCKET: bucket = "",

@@ -167,3 +167,41 @@ test("the migration gives older photos the brightness that an upload gets", asyn
   await server.db.execute(sql.raw(statements.find((one) => one.includes('SET "brightness"'))));
   expect(await stored()).toEqual(uploaded);
 });
+
+describe("a form", () => {
+  const part = (name, content) =>
+    Buffer.concat([
+      Buffer.from(`--edge\r\nContent-Disposition: form-data; name="${name}"; filename="a"\r\n\r\n`),
+      Buffer.from(content),
+      Buffer.from("\r\n"),
+    ]);
+  const formOf = (...parts) => Buffer.concat([...parts, Buffer.from("--edge--")]);
+  async function statusOf(body, type = "multipart/form-data; boundary=edge") {
+    const { token } = await server.signUp();
+    const headers = { Authorization: `Bearer ${token}`, "Content-Type": type };
+    return (await fetch(`${server.url}/media`, { method: "POST", headers, body, duplex: "half" }))
+      .status;
+  }
+  const unmeasured = (bytes) => new Blob([bytes]).stream();
+
+  test("gives its first `file`, with or without a length", async () => {
+    const form = formOf(part("other", "x"), part("file", await picture()), part("file", "x"));
+    expect([await statusOf(form), await statusOf(unmeasured(form))]).toEqual([201, 201]);
+  });
+
+  test("is refused past the limit, even without a length", async () => {
+    const form = formOf(part("file", Buffer.alloc(25 * 1024 * 1024 + 20_000)));
+    expect(await statusOf(unmeasured(form))).toBe(413);
+  });
+
+  test("is refused if it is cut anywhere, lacks the file or is no form", async () => {
+    const form = formOf(part("other", "x"), part("file", "content"));
+    for (let length = 0; length < form.length; length += 5) {
+      expect(await statusOf(form.subarray(0, length)), `${length} bytes`).toBe(400);
+    }
+    expect(await statusOf(formOf(part("other", "x")))).toBe(400);
+    for (const type of ["image/jpeg", "multipart/form-data", "application/x-www-form-urlencoded"]) {
+      expect(await statusOf("file=x", type), type).toBe(400);
+    }
+  });
+});
