@@ -154,6 +154,21 @@ describe("closing an account", () => {
     expect(storedFiles().join()).not.toContain(keyOf(review.photoUrl));
   });
 
+  test("takes its id off every photo and dish that stays, however many", async () => {
+    const zoe = await signUp();
+    await server.publishReview(zoe);
+    await server.db.execute(sql`
+      insert into media (owner_id, key, blur_key, access, thumbhash, fingerprint, picture_id)
+      select ${zoe.id}, 'many' || n, 'blurred' || n, 'public', '', '', gen_random_uuid()
+      from generate_series(1, 600) n
+    `);
+    await zoe.ok("DELETE", "/account");
+    expect(await tablesHolding(zoe.id)).toContain("disownings");
+    await server.sweep();
+    const holding = await tablesHolding(zoe.id);
+    for (const table of ["media", "dishes", "disownings"]) expect(holding).not.toContain(table);
+  });
+
   test("is no way out of a suspension or of a block received", async () => {
     const [zoe, ben] = [await signUp(), await signUp()];
     await ben.ok("POST", "/blocks", { blockedId: zoe.id });

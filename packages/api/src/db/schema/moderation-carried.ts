@@ -41,3 +41,10 @@ export const reviewRemovals = pgTable("review_removals", {
     .primaryKey()
     .references(() => users.id),
 });
+
+/** Closed accounts that some photos or dishes still name. */
+export const disownings = pgTable("disownings", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+});

@@ -8,6 +8,7 @@ import { eraseFromMeets } from "@dish/api/services/meets/personal-data";
 import { eraseFromModeration } from "@dish/api/services/moderation/personal-data";
 import { eraseNotifications } from "@dish/api/services/notifications/personal-data";
 import { eraseTies } from "@dish/api/services/people/personal-data";
+import { disownWhatStays } from "@dish/api/services/safety/disowning";
 import { eq, like } from "drizzle-orm";
 
 async function eraseRequests({ db }: Context, id: string): Promise<void> {
@@ -24,6 +25,7 @@ const erasers = [
   eraseFromModeration,
   eraseRequests,
   eraseMedia,
+  disownWhatStays,
 ];
 
 /** Leaves an empty row, as the author of what stays. A suspension stays on it, so that it can be lifted. */

@@ -15,5 +15,4 @@ export function exportSavedDishes({
 
 export async function eraseFromDishes({ db }: Context, id: string): Promise<void> {
   await db.delete(savedDishes).where(eq(savedDishes.userId, id));
-  await db.update(dishes).set({ createdBy: null }).where(eq(dishes.createdBy, id));
 }

@@ -12,6 +12,7 @@ import { inTransaction } from "@dish/api/services/core/transaction";
 import { addMs } from "@dish/domain/time/durations";
 import { and, eq, inArray, isNotNull, lte, notExists } from "drizzle-orm";
 import { HASHES_KEPT_MS } from "./closed-accounts";
+import { continueDisowning } from "./disowning";
 import { continueRemovingReviews } from "./review-removals";
 
 function forgetFormerVoices(context: Context): Promise<boolean> {
@@ -45,6 +46,7 @@ function forgetClosedAccounts(outer: Context): Promise<boolean> {
 
 export const safetySweeps: SweepStep[] = [
   continueRemovingReviews,
+  continueDisowning,
   forgetFormerVoices,
   forgetClosedAccounts,
 ];
