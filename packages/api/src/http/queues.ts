@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { Problem } from "@dish/api/problem";
 import { type TakeTurn, turns } from "@dish/api/turns";
 import type { Endpoint } from "@dish/domain/http/endpoint";
@@ -7,7 +6,6 @@ import { MAX_UPLOAD_BYTES } from "./read-upload";
 
 /** The app's own photos are smaller, so they never wait behind a camera's originals. */
 const LARGE_UPLOAD_BYTES = 2 * 1024 * 1024;
-const BREATH_MS = 5;
 
 const smallUploads = turns({ atOnce: 32, each: 2 });
 /** A turn lasts as long as its sender takes, and holds up to 25 MB. */
@@ -33,8 +31,6 @@ export function inTurn<Result>(
   if (!takeTurn) return work();
   const { signal } = http.req.raw;
   return takeTurn(caller, async () => {
-    // The embedded database answers without yielding, so a queue would run whole before anyone else.
-    await sleep(BREATH_MS);
     if (signal.aborted) throw new Problem("invalid", "The request was cut off.");
     return work();
   });

@@ -1,3 +1,4 @@
+/// <reference lib="es2024.arraybuffer" />
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import type { ReadableStream } from "node:stream/web";
@@ -46,8 +47,8 @@ async function parseFile(http: HonoContext, limit: number): Promise<Uint8Array |
   form.on("file", (field, content) => {
     content.on("error", (error) => form.destroy(error)).resume();
     if (field !== "file" || file) return;
-    // It takes memory only as it is filled.
-    const room = Buffer.allocUnsafeSlow(limit);
+    // Resizable, so that it takes memory only as it is filled, and can give it back.
+    const room = Buffer.from(new ArrayBuffer(limit, { maxByteLength: limit }));
     content.on("data", (chunk: Buffer) => {
       length += chunk.copy(room, length);
     });
@@ -55,6 +56,11 @@ async function parseFile(http: HonoContext, limit: number): Promise<Uint8Array |
   });
   await pipeline(Readable.from(chunksOf(http.req.raw, limit)), form);
   return file?.subarray(0, length);
+}
+
+/** The collector would let a dozen pile up first. Nothing may be reading it any more. */
+export function freeUpload(file: Uint8Array | undefined): void {
+  if (file?.buffer instanceof ArrayBuffer) file.buffer.resize(0);
 }
 
 export async function readUpload(http: HonoContext): Promise<Uint8Array> {

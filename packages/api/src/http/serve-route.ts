@@ -9,6 +9,7 @@ import { jsonAnswer } from "./json-answer";
 import { inTurn } from "./queues";
 import { callerOf, enforceRateLimits } from "./rate-limits";
 import { readRequest } from "./read-request";
+import { freeUpload } from "./read-upload";
 import type { Route } from "./route";
 
 export function serveRoute(platform: Platform, { endpoint, handle }: Route): Handler {
@@ -25,11 +26,17 @@ export function serveRoute(platform: Platform, { endpoint, handle }: Route): Han
       const key = endpoint.method === "post" && http.req.header("Idempotency-Key");
       const attempt = key &&
         session && { userId: session.viewer.id, path: http.req.path, key, request };
-      return handle(context, request, (write) =>
-        inTransaction(context, (transaction) =>
-          attempt ? oncePerKey(transaction, attempt, () => write(transaction)) : write(transaction),
-        ),
-      );
+      try {
+        return await handle(context, request, (write) =>
+          inTransaction(context, (transaction) =>
+            attempt
+              ? oncePerKey(transaction, attempt, () => write(transaction))
+              : write(transaction),
+          ),
+        );
+      } finally {
+        freeUpload(request.file);
+      }
     }
 
     const answer = await inTurn(http, endpoint, caller, respond);

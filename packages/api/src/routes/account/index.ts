@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import { type Route, route, stagedRoute } from "@dish/api/http/route";
 import { closeAccount } from "@dish/api/services/account/close";
 import { exportAccount } from "@dish/api/services/account/export";
@@ -19,7 +18,6 @@ export const accountRoutes: Route[] = [
       await closeAccount(transaction, { deleteReviews });
       await planRevocation(transaction, context.viewer.id);
     });
-    await letOthersRun();
     await continueRemovingReviews(context, context.viewer.id);
     await purgeExpiredMedia(context);
   }),
