@@ -55,6 +55,9 @@ CREATE TABLE "closed_accounts" (
 	"successor_id" uuid,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );--> statement-breakpoint
+CREATE TABLE "disownings" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);--> statement-breakpoint
 CREATE TABLE "former_voices" (
 	"voice_hash" text PRIMARY KEY NOT NULL,
 	"review_id" uuid NOT NULL,
@@ -238,6 +241,7 @@ ALTER TABLE "dating_answers" ADD CONSTRAINT "dating_answers_user_id_users_id_fk"
 ALTER TABLE "seat_wishes" ADD CONSTRAINT "seat_wishes_meet_id_meets_id_fk" FOREIGN KEY ("meet_id") REFERENCES "public"."meets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_wishes" ADD CONSTRAINT "seat_wishes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_accounts" ADD CONSTRAINT "closed_accounts_successor_id_users_id_fk" FOREIGN KEY ("successor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disownings" ADD CONSTRAINT "disownings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_voices" ADD CONSTRAINT "former_voices_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_removals" ADD CONSTRAINT "review_removals_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friend_link_bars" ADD CONSTRAINT "friend_link_bars_owner_id_friend_links_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."friend_links"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
