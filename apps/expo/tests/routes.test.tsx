@@ -41,7 +41,7 @@ const ROUTES: Record<string, RegExp> = {
   passport: /JAPANESE/,
   "person/[id]": /Sample bio 1/,
   "place/[id]": /Sample address 1/,
-  "review/[id]/edit": /Sample placeName 1/,
+  "review/[id]/edit": /Sample rejectionReason 1/,
   "review/new": /Start with a photo/,
   saved: /Sample name 1/,
   "settings/blocked": /Sample displayName 1/,

@@ -25,7 +25,9 @@ const BY_NAME: Record<string, unknown> = {
   demo: null,
   providers: [],
   currency: "EUR",
+  month: "2027-01",
   celebrated: true,
+  closed: false,
 };
 
 const idOf = (serial: number) => `00000000-0000-4000-8000-${String(serial).padStart(12, "0")}`;

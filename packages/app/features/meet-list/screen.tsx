@@ -33,9 +33,9 @@ export function MeetsScreen(): ReactNode {
       className="gap-5"
     >
       <ReminderCard />
+      <Wishes />
       <LatestAfterwards />
       <MeetPreferencesCard onlyToAsk />
-      <Wishes />
       <Invitations />
       <OpenMeets />
       <MyMeets />

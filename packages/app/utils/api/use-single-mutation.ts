@@ -3,7 +3,7 @@ import {
   type UseMutationResult,
   useMutation,
 } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useCallback, useRef } from "react";
 
 /** `useMutation`, whose `mutate` ignores a repeat of what is still on its way. */
 export function useSingleMutation<Answer, Failure, Input>(
@@ -15,11 +15,16 @@ export function useSingleMutation<Answer, Failure, Input>(
     onSettled: (_answer, _failure, input) => sending.delete(JSON.stringify(input)),
   });
 
-  const mutate: typeof mutation.mutate = (...press) => {
-    const sent = JSON.stringify(press[0]);
-    if (sending.has(sent)) return;
-    sending.add(sent);
-    mutation.mutate(...press);
-  };
+  // As stable as the library's own, since effects depend on it.
+  const send = mutation.mutate;
+  const mutate: typeof send = useCallback(
+    (...press) => {
+      const sent = JSON.stringify(press[0]);
+      if (sending.has(sent)) return;
+      sending.add(sent);
+      send(...press);
+    },
+    [send, sending],
+  );
   return { ...mutation, mutate };
 }

@@ -73,7 +73,7 @@ export function ChipGroup({ label, children, className }: ChipsProps): ReactNode
     <View
       role="group"
       aria-label={label}
-      className={mergeClasses("flex-row flex-wrap gap-x-2 gap-y-1", className)}
+      className={mergeClasses("max-w-full flex-row flex-wrap gap-x-2 gap-y-1", className)}
     >
       {children}
     </View>
