@@ -24,6 +24,9 @@ function list(...items: Notification[]) {
   api.answer(listNotifications, { items, unreadCount: items.length });
 }
 
+// The switch belongs to the device, so it outlives a test's session.
+beforeEach(() => getDefaultStore().set(notificationsEnabledAtom, true));
+
 test("a live event is shown once by the system, and a tap opens its screen", async () => {
   // Android 13 says "denied" before it has asked.
   const status = Platform.OS === "android" ? "denied" : "undetermined";
