@@ -52,8 +52,8 @@ it("vacuums, so a table that is rewritten again and again stops growing", async 
   const vacuums = () => numberFrom("pg_stat_get_vacuum_count('churn'::regclass)");
 
   for (let round = 0; round < 8; round++) {
-    await run("update churn set n = n + 1");
     const before = await vacuums();
+    await run("update churn set n = n + 1");
     await vi.waitFor(async () => expect(await vacuums()).toBeGreaterThan(before), 10_000);
   }
 

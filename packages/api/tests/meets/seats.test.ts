@@ -174,7 +174,12 @@ describe("afterwards", () => {
     await (await person()).join(table);
     server.setTime(inHours(100));
     await Promise.all([server.sweep(), server.sweep(), server.sweep()]);
-    expect(await table.host.account()).toMatchObject({ participations: 1, coins: 40 });
+    expect(await table.host.account()).toMatchObject({ participations: 1, coins: 80 });
+    const paid = await table.host.items("/account/coin-transactions");
+    expect(paid.map(({ refId, delta }) => `${refId} ${delta}`).sort()).toEqual([
+      "hosted-1 40",
+      "shared-meal 40",
+    ]);
     expect((await draft.host.see(draft)).state).toBe("cancelled");
     expect((await draft.host.account()).participations).toBe(0);
     await expect(server.entryFor(draft.id)).rejects.toThrow("Nothing waits");
