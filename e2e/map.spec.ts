@@ -108,7 +108,7 @@ test("with no location, the map goes to a picked city and stays", async ({ serve
   await expect(page.getByText(/With your location/)).toBeVisible();
   await button(page, "Pick a city").click();
   await page.getByRole("searchbox", { name: "Search cities" }).fill("lyo");
-  await page.getByRole("button", { name: /^Lyon/ }).click();
+  await page.getByRole("button", { name: /^Lyon.*France$/ }).click();
   await expect(pin(page, "Quenelle de brochet")).toBeInViewport();
   // Hovering waits for the pin to hold still. A wheel would otherwise stop the glide part of the way.
   await pin(page, "Quenelle de brochet").hover();
