@@ -1,4 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
+import { listAchievements } from "@dish/domain/achievements/endpoints";
 import {
   type BrowserContext,
   type BrowserContextOptions,
@@ -56,7 +57,11 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: T
   open: async ({ browser, server: { origin, skipCelebrations }, faults }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (person, path, { celebrate, ...options } = {}) => {
-      if (person && !celebrate) await skipCelebrations(person.id);
+      if (person && !celebrate) {
+        // Reading them grants what others' reviews have earned. A suspended person is refused.
+        await person.call(listAchievements).catch(() => undefined);
+        await skipCelebrations(person.id);
+      }
       const client = path.startsWith("/app") ? "app" : "website";
       const localStorage = person ? await storedSession(person, client) : [];
       const context = await browser.newContext({

@@ -1,6 +1,7 @@
 import { ChevronRight } from "@dish/ui/src/icons/chevron-right";
 import { mergeClasses } from "@dish/ui/src/utils/class-names";
 import type { Icon } from "@dish/ui/src/utils/create-icon";
+import { isSecondClick } from "@dish/ui/src/utils/double-tap";
 import { useIsLargeText } from "@dish/ui/src/utils/large-text";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -53,7 +54,7 @@ export function ListItem({
   return (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={(event) => isSecondClick(event) || onPress()}
       disabled={disabled}
       className={mergeClasses(
         row,

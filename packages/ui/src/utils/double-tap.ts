@@ -17,6 +17,11 @@ function noteTap(): void {
 /** For the view around everything. A phone sends the touch events, and a mouse only the last. */
 export const tapListeners = { onTouchStart: noteTap, onTouchEnd: noteTap, onPointerUp: noteTap };
 
+/** A browser counts the clicks itself, which holds however late a busy page hears the second. */
+export function isSecondClick(event: GestureResponderEvent | undefined): boolean {
+  return ((event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 1) > 1;
+}
+
 interface DoubleTapGuard {
   /** Not `disabled`, which would take the focus away and be announced. */
   pointerEvents: "none" | undefined;
@@ -45,9 +50,7 @@ export function useDoubleTapGuard(
   }, [restsFor]);
 
   function press(event: GestureResponderEvent) {
-    // A browser counts the clicks itself, which holds however late a busy page hears the second.
-    const clicks = (event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 1;
-    if (clicks > 1) return;
+    if (isSecondClick(event)) return;
     rest(lastTap);
     onPress?.(event);
   }
