@@ -34,7 +34,8 @@ it("fills the demo though interrupted, adds nothing on a restart, and is fresh w
     await expect(seedDemo(platform, { onProgress: interrupt })).rejects.toThrow("interrupted");
     await seedDemo(platform);
     const first = await census();
-    expect(first).toMatchObject({ dishes: 163, claims: 1, lookalikes: 0 });
+    // The one lookalike is sent on purpose, to show the moderator its flag.
+    expect(first).toMatchObject({ dishes: 163, claims: 1, lookalikes: 1 });
     expect(
       await rows(sql`select coins from users where display_name in ('Tom', 'Inès') order by 1`),
     ).toEqual([{ coins: 10 }, { coins: 30 }]);

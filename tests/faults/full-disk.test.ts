@@ -26,7 +26,9 @@ it.runIf(canMount)(
     for (; answer.status === 201; answer = await author.sendFile(noise))
       uploads.push(answer.body.id);
     expect(answer.body).toMatchObject({ status: 503, code: "storage_unavailable" });
-    expect(server.output()).toContain("the disk is nearly full");
+    await expect
+      .poll(() => server.output(), { timeout: 10_000 })
+      .toContain("the disk is nearly full");
     const review = await author.ok("POST", "/reviews", reviewOfNewDish(uploads.at(-1)));
     expect((await author.get(`/dishes?${PARIS_VIEW}`)).status).toBe(200);
 

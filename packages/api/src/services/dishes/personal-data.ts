@@ -10,7 +10,8 @@ export function exportSavedDishes({
     .select({ dishId: dishes.id, name: dishes.name })
     .from(savedDishes)
     .innerJoin(dishes, eq(dishes.id, savedDishes.dishId))
-    .where(eq(savedDishes.userId, viewer.id));
+    .where(eq(savedDishes.userId, viewer.id))
+    .orderBy(savedDishes.seq);
 }
 
 export async function eraseFromDishes({ db }: Context, id: string): Promise<void> {
