@@ -35,7 +35,7 @@ export function exportMeets({ db }: Context, userId: string): Promise<Record<str
     .innerJoin(dishes, eq(dishes.id, meets.dishId))
     .innerJoin(places, eq(places.id, dishes.placeId))
     .where(eq(meetMembers.userId, userId))
-    .orderBy(meets.startsAt);
+    .orderBy(meets.startsAt, meets.id);
 }
 
 /**

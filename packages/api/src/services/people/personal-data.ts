@@ -17,7 +17,8 @@ export async function exportTies({ db, viewer: { id } }: ViewerContext) {
     db
       .select({ id: users.id, displayName: users.displayName })
       .from(users)
-      .where(inArray(users.id, ids));
+      .where(inArray(users.id, ids))
+      .orderBy(users.id);
   return {
     friends: await people(friendIdsOf(id)),
     interestedIn: await people(
@@ -32,7 +33,8 @@ export async function exportTies({ db, viewer: { id } }: ViewerContext) {
     blocked: await db
       .select({ id: blocks.blockedId, displayName: blocks.blockedName })
       .from(blocks)
-      .where(and(eq(blocks.blockerId, id), not(blocks.inherited))),
+      .where(and(eq(blocks.blockerId, id), not(blocks.inherited)))
+      .orderBy(blocks.blockedId),
   };
 }
 
