@@ -347,10 +347,17 @@ test("a dish that turns out to be merged loses its pin at once", async ({ server
   const page = await open(cook, "/app/", standingAt(NICE));
   await expect(pin(page, "Soka")).toBeVisible();
 
+  // The socket's opening reads the map again, which must not be what removes the pin.
+  let release = () => {};
+  const released = new Promise<void>((resolve) => {
+    release = resolve;
+  });
+  await page.route(/\/dishes\?/, (route) => released.then(() => route.fallback()));
   const merge = { params: { id: twin.dishId ?? "" }, body: { intoId: kept.dishId ?? "" } };
   await (await server.moderator()).call(mergeDish, merge);
   await pin(page, "Soka").click();
   await expect(page.getByRole("heading", { name: "Socca" })).toBeVisible();
+  release();
   await page.goBack();
   await expect(pin(page, "Socca")).toBeVisible();
   await expect(pin(page, "Soka")).toHaveCount(0);
