@@ -1,9 +1,5 @@
 import { type Route, route } from "@dish/api/http/route";
-import {
-  choosePublicBadges,
-  claimCelebration,
-  markCelebrated,
-} from "@dish/api/services/achievements/badges";
+import { choosePublicBadges, claimCelebration } from "@dish/api/services/achievements/badges";
 import { listChallenges } from "@dish/api/services/achievements/challenges/list";
 import {
   chooseCredit,
@@ -23,7 +19,6 @@ export const achievementRoutes: Route[] = [
   route(endpoints.listEvidence, (context, { params, query }) =>
     listEvidence(context, params.code, query.cursor),
   ),
-  route(endpoints.markCelebrated, (context, { params }) => markCelebrated(context, params.code)),
   route(endpoints.choosePublicBadges, (context, { body }) =>
     choosePublicBadges(context, body.codes),
   ),
