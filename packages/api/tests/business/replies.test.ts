@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { startTestServer } from "../support/server";
 import { ownersOn } from "./owners";
 
@@ -38,3 +38,66 @@ test.each(["refused", "waiting"])(
     expect(await server.moderator.items("/moderation/queue")).toEqual([]);
   },
 );
+
+describe("when two reviews become one", () => {
+  /** One diner's reviews of two names for a dish, each with a reply in the given state, or none. */
+  async function twins(...states) {
+    const { owner, placeId } = await ownerOfNewPlace();
+    const diner = await server.signUp();
+    const reviews = [];
+    for (const [at, text] of ["Older", "Newer"].entries()) {
+      reviews.push(await server.publishReview(diner, { placeId, dishName: text }));
+      if (!states[at]) continue;
+      const reply = await owner.ok("PUT", `/reviews/${reviews[at].id}/reply`, { text });
+      if (states[at] === "approved") await server.approve(reply.id);
+    }
+    const answered = () => owner.items(`/business/places/${placeId}/reviews`);
+    return { diner, reviews, answered };
+  }
+
+  const merge = ([from, into]) =>
+    server.moderator.ok("POST", `/moderation/dishes/${from.dishId}/merge`, { intoId: into.dishId });
+
+  test.each([
+    ["approved", null, "Older"],
+    ["approved", "pending", "Older"],
+    ["approved", "approved", "Newer"],
+    ["pending", "approved", "Newer"],
+  ])("of replies that are %s and %s, %s stays", async (older, newer, text) => {
+    const { reviews, answered } = await twins(older, newer);
+    await merge(reviews);
+    expect(await answered()).toMatchObject([{ ownerReply: text, reply: { text } }]);
+    expect(await server.moderator.items("/moderation/backlog")).toEqual([]);
+  });
+
+  test("a reply that waits can still be approved", async () => {
+    const { reviews, answered } = await twins("pending");
+    await merge(reviews);
+    await server.approve((await answered())[0].reply.id);
+    expect(await answered()).toMatchObject([{ ownerReply: "Older" }]);
+  });
+
+  test("a correction takes the reply along, but not to another place", async () => {
+    const { diner, reviews, answered } = await twins("approved");
+    const correct = async ({ id }, { dishId }) =>
+      server.approve((await diner.ok("POST", `/reviews/${id}/versions`, { rating: 4, dishId })).id);
+    await correct(reviews[0], reviews[1]);
+    expect(await answered()).toMatchObject([{ ownerReply: "Older" }]);
+
+    const elsewhere = await server.publishReview(await server.signUp());
+    for (let visits = 0; visits < 2; visits++) await correct(reviews[1], elsewhere);
+    expect(await diner.items("/account/reviews")).toMatchObject([
+      { dishId: elsewhere.dishId, ownerReply: null },
+    ]);
+  });
+});
+
+test("a reply whose review is gone no longer waits for a moderator", async () => {
+  const { owner, placeId } = await ownerOfNewPlace();
+  const diner = await server.signUp();
+  const { id } = await server.publishReview(diner, { placeId });
+  await owner.ok("PUT", `/reviews/${id}/reply`, { text: "Sorry" });
+  expect(await server.moderator.items("/moderation/backlog")).toHaveLength(1);
+  await diner.ok("DELETE", `/reviews/${id}`);
+  expect(await server.moderator.items("/moderation/backlog")).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { onlyRow } from "@dish/api/db/rows";
+import { replies } from "@dish/api/db/schema/business";
 import { places } from "@dish/api/db/schema/places";
 import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import { Problem } from "@dish/api/problem";
@@ -66,7 +67,12 @@ async function moveVisit(context: Context, from: ReviewRecord, to: ReviewRecord)
       .where(eq(reviews.id, from.id));
     await foldReview(context, to, from.id);
   } else if (hasOtherVisits) await settleReview(context, to.id);
-  else await foldReview(context, from, to.id);
+  else {
+    // A reply is signed by its place.
+    if (to.placeId !== from.placeId)
+      await context.db.delete(replies).where(eq(replies.reviewId, from.id));
+    await foldReview(context, from, to.id);
+  }
   if (from.dishId) await refreshDishTotals(context, [from.dishId]);
 }
 

@@ -5,6 +5,7 @@ import { refileBoosts } from "@dish/api/services/core/ledger";
 import { passOnReports } from "@dish/api/services/queue/reports";
 import { desc, eq, sql } from "drizzle-orm";
 import { opinionOf } from "./opinion";
+import { passOnReply } from "./pass-on-reply";
 import { settlePhotoAccess } from "./photo-access";
 import { type ReviewRecord, type VersionRecord, versionIsApproved } from "./versions";
 
@@ -45,7 +46,7 @@ export async function settleReview(context: Context, id: string): Promise<boolea
     .set({
       ...opinionOf(leading),
       ...datesAfter(review, leading),
-      ...(status !== "approved" && { boostedUntil: null }),
+      ...(status !== "approved" && { boostedUntil: null, neighbourhood: null }),
       leadingVersionId: leading.id,
       status,
       rejectionReason,
@@ -59,7 +60,7 @@ export async function settleReview(context: Context, id: string): Promise<boolea
 
 /**
  * Makes one of two reviews that turn out to be of one dish by one person. The visits, open
- * reports and a boost, which was paid for, pass to the kept one.
+ * reports, the owner's reply and a boost, which was paid for, pass to the kept one.
  * Hold `lockCatalogue`, and refresh both dishes' totals.
  */
 export async function foldReview(
@@ -71,6 +72,7 @@ export async function foldReview(
   // A visit that is being added to it now waits, and then finds the kept one.
   const dropped = onlyRow(await db.select().from(reviews).where(eq(reviews.id, id)).for("update"));
   await db.update(reviewVersions).set({ reviewId: keptId }).where(eq(reviewVersions.reviewId, id));
+  await passOnReply(context, dropped, keptId);
   await db.delete(reviews).where(eq(reviews.id, id));
   await passOnReports(context, "review", id, keptId);
   await settleReview(context, keptId);
