@@ -11,6 +11,7 @@ import { reviewCards } from "./cards";
 import { getReview } from "./own";
 import { removeReviews, removeVersion } from "./remove";
 import { isPublic, type VersionOfReview, versionIsUnpublished, versionsWhere } from "./versions";
+import { withdrawPlaces } from "./withdraw-places";
 
 export const reviewContent: ContentHandler = {
   lockFirst: lockCatalogue,
@@ -37,7 +38,7 @@ export async function takeDownVisit(
   const author = await lockUser(context, review.authorId);
   if (author.closedAt) {
     await removeReviews(context, eq(reviews.id, review.id));
-    return;
+    return withdrawPlaces(context, author.id, [review.placeId]);
   }
   const [correction] = await versionsWhere(
     context,
@@ -46,6 +47,7 @@ export async function takeDownVisit(
   if (correction) await removeVersion(context, correction);
   await rejectVersion(context, visit, reason);
   if (review.dishId) await refreshDishTotals(context, [review.dishId]);
+  await withdrawPlaces(context, author.id, [review.placeId]);
   await notify(context, {
     userId: review.authorId,
     event: {

@@ -9,6 +9,8 @@ import { nameKey } from "@dish/domain/text/name-key";
 import { and, eq, inArray, isNull, ne, notInArray, or } from "drizzle-orm";
 import { queueVersions } from "./queue-versions";
 
+export const ADDED_BY_DINER = "diner";
+
 const SAME_PIN_METRES = 10;
 
 /** Several dishes of one dinner each bring the same new place, which must be made once. */
@@ -41,7 +43,7 @@ export async function proposePlace(
     ...place,
     nameKey: key,
     tokens: placeTokens(place),
-    source: "diner",
+    source: ADDED_BY_DINER,
     proposedBy: viewer.id,
   };
   return onlyRow(await db.insert(places).values(proposal).returning({ id: places.id })).id;
@@ -65,7 +67,7 @@ export async function followCorrectedPlace(
     .where(eq(reviews.placeId, placeId));
   await db
     .update(reviews)
-    .set({ placeId })
+    .set({ placeId, dishId: null })
     .where(and(eq(reviews.placeId, formerId), notInArray(reviews.nameKey, namesThere)));
   // A moderator who has one of their cards open has not seen the new name.
   await queueVersions(context, eq(reviews.placeId, placeId));

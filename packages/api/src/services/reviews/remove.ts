@@ -1,4 +1,3 @@
-import { places } from "@dish/api/db/schema/places";
 import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import { orNotFound, Problem } from "@dish/api/problem";
 import type { Context, ViewerContext } from "@dish/api/services/core/context";
@@ -6,7 +5,7 @@ import { lockOwnAccount } from "@dish/api/services/core/users";
 import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { lockCatalogue, refreshDishTotals } from "@dish/api/services/dishes/totals";
 import { withdrawFromQueue } from "@dish/api/services/queue/enqueue";
-import { and, eq, inArray, isNotNull, not, notExists, type SQL } from "drizzle-orm";
+import { and, eq, inArray, not, notExists, type SQL } from "drizzle-orm";
 import { settlePhotoAccess } from "./photo-access";
 import { settleReview } from "./settle";
 import {
@@ -16,16 +15,7 @@ import {
   type VersionOfReview,
   type VisitRecord,
 } from "./versions";
-
-export async function dropUnusedProposals({ db }: Context, placeIds: string[]): Promise<void> {
-  if (placeIds.length === 0) return;
-  const stillReviewed = db.select().from(reviews).where(eq(reviews.placeId, places.id));
-  await db
-    .delete(places)
-    .where(
-      and(inArray(places.id, placeIds), isNotNull(places.proposedBy), notExists(stillReviewed)),
-    );
-}
+import { dropUnusedProposals } from "./withdraw-places";
 
 /** Answers their photos, to settle once the reviews' own rows are right. */
 async function deleteVersions(

@@ -13,10 +13,11 @@ import { readVersion } from "./own";
 import { requireKeepablePhoto, settlePhotoAccess } from "./photo-access";
 import { followCorrectedPlace } from "./proposed-place";
 import { queueVersions } from "./queue-versions";
-import { dropUnusedProposals, removeVersion } from "./remove";
+import { removeVersion } from "./remove";
 import { settleReview } from "./settle";
 import { findOwnReview, type ReviewSubject, resolveSubject } from "./subject";
 import { findVisit, type ReviewRecord, type VersionOfReview, type VisitRecord } from "./versions";
+import { dropUnusedProposals } from "./withdraw-places";
 
 type NewVersion = Omit<typeof reviewVersions.$inferInsert, "id" | "reviewId">;
 

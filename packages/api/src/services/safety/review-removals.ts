@@ -6,6 +6,7 @@ import { lockUser } from "@dish/api/services/core/users";
 import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import { lockCatalogue } from "@dish/api/services/dishes/totals";
 import { removeReviews } from "@dish/api/services/reviews/remove";
+import { withdrawPlaces } from "@dish/api/services/reviews/withdraw-places";
 import { and, eq, inArray, sql } from "drizzle-orm";
 
 /** Each one recounts a dish under the catalogue's lock, which every approval waits for. */
@@ -24,7 +25,7 @@ async function removeSome(context: Context, authorId: string): Promise<void> {
   const author = await lockUser(context, authorId);
   if (!author.closedAt && !author.suspensionReason) return stopRemovingReviews(context, authorId);
   const some = await context.db
-    .select({ id: reviews.id })
+    .select({ id: reviews.id, placeId: reviews.placeId })
     .from(reviews)
     .where(and(eq(reviews.authorId, authorId), reviewIsApproved))
     .limit(REVIEWS_PER_PASS);
@@ -35,6 +36,8 @@ async function removeSome(context: Context, authorId: string): Promise<void> {
       some.map(({ id }) => id),
     ),
   );
+  const placeIds = some.map(({ placeId }) => placeId);
+  if (author.suspensionReason) await withdrawPlaces(context, authorId, placeIds);
   if (some.length < REVIEWS_PER_PASS) await stopRemovingReviews(context, authorId);
 }
 
