@@ -1,3 +1,5 @@
+import { retireDish } from "@dish/api/services/catalogue/retire";
+import { inTransaction } from "@dish/api/services/core/transaction";
 import { challengeCodes } from "@dish/domain/achievements/challenges";
 import { DAY_MS } from "@dish/domain/time/durations";
 import { expect, test } from "vitest";
@@ -134,4 +136,62 @@ test("a meal pays whoever came, after a day or on the table's word, and never fo
   expect((await challengesOf(guest))["shared-meal"].progress).toBe(1);
   expect((await challengesOf(host))["shared-meal"]).toMatchObject({ progress: 0, pending: 1 });
   expect(await aDayLater()).toEqual([["shared-meal 40"], ["shared-meal 40"]]);
+});
+
+test("a step follows its review to the dish or the place that a correction names", async () => {
+  server.setTime("2028-04-10T12:00:00Z");
+  const [person, places] = [await server.signUp(), await city()];
+  const [misnamed, misplaced] = [await rate(person, places[0]), await rate(person, places[1])];
+  for (const [{ id }, correction] of [
+    [misnamed, { dishName: "Bibimbap" }],
+    [misplaced, { placeId: places[2].id }],
+  ]) {
+    const edit = await person.ok("POST", `/reviews/${id}/versions`, { rating: 4, ...correction });
+    await server.approve(edit.id);
+    expect((await challengesOf(person))["first-at-places"].progress).toBe(2);
+  }
+});
+
+test("mending a review that was taken down completes the challenge that lacked it", async () => {
+  server.setTime("2028-04-11T12:00:00Z");
+  const [person, places] = [await server.signUp(), await city()];
+  const { id } = await server.postReview(person, { placeId: places[0].id, cuisine: "korean" });
+  const entry = await server.entryFor(id);
+  await server.approve(id);
+  const moderator = await server.signUpModerator();
+  await moderator.ok("POST", `/moderation/queue/${entry.id}/take-down`, { reason: "Rude" });
+  await rate(person, places[1]);
+  expect(await paidTo(person)).toEqual([]);
+
+  const mended = await person.ok("POST", `/reviews/${id}/versions`, { rating: 4 });
+  expect((await challengesOf(person))["new-cuisines"]).toMatchObject({ progress: 1, pending: 1 });
+  await server.approve(mended.id);
+  expect(await paidTo(person)).toEqual(["new-cuisines 30"]);
+});
+
+test("nobody is sent to be first at a place whose rated dishes are all retired", async () => {
+  server.setTime("2028-04-12T12:00:00Z");
+  const places = await city();
+  const { dishId } = await rate(await server.signUp(), places[0]);
+  await inTransaction(server.context(), (context) => retireDish(context, dishId));
+  const dealt = await challengesOf(await server.signUp(), places[0]);
+  expect(dealt["first-at-places"].nextStep.id).toBe(places[1].id);
+});
+
+test("a dish taken off Want to try while its review waits still counts", async () => {
+  server.setTime("2028-06-05T12:00:00Z");
+  const [person, critic, places] = [await server.signUp(), await server.signUp(), await city()];
+  const waiting = [];
+  for (const place of places.slice(6)) {
+    const { dishId } = await rate(critic, place);
+    await person.ok("PUT", `/account/saved-dishes/${dishId}`);
+  }
+  await challengesOf(person, places[0]);
+  for (const { id: dishId } of await person.items("/account/saved-dishes")) {
+    waiting.push(await server.postReview(person, { dishId }));
+    await person.ok("DELETE", `/account/saved-dishes/${dishId}`);
+  }
+  expect((await challengesOf(person))["want-to-try"]).toMatchObject({ progress: 0, pending: 2 });
+  for (const { id } of waiting) await server.approve(id);
+  expect(await paidTo(person)).toEqual(["want-to-try 30"]);
 });

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@dish/domain/time/durations";
 import { expect, test } from "vitest";
 import { startTestServer } from "../support/server";
+import { verdictsOf } from "./helpers";
 
 const server = await startTestServer();
 
@@ -45,4 +46,16 @@ test("a dish names its first rater only by their choice, while their review stan
   expect(await namedTo(blocked)).toBeNull();
   await author.ok("DELETE", `/reviews/${id}`);
   expect(await namedTo(reader)).toBeNull();
+});
+
+test("a dish that has left the map is the discovery of whoever puts it back", async () => {
+  const [former, finder] = [await server.signUp(), await server.signUp()];
+  const { id, dishId } = await server.publishReview(former);
+  await former.ok("DELETE", `/reviews/${id}`);
+  const waiting = await server.postReview(finder, { dishId });
+  expect(await verdictsOf(finder, "discoverer-1")).toEqual(["being_checked"]);
+  await server.approve(waiting.id);
+  await server.publishReview(former, { dishId });
+  expect(await verdictsOf(finder, "tastemaker-1")).toEqual(["counted"]);
+  expect(await verdictsOf(former, "tastemaker-1")).toEqual(["already_listed"]);
 });

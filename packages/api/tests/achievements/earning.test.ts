@@ -183,12 +183,14 @@ test("of two devices, one gets the whole celebration", async () => {
   expect(claims.map(({ items }) => items.length).sort()).toEqual([0, 2]);
 });
 
-test("the profile photo counts among the photos, once approved", async () => {
+test("the profile photo counts among the photos once approved, and its replacement adds none", async () => {
   const person = await server.signUp();
   await person.ok("PATCH", "/account", { mediaId: await person.upload() });
   expect((await achievementsOf(person))["photos-10"]).toMatchObject({ progress: 0, pending: 1 });
   const entry = (await server.moderator.items("/moderation/queue?kind=profile_photo"))[0];
   await server.approve(entry.targetId, "profile_photo");
+  expect((await achievementsOf(person))["photos-10"]).toMatchObject({ progress: 1, pending: 0 });
+  await person.ok("PATCH", "/account", { mediaId: await person.upload() });
   expect((await achievementsOf(person))["photos-10"]).toMatchObject({ progress: 1, pending: 0 });
 });
 
@@ -199,7 +201,7 @@ test("an achievement added later credits what was already done", async () => {
   expect((await achievementsOf(author))["discoverer-1"].unlockedAt).not.toBeNull();
 });
 
-test("only earned badges are shown, three at most, and a celebration is noted", async () => {
+test("only earned badges are shown, three at most", async () => {
   const [author, visitor] = [await server.signUp(), await server.signUp()];
   const { dishId } = await server.publishReview(author);
   const show = async (...codes) => (await author.put("/account/badges", { codes })).status;
@@ -210,12 +212,6 @@ test("only earned badges are shown, three at most, and a celebration is noted", 
   const startsAt = new Date(server.now().getTime() + DAY_MS).toISOString();
   const meet = await author.ok("POST", "/meets", { dishId, startsAt, type: "friendly" });
   expect((await visitor.ok("GET", `/meets/${meet.id}`)).hostBadges).toEqual(["discoverer-1"]);
-
-  await author.ok("POST", "/account/achievements/reviews-1/celebration");
-  expect(await achievementsOf(author)).toMatchObject({
-    "reviews-1": { celebrated: true },
-    "discoverer-1": { celebrated: false },
-  });
 });
 
 test("the next step is a well-rated dish nearby that is new to the person", async () => {

@@ -1,4 +1,5 @@
 import { type Route, route } from "@dish/api/http/route";
+import { noteDishAsTried } from "@dish/api/services/achievements/challenges/want-to-try";
 import { searchCatalogue } from "@dish/api/services/catalogue/browse";
 import { mergeDish } from "@dish/api/services/catalogue/merge";
 import { renameDish } from "@dish/api/services/catalogue/rename";
@@ -38,7 +39,10 @@ export const dishRoutes: Route[] = [
   ),
   route(endpoints.listSavedDishes, (context, { query }) => listSavedDishes(context, query.cursor)),
   route(endpoints.saveDish, (context, { params }) => saveDish(context, params.id)),
-  route(endpoints.unsaveDish, (context, { params }) => unsaveDish(context, params.id)),
+  route(endpoints.unsaveDish, async (context, { params }) => {
+    await noteDishAsTried(context, params.id);
+    await unsaveDish(context, params.id);
+  }),
   route(endpoints.searchCatalogue, (context, { query }) => searchCatalogue(context, query)),
   route(endpoints.renameDish, (context, { params, body }) => renameDish(context, params.id, body)),
   route(endpoints.mergeDish, (context, { params, body }) =>

@@ -95,7 +95,7 @@ function eachValueOf(
 
 function ownDishes(which: SQL, obstacles: Obstacles): CounterSource {
   const alreadyListed = anyRow(sql`${dishes} where ${dishes.id} = ${reviews.dishId}
-    and ${dishes.createdBy} is distinct from ${reviews.authorId}`);
+    and ${dishes.reviewCount} > 0 and ${dishes.createdBy} is distinct from ${reviews.authorId}`);
   return {
     ...eachReview({ already_listed: alreadyListed, ...reuse, ...obstacles }),
     counted: (userId) =>
@@ -126,8 +126,9 @@ function photos(): CounterSource {
     repeated: "same_photo",
     counted: (userId) =>
       sql`${portrait(userId, "eligible")} union all ${ofReviews.counted(userId)}`,
-    awaited: (userId) =>
-      sql`${portrait(userId, "being_checked")} union all ${ofReviews.awaited(userId)}`,
+    awaited: (userId) => sql`
+      ${portrait(userId, "being_checked")} and not exists (${portrait(userId, "eligible")})
+      union all ${ofReviews.awaited(userId)}`,
   };
 }
 

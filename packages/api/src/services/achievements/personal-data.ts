@@ -11,7 +11,11 @@ import { readAchievements } from "./progress";
 
 export async function exportAchievements(context: Context, id: string): Promise<object> {
   const { db } = context;
-  const steps = await db.select().from(challengeSteps).where(eq(challengeSteps.userId, id));
+  const steps = await db
+    .select()
+    .from(challengeSteps)
+    .where(eq(challengeSteps.userId, id))
+    .orderBy(challengeSteps.dishId);
   const dealt = await db
     .select()
     .from(challenges)

@@ -13,12 +13,11 @@ interface Standing {
 }
 
 async function standingOf(context: Context, userId: string): Promise<Standing> {
-  const [earned, counted, awaited] = await Promise.all([
-    earnedBy(context, userId),
-    tally(context, userId, counters, "counted"),
-    tally(context, userId, counters, "awaited"),
-  ]);
-  return { earned, counted, awaited };
+  return {
+    earned: await earnedBy(context, userId),
+    counted: await tally(context, userId, counters, "counted"),
+    awaited: await tally(context, userId, counters, "awaited"),
+  };
 }
 
 function present({ earned, counted, awaited }: Standing): Achievement[] {

@@ -5,6 +5,7 @@ import type { Context } from "@dish/api/services/core/context";
 import type { UserRow } from "@dish/api/services/core/users";
 import { and, eq, isNull } from "drizzle-orm";
 import { countReview } from "./challenges/settle";
+import { followCorrection } from "./challenges/steps";
 import { enrolDiscoverer } from "./discoverers";
 import { neighbourhoodOfReview, publishedBy } from "./review-facts";
 
@@ -17,6 +18,7 @@ export async function creditReview(
   author: UserRow,
   dishId: string,
 ): Promise<void> {
+  await followCorrection(context, author.id, dishId);
   const [review] = await context.db
     .update(reviews)
     .set({ neighbourhood: neighbourhoodOfReview, cuisine: dishes.cuisine })
@@ -34,10 +36,14 @@ export async function creditReview(
       id: reviews.id,
       writtenAt: reviews.createdAt,
       listedBy: dishes.createdBy,
+      reviewCount: dishes.reviewCount,
       lat: places.lat,
       lng: places.lng,
     });
   if (!review || author.closedAt) return;
-  if (review.listedBy === author.id) await enrolDiscoverer(context, author.id);
+  const returnsToMap = review.reviewCount === 1 && review.listedBy !== author.id;
+  if (returnsToMap)
+    await context.db.update(dishes).set({ createdBy: author.id }).where(eq(dishes.id, dishId));
+  if (review.reviewCount === 1) await enrolDiscoverer(context, author.id);
   await countReview(context, author, review);
 }

@@ -4,21 +4,16 @@ import { meetMembers, meets } from "@dish/api/db/schema/meets";
 import { places } from "@dish/api/db/schema/places";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { mealRecords } from "@dish/api/services/achievements/meal-records";
-import {
-  anyRow,
-  pictureIsReused,
-  publishedBy,
-  waitingFrom,
-} from "@dish/api/services/achievements/review-facts";
+import { anyRow, pictureIsReused, waitingFrom } from "@dish/api/services/achievements/review-facts";
 import type { Context } from "@dish/api/services/core/context";
 import type { UserRow } from "@dish/api/services/core/users";
-import { currentDishId } from "@dish/api/services/dishes/identity";
 import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { ChallengeRow } from "./deal";
 import { ownMonthAt } from "./month";
 import { meetIsIn } from "./nearby";
 import { challengeSources } from "./sources";
+import { dishOfStep, stepStands } from "./steps";
 
 /** A meal counts once someone else at the table says that one came, or nobody has objected for so long. */
 export const TIME_TO_OBJECT_MS = DAY_MS;
@@ -45,12 +40,11 @@ export function progressOf(context: Context, challenge: ChallengeRow): Promise<n
   if (!challengeSources[code].counts) {
     return countOf(context, sql`*`, sql`${mealsOf(challenge, context.now)} where counts`);
   }
-  const dishId = currentDishId(challengeSteps.dishId);
   return countOf(
     context,
-    sql`distinct ${dishId}`,
+    sql`distinct ${dishOfStep}`,
     sql`${challengeSteps} where user_id = ${userId} and month = ${month} and code = ${code}
-      and ${anyRow(sql`${reviews} where ${publishedBy(userId)} and ${reviews.dishId} = ${dishId}`)}`,
+      and ${stepStands(userId)}`,
   );
 }
 
@@ -65,14 +59,15 @@ export async function pendingOf(
     return countOf(context, sql`*`, sql`${mealsOf(challenge, context.now)} where not counts`);
   }
   const key = sql<string>`${counts.ofReview}::text`;
+  const stepAwaitsIt = sql`(
+    select month = ${month} and not ${stepStands(person.id)} from ${challengeSteps}
+    where user_id = ${person.id} and code = ${code} and key = ${key})`;
   const waiting = await context.db
     .select({ key, writtenAt: reviews.createdAt, lat: places.lat, lng: places.lng })
     .from(reviews)
     .innerJoin(places, eq(places.id, reviews.placeId))
-    .where(sql`${waitingFrom(person.id)} and ${reviews.neighbourhood} is null
-      and ${counts.when} and not ${pictureIsReused}
-      and not ${anyRow(sql`${challengeSteps}
-        where user_id = ${person.id} and code = ${code} and key = ${key} and month <> ${month}`)}`);
+    .where(sql`${waitingFrom(person.id)} and not ${pictureIsReused}
+      and coalesce(${stepAwaitsIt}, ${counts.when})`);
   const ofMonth = waiting.filter(
     (review) => ownMonthAt(person, review, review.writtenAt).month === month,
   );

@@ -72,6 +72,7 @@ export async function listChallenges(
   const known = await dealtFor(context, hand);
   const dealt =
     known.length > 0 ? known : await underOwnLock(context, (inside) => deal(inside, hand, origin));
-  const items = await Promise.all(dealt.map((row) => present(context, person, row, origin)));
+  const items: Challenge[] = [];
+  for (const row of dealt) items.push(await present(context, person, row, origin));
   return { ...calendar, items };
 }

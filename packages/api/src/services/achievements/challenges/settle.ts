@@ -1,11 +1,5 @@
-import { challengeSteps, challenges } from "@dish/api/db/schema/achievements";
+import { challenges } from "@dish/api/db/schema/achievements";
 import type { meets } from "@dish/api/db/schema/meets";
-import { reviews } from "@dish/api/db/schema/reviews";
-import {
-  anyRow,
-  pictureIsReused,
-  pictureOfReview,
-} from "@dish/api/services/achievements/review-facts";
 import type { Context } from "@dish/api/services/core/context";
 import { moveCoins } from "@dish/api/services/core/ledger";
 import { notify } from "@dish/api/services/core/notify";
@@ -14,11 +8,12 @@ import { lockUser, type UserRow } from "@dish/api/services/core/users";
 import { challengeRules } from "@dish/domain/achievements/challenges";
 import type { Position } from "@dish/domain/geo/position";
 import { addMs } from "@dish/domain/time/durations";
-import { and, eq, isNull, lte, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNull, lte, type SQL } from "drizzle-orm";
 import { progressOf, TIME_TO_OBJECT_MS } from "./count";
 import { type ChallengeRow, deal, inHand } from "./deal";
 import { ownMonthAt } from "./month";
 import { challengeSources } from "./sources";
+import { takeStep } from "./steps";
 
 const RECOUNTS_PER_PASS = 20;
 
@@ -50,19 +45,8 @@ export async function countReview(
 ): Promise<void> {
   const { month } = ownMonthAt(author, review, review.writtenAt);
   for (const challenge of await deal(context, { userId: author.id, month }, review)) {
-    const { code, completedAt } = challenge;
-    const { counts } = challengeSources[code];
-    if (!counts || completedAt) continue;
-    const key = sql`${counts.ofReview}::text`;
-    await context.db.execute(sql`
-      insert into ${challengeSteps} (user_id, month, code, key, dish_id, picture_id)
-      select author_id, ${month}, ${code}, ${key}, dish_id, ${pictureOfReview} from ${reviews}
-      where id = ${review.id} and ${counts.when} and not ${pictureIsReused}
-        and not ${anyRow(sql`${challengeSteps} where user_id = ${author.id} and code = ${code}
-          and picture_id = ${pictureOfReview} and key <> ${key}`)}
-      on conflict (user_id, code, key) do update
-        set dish_id = excluded.dish_id, picture_id = excluded.picture_id
-        where ${challengeSteps.month} = excluded.month`);
+    if (!challengeSources[challenge.code].counts || challenge.completedAt) continue;
+    await takeStep(context, challenge, review.id);
     await payIfMet(context, challenge);
   }
 }

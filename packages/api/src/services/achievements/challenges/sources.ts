@@ -1,9 +1,9 @@
 import { challengeSteps } from "@dish/api/db/schema/achievements";
 import { dishes, savedDishes } from "@dish/api/db/schema/catalogue";
-import { listings } from "@dish/api/db/schema/discovery";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { anyRow, cameEarlier } from "@dish/api/services/achievements/review-facts";
 import type { Context } from "@dish/api/services/core/context";
+import { reviewIsApproved } from "@dish/api/services/core/visibility";
 import type { ChallengeCode, NextStep } from "@dish/domain/achievements/challenges";
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { dishesNear, hasWritten, mealsAhead, type Outlook, placesNear, savedBy } from "./nearby";
@@ -46,7 +46,7 @@ export const challengeSources: Record<ChallengeCode, ChallengeSource> = {
       placesNear(
         context,
         outlook,
-        sql`not ${anyRow(sql`${listings} where place_id = near.id`)} and ${unused}`,
+        sql`not ${anyRow(sql`${reviews} where place_id = near.id and ${reviewIsApproved}`)} and ${unused}`,
       ),
   },
   "new-cuisines": {
