@@ -11,6 +11,12 @@ test("with no dish to host, the way leads to a first review", async ({ server, o
   await expect(page).toHaveURL(/review\/new/);
 });
 
+test("with no meet nearby, there is nothing to filter", async ({ server, open }) => {
+  const page = await open(await server.person("Ugo"), "/app/meets");
+  await expect(words(page, "No table has a free seat nearby.")).toBeVisible();
+  await expect(choice(page, /^(All|Tomorrow)$/)).toHaveCount(0);
+});
+
 test("a full table is found by its day, waited for, and its freed seat taken", async ({
   server,
   open,
@@ -94,6 +100,8 @@ test("a host invites, and a guest turns up, until the meet is cancelled", async 
   await joining.reload();
   await choice(joining, "Running late").click();
   await expect(hosting.getByRole("button", { name: /Rita.*Running late/ })).toBeVisible();
+  await expect(button(joining, "Directions")).toBeInViewport();
+  await expect(button(joining, "Invite someone")).not.toBeInViewport();
   await button(joining, "Copy my plan").click();
   await expect
     .poll(() => joining.evaluate(() => navigator.clipboard.readText()))

@@ -1,8 +1,11 @@
 import { isAnnounced, type Meet } from "@dish/domain/meets/meet";
-import { hasStarted } from "./when";
+import { ON_THE_WAY_MS } from "@dish/domain/meets/schedule";
+import { hasStarted, startsWithin } from "./when";
 
 export interface Abilities {
   isOn: boolean;
+  /** Seated, and so near the meal that getting there and finding the table come first. */
+  isOnTheWay: boolean;
   canJoin: boolean;
   canInvite: boolean;
   canLeave: boolean;
@@ -17,6 +20,7 @@ export function abilitiesIn(meet: Meet): Abilities {
   const isAhead = !hasStarted(meet);
   return {
     isOn,
+    isOnTheWay: isOn && myRole !== null && startsWithin(meet, ON_THE_WAY_MS),
     canJoin: isOn && isAhead && !myRole && meet.entry !== "removed",
     canInvite: state === "open" && isAhead && myRole !== null && audience !== "unlisted",
     canLeave: (isOn || state === "draft") && myRole !== null && myRole !== "host",

@@ -1,6 +1,7 @@
 import { usualPriceWords } from "@dish/app/components/dishes/facts";
 import { distanceWords, joinFacts } from "@dish/app/components/dishes/words";
 import { usePosition } from "@dish/app/components/location/use-position";
+import { abilitiesIn } from "@dish/app/components/meets/abilities";
 import { payerNames, tableLanguageNames } from "@dish/app/components/meets/choice-words";
 import { datedWords, zoneWords } from "@dish/app/components/meets/when";
 import { outingWords } from "@dish/app/components/meets/words";
@@ -51,7 +52,7 @@ export function Facts({ meet }: { meet: MeetDetail }): ReactNode {
           subtitle={t`Language at the table`}
         />
       )}
-      {isComing && (
+      {isComing && !abilitiesIn(meet).isOnTheWay && (
         <DirectionsButton to={place} placeName={place.name} size="sm" className="my-2" />
       )}
     </Card>

@@ -2,12 +2,11 @@ import { CloserLine } from "@dish/app/components/achievements/closer-line";
 import { abilitiesIn } from "@dish/app/components/meets/abilities";
 import { AfterwardsCard } from "@dish/app/components/meets/afterwards-card";
 import { useMeetOfRoute } from "@dish/app/components/meets/use-meet";
-import { hasStarted, startsWithin } from "@dish/app/components/meets/when";
+import { hasStarted } from "@dish/app/components/meets/when";
 import { Page } from "@dish/app/components/page/page";
 import { QueryView } from "@dish/app/components/page/query-view";
 import { usePullToRefresh } from "@dish/app/components/page/use-pull-to-refresh";
 import { isOver, type MeetDetail } from "@dish/domain/meets/meet";
-import { ON_THE_WAY_MS } from "@dish/domain/meets/schedule";
 import { meetTypeRules } from "@dish/domain/meets/types";
 import { Banner } from "@dish/ui/src/elements/banner";
 import { Button } from "@dish/ui/src/elements/button";
@@ -21,6 +20,7 @@ import { ConfirmCard } from "./confirm-card";
 import { Facts } from "./facts";
 import { hasFooter, MeetFooter } from "./footer";
 import { HeaderActions } from "./header-actions";
+import { InviteButton } from "./invite-button";
 import { MeetHeader } from "./meet-header";
 import { Notices } from "./notices";
 import { useCopyPlan } from "./plan-text";
@@ -45,10 +45,9 @@ function TellSomeone({ meet }: { meet: MeetDetail }) {
 
 function MeetBody({ meet }: { meet: MeetDetail }) {
   const { hosted } = useLocalSearchParams<{ hosted?: string }>();
-  const bringsRewardCloser = hosted && abilitiesIn(meet).isOn && meetTypeRules[meet.type].counts;
-  // From then on, the table word and "Running late" are what a member opens the meet for.
-  const isAtHand = startsWithin(meet, ON_THE_WAY_MS);
-  const hasSeat = abilitiesIn(meet).isOn && meet.myRole !== null;
+  const { isOn, isOnTheWay, canInvite } = abilitiesIn(meet);
+  const bringsRewardCloser = hosted && isOn && meetTypeRules[meet.type].counts;
+  const hasSeat = isOn && meet.myRole !== null;
   return (
     <>
       <MeetHeader meet={meet} />
@@ -59,12 +58,13 @@ function MeetBody({ meet }: { meet: MeetDetail }) {
       {hasSeat && meetTypeRules[meet.type].optIn && <TellSomeone meet={meet} />}
       {bringsRewardCloser ? <CloserLine counter="hosted" /> : null}
       {meet.state === "done" && meet.myRole && <AfterwardsCard meet={meet} />}
-      {isAtHand && <TurningUp meet={meet} />}
+      {isOnTheWay && <TurningUp meet={meet} />}
       <Facts meet={meet} />
       {!isOver(meet.state) && <WhatToExpect meet={meet} />}
       <SeatAnswersCard meet={meet} />
       <Table meet={meet} />
-      {!isAtHand && <TurningUp meet={meet} />}
+      {isOnTheWay && canInvite && <InviteButton meetId={meet.id} variant="outline" size="sm" />}
+      {!isOnTheWay && <TurningUp meet={meet} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { MeetCard } from "@dish/app/components/meets/meet-card";
 import { useInvitations } from "@dish/app/components/meets/queries";
 import { usePagedQuery } from "@dish/app/utils/api/use-paged-query";
 import { listOpenMeets } from "@dish/domain/meets/endpoints";
+import type { Meet } from "@dish/domain/meets/meet";
 import { Button } from "@dish/ui/src/elements/button";
 import { Section } from "@dish/ui/src/elements/section";
 import { Text } from "@dish/ui/src/elements/text";
@@ -42,14 +43,28 @@ export function OpenMeets(): ReactNode {
   const invitedTo = useInvitations().items.map(({ meetId }) => meetId);
   const isFiltered = Boolean(filter.type || when.from);
   // Unfiltered, the list leaves out what the other two sections already show.
-  const items = meets.items.filter(
-    ({ id, myRole, myWish }) => isFiltered || !(myRole || myWish || invitedTo.includes(id)),
+  const isOthers = ({ id, myRole, myWish }: Meet) => !(myRole || myWish || invitedTo.includes(id));
+  const items = isFiltered ? meets.items : meets.items.filter(isOthers);
+  const isBare = !isFiltered && !when.seats && items.length === 0 && !meets.hasNextPage;
+  // Only a filter leads to full tables.
+  const fullToo = usePagedQuery(
+    listOpenMeets,
+    { query: { ...position, seats: "any" } },
+    { enabled: isBare && meets.isSuccess },
   );
+  const noneFree =
+    meets.items.length > 0
+      ? t`No other table has a free seat nearby.`
+      : t`No table has a free seat nearby.`;
   return (
     <Section title={t`Open meets nearby`}>
       {isSettled && source === "map" && <MapCentreNote />}
-      <MeetFilters filter={filter} onChange={setFilter} />
-      <DayFilter filter={when} onChange={setWhen} />
+      {(!isBare || fullToo.items.some(isOthers)) && (
+        <>
+          <MeetFilters filter={filter} onChange={setFilter} />
+          <DayFilter filter={when} onChange={setWhen} />
+        </>
+      )}
       <CardList
         key={JSON.stringify([filter, when])}
         query={meets}
@@ -58,7 +73,7 @@ export function OpenMeets(): ReactNode {
           <Text variant="muted">
             {isFiltered
               ? t`No such meet nearby. Try another day or type, or host the first.`
-              : t`No other table has a free seat nearby.`}
+              : noneFree}
           </Text>
         }
       >
