@@ -3,7 +3,10 @@ import { signInAs } from "./support/steps";
 import { expect, expectAccessible, test } from "./support/test";
 
 const PAGES = [
-  { link: "How reviews work", says: /within 3 days.*We do not verify that the author ate/ },
+  {
+    link: "How reviews work",
+    says: /within 3 days.*We do not verify that the author ate.*First review10 coins/,
+  },
   { link: "Terms of use", says: /Test Operator.*governs these terms: France/ },
   { link: "Privacy policy", says: "Test Operator" },
   { link: "Subscription terms", says: "10 highlighted dishes" },

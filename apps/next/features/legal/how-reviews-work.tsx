@@ -1,30 +1,13 @@
 "use client";
 
-import { challengeTitle } from "@dish/app/components/achievements/challenge-words";
-import { achievementTitle, rewardWords } from "@dish/app/components/achievements/words";
 import { useServerInfo } from "@dish/app/utils/api/use-server-info";
 import { MOST_COINS_A_MONTH } from "@dish/domain/achievements/allowance";
-import {
-  achievementRules,
-  type Counter,
-  ladders,
-  rungsOf,
-} from "@dish/domain/achievements/catalogue";
-import { challengeCodes, challengeRules } from "@dish/domain/achievements/challenges";
 import { BOOST_DAYS } from "@dish/domain/coins/prices";
 import { InlineLink, Part, Points } from "@dish/next/components/legal-parts";
 import { SitePage } from "@dish/next/components/site-frame";
 import { Plural, Trans, useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-
-const reviewLadders = ladders.filter((counter) => counter !== "hosted" && counter !== "guest");
-const reviewChallenges = challengeCodes.filter((code) => code !== "shared-meal");
-
-function ladderTerms(counter: Counter): string {
-  return rungsOf(counter)
-    .map((code) => `${achievementTitle(code)} (${rewardWords(achievementRules[code].reward)})`)
-    .join(" · ");
-}
+import { ChallengeRewards, LadderRewards } from "./review-rewards";
 
 function TimeToPublish() {
   const { t } = useLingui();
@@ -73,23 +56,13 @@ export function HowReviewsWorkPage(): ReactNode {
       </Part>
       <Part title={t`Rewards for reviewing`}>
         <p>{t`Published reviews earn badges, coins and days of Premium. Each reward is given once, and never depends on the stars or the words. A reused photo counts once, except toward the number of dishes reviewed.`}</p>
-        <Points>
-          {reviewLadders.map((counter) => (
-            <li key={counter}>{ladderTerms(counter)}</li>
-          ))}
-        </Points>
+        <LadderRewards />
         <p>{t`Each month also has three challenges. These are the ones that reviews can meet:`}</p>
-        <Points>
-          {reviewChallenges.map((code) => (
-            <li key={code}>
-              {challengeTitle(code)} ({rewardWords(challengeRules[code])})
-            </li>
-          ))}
-        </Points>
+        <ChallengeRewards />
         <p>{t`Nobody earns more than ${MOST_COINS_A_MONTH} coins for one month. A member who lists a dish can choose to be named on it as its first rater.`}</p>
       </Part>
       <Part title={t`How long a review is kept`}>
-        <p>{t`There is no time limit. A review stays published until its author deletes it or a moderator removes it. It is also deleted if its author becomes the owner of the place, or has a newer review of a duplicate dish when the two are merged.`}</p>
+        <p>{t`There is no time limit. A review stays published until its author deletes it or a moderator removes it. It is also deleted if its author becomes the owner of the place. When duplicate dishes are merged, only an author’s latest visit stays public.`}</p>
       </Part>
       <Part title={t`Changes and doubts`}>
         <p>{t`Authors can edit or delete a review at any time. An edit is checked again. A review is dated the day that it was first sent, and also shows the day of its last edit.`}</p>
