@@ -1,4 +1,5 @@
 import { coinsInWords } from "@dish/app/components/coins/words";
+import { joinFacts } from "@dish/app/components/dishes/words";
 import type { EventWords } from "@dish/app/utils/event-message";
 import { plural, t } from "@lingui/core/macro";
 import { challengeTitle } from "./challenge-words";
@@ -13,18 +14,16 @@ export const achievementEventWords: EventWords<
     href: `/achievements/${code}`,
   }),
   "achievement.useful": ({ saves, ratings }) => ({
-    title: t`Dishes that you listed were useful`,
-    body: [
-      saves && plural(saves, { one: "Saved # time", other: "Saved # times" }),
-      ratings && plural(ratings, { one: "Rated # more time", other: "Rated # more times" }),
-    ]
-      .filter(Boolean)
-      .join(" · "),
+    title: t`Your finds helped others`,
+    body: joinFacts(
+      saves > 0 && plural(saves, { one: "# new save", other: "# new saves" }),
+      ratings > 0 && plural(ratings, { one: "# new review", other: "# new reviews" }),
+    ),
     href: "/achievements/tastemaker-1",
   }),
   "challenge.completed": ({ code, coins }) => ({
     title: t`Challenge done`,
-    body: `${challengeTitle(code)} · ${coinsInWords(coins)}`,
+    body: joinFacts(challengeTitle(code), coinsInWords(coins)),
     href: "/achievements",
   }),
 };

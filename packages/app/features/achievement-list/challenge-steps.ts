@@ -18,7 +18,7 @@ function mealLead({ kind, id, name, meal }: NextStep): Lead {
   if (!meal)
     return { words: t`Rate a dish at ${name}, then host`, href: `/review/new?placeId=${id}` };
   const when = shortWhenWords(meal);
-  const words = kind === "seat" ? t`${when}: this meal will count` : t`${when}: a seat for ${name}`;
+  const words = kind === "seat" ? t`${when}: counts once shared` : t`${when}: a seat for ${name}`;
   return { words, href: `/meet/${id}` };
 }
 

@@ -6,6 +6,7 @@ import { IconDisc } from "@dish/ui/src/elements/icon-disc";
 import { ListItem } from "@dish/ui/src/elements/list-item";
 import { Text } from "@dish/ui/src/elements/text";
 import { Bell } from "@dish/ui/src/icons/bell";
+import { Bookmark } from "@dish/ui/src/icons/bookmark";
 import { Calendar } from "@dish/ui/src/icons/calendar";
 import { Check } from "@dish/ui/src/icons/check";
 import { CircleAlert } from "@dish/ui/src/icons/circle-alert";
@@ -42,6 +43,7 @@ const LOOKS: Record<string, Look> = {
 function lookOf(event: Notification): Look {
   const isRejection = event.type === "moderation.result" && event.status === "rejected";
   if (isRejection) return { icon: CircleAlert, tone: "warning" };
+  if (event.type === "achievement.useful") return { icon: Bookmark, tone: "teal" };
   return LOOKS[event.type.split(".")[0] ?? ""] ?? { icon: Bell, tone: "neutral" };
 }
 
