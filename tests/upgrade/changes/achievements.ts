@@ -38,6 +38,15 @@ export const changes: Change[] = [
     },
   },
   {
+    why: "A profile photo that waits to replace another promises no further picture",
+    path: /^\/account\/(achievements|export)$/,
+    adjust({ released, as }) {
+      for (const item of objectsIn(released.body)) {
+        if (as === "ben" && item.code === "photos-10" && "pending" in item) item.pending -= 1;
+      }
+    },
+  },
+  {
     why: "“Other” has no stamp",
     path: /^\/account\/passport/,
     adjust({ released }) {
