@@ -32,33 +32,46 @@ const NATIVE_PACKAGES = [
   "react-native-svg",
 ];
 
+const EXTENSIONS = [".tsx", ".ts", ".mjs", ".js"];
+
 /** Next compiles with SWC. Babel only expands Lingui's macros beforehand. */
 const linguiMacros = {
-  test: /\.tsx?$/,
-  exclude: /node_modules/,
-  enforce: "pre",
-  loader: "babel-loader",
-  options: {
-    babelrc: false,
-    configFile: false,
-    parserOpts: { plugins: ["typescript", "jsx"] },
-    plugins: [["@lingui/babel-plugin-lingui-macro", { stripMessageField: false }]],
-  },
+  condition: { content: /@lingui\/\w+\/macro/ },
+  loaders: [
+    {
+      loader: "babel-loader",
+      options: {
+        babelrc: false,
+        configFile: false,
+        parserOpts: { plugins: ["typescript", "jsx"] },
+        plugins: [["@lingui/babel-plugin-lingui-macro", { stripMessageField: false }]],
+      },
+    },
+  ],
 };
 
 /** @type {import("next").NextConfig} */
 export default {
   output: "export",
-  outputFileTracingRoot: workspace,
   transpilePackages: NATIVE_PACKAGES,
   // `npm run check` does this, with the rest of the workspace.
   typescript: { ignoreBuildErrors: true },
-  experimental: { cpus: 1 },
-  webpack(config, { dev, webpack }) {
-    config.resolve.alias = { ...config.resolve.alias, "react-native$": "react-native-web" };
-    config.resolve.extensions.unshift(".web.tsx", ".web.ts", ".web.mjs", ".web.js");
-    config.module.rules.push(linguiMacros, { test: /\.m?js$/, resolve: { fullySpecified: false } });
-    config.plugins.push(new webpack.DefinePlugin({ __DEV__: dev, "process.env.EXPO_OS": '"web"' }));
-    return config;
+  experimental: {
+    cpus: 1,
+    turbopackUseBuiltinBabel: false,
+    turbopackSourceMaps: false,
+    turbopackInputSourceMaps: false,
+    turbopackFileSystemCacheForBuild: false,
+  },
+  compiler: { define: { __DEV__: false, "process.env.EXPO_OS": "web" } },
+  turbopack: {
+    root: workspace,
+    resolveAlias: { "react-native": "react-native-web" },
+    resolveExtensions: [
+      ...EXTENSIONS.map((extension) => `.web${extension}`),
+      ...EXTENSIONS,
+      ".json",
+    ],
+    rules: { "*.{ts,tsx}": linguiMacros },
   },
 };
