@@ -314,6 +314,24 @@ test("pins and the sheet do not wait for the map library", async ({ server, open
   await expect(page.locator("canvas")).toHaveCount(0);
 });
 
+test("screens that could not be fetched open once the network is back", async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.person("Lou"), "/app/settings");
+  const heading = page.getByRole("heading", { name: "Settings" });
+  await expect(heading).toBeVisible();
+  const laterScreens = /\/all-.*\.js$/;
+  await page.route(laterScreens, (route) => route.abort("internetdisconnected"));
+  await Promise.all([
+    page.waitForEvent("requestfailed", (request) => laterScreens.test(request.url())),
+    page.reload(),
+  ]);
+  await expect(heading).toBeHidden();
+  await page.unrouteAll();
+  await expect(heading).toBeVisible();
+});
+
 test("a mouse drags the sheet by its top edge, and a click still presses", async ({
   server,
   open,

@@ -91,16 +91,16 @@ test("an account is closed on the website, which keeps a session of its own", as
   await expect(page.getByText("Jo", { exact: true })).toBeVisible();
 });
 
-test("the app's first load, before the map, is under 530 kB as sent", async ({
+test("the app's first load, before the map, is under 450 kB as sent", async ({
   server,
   request,
 }) => {
   const html = await (await request.get(`${server.origin}/app/`)).text();
   let bytes = 0;
-  for (const file of new Set(html.match(/\/app\/[^"]+\.(js|css)/g))) {
+  for (const file of new Set(html.match(/(?<=(src|href)=")\/app\/[^"]+\.(js|css)/g))) {
     const sent = await request.head(server.origin + file, { headers: { "Accept-Encoding": "br" } });
     bytes += Number(sent.headers()["content-length"]);
   }
   expect(bytes).toBeGreaterThan(100_000);
-  expect(bytes).toBeLessThan(530_000);
+  expect(bytes).toBeLessThan(450_000);
 });

@@ -7,7 +7,7 @@ const TEXT_FILES = /\.(html|css|m?js|json|svg|txt)$/;
 const WORTH_COMPRESSING_BYTES = 1024;
 /** The highest quality takes twenty times as long for a tenth less, which only the first load is worth. */
 function brotliFor(name) {
-  const quality = /web.index-\w+\.js$/.test(name) ? 11 : 9;
+  const quality = /assets.index-[\w-]+\.js$/.test(name) ? 11 : 9;
   return { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quality } };
 }
 

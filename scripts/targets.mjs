@@ -1,6 +1,5 @@
 import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
-import { availableParallelism } from "node:os";
 import path from "node:path";
 import { precompress } from "./precompress.mjs";
 import { root, step } from "./run.mjs";
@@ -28,15 +27,14 @@ const targets = {
   },
   app: {
     label: "the app, for the browser",
-    // On two cores, Metro would otherwise use one.
-    command: `node apps/expo/scripts/build-web.mjs --max-workers ${availableParallelism()}`,
+    command: "npm exec -w @dish/expo -- vite build",
     sources: ["apps/expo", ...SHARED_SOURCES],
     output: "apps/expo/dist",
     served: true,
   },
   website: {
     label: "the website",
-    command: "npm run build -w @dish/next",
+    command: "npm exec -w @dish/next -- next build",
     sources: ["apps/next", ...SHARED_SOURCES],
     output: "apps/next/out",
     served: true,

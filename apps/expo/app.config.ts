@@ -30,6 +30,7 @@ const config: ExpoConfig = {
   name: "Dish Rating Social",
   slug: "dish-rating-social",
   version,
+  platforms: ["ios", "android"],
   scheme: "dishrating",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
@@ -57,6 +58,7 @@ const config: ExpoConfig = {
             autoVerify: true,
             category: ["BROWSABLE", "DEFAULT"],
             data: SHARED_PATHS.map((pathPrefix) => ({
+              platforms: ["ios", "android"],
               scheme: "https",
               host: linkHost,
               pathPrefix,
@@ -65,9 +67,6 @@ const config: ExpoConfig = {
         ]
       : undefined,
   },
-  web: { output: "single", favicon: "./assets/icon.png" },
-  // Only the browser build lives under /app. Phones must see shared links at the root.
-  experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
     // An app built with Xcode 27 is stopped at launch unless it adopts scenes.

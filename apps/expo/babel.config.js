@@ -1,7 +1,5 @@
 module.exports = (api) => {
-  const hasUiThread = api.caller(
-    (caller) => caller?.platform !== "web" && caller?.bundler !== "jest",
-  );
+  const hasUiThread = api.caller((caller) => caller?.bundler !== "jest");
   return {
     presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
     plugins: [

@@ -16,7 +16,7 @@ const BUILT = {
 };
 
 /** Their names change with their content. */
-const HASHED_FILES = /^\/(_next\/static|app\/_expo\/static|app\/assets)\//;
+const HASHED_FILES = /^\/(_next\/static|app\/assets)\//;
 const SHARED_LINK = new RegExp(`^/(${SHARED_LINK_PAGES.join("|")})/[^/]+$`);
 
 export interface PageOptions {

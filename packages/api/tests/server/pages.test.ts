@@ -15,7 +15,7 @@ const tempPath = tempPaths();
 for (const [file, content] of Object.entries({
   secret: "not a page",
   "app/index.html": "the app",
-  "app/_expo/static/js/entry-1a2b.js": BUNDLE,
+  "app/assets/entry-1a2b.js": BUNDLE,
   "website/index.html": `home<script>${INLINE_SCRIPT}</script>${" ".repeat(2000)}`,
   "website/office.html": "the office",
   "website/office/data.txt": "a folder with a page's name",
@@ -56,7 +56,7 @@ it.each([
   ["/meet/12", 200, "a meet"],
   ["/friend/a-token", 200, "a friend"],
   ["/dish/12/more", 404, "no such page"],
-  ["/app/_expo/static/js/entry-gone.js", 404, "no such page"],
+  ["/app/assets/entry-gone.js", 404, "no such page"],
   ["/app/..%2Fsecret", 404, '"not_found"'],
   ["/account", 401, '"unauthenticated"'],
 ])("answers %s with %i", async (address, status, text) => {
@@ -90,7 +90,7 @@ it("gives no other origin leave to call the API", async () => {
 });
 
 it.each(["br", "gzip"])("sends a bundle as %s, to be kept for good", async (encoding) => {
-  const response = await visit("/app/_expo/static/js/entry-1a2b.js", {
+  const response = await visit("/app/assets/entry-1a2b.js", {
     "Accept-Encoding": encoding,
   });
   expect(Object.fromEntries(response.headers)).toMatchObject({

@@ -14,8 +14,3 @@ body {
   outline: 2px solid rgb(var(--primary));
   outline-offset: 2px;
 }
-
-/* Expo's CSS build turns Tailwind's placeholder grey into the colour of the whole empty field. */
-:root :is(input, textarea):placeholder-shown {
-  color: rgb(var(--foreground));
-}
