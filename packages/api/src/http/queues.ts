@@ -2,22 +2,24 @@ import { Problem } from "@dish/api/problem";
 import { type TakeTurn, turns } from "@dish/api/turns";
 import type { Endpoint } from "@dish/domain/http/endpoint";
 import type { Context as HonoContext } from "hono";
-import { MAX_UPLOAD_BYTES } from "./read-upload";
+import { declaredBytes, MAX_UPLOAD_BYTES } from "./read-upload";
 
-/** The app's own photos are smaller, so they never wait behind a camera's originals. */
-const LARGE_UPLOAD_BYTES = 2 * 1024 * 1024;
+const MB = 1024 * 1024;
 
-const smallUploads = turns({ atOnce: 32, each: 2 });
-/** A turn lasts as long as its sender takes, and holds up to 25 MB. */
-const largeUploads = turns({ atOnce: 6 });
+/**
+ * A turn lasts as long as its sender takes, and holds the whole file. By size, so that the app's own
+ * photos never wait behind a camera's originals. One too large for all is refused unread, at once.
+ */
+const uploadQueues = [
+  { upTo: 2 * MB, takeTurn: turns({ atOnce: 32, each: 2 }) },
+  { upTo: 8 * MB, takeTurn: turns({ atOnce: 6 }) },
+  { upTo: MAX_UPLOAD_BYTES, takeTurn: turns({ atOnce: 3 }) },
+];
 const costlyReads = turns({ atOnce: 2 });
 
 function queueFor(http: HonoContext, { upload, costly }: Endpoint): TakeTurn | undefined {
   if (!upload) return costly && costlyReads;
-  const declared = Number(http.req.header("Content-Length"));
-  // Refused unread, so it need not wait.
-  if (declared > MAX_UPLOAD_BYTES) return undefined;
-  return declared <= LARGE_UPLOAD_BYTES ? smallUploads : largeUploads;
+  return uploadQueues.find(({ upTo }) => declaredBytes(http) <= upTo)?.takeTurn;
 }
 
 /** Read the body inside `work`: until then it stays with its sender, and takes no memory here. */

@@ -63,8 +63,12 @@ export function freeUpload(file: Uint8Array | undefined): void {
   if (file?.buffer instanceof ArrayBuffer) file.buffer.resize(0);
 }
 
+export function declaredBytes(http: HonoContext): number {
+  return Number(http.req.header("Content-Length") ?? MAX_UPLOAD_BYTES);
+}
+
 export async function readUpload(http: HonoContext): Promise<Uint8Array> {
-  const declared = Number(http.req.header("Content-Length") ?? MAX_UPLOAD_BYTES);
+  const declared = declaredBytes(http);
   if (declared > MAX_UPLOAD_BYTES) throw photoTooLarge();
   const stopWatching = cutOffIfSilent(http);
   const file = await parseFile(http, declared).finally(stopWatching);

@@ -102,21 +102,17 @@ async function render(bytes: Uint8Array): Promise<ProcessedPicture> {
   const largest = await toPixels(
     within(upright, photoSizes.large).flatten({ background: "white" }).toColourspace("srgb"),
   );
-  const smallest = await toPixels(within(largest(), photoSizes.small));
   const { width, height } = await largest().metadata();
   const fitsMedium = Math.max(width, height) <= photoSizes.medium;
-  const [large, medium, small, blur, thumbhash, fingerprint] = await Promise.all([
-    toWebp(largest()),
-    fitsMedium ? undefined : toWebp(within(largest(), photoSizes.medium)),
-    toWebp(smallest()),
-    blurOf(smallest()),
-    thumbhashOf(smallest()),
-    smallest().resize(FINGERPRINT_SIDE, FINGERPRINT_SIDE, { fit: "fill" }).raw().toBuffer(),
-  ]);
+  // One after another: each thread that libvips starts keeps the memory that it has used.
+  const large = await toWebp(largest());
+  const medium = fitsMedium ? large : await toWebp(within(largest(), photoSizes.medium));
+  const smallest = await toPixels(within(largest(), photoSizes.small));
+  const outline = smallest().resize(FINGERPRINT_SIDE, FINGERPRINT_SIDE, { fit: "fill" });
   return {
-    files: { large, medium: medium ?? large, small, blur },
-    thumbhash,
-    fingerprint: fingerprint.toString("base64"),
+    files: { large, medium, small: await toWebp(smallest()), blur: await blurOf(smallest()) },
+    thumbhash: await thumbhashOf(smallest()),
+    fingerprint: (await outline.raw().toBuffer()).toString("base64"),
   };
 }
 
