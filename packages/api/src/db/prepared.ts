@@ -1,11 +1,36 @@
+import type { Query } from "drizzle-orm";
 import type { Db } from "./database";
+import { rowReader } from "./row-reader";
 
-/** Builds a statement once per database, where building and planning would cost more than running. */
-export function oncePerDatabase<Statement>(build: (db: Db) => Statement): (db: Db) => Statement {
-  const built = new WeakMap<Db, Statement>();
-  return (db) => {
-    const statement = built.get(db) ?? build(db);
-    built.set(db, statement);
-    return statement;
+interface Select<Row> {
+  _: { selectedFields: object; result: Row[] };
+  toSQL(): Query;
+}
+
+/** Takes the values of its placeholders. */
+export type Statement<Row> = (db: Db, values: Record<string, unknown>) => Promise<Row[]>;
+
+export type RowOf<Of> = Of extends Statement<infer Row> ? Row : never;
+
+/** By their SQL, for the driver that is not told their names. */
+export const statementNames = new Map<string, string>();
+
+/** Builds and plans a select once, where that would cost more than running it. */
+export function prepared<Row>(name: string, build: (db: Db) => Select<Row>): Statement<Row> {
+  let built: { query: Query; readRows(rows: unknown[][]): Row[] } | undefined;
+
+  function buildOn(db: Db) {
+    const select = build(db);
+    const query = select.toSQL();
+    const readRow = rowReader<Row>(select._.selectedFields);
+    statementNames.set(query.sql, name);
+    return { query, readRows: (rows: unknown[][]) => rows.map(readRow) };
+  }
+
+  return (db, values) => {
+    built ??= buildOn(db);
+    return db._.session
+      .prepareQuery(built.query, undefined, name, true, built.readRows)
+      .execute(values) as Promise<Row[]>;
   };
 }

@@ -22,7 +22,7 @@ export function serveRoute(platform: Platform, { endpoint, handle }: Route): Han
 
     async function respond(): Promise<unknown> {
       const request = await readRequest(http, endpoint);
-      const context = { ...base, ...session } as Parameters<typeof handle>[0];
+      const context = Object.assign(base, session) as Parameters<typeof handle>[0];
       const key = endpoint.method === "post" && http.req.header("Idempotency-Key");
       const attempt = key &&
         session && { userId: session.viewer.id, path: http.req.path, key, request };

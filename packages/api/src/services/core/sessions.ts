@@ -1,4 +1,4 @@
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { sessions } from "@dish/api/db/schema/sessions";
 import { users } from "@dish/api/db/schema/users";
 import { isPremium } from "@dish/domain/coins/premium";
@@ -27,7 +27,7 @@ export async function startSession({ db, now }: Context, userId: string): Promis
   return token;
 }
 
-const sessionByHash = oncePerDatabase((db) =>
+const sessionByHash = prepared("session_by_hash", (db) =>
   db
     .select({
       id: users.id,
@@ -38,8 +38,7 @@ const sessionByHash = oncePerDatabase((db) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder("sessionHash")))
-    .prepare("session_by_hash"),
+    .where(eq(sessions.tokenHash, sql.placeholder("sessionHash"))),
 );
 
 export async function findSession(
@@ -47,7 +46,7 @@ export async function findSession(
   token: string,
 ): Promise<Session | undefined> {
   const sessionHash = hashOf(token);
-  const [found] = await sessionByHash(db).execute({ sessionHash });
+  const [found] = await sessionByHash(db, { sessionHash });
   if (!found || found.lastUsedAt <= addMs(now, -IDLE_LIMIT_MS)) return undefined;
   if (found.lastUsedAt <= addMs(now, -USE_NOTED_EVERY_MS)) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, sessionHash));

@@ -1,6 +1,6 @@
 import type { Db } from "@dish/api/db/database";
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { listings } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
@@ -16,7 +16,7 @@ import { standing } from "./ranking";
 
 const MOST_SUGGESTIONS = 6;
 
-const rankedAtPlace = oncePerDatabase((db) =>
+const rankedAtPlace = prepared("ranked_at_place", (db) =>
   db
     .select({ dishId: sql<string>`dish_id`, standing: sql<number>`standing` })
     // A limit that PostgreSQL cannot read makes it take the index in order, however long the menu.
@@ -24,8 +24,7 @@ const rankedAtPlace = oncePerDatabase((db) =>
       select dish_id, standing from ${listings} where place_id = ${sql.placeholder("placeId")}
       order by standing desc
       limit (select ${sql.placeholder("limit")}::int) offset ${sql.placeholder("offset")}
-    ) ranked`)
-    .prepare("ranked_at_place"),
+    ) ranked`),
 );
 
 export function bestAtPlace(
@@ -34,7 +33,7 @@ export function bestAtPlace(
   limit: number,
   offset = 0,
 ): Promise<{ dishId: string; standing: number }[]> {
-  return rankedAtPlace(db).execute({ placeId, limit, offset });
+  return rankedAtPlace(db, { placeId, limit, offset });
 }
 
 export async function listPlaceDishes(

@@ -1,5 +1,5 @@
 import type { Db } from "@dish/api/db/database";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { places } from "@dish/api/db/schema/places";
 import type { ViewerContext } from "@dish/api/services/core/context";
@@ -49,12 +49,12 @@ type CardRow = Awaited<ReturnType<typeof selectCards>>[number];
 function presentCard(context: ViewerContext, row: CardRow): Dish {
   const { card, usualPrice: amount } = row;
   const currency = amount && currencyAt(card);
-  return {
-    ...card,
-    usualPrice: amount && currency ? { amount, currency } : null,
-    ...presentCircle(context.viewer.id, row.ratings),
-    ...presentPhoto(context, row.photo, "small"),
-  };
+  return Object.assign(
+    card,
+    { usualPrice: amount && currency ? { amount, currency } : null },
+    presentCircle(context.viewer.id, row.ratings),
+    presentPhoto(context, row.photo, "small"),
+  );
 }
 
 /** The dishes that these rows name, in the same order and in one query, each with more fields. */
@@ -72,14 +72,14 @@ export function cardReader(
   // Unread values keep PostgreSQL on one plan, which costs more to make than to run.
   const viewerId = sql`(select ${sql.placeholder("viewerId")}::uuid)`;
   const now = sql`(select ${sql.placeholder("now")}::timestamptz)`;
-  const cardsByIds = oncePerDatabase((db) =>
-    selectCards(db, viewerId, markOf(viewerId, now))
-      .where(sql`${dishes.id} = any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`)
-      .prepare(name),
+  const cardsByIds = prepared(name, (db) =>
+    selectCards(db, viewerId, markOf(viewerId, now)).where(
+      sql`${dishes.id} = any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`,
+    ),
   );
   return async (context, rows, more) => {
     if (rows.length === 0) return [];
-    const found = await cardsByIds(context.db).execute({
+    const found = await cardsByIds(context.db, {
       ids: rows.map(({ dishId }) => dishId),
       viewerId: context.viewer.id,
       now: context.now.toISOString(),

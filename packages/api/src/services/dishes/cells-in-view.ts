@@ -1,6 +1,6 @@
 import type { Db } from "@dish/api/db/database";
 import { pointOf } from "@dish/api/db/geo";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import {
   ALL_CUISINES,
   highestFirst,
@@ -35,7 +35,7 @@ const partInView = sql`box(
 )`;
 
 function cellsStatement(name: string, cuisineFits?: SQL) {
-  return oncePerDatabase((db) => {
+  return prepared(name, (db) => {
     const { dishId, standing, lat, lng } = listings;
     const standIn = db
       .select({ dishId, standing, lat, lng })
@@ -63,8 +63,7 @@ function cellsStatement(name: string, cuisineFits?: SQL) {
       })
       .from(mapCells)
       .leftJoinLateral(standIn, sql`true`)
-      .where(inCellRange)
-      .prepare(name);
+      .where(inCellRange);
   });
 }
 
@@ -81,9 +80,9 @@ export async function cellsInView(
   zoom: number,
   cuisine: Cuisine | undefined,
 ): Promise<Candidate[]> {
-  const statement = cuisine ? readCuisineCells(db) : readCells(db);
+  const read = cuisine ? readCuisineCells : readCells;
   const level = levelAtZoom(zoom);
-  const rows = await statement.execute({
+  const rows = await read(db, {
     cuisine: cuisine ?? ALL_CUISINES,
     level,
     ...cellsOver(withPinMargin(box, zoom), level),
@@ -91,7 +90,7 @@ export async function cellsInView(
   });
   return rows.flatMap(({ cell, standIn }): Candidate[] => {
     if (boxHolds(box, cell)) return [cell];
-    const best: Candidate = { ...cell, role: "outOfView" };
-    return standIn ? [best, { ...cell, ...standIn, role: "standIn" }] : [best];
+    const best: Candidate = { role: "outOfView", ...cell };
+    return standIn ? [best, { role: "standIn", ...cell, ...standIn }] : [best];
   });
 }

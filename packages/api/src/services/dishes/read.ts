@@ -1,4 +1,4 @@
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { dishes, savedDishes } from "@dish/api/db/schema/catalogue";
 import { places } from "@dish/api/db/schema/places";
 import { orNotFound } from "@dish/api/problem";
@@ -11,7 +11,7 @@ import { and, eq, sql } from "drizzle-orm";
 import { withDishes } from "./cards";
 import { currentDishId } from "./identity";
 
-const detailsById = oncePerDatabase((db) =>
+const detailsById = prepared("dish_details", (db) =>
   db
     .select({
       dishId: dishes.id,
@@ -26,12 +26,11 @@ const detailsById = oncePerDatabase((db) =>
       savedDishes,
       and(eq(savedDishes.dishId, dishes.id), eq(savedDishes.userId, sql.placeholder("viewerId"))),
     )
-    .where(eq(dishes.id, currentDishId(sql.placeholder("id"))))
-    .prepare("dish_details"),
+    .where(eq(dishes.id, currentDishId(sql.placeholder("id")))),
 );
 
 export async function getDish(context: ViewerContext, id: string): Promise<DishDetail> {
-  const rows = await detailsById(context.db).execute({ id, viewerId: context.viewer.id });
+  const rows = await detailsById(context.db, { id, viewerId: context.viewer.id });
   const [found] = await withDishes(context, rows, (details, { card, placeAddress }) => ({
     placeAddress,
     timeZone: timeZoneAt(card),

@@ -1,5 +1,5 @@
 import { metresApart, pointOf } from "@dish/api/db/geo";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { highestFirst, listings, trends } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import type { TrendingDish } from "@dish/domain/dishes/dish";
@@ -37,7 +37,7 @@ const recounted = trendsAt(
   ))`,
 );
 
-const readTrends = oncePerDatabase((db) =>
+const readTrends = prepared("read_trends", (db) =>
   db
     .select({
       dishId: sql<string>`dish_id`,
@@ -47,8 +47,7 @@ const readTrends = oncePerDatabase((db) =>
     .from(
       sql`(${leadersIn("box")} union all ${leadersIn("otherBox")} union all (${recounted})) found`,
     )
-    .orderBy(sql`weight desc, newest_at desc, dish_id limit ${sql.raw(String(TRENDING_COUNT))}`)
-    .prepare("read_trends"),
+    .orderBy(sql`weight desc, newest_at desc, dish_id limit ${sql.raw(String(TRENDING_COUNT))}`),
 );
 
 const boxText = (box?: Box) =>
@@ -70,7 +69,7 @@ export async function listTrending(
   origin: Position,
 ): Promise<List<TrendingDish>> {
   const [box, pastAntimeridian] = splitBox(boxAround(origin, TRENDING_METRES));
-  const found = await readTrends(context.db).execute({
+  const found = await readTrends(context.db, {
     ...origin,
     box: boxText(box),
     otherBox: boxText(pastAntimeridian),

@@ -1,5 +1,5 @@
 import { timingSafeEqual } from "node:crypto";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { media } from "@dish/api/db/schema/media";
 import { orNotFound } from "@dish/api/problem";
 import type { Context } from "@dish/api/services/core/context";
@@ -22,12 +22,11 @@ interface PhotoAddress {
 }
 
 function lookupBy(column: "key" | "blurKey") {
-  return oncePerDatabase((db) =>
+  return prepared(`photo_by_${column}`, (db) =>
     db
       .select({ key: media.key, access: media.access })
       .from(media)
-      .where(eq(media[column], sql.placeholder("key")))
-      .prepare(`photo_by_${column}`),
+      .where(eq(media[column], sql.placeholder("key"))),
   );
 }
 
@@ -45,7 +44,7 @@ async function findServable(context: Context, address: PhotoAddress) {
   const blurred = address.variant === "blur";
   if (!/^[\w-]+$/.test(address.key)) return undefined;
   if (!blurred && !Object.hasOwn(photoSizes, address.variant)) return undefined;
-  const [photo] = await (blurred ? byBlurKey : byKey)(context.db).execute({ key: address.key });
+  const [photo] = await (blurred ? byBlurKey : byKey)(context.db, { key: address.key });
   if (!photo || photo.access === "withheld" || photo.access === "discarded") return undefined;
   const maxAgeSeconds =
     blurred || photo.access === "public" ? DAY_SECONDS : secondsStillSigned(context, address);

@@ -1,7 +1,7 @@
 import { metresApart } from "@dish/api/db/geo";
 import { nearestFirst, withinReach } from "@dish/api/db/nearest";
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { currentDishId } from "@dish/api/services/dishes/identity";
@@ -61,7 +61,7 @@ function sharedPageFrom(
   return pageFrom(context, kept.slice(offsetOf(cursor)), cursor);
 }
 
-const nearestMeets = oncePerDatabase((db) => {
+const nearestMeets = prepared("meets_nearby", (db) => {
   const given = sql.placeholder;
   const viewerId = given("viewerId");
   const origin = {
@@ -85,8 +85,7 @@ const nearestMeets = oncePerDatabase((db) => {
   return db
     .select({ id: sql<string>`id`, hostId: sql<string>`host_id` })
     .from(nearest)
-    .orderBy(sql`starts_at, metres, id`)
-    .prepare("meets_nearby");
+    .orderBy(sql`starts_at, metres, id`);
 });
 
 /** Taking a fixed number of the nearest keeps the cost flat, and narrows "nearby" in a busy city. */
@@ -95,7 +94,7 @@ export async function listOpenMeets(
   query: z.output<typeof openMeets.query>,
 ): Promise<List<Meet>> {
   const { lat, lng, type = null, from = "-infinity", to = "infinity" } = query;
-  const nearest = await nearestMeets(context.db).execute({
+  const nearest = await nearestMeets(context.db, {
     ...{ lat, lng, type, from, to },
     choices: JSON.stringify(choicesSchema.parse(query)),
     anySeats: query.seats === "any",

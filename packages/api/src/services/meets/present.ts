@@ -1,4 +1,4 @@
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared, type RowOf } from "@dish/api/db/prepared";
 import { dishes } from "@dish/api/db/schema/catalogue";
 import { media } from "@dish/api/db/schema/media";
 import { meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
@@ -39,7 +39,7 @@ const seating: SQL<Seat[]> = sql`array_to_json(array(
 ))`;
 
 /** Of a dish it reads far less than its card, which a list of meets has no room for. */
-const meetsByIds = oncePerDatabase((db) => {
+const meetsByIds = prepared("meets_by_ids", (db) => {
   const cover = coverPhoto(db, viewerId, meets.dishId);
   const { id, hostId, coHostId, dishId, startsAt, timeZone, type, choices, payer, language } =
     meets;
@@ -68,11 +68,10 @@ const meetsByIds = oncePerDatabase((db) => {
     .innerJoin(places, eq(places.id, dishes.placeId))
     .leftJoin(seatWishes, wishOfPerson(viewerId))
     .leftJoinLateral(cover, sql`true`)
-    .where(sql`${meets.id} = ${anyOfIds}`)
-    .prepare("meets_by_ids");
+    .where(sql`${meets.id} = ${anyOfIds}`);
 });
 
-type Row = Awaited<ReturnType<ReturnType<typeof meetsByIds>["execute"]>>[number];
+type Row = RowOf<typeof meetsByIds>;
 
 const UNTOLD = { attendance: null, field: null, aim: null, staysOn: null };
 
@@ -168,7 +167,7 @@ function presentMeet(context: ViewerContext, row: Row): Meet {
 /** One prepared query, however many meets there are. The order is kept. */
 export async function presentMeets(context: ViewerContext, ids: string[]): Promise<Meet[]> {
   if (ids.length === 0) return [];
-  const rows = await meetsByIds(context.db).execute({ ids, viewerId: context.viewer.id });
+  const rows = await meetsByIds(context.db, { ids, viewerId: context.viewer.id });
   return ids
     .flatMap((id) => rows.filter((row) => row.id === id))
     .map((row) => presentMeet(context, row));

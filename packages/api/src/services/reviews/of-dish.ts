@@ -1,5 +1,5 @@
 import { PAGE_LIMIT, pageOf } from "@dish/api/db/paging";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { reviews, reviewVersions } from "@dish/api/db/schema/reviews";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { reviewPublishedTo } from "@dish/api/services/core/visibility";
@@ -19,26 +19,24 @@ const dishId = currentDishId(given("dishId"));
 const published = reviewPublishedTo(viewer.id);
 const unboosted = or(isNull(reviews.boostedUntil), lte(reviews.boostedUntil, given("now")));
 
-const readWaiting = oncePerDatabase((db) =>
+const readWaiting = prepared("own_waiting_reviews", (db) =>
   selectVersions(
     { db, viewer },
     and(versionIsUnpublished, eq(reviewVersions.status, "pending"), eq(reviews.dishId, dishId)),
-  )
-    .orderBy(desc(reviewVersions.seq))
-    .prepare("own_waiting_reviews"),
+  ).orderBy(desc(reviewVersions.seq)),
 );
 
-const readBoosted = oncePerDatabase((db) =>
+const readBoosted = prepared("boosted_reviews", (db) =>
   selectReviews(
     { db, viewer },
     and(eq(reviews.dishId, dishId), published, gt(reviews.boostedUntil, given("now"))),
-  ).prepare("boosted_reviews"),
+  ),
 );
 
-const readPage = oncePerDatabase((db) => {
+const readPage = prepared("dish_reviews", (db) => {
   const older = and(published, unboosted, lt(reviews.seq, given("before")));
   const page = latestReviewsOf(dishId, older, PAGE_LIMIT);
-  return selectReviews({ db, viewer }, inArray(reviews.id, page)).prepare("dish_reviews");
+  return selectReviews({ db, viewer }, inArray(reviews.id, page));
 });
 
 export async function listDishReviews(
@@ -49,9 +47,9 @@ export async function listDishReviews(
   const { db, now } = context;
   const values = { ...context.viewer, dishId: id, now: now.toISOString() };
   const [waiting, boosted, rows] = await Promise.all([
-    cursor ? [] : readWaiting(db).execute(values),
-    cursor ? [] : readBoosted(db).execute(values),
-    readPage(db).execute({ ...values, before: Number(cursor ?? Number.MAX_SAFE_INTEGER) }),
+    cursor ? [] : readWaiting(db, values),
+    cursor ? [] : readBoosted(db, values),
+    readPage(db, { ...values, before: Number(cursor ?? Number.MAX_SAFE_INTEGER) }),
   ]);
   if (rows.length === 0) await requireDish(context, id);
   // Boosts are of one length, so the latest ends last.

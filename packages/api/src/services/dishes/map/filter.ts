@@ -21,10 +21,10 @@ export async function viewFilterOf(context: ViewerContext, query: ViewQuery): Pr
     by && ratedBy(by, viewerId),
   ].flatMap((set) => set || []);
   return {
-    ...(await filterOf(context, query)),
     among: personal.length > 0 ? sql.join(personal, sql` intersect `) : undefined,
     also: and(diet && suitsDiet(diet), maxPrice ? sql`usual_price <= ${maxPrice}` : undefined),
     openOnly: open === "true",
+    ...(await filterOf(context, query)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { places } from "@dish/api/db/schema/places";
 import type { Context } from "@dish/api/services/core/context";
 import { findNearest } from "@dish/api/services/dishes/search/find";
@@ -15,17 +15,16 @@ import { bestPassing, nearestPassing } from "./ranked";
 /** How many matches Open now looks through: first, and again if nearly all were closed. */
 const OPEN_NOW_DEPTHS = [200, 2000];
 
-const hoursByIds = oncePerDatabase((db) =>
+const hoursByIds = prepared("hours_of_places", (db) =>
   db
     .select({ id: places.id, lat: places.lat, lng: places.lng, openingHours: places.openingHours })
     .from(places)
     .where(sql`${places.id} = any(array(select unnest(${sql.placeholder("ids")}::uuid[])))
-      and ${places.openingHours} is not null`)
-    .prepare("hours_of_places"),
+      and ${places.openingHours} is not null`),
 );
 
 async function withoutClosed({ db, now }: Context, matches: Match[]): Promise<Match[]> {
-  const withHours = await hoursByIds(db).execute({ ids: matches.map(({ placeId }) => placeId) });
+  const withHours = await hoursByIds(db, { ids: matches.map(({ placeId }) => placeId) });
   const closed = new Set(
     withHours.filter((each) => openingAt(each, now)?.open === false).map(({ id }) => id),
   );

@@ -1,6 +1,6 @@
 import type { Db } from "@dish/api/db/database";
 import { onPlane } from "@dish/api/db/nearest";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared, type RowOf } from "@dish/api/db/prepared";
 import { listings } from "@dish/api/db/schema/discovery";
 import { places } from "@dish/api/db/schema/places";
 import type { ViewerContext } from "@dish/api/services/core/context";
@@ -33,7 +33,7 @@ const centre = onPlane({ lat: given("lat"), lng: given("lng") });
 const reach = sql`${centre} <-> ${onPlane({ lat: given("edgeLat"), lng: given("edgeLng") })}`;
 
 function nearestPlaces(name: string, wanted: SQL) {
-  return oncePerDatabase((db: Db) => {
+  return prepared(name, (db: Db) => {
     const { id, source, lat, lng, cuisine, diets, openingHours } = places;
     const apart = sql`${onPlane(places)} <-> ${centre}`;
     const near = db
@@ -46,7 +46,7 @@ function nearestPlaces(name: string, wanted: SQL) {
       .orderBy(apart)
       .limit(NEIGHBOURHOOD)
       .as("near");
-    return db.select().from(near).where(wanted).limit(given("limit")).prepare(name);
+    return db.select().from(near).where(wanted).limit(given("limit"));
   });
 }
 
@@ -62,7 +62,7 @@ function around({ viewer }: ViewerContext, origin: Position, metres: number, lim
   return { ...origin, edgeLat, edgeLng: origin.lng, viewerId: viewer.id, limit };
 }
 
-type PlaceRow = Awaited<ReturnType<ReturnType<typeof anyNear>["execute"]>>[number];
+type PlaceRow = RowOf<typeof anyNear>;
 
 function present({ openingHours, ...place }: PlaceRow, now: Date): NearbyPlace {
   return { ...place, opening: openingAt({ ...place, openingHours }, now) };
@@ -88,7 +88,8 @@ export async function listDots(
   const toCorners = [bbox.south, bbox.north].map((lat) =>
     metresBetween(middle, { lat, lng: bbox.west }),
   );
-  const near = await unratedNear(context.db).execute(
+  const near = await unratedNear(
+    context.db,
     around(context, middle, Math.max(...toCorners), NEIGHBOURHOOD),
   );
   const inView = near
@@ -106,8 +107,8 @@ export async function getSurroundings(
   const origin = { lat, lng };
   const needed = Object.values(filters).some(Boolean) ? NEIGHBOURHOOD : MOST_SUGGESTED;
   const [[closest], unrated, best] = await Promise.all([
-    anyNear(db).execute(around(context, origin, HERE_METRES, 1)),
-    unratedNear(db).execute(around(context, origin, TRENDING_METRES, needed)),
+    anyNear(db, around(context, origin, HERE_METRES, 1)),
+    unratedNear(db, around(context, origin, TRENDING_METRES, needed)),
     findBest(db, { terms: [] }, boxAround(origin, TRENDING_METRES), MOST_SUGGESTED),
   ]);
   return {

@@ -1,6 +1,6 @@
 import type { Db } from "@dish/api/db/database";
 import { withinBox } from "@dish/api/db/geo";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { ALL_CUISINES, listings, mapCells } from "@dish/api/db/schema/discovery";
 import { inCellRange } from "@dish/api/services/dishes/cells-in-view";
 import type { Filter } from "@dish/api/services/dishes/search/find";
@@ -17,12 +17,11 @@ const READ_WHOLE_UP_TO = 4000;
 const FIRST_REACH_METRES = 250;
 const MOST_IN_REACH = 1000;
 
-const countInCells = oncePerDatabase((db) =>
+const countInCells = prepared("count_under_box", (db) =>
   db
     .select({ count: sql<number>`coalesce(sum(${mapCells.dishCount}), 0)::int` })
     .from(mapCells)
-    .where(inCellRange)
-    .prepare("count_under_box"),
+    .where(inCellRange),
 );
 
 /** How many listings the cells under a box hold, which is at least as many as the box does. */
@@ -30,7 +29,7 @@ async function countAround(db: Db, box: Box): Promise<number> {
   const level = Math.min(FINEST_LEVEL, levelAtZoom(zoomOfView(box)));
   const halves = await Promise.all(
     splitBox(box).map((half) =>
-      countInCells(db).execute({ cuisine: ALL_CUISINES, level, ...cellsOver(half, level) }),
+      countInCells(db, { cuisine: ALL_CUISINES, level, ...cellsOver(half, level) }),
     ),
   );
   return halves.flat().reduce((sum, { count }) => sum + count, 0);

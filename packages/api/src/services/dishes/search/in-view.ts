@@ -27,10 +27,8 @@ async function filterOfText(db: Db, text: string, box: Box): Promise<Filter> {
 }
 
 export async function filterOf({ db }: ViewerContext, query: ViewQuery): Promise<Filter> {
-  return {
-    ...(await filterOfText(db, query.q ?? "", query.bbox)),
-    cuisine: query.cuisine,
-  };
+  const { q, bbox, cuisine } = query;
+  return q ? { cuisine, ...(await filterOfText(db, q, bbox)) } : { cuisine, terms: [] };
 }
 
 export async function bestMatches(

@@ -1,5 +1,5 @@
 import type { Db } from "@dish/api/db/database";
-import { oncePerDatabase } from "@dish/api/db/prepared";
+import { prepared } from "@dish/api/db/prepared";
 import { vocabulary } from "@dish/api/db/schema/search";
 import { glossary, isFood } from "@dish/domain/search/glossary";
 import { parseQuery, type Reading, type TypedToken } from "@dish/domain/search/query";
@@ -8,7 +8,7 @@ import { distinct, singularOf, withPlurals } from "@dish/domain/search/tokens";
 import { sql } from "drizzle-orm";
 import { either, every, isListed, type Scope, type Term, tokenTerm } from "./term";
 
-const countBeginnings = oncePerDatabase((db) =>
+const countBeginnings = prepared("count_beginnings", (db) =>
   db
     .select({
       token: sql<string>`typed`,
@@ -20,11 +20,10 @@ const countBeginnings = oncePerDatabase((db) =>
         select sum(listing_count) as listing_count, sum(food_count) as food_count
         from ${vocabulary} where ${vocabulary.token} between typed and typed || chr(1114111)
       ) counts`,
-    )
-    .prepare("count_beginnings"),
+    ),
 );
 
-const findKnownTokens = oncePerDatabase((db) =>
+const findKnownTokens = prepared("find_known_tokens", (db) =>
   db
     .select({
       token: vocabulary.token,
@@ -35,8 +34,7 @@ const findKnownTokens = oncePerDatabase((db) =>
     .where(
       sql`${vocabulary.token} = any(${sql.placeholder("tokens")}::text[])
         or ${vocabulary.spellingKeys} && ${sql.placeholder("keys")}::text[]`,
-    )
-    .prepare("find_known_tokens"),
+    ),
 );
 
 /** What the catalogue has of a search: the counts of its beginnings, and the whole tokens near it. */
@@ -89,8 +87,8 @@ export async function termsOfSearch(db: Db, text: string): Promise<Term[]> {
   const texts = distinct(typed.map((token) => token.text));
   const foods = typed.flatMap((token) => token.foods?.phrases.flat() ?? []);
   const [begun, known] = await Promise.all([
-    countBeginnings(db).execute({ tokens: texts }),
-    findKnownTokens(db).execute({
+    countBeginnings(db, { tokens: texts }),
+    findKnownTokens(db, {
       tokens: distinct([...texts.map(singularOf), ...foods.flatMap(withPlurals)]),
       keys: distinct(typed.flatMap((token) => (token.isJoined ? [] : lookupKeys(token.text)))),
     }),
@@ -100,6 +98,6 @@ export async function termsOfSearch(db: Db, text: string): Promise<Term[]> {
 
 /** Each token as it stands. */
 export async function exactTerms(db: Db, tokens: string[], scope: Scope): Promise<Term[]> {
-  const known = await findKnownTokens(db).execute({ tokens, keys: [] });
+  const known = await findKnownTokens(db, { tokens, keys: [] });
   return tokens.map((token) => tokenTerm(countOf(token, known), scope));
 }
