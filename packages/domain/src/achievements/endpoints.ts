@@ -14,6 +14,8 @@ import { challengeSchema } from "./challenges";
 import { achievementSchema, evidenceSchema } from "./progress";
 import { stampedCuisines } from "./stamps";
 
+const codeParams = z.object({ code: achievementCodeSchema });
+
 export const listAchievements = endpoint({
   method: "get",
   path: "/account/achievements",
@@ -29,9 +31,18 @@ export const listEvidence = endpoint({
   summary: "What counted toward an achievement, what did not, and why, newest first",
   access: "member",
   shows: ["achievements"],
-  params: z.object({ code: achievementCodeSchema }),
+  params: codeParams,
   query: pageQuery,
   response: listOf(evidenceSchema),
+});
+
+export const markCelebrated = endpoint({
+  method: "post",
+  path: "/account/achievements/:code/celebration",
+  summary: "Note that the moment of unlocking was shown, so that it is shown once",
+  access: "member",
+  changes: ["achievements"],
+  params: codeParams,
 });
 
 export const claimCelebration = endpoint({

@@ -1,5 +1,9 @@
 import { type Route, route } from "@dish/api/http/route";
-import { choosePublicBadges, claimCelebration } from "@dish/api/services/achievements/badges";
+import {
+  choosePublicBadges,
+  claimCelebration,
+  markCelebrated,
+} from "@dish/api/services/achievements/badges";
 import { listChallenges } from "@dish/api/services/achievements/challenges/list";
 import {
   chooseCredit,
@@ -19,6 +23,7 @@ export const achievementRoutes: Route[] = [
   route(endpoints.listEvidence, (context, { params, query }) =>
     listEvidence(context, params.code, query.cursor),
   ),
+  route(endpoints.markCelebrated, (context, { params }) => markCelebrated(context, params.code)),
   route(endpoints.choosePublicBadges, (context, { body }) =>
     choosePublicBadges(context, body.codes),
   ),

@@ -1,5 +1,5 @@
 import { earnedAchievements } from "@dish/api/db/schema/achievements";
-import { fieldProblem } from "@dish/api/problem";
+import { fieldProblem, orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { lockOwnAccount } from "@dish/api/services/core/users";
 import type { AchievementCode } from "@dish/domain/achievements/catalogue";
@@ -31,4 +31,16 @@ export function claimCelebration({
     .set({ celebrated: true })
     .where(and(eq(userId, viewer.id), eq(celebrated, false)))
     .returning({ code, rewardWaits: sql<boolean>`${paidAt} is null` });
+}
+
+export async function markCelebrated(
+  { db, viewer }: ViewerContext,
+  code: AchievementCode,
+): Promise<void> {
+  const [earned] = await db
+    .update(earnedAchievements)
+    .set({ celebrated: true })
+    .where(and(eq(earnedAchievements.userId, viewer.id), eq(earnedAchievements.code, code)))
+    .returning({ code: earnedAchievements.code });
+  orNotFound(earned, "earned achievement");
 }

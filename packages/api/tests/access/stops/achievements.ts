@@ -4,6 +4,7 @@ export function achievementStops({ review: { dishId } }) {
   return {
     member: [
       stop("GET /account/achievements/{code}/evidence", 200, { code: "reviews-1" }),
+      stop("POST /account/achievements/{code}/celebration", 404, { code: "reviews-1" }),
       stop("PUT /account/badges", 400, { body: { codes: ["reviews-1"] } }),
       stop("GET /account/passport", 200),
       stop("POST /account/celebration", 200),
