@@ -28,6 +28,8 @@ test("a place goes with the only review that vouched for it, and returns with it
   await takeDown(review);
   expect(await foundBy(reader, "Phantom")).toEqual([]);
   expect(await isPublic(review.placeId)).toBe(false);
+  expect((await reader.get(`/dishes/${review.dishId}`)).status).toBe(404);
+  expect((await author.get(`/dishes/${review.dishId}`)).status).toBe(200);
 
   const mended = await author.ok("POST", `/reviews/${review.id}/versions`, { rating: 4 });
   expect(await server.moderator.items("/moderation/queue")).toMatchObject([

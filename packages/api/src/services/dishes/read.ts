@@ -3,6 +3,7 @@ import { dishes, savedDishes } from "@dish/api/db/schema/catalogue";
 import { places } from "@dish/api/db/schema/places";
 import { orNotFound } from "@dish/api/problem";
 import type { ViewerContext } from "@dish/api/services/core/context";
+import { placeKnownTo } from "@dish/api/services/core/visibility";
 import { openingAt } from "@dish/api/services/places/opening";
 import { timeZoneAt } from "@dish/api/services/places/time-zone";
 import type { DishDetail } from "@dish/domain/dishes/dish";
@@ -10,6 +11,8 @@ import { photoAtSize } from "@dish/domain/media/photos";
 import { and, eq, sql } from "drizzle-orm";
 import { withDishes } from "./cards";
 import { currentDishId } from "./identity";
+
+const viewerId = sql.placeholder("viewerId");
 
 const detailsById = prepared("dish_details", (db) =>
   db
@@ -22,11 +25,8 @@ const detailsById = prepared("dish_details", (db) =>
     })
     .from(dishes)
     .innerJoin(places, eq(places.id, dishes.placeId))
-    .leftJoin(
-      savedDishes,
-      and(eq(savedDishes.dishId, dishes.id), eq(savedDishes.userId, sql.placeholder("viewerId"))),
-    )
-    .where(eq(dishes.id, currentDishId(sql.placeholder("id")))),
+    .leftJoin(savedDishes, and(eq(savedDishes.dishId, dishes.id), eq(savedDishes.userId, viewerId)))
+    .where(and(eq(dishes.id, currentDishId(sql.placeholder("id"))), placeKnownTo(viewerId))),
 );
 
 export async function getDish(context: ViewerContext, id: string): Promise<DishDetail> {
