@@ -1,4 +1,6 @@
+import { once } from "node:events";
 import fs from "node:fs";
+import net from "node:net";
 import { tempPaths } from "@dish/api/tests/support/temp-folder";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
@@ -67,4 +69,22 @@ it("checkpoints, so that its log can be reused", async () => {
     const checkpoint = await numberFrom("((pg_control_checkpoint()).redo_lsn - '0/0')::int8");
     expect(checkpoint).toBeGreaterThanOrEqual(written);
   }, 10_000);
+});
+
+it("lets a crowd of new connections in between two slow queries", async () => {
+  let queries = 0;
+  const acceptedAt = new Set<number>();
+  const server = net.createServer((socket) => {
+    acceptedAt.add(queries);
+    socket.destroy();
+  });
+  await once(server.listen(tempPath("socket")), "listening");
+  let isOver = false;
+  const crowd = Array.from({ length: 12 }, () => once(net.connect(tempPath("socket")), "close"));
+  Promise.all(crowd).then(() => {
+    isOver = true;
+  });
+  for (; !isOver; queries++) await run("select pg_sleep(0.02)");
+  server.close();
+  expect(acceptedAt.size).toBeLessThan(3);
 });
