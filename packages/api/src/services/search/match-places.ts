@@ -29,7 +29,8 @@ export interface PlaceScope {
 /** Next door counts for nothing, and the edge of the city for almost as much as a slip. */
 const handicapAt = (metres: number) => Math.log2(1 + metres / 100) / 10;
 
-const caughtBy = (net: string) => sql`${places.tokens} @@ ${net}::tsquery`;
+/** Hidden in a subquery: a planner that sees a long net reads a whole city rather than the index. */
+const caughtBy = (net: string) => sql`${places.tokens} @@ (select ${net}::tsquery)`;
 
 const COLUMNS = sql.join(
   Object.entries(searchedFields).map(([key, column]) => sql`${column} as ${sql.identifier(key)}`),
