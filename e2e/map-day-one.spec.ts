@@ -36,10 +36,9 @@ function placeFile(): Promise<string> | string {
 /** As `serve` runs, with none of the demo's parts: a city's places, and one person who just signed up. */
 async function launch(like: Platform) {
   const issuer = await createIssuer();
-  const dump = new Blob([await readFile(process.env.E2E_DATABASE_DUMP ?? "")]);
   const platform: Platform = {
     ...like,
-    database: await openEmbeddedDatabase({ dump }),
+    database: await openEmbeddedDatabase(),
     photoStore: memoryPhotoStore(),
     logger: createLogger("error"),
     identity: openIdIdentity([issuer.provider]),

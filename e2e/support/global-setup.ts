@@ -1,17 +1,10 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { openEmbeddedDatabase } from "@dish/api/db/embedded";
+import { startTestCluster } from "@dish/api/tests/support/test-cluster";
+import { findPostgres } from "../../scripts/programs.mjs";
 
-/** Migrates once. Each file's server starts from a copy, which is five times faster. */
+/** Each file's server runs on PostgreSQL where it is installed, since that takes less work. */
 export default async function globalSetup() {
-  const folder = await mkdtemp(path.join(tmpdir(), "dish-e2e-"));
-  const database = await openEmbeddedDatabase();
-  process.env.E2E_DATABASE_DUMP = path.join(folder, "template.tar");
-  await writeFile(
-    process.env.E2E_DATABASE_DUMP,
-    Buffer.from(await (await database.dump()).arrayBuffer()),
-  );
-  await database.close();
-  return () => rm(folder, { recursive: true });
+  if (!findPostgres()) return undefined;
+  const { clusterUrl, stop } = await startTestCluster();
+  process.env.E2E_CLUSTER_URL = clusterUrl;
+  return stop;
 }

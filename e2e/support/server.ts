@@ -1,21 +1,26 @@
-import { readFile } from "node:fs/promises";
 import { openEmbeddedDatabase } from "@dish/api/db/embedded";
+import { openPostgresDatabase } from "@dish/api/db/postgres";
 import { earnedAchievements } from "@dish/api/db/schema/achievements";
 import { createLogger } from "@dish/api/platform/logger";
 import { memoryPhotoStore } from "@dish/api/platform/memory-photo-store";
 import { asDemo } from "@dish/api/server/as-demo";
 import { startServer } from "@dish/api/server/start-server";
 import { sweep } from "@dish/api/services/upkeep/sweep";
+import { createDatabaseIn } from "@dish/api/tests/support/test-cluster";
 import { eq } from "drizzle-orm";
 import { peopleOf } from "./people";
 import { reviewsOf } from "./reviews";
 
+async function openDatabase() {
+  const cluster = process.env.E2E_CLUSTER_URL;
+  return cluster ? openPostgresDatabase(await createDatabaseIn(cluster)) : openEmbeddedDatabase();
+}
+
 /** The real server in this process, on an empty database, with the demo's sign-in and billing. */
 export async function startTestServer() {
   let aheadMs = 0;
-  const dump = new Blob([await readFile(process.env.E2E_DATABASE_DUMP ?? "")]);
   const { platform, provider } = asDemo({
-    database: await openEmbeddedDatabase({ dump }),
+    database: await openDatabase(),
     clock: { now: () => new Date(Date.now() + aheadMs) },
     photoStore: memoryPhotoStore(),
     logger: createLogger("error"),

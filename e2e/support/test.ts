@@ -1,4 +1,3 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { listAchievements } from "@dish/domain/achievements/endpoints";
 import {
   type BrowserContext,
@@ -63,42 +62,26 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: T
         await skipCelebrations(person.id);
       }
       const client = path.startsWith("/app") ? "app" : "website";
-      const localStorage = person ? await storedSession(person, client) : [];
+      const stored = person ? await storedSession(person, client) : [];
       const context = await browser.newContext({
         baseURL: origin,
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
         permissions: options.geolocation ? ["geolocation"] : [],
         ...options,
       });
       contexts.push(context);
       watchForFaults(context, origin, faults);
       const page = await context.newPage();
+      // `storageState` would start a second renderer, only to write these.
+      const signIn = await page.addInitScript((items) => {
+        for (const { name, value } of items) localStorage.setItem(name, value);
+      }, stored);
       await page.goto(path);
+      await signIn.dispose();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
 
+export { expectAccessible } from "./accessibility";
 export { expect };
-
-/** axe finds nothing serious on the page as it is now. */
-export async function expectAccessible(page: Page): Promise<void> {
-  // A toast that is still fading in would be measured at half its contrast.
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
-        .getAnimations()
-        .filter((animation) => animation.effect?.getComputedTiming().endTime !== Infinity)
-        .map((animation) => animation.finished),
-    ),
-  );
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => ({
-      id,
-      nodes: nodes.map(({ html, failureSummary }) => [failureSummary, html]),
-    }));
-  expect(serious).toEqual([]);
-}

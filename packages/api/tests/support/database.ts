@@ -1,14 +1,13 @@
-import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import type { Database } from "@dish/api/db/database";
 import { openEmbeddedDatabase } from "@dish/api/db/embedded";
 import { openPostgresDatabase } from "@dish/api/db/postgres";
 import { inject } from "vitest";
-import { runSql } from "./postgres-cluster";
+import { createDatabaseIn } from "./test-cluster";
 
 declare module "vitest" {
   interface ProvidedContext {
-    template: { dumpFile: string } | { clusterUrl: string; name: string };
+    template: { dumpFile: string } | { clusterUrl: string };
   }
 }
 
@@ -20,10 +19,7 @@ export const onPostgres = "clusterUrl" in template;
 /** A new database in the run's cluster, for tests that connect more than once. */
 export async function createPostgresDatabase({ migrated = true } = {}) {
   if (!("clusterUrl" in template)) throw new Error("This test needs `onPostgres`.");
-  const name = `test_${randomUUID().replaceAll("-", "")}`;
-  const source = migrated ? template.name : "template0";
-  await runSql(template.clusterUrl, `create database ${name} template ${source}`);
-  return new URL(name, template.clusterUrl).href;
+  return createDatabaseIn(template.clusterUrl, { migrated });
 }
 
 /** Migrated, empty and the caller's own. */

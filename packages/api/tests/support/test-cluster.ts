@@ -1,0 +1,33 @@
+import { randomUUID } from "node:crypto";
+import { openPostgresDatabase } from "@dish/api/db/postgres";
+import { runSql, startCluster } from "./postgres-cluster";
+
+const TEMPLATE = "migrated";
+
+/** Nothing in it has to outlive a crash. */
+const SETTINGS = {
+  fsync: "off",
+  full_page_writes: "off",
+  wal_level: "minimal",
+  max_wal_senders: 0,
+  max_connections: 300,
+};
+
+/** A cluster for one run of a suite, with a migrated database for each file to copy. */
+export async function startTestCluster() {
+  const cluster = await startCluster({ settings: SETTINGS });
+  try {
+    await (await openPostgresDatabase(await cluster.createDatabase(TEMPLATE))).close();
+  } catch (error) {
+    await cluster.stop();
+    throw error;
+  }
+  return { clusterUrl: cluster.urlOf("postgres"), stop: cluster.stop };
+}
+
+/** Returns the new, empty database's address. */
+export async function createDatabaseIn(clusterUrl: string, { migrated = true } = {}) {
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  await runSql(clusterUrl, `create database ${name} template ${migrated ? TEMPLATE : "template0"}`);
+  return new URL(name, clusterUrl).href;
+}
