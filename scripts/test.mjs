@@ -1,11 +1,27 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
+import { parseArgs } from "node:util";
 import { install } from "./install.mjs";
 import { canRun, findChromium } from "./programs.mjs";
 import { root, run } from "./run.mjs";
 import { build } from "./targets.mjs";
 
-const REPORT = path.join(root, ".cache", "test-report.json");
+const REPORTS = path.join(root, ".cache", "test-reports");
+
+const { values: flags, positionals: named } = parseArgs({
+  options: { matrix: { type: "boolean" } },
+  allowPositionals: true,
+});
+const chosen = named.length > 0 ? named : ["routes", "native", "browser"];
+
+/** Jest's workers each compile the same libraries, so it gets few, and runs beside the other suites. */
+const runsBeside = (name) => name === "native" && chosen.length > 1;
+
+const environment = {
+  TEST_ONCE: flags.matrix ? "" : "1",
+  // With Node's 16 MB, short-lived objects are collected many times as often.
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`,
+};
 
 const jestCounts = (report) => ({
   passed: report.numPassedTests,
@@ -20,18 +36,20 @@ const playwrightCounts = ({ stats }) => ({
 });
 
 function vitest(options, builds) {
-  const reporters = `--reporter=default --reporter=json --outputFile.json="${REPORT}"`;
-  return { command: `vitest run ${options} ${reporters}`, builds, countsOf: jestCounts };
+  const command = (report) =>
+    `vitest run ${options} --reporter=default --reporter=json --outputFile.json="${report}"`;
+  return { command, builds, countsOf: jestCounts };
 }
 
 const suites = {
   routes: vitest(""),
   native: {
-    command: `npm run test -w @dish/expo -- --maxWorkers=100% --json --outputFile="${REPORT}"`,
+    command: (report) =>
+      `npm exec -w @dish/expo -- jest --maxWorkers=${runsBeside("native") ? 50 : 100}% --json --outputFile="${report}"`,
     countsOf: jestCounts,
   },
   browser: {
-    command: "playwright test --reporter=list,json",
+    command: () => "playwright test --reporter=list,json",
     builds: ["app", "website"],
     countsOf: playwrightCounts,
     isPossible: () => canRun("The browser tests", "Chromium", findChromium()),
@@ -39,40 +57,54 @@ const suites = {
   upgrade: vitest("--config tests/upgrade/vitest.config.ts"),
   faults: vitest("--config tests/vitest.config.ts faults/", ["server"]),
   install: vitest("--config tests/vitest.config.ts install/"),
-  "native-builds": { command: "npm run test:native-builds -w @dish/expo" },
+  "native-builds": { command: () => "npm run test:native-builds -w @dish/expo" },
 };
 
 /** A suite that fails before any of its tests does still counts as one failure. */
-async function runSuite({ command, builds, countsOf, isPossible = () => true }) {
+async function runSuite(name) {
+  const { command, builds, countsOf, isPossible = () => true } = suites[name];
   if (!isPossible()) return { skipped: 1 };
   if (builds && !(await build(builds))) return { failed: 1 };
-  mkdirSync(path.dirname(REPORT), { recursive: true });
-  rmSync(REPORT, { force: true });
-  const succeeded = await run(command, { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT } });
+  const report = path.join(REPORTS, `${name}.json`);
+  mkdirSync(REPORTS, { recursive: true });
+  rmSync(report, { force: true });
+  const succeeded = await run(command(report), {
+    quiet: runsBeside(name),
+    env: { ...environment, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+  });
   if (!countsOf) return succeeded ? { passed: 1 } : { failed: 1 };
-  if (!existsSync(REPORT)) return { failed: 1 };
-  const counts = countsOf(JSON.parse(readFileSync(REPORT, "utf8")));
+  if (!existsSync(report)) return { failed: 1 };
+  const counts = countsOf(JSON.parse(readFileSync(report, "utf8")));
   return { ...counts, failed: counts.failed || (succeeded ? 0 : 1) };
 }
 
 const describe = ({ passed = 0, failed = 0, skipped = 0 }) =>
   `${passed} passed, ${failed} failed, ${skipped} skipped`;
 
-const named = process.argv.slice(2);
-if (named.some((name) => !(name in suites))) {
+const total = { passed: 0, failed: 0, skipped: 0 };
+const lines = [];
+
+async function runInTurn(names) {
+  for (const name of names) {
+    const started = Date.now();
+    const counts = await runSuite(name);
+    for (const outcome of Object.keys(total)) total[outcome] += counts[outcome] ?? 0;
+    const seconds = Math.round((Date.now() - started) / 1000);
+    lines.push(`${counts.failed ? "✗" : "✓"} ${name}: ${describe(counts)} (${seconds} s)`);
+  }
+}
+
+if (chosen.some((name) => !(name in suites))) {
   console.error(`The suites are: ${Object.keys(suites).join(", ")}.`);
   process.exit(1);
 }
 
 await install();
-const total = { passed: 0, failed: 0, skipped: 0 };
-const lines = [];
-for (const name of named.length > 0 ? named : ["routes", "native", "browser"]) {
-  const started = Date.now();
-  const counts = await runSuite(suites[name]);
-  for (const outcome of Object.keys(total)) total[outcome] += counts[outcome] ?? 0;
-  const seconds = Math.round((Date.now() - started) / 1000);
-  lines.push(`${counts.failed ? "✗" : "✓"} ${name}: ${describe(counts)} (${seconds} s)`);
-}
+// The translations first, so that no suite writes them while another reads them.
+if (!(await build([]))) process.exit(1);
+await Promise.all([
+  runInTurn(chosen.filter(runsBeside)),
+  runInTurn(chosen.filter((name) => !runsBeside(name))),
+]);
 console.log(["", ...lines, "", describe(total)].join("\n"));
 process.exitCode = total.failed > 0 ? 1 : 0;

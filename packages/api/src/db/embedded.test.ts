@@ -23,7 +23,10 @@ beforeAll(async () => {
   fs.writeFileSync(tempPath("database.new", "PG_VERSION"), "half made");
   database = await openEmbeddedDatabase({ folder: tempPath("database"), upkeepEveryMs: 100 });
 }, 60_000);
-afterAll(() => database.close());
+afterAll(async () => {
+  await database.close();
+  fsync.mockRestore();
+});
 
 it("syncs every file of a new folder before using it", () => {
   const files = fs.readdirSync(tempPath("database", "base"), { recursive: true });
