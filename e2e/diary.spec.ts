@@ -148,5 +148,6 @@ test("a moderator files a misspelt dish under the listed one", async ({ server, 
   const page = await open(await server.person("Maya", { moderator: true }), "/office");
   await page.getByRole("button", { name: "File under “Bœuf bourguignon”" }).click();
   await expect(page.getByText("New dish")).toBeHidden();
-  expect((await ana.call(listVisits)).items).toMatchObject([{ dishId: listed.dishId }]);
+  // The card leaves before the server has answered.
+  await expect.poll(() => ana.call(listVisits)).toMatchObject({ items: [{ dishId: listed.dishId }] });
 });

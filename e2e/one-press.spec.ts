@@ -139,6 +139,7 @@ test("a review is posted once, and deleted with no error", async ({ server, open
   const page = await open(ana, `/app/review/new?placeId=${placeId}`);
   await fillReview(page, { dish: "Aligot", stars: 4, cuisine: "French" });
   await tapTwice(submitButton(page));
+  await expect(page.getByRole("heading", { name: "Sent. Visible once checked" })).toBeVisible();
   await button(page, "My reviews").click();
   expect((await ana.call(listOwnReviews)).items).toHaveLength(1);
   await page.getByRole("button", { name: /Aligot/ }).click();
