@@ -1,6 +1,16 @@
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./scripts/programs.mjs";
 
+/** A page lives for seconds, too short for much optimising or collecting to earn what it costs. */
+const V8_FLAGS = [
+  "--no-turbofan",
+  "--no-maglev-inlining",
+  "--invocation-count-for-maglev=2000",
+  "--min-semi-space-size=64",
+  "--max-semi-space-size=64",
+  "--initial-old-space-size=256",
+];
+
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/global-setup.ts",
@@ -13,8 +23,7 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath: findChromium(),
-      // A page lives for seconds, too short for V8's optimising compilers to earn what they cost.
-      args: ["--js-flags=--no-maglev --no-turbofan"],
+      args: [`--js-flags=${V8_FLAGS.join(" ")}`],
     },
     viewport: { width: 390, height: 844 },
     locale: "en-GB",

@@ -126,7 +126,8 @@ for (const { type, picks = [], join = joinFromInvitation, ...journey } of journe
     const { host, dishId } = await hostWithDish(server, "Hugo", dishName);
     const guest = await server.person("Gaia");
     await server.publishReview(guest, { dishId, rating: 5 });
-    const [hosting, joining] = [await open(host, "/app/meets"), await open(guest, "/app/meets")];
+    const hosting = await open(host, "/app/meets", { now: server.now() });
+    const joining = await open(guest, "/app/meets", { now: server.now() });
     const table = { server, hosting, joining };
     async function catchUp() {
       for (const page of [hosting, joining]) {
@@ -134,7 +135,6 @@ for (const { type, picks = [], join = joinFromInvitation, ...journey } of journe
         await page.reload();
       }
     }
-    await catchUp();
 
     await button(joining, "Set my tastes").click();
     await expect(joining.getByRole("checkbox", { name: "French" })).toBeChecked();

@@ -17,10 +17,15 @@ const chosen = named.length > 0 ? named : ["routes", "native", "browser"];
 /** Jest's workers each compile the same libraries, so it gets few, and runs beside the other suites. */
 const runsBeside = (name) => name === "native" && chosen.length > 1;
 
-const environment = {
+/** For the suites of `npm test`. The others start the server with Node as an operator has it. */
+const everyday = {
   TEST_ONCE: flags.matrix ? "" : "1",
-  // With Node's 16 MB, short-lived objects are collected many times as often.
-  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`,
+  NODE_OPTIONS: [
+    // With Node's 16 MB, short-lived objects are collected many times as often.
+    "--max-semi-space-size=64",
+    `--import=${import.meta.resolve("./tune-node.mjs")}`,
+    process.env.NODE_OPTIONS,
+  ].join(" "),
 };
 
 const jestCounts = (report) => ({
@@ -42,14 +47,16 @@ function vitest(options, builds) {
 }
 
 const suites = {
-  routes: vitest(""),
+  routes: { ...vitest(""), env: everyday },
   native: {
     command: (report) =>
       `npm exec -w @dish/expo -- jest --maxWorkers=${runsBeside("native") ? 50 : 100}% --json --outputFile="${report}"`,
+    env: everyday,
     countsOf: jestCounts,
   },
   browser: {
     command: () => "playwright test --reporter=list,json",
+    env: everyday,
     builds: ["app", "website"],
     countsOf: playwrightCounts,
     isPossible: () => canRun("The browser tests", "Chromium", findChromium()),
@@ -62,7 +69,7 @@ const suites = {
 
 /** A suite that fails before any of its tests does still counts as one failure. */
 async function runSuite(name) {
-  const { command, builds, countsOf, isPossible = () => true } = suites[name];
+  const { command, env, builds, countsOf, isPossible = () => true } = suites[name];
   if (!isPossible()) return { skipped: 1 };
   if (builds && !(await build(builds))) return { failed: 1 };
   const report = path.join(REPORTS, `${name}.json`);
@@ -70,7 +77,7 @@ async function runSuite(name) {
   rmSync(report, { force: true });
   const succeeded = await run(command(report), {
     quiet: runsBeside(name),
-    env: { ...environment, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+    env: { ...env, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
   });
   if (!countsOf) return succeeded ? { passed: 1 } : { failed: 1 };
   if (!existsSync(report)) return { failed: 1 };

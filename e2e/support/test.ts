@@ -13,6 +13,8 @@ import { watchForFaults } from "./watch";
 interface OpenOptions extends BrowserContextOptions {
   /** Shows the achievements that were earned before the page opened. */
   celebrate?: boolean;
+  /** Where the browser's clock starts. */
+  now?: Date;
 }
 
 /** A browser of its own, signed in unless `person` is null. `/app/…` is the app; the rest, the website. */
@@ -55,7 +57,7 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: T
 
   open: async ({ browser, server: { origin, skipCelebrations }, faults }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async (person, path, { celebrate, ...options } = {}) => {
+    await use(async (person, path, { celebrate, now, ...options } = {}) => {
       if (person && !celebrate) {
         // Reading them grants what others' reviews have earned. A suspended person is refused.
         await person.call(listAchievements).catch(() => undefined);
@@ -70,6 +72,7 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: T
       });
       contexts.push(context);
       watchForFaults(context, origin, faults);
+      if (now) await context.clock.setSystemTime(now);
       const page = await context.newPage();
       // `storageState` would start a second renderer, only to write these.
       const signIn = await page.addInitScript((items) => {

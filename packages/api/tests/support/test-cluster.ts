@@ -4,6 +4,9 @@ import { runSql, startCluster } from "./postgres-cluster";
 
 const TEMPLATE = "migrated";
 
+/** PostgreSQL's usual folder. A query costs less through a socket there than over TCP. */
+const SOCKETS = process.platform === "win32" ? undefined : "/tmp";
+
 /** Nothing in it has to outlive a crash. */
 const SETTINGS = {
   fsync: "off",
@@ -11,6 +14,7 @@ const SETTINGS = {
   wal_level: "minimal",
   max_wal_senders: 0,
   max_connections: 300,
+  ...(SOCKETS && { unix_socket_directories: SOCKETS }),
 };
 
 /** A cluster for one run of a suite, with a migrated database for each file to copy. */
@@ -22,7 +26,9 @@ export async function startTestCluster() {
     await cluster.stop();
     throw error;
   }
-  return { clusterUrl: cluster.urlOf("postgres"), stop: cluster.stop };
+  const url = new URL(cluster.urlOf("postgres"));
+  if (SOCKETS) url.hostname = encodeURIComponent(SOCKETS);
+  return { clusterUrl: url.href, stop: cluster.stop };
 }
 
 /** Returns the new, empty database's address. */
