@@ -149,5 +149,7 @@ test("a moderator files a misspelt dish under the listed one", async ({ server, 
   await page.getByRole("button", { name: "File under “Bœuf bourguignon”" }).click();
   await expect(page.getByText("New dish")).toBeHidden();
   // The card leaves before the server has answered.
-  await expect.poll(() => ana.call(listVisits)).toMatchObject({ items: [{ dishId: listed.dishId }] });
+  await expect
+    .poll(() => ana.call(listVisits))
+    .toMatchObject({ items: [{ dishId: listed.dishId }] });
 });
