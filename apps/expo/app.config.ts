@@ -58,7 +58,6 @@ const config: ExpoConfig = {
             autoVerify: true,
             category: ["BROWSABLE", "DEFAULT"],
             data: SHARED_PATHS.map((pathPrefix) => ({
-              platforms: ["ios", "android"],
               scheme: "https",
               host: linkHost,
               pathPrefix,
