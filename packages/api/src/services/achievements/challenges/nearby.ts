@@ -10,6 +10,7 @@ import type { Context } from "@dish/api/services/core/context";
 import { placeVisibleTo } from "@dish/api/services/core/visibility";
 import {
   isSeated,
+  meetIsAnnounced,
   meetIsComingFor,
   meetIsStillOn,
   seatsFreeFor,
@@ -81,13 +82,14 @@ export function hasWritten(userId: string, like: SQL): SQL {
 /** The person's own next meal of the month, or else the soonest nearby that has room for them. */
 export async function mealsAhead({ db, now }: Context, outlook: Outlook): Promise<NextStep[]> {
   const { userId, month, origin } = outlook;
+  const counts = and(inArray(meets.type, countedMeetTypes), meetIsIn(month));
   const soonest = async (kind: "seat" | "table", which: SQL): Promise<NextStep[]> => {
     const { id, lat, lng, startsAt, timeZone } = meets;
     const rows = await db
       .select({ id, lat, lng, startsAt, timeZone, name: dishes.name, cuisine: dishes.cuisine })
       .from(meets)
       .innerJoin(dishes, eq(dishes.id, meets.dishId))
-      .where(and(which, inArray(meets.type, countedMeetTypes), meetIsIn(month)))
+      .where(and(which, counts))
       .orderBy(startsAt)
       .limit(1);
     return rows.map(({ startsAt, timeZone, ...meet }) => ({
@@ -100,8 +102,12 @@ export async function mealsAhead({ db, now }: Context, outlook: Outlook): Promis
   if (own.length > 0) return own;
   return soonest(
     "table",
-    sql`${meetIsComingFor(userId, now)} and ${withinReach(meets, origin, REACH_METRES)}
-      and ${seatsFreeFor(userId)} > 0 and not ${wasRemoved(userId)}`,
+    sql`${meets.id} = any(array(
+      select id from ${meets}
+      where ${meetIsAnnounced} and ${withinReach(meets, origin, REACH_METRES)}
+        and (select ${counts} and ${meetIsComingFor(userId, now)}
+          and ${seatsFreeFor(userId)} > 0 and not ${wasRemoved(userId)})
+      order by ${nearestFirst(meets, origin)} limit ${LOOKED_AT}))`,
   );
 }
 
