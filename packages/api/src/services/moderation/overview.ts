@@ -34,27 +34,30 @@ export async function getBacklog({ db }: Context, moderatorId: string): Promise<
 
 export async function getActivity({ db, now }: Context): Promise<Activity> {
   const monday = addMs(now, -((now.getUTCDay() + 6) % 7) * DAY_MS);
-  const mondayBefore = (weeks: number) => utcDay(addMs(monday, -7 * weeks * DAY_MS));
+  const mondays = Array.from({ length: ACTIVITY_WEEKS }, (_, weeks) =>
+    utcDay(addMs(monday, -7 * weeks * DAY_MS)),
+  );
+  const starts = sql`${sql.param(mondays.toReversed().map((day) => `${day}T00:00Z`))}::timestamptz[]`;
 
-  async function byWeek(table: typeof users | typeof reviews | typeof meets, where?: SQL) {
-    const week = sql<string>`date_trunc('week', ${table.createdAt} at time zone 'UTC')::date::text`;
+  async function byWeeksAgo(table: typeof users | typeof reviews | typeof meets, where?: SQL) {
+    const week = sql<number>`width_bucket(${table.createdAt}, ${starts})`;
     const rows = await db
       .select({ week, count: count() })
       .from(table)
-      .where(and(gte(table.createdAt, new Date(mondayBefore(ACTIVITY_WEEKS - 1))), where))
-      .groupBy(week);
-    return (startsOn: string) => rows.find((row) => row.week === startsOn)?.count ?? 0;
+      .where(and(gte(table.createdAt, sql`(${starts})[1]`), where))
+      .groupBy(sql`1`);
+    return (weeks: number) => rows.find((row) => row.week === ACTIVITY_WEEKS - weeks)?.count ?? 0;
   }
 
-  const signUpsIn = await byWeek(users);
-  const reviewsIn = await byWeek(reviews, reviewIsApproved);
-  const meetsIn = await byWeek(meets);
+  const signUpsOf = await byWeeksAgo(users);
+  const reviewsOf = await byWeeksAgo(reviews, reviewIsApproved);
+  const meetsOf = await byWeeksAgo(meets);
   return {
-    items: Array.from({ length: ACTIVITY_WEEKS }, (_, weeks) => mondayBefore(weeks)).map((day) => ({
-      startsOn: day,
-      signUps: signUpsIn(day),
-      reviews: reviewsIn(day),
-      meets: meetsIn(day),
+    items: mondays.map((startsOn, weeksAgo) => ({
+      startsOn,
+      signUps: signUpsOf(weeksAgo),
+      reviews: reviewsOf(weeksAgo),
+      meets: meetsOf(weeksAgo),
     })),
   };
 }
