@@ -1,11 +1,9 @@
 import type { Position } from "@dish/domain/geo/position";
-import { Temporal } from "temporal-polyfill";
+import { utcDay } from "@dish/domain/time/days";
 import { timeZoneAt } from "./time-zone";
+import { wallTimeAt } from "./wall-clock";
 
 /** The calendar day that it is at a place, at an instant. */
 export function dayAt(position: Position, instant: Date): string {
-  return Temporal.Instant.fromEpochMilliseconds(instant.getTime())
-    .toZonedDateTimeISO(timeZoneAt(position))
-    .toPlainDate()
-    .toString();
+  return utcDay(new Date(wallTimeAt(timeZoneAt(position), instant)));
 }
