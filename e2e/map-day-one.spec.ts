@@ -24,7 +24,8 @@ const MADE_UP_PLACES = `osmid,name,lat,lng,cuisine,opening_hours
 1,Cantine Mikazuki,48.86672,2.33572,japanese,24/7
 2,Ramen Hoshi,48.8673,2.3361,ramen;japanese,
 3,Maison Lotus,48.8661,2.3350,vietnamese,
-4,Le Comptoir Bleu,48.8671,2.3344,french,`;
+4,Le Comptoir Bleu,48.8671,2.3344,french,
+5,Forno Lunatico,48.8663,2.3366,italian,`;
 
 function placeFile(): Promise<string> | string {
   const samples = process.env.SAMPLE_DATA_DIR;
