@@ -104,10 +104,14 @@ async function render(bytes: Uint8Array): Promise<ProcessedPicture> {
   );
   const { width, height } = await largest().metadata();
   const fitsMedium = Math.max(width, height) <= photoSizes.medium;
-  // One after another: each thread that libvips starts keeps the memory that it has used.
-  const large = await toWebp(largest());
-  const medium = fitsMedium ? large : await toWebp(within(largest(), photoSizes.medium));
-  const smallest = await toPixels(within(largest(), photoSizes.small));
+  // Each thread that libvips starts keeps the memory that it has used, so a crowd gets few.
+  const isAlone = ordinaryPictures.activeCount + heavyPictures.activeCount === 1;
+  const encode = pLimit(isAlone ? 2 : 1);
+  const [large, medium = large, smallest] = await Promise.all([
+    encode(toWebp, largest()),
+    fitsMedium ? undefined : encode(toWebp, within(largest(), photoSizes.medium)),
+    encode(toPixels, within(largest(), photoSizes.small)),
+  ]);
   const outline = smallest().resize(FINGERPRINT_SIDE, FINGERPRINT_SIDE, { fit: "fill" });
   return {
     files: { large, medium, small: await toWebp(smallest()), blur: await blurOf(smallest()) },
