@@ -1,4 +1,4 @@
-import type { Query } from "drizzle-orm";
+import { type Query, type SQL, sql } from "drizzle-orm";
 import type { Db } from "./database";
 import { rowReader } from "./row-reader";
 
@@ -14,6 +14,9 @@ export type RowOf<Of> = Of extends Statement<infer Row> ? Row : never;
 
 /** By their SQL, for the driver that is not told their names. */
 export const statementNames = new Map<string, string>();
+
+/** Drizzle's `limit` is a parameter, with which PostgreSQL plans every call afresh. */
+export const fixedLimit = (rows: number): SQL => sql.raw(`limit ${rows}`);
 
 /** Builds and plans a select once, where that would cost more than running it. */
 export function prepared<Row>(name: string, build: (db: Db) => Select<Row>): Statement<Row> {

@@ -1,12 +1,11 @@
-import { rowsOf } from "@dish/api/db/rows";
 import { listChallenges } from "@dish/api/services/achievements/challenges/list";
 import { getPassport } from "@dish/api/services/achievements/passport";
 import { listAchievements } from "@dish/api/services/achievements/progress";
-import { inTransaction } from "@dish/api/services/core/transaction";
 import { decideQueueEntry } from "@dish/api/services/moderation/decide";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { onPostgres } from "../support/database";
+import { pagesReadIn } from "../support/pages";
 import { PARIS, startTestServer } from "../support/server";
 
 const server = await startTestServer();
@@ -31,16 +30,7 @@ async function addReviews(authorId: string, count: number) {
 
 function pagesRead(viewerId: string, work) {
   const viewer = { id: viewerId, moderator: true, premium: false };
-  return inTransaction({ ...server.context(), viewer }, async (context) => {
-    const soFar = async () => {
-      const query = sql`select sum(pg_stat_get_xact_blocks_fetched(oid))::int as pages
-        from pg_class where relnamespace = 'public'::regnamespace`;
-      return (await rowsOf(context.db, query))[0].pages;
-    };
-    const before = await soFar();
-    await work(context);
-    return (await soFar()) - before;
-  });
+  return pagesReadIn({ ...server.context(), viewer }, work);
 }
 
 test.runIf(onPostgres)(

@@ -1,11 +1,10 @@
-import { rowsOf } from "@dish/api/db/rows";
-import { inTransaction } from "@dish/api/services/core/transaction";
 import { listDishPhotos } from "@dish/api/services/dishes/photos";
 import { listVisits } from "@dish/api/services/reviews/diary";
 import { listDishReviews } from "@dish/api/services/reviews/of-dish";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { onPostgres } from "../support/database";
+import { pagesReadIn } from "../support/pages";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();
@@ -32,15 +31,8 @@ async function multiply(reviewId: string, count: number, every: number) {
 
 function pagesRead(viewerId: string, read) {
   const viewer = { id: viewerId, moderator: false, premium: false };
-  return inTransaction({ ...server.context(), viewer }, async (context) => {
-    const soFar = async () => {
-      const query = sql`select sum(pg_stat_get_xact_blocks_fetched(oid))::int as pages
-        from pg_class where relnamespace = 'public'::regnamespace`;
-      return (await rowsOf(context.db, query))[0].pages;
-    };
-    const before = await soFar();
+  return pagesReadIn({ ...server.context(), viewer }, async (context) => {
     expect((await read(context)).items).toHaveLength(20);
-    return (await soFar()) - before;
   });
 }
 

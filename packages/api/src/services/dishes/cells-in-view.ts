@@ -1,6 +1,6 @@
 import type { Db } from "@dish/api/db/database";
 import { pointOf } from "@dish/api/db/geo";
-import { prepared } from "@dish/api/db/prepared";
+import { fixedLimit, prepared } from "@dish/api/db/prepared";
 import {
   ALL_CUISINES,
   highestFirst,
@@ -48,8 +48,7 @@ function cellsStatement(name: string, cuisineFits?: SQL) {
           cuisineFits,
         ),
       )
-      .orderBy(highestFirst(standing))
-      .limit(1)
+      .orderBy(sql`${highestFirst(standing)} ${fixedLimit(1)}`)
       .as("stand_in");
     return db
       .select({

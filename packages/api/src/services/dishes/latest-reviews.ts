@@ -1,10 +1,10 @@
+import { fixedLimit } from "@dish/api/db/prepared";
 import { reviews } from "@dish/api/db/schema/reviews";
 import { and, gte, lte, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 
 /**
  * A dish's newest reviews, or their ids. The planner expects a handful on any dish, and would join and
  * sort them all. Asked for a range of dishes in the index's own order, it walks the index and stops.
- * The limit is a literal, or a prepared statement that holds this would be planned on every call.
  */
 export function latestReviewsOf(
   dishId: SQLWrapper,
@@ -15,6 +15,6 @@ export function latestReviewsOf(
   return sql`(
     select ${columns} from ${reviews}
     where ${and(gte(reviews.dishId, dishId), lte(reviews.dishId, dishId), where)}
-    order by ${reviews.dishId} desc, ${reviews.seq} desc limit ${sql.raw(String(most))}
+    order by ${reviews.dishId} desc, ${reviews.seq} desc ${fixedLimit(most)}
   )`;
 }

@@ -1,5 +1,5 @@
 import { metresApart, pointOf } from "@dish/api/db/geo";
-import { prepared } from "@dish/api/db/prepared";
+import { fixedLimit, prepared } from "@dish/api/db/prepared";
 import { highestFirst, listings, trends } from "@dish/api/db/schema/discovery";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import type { TrendingDish } from "@dish/domain/dishes/dish";
@@ -47,7 +47,7 @@ const readTrends = prepared("read_trends", (db) =>
     .from(
       sql`(${leadersIn("box")} union all ${leadersIn("otherBox")} union all (${recounted})) found`,
     )
-    .orderBy(sql`weight desc, newest_at desc, dish_id limit ${sql.raw(String(TRENDING_COUNT))}`),
+    .orderBy(sql`weight desc, newest_at desc, dish_id ${fixedLimit(TRENDING_COUNT)}`),
 );
 
 const boxText = (box?: Box) =>

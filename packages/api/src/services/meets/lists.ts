@@ -1,7 +1,7 @@
 import { metresApart } from "@dish/api/db/geo";
 import { nearestFirst, withinReach } from "@dish/api/db/nearest";
 import { offsetOf, offsetPageOf, PAGE_LIMIT } from "@dish/api/db/paging";
-import { prepared } from "@dish/api/db/prepared";
+import { fixedLimit, prepared } from "@dish/api/db/prepared";
 import { meetMembers, meets, seatWishes } from "@dish/api/db/schema/meets";
 import type { ViewerContext } from "@dish/api/services/core/context";
 import { currentDishId } from "@dish/api/services/dishes/identity";
@@ -76,11 +76,10 @@ const nearestMeets = prepared("meets_nearby", (db) => {
           and ${meetIsComingFor(viewerId, sql`${given("now")}::text::timestamptz`)}
           and not ${wasRemoved(viewerId)}
           and (${given("anySeats")} or ${seatsFreeFor(viewerId)} > 0 or ${isSeated(viewerId)}))`;
-  // With the limit as a parameter, PostgreSQL would plan every call afresh.
   const nearest = sql`(
     select id, host_id, starts_at, ${metresApart(meets, origin)} as metres from ${meets}
     where ${meetIsAnnounced} and ${withinReach(meets, origin, NEARBY_METRES)} and ${isWanted}
-    order by ${nearestFirst(meets, origin)} limit ${sql.raw(String(LIST_LIMIT))}
+    order by ${nearestFirst(meets, origin)} ${fixedLimit(LIST_LIMIT)}
   ) as nearest`;
   return db
     .select({ id: sql<string>`id`, hostId: sql<string>`host_id` })

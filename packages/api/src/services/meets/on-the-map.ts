@@ -7,15 +7,16 @@ import type { Cluster } from "@dish/domain/dishes/clusters";
 import type { Pin } from "@dish/domain/dishes/dish";
 import type { List } from "@dish/domain/http/fields";
 import { sql } from "drizzle-orm";
-import { meetIsComingFor } from "./conditions";
+import { meetIsAnnounced, meetIsComingFor } from "./conditions";
 
+/** Outside a subquery, the time of a meet lures the planner into reading all that are coming. */
 const withDishesAndMeets = cardReader(
   "pin_cards",
   (viewerId, now) => sql`(
     select true from ${meets}
     where ${onPlane(meets)} ~= ${onPlane(places)}
       and ${meets.lat} = ${places.lat} and ${meets.lng} = ${places.lng}
-      and ${meetIsComingFor(viewerId, now)}
+      and ${meetIsAnnounced} and (select ${meetIsComingFor(viewerId, now)})
     limit 1
   ) is not null`,
 );

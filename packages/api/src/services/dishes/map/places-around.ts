@@ -1,6 +1,6 @@
 import type { Db } from "@dish/api/db/database";
 import { onPlane } from "@dish/api/db/nearest";
-import { prepared, type RowOf } from "@dish/api/db/prepared";
+import { fixedLimit, prepared, type RowOf } from "@dish/api/db/prepared";
 import { listings } from "@dish/api/db/schema/discovery";
 import { places } from "@dish/api/db/schema/places";
 import type { ViewerContext } from "@dish/api/services/core/context";
@@ -43,8 +43,7 @@ function nearestPlaces(name: string, wanted: SQL) {
         sql`${onPlane(places)} <@ (select circle(${centre}, ${reach}))
           and ${placeVisibleTo(sql`(select ${given("viewerId")}::uuid)`)}`,
       )
-      .orderBy(apart)
-      .limit(NEIGHBOURHOOD)
+      .orderBy(sql`${apart} ${fixedLimit(NEIGHBOURHOOD)}`)
       .as("near");
     return db.select().from(near).where(wanted).limit(given("limit"));
   });
