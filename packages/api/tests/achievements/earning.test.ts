@@ -201,7 +201,7 @@ test("an achievement added later credits what was already done", async () => {
   expect((await achievementsOf(author))["discoverer-1"].unlockedAt).not.toBeNull();
 });
 
-test("only earned badges are shown, three at most", async () => {
+test("only earned badges are shown, three at most, and a celebration is noted", async () => {
   const [author, visitor] = [await server.signUp(), await server.signUp()];
   const { dishId } = await server.publishReview(author);
   const show = async (...codes) => (await author.put("/account/badges", { codes })).status;
@@ -212,6 +212,12 @@ test("only earned badges are shown, three at most", async () => {
   const startsAt = new Date(server.now().getTime() + DAY_MS).toISOString();
   const meet = await author.ok("POST", "/meets", { dishId, startsAt, type: "friendly" });
   expect((await visitor.ok("GET", `/meets/${meet.id}`)).hostBadges).toEqual(["discoverer-1"]);
+
+  await author.ok("POST", "/account/achievements/reviews-1/celebration");
+  expect(await achievementsOf(author)).toMatchObject({
+    "reviews-1": { celebrated: true },
+    "discoverer-1": { celebrated: false },
+  });
 });
 
 test("the next step is a well-rated dish nearby that is new to the person", async () => {

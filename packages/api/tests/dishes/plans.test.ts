@@ -1,44 +1,41 @@
-import { rowsOf } from "@dish/api/db/rows";
-import { inTransaction } from "@dish/api/services/core/transaction";
+import { listPlaceDishes } from "@dish/api/services/dishes/at-place";
+import { listDishes } from "@dish/api/services/dishes/map/list";
 import { findPins } from "@dish/api/services/dishes/map/pins";
-import { presentPins } from "@dish/api/services/meets/on-the-map";
-import { addMs, DAY_MS } from "@dish/domain/time/durations";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { addCopies } from "../support/copies";
 import { onPostgres } from "../support/database";
-import { startTestServer } from "../support/server";
+import { pagesReadIn } from "../support/pages";
+import { PARIS, startTestServer } from "../support/server";
+import { plantDishes } from "./plant";
+import { phoneView } from "./views";
 
 const server = await startTestServer();
-const bbox = { west: 2.2, south: 48.8, east: 2.5, north: 48.92 };
+const viewer = { id: (await server.signUp()).id, moderator: false, premium: false };
 
-test.runIf(onPostgres)("a map keeps its plan, and reads no meets but its own", async () => {
-  const ana = await server.signUp();
-  const { dishId } = await server.publishReview(ana);
-  const plan = { dishId, type: "friendly", startsAt: addMs(server.now(), DAY_MS) };
-  const meet = await ana.ok("POST", "/meets", plan);
-  const elsewhere = { count: 20_000, changes: { lat: "n / 1000.0", lng: "n % 100" } };
-  await addCopies(server.db, { table: "meets", key: "id", id: meet.id, ...elsewhere });
-  await server.db.execute(sql`analyze`);
+const pagesOf = (names: string, read) => pagesReadIn({ ...server.context(), viewer }, read, names);
 
-  const viewer = { id: ana.id, moderator: false, premium: false };
-  await inTransaction({ ...server.context(), viewer }, async (context) => {
-    const { db } = context;
-    const scans = () =>
-      rowsOf(db, sql`select pg_stat_get_xact_numscans('meets_of_dish'::regclass)`);
-    const before = await scans();
-    // PostgreSQL plans the first five calls one by one.
-    for (let call = 0; call < 8; call++) {
-      const { items } = await presentPins(context, await findPins(context, { bbox }));
-      expect(items).toMatchObject([{ id: dishId, meetComing: true }]);
-    }
-    expect(await scans()).toEqual(before);
-    const statements = await rowsOf(
-      db,
-      sql`select name from pg_prepared_statements where generic_plans > 0 and statement not like '%limit $%'`,
-    );
-    expect(statements).toEqual(
-      expect.arrayContaining([{ name: "read_cells" }, { name: "pin_cards" }]),
-    );
-  });
-});
+test.runIf(onPostgres)(
+  "a long menu costs no more than a short one, and the map keeps to its own index",
+  async () => {
+    const scattered = Array.from({ length: 2000 }, (_, n) => ({
+      lat: PARIS.lat + ((n * 37) % 101) / 2000,
+      lng: PARIS.lng + ((n * 53) % 103) / 1500,
+    }));
+    const planted = await plantDishes(server, [
+      ...Array(200).fill({ lat: 45, lng: 4 }),
+      ...Array(2000).fill({ lat: 46, lng: 4 }),
+      ...scattered,
+    ]);
+    await server.db.execute(sql`analyze`);
+    const menu = (at: number) =>
+      pagesOf("", (context) => listPlaceDishes(context, planted[at].placeId, undefined));
+    expect(await menu(200)).toBeLessThan(1.5 * (await menu(0)));
+
+    const bbox = phoneView({ lat: PARIS.lat + 0.02, lng: PARIS.lng + 0.03 }, 14);
+    const map = (context) =>
+      Promise.all([findPins(context, { bbox, zoom: 14 }), listDishes(context, { bbox })]);
+    expect(await pagesOf("^listings_best$", map)).toBeGreaterThan(0);
+    expect(await pagesOf("^listings_best_of_", map)).toBe(0);
+  },
+  120_000,
+);
